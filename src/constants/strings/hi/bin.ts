@@ -1,0 +1,3 @@
+import type { bin as english } from '../en/bin';
+
+export const bin: typeof english = {};

@@ -1,0 +1,3 @@
+import type { cloud as english } from '../en/cloud';
+
+export const cloud: typeof english = {};

@@ -1,0 +1,3 @@
+import type { dues as english } from '../en/dues';
+
+export const dues: typeof english = {};

@@ -1,0 +1,45 @@
+import { accounts } from './accounts';
+import { attachments } from './attachments';
+import { backup } from './backup';
+import { bin } from './bin';
+import { cashbook } from './cashbook';
+import { cloud } from './cloud';
+import { common } from './common';
+import { dues } from './dues';
+import { entry } from './entry';
+import { expenses } from './expenses';
+import { home } from './home';
+import { lock } from './lock';
+import { onboarding } from './onboarding';
+import { party } from './party';
+import { plans } from './plans';
+import { problems } from './problems';
+import { receipt } from './receipt';
+import { reminder } from './reminder';
+import { reports } from './reports';
+import { settings } from './settings';
+import { sync } from './sync';
+
+export const hi = {
+  accounts,
+  attachments,
+  backup,
+  bin,
+  cashbook,
+  cloud,
+  common,
+  dues,
+  entry,
+  expenses,
+  home,
+  lock,
+  onboarding,
+  party,
+  plans,
+  problems,
+  receipt,
+  reminder,
+  reports,
+  settings,
+  sync,
+};

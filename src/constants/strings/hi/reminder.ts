@@ -1,0 +1,3 @@
+import type { reminder as english } from '../en/reminder';
+
+export const reminder: typeof english = {};

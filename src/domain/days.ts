@@ -1,0 +1,67 @@
+import moment from 'moment';
+
+/** A calendar day, `YYYY-MM-DD`. It has no time zone, and days compare as text. */
+export type Day = string;
+/** `YYYY-MM`. */
+export type Month = string;
+
+/** Both end days are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+export const DAY_MS = 86_400_000;
+
+/** The days that a book can hold. */
+export const ALL_TIME: Period = { from: '2000-01-01', to: '2099-12-31' };
+
+/** The day that the phone's calendar shows at an instant. */
+export function dayAt(timeMs: number): Day {
+  return moment(timeMs).format(DAY_FORMAT);
+}
+
+/** The instant at which a day starts on the phone. */
+export function startOfDayMs(day: Day): number {
+  return moment(day, DAY_FORMAT).valueOf();
+}
+
+/** Days since 1 January 1970. */
+export function dayNumber(day: Day): number {
+  return Date.parse(day) / DAY_MS;
+}
+
+export function dayFromNumber(days: number): Day {
+  return new Date(days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(day: Day, days: number): Day {
+  return dayFromNumber(dayNumber(day) + days);
+}
+
+export function daysBetween(earlier: Day, later: Day): number {
+  return dayNumber(later) - dayNumber(earlier);
+}
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function addMonths(month: Month, months: number): Month {
+  return moment
+    .utc(Date.parse(`${month}-01`))
+    .add(months, 'months')
+    .format('YYYY-MM');
+}
+
+export function monthPeriod(month: Month): Period {
+  const from = `${month}-01`;
+  return { from, to: `${month}-${moment.utc(Date.parse(from)).daysInMonth()}` };
+}
+
+export function daysOf({ from, to }: Period): Day[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) =>
+    addDays(from, offset),
+  );
+}
