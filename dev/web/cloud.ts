@@ -1,0 +1,5 @@
+import type { CloudServices } from '../../src/services/cloudServices';
+
+export function createDevCloud(): CloudServices {
+  return {};
+}

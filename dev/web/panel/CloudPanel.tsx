@@ -1,0 +1,3 @@
+export function CloudPanel(): null {
+  return null;
+}

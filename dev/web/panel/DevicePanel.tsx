@@ -1,0 +1,3 @@
+export function DevicePanel(): null {
+  return null;
+}
