@@ -1,6 +1,8 @@
 import type { Plugin } from 'vite';
+import { printPdf } from './pdf';
+import { route } from './route';
 
 /** The routes that the browser's stand-ins call, on the dev server and the preview server alike. */
 export function standInRoutes(): Plugin[] {
-  return [];
+  return [route('pdf', printPdf)];
 }

@@ -1,3 +1,9 @@
+import type { Contacts } from './contacts';
+import type { Files, PdfPrinter, Snapshots } from './files';
+import type { AppState, Network } from './phoneState';
+import type { Photos } from './photos';
+import type { AppSwitcher, Biometrics, Secrets } from './privacy';
+import type { Links, Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 
 /** What the app needs of the phone that it runs on. */
@@ -6,4 +12,16 @@ export interface DeviceServices {
   /** A BCP 47 tag, such as `en-IN`. */
   locale: string;
   crashes: { report(error: unknown): void };
+  contacts: Contacts;
+  links: Links;
+  sharing: Sharing;
+  files: Files;
+  pdf: PdfPrinter;
+  snapshots: Snapshots;
+  photos: Photos;
+  secrets: Secrets;
+  biometrics: Biometrics;
+  appSwitcher: AppSwitcher;
+  network: Network;
+  appState: AppState;
 }

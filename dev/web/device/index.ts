@@ -1,11 +1,78 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Contacts } from '../../../src/services/contacts';
 import type { DeviceServices } from '../../../src/services/deviceServices';
-import { STORAGE_NAME } from '../../../src/services/storage';
+import type { AppState, Network } from '../../../src/services/phoneState';
+import {
+  STORAGE_NAME,
+  type KeyValueStorage,
+} from '../../../src/services/storage';
+import {
+  failIfStorageIsFull,
+  useDeviceActivity,
+  useDeviceSettings,
+} from './controls';
+import { files, pdf, snapshots } from './files';
+import { photos } from './photos';
+import { appSwitcher, biometrics, secrets } from './privacy';
+import { links, sharing } from './sharing';
+
+function createStorage(): KeyValueStorage {
+  const storage = createAsyncStorage(STORAGE_NAME);
+  return {
+    getMany: keys => storage.getMany(keys),
+    getAllKeys: () => storage.getAllKeys(),
+    removeMany: keys => storage.removeMany(keys),
+    async setMany(values) {
+      failIfStorageIsFull();
+      await storage.setMany(values);
+    },
+  };
+}
+
+const contacts: Contacts = {
+  async pick() {
+    const { contactsDenied, contact } = useDeviceSettings.getState();
+    if (contactsDenied) return { status: 'denied' };
+    return contact ? { status: 'picked', contact } : { status: 'cancelled' };
+  },
+};
+
+const network: Network = {
+  isOnline: () => navigator.onLine,
+  onChange(listener) {
+    const listening = new AbortController();
+    for (const event of ['online', 'offline'])
+      window.addEventListener(event, () => listener(navigator.onLine), {
+        signal: listening.signal,
+      });
+    return () => listening.abort();
+  },
+};
+
+const appState: AppState = {
+  isForeground: () => useDeviceActivity.getState().foreground,
+  onChange: listener =>
+    useDeviceActivity.subscribe(({ foreground }, before) => {
+      if (foreground !== before.foreground) listener(foreground);
+    }),
+};
 
 export function createBrowserDevice(): DeviceServices {
   return {
-    storage: createAsyncStorage(STORAGE_NAME),
+    storage: createStorage(),
     locale: navigator.language,
     crashes: { report: console.warn },
+    contacts,
+    links,
+    sharing,
+    files,
+    pdf,
+    snapshots,
+    photos,
+    secrets,
+    biometrics,
+    appSwitcher,
+    network,
+    appState,
   };
 }

@@ -1,0 +1,46 @@
+import {
+  compressToFit,
+  MAX_PHOTO_SIDE_PX,
+  type Photos,
+} from '../../../src/services/photos';
+import { useDeviceSettings } from './controls';
+import { fetchBlob } from './files';
+import { SampleViewfinder } from './SampleViewfinder';
+
+export const photos: Photos = {
+  pickFromGallery: limit =>
+    new Promise(resolve => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.accept = 'image/*';
+      input.multiple = limit > 1;
+      input.onchange = input.oncancel = () =>
+        resolve([...input.files!].map(file => URL.createObjectURL(file)));
+      input.click();
+    }),
+
+  requestCamera: async () => !useDeviceSettings.getState().cameraDenied,
+
+  Viewfinder: SampleViewfinder,
+
+  async compress(uri) {
+    const picture = await createImageBitmap(await fetchBlob(uri));
+    const longSide = Math.max(picture.width, picture.height);
+    const scale = Math.min(1, MAX_PHOTO_SIDE_PX / longSide);
+    const scaled = (side: number) => Math.max(1, Math.round(side * scale));
+    const canvas = new OffscreenCanvas(
+      scaled(picture.width),
+      scaled(picture.height),
+    );
+    canvas
+      .getContext('2d')!
+      .drawImage(picture, 0, 0, canvas.width, canvas.height);
+    return compressToFit(async qualityPercent => {
+      const jpeg = await canvas.convertToBlob({
+        type: 'image/jpeg',
+        quality: qualityPercent / 100,
+      });
+      return { uri: URL.createObjectURL(jpeg), sizeBytes: jpeg.size };
+    });
+  },
+};
