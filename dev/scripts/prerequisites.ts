@@ -11,12 +11,28 @@ export function findOnPath(...names: string[]): string | undefined {
     .find(path => existsSync(path));
 }
 
-export function chromiumPath(): string {
-  const path =
-    process.env.CHROMIUM_PATH ??
-    findOnPath('chromium', 'chromium-browser', 'google-chrome');
+function required(path: string | undefined, ifMissing: string): string {
   if (path && existsSync(path)) return path;
-  throw new MissingPrerequisite(
+  throw new MissingPrerequisite(ifMissing);
+}
+
+export function chromiumPath(): string {
+  return required(
+    process.env.CHROMIUM_PATH ??
+      findOnPath('chromium', 'chromium-browser', 'google-chrome'),
     'Chromium is missing: put it on PATH, or set CHROMIUM_PATH to its program.',
   );
+}
+
+/** The Firebase CLI, provided that the Java its Firestore emulator runs on is there too. */
+export function firebasePath(): string {
+  const path = required(
+    findOnPath('firebase'),
+    'The Firebase CLI is missing: put `firebase` on PATH (https://firebase.google.com/docs/cli).',
+  );
+  required(
+    findOnPath('java'),
+    'Java is missing: the Firestore emulator needs `java` on PATH.',
+  );
+  return path;
 }

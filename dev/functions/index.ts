@@ -1,0 +1,3 @@
+import { syncFunctions } from '../../functions/src/sync';
+
+module.exports = syncFunctions();

@@ -1,0 +1,39 @@
+import {
+  type CallableFunction,
+  type CallableOptions,
+  HttpsError,
+  onCall,
+} from 'firebase-functions/https';
+import { z } from 'zod';
+
+export type Callable = CallableFunction<unknown, unknown>;
+
+/** Cloud Functions by the names that they are deployed under. */
+export type Callables = Record<string, Callable>;
+
+export interface Caller {
+  uid: string;
+  /** When the caller last typed the password. */
+  signedInAtMs: number;
+}
+
+/** The input of a function that takes none. */
+export const noInput = z.strictObject({}).nullish();
+
+/** A function that runs only for a signed-in caller with valid input. It acts on `caller.uid`, never on a uid in the input. */
+export function signedInCallable<Input>(
+  schema: z.ZodType<Input>,
+  handle: (input: Input, caller: Caller) => unknown,
+  options: CallableOptions = {},
+): Callable {
+  return onCall(options, ({ auth, data }) => {
+    if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
+    const input = schema.safeParse(data);
+    if (!input.success)
+      throw new HttpsError('invalid-argument', z.prettifyError(input.error));
+    return handle(input.data, {
+      uid: auth.uid,
+      signedInAtMs: auth.token.auth_time * 1000,
+    });
+  });
+}

@@ -1,0 +1,16 @@
+import { expect, test } from './fixtures';
+
+test('the dev page shows the app at phone size beside its tools, on each device', async ({
+  device,
+  openDevice,
+}) => {
+  for (const { page, app, panel } of [device, await openDevice()]) {
+    await page.goto('/');
+    await expect(app).not.toBeEmpty();
+    expect(await app.boundingBox()).toMatchObject({ width: 360 });
+    await expect(
+      panel.getByRole('heading', { name: 'Gallabahi dev tools' }),
+    ).toBeInViewport();
+    expect(await page.evaluate(() => navigator.language)).toBe('en-IN');
+  }
+});
