@@ -210,8 +210,7 @@ const entrySchema = z
 
     if (kind === 'expense')
       demand(entry.categoryId, 'categoryId', 'categoryNeeded');
-    else
-      demand(kind === 'cash_out' || !entry.categoryId, 'categoryId', 'invalid');
+    else demand(!entry.categoryId, 'categoryId', 'invalid');
 
     if (entry.dueDate) {
       demand(kind === 'credit', 'dueDate', 'invalid');

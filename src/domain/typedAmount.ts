@@ -59,7 +59,9 @@ function withoutUnits(text: string, currency: string): string {
     currency,
     ...(name.includes('Rupee') ? RUPEE_WORDS : []),
     symbol,
-  ].map(unit => unit.toLowerCase());
+  ]
+    .map(unit => unit.toLowerCase())
+    .sort((a, b) => b.length - a.length);
   const figure = text.trim();
   const before = units.find(unit => figure.startsWith(unit)) ?? '';
   const after = units.find(unit => figure.endsWith(unit)) ?? '';

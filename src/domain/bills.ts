@@ -1,0 +1,123 @@
+import { type Day, dayFromNumber, dayNumber, daysBetween } from './days';
+
+/** What is still open, for each due date (as a `dayNumber`), earliest first. */
+export type Dues = readonly (readonly [dueDay: number, leftMinor: number])[];
+
+/** Where a party stands. */
+export interface Standing {
+  balanceMinor: number;
+  dues: Dues;
+  /** While it owes: the later of its last payment and its oldest open bill. */
+  unpaidSince?: Day;
+}
+
+export const AGEING_BANDS = [
+  'notDue',
+  'upTo30',
+  'upTo60',
+  'upTo90',
+  'over90',
+  'noDueDate',
+] as const;
+export type AgeingBand = (typeof AGEING_BANDS)[number];
+export type Ageing = Record<AgeingBand, number>;
+
+export const FOLLOW_UPS = ['late', 'dueToday', 'quiet'] as const;
+export type FollowUp = (typeof FOLLOW_UPS)[number];
+
+export const QUIET_DAYS = 30;
+
+/**
+ * Payments cover credits oldest first. So a credit is open by as much as the credits
+ * up to and including it exceed all that was ever paid.
+ */
+export function uncoveredMinor(
+  amountMinor: number,
+  creditsThroughMinor: number,
+  allPaymentsMinor: number,
+): number {
+  return Math.max(
+    0,
+    Math.min(amountMinor, creditsThroughMinor - allPaymentsMinor),
+  );
+}
+
+export function addToDues(
+  dues: Dues,
+  parts: readonly { dueDate?: Day; leftMinor: number }[],
+  sign: 1 | -1,
+): Dues {
+  const sums = [...dues];
+  for (const { dueDate, leftMinor } of parts) {
+    if (!dueDate) continue;
+    const day = dayNumber(dueDate);
+    const later = sums.findIndex(due => due[0] >= day);
+    const at = later < 0 ? sums.length : later;
+    const held = sums[at]?.[0] === day ? sums.splice(at, 1)[0] : undefined;
+    const sumMinor = (held?.[1] ?? 0) + sign * leftMinor;
+    if (sumMinor !== 0) sums.splice(at, 0, [day, sumMinor]);
+  }
+  return sums;
+}
+
+export function nextDue({ dues }: Standing): Day | undefined {
+  return dues[0] && dayFromNumber(dues[0][0]);
+}
+
+/** 0 up to and including the due date. */
+export function daysLate(dueDate: Day | undefined, today: Day): number {
+  return dueDate && today > dueDate ? daysBetween(dueDate, today) : 0;
+}
+
+export function overdueMinor({ dues }: Standing, today: Day): number {
+  const todayNumber = dayNumber(today);
+  return dues.reduce(
+    (total, due) => (due[0] < todayNumber ? total + due[1] : total),
+    0,
+  );
+}
+
+function bandOf(days: number): AgeingBand {
+  if (days <= 0) return 'notDue';
+  if (days <= 30) return 'upTo30';
+  if (days <= 60) return 'upTo60';
+  return days <= 90 ? 'upTo90' : 'over90';
+}
+
+/** The bands add up to what the parties owe. */
+export function ageing(parties: readonly Standing[], today: Day): Ageing {
+  const bands: Ageing = {
+    notDue: 0,
+    upTo30: 0,
+    upTo60: 0,
+    upTo90: 0,
+    over90: 0,
+    noDueDate: 0,
+  };
+  const todayNumber = dayNumber(today);
+  for (const { balanceMinor, dues } of parties) {
+    bands.noDueDate += Math.max(0, balanceMinor);
+    for (const [dueDay, leftMinor] of dues) {
+      bands[bandOf(todayNumber - dueDay)] += leftMinor;
+      bands.noDueDate -= leftMinor;
+    }
+  }
+  return bands;
+}
+
+/** Why a party needs attention today, and for how much. */
+export function followUp(
+  party: Standing,
+  today: Day,
+): { why: FollowUp; amountMinor: number } | undefined {
+  if (party.balanceMinor <= 0) return undefined;
+  const lateMinor = overdueMinor(party, today);
+  if (lateMinor > 0) return { why: 'late', amountMinor: lateMinor };
+  const [first] = party.dues;
+  if (first?.[0] === dayNumber(today))
+    return { why: 'dueToday', amountMinor: first[1] };
+  const amountMinor = ageing([party], today).noDueDate;
+  const quiet =
+    party.unpaidSince && daysBetween(party.unpaidSince, today) >= QUIET_DAYS;
+  return quiet && amountMinor > 0 ? { why: 'quiet', amountMinor } : undefined;
+}
