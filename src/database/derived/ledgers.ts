@@ -1,0 +1,117 @@
+import { addToDues } from '../../domain/bills';
+import type { Posting } from '../../domain/postings';
+import { type ListShape, SortedList, type SortKey } from '../sortedList';
+import type { Transaction } from '../transaction';
+import { DUES, editPartyRow, FIGURES } from './partyRows';
+import {
+  POSTING_KEY_LENGTH,
+  postingOf,
+  type PostingRow,
+  rowOf,
+} from './postingRows';
+
+const [CREDITS, PAYMENTS, MONEY_PAYMENTS, ROWS] = [0, 1, 2, 3];
+
+const shape: ListShape<PostingRow> = {
+  keyLength: POSTING_KEY_LENGTH,
+  measure: row =>
+    row[3] === 'credit' ? [row[4], 0, 0, 1] : [0, row[4], row[5] ? 0 : 1, 1],
+};
+
+export interface LedgerSums {
+  creditMinor: number;
+  paymentMinor: number;
+  entries: number;
+}
+
+export interface OpenPart extends Posting {
+  leftMinor: number;
+}
+
+/** One party's undeleted entries, in the book's order. */
+export function ledgerOf(
+  tx: Transaction,
+  partyId: string,
+): SortedList<PostingRow> {
+  return new SortedList(tx, tx.keys.ledger(partyId), shape);
+}
+
+export async function ledgerSums(
+  ledger: SortedList<PostingRow>,
+  below?: SortKey,
+): Promise<LedgerSums> {
+  const sums = await ledger.sums(below);
+  return {
+    creditMinor: sums[CREDITS] ?? 0,
+    paymentMinor: sums[PAYMENTS] ?? 0,
+    entries: sums[ROWS] ?? 0,
+  };
+}
+
+/** With a party's credits laid end to end, oldest first: those that lie on a stretch of that line. */
+export async function creditsOn(
+  ledger: SortedList<PostingRow>,
+  startMinor: number,
+  lengthMinor: number,
+  limit?: number,
+): Promise<OpenPart[]> {
+  const found = await ledger.spanning(
+    CREDITS,
+    startMinor,
+    startMinor + lengthMinor,
+    limit,
+  );
+  return found.map(({ row, part }) => ({ ...postingOf(row), leftMinor: part }));
+}
+
+/**
+ * The stretch of credit that is open because a credit is in the ledger, or covered because a payment is.
+ * A credit dated among bills that are already paid opens as much of the bills after them.
+ */
+async function stretchDecidedBy(
+  ledger: SortedList<PostingRow>,
+  posting: Posting,
+): Promise<OpenPart[]> {
+  const { paymentMinor } = await ledgerSums(ledger);
+  const startMinor =
+    posting.kind === 'credit'
+      ? Math.max(
+          paymentMinor,
+          (await ledgerSums(ledger, rowOf(posting))).creditMinor,
+        )
+      : paymentMinor - posting.amountMinor;
+  return creditsOn(ledger, startMinor, posting.amountMinor);
+}
+
+/** Puts an entry into its party's ledger and Home row, or takes it out. */
+export async function postToLedger(
+  tx: Transaction,
+  partyId: string,
+  posting: Posting,
+  sign: 1 | -1,
+): Promise<void> {
+  const ledger = ledgerOf(tx, partyId);
+  if (sign > 0) await ledger.insert(rowOf(posting));
+  const stretch = await stretchDecidedBy(ledger, posting);
+  if (sign < 0) await ledger.remove(rowOf(posting));
+
+  const [creditMinor = 0, paymentMinor = 0, moneyPayments = 0] =
+    await ledger.sums();
+  const [row, [last], [oldestOpen], [lastPayment]] = await Promise.all([
+    editPartyRow(tx, partyId),
+    ledger.range({ descending: true, limit: 1 }),
+    creditsOn(ledger, paymentMinor, 1),
+    ledger.spanning(MONEY_PAYMENTS, moneyPayments - 1, moneyPayments),
+  ]);
+  const paidOn = lastPayment?.row[0] ?? '';
+  const unpaidSince =
+    oldestOpen && (paidOn > oldestOpen.date ? paidOn : oldestOpen.date);
+  const opens = (posting.kind === 'credit') === sign > 0;
+  row[DUES] = addToDues(row[DUES], stretch, opens ? 1 : -1);
+  row[FIGURES] = [
+    creditMinor - paymentMinor,
+    last?.[0] ?? null,
+    last?.[1] ?? 0,
+    unpaidSince ?? null,
+  ];
+}

@@ -1,0 +1,40 @@
+import { BIN_DAYS, daysLeftInBin } from '../../domain/bin';
+import { DAY_MS } from '../../domain/days';
+import type { Party } from '../../domain/records';
+import type { Binnable } from '../commands/bin';
+import { type Queued, readQueue } from '../derived/queues';
+import { getRecord } from '../stored';
+import type { Transaction } from '../transaction';
+import { type Page, type PageRequest, SCREENFUL } from './pages';
+
+export type BinLine = Extract<Queued, { collection: Binnable }> & {
+  daysLeft: number;
+  /** An entry's party. */
+  party?: Party;
+};
+
+/** What can still be restored, latest deletion first. */
+export async function binPage(
+  tx: Transaction,
+  { cursor, limit = SCREENFUL }: PageRequest = {},
+): Promise<Page<BinLine>> {
+  const items = await readQueue(tx, 'bin', {
+    above: [0, tx.nowMs - BIN_DAYS * DAY_MS + 1],
+    below: cursor?.place,
+    descending: true,
+    limit,
+  });
+  const lines = items.map(async item => ({
+    ...item,
+    daysLeft: daysLeftInBin(item.place[1], tx.nowMs),
+    party:
+      item.collection === 'entries'
+        ? await getRecord(tx, 'parties', item.record.partyId)
+        : undefined,
+  }));
+  const last = items[limit - 1];
+  return {
+    lines: (await Promise.all(lines)) as BinLine[],
+    next: last && { place: last.place },
+  };
+}

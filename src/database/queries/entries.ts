@@ -1,0 +1,71 @@
+import type { Attachment, Entry, Party } from '../../domain/records';
+import { getTotals } from '../derived/totals';
+import { getListed, getManyStored, type SyncState } from '../stored';
+import type { Transaction } from '../transaction';
+
+/** An entry with what a list shows beside it. */
+export interface EntryLine {
+  entry: Entry;
+  syncState: SyncState;
+  party?: Party;
+  photos: number;
+}
+
+export async function entryLines(
+  tx: Transaction,
+  ids: readonly string[],
+): Promise<EntryLine[]> {
+  const [stored, photos] = await Promise.all([
+    getListed(
+      tx,
+      ids.map(id => ({ collection: 'entries', id })),
+    ),
+    tx.getMany<string[]>(ids.map(tx.keys.photos)),
+  ]);
+  const partyIds = [
+    ...new Set(stored.flatMap(({ record }) => record.partyId ?? [])),
+  ];
+  const parties = new Map(
+    (await getManyStored(tx, 'parties', partyIds)).map(party => [
+      party?.record.id,
+      party?.record,
+    ]),
+  );
+  return stored.map(({ record, syncState }, index) => ({
+    entry: record,
+    syncState,
+    party: parties.get(record.partyId),
+    photos: photos[index]?.length ?? 0,
+  }));
+}
+
+/** An entry's photos, in the order in which they were added. */
+export async function listAttachments(
+  tx: Transaction,
+  entryId: string,
+): Promise<Attachment[]> {
+  const ids = (await tx.get<string[]>(tx.keys.photos(entryId))) ?? [];
+  const stored = await getListed(
+    tx,
+    ids.map(id => ({ collection: 'attachments', id })),
+  );
+  return stored
+    .map(({ record }) => record)
+    .sort((a, b) => a.createdAt - b.createdAt);
+}
+
+/** The versions that this phone held before the present one, oldest first. */
+export async function earlierVersions(
+  tx: Transaction,
+  entryId: string,
+): Promise<Entry[]> {
+  return (await tx.get<Entry[]>(tx.keys.versions(entryId))) ?? [];
+}
+
+/** The entries that are accounts' opening balances, oldest first. */
+export async function accountOpenings(tx: Transaction): Promise<Entry[]> {
+  const lines = await entryLines(tx, (await getTotals(tx)).openingIds);
+  return lines
+    .map(({ entry }) => entry)
+    .sort((a, b) => a.createdAt - b.createdAt);
+}

@@ -1,0 +1,213 @@
+import fc from 'fast-check';
+import {
+  cashPage,
+  cashSummary,
+  ledgerPage,
+  listParties,
+  moveToBin,
+  openBillsPage,
+  queueLength,
+  restoreFromBin,
+  saveEntry,
+  saveParty,
+} from '../../../src/database';
+import { nextDue, overdueMinor } from '../../../src/domain/bills';
+import { addDays, ALL_TIME } from '../../../src/domain/days';
+import { allLines, openShop, TODAY } from '../support/books';
+import { NaiveBook } from '../support/naiveBook';
+
+const PARTIES = { ram: 'customer', sita: 'customer', mill: 'supplier' };
+const SCOPES = [
+  ['cash', ['cash', 'safe']],
+  [{ accountId: 'bank' }, ['bank']],
+  ['all', ['cash', 'safe', 'bank', 'upi']],
+];
+const PERIODS = [
+  ALL_TIME,
+  { from: '2026-12-01', to: '2026-12-31' },
+  { from: '2026-11-12', to: '2027-01-03' },
+];
+
+const pick = fc.constantFrom;
+const partyId = pick('ram', 'ram', 'ram', 'sita', 'mill');
+const id = fc.nat(300).map(number => `e${number}`);
+const details = fc.oneof(
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      kind: pick('credit'),
+      partyId,
+      reason: pick(undefined, undefined, 'opening', 'loan', 'refund'),
+      dueIn: pick(undefined, 0, 7, 45),
+    }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      kind: pick('payment'),
+      partyId,
+      reason: pick(
+        undefined,
+        undefined,
+        undefined,
+        'opening',
+        'discount',
+        'return',
+        'write_off',
+      ),
+    }),
+  },
+  fc.record({
+    kind: pick('cash_in'),
+    reason: pick(undefined, 'opening', 'count'),
+  }),
+  fc.record({ kind: pick('cash_out'), reason: pick(undefined, 'count') }),
+  fc.record({ kind: pick('expense'), categoryId: pick('rent', 'utilities') }),
+  fc.record({
+    kind: pick('transfer'),
+    accountId: pick('cash', 'upi'),
+    toAccountId: pick('safe', 'bank'),
+  }),
+);
+const entry = fc
+  .tuple(
+    fc.record({
+      id,
+      accountId: pick('cash', 'safe', 'bank'),
+      amountMinor: fc.oneof(pick(5000), fc.integer({ min: 1, max: 90_000 })),
+    }),
+    fc.nat(70),
+    details,
+  )
+  .map(([common, daysAgo, { dueIn, ...rest }]) => {
+    const date = addDays(TODAY, -daysAgo);
+    return {
+      ...common,
+      ...rest,
+      date,
+      dueDate: dueIn === undefined ? undefined : addDays(date, dueIn),
+    };
+  });
+const step = fc.oneof(
+  { weight: 30, arbitrary: fc.record({ op: pick('save'), entry }) },
+  { weight: 10, arbitrary: fc.record({ op: pick('delete', 'restore'), id }) },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      op: pick('deleteParty', 'restoreParty', 'restoreParty', 'restoreParty'),
+      id: partyId,
+    }),
+  },
+);
+const mishap = pick(
+  ...Array(30).fill('none'),
+  'full disk',
+  'full disk',
+  'restart',
+  'check',
+);
+
+function apply(tx, { op, id: target, entry: input }) {
+  if (op === 'save') return saveEntry(tx, input);
+  return (op.startsWith('delete') ? moveToBin : restoreFromBin)(
+    tx,
+    op.endsWith('Party') ? 'parties' : 'entries',
+    target,
+  );
+}
+
+async function expectSame(book, model) {
+  const parties = await book.read(listParties);
+  expect(parties.map(party => party.id).sort()).toEqual(
+    Object.keys(PARTIES)
+      .filter(each => !model.binned.has(each))
+      .sort(),
+  );
+  for (const party of parties) {
+    const standing = {
+      balance: party.balanceMinor,
+      overdue: overdueMinor(party, TODAY),
+      nextDue: nextDue(party),
+      unpaidSince: party.unpaidSince,
+    };
+    expect(standing).toEqual(model.standing(party.id, TODAY));
+    const ledger = model.ledger(party.id);
+    const lines = await allLines(book, (tx, page) =>
+      ledgerPage(tx, party.id, { period: ALL_TIME }, page),
+    );
+    expect(
+      lines.map(line => [line.entry.id, line.balanceMinor, line.leftMinor]),
+    ).toEqual(ledger.map(line => [line.id, line.balance, line.left]).reverse());
+    const bills = await allLines(
+      book,
+      (tx, page) => openBillsPage(tx, party.id, page),
+      4,
+    );
+    expect(bills.map(line => [line.entry.id, line.leftMinor])).toEqual(
+      ledger.filter(line => line.left).map(line => [line.id, line.left]),
+    );
+  }
+  for (const [scope, accounts] of SCOPES) {
+    for (const period of PERIODS) {
+      expect(
+        await book.read(tx => cashSummary(tx, scope, period)),
+      ).toMatchObject(model.summary(accounts, period));
+      const expected = model
+        .cashbook(accounts)
+        .filter(({ date }) => date >= period.from && date <= period.to)
+        .map(line => `${line.id} ${line.effect} ${line.balance}`);
+      for (const oldestFirst of [true, false]) {
+        const lines = await allLines(book, (tx, page) =>
+          cashPage(tx, { scope, period, oldestFirst }, page),
+        );
+        expect(
+          (oldestFirst ? lines : lines.reverse()).map(
+            line => `${line.entry.id} ${line.effectMinor} ${line.balanceMinor}`,
+          ),
+        ).toEqual(expected);
+      }
+    }
+  }
+  expect(await book.read(tx => queueLength(tx, 'unsent'))).toBe(
+    Object.values(await book.recordIds()).flat().length,
+  );
+}
+
+test('the database agrees with a naive book through edits, deletes, failed writes, restarts and a rebuild', async () => {
+  const steps = fc.noBias(
+    fc.array(fc.tuple(step, mishap), { maxLength: 400, size: 'max' }),
+  );
+  const property = fc.asyncProperty(steps, async run => {
+    const { storage, reopen } = await openShop();
+    let book = await reopen();
+    await book.write(tx =>
+      saveParty(tx, { id: 'sita', type: 'customer', name: 'Sita' }),
+    );
+    const model = new NaiveBook(PARTIES);
+
+    for (const [next, trouble] of run) {
+      storage.writesLeft = trouble === 'full disk' ? 0 : Infinity;
+      const change = model.plan(next);
+      const outcome = await book
+        .write(tx => apply(tx, next))
+        .then(
+          () => 'saved',
+          error => error.name,
+        );
+      expect(
+        change ? ['saved', trouble === 'full disk' && 'Error'] : ['Refusal'],
+      ).toContain(outcome);
+      if (outcome === 'saved') change();
+      if (trouble === 'restart') book = await reopen();
+      // With writes failing, a check cannot hide a fault by rebuilding.
+      storage.writesLeft = 0;
+      if (trouble === 'check') await expectSame(book, model);
+    }
+    await expectSame(book, model);
+    expect(storage.values.has('b1/stale')).toBe(false);
+    storage.writesLeft = Infinity;
+    await book.rebuild();
+    await expectSame(book, model);
+  });
+  await fc.assert(property, { seed: 2027, numRuns: 25, endOnFailure: true });
+});

@@ -1,0 +1,65 @@
+import fc from 'fast-check';
+import { MemoryStorage } from '../../../dev/memoryStorage';
+import { Book } from '../../../src/database';
+import { SortedList } from '../../../src/database/sortedList';
+
+const listIn = tx =>
+  new SortedList(tx, 'list', { keyLength: 1, measure: row => [row[1]] }, 3);
+const total = rows => rows.reduce((sum, row) => sum + row[1], 0);
+const key = fc.nat(80);
+
+test('a list with tiny pages behaves as a sorted array', async () => {
+  const toggles = fc.array(fc.tuple(key, fc.nat(9)), {
+    maxLength: 200,
+    size: 'max',
+  });
+  const property = fc.asyncProperty(
+    toggles,
+    key,
+    key,
+    fc.nat(30),
+    async (changes, low, high, limit) => {
+      const book = await Book.open(new MemoryStorage());
+      let rows = [];
+      for (const row of changes) {
+        const others = rows.filter(other => other[0] !== row[0]);
+        const isNew = others.length === rows.length;
+        await book.write(tx =>
+          isNew ? listIn(tx).insert(row) : listIn(tx).remove(row),
+        );
+        rows = isNew ? [...rows, row].sort((a, b) => a[0] - b[0]) : others;
+      }
+
+      await book.write(async tx => {
+        const list = listIn(tx);
+        const between = rows.filter(row => row[0] > low && row[0] < high);
+        expect(await list.range()).toEqual(rows);
+        expect(
+          await list.range({ above: [low], below: [high], limit }),
+        ).toEqual(between.slice(0, limit));
+        expect(
+          await list.range({
+            above: [low],
+            below: [high],
+            limit,
+            descending: true,
+          }),
+        ).toEqual(between.reverse().slice(0, limit));
+        expect((await list.sums([high]))[0] ?? 0).toBe(
+          total(rows.filter(row => row[0] < high)),
+        );
+        const spanned = (await list.spanning(0, low, high)).flatMap(
+          ({ row, part }) => Array(part).fill(row[0]),
+        );
+        expect(spanned).toEqual(
+          rows.flatMap(row => Array(row[1]).fill(row[0])).slice(low, high),
+        );
+
+        for (const row of rows) await list.remove(row);
+        await list.insert([5, 1]);
+        expect(await list.range()).toEqual([[5, 1]]);
+      });
+    },
+  );
+  await fc.assert(property, { seed: 7, numRuns: 80 });
+});

@@ -1,0 +1,118 @@
+const sum = numbers => numbers.reduce((a, b) => a + b, 0);
+
+/** The bookkeeping rules over a plain array. It shares no code with the app. */
+export class NaiveBook {
+  entries = [];
+
+  constructor(partyTypes) {
+    this.partyTypes = partyTypes;
+    this.binned = new Set();
+  }
+
+  find(id) {
+    return this.entries.find(entry => entry.id === id);
+  }
+
+  /** Gives the change to make, or nothing if the step is refused. */
+  plan({ op, id, entry }) {
+    const old = this.find(id ?? entry.id);
+    const of = partyId => this.entries.filter(each => each.partyId === partyId);
+    if (op === 'deleteParty') {
+      return () => {
+        this.binned.add(id);
+        of(id).forEach(each => (each.gone ??= 'withParty'));
+      };
+    }
+    if (op === 'restoreParty') {
+      return () => {
+        this.binned.delete(id);
+        of(id).forEach(each => each.gone === 'withParty' && delete each.gone);
+      };
+    }
+    if (op === 'save') {
+      if (old?.gone || this.binned.has(entry.partyId)) return undefined;
+      return () =>
+        (this.entries[old ? this.entries.indexOf(old) : this.entries.length] = {
+          ...entry,
+        });
+    }
+    if (!old || this.binned.has(old.partyId)) return undefined;
+    return () => (old.gone = op === 'delete' ? 'alone' : undefined);
+  }
+
+  live() {
+    return this.entries
+      .filter(entry => !entry.gone)
+      .sort((a, b) => a.date.localeCompare(b.date));
+  }
+
+  moved({ kind, reason, partyId, amountMinor }) {
+    const side = this.partyTypes[partyId] === 'customer' ? 1 : -1;
+    if (kind === 'credit')
+      return ['loan', 'refund'].includes(reason) ? -side * amountMinor : 0;
+    if (kind === 'payment') return reason ? 0 : side * amountMinor;
+    return kind === 'cash_in' ? amountMinor : -amountMinor;
+  }
+
+  ledger(partyId) {
+    const entries = this.live().filter(entry => entry.partyId === partyId);
+    let unspent = sum(
+      entries
+        .filter(({ kind }) => kind === 'payment')
+        .map(entry => entry.amountMinor),
+    );
+    let balance = 0;
+    return entries.map(entry => {
+      const credit = entry.kind === 'credit' ? entry.amountMinor : 0;
+      const covered = Math.min(unspent, credit);
+      unspent -= covered;
+      balance += credit || -entry.amountMinor;
+      return { ...entry, balance, left: credit - covered };
+    });
+  }
+
+  standing(partyId, today) {
+    const ledger = this.ledger(partyId);
+    const open = ledger.filter(({ left }) => left > 0);
+    const paid = ledger.findLast(
+      ({ kind, reason }) => kind === 'payment' && !reason,
+    );
+    return {
+      balance: ledger.at(-1)?.balance ?? 0,
+      overdue: sum(
+        open.filter(({ dueDate }) => dueDate < today).map(({ left }) => left),
+      ),
+      nextDue: open.map(({ dueDate }) => dueDate).sort()[0],
+      unpaidSince: open[0] && [open[0].date, paid?.date ?? ''].sort()[1],
+    };
+  }
+
+  cashbook(accounts) {
+    let balance = 0;
+    return this.live().flatMap(entry => {
+      const [own, other] = [
+        accounts.includes(entry.accountId),
+        accounts.includes(entry.toAccountId),
+      ];
+      if (!this.moved(entry) || !(own || other)) return [];
+      const effect =
+        (own ? this.moved(entry) : 0) + (other ? entry.amountMinor : 0);
+      balance += effect;
+      return [{ ...entry, effect, balance }];
+    });
+  }
+
+  summary(accounts, { from, to }) {
+    const lines = this.cashbook(accounts).filter(({ date }) => date <= to);
+    const opens = ({ date, reason }) => date < from || reason === 'opening';
+    const effects = lines
+      .filter(line => !opens(line))
+      .map(({ effect }) => effect);
+    return {
+      openingMinor: sum(lines.filter(opens).map(({ effect }) => effect)),
+      inMinor: sum(effects.filter(effect => effect > 0)),
+      outMinor: sum(effects.filter(effect => effect < 0).map(Math.abs)),
+      closingMinor: lines.at(-1)?.balance ?? 0,
+    };
+  }
+}
