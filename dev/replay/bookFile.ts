@@ -1,0 +1,23 @@
+import type {
+  AccountInput,
+  BusinessInput,
+  CategoryInput,
+  EntryInput,
+  PartyInput,
+} from '../../src/database';
+import type { Day, Period } from '../../src/domain/days';
+
+export type Step =
+  | { op: 'add' | 'edit'; entry: EntryInput & { amountText?: string } }
+  | { op: 'delete' | 'restore' | 'deleteParty' | 'restoreParty'; id: string };
+
+/** The format is described in docs/development.md. */
+export interface BookFile {
+  business: BusinessInput & { locale?: string };
+  today: Day;
+  accounts?: AccountInput[];
+  categories?: CategoryInput[];
+  parties?: PartyInput[];
+  steps: Step[];
+  statement?: Period & { partyId: string };
+}
