@@ -1,9 +1,201 @@
 rules_version = '2';
 
+// Whatever is not allowed here is denied. Cloud Functions are not bound by these rules.
+// The record checks mirror the schemas in src/domain/records.ts, and a test holds the two together.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /entitlements/{uid} {
-      allow get: if request.auth != null && request.auth.uid == uid;
+      allow get: if isOwner(uid);
+    }
+
+    match /businesses/{uid} {
+      allow get: if isOwner(uid);
+      allow create, update: if isNextEdit(uid, 'business') && isBusiness(request.resource.data);
+
+      match /settings/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isSettings(request.resource.data);
+      }
+      match /accounts/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isAccount(request.resource.data);
+      }
+      match /categories/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isCategory(request.resource.data);
+      }
+      match /parties/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isParty(request.resource.data);
+      }
+      match /entries/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isEntry(request.resource.data);
+      }
+      match /attachments/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isAttachment(request.resource.data);
+      }
+    }
+
+    function isOwner(uid) {
+      return request.auth != null && request.auth.uid == uid;
+    }
+
+    // The writer has seen the stored version, and its clock cannot lock out later edits.
+    function isNextEdit(uid, id) {
+      let edit = request.resource.data;
+      let stored = resource == null ? {'rev': 0, 'updatedAt': 0} : resource.data;
+      return isOwner(uid)
+        && edit.id == id && isId(id) && isId(edit.editId)
+        && edit.serverTime == request.time
+        && edit.rev is int && edit.rev == stored.rev + 1
+        && isBetween(edit.updatedAt, stored.updatedAt, request.time.toMillis() + 300000);
+    }
+
+    function hasOnly(record, fields) {
+      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'editId', 'rev', 'serverTime']));
+    }
+
+    // A record that goes to the bin instead of being deleted.
+    function isKept(record, fields) {
+      return hasOnly(record, fields.concat(['createdAt', 'deleted', 'deletedAt']))
+        && isAtLeast(record.createdAt, 0)
+        && record.deleted is bool
+        && isAtLeast(record.get('deletedAt', 0), 0);
+    }
+
+    function isBusiness(business) {
+      return hasOnly(business, ['createdAt', 'name', 'ownerName', 'phone', 'address', 'upiId', 'currency'])
+        && isAtLeast(business.createdAt, 0)
+        && isName(business.name)
+        && isName(business.ownerName)
+        && isCurrency(business.currency)
+        && isNote(business.get('address', ''))
+        && (!('phone' in business) || isPhone(business.phone))
+        && (!('upiId' in business) || business.upiId.matches('[\\w.-]{2,64}@[A-Za-z][A-Za-z0-9.]{1,34}'));
+    }
+
+    function isSettings(settings) {
+      return hasOnly(settings, ['reminderLanguage', 'reminderTone'])
+        && settings.id == 'book'
+        && settings.reminderLanguage in ['en', 'hi']
+        && settings.reminderTone in ['gentle', 'firm'];
+    }
+
+    function isAccount(account) {
+      return isKept(account, ['name', 'kind', 'isDefaultCash', 'archived'])
+        && isName(account.name)
+        && account.kind in ['cash', 'bank', 'upi', 'card', 'other']
+        && account.isDefaultCash is bool
+        && account.archived is bool;
+    }
+
+    function isCategory(category) {
+      return isKept(category, ['name', 'builtIn', 'archived'])
+        && isName(category.name)
+        && category.builtIn is bool
+        && category.archived is bool;
+    }
+
+    function isParty(party) {
+      return isKept(party, ['type', 'name', 'phone', 'notes', 'creditLimitMinor', 'creditDays', 'archived'])
+        && isPartyType(party.type)
+        && isName(party.name)
+        && (!('phone' in party) || isPhone(party.phone))
+        && isNote(party.get('notes', ''))
+        && isAtLeast(party.get('creditLimitMinor', 1), 1)
+        && isBetween(party.get('creditDays', 0), 0, 365)
+        && party.archived is bool;
+    }
+
+    function isEntry(entry) {
+      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note']))
+        && isCurrency(entry.currency)
+        && isBetween(entry.amountMinor, 1, maxAmountMinor(entry.currency))
+        && isId(entry.accountId)
+        && isDay(entry.date)
+        && isNote(entry.note)
+        && (!('reason' in entry) || entry.reason in reasonsOfKind(entry.kind))
+        && (!('dueDate' in entry) || (isDay(entry.dueDate) && entry.dueDate >= entry.date))
+        && (!(entry.kind in ['credit', 'payment']) || (isId(entry.partyId) && isPartyType(entry.partyType)))
+        && (entry.kind != 'transfer' || (isId(entry.toAccountId) && entry.toAccountId != entry.accountId))
+        && ('categoryId' in entry ? isId(entry.categoryId) : entry.kind != 'expense');
+    }
+
+    // An unknown kind is an error here, and an error denies.
+    function fieldsOfKind(kind) {
+      return {
+        'credit': ['reason', 'partyId', 'partyType', 'dueDate'],
+        'payment': ['reason', 'partyId', 'partyType'],
+        'cash_in': ['reason'],
+        'cash_out': ['reason', 'categoryId'],
+        'expense': ['categoryId'],
+        'transfer': ['toAccountId']
+      }[kind];
+    }
+
+    function reasonsOfKind(kind) {
+      return {
+        'credit': ['opening', 'loan', 'refund'],
+        'payment': ['opening', 'discount', 'return', 'write_off'],
+        'cash_in': ['opening', 'count'],
+        'cash_out': ['count']
+      }[kind];
+    }
+
+    function isAttachment(attachment) {
+      return isKept(attachment, ['entryId', 'mime', 'sizeBytes', 'remoteKey'])
+        && isId(attachment.entryId)
+        && attachment.mime == 'image/jpeg'
+        && isBetween(attachment.sizeBytes, 1, 2000000)
+        && (!('remoteKey' in attachment) || attachment.remoteKey.matches('(?s).{1,500}'));
+    }
+
+    function isBetween(value, lowest, highest) {
+      return value is int && value >= lowest && value <= highest;
+    }
+
+    // Up to the largest whole number that JavaScript holds exactly.
+    function isAtLeast(value, lowest) {
+      return isBetween(value, lowest, 9007199254740991);
+    }
+
+    function isId(value) {
+      return value.matches('[A-Za-z0-9][\\w-]{0,63}');
+    }
+
+    // A pattern counts whole characters, as the schemas do: an emoji is one.
+    function isName(value) {
+      return value.matches('.{1,60}') && !value.matches('\\s*');
+    }
+
+    function isNote(value) {
+      return value.matches('(?s).{0,200}');
+    }
+
+    function isPhone(value) {
+      return value.size() <= 30 && value.matches('\\(?\\+?([ ().-]*\\d){4,15}');
+    }
+
+    function isPartyType(value) {
+      return value in ['customer', 'supplier'];
+    }
+
+    // A real day from 2000 to 2099: the 1st to the 28th, the 29th and 30th, the 31st, or a leap day.
+    function isDay(value) {
+      return value.matches('20\\d\\d-((0[1-9]|1[0-2])-(0[1-9]|1\\d|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)|20([02468][048]|[13579][26])-02-29');
+    }
+
+    function isCurrency(value) {
+      return value.matches('AED|AFN|ALL|AMD|ANG|AOA|ARS|AUD|AWG|AZN|BAM|BBD|BDT|BGN|BHD|BIF|BMD|BND|BOB|BOV|BRL|BSD|BTN|BWP|BYN|BZD|CAD|CDF|CHE|CHF|CHW|CLP|CNY|COP|COU|CRC|CUC|CUP|CVE|CZK|DJF|DKK|DOP|DZD|EGP|ERN|ETB|EUR|FJD|FKP|GBP|GEL|GHS|GIP|GMD|GNF|GTQ|GYD|HKD|HNL|HTG|HUF|IDR|ILS|INR|IQD|IRR|ISK|JMD|JOD|JPY|KES|KGS|KHR|KMF|KPW|KRW|KWD|KYD|KZT|LAK|LBP|LKR|LRD|LSL|LYD|MAD|MDL|MGA|MKD|MMK|MNT|MOP|MRU|MUR|MVR|MWK|MXN|MXV|MYR|MZN|NAD|NGN|NIO|NOK|NPR|NZD|OMR|PAB|PEN|PGK|PHP|PKR|PLN|PYG|QAR|RON|RSD|RUB|RWF|SAR|SBD|SCR|SDG|SEK|SGD|SHP|SOS|SRD|SSP|STN|SVC|SYP|SZL|THB|TJS|TMT|TND|TOP|TRY|TTD|TWD|TZS|UAH|UGX|USD|UYI|UYU|UZS|VES|VND|VUV|WST|XAF|XCD|XOF|XPF|XSU|XUA|YER|ZAR|ZMW');
+    }
+
+    // 99,999,999.99 in a currency with no, three or two decimals.
+    function maxAmountMinor(currency) {
+      return currency.matches('BIF|CLP|DJF|GNF|ISK|JPY|KMF|KRW|PYG|RWF|UGX|UYI|VND|VUV|XAF|XOF|XPF|XSU|XUA') ? 99999999
+        : currency.matches('BHD|IQD|JOD|KWD|LYD|OMR|TND') ? 99999999990
+        : 9999999999;
     }
   }
 }

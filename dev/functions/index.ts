@@ -1,3 +1,6 @@
-import { syncFunctions } from '../../functions/src/sync';
+import { createFunctions } from '../../functions/src/createFunctions';
+import { FakeStore } from '../cloud/fakeStore';
 
-module.exports = syncFunctions();
+const firestore = new URL(`http://${process.env.FIRESTORE_EMULATOR_HOST}`);
+
+module.exports = createFunctions(new FakeStore(Number(firestore.port)));

@@ -9,6 +9,7 @@ import {
   type EmulatorPorts,
   PROJECT_ID,
 } from '../cloud/emulatorAddress';
+import { MissingPrerequisite } from './prerequisites';
 import { ROOT, scratchFolder } from './script';
 
 export const CONFIG_FILE = 'firebase.dev.json';
@@ -81,4 +82,13 @@ export async function privateEmulatorConfig(): Promise<EmulatorConfig> {
     functions: functions.port,
   };
   return { folder, ports, env: await envFor(ports) };
+}
+
+/** In a test, the ports of the emulators that were started for it. */
+export function runningEmulatorPorts(): EmulatorPorts {
+  const ports = process.env.EMULATOR_PORTS;
+  if (ports) return JSON.parse(ports);
+  throw new MissingPrerequisite(
+    'These tests need the emulators: run them with `npm test -- PATH` or `npm run e2e`.',
+  );
 }

@@ -5,6 +5,7 @@ import {
   onCall,
 } from 'firebase-functions/https';
 import { z } from 'zod';
+import { FUNCTIONS_REGION } from '../../src/domain/region';
 
 export type Callable = CallableFunction<unknown, unknown>;
 
@@ -26,7 +27,7 @@ export function signedInCallable<Input>(
   handle: (input: Input, caller: Caller) => unknown,
   options: CallableOptions = {},
 ): Callable {
-  return onCall(options, ({ auth, data }) => {
+  return onCall({ region: FUNCTIONS_REGION, ...options }, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
     const input = schema.safeParse(data);
     if (!input.success)

@@ -23,3 +23,23 @@ export function tierAt(entitlement: Entitlement | null, timeMs: number): Tier {
     ? entitlement.plan
     : 'free';
 }
+
+/** Of an account's subscriptions, the one that gives the most. An old or refunded one never hides a paid one. */
+export function bestOf(entitlements: Entitlement[]): Entitlement | null {
+  const paidUntilMs = ({ state, expiresAtMs }: Entitlement) =>
+    state === 'refunded' ? 0 : expiresAtMs;
+  return (
+    [...entitlements].sort((a, b) => paidUntilMs(b) - paidUntilMs(a))[0] ?? null
+  );
+}
+
+/** The server's answer about an account's plan, with the server's own time to judge it by. */
+export const planStatusSchema = z.object({
+  entitlement: entitlementSchema.nullable(),
+  nowMs: z.int(),
+});
+
+export type PlanStatus = z.output<typeof planStatusSchema>;
+
+/** Why the server turns down a request about plans. */
+export type PlanRefusal = 'noVerifier' | 'receiptInvalid' | 'receiptTaken';

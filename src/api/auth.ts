@@ -1,0 +1,82 @@
+import type { User } from 'firebase/auth';
+import type { Credentials } from '../domain/credentials';
+import type { LoadFirebase } from '../services/cloudServices';
+import { request } from './request';
+
+export interface CloudUser {
+  uid: string;
+  email: string;
+}
+
+/** An account whose password was just given. Nobody is signed in until it goes to `startSession`. */
+export type ProvenUser = User;
+
+export function checkPassword(
+  load: LoadFirebase,
+  { email, password }: Credentials,
+  signal?: AbortSignal,
+): Promise<ProvenUser> {
+  return request(
+    load,
+    async ({ trialAuth }) => {
+      const { signInWithEmailAndPassword } = await import('firebase/auth');
+      return (await signInWithEmailAndPassword(trialAuth, email, password))
+        .user;
+    },
+    { signal },
+  );
+}
+
+export function createAccount(
+  load: LoadFirebase,
+  { email, password }: Credentials,
+  signal?: AbortSignal,
+): Promise<ProvenUser> {
+  return request(
+    load,
+    async ({ trialAuth }) => {
+      const { createUserWithEmailAndPassword } = await import('firebase/auth');
+      return (await createUserWithEmailAndPassword(trialAuth, email, password))
+        .user;
+    },
+    { signal },
+  );
+}
+
+export function sendPasswordReset(
+  load: LoadFirebase,
+  { email, language }: { email: string; language: string },
+  signal?: AbortSignal,
+): Promise<void> {
+  return request(
+    load,
+    async ({ trialAuth }) => {
+      const { sendPasswordResetEmail } = await import('firebase/auth');
+      trialAuth.languageCode = language;
+      await sendPasswordResetEmail(trialAuth, email);
+    },
+    { signal },
+  );
+}
+
+/** Needs no network. The session is stored, and outlasts a restart. */
+export async function startSession(
+  load: LoadFirebase,
+  user: ProvenUser,
+): Promise<CloudUser> {
+  const { updateCurrentUser } = await import('firebase/auth');
+  await updateCurrentUser((await load()).auth, user);
+  return { uid: user.uid, email: user.email ?? '' };
+}
+
+export async function endSession(load: LoadFirebase): Promise<void> {
+  await (await load()).auth.signOut();
+}
+
+/** Tells whose session Firebase holds, now and at each change. Gives a function that stops it. */
+export async function watchSession(
+  load: LoadFirebase,
+  listener: (uid: string | undefined) => void,
+): Promise<() => void> {
+  return (await load()).auth.onAuthStateChanged(user => listener(user?.uid));
+}

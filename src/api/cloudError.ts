@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+export type CloudErrorKind =
+  /** No answer came. The request may have been carried out all the same. */
+  | 'unreachable'
+  /** The server said no, and will say so again. */
+  | 'refused'
+  | 'signedOut'
+  /** The caller gave up. */
+  | 'cancelled'
+  /** A fault on either side. Worth a crash report and a later try. */
+  | 'failed';
+
+const KINDS: [CloudErrorKind, RegExp][] = [
+  [
+    'unreachable',
+    // Firestore Lite calls a failed fetch `unknown`.
+    /^(auth\/(network-request-failed|timeout)|(functions\/)?(unavailable|deadline-exceeded)|unknown)$/,
+  ],
+  [
+    'signedOut',
+    /^(auth\/(user-token-expired|invalid-user-token)|(functions\/)?unauthenticated)$/,
+  ],
+  [
+    'refused',
+    /^(auth\/(?!internal-error).+|(functions\/)?(permission-denied|invalid-argument|failed-precondition|not-found|already-exists|out-of-range))$/,
+  ],
+];
+
+const sdkErrorSchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  details: z.object({ reason: z.string() }).optional().catch(undefined),
+});
+
+/** The one error that src/api rejects with. */
+export class CloudError extends Error {
+  readonly kind: CloudErrorKind;
+  /** The SDK's code, such as `permission-denied`, `functions/not-found` or `auth/weak-password`. */
+  readonly code?: string;
+  /** What a function gave as `{ reason }` in its error's details. */
+  readonly reason?: string;
+
+  constructor(kind: CloudErrorKind, cause?: unknown) {
+    super(cause instanceof Error ? `${kind}: ${cause.message}` : kind, {
+      cause,
+    });
+    const sdkError = sdkErrorSchema.safeParse(cause).data;
+    this.name = 'CloudError';
+    this.kind = kind;
+    this.code = sdkError?.code;
+    this.reason = sdkError?.details?.reason;
+  }
+}
+
+function kindOf(error: unknown): CloudErrorKind {
+  const { code = '', message = '' } =
+    sdkErrorSchema.safeParse(error).data ?? {};
+  // A failed fetch and a crashed function share a code. The message ends with the HTTP status.
+  if (code === 'functions/internal' && message.endsWith('[0]'))
+    return 'unreachable';
+  return KINDS.find(([, codes]) => codes.test(code))?.[0] ?? 'failed';
+}
+
+export function asCloudError(error: unknown): CloudError {
+  return error instanceof CloudError
+    ? error
+    : new CloudError(kindOf(error), error);
+}

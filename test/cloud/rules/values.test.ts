@@ -1,0 +1,205 @@
+import { writeBatch } from 'firebase/firestore';
+import { BUILT_IN_CATEGORIES, MAIN_CASH } from '../../../src/domain/builtIns';
+import { CURRENCIES } from '../../../src/domain/currencies';
+import { daysOf } from '../../../src/domain/days';
+import { newId } from '../../../src/domain/ids';
+import { maxAmountMinor } from '../../../src/domain/money';
+import {
+  ACCOUNT_KINDS,
+  COLLECTIONS,
+  ENTRY_KINDS,
+  isPartyKind,
+  LANGUAGES,
+  MAX_CREDIT_DAYS,
+  MAX_NAME,
+  MAX_NOTE,
+  MAX_PHOTO_BYTES,
+  PARTY_TYPES,
+  REASONS_BY_KIND,
+  SCHEMAS,
+} from '../../../src/domain/records';
+import {
+  allowed,
+  documentOf,
+  newOwner,
+  RECORDS,
+  withoutUndefined,
+} from './support';
+
+const BATCH = 20;
+
+const aroundLength = limit =>
+  ['a', 'क', '😀'].flatMap(letter => [
+    letter.repeat(limit),
+    letter.repeat(limit + 1),
+  ]);
+const names = ['', '  ', ...aroundLength(MAX_NAME)];
+const notes = ['', 'two\nlines', ...aroundLength(MAX_NOTE)];
+const ids = ['', 'a/b', '-a', 'a'.repeat(64), 'a'.repeat(65)];
+const days = [
+  '1999-12-31',
+  '2000-02-29',
+  '2026-03-09',
+  '2026-03-10',
+  '2027-02-29',
+  '2028-02-30',
+  '2027-04-31',
+  '2027-13-01',
+  '2027-1-1',
+  '2100-01-01',
+];
+
+const ANY_TYPE = [undefined, null, 'x', -1, 0, 1.5, true, ['x']];
+const EDGES = {
+  name: names,
+  ownerName: names,
+  note: notes,
+  notes,
+  address: notes,
+  editId: ids,
+  partyId: ids,
+  accountId: ids,
+  entryId: ids,
+  date: days,
+  dueDate: days,
+  phone: [
+    '123',
+    '1234',
+    '1'.repeat(15),
+    '1'.repeat(16),
+    `1${'-'.repeat(27)}234`,
+  ],
+  upiId: ['ab@cd', 'a@bank', 'asha@1bank', 'asha@bank&am=1'],
+  currency: ['JPY', 'inr', 'XXY', 'INRINR'],
+  kind: ACCOUNT_KINDS,
+  type: PARTY_TYPES,
+  partyType: PARTY_TYPES,
+  reminderLanguage: LANGUAGES,
+  reminderTone: ['firm'],
+  creditDays: [MAX_CREDIT_DAYS, MAX_CREDIT_DAYS + 1],
+  creditLimitMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],
+  mime: ['image/png'],
+  sizeBytes: [MAX_PHOTO_BYTES, MAX_PHOTO_BYTES + 1],
+  remoteKey: ['', ...aroundLength(500)],
+};
+
+/** The changes to a valid record on which the rules and the record's schema disagree. */
+async function disagreements(name, valid, changes) {
+  const { put } = newOwner();
+  const found = [];
+  let rev = 1;
+  for (const change of [{}, ...changes]) {
+    const record = withoutUndefined({ ...valid, ...change });
+    const schema = SCHEMAS[name].safeParse(record);
+    const rules = await allowed(
+      put(name, { ...(schema.data ?? record), rev }, valid.id),
+    );
+    if (rules) rev++;
+    if (rules !== schema.success) found.push({ change, rules });
+  }
+  expect(rev).toBeGreaterThan(1);
+  return found;
+}
+
+function entryOf(kind) {
+  const { reason, dueDate, partyId, partyType, ...plain } = RECORDS.entries;
+  return {
+    ...plain,
+    kind,
+    ...(isPartyKind(kind) && { partyId, partyType }),
+    ...(kind === 'expense' && { categoryId: 'rent' }),
+    ...(kind === 'transfer' && { toAccountId: 'bank' }),
+  };
+}
+
+async function passInBatches(name, records) {
+  const { db, refTo } = newOwner();
+  for (let start = 0; start < records.length; start += BATCH) {
+    const batch = writeBatch(db);
+    for (const record of records.slice(start, start + BATCH))
+      batch.set(refTo(name, record.id), documentOf(record));
+    if (!(await allowed(batch.commit()))) return false;
+  }
+  return true;
+}
+
+const variantsOf = (name, changes) =>
+  changes.map(change => ({ ...RECORDS[name], id: newId(), ...change }));
+
+describe('the rules accept just what the schema does', () => {
+  test.each(COLLECTIONS)('in every field of %s', async name => {
+    const changes = Object.keys(SCHEMAS[name].shape)
+      .flatMap(field =>
+        [...ANY_TYPE, ...(EDGES[field] ?? [])].map(value => ({
+          [field]: value,
+        })),
+      )
+      // These two are valid in a record, but not as a later edit of this document.
+      .filter(change => change.id !== 'x' && change.updatedAt !== 0);
+    expect(await disagreements(name, RECORDS[name], changes)).toEqual([]);
+  });
+
+  test.each(ENTRY_KINDS)('in an entry of kind %s', async kind => {
+    const reasons = new Set(Object.values(REASONS_BY_KIND).flat());
+    const changes = [
+      ...[...reasons].map(reason => ({ reason })),
+      ...['partyId', 'toAccountId', 'categoryId'].flatMap(field =>
+        [undefined, 'cash', 'other', 7].map(value => ({ [field]: value })),
+      ),
+      { partyType: undefined },
+      { partyType: 'supplier' },
+      { dueDate: '2026-04-01' },
+    ];
+    expect(await disagreements('entries', entryOf(kind), changes)).toEqual([]);
+  });
+
+  test('at the largest amount of every currency', async () => {
+    const changes = CURRENCIES.flatMap(({ code }) =>
+      [0, 1].map(over => ({
+        currency: code,
+        amountMinor: maxAmountMinor(code) + over,
+      })),
+    );
+    expect(await disagreements('entries', RECORDS.entries, changes)).toEqual(
+      [],
+    );
+  });
+});
+
+test.each(COLLECTIONS)("a record in %s has its document's id", async name => {
+  const record = RECORDS[name];
+  expect(
+    await allowed(
+      newOwner().put(name, { ...record, id: 'another' }, record.id),
+    ),
+  ).toBe(false);
+});
+
+test.each([
+  ['the untouched Cash', 'accounts', [MAIN_CASH]],
+  ['the untouched categories', 'categories', BUILT_IN_CATEGORIES],
+  [
+    'the fullest parties',
+    'parties',
+    variantsOf(
+      'parties',
+      Array(BATCH).fill({
+        name: '😀'.repeat(MAX_NAME),
+        notes: 'क'.repeat(MAX_NOTE),
+      }),
+    ),
+  ],
+  [
+    'the fullest entries, on each day of a leap year',
+    'entries',
+    variantsOf(
+      'entries',
+      daysOf({ from: '2028-01-01', to: '2028-12-31' }).map(date => ({
+        date,
+        note: '😀'.repeat(MAX_NOTE),
+      })),
+    ),
+  ],
+])('batches pass with %s', async (_, name, records) => {
+  expect(await passInBatches(name, records)).toBe(true);
+});
