@@ -1,0 +1,3 @@
+<resources>
+    <color name="navy">#1f3a89</color>
+</resources>
