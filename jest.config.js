@@ -8,6 +8,7 @@ const phonePackages = [
   '@sentry',
   '@bam.tech',
   '@dr.pogodin',
+  'gifted-charts-core',
 ];
 const compile = packages => [`node_modules/(?!(${packages.join('|')}))`];
 
@@ -28,17 +29,34 @@ const onNode = {
   transformIgnorePatterns: compile(esmPackages),
 };
 
+const onPhone = platform => ({
+  displayName: platform,
+  roots: ['<rootDir>/test/phone'],
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '<rootDir>/test/phone/support/nativeModules.js',
+  ],
+  transform: {
+    // Metro handles `import()` itself. Jest needs it turned into `require`.
+    '^.+\\.(js|ts|tsx)$': [
+      'babel-jest',
+      { plugins: ['@babel/plugin-transform-dynamic-import'] },
+    ],
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: compile([...esmPackages, ...phonePackages]),
+});
+
 module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...onNode, displayName: 'unit', roots: ['<rootDir>/test/unit'] },
     { ...onNode, displayName: 'cloud', roots: ['<rootDir>/test/cloud'] },
-    {
-      displayName: 'phone',
-      roots: ['<rootDir>/test/phone'],
-      preset: '@react-native/jest-preset',
-      resolver: 'react-native-reanimated/jest/resolver',
-      transformIgnorePatterns: compile([...esmPackages, ...phonePackages]),
-    },
+    onPhone('android'),
+    onPhone('ios'),
   ],
 };

@@ -2,12 +2,12 @@ import { chromium } from '@playwright/test';
 import type { IncomingMessage } from 'node:http';
 import { json } from 'node:stream/consumers';
 import type { PdfJob } from '../../src/services/files';
-import { chromiumPath } from '../scripts/prerequisites';
+import { chromiumOptions } from '../scripts/browser';
 
 /** Prints the HTML that a phone would hand to its web view. */
 export async function printPdf(request: IncomingMessage): Promise<Uint8Array> {
   const { html, page } = (await json(request)) as PdfJob;
-  const browser = await chromium.launch({ executablePath: chromiumPath() });
+  const browser = await chromium.launch(chromiumOptions());
   try {
     const tab = await browser.newPage({
       javaScriptEnabled: false,

@@ -16,7 +16,7 @@ export interface Biometrics {
   isAvailable(): Promise<boolean>;
   /** Trusts the phone's present fingers and faces. Call it when the owner turns biometric unlock on. */
   enrol(prompt: BiometricPrompt): Promise<boolean>;
-  /** False when cancelled or not recognised, and when a finger or face was added since `enrol`. */
+  /** False when cancelled or not recognised, and on iOS when a finger or face was added since `enrol`. */
   confirm(prompt: BiometricPrompt): Promise<boolean>;
 }
 

@@ -18,6 +18,7 @@ export interface DeviceSettings {
   whatsAppMissing: boolean;
   biometrics: 'absent' | 'pass' | 'fail';
   storageFails: boolean;
+  mediaFails: boolean;
 }
 
 /** What the app has done with the phone since the page loaded. */
@@ -38,6 +39,7 @@ export const useDeviceSettings = create<DeviceSettings>()(
       whatsAppMissing: false,
       biometrics: 'absent',
       storageFails: false,
+      mediaFails: false,
     }),
     { name: 'device-settings' },
   ),

@@ -1,6 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { Services } from '../../../src/services';
 import type { Contacts } from '../../../src/services/contacts';
-import type { DeviceServices } from '../../../src/services/deviceServices';
 import type { AppState, Network } from '../../../src/services/phoneState';
 import {
   STORAGE_NAME,
@@ -12,6 +12,7 @@ import {
   useDeviceSettings,
 } from './controls';
 import { files, pdf, snapshots } from './files';
+import { media } from './media';
 import { photos } from './photos';
 import { appSwitcher, biometrics, secrets } from './privacy';
 import { links, sharing } from './sharing';
@@ -57,7 +58,7 @@ const appState: AppState = {
     }),
 };
 
-export function createBrowserDevice(): DeviceServices {
+export function createBrowserDevice(): Services {
   return {
     storage: createStorage(),
     locale: navigator.language,
@@ -74,5 +75,6 @@ export function createBrowserDevice(): DeviceServices {
     appSwitcher,
     network,
     appState,
+    media,
   };
 }

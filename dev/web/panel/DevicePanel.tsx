@@ -11,6 +11,7 @@ const FAULTS = [
   ['contactsDenied', 'Contacts permission is denied'],
   ['whatsAppMissing', 'WhatsApp is not installed'],
   ['storageFails', 'Storage is full, so writes fail'],
+  ['mediaFails', 'The media store is down'],
 ] as const;
 
 export function DevicePanel(): ReactNode {

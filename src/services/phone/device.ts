@@ -1,0 +1,32 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import type { DeviceServices } from '../deviceServices';
+import { STORAGE_NAME } from '../storage';
+import { contacts } from './contacts';
+import { files, snapshots } from './files';
+import { pdf } from './pdf';
+import { watchAppState, watchNetwork } from './phoneState';
+import { photos } from './photos';
+import { appSwitcher, biometrics, createSecrets } from './privacy';
+import { links, sharing } from './sharing';
+
+export function createPhoneDevice(
+  crashes: DeviceServices['crashes'],
+): DeviceServices {
+  return {
+    storage: createAsyncStorage(STORAGE_NAME),
+    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    crashes,
+    contacts,
+    links,
+    sharing,
+    files,
+    pdf,
+    snapshots,
+    photos,
+    secrets: createSecrets(),
+    biometrics,
+    appSwitcher,
+    network: watchNetwork(),
+    appState: watchAppState(),
+  };
+}

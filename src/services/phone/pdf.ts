@@ -1,0 +1,31 @@
+import { moveFile } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
+import { generatePDF } from 'react-native-html-to-pdf';
+import type { PdfJob, PdfPrinter, ShareableFile } from '../files';
+import { shareable } from './files';
+
+async function print({ name, html, page }: PdfJob): Promise<ShareableFile> {
+  // Android takes its margins from CSS, and iOS from `padding`.
+  const cssMarginPt = Platform.OS === 'android' ? page.marginPt : 0;
+  const { filePath } = await generatePDF({
+    html: `${html}<style>@page{margin:${cssMarginPt}pt}</style>`,
+    width: page.widthPt,
+    height: page.heightPt,
+    padding: page.marginPt,
+    // eslint-disable-next-line no-restricted-syntax -- Paper is white in any theme. Left alone, iOS prints on beige.
+    bgColor: '#ffffff',
+    shouldPrintBackgrounds: true,
+  });
+  return shareable(name, 'application/pdf', path => moveFile(filePath, path));
+}
+
+let lastJob: Promise<unknown> = Promise.resolve();
+
+/** One job at a time: Android refuses a second, and iOS would never answer the first. */
+export const pdf: PdfPrinter = {
+  print(job) {
+    const printed = lastJob.then(() => print(job));
+    lastJob = Promise.allSettled([printed]);
+    return printed;
+  },
+};

@@ -1,0 +1,86 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { NativeModules, Platform, Settings } from 'react-native';
+import {
+  ACCESS_CONTROL,
+  ACCESSIBLE,
+  getGenericPassword,
+  getSupportedBiometryType,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+import { newId } from '../../domain/ids';
+import type {
+  AppSwitcher,
+  BiometricPrompt,
+  Biometrics,
+  Secrets,
+} from '../privacy';
+
+async function readInstallId(): Promise<string> {
+  const install = createAsyncStorage('install');
+  const known = await install.getItem('id');
+  if (known) return known;
+  const id = newId();
+  await install.setItem('id', id);
+  return id;
+}
+
+/** iOS keeps the keychain of a deleted app. Secrets belong to one install, or its PIN would lock the next. */
+export function createSecrets(): Secrets {
+  let installId: Promise<string> | undefined;
+  const item = async (name: string) => {
+    installId ??= readInstallId().catch(error => {
+      installId = undefined;
+      throw error;
+    });
+    return { service: `${await installId}.${name}` };
+  };
+  return {
+    async get(name) {
+      const found = await getGenericPassword(await item(name));
+      return found ? found.password : undefined;
+    },
+    async set(name, value) {
+      await setGenericPassword(name, value, await item(name));
+    },
+    async remove(name) {
+      await resetGenericPassword(await item(name));
+    },
+  };
+}
+
+/** An item that only a finger or a face can read. Being able to read it is the proof. */
+const guardedItem = (authenticationPrompt: BiometricPrompt) => ({
+  service: 'biometric-unlock',
+  accessControl: ACCESS_CONTROL.BIOMETRY_CURRENT_SET,
+  accessible: ACCESSIBLE.WHEN_PASSCODE_SET_THIS_DEVICE_ONLY,
+  storage: STORAGE_TYPE.AES_GCM,
+  authenticationPrompt,
+});
+
+/** The keychain rejects on a cancel, a lockout and a stranger's finger alike. */
+const passed = (attempt: Promise<unknown>): Promise<boolean> =>
+  attempt.then(Boolean, () => false);
+
+export const biometrics: Biometrics = {
+  isAvailable: () => passed(getSupportedBiometryType()),
+  async enrol(prompt) {
+    const item = guardedItem(prompt);
+    // On Android this also drops a key that a change of screen lock has voided.
+    await resetGenericPassword(item);
+    if (!(await passed(setGenericPassword('owner', newId(), item))))
+      return false;
+    // Android asks for the finger on writing, and iOS only on reading.
+    return Platform.OS === 'android' || biometrics.confirm(prompt);
+  },
+  confirm: prompt => passed(getGenericPassword(guardedItem(prompt))),
+};
+
+/** The system takes its picture before JavaScript could draw a cover. See AppSwitcherModule.kt and AppDelegate.swift. */
+export const appSwitcher: AppSwitcher = {
+  setHidden(hidden) {
+    if (Platform.OS === 'android') NativeModules.AppSwitcher.setHidden(hidden);
+    else Settings.set({ hiddenInAppSwitcher: hidden });
+  },
+};
