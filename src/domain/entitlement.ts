@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { DAY_MS } from './days';
 import type { Tier } from './limits';
 
 export const PLAN_IDS = ['monthly', 'yearly'] as const;
@@ -43,3 +44,21 @@ export type PlanStatus = z.output<typeof planStatusSchema>;
 
 /** Why the server turns down a request about plans. */
 export type PlanRefusal = 'noVerifier' | 'receiptInvalid' | 'receiptTaken';
+
+const NOTICE_MS = 7 * DAY_MS;
+
+/** `lapsed`: its renewal was due, and the phone has not heard of one. */
+export type Standing =
+  'renewing' | 'cancelled' | 'ending' | 'lapsed' | 'ended' | 'refunded';
+
+export function standingAt(entitlement: Entitlement, timeMs: number): Standing {
+  const leftMs = entitlement.expiresAtMs - timeMs;
+  switch (entitlement.state) {
+    case 'refunded':
+      return 'refunded';
+    case 'renewing':
+      return leftMs > 0 ? 'renewing' : 'lapsed';
+    case 'cancelled':
+      return leftMs > NOTICE_MS ? 'cancelled' : leftMs > 0 ? 'ending' : 'ended';
+  }
+}

@@ -1,0 +1,199 @@
+import { CloudError } from '../../api/cloudError';
+import type { PlanId, PlanRefusal } from '../../domain/entitlement';
+import type { BillingService } from '../../services/billing';
+import {
+  askStatus,
+  type Buyer,
+  keepPurchase,
+  receiptRefusal,
+  redeem,
+  redeemPurchase,
+  resumePurchase,
+} from './grants';
+import {
+  type CloudContext,
+  currentUser,
+  openPurchaseIn,
+  useCloudStore,
+} from './state';
+
+export type PlanSuccess = 'bought' | 'restored' | 'alreadyPremium';
+
+export type PlanProblem =
+  | PlanRefusal
+  | 'noBilling'
+  | 'storeUnreachable'
+  | 'paymentFailed'
+  | 'otherStore'
+  | 'unreachable'
+  | 'signedOut'
+  | 'failed';
+
+/** `open`: the purchase is stored, and goes on in the background. */
+export type PlanOutcome =
+  PlanSuccess | PlanProblem | 'open' | 'cancelled' | 'nothingToRestore';
+
+export type PurchaseStep = 'checking' | 'paying' | 'granting';
+
+export interface Order {
+  planId: PlanId;
+  /** Whether the buyer knows of a running subscription and means to change it. */
+  changing: boolean;
+  /** Stops the order only until the store is opened. */
+  signal?: AbortSignal;
+  onStep?: (step: PurchaseStep) => void;
+}
+
+let lastTurn: Promise<unknown> = Promise.resolve();
+let waitingRefresh: Promise<unknown> | undefined;
+
+const openPurchase = () => openPurchaseIn(useCloudStore.getState());
+
+function problemOf(error: unknown, { crashes }: CloudContext): PlanProblem {
+  if (error instanceof CloudError) {
+    if (error.kind === 'unreachable' || error.kind === 'signedOut')
+      return error.kind;
+    const refusal =
+      error.reason === 'noVerifier' ? error.reason : receiptRefusal(error);
+    if (refusal) return refusal;
+  }
+  crashes.report(error);
+  return 'failed';
+}
+
+/** One job at a time: a slow answer cannot undo a newer one, and a purchase under way is not taken for an abandoned one. */
+function inTurn<Result>(
+  context: CloudContext,
+  job: (buyer: Buyer) => Promise<Result>,
+): Promise<Result | PlanProblem> {
+  const turn = lastTurn
+    .then<Result | PlanProblem>(() => {
+      const user = currentUser();
+      return user ? job({ ...context, uid: user.uid }) : 'signedOut';
+    })
+    .catch(error => problemOf(error, context));
+  lastTurn = turn;
+  return turn;
+}
+
+async function atStore(
+  context: CloudContext,
+  job: (buyer: Buyer, billing: BillingService) => Promise<PlanOutcome>,
+): Promise<PlanOutcome> {
+  const { billing } = context;
+  useCloudStore.setState({ lateFailure: undefined });
+  return billing ? inTurn(context, buyer => job(buyer, billing)) : 'noBilling';
+}
+
+/** Takes no money that the server could not honour, or for what the account has already. */
+async function reasonNotToPay(
+  buyer: Buyer,
+  billing: BillingService,
+  { planId, changing }: Order,
+): Promise<PlanOutcome | undefined> {
+  const earlier = openPurchase();
+  if (earlier?.step === 'paid') await redeemPurchase(buyer, earlier);
+
+  const running = await billing.getStatus().catch(() => undefined);
+  if (!running) return 'storeUnreachable';
+  if (running.status === 'pending') {
+    await keepPurchase(buyer, {
+      step: 'pending',
+      planId: earlier?.planId ?? planId,
+    });
+    return 'open';
+  }
+
+  const { tier, entitlement } = await (running.status === 'paid'
+    ? redeem(buyer, running.receipt)
+    : askStatus(buyer));
+  if (tier === 'free') return undefined;
+  if (!changing) return 'alreadyPremium';
+  if (entitlement?.state !== 'renewing') return undefined;
+  if (tier === planId) return 'alreadyPremium';
+  // This phone's store would start a second subscription beside the one that another store renews.
+  return running.status === 'none' ? 'otherStore' : undefined;
+}
+
+export function buyPlan(
+  context: CloudContext,
+  order: Order,
+): Promise<PlanOutcome> {
+  const { planId, signal, onStep } = order;
+  onStep?.('checking');
+  return atStore(context, async (buyer, billing) => {
+    const reason = await reasonNotToPay(buyer, billing, order);
+    if (reason) return reason;
+    if (signal?.aborted) return 'cancelled';
+
+    onStep?.('paying');
+    await keepPurchase(buyer, { step: 'started', planId });
+    const payment = await billing.purchase(planId).catch(() => undefined);
+    // It stays open: a store can fail after it has taken the money, and will say so when asked later.
+    if (!payment) return 'paymentFailed';
+    if (payment.status === 'cancelled') {
+      await keepPurchase(buyer, undefined);
+      return 'cancelled';
+    }
+    if (payment.status === 'pending') {
+      await keepPurchase(buyer, { step: 'pending', planId });
+      return 'open';
+    }
+
+    onStep?.('granting');
+    try {
+      await redeemPurchase(buyer, {
+        step: 'paid',
+        planId,
+        receipt: payment.receipt,
+      });
+      return 'bought';
+    } catch (error) {
+      const problem = problemOf(error, buyer);
+      return openPurchase()?.step === 'paid' ? 'open' : problem;
+    }
+  });
+}
+
+export function restorePurchase(context: CloudContext): Promise<PlanOutcome> {
+  return atStore(context, async (buyer, billing) => {
+    const receipts = await billing.restore().catch(() => undefined);
+    if (!receipts) return 'storeUnreachable';
+    let taken = false;
+    for (const receipt of receipts)
+      await redeem(buyer, receipt).catch(error => {
+        const refusal = receiptRefusal(error);
+        if (!refusal) throw error;
+        taken ||= refusal === 'receiptTaken';
+      });
+    if ((await askStatus(buyer)).tier !== 'free') return 'restored';
+    return taken ? 'receiptTaken' : 'nothingToRestore';
+  });
+}
+
+async function resumeOpenPurchase(buyer: Buyer): Promise<void> {
+  const purchase = openPurchase();
+  if (!purchase) return;
+  await resumePurchase(buyer, purchase).catch(error => {
+    const lateFailure = receiptRefusal(error);
+    if (!lateFailure) throw error;
+    useCloudStore.setState({ lateFailure });
+  });
+}
+
+/** Tries the open purchase again, if there is one. Never rejects. */
+export async function retryPurchase(context: CloudContext): Promise<void> {
+  await inTurn(context, resumeOpenPurchase);
+}
+
+/** Finishes an open purchase and copies the plan from the server. Never rejects: the last copy stands. */
+export async function refreshPlan(context: CloudContext): Promise<void> {
+  if (!waitingRefresh) {
+    lastTurn = lastTurn.then(() => (waitingRefresh = undefined));
+    waitingRefresh = inTurn(context, async buyer => {
+      await resumeOpenPurchase(buyer);
+      await askStatus(buyer);
+    });
+  }
+  await waitingRefresh;
+}

@@ -1,0 +1,49 @@
+import {
+  endSession,
+  type ProvenUser,
+  startSession,
+  watchSession,
+} from '../../api/auth';
+import {
+  changeAccount,
+  type CloudContext,
+  currentUser,
+  useCloudStore,
+} from './state';
+
+/** Makes this the phone's account. Another account's Premium does not carry over. */
+export async function signIn(
+  { book, firebase }: CloudContext,
+  proven: ProvenUser,
+): Promise<void> {
+  const user = await startSession(firebase, proven);
+  await changeAccount(book, ({ user: before, plan, purchases }) => ({
+    user,
+    plan: before?.uid === user.uid ? plan : undefined,
+    purchases,
+  }));
+}
+
+/** Works offline. The book stays; Premium goes. */
+export async function signOut({ book, firebase }: CloudContext): Promise<void> {
+  await changeAccount(book, ({ purchases }) => ({ purchases }));
+  useCloudStore.setState({ lateFailure: undefined });
+  await endSession(firebase);
+}
+
+/** Signs the phone out when Firebase finds that the session is no longer good. Gives a function that stops watching. */
+export function followSession({
+  book,
+  firebase,
+  crashes,
+}: CloudContext): Promise<() => void> {
+  return watchSession(firebase, uid => {
+    const user = currentUser();
+    if (!user || user.uid === uid) return;
+    changeAccount(book, account =>
+      account.user?.uid === user.uid
+        ? { lostEmail: user.email, purchases: account.purchases }
+        : account,
+    ).catch(crashes.report);
+  });
+}
