@@ -1,0 +1,69 @@
+import type { Posting } from '../domain/postings';
+import type { Collection } from '../domain/records';
+import { ledgerOf } from './derived/ledgers';
+import { postingOf } from './derived/postingRows';
+import { bookValue } from './localValues';
+import { SortedList } from './sortedList';
+import type { Transaction } from './transaction';
+
+export interface Link {
+  uid: string;
+  email: string;
+}
+
+/** What the user chose to do with a look-alike when merging two books. */
+export type MergeStep =
+  | { bin: 'parties' | 'entries'; id: string }
+  | { joinPartyId: string; intoPartyId: string };
+
+type ByCollection = Partial<Record<Collection, number>>;
+
+/** The cloud account that this book syncs with. It outlasts signing out. */
+export const bookLink = bookValue<Link>('sync/link');
+/** True until every record has been queued again after unlinking. */
+export const unlinking = bookValue<boolean>('sync/unlinking');
+/** Everything that the server stored before this time has been pulled. */
+export const cursorsMs = bookValue<ByCollection>('sync/cursors');
+/** The sum of the revisions seen. Revisions only rise, so it equals the cloud's sum just when nothing is missing. */
+export const revisionSums = bookValue<ByCollection>('sync/revisions');
+export const mergeSteps = bookValue<MergeStep[]>('sync/mergeSteps');
+export const currencyInDoubt = bookValue<boolean>('sync/currencyInDoubt');
+/** By the phone's clock. */
+export const lastSyncAtMs = bookValue<number>('sync/lastAt');
+
+/** `editId` is the version of the party that raised the doubt. */
+export type PartyDoubt = readonly [
+  partyId: string,
+  why: 'type' | 'deletedElsewhere' | 'unseenEntry',
+  editId: string,
+];
+
+/** Parties that may disagree with their entries. They are looked at once a pull is whole. */
+export function partyDoubts(tx: Transaction): SortedList<PartyDoubt> {
+  return new SortedList(tx, tx.keys.local('sync/doubts'), {
+    keyLength: 3,
+    measure: () => [],
+  });
+}
+
+export async function addPartyDoubt(
+  tx: Transaction,
+  doubt: PartyDoubt,
+): Promise<void> {
+  const [partyId, why, editId] = doubt;
+  const known = await partyDoubts(tx).range({
+    above: [partyId, why],
+    below: [partyId, why, '~'],
+  });
+  if (!known.some(row => row[2] === editId))
+    await partyDoubts(tx).insert(doubt);
+}
+
+/** A party's undeleted entries, whether or not the party is in the bin. */
+export async function partyPostings(
+  tx: Transaction,
+  partyId: string,
+  limit?: number,
+): Promise<Posting[]> {
+  return (await ledgerOf(tx, partyId).range({ limit })).map(postingOf);
+}

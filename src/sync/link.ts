@@ -1,0 +1,143 @@
+import {
+  type Book,
+  getCatalog,
+  getListed,
+  getStored,
+  isCurrencyFixed,
+  listParties,
+  putStored,
+  requireRecord,
+  type Stored,
+  type Transaction,
+} from '../database';
+import { addToEditLog } from '../database/editLog';
+import {
+  bookLink,
+  cursorsMs,
+  lastSyncAtMs,
+  type Link,
+  type MergeStep,
+  mergeSteps,
+  revisionSums,
+  unlinking,
+} from '../database/syncValues';
+import { isUntouchedBuiltIn } from '../domain/builtIns';
+import { BUSINESS_ID, COLLECTIONS } from '../domain/records';
+import { refuse } from '../domain/refusal';
+import type { CloudDocument, Place, Revision } from './cloud';
+import { prepare } from './push';
+import { putRevised, revisionOf } from './receive';
+import { adopted, meaningfulDifferences } from './resolve';
+import type { Run } from './run';
+
+export const BUSINESS: Place = { collection: 'business', id: BUSINESS_ID };
+
+/** Why sync waits for the user. Nothing is uploaded meanwhile. */
+export type Question =
+  /** The phone and the account each have a book: merge or replace? */
+  | 'twoBooks'
+  /** The account has no book, and the phone's was last in another account, or was erased from this one: upload it? */
+  | 'upload'
+  /** Only the account has a book. */
+  | 'download'
+  | 'noBook';
+
+/** Whether the book holds more than onboarding put there. */
+async function hasData(tx: Transaction): Promise<boolean> {
+  const { accounts, categories } = await getCatalog(tx);
+  return (
+    (await isCurrencyFixed(tx)) ||
+    ![...accounts, ...categories].every(isUntouchedBuiltIn) ||
+    (await listParties(tx)).length > 0
+  );
+}
+
+/** Links the book to an account that has one. The cloud's Business record wins, and the next sync does the rest. */
+export async function linkToMerge(
+  tx: Transaction,
+  account: Link,
+  theirs: Revision<'business'>,
+  steps: MergeStep[] = [],
+): Promise<void> {
+  const ours = await requireRecord(tx, 'business', BUSINESS_ID);
+  if (ours.currency !== theirs.record.currency && (await hasData(tx)))
+    refuse('currency', 'currencyFixed');
+  if (meaningfulDifferences(ours, theirs.record).length > 0)
+    await addToEditLog(tx, 'lost', 'business', ours);
+  await putRevised(tx, 'business', adopted(theirs));
+  bookLink.set(tx, account);
+  mergeSteps.set(tx, steps);
+}
+
+/** Links the book where that needs no question. Gives the cloud's Business document, or the question. */
+export async function link(
+  run: Run,
+  found: CloudDocument | undefined,
+): Promise<CloudDocument | Question> {
+  const { book, cloud } = run;
+  const ourBusiness = (tx: Transaction) =>
+    getStored(tx, 'business', BUSINESS_ID);
+  if (!(await book.read(ourBusiness))) return found ? 'download' : 'noBook';
+  const linked = await book.read(bookLink.get);
+  if (linked && !found) return 'upload';
+  if (linked && found)
+    return linked.uid === cloud.account.uid ? found : 'twoBooks';
+
+  // The first Business record to arrive claims an empty account, so two phones cannot both take it for theirs.
+  if (!found) await cloud.push(await prepare(run, [BUSINESS]));
+  const claimed = found ?? (await cloud.get(BUSINESS));
+  const theirs = claimed && revisionOf('business', claimed);
+  if (!theirs) throw new Error('The cloud has no readable Business record');
+
+  return book.write(async tx => {
+    const sending = (await ourBusiness(tx))?.marks?.sending;
+    if (sending?.includes(theirs.record.editId))
+      bookLink.set(tx, cloud.account);
+    else if (await hasData(tx)) return 'twoBooks';
+    else await linkToMerge(tx, cloud.account, theirs);
+    return claimed;
+  });
+}
+
+function neverSent({ record, marks }: Stored): Stored {
+  return {
+    record:
+      'remoteKey' in record ? { ...record, remoteKey: undefined } : record,
+    syncState: 'local',
+    marks: marks && {
+      rev: 0,
+      stampedId: marks.stampedId,
+      stampMs: marks.stampMs,
+    },
+  };
+}
+
+/** Completes an unlinking that was cut short. With none under way it does nothing. */
+export async function finishUnlinking(book: Book): Promise<void> {
+  if (!(await book.read(unlinking.get))) return;
+  const ids = await book.recordIds();
+  for (const collection of COLLECTIONS)
+    await book.writeInBatches(ids[collection], async (tx, batch) => {
+      const places = batch.map(id => ({ collection, id }));
+      for (const stored of await getListed(tx, places))
+        await putStored(tx, collection, neverSent(stored));
+    });
+  await book.write(tx => unlinking.set(tx, undefined));
+}
+
+/** Forgets the account, with its revisions, cursors and remote keys, and queues every record. */
+export async function unlink(book: Book): Promise<void> {
+  await book.write(async tx => {
+    if (!(await bookLink.get(tx))) return;
+    unlinking.set(tx, true);
+    for (const value of [
+      bookLink,
+      cursorsMs,
+      revisionSums,
+      mergeSteps,
+      lastSyncAtMs,
+    ])
+      value.set(tx, undefined);
+  });
+  await finishUnlinking(book);
+}

@@ -1,0 +1,89 @@
+import {
+  getManyStored,
+  getStored,
+  putStored,
+  type Transaction,
+} from '../database';
+import { addToEditLog, REPAIRS } from '../database/editLog';
+import { revisionSums } from '../database/syncValues';
+import { type Collection, SCHEMAS } from '../domain/records';
+import type { CloudDocument, Revision } from './cloud';
+import { noteDoubts, readPartiesAhead } from './doubts';
+import { adopted, resolve } from './resolve';
+import { requireLink, type Run } from './run';
+import { stamp, type Stamped } from './stamp';
+
+/** Absent if this version of the app does not understand the document. */
+export function revisionOf<C extends Collection>(
+  collection: C,
+  { fields, rev }: CloudDocument,
+): Revision<C> | undefined {
+  const record = SCHEMAS[collection].safeParse(fields).data;
+  return record && { collection, record, rev };
+}
+
+/** Stores a record whose `rev` has changed. */
+export async function putRevised(
+  tx: Transaction,
+  collection: Collection,
+  stored: Stamped,
+): Promise<void> {
+  const before = await getStored(tx, collection, stored.record.id);
+  const sums = await revisionSums.get(tx);
+  const gain = stored.marks.rev - (before?.marks?.rev ?? 0);
+  revisionSums.set(tx, {
+    ...sums,
+    [collection]: (sums?.[collection] ?? 0) + gain,
+  });
+  await putStored(tx, collection, stored);
+}
+
+/** Gives whether the revision was news. */
+async function receiveOne(
+  tx: Transaction,
+  { clock }: Run,
+  theirs: Revision,
+): Promise<boolean> {
+  const { collection, record, rev } = theirs;
+  const ours = await getStored(tx, collection, record.id);
+  if (rev <= (ours?.marks?.rev ?? 0)) return false;
+
+  const { kept, loser } =
+    ours && ours.syncState !== 'synced'
+      ? resolve(stamp(ours, clock, tx.nowMs), theirs)
+      : { kept: adopted(theirs), loser: undefined };
+  await putRevised(tx, collection, kept);
+  if (loser) await addToEditLog(tx, 'lost', collection, loser);
+  if (kept.syncState === 'synced') {
+    await noteDoubts(tx, collection, ours?.record, record);
+    const repair = REPAIRS.find(kind => record.editId.startsWith(`${kind}-`));
+    if (repair) await addToEditLog(tx, repair, collection, record);
+  }
+  return true;
+}
+
+/** Brings documents into the book, and gives those that it could not read. Receiving one twice changes nothing. */
+export async function receive(
+  run: Run,
+  collection: Collection,
+  documents: readonly CloudDocument[],
+): Promise<CloudDocument[]> {
+  const unreadable: CloudDocument[] = [];
+  await run.book.writeInBatches(documents, async (tx, batch) => {
+    const revisions: Revision[] = [];
+    for (const pulled of batch) {
+      const revision = revisionOf(collection, pulled);
+      if (revision) revisions.push(revision);
+      else unreadable.push(pulled);
+    }
+    const ids = batch.map(({ id }) => id);
+    await Promise.all([
+      requireLink(tx, run),
+      getManyStored(tx, collection, ids),
+      readPartiesAhead(tx, revisions),
+    ]);
+    for (const revision of revisions)
+      if (await receiveOne(tx, run, revision)) run.counts.received++;
+  });
+  return unreadable;
+}

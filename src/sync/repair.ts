@@ -1,0 +1,172 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import {
+  getListed,
+  getStored,
+  putStored,
+  type Stored,
+  type Transaction,
+} from '../database';
+import { addToEditLog, type Repair } from '../database/editLog';
+import {
+  currencyInDoubt,
+  type PartyDoubt,
+  partyDoubts,
+  partyPostings,
+} from '../database/syncValues';
+import { chunks } from '../domain/chunks';
+import {
+  BUSINESS_ID,
+  type Collection,
+  type Party,
+  type Records,
+} from '../domain/records';
+import type { Run } from './run';
+import { marksOf, stamp } from './stamp';
+
+const OUT_OF_BIN = { deleted: false, deletedAt: undefined };
+
+/** The same on every phone, so that two phones making the same repair make it once. */
+const idFrom = (...parts: unknown[]): string =>
+  bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts)))).slice(0, 24);
+
+/** A repair is dated just after the version that it mends, so it never beats what a person typed later. Its `editId` names it to the other phones. */
+async function amend<C extends Collection>(
+  tx: Transaction,
+  { clock }: Run,
+  collection: C,
+  stored: Stored<C>,
+  changes: Partial<Records[C]>,
+  repair?: Repair,
+): Promise<void> {
+  const { record: base, marks } = stamp(stored, clock, tx.nowMs);
+  const record = {
+    ...base,
+    ...changes,
+    updatedAt: base.updatedAt + 1,
+    editId: `${repair ?? 'moved'}-${idFrom(base.editId, changes)}`,
+  };
+  await putStored(tx, collection, {
+    record,
+    syncState: 'local',
+    marks: { ...marks, ...marksOf(record, marks.rev) },
+  });
+  if (repair) await addToEditLog(tx, repair, collection, record);
+}
+
+/** Whether this phone wrote an entry that was not yet in the cloud when the party was deleted. */
+async function hasLaterEntry(tx: Transaction, party: Party): Promise<boolean> {
+  const postings = await partyPostings(tx, party.id);
+  const entries = await getListed(
+    tx,
+    postings.map(({ id }) => ({ collection: 'entries', id })),
+  );
+  return entries.some(
+    ({ syncState, marks }) =>
+      syncState !== 'synced' || (marks?.sentAtMs ?? 0) > party.updatedAt,
+  );
+}
+
+async function repairDeletion(
+  tx: Transaction,
+  run: Run,
+  [partyId, why, editId]: PartyDoubt,
+): Promise<void> {
+  const party = await getStored(tx, 'parties', partyId);
+  if (!party?.record.deleted) return;
+  const isSameDeletion = party.record.editId === editId;
+  const deletedHere = party.syncState !== 'synced';
+  const comesBack =
+    why === 'unseenEntry'
+      ? isSameDeletion
+      : !deletedHere && (await hasLaterEntry(tx, party.record));
+  if (comesBack)
+    await amend(tx, run, 'parties', party, OUT_OF_BIN, 'partyBack');
+}
+
+/** A party takes the type under which its entries were made. With entries of both types it becomes two parties. */
+async function repairType(run: Run, partyId: string): Promise<void> {
+  const split = await run.book.write(async tx => {
+    const party = await getStored(tx, 'parties', partyId);
+    const postings = await partyPostings(tx, partyId);
+    const strays = postings.filter(
+      ({ partyType }) => partyType !== party?.record.type,
+    );
+    const type = strays[0]?.partyType;
+    if (!party || !type) return;
+    if (strays.length === postings.length) {
+      await amend(tx, run, 'parties', party, { type }, 'typeKept');
+      return;
+    }
+    const id = idFrom(partyId, type);
+    const twin = await getStored(tx, 'parties', id);
+    const copy = { record: party.record, syncState: 'local' } as const;
+    if (!twin)
+      await amend(tx, run, 'parties', copy, { id, type }, 'partySplit');
+    else if (twin.record.deleted && !party.record.deleted)
+      await amend(tx, run, 'parties', twin, OUT_OF_BIN, 'partyBack');
+    return { twinId: id, type, strays };
+  });
+  if (!split) return;
+
+  await run.book.writeInBatches(split.strays, async (tx, batch) => {
+    for (const { id } of batch) {
+      const entry = await getStored(tx, 'entries', id);
+      if (
+        entry?.record.partyId === partyId &&
+        entry.record.partyType === split.type
+      )
+        await amend(tx, run, 'entries', entry, { partyId: split.twinId });
+    }
+  });
+}
+
+/** The book takes the currency of most of its entries. No rate can be known, so the edit log names each of the others. */
+async function repairCurrency(run: Run): Promise<void> {
+  const { book } = run;
+  const placesOf = (ids: string[]) =>
+    ids.map(id => ({ collection: 'entries' as const, id }));
+  const idsByCurrency: Record<string, string[]> = {};
+  for (const ids of chunks((await book.recordIds()).entries, 500)) {
+    const entries = await book.read(tx => getListed(tx, placesOf(ids)));
+    for (const { record } of entries)
+      if (!record.deleted)
+        (idsByCurrency[record.currency] ??= []).push(record.id);
+  }
+
+  const countOf = (code: string): number => idsByCurrency[code]?.length ?? 0;
+  const kept = await book.write(async tx => {
+    const business = await getStored(tx, 'business', BUSINESS_ID);
+    if (!business) return;
+    const currency = Object.keys(idsByCurrency).reduce(
+      (most, code) => (countOf(code) > countOf(most) ? code : most),
+      business.record.currency,
+    );
+    if (currency !== business.record.currency)
+      await amend(tx, run, 'business', business, { currency }, 'currencyKept');
+    return currency;
+  });
+
+  const otherIds = Object.entries(idsByCurrency).flatMap(([code, ids]) =>
+    code === kept ? [] : ids,
+  );
+  await book.writeInBatches(otherIds, async (tx, ids) => {
+    for (const { record } of await getListed(tx, placesOf(ids)))
+      await addToEditLog(tx, 'otherCurrency', 'entries', record);
+  });
+  await book.write(tx => currencyInDoubt.set(tx, undefined));
+}
+
+/** Mends what two phones' edits, each right by itself, have made wrong together. */
+export async function repair(run: Run): Promise<void> {
+  const { book } = run;
+  for (const doubt of await book.read(tx => partyDoubts(tx).range())) {
+    const [partyId, why] = doubt;
+    if (why === 'type') await repairType(run, partyId);
+    await book.write(async tx => {
+      if (why !== 'type') await repairDeletion(tx, run, doubt);
+      await partyDoubts(tx).remove(doubt);
+    });
+  }
+  if (await book.read(currencyInDoubt.get)) await repairCurrency(run);
+}

@@ -1,0 +1,84 @@
+import {
+  type Book,
+  checkRoomForAccount,
+  editRecord,
+  getRecord,
+  isPartyTypeFixed,
+  putStored,
+  readQueue,
+  requireRecord,
+  type Stored,
+  type Transaction,
+} from '../database';
+import {
+  addToEditLog,
+  getLogLine,
+  removeLogLine,
+  type Version,
+} from '../database/editLog';
+import type { Tier } from '../domain/limits';
+import { refuse } from '../domain/refusal';
+import { meaningfulDifferences } from './resolve';
+
+/** An old version, held to the rules that the book has come under since. */
+async function fitted(
+  tx: Transaction,
+  { collection, record }: Version,
+  tier: Tier,
+): Promise<Stored['record']> {
+  switch (collection) {
+    case 'business': {
+      const { currency } = await requireRecord(tx, collection, record.id);
+      return { ...record, currency };
+    }
+    case 'parties': {
+      const { type } = await requireRecord(tx, collection, record.id);
+      const isFixed = await isPartyTypeFixed(tx, record.id);
+      return isFixed ? { ...record, type } : record;
+    }
+    case 'attachments': {
+      const { remoteKey } = await requireRecord(tx, collection, record.id);
+      return { ...record, remoteKey };
+    }
+    case 'accounts':
+      if (!record.archived && !record.deleted)
+        await checkRoomForAccount(tx, record.id, tier);
+      return record;
+    case 'entries':
+      if ((await getRecord(tx, 'parties', record.partyId))?.deleted)
+        refuse('record', 'partyInBin');
+      return record;
+    default:
+      return record;
+  }
+}
+
+/** Makes a version in the edit log the current one, as a new edit. The one that it replaces takes its place in the log. */
+export async function putBack(
+  tx: Transaction,
+  lineId: string,
+  tier: Tier,
+): Promise<void> {
+  const line = (await getLogLine(tx, lineId)) ?? refuse('record', 'notFound');
+  const { collection } = line;
+  const before = await requireRecord(tx, collection, line.record.id);
+  const version = await fitted(tx, line, tier);
+  const after = await editRecord(tx, collection, {
+    ...version,
+    ...('deleted' in version && version.deleted && { deletedAt: tx.nowMs }),
+  });
+  await removeLogLine(tx, line);
+  if (meaningfulDifferences(before, after).length > 0)
+    await addToEditLog(tx, 'swapped', collection, before);
+}
+
+/** Queues every refused record again. */
+export async function requeueRefused(book: Book): Promise<void> {
+  const requeueSome = async (tx: Transaction): Promise<number> => {
+    const refused = await readQueue(tx, 'refused', { limit: 50 });
+    for (const { collection, record, marks } of refused)
+      await putStored(tx, collection, { record, marks, syncState: 'local' });
+    return refused.length;
+  };
+  while (await book.write(requeueSome));
+}
