@@ -1,0 +1,136 @@
+import type { CloudUser } from '../api/auth';
+import { asCloudError, CloudError } from '../api/cloudError';
+import { firestoreCloud } from '../api/syncCloud';
+import type { Book } from '../database';
+import type { Services } from '../services';
+import { type Question, unlink } from '../sync/link';
+import { type Schedule, scheduleSyncs } from '../sync/schedule';
+import { type Outcome, syncBook } from '../sync/syncBook';
+import type { CloudContext } from './cloud/state';
+import { showProgress, useSyncStatus } from './syncStatus';
+
+export type SyncContext = CloudContext &
+  Pick<Services, 'network' | 'appState'> & { user: CloudUser };
+
+interface Session extends SyncContext {
+  signal: AbortSignal;
+  schedule: Schedule;
+}
+
+/** Sync waits for the user to answer a question on the LinkBook screen. */
+export class NotLinked extends Error {
+  constructor(readonly question: Question) {
+    super(`The book is not linked: ${question}`);
+    this.name = 'NotLinked';
+  }
+}
+
+let session: Session | undefined;
+let lastTurn: Promise<unknown> = Promise.resolve();
+let nextSync: Promise<Outcome> | undefined;
+const listeners = new Set<() => void>();
+
+/** One job at a time: syncing, unlinking and replacing must not cut into each other. */
+export function inSyncTurn<Result>(
+  job: () => Promise<Result>,
+): Promise<Result> {
+  const turn = lastTurn.then(job);
+  lastTurn = turn.catch(() => undefined);
+  return turn;
+}
+
+export function syncSession(): Session {
+  if (!session) throw new CloudError('signedOut');
+  return session;
+}
+
+/** Reports all but what poor signal or signing out explains. */
+export function reportFailure(
+  { crashes }: SyncContext,
+  error: unknown,
+): CloudError['kind'] {
+  const { kind } = asCloudError(error);
+  if (kind === 'failed' || kind === 'refused') crashes.report(error);
+  return kind;
+}
+
+function showOutcome(own: Session, outcome: Outcome): void {
+  const { question, sent, received, refused, unreadable } = outcome;
+  const before = useSyncStatus.getState();
+  if (refused > 0)
+    own.crashes.report(new Error(`The cloud refused ${refused} records`));
+  if (unreadable > (before.unreadable ?? 0))
+    own.crashes.report(new Error(`${unreadable} cloud records are unreadable`));
+  own.schedule.ended('well');
+  useSyncStatus.setState({ question, unreadable, failure: undefined });
+  if (sent + received > 0) for (const listener of listeners) listener();
+}
+
+async function syncOnce(): Promise<Outcome> {
+  nextSync = undefined;
+  const own = syncSession();
+  const { book, firebase, user, signal } = own;
+  useSyncStatus.setState({ busy: true });
+  try {
+    const cloud = firestoreCloud(firebase, user, signal);
+    const outcome = await syncBook(book, cloud, showProgress);
+    if (!signal.aborted) showOutcome(own, outcome);
+    return outcome;
+  } catch (error) {
+    if (signal.aborted) throw new CloudError('signedOut');
+    own.schedule.ended('badly');
+    useSyncStatus.setState({ failure: reportFailure(own, error) });
+    throw error;
+  } finally {
+    useSyncStatus.setState({ busy: false, progress: undefined });
+  }
+}
+
+/** Resolves once all that was unsent has gone and the cloud's changes have come. Rejects with NotLinked, or with what went wrong. */
+export async function syncNow(): Promise<void> {
+  const { question } = await (nextSync ??= inSyncTurn(syncOnce));
+  if (question) throw new NotLinked(question);
+}
+
+/** As `syncNow`, but never rejects: the status shows how it went. */
+export function trySync(): Promise<void> {
+  return syncNow().catch(() => undefined);
+}
+
+/** Calls the listener after each sync that sent or received something. Gives the function that stops it. */
+export function onSyncedChanges(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
+
+/** Keeps the book in sync with a signed-in account. Gives the function that stops it. */
+export function startSyncing(context: SyncContext): () => void {
+  const { network, user } = context;
+  const stopper = new AbortController();
+  const schedule = scheduleSyncs(context, trySync);
+  session = { ...context, signal: stopper.signal, schedule };
+  useSyncStatus.setState({ uid: user.uid, offline: !network.isOnline() });
+  const stops = [
+    schedule.stop,
+    network.onChange(online => useSyncStatus.setState({ offline: !online })),
+    useSyncStatus.subscribe(({ waiting, busy, question }) => {
+      if (waiting > 0 && !busy && !question) schedule.changed();
+    }),
+  ];
+  return () => {
+    for (const stop of stops) stop();
+    stopper.abort();
+    session = undefined;
+    useSyncStatus.setState({
+      uid: undefined,
+      question: undefined,
+      failure: undefined,
+      unreadable: undefined,
+    });
+  };
+}
+
+/** For after the account is deleted and the phone has signed out: the whole book then goes to the next account. */
+export function unlinkBook(book: Book): Promise<void> {
+  return inSyncTurn(() => unlink(book));
+}
