@@ -28,7 +28,7 @@ export default defineConfig(({ mode }) => ({
     outDir: '../../dist/web',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { moduleTypes },
+    rolldownOptions: { moduleTypes, checks: { moduleLevelDirective: false } },
   },
   server: { host: '127.0.0.1' },
   preview: { host: '127.0.0.1' },
