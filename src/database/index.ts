@@ -21,3 +21,4 @@ export * from './queries/pages';
 export * from './queries/parties';
 export * from './stored';
 export type { Transaction } from './transaction';
+export * from './watchPages';

@@ -1,6 +1,6 @@
 import { currencyOf } from './currencies';
 import { maxAmountMinor, plainAmount } from './money';
-import type { ProblemCode } from './refusal';
+import { type ProblemCode, refuse } from './refusal';
 import { plainFigures } from './text';
 
 export type DecimalSign = '.' | ',';
@@ -166,4 +166,26 @@ export function parseAmount(
   if (minor > BigInt(maxAmountMinor(format.currency)))
     return { problem: 'amountTooLarge' };
   return { amountMinor: Number(minor) };
+}
+
+/** The amount in a field, or a Refusal that names the field. */
+export function requireAmount(
+  field: string,
+  typed: string,
+  format: AmountFormat,
+  leastMinor: 0 | 1 = 1,
+): number {
+  const { amountMinor, problem } = parseAmount(typed, format, leastMinor);
+  return problem ? refuse(field, problem) : amountMinor;
+}
+
+/** The same for a field that may be left blank, or at 0. */
+export function optionalAmount(
+  field: string,
+  typed: string,
+  format: AmountFormat,
+): number | undefined {
+  return (
+    (plainFigures(typed) && requireAmount(field, typed, format, 0)) || undefined
+  );
 }

@@ -1,1 +1,11 @@
-export const bin = {};
+export const bin = {
+  moved: 'Moved to the bin',
+  restored: 'Restored',
+  restore: 'Restore {{name}}',
+  empty: 'The bin is empty',
+  emptyHelp: 'Anything you delete waits here for {{days}} days.',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  accounts: 'Account',
+  categories: 'Category',
+};

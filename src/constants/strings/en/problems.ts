@@ -1,1 +1,55 @@
-export const problems = {};
+import { BIN_DAYS } from '../../../domain/bin';
+import { FREE_ACCOUNTS } from '../../../domain/limits';
+import {
+  MAX_CREDIT_DAYS,
+  MAX_NAME,
+  MAX_NOTE,
+  MAX_PHOTOS,
+} from '../../../domain/records';
+import type { ProblemCode } from '../../../domain/refusal';
+
+export const problems: Record<ProblemCode, string> = {
+  invalid: 'This is not something the book can hold. Check it and try again.',
+  amountEmpty: 'Enter an amount.',
+  amountNotNumber: 'Use only digits, a decimal point, and + − ×.',
+  amountUnfinished:
+    'The sum is unfinished. Each + − × needs a number on both sides.',
+  amountGrouping:
+    'The commas, points or spaces are unclear. Type just the digits and one decimal point.',
+  amountDecimals: 'That has too many decimals for this currency.',
+  amountWholeOnly: 'This currency has no decimals. Enter a whole amount.',
+  amountNotPositive: 'The amount must be more than 0.',
+  amountTooLarge: 'The amount can be at most 99,999,999.99.',
+  amountTooLong: 'That sum is too long. Split it into two entries.',
+  nameEmpty: 'Enter a name.',
+  nameTooLong: `A name can have at most ${MAX_NAME} characters.`,
+  nameTaken: 'That name is already in the list.',
+  noteTooLong: `This can have at most ${MAX_NOTE} characters.`,
+  phoneInvalid: 'Enter one phone number, with 4 to 15 digits.',
+  upiInvalid: 'A UPI id looks like name@bank.',
+  creditDaysInvalid: `Enter a whole number of days, from 0 to ${MAX_CREDIT_DAYS}.`,
+  currencyUnknown: 'Choose a currency from the list.',
+  currencyFixed: 'The currency is fixed once the book has entries.',
+  currencyHasLimits:
+    'Remove the credit limits first: they are in the old currency.',
+  dateInvalid:
+    'Choose a date from the year 2000 on, and check the phone’s own date.',
+  dateInFuture: 'The date cannot be after today.',
+  dueBeforeDate: 'The due date cannot be before the entry date.',
+  partyNeeded: 'Choose a customer or supplier.',
+  partyInBin: 'That customer or supplier is in the bin. Restore them first.',
+  partyTypeFixed: 'Customer or supplier is fixed once there are entries.',
+  accountNeeded: 'Choose an account.',
+  accountArchived: 'That account is archived. Choose another.',
+  accountLimit: `The free plan has ${FREE_ACCOUNTS} active accounts. Archive one, or get Premium.`,
+  sameAccount: 'Choose two different accounts.',
+  mainCashFixed: 'The main cash account always stays, as a cash account.',
+  categoryNeeded: 'Choose a category.',
+  categoryArchived: 'That category is archived. Choose another.',
+  inUse: 'This has entries, so it can be archived but not deleted.',
+  tooManyPhotos: `An entry can have at most ${MAX_PHOTOS} photos.`,
+  photoTooLarge: 'That photo is over 2 MB even when shrunk. Take it again.',
+  notFound: 'This is no longer in the book.',
+  entryInBin: 'This entry is in the bin. Restore it first.',
+  leftBin: `This left the bin after ${BIN_DAYS} days.`,
+};

@@ -1,1 +1,22 @@
-export const settings = {};
+export const settings = {
+  groups: {
+    business: 'Business',
+    book: 'Book',
+    cloud: 'Cloud and plan',
+    privacy: 'Privacy',
+  },
+  profile: 'Business profile',
+  businessName: 'Business name',
+  ownerName: 'Your name',
+  phone: 'Phone (optional)',
+  address: 'Address (optional)',
+  upiId: 'UPI id (optional)',
+  upiHint: 'It goes in reminders, and gives each ledger a QR to pay by.',
+  currency: 'Currency',
+  language: 'Language',
+  accounts: 'Payment accounts',
+  accountsDetail: 'Cash, bank and UPI, with opening balances',
+  categories: 'Expense categories',
+  bin: 'Bin',
+  binDetail: 'Bring back anything deleted in the last {{days}} days',
+};

@@ -1,3 +1,51 @@
-import type { problems as english } from '../en/problems';
+import { BIN_DAYS } from '../../../domain/bin';
+import { FREE_ACCOUNTS } from '../../../domain/limits';
+import {
+  MAX_CREDIT_DAYS,
+  MAX_NAME,
+  MAX_NOTE,
+  MAX_PHOTOS,
+} from '../../../domain/records';
+import type { ProblemCode } from '../../../domain/refusal';
 
-export const problems: typeof english = {};
+export const problems: Record<ProblemCode, string> = {
+  invalid: 'यह बही में नहीं लिखा जा सकता। जाँचकर फिर कोशिश करें।',
+  amountEmpty: 'रकम लिखें।',
+  amountNotNumber: 'सिर्फ़ अंक, दशमलव और + − × लिखें।',
+  amountUnfinished: 'हिसाब अधूरा है। हर + − × के दोनों ओर संख्या चाहिए।',
+  amountGrouping: 'कॉमा, बिंदु या खाली जगह साफ़ नहीं है। सिर्फ़ अंक और एक दशमलव लिखें।',
+  amountDecimals: 'इस मुद्रा के लिए दशमलव के बाद बहुत ज़्यादा अंक हैं।',
+  amountWholeOnly: 'इस मुद्रा में दशमलव नहीं होता। पूरी रकम लिखें।',
+  amountNotPositive: 'रकम 0 से ज़्यादा होनी चाहिए।',
+  amountTooLarge: 'रकम ज़्यादा से ज़्यादा 9,99,99,999.99 हो सकती है।',
+  amountTooLong: 'यह हिसाब बहुत लंबा है। इसे दो एंट्री में बाँटें।',
+  nameEmpty: 'नाम लिखें।',
+  nameTooLong: `नाम में ज़्यादा से ज़्यादा ${MAX_NAME} अक्षर हो सकते हैं।`,
+  nameTaken: 'यह नाम सूची में पहले से है।',
+  noteTooLong: `इसमें ज़्यादा से ज़्यादा ${MAX_NOTE} अक्षर हो सकते हैं।`,
+  phoneInvalid: 'एक फ़ोन नंबर लिखें, जिसमें 4 से 15 अंक हों।',
+  upiInvalid: 'UPI आईडी name@bank जैसी होती है।',
+  creditDaysInvalid: `0 से ${MAX_CREDIT_DAYS} तक पूरे दिन लिखें।`,
+  currencyUnknown: 'सूची से मुद्रा चुनें।',
+  currencyFixed: 'बही में एंट्री होने के बाद मुद्रा नहीं बदलती।',
+  currencyHasLimits: 'पहले उधार सीमाएँ हटाएँ: वे पुरानी मुद्रा में हैं।',
+  dateInvalid: 'साल 2000 या उसके बाद की तारीख चुनें, और फ़ोन की तारीख जाँचें।',
+  dateInFuture: 'तारीख आज के बाद की नहीं हो सकती।',
+  dueBeforeDate: 'भुगतान की तारीख एंट्री की तारीख से पहले नहीं हो सकती।',
+  partyNeeded: 'ग्राहक या सप्लायर चुनें।',
+  partyInBin: 'यह ग्राहक या सप्लायर रद्दी में है। पहले उन्हें वापस लाएँ।',
+  partyTypeFixed: 'एंट्री होने के बाद ग्राहक या सप्लायर का प्रकार नहीं बदलता।',
+  accountNeeded: 'खाता चुनें।',
+  accountArchived: 'यह खाता आर्काइव में है। दूसरा चुनें।',
+  accountLimit: `मुफ़्त प्लान में ${FREE_ACCOUNTS} चालू खाते होते हैं। एक को आर्काइव करें या प्रीमियम लें।`,
+  sameAccount: 'दो अलग खाते चुनें।',
+  mainCashFixed: 'मुख्य नकद खाता हमेशा नकद खाता ही रहता है।',
+  categoryNeeded: 'श्रेणी चुनें।',
+  categoryArchived: 'यह श्रेणी आर्काइव में है। दूसरी चुनें।',
+  inUse: 'इसमें एंट्री हैं, इसलिए इसे आर्काइव कर सकते हैं, हटा नहीं सकते।',
+  tooManyPhotos: `एक एंट्री में ज़्यादा से ज़्यादा ${MAX_PHOTOS} फ़ोटो हो सकती हैं।`,
+  photoTooLarge: 'छोटी करने पर भी यह फ़ोटो 2 MB से बड़ी है। दोबारा खींचें।',
+  notFound: 'यह अब बही में नहीं है।',
+  entryInBin: 'यह एंट्री रद्दी में है। पहले इसे वापस लाएँ।',
+  leftBin: `यह ${BIN_DAYS} दिन बाद रद्दी से हट गया।`,
+};

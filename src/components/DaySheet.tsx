@@ -1,0 +1,56 @@
+import { lazy, type ReactNode, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/layout';
+import type { Day } from '../domain/days';
+import { Chip, Chips } from './Chip';
+import type { DayCalendarProps } from './DayCalendar';
+import { Spinner } from './Progress';
+import { Sheet } from './Sheet';
+
+interface Props extends DayCalendarProps {
+  title: string;
+  /** One-tap answers above the calendar. */
+  shortcuts?: readonly { label: string; onPress(): void }[];
+  onClose(): void;
+}
+
+const DayCalendar = lazy(() => import('./DayCalendar'));
+
+/** Picks a day, and closes. */
+export function DaySheet({
+  title,
+  shortcuts = [],
+  onClose,
+  onChoose,
+  ...calendar
+}: Props): ReactNode {
+  const answer = (give: () => void): void => {
+    onClose();
+    give();
+  };
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <View style={styles.shortcuts}>
+        <Chips>
+          {shortcuts.map(({ label, onPress }) => (
+            <Chip key={label} label={label} onPress={() => answer(onPress)} />
+          ))}
+        </Chips>
+      </View>
+      <View style={styles.calendar}>
+        <Suspense fallback={<Spinner />}>
+          <DayCalendar
+            {...calendar}
+            onChoose={(day: Day) => answer(() => onChoose(day))}
+          />
+        </Suspense>
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcuts: { paddingHorizontal: spacing.gutter },
+  // A month of six weeks.
+  calendar: { height: 416 },
+});

@@ -1,0 +1,48 @@
+import {
+  type NavigationAction,
+  useNavigation,
+  usePreventRemove,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Action } from '../hooks/useAction';
+import { Button } from './Button';
+import { ButtonRow } from './ButtonRow';
+import { Dialog } from './Dialog';
+
+interface Props {
+  /** Whether leaving now would lose something typed. */
+  unsaved: boolean;
+  /** The form's action. Leaving from inside its job follows a save, and asks nothing. */
+  action: Pick<Action, 'isRunning'>;
+}
+
+/** Asks before Back, a swipe or Android's button leaves a form with unsaved input. */
+export function DiscardGuard({ unsaved, action }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction>();
+  usePreventRemove(unsaved, ({ data }) =>
+    action.isRunning()
+      ? navigation.dispatch(data.action)
+      : setLeaving(data.action),
+  );
+  if (!leaving) return null;
+  const stay = (): void => setLeaving(undefined);
+  return (
+    <Dialog
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      onClose={stay}
+    >
+      <ButtonRow>
+        <Button
+          look="outline"
+          label={t('common.discard.confirm')}
+          onPress={() => navigation.dispatch(leaving)}
+        />
+        <Button label={t('common.discard.cancel')} onPress={stay} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors } from '../constants/colors';
+import { sizes, spacing } from '../constants/layout';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onBack?: () => void;
+  /** IconButtons. */
+  actions?: ReactNode;
+}
+
+export function Header({ title, onBack, actions }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.header,
+        { paddingTop: top, minHeight: top + sizes.header },
+      ]}
+    >
+      {onBack && (
+        <IconButton
+          icon="chevron-left"
+          label={t('common.back')}
+          onPress={onBack}
+        />
+      )}
+      <Text
+        role="heading"
+        variant="title"
+        tone="inverse"
+        style={[styles.title, !onBack && styles.alone]}
+      >
+        {title}
+      </Text>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.tiny,
+    backgroundColor: colors.primary,
+  },
+  title: { flex: 1, padding: spacing.tiny },
+  alone: { paddingLeft: spacing.medium },
+});

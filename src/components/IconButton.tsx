@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { radii, sizes } from '../constants/layout';
+import { Icon, type IconName } from './Icon';
+import type { Tone } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+  /** White, for the header, unless given. */
+  tone?: Tone;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone = 'inverse',
+  style,
+}: Props): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.button, style]}
+    >
+      <Icon name={icon} size={sizes.headerIcon} tone={tone} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+  },
+});

@@ -1,0 +1,147 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../constants/colors';
+import { sizes, spacing } from '../constants/layout';
+import { Icon, type IconName } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  /** Shown under the title, with rules between them. Blanks are left out. */
+  details?: readonly (string | false | undefined)[];
+  detailTone?: Tone;
+  /** Small icons after the details, each with the words that a screen reader says for it. */
+  marks?: readonly { icon: IconName; label: string }[];
+  figure?: string;
+  figureTone?: Tone;
+  /** Shown under the figure. */
+  caption?: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  onPress?: () => void;
+  /** A control of its own, at the end of the row. */
+  trailing?: ReactNode;
+}
+
+/** The flat white row of every list and menu. With large text or a long figure, the figure drops below the title. */
+export function ListRow({
+  title,
+  details = [],
+  detailTone = 'secondary',
+  marks = [],
+  figure,
+  figureTone,
+  caption,
+  icon,
+  trailingIcon,
+  onPress,
+  trailing,
+}: ListRowProps): ReactNode {
+  const shown = details.filter(Boolean);
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} tone="primary" />}
+      <View style={styles.columns}>
+        <View style={styles.words}>
+          <Text variant="row">{title}</Text>
+          {shown.length + marks.length > 0 && (
+            <View style={styles.details}>
+              <Text variant="detail" tone={detailTone}>
+                {shown.join(' · ')}
+              </Text>
+              {marks.map(mark => (
+                <Icon
+                  key={mark.icon}
+                  name={mark.icon}
+                  size={15}
+                  tone="secondary"
+                />
+              ))}
+            </View>
+          )}
+        </View>
+        {figure !== undefined && (
+          <View style={styles.figures}>
+            <Text variant="row" tone={figureTone}>
+              {figure}
+            </Text>
+            {caption ? (
+              <Text variant="detail" tone="secondary">
+                {caption}
+              </Text>
+            ) : null}
+          </View>
+        )}
+      </View>
+      {trailingIcon && <Icon name={trailingIcon} tone="secondary" />}
+    </>
+  );
+  const label = [
+    title,
+    ...shown,
+    figure,
+    caption,
+    ...marks.map(mark => mark.label),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable
+          aria-label={label}
+          onPress={() => onPress()}
+          style={styles.main}
+        >
+          {content}
+        </Touchable>
+      ) : (
+        <View accessible style={styles.main}>
+          {content}
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}
+
+/** A row that leads to another screen or a sheet. */
+export function MenuRow({
+  detail,
+  ...rest
+}: Pick<ListRowProps, 'icon' | 'title' | 'detailTone'> & {
+  detail?: string;
+  onPress(): void;
+}): ReactNode {
+  return <ListRow {...rest} details={[detail]} trailingIcon="chevron-right" />;
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    marginHorizontal: spacing.gutter,
+    borderBottomWidth: 1,
+    borderColor: colors.rule,
+  },
+  main: {
+    flex: 1,
+    minHeight: sizes.row - 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    paddingVertical: spacing.small,
+  },
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.small,
+  },
+  words: { flexGrow: 1, flexBasis: '45%', gap: 3 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
+  figures: { flexShrink: 1, alignItems: 'flex-end', gap: 3 },
+});

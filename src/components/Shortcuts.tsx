@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/layout';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress(): void;
+}
+
+/** The row of icon actions under a strip. */
+export function Shortcuts({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.row}>{children}</View>;
+}
+
+export function Shortcut({ icon, label, onPress }: Props): ReactNode {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={styles.shortcut}
+    >
+      <Icon name={icon} size={22} tone="primary" />
+      <Text variant="label" tone="primary" centered>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
+  shortcut: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.tiny,
+    paddingVertical: spacing.small,
+  },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../constants/colors';
+import { spacing } from '../constants/layout';
+import { Icon, type IconName } from './Icon';
+import { Text, type Tone } from './Text';
+import { Touchable } from './Touchable';
+
+interface FigureProps {
+  label: string;
+  figure: string;
+  tone?: Tone;
+  /** Shown to the right, or below when there is no room. */
+  children?: ReactNode;
+}
+
+interface RowProps {
+  icon: IconName;
+  /** What the row chooses, for a screen reader: Period, Account. */
+  name: string;
+  value: string;
+  onPress(): void;
+  trailingIcon?: IconName;
+}
+
+/** The pale-blue band under the header, for a summary and filters. */
+export function Strip({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.strip}>{children}</View>;
+}
+
+/** A screen's headline figure. */
+export function StripFigure({
+  label,
+  figure,
+  tone,
+  children,
+}: FigureProps): ReactNode {
+  return (
+    <View style={styles.figure}>
+      <View accessible testID="headline" style={styles.part}>
+        <Text variant="detail" tone="secondary">
+          {label}
+        </Text>
+        <Text variant="headline" tone={tone}>
+          {figure}
+        </Text>
+      </View>
+      <View style={[styles.part, styles.aside]}>{children}</View>
+    </View>
+  );
+}
+
+export function StripRow({
+  icon,
+  name,
+  value,
+  onPress,
+  trailingIcon = 'chevron-down',
+}: RowProps): ReactNode {
+  return (
+    <Touchable
+      aria-label={`${name}: ${value}`}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      <Icon name={icon} size={18} />
+      <Text variant="label" style={styles.value}>
+        {value}
+      </Text>
+      <Icon name={trailingIcon} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: spacing.gutter, backgroundColor: colors.strip },
+  figure: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+    rowGap: spacing.tiny,
+    paddingVertical: spacing.small,
+  },
+  part: { flexShrink: 1 },
+  aside: { alignItems: 'flex-end', gap: 2 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+    borderTopWidth: 1,
+    borderColor: colors.stripRule,
+  },
+  value: { flex: 1, paddingVertical: spacing.tiny },
+});

@@ -1,0 +1,52 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors } from '../constants/colors';
+import { radii, sizes, spacing } from '../constants/layout';
+import { showToast, useToast } from '../store/toast';
+import { Button } from './Button';
+import { Text } from './Text';
+
+/** It takes room of its own on the screen in front, so that it never covers a button. */
+export function ToastBar(): ReactNode {
+  const { toast } = useToast();
+  if (!useIsFocused() || !toast) return null;
+  const { message, action } = toast;
+  const act = (): void => {
+    showToast(undefined);
+    action?.onPress();
+  };
+  return (
+    <View role="status" aria-live="polite" style={styles.toast}>
+      <Text tone="inverse" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          label={action.label}
+          look="accent"
+          onPress={act}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    minHeight: sizes.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    margin: spacing.small,
+    padding: spacing.tiny,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+  message: {
+    flex: 1,
+    paddingHorizontal: spacing.medium,
+    paddingVertical: spacing.tiny,
+  },
+  action: { minHeight: sizes.touch, maxWidth: '50%' },
+});

@@ -1,0 +1,29 @@
+export const colors = {
+  primary: '#1f3a89',
+  strip: '#e6ecfd',
+  stripRule: '#c4d4ff',
+  /** A fill only: it is too pale for text. */
+  accent: '#f1c74b',
+  text: '#0e172b',
+  secondaryText: '#545e64',
+  moneyIn: '#17734a',
+  moneyOut: '#c4161c',
+  surface: '#ffffff',
+  band: '#f4f6fb',
+  rule: '#e3e8f5',
+  fieldBorder: '#7f8fc0',
+  warningFill: '#fdf4d7',
+  errorFill: '#fdecec',
+  pressed: 'rgba(31, 58, 137, 0.14)',
+  backdrop: 'rgba(14, 23, 43, 0.5)',
+} as const;
+
+/** For a chart's slices, in order. The last is for the grouped tail. */
+export const chartColors = [
+  colors.primary,
+  '#e0a91b',
+  '#2a8f8f',
+  '#d2603a',
+  '#6f94e8',
+  '#8a949b',
+] as const;

@@ -1,0 +1,20 @@
+import type { Book, Catalog } from '../database';
+import type { Business } from '../domain/records';
+import { useBookStore } from '../store/book';
+
+export function useBook(): Book {
+  const book = useBookStore(state => state.book);
+  if (!book) throw new Error('The book is not open yet');
+  return book;
+}
+
+/** For the screens after onboarding. */
+export function useBusiness(): Business {
+  const business = useBookStore(state => state.business);
+  if (!business) throw new Error('The book has no business yet');
+  return business;
+}
+
+export function useCatalog(): Catalog {
+  return useBookStore(state => state.catalog);
+}

@@ -1,0 +1,94 @@
+import {
+  type DependencyList,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
+import {
+  type Book,
+  type PageQuery,
+  type PageWatch,
+  watchPages,
+  type Work,
+} from '../database';
+import { useBook } from './useBook';
+import { useServices } from './useServices';
+
+export interface QueryResult<Data> {
+  /** When `deps` change, the last result stays until the new one is read. */
+  data?: Data;
+  status: 'loading' | 'ready' | 'failed';
+  retry(): void;
+}
+
+export interface PagesResult<Line> extends QueryResult<{
+  lines: Line[];
+  complete: boolean;
+}> {
+  more(): void;
+}
+
+type Subscribe<Data> = (
+  book: Book,
+  onData: (data: Data) => void,
+  onError: (error: unknown) => void,
+) => () => void;
+
+function useSubscription<Data>(
+  subscribe: Subscribe<Data>,
+  deps: DependencyList,
+): QueryResult<Data> {
+  const book = useBook();
+  const { crashes } = useServices();
+  const [attempt, setAttempt] = useState(0);
+  const [state, setState] = useState<Omit<QueryResult<Data>, 'retry'>>({
+    status: 'loading',
+  });
+  useEffect(
+    () =>
+      subscribe(
+        book,
+        data => setState({ data, status: 'ready' }),
+        error => {
+          crashes.report(error);
+          setState({ status: 'failed' });
+        },
+      ),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule checks `deps` where the query is written
+    [book, crashes, attempt, ...deps],
+  );
+  return { ...state, retry: () => setAttempt(attempt + 1) };
+}
+
+/** A query's result, read again whenever what it depends on is written. */
+export function useBookQuery<Data>(
+  query: Work<Data>,
+  deps: DependencyList,
+): QueryResult<Data> {
+  return useSubscription(
+    (book, onData, onError) => book.watch(query, onData, onError),
+    deps,
+  );
+}
+
+/** The same for a paged list, which `PagedList` shows. */
+export function useBookPages<Line>(
+  query: PageQuery<Line>,
+  deps: DependencyList,
+): PagesResult<Line> {
+  const watch = useRef<PageWatch>(undefined);
+  const result = useSubscription<{ lines: Line[]; complete: boolean }>(
+    (book, onData, onError) => {
+      watch.current = watchPages(
+        book,
+        query,
+        (lines, complete) => onData({ lines, complete }),
+        onError,
+      );
+      return watch.current.stop;
+    },
+    deps,
+  );
+  return { ...result, more: useCallback(() => watch.current?.more(), []) };
+}

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import type { Work } from '../database';
+import { Refusal } from '../domain/refusal';
+import { showToast } from '../store/toast';
+import { useBook } from './useBook';
+import { useServices } from './useServices';
+
+/** For a change with no form around it: writes, says whether that worked, and shows a failure as a toast. */
+export function useQuickWrite(): (work: Work<unknown>) => Promise<boolean> {
+  const { t } = useTranslation();
+  const { crashes } = useServices();
+  const book = useBook();
+  return async work => {
+    try {
+      await book.write(work);
+      return true;
+    } catch (error) {
+      const [code] =
+        error instanceof Refusal ? Object.values(error.problems) : [];
+      if (!code) crashes.report(error);
+      showToast({
+        message: code ? t(`problems.${code}`) : t('common.saveFailed'),
+      });
+      return false;
+    }
+  };
+}

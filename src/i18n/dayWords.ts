@@ -1,0 +1,40 @@
+import type { TFunction } from 'i18next';
+import {
+  addDays,
+  ALL_TIME,
+  type Day,
+  type Month,
+  monthOf,
+  monthPeriod,
+  type Period,
+} from '../domain/days';
+
+const monthIn = (names: string, when: Day | Month): string | undefined =>
+  names.split(' ')[Number(when.slice(5, 7)) - 1];
+
+/** `7 Jan 2027` or, given a today in the same year, `7 Jan`. */
+export function dayName(t: TFunction, day: Day, today?: Day): string {
+  const year = day.slice(0, 4);
+  const dayAndMonth = `${Number(day.slice(8))} ${monthIn(t('common.shortMonths'), day)}`;
+  return today?.startsWith(year) ? dayAndMonth : `${dayAndMonth} ${year}`;
+}
+
+/** `Today`, `Yesterday` or `4 Jan 2027`. */
+export function dayHeading(t: TFunction, day: Day, today: Day): string {
+  if (day === today) return t('common.today');
+  return day === addDays(today, -1) ? t('common.yesterday') : dayName(t, day);
+}
+
+export function monthName(t: TFunction, month: Month): string {
+  return `${monthIn(t('common.months'), month)} ${month.slice(0, 4)}`;
+}
+
+export function periodName(t: TFunction, { from, to }: Period): string {
+  const month = monthPeriod(monthOf(from));
+  if (from === to) return dayName(t, from);
+  if (from === month.from && to === month.to)
+    return monthName(t, monthOf(from));
+  return from === ALL_TIME.from
+    ? t('common.period.upTo', { day: dayName(t, to) })
+    : `${dayName(t, from)} – ${dayName(t, to)}`;
+}
