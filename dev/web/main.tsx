@@ -3,6 +3,7 @@ import App from '../../App';
 import { createDevCloud } from './cloud';
 import { createBrowserDevice } from './device';
 import './page.css';
+import { BookPanel } from './panel/BookPanel';
 import { CloudPanel } from './panel/CloudPanel';
 import { DevicePanel } from './panel/DevicePanel';
 
@@ -15,6 +16,7 @@ createRoot(document.getElementById('phone')!).render(
 createRoot(document.getElementById('panel')!).render(
   <>
     <h1>Gallabahi dev tools</h1>
+    <BookPanel />
     <DevicePanel />
     <CloudPanel />
   </>,

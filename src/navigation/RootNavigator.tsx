@@ -1,0 +1,52 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { navigationTheme } from '../constants/theme';
+import { useOpenOverlays } from '../store/overlays';
+import { screens } from './screens';
+
+const Stack = createNativeStackNavigator();
+
+function BehindOverlays({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View
+      collapsable={false}
+      aria-hidden={useOpenOverlays(Boolean)}
+      style={styles.fill}
+    >
+      {children}
+    </View>
+  );
+}
+
+export function RootNavigator(): ReactNode {
+  return (
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
+      <Portal.Host>
+        <BehindOverlays>
+          {/* No transition: at a counter the next tap comes before one would end. */}
+          <Stack.Navigator
+            screenOptions={{ headerShown: false, animation: 'none' }}
+          >
+            {Object.entries(screens).map(([name, screen]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={screen as ComponentType}
+              />
+            ))}
+          </Stack.Navigator>
+        </BehindOverlays>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

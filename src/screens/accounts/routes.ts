@@ -1,0 +1,6 @@
+export type AccountsRoutes = {
+  Accounts: undefined;
+  Categories: undefined;
+};
+
+export const accountsScreens = {};

@@ -1,0 +1,3 @@
+export type AttachmentsRoutes = Record<never, never>;
+
+export const attachmentsScreens = {};

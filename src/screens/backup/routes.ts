@@ -1,0 +1,3 @@
+export type BackupRoutes = Record<never, never>;
+
+export const backupScreens = {};

@@ -1,0 +1,3 @@
+export type CashbookRoutes = Record<never, never>;
+
+export const cashbookScreens = {};

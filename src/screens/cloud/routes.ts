@@ -1,0 +1,3 @@
+export type CloudRoutes = Record<never, never>;
+
+export const cloudScreens = {};

@@ -1,0 +1,3 @@
+export type LockRoutes = Record<never, never>;
+
+export const lockScreens = {};

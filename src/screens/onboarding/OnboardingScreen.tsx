@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { saveBusiness, saveEntry, type Transaction } from '../../database';
+import { MAIN_CASH_ID } from '../../domain/builtIns';
+import { DEFAULT_CURRENCY } from '../../domain/currencies';
+import { dayAt } from '../../domain/days';
+import { newId } from '../../domain/ids';
+import { optionalAmount } from '../../domain/typedAmount';
+import { useAction } from '../../hooks/useAction';
+import { useBook } from '../../hooks/useBook';
+import { useFields } from '../../hooks/useFields';
+import { useAmountFormat } from '../../hooks/useMoney';
+import { OnboardingPin } from '../lock/OnboardingPin';
+import { CurrencyField } from '../settings/CurrencyField';
+import { LanguageSwitch } from '../settings/LanguageSwitch';
+import { ExistingBookButton } from '../sync/ExistingBookButton';
+
+export function OnboardingScreen(): ReactNode {
+  const { t } = useTranslation();
+  const book = useBook();
+  const action = useAction();
+  const { decimalSign } = useAmountFormat();
+  const { values, bind } = useFields(
+    { name: '', ownerName: '', currency: DEFAULT_CURRENCY, openingCash: '' },
+    action,
+  );
+
+  const start = async (tx: Transaction): Promise<void> => {
+    const { openingCash, ...business } = values;
+    const { currency } = await saveBusiness(tx, business);
+    const amountMinor = optionalAmount('openingCash', openingCash, {
+      currency,
+      decimalSign,
+    });
+    if (amountMinor)
+      await saveEntry(tx, {
+        id: newId(),
+        kind: 'cash_in',
+        reason: 'opening',
+        accountId: MAIN_CASH_ID,
+        amountMinor,
+        date: dayAt(tx.nowMs),
+      });
+  };
+
+  return (
+    <Screen
+      title={t('common.appName')}
+      body="form"
+      footer={
+        <>
+          <Notice
+            kind="error"
+            message={action.error ?? action.errorAt('date')}
+          />
+          <Button
+            label={t('onboarding.start')}
+            busy={action.busy}
+            onPress={() => action.run(() => book.write(start))}
+          />
+          <ExistingBookButton />
+        </>
+      }
+    >
+      <Text variant="title">{t('onboarding.welcome')}</Text>
+      <LanguageSwitch />
+      <Field
+        label={t('settings.businessName')}
+        autoCapitalize="words"
+        {...bind('name')}
+      />
+      <Field
+        label={t('settings.ownerName')}
+        autoCapitalize="words"
+        {...bind('ownerName')}
+      />
+      <CurrencyField {...bind('currency')} />
+      <Field
+        label={t('onboarding.openingCash')}
+        inputMode="decimal"
+        {...bind('openingCash')}
+      />
+      <OnboardingPin />
+    </Screen>
+  );
+}

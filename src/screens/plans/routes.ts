@@ -1,0 +1,3 @@
+export type PlansRoutes = Record<never, never>;
+
+export const plansScreens = {};

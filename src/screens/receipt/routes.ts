@@ -1,0 +1,3 @@
+export type ReceiptRoutes = Record<never, never>;
+
+export const receiptScreens = {};

@@ -1,0 +1,5 @@
+export type ReportsRoutes = {
+  Statement: { partyId: string };
+};
+
+export const reportsScreens = {};

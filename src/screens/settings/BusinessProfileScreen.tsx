@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DiscardGuard } from '../../components/DiscardGuard';
+import { Field } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import {
+  type BusinessInput,
+  isCurrencyFixed,
+  saveBusiness,
+} from '../../database';
+import { UPI_CURRENCY } from '../../domain/upi';
+import { useAction } from '../../hooks/useAction';
+import { useBook, useBusiness } from '../../hooks/useBook';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { useFields } from '../../hooks/useFields';
+import type { ScreenProps } from '../../navigation/types';
+import { CurrencyField } from './CurrencyField';
+
+export function BusinessProfileScreen({
+  navigation,
+}: ScreenProps<'BusinessProfile'>): ReactNode {
+  const { t } = useTranslation();
+  const book = useBook();
+  const action = useAction();
+  const { values, changed, bind } = useFields<BusinessInput>(
+    useBusiness(),
+    action,
+  );
+  const currencyFixed =
+    useBookQuery(tx => isCurrencyFixed(tx), []).data ?? true;
+
+  const save = async (): Promise<void> => {
+    await book.write(tx =>
+      saveBusiness(tx, {
+        ...values,
+        upiId: takesUpi ? values.upiId : undefined,
+      }),
+    );
+    navigation.goBack();
+  };
+  const takesUpi = values.currency === UPI_CURRENCY;
+
+  return (
+    <Screen
+      title={t('settings.profile')}
+      body="form"
+      footer={
+        <>
+          <Notice kind="error" message={action.error} />
+          <Button
+            label={t('common.save')}
+            busy={action.busy}
+            onPress={() => action.run(save)}
+          />
+        </>
+      }
+    >
+      <Field
+        label={t('settings.businessName')}
+        autoCapitalize="words"
+        {...bind('name')}
+      />
+      <Field
+        label={t('settings.ownerName')}
+        autoCapitalize="words"
+        {...bind('ownerName')}
+      />
+      <Field label={t('settings.phone')} inputMode="tel" {...bind('phone')} />
+      {takesUpi && (
+        <Field
+          label={t('settings.upiId')}
+          hint={t('settings.upiHint')}
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...bind('upiId')}
+        />
+      )}
+      <Field label={t('settings.address')} multiline {...bind('address')} />
+      <CurrencyField fixed={currencyFixed} {...bind('currency')} />
+      <DiscardGuard unsaved={changed} action={action} />
+    </Screen>
+  );
+}

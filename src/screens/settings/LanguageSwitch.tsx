@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Labelled } from '../../components/Field';
+import { Segments } from '../../components/Segments';
+import { LANGUAGES } from '../../domain/records';
+import { useAction } from '../../hooks/useAction';
+import { useBook } from '../../hooks/useBook';
+import { chooseLanguage, languageFor } from '../../store/language';
+
+export function LanguageSwitch(): ReactNode {
+  const { t, i18n } = useTranslation();
+  const book = useBook();
+  const action = useAction();
+  return (
+    <Labelled error={action.error}>
+      <Segments
+        name={t('settings.language')}
+        values={LANGUAGES}
+        labelOf={language => t(`common.languages.${language}`)}
+        value={languageFor(i18n.language)}
+        onChange={language => action.run(() => chooseLanguage(book, language))}
+      />
+    </Labelled>
+  );
+}

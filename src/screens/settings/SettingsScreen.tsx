@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Band } from '../../components/Band';
+import { MenuRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { spacing } from '../../constants/layout';
+import { BIN_DAYS } from '../../domain/bin';
+import { upiIdOf } from '../../domain/upi';
+import { useBusiness } from '../../hooks/useBook';
+import { BackupSettingsRow } from '../backup/BackupSettingsRow';
+import { CloudSettingsRows } from '../cloud/CloudSettingsRows';
+import { LockSettingsRows } from '../lock/LockSettingsRows';
+import { BusinessCardRow } from '../receipt/BusinessCardRow';
+import { SyncSettingsRow } from '../sync/SyncSettingsRow';
+import { LanguageSwitch } from './LanguageSwitch';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const business = useBusiness();
+  return (
+    <Screen title={t('common.tabs.Settings')} body="rows">
+      <Band title={t('settings.groups.business')} />
+      <MenuRow
+        icon="storefront-outline"
+        title={t('settings.profile')}
+        detail={[business.name, upiIdOf(business)].filter(Boolean).join(' · ')}
+        onPress={() => navigate('BusinessProfile')}
+      />
+      <BusinessCardRow />
+      <Band title={t('settings.groups.book')} />
+      <MenuRow
+        icon="wallet-outline"
+        title={t('settings.accounts')}
+        detail={t('settings.accountsDetail')}
+        onPress={() => navigate('Accounts')}
+      />
+      <MenuRow
+        icon="tag-outline"
+        title={t('settings.categories')}
+        onPress={() => navigate('Categories')}
+      />
+      <MenuRow
+        icon="delete-outline"
+        title={t('settings.bin')}
+        detail={t('settings.binDetail', { days: BIN_DAYS })}
+        onPress={() => navigate('Bin')}
+      />
+      <Band title={t('settings.groups.cloud')} />
+      <CloudSettingsRows />
+      <SyncSettingsRow />
+      <BackupSettingsRow />
+      <Band title={t('settings.groups.privacy')} />
+      <LockSettingsRows />
+      <Band title={t('settings.language')} />
+      <View style={styles.language}>
+        <LanguageSwitch />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  language: { padding: spacing.gutter },
+});

@@ -1,0 +1,3 @@
+export type SyncRoutes = Record<never, never>;
+
+export const syncScreens = {};
