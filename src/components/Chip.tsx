@@ -14,6 +14,8 @@ interface Props {
   icon?: IconName;
   trailingIcon?: IconName;
   look?: keyof typeof looks;
+  /** Makes it a checkbox. */
+  checked?: boolean;
 }
 
 export function Chip({
@@ -23,14 +25,23 @@ export function Chip({
   icon,
   trailingIcon,
   look = 'plain',
+  checked,
 }: Props): ReactNode {
   const tone = look === 'alert' ? 'out' : 'plain';
   return (
     <Touchable
+      role={checked === undefined ? 'button' : 'checkbox'}
+      aria-checked={checked}
       aria-label={name ? `${name}: ${label}` : label}
       onPress={() => onPress()}
       style={[styles.chip, looks[look]]}
     >
+      {checked !== undefined && (
+        <Icon
+          name={checked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+          tone="primary"
+        />
+      )}
       {icon && <Icon name={icon} size={18} tone={tone} />}
       <Text variant="label" tone={tone}>
         {label}

@@ -15,10 +15,11 @@ interface Props {
   unsaved: boolean;
   /** The form's action. Leaving from inside its job follows a save, and asks nothing. */
   action: Pick<Action, 'isRunning'>;
+  onDiscard?: () => void;
 }
 
 /** Asks before Back, a swipe or Android's button leaves a form with unsaved input. */
-export function DiscardGuard({ unsaved, action }: Props): ReactNode {
+export function DiscardGuard({ unsaved, action, onDiscard }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
@@ -29,6 +30,10 @@ export function DiscardGuard({ unsaved, action }: Props): ReactNode {
   );
   if (!leaving) return null;
   const stay = (): void => setLeaving(undefined);
+  const leave = (): void => {
+    onDiscard?.();
+    navigation.dispatch(leaving);
+  };
   return (
     <Dialog
       title={t('common.discard.title')}
@@ -39,7 +44,7 @@ export function DiscardGuard({ unsaved, action }: Props): ReactNode {
         <Button
           look="outline"
           label={t('common.discard.confirm')}
-          onPress={() => navigation.dispatch(leaving)}
+          onPress={leave}
         />
         <Button label={t('common.discard.cancel')} onPress={stay} />
       </ButtonRow>

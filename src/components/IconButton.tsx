@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { colors } from '../constants/colors';
 import { radii, sizes } from '../constants/layout';
 import { Icon, type IconName } from './Icon';
 import type { Tone } from './Text';
@@ -32,10 +33,18 @@ export function IconButton({
   );
 }
 
+/** The round button at the end of a list row. */
+export function RowButton(
+  props: Pick<Props, 'icon' | 'label' | 'onPress'>,
+): ReactNode {
+  return <IconButton {...props} tone="primary" style={styles.filled} />;
+}
+
 const styles = StyleSheet.create({
   button: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
   },
+  filled: { backgroundColor: colors.strip },
 });

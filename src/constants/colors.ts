@@ -16,6 +16,7 @@ export const colors = {
   errorFill: '#fdecec',
   pressed: 'rgba(31, 58, 137, 0.14)',
   backdrop: 'rgba(14, 23, 43, 0.5)',
+  shadow: 'rgba(14, 23, 43, 0.28)',
 } as const;
 
 /** For a chart's slices, in order. The last is for the grouped tail. */

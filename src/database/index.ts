@@ -1,3 +1,4 @@
+export type { EntryInput, PartyInput, PhotoInput } from '../domain/records';
 export * from './book';
 export * from './commands/attachments';
 export * from './commands/bin';
@@ -15,6 +16,7 @@ export * from './queries/cashbook';
 export * from './queries/cashFigures';
 export * from './queries/catalog';
 export * from './queries/entries';
+export * from './queries/entryDetail';
 export * from './queries/ledger';
 export * from './queries/overview';
 export * from './queries/pages';

@@ -84,6 +84,10 @@ function bandOf(days: number): AgeingBand {
   return days <= 90 ? 'upTo90' : 'over90';
 }
 
+export function isLateBand(band: AgeingBand): boolean {
+  return band !== 'notDue' && band !== 'noDueDate';
+}
+
 /** The bands add up to what the parties owe. */
 export function ageing(parties: readonly Standing[], today: Day): Ageing {
   const bands: Ageing = {
@@ -103,6 +107,24 @@ export function ageing(parties: readonly Standing[], today: Day): Ageing {
     }
   }
   return bands;
+}
+
+/** The band to look at first: the latest that holds anything, or else any that does. */
+export function worstBand(bands: Ageing): AgeingBand | undefined {
+  const held = AGEING_BANDS.filter(band => bands[band] > 0);
+  return held.filter(isLateBand).at(-1) ?? held[0];
+}
+
+/** The parties behind one band's figure, largest first. */
+export function partiesInBand<Party extends Standing>(
+  parties: readonly Party[],
+  band: AgeingBand,
+  today: Day,
+): { party: Party; amountMinor: number }[] {
+  return parties
+    .map(party => ({ party, amountMinor: ageing([party], today)[band] }))
+    .filter(({ amountMinor }) => amountMinor > 0)
+    .sort((a, b) => b.amountMinor - a.amountMinor);
 }
 
 /** Why a party needs attention today, and for how much. */

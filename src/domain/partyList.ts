@@ -125,3 +125,28 @@ export function lookAlikes<Other extends Pick<Party, 'id' | 'name' | 'phone'>>(
       : undefined,
   };
 }
+
+export interface ListChoice {
+  type: Party['type'];
+  search: string;
+  filter: PartyFilter;
+  sort: PartySort;
+}
+
+/** Home's list. A search with no filter looks among the archived too, so that nobody is added twice. */
+export function chosenParties(
+  parties: readonly PartySummary[],
+  { type, search, filter, sort }: ListChoice,
+  today: Day,
+): PartySummary[] {
+  const found = searchParties(
+    parties.filter(party => party.type === type),
+    search,
+  );
+  return sortParties(
+    search.trim() && filter === 'all'
+      ? found
+      : filterParties(found, filter, today),
+    sort,
+  );
+}

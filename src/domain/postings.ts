@@ -85,3 +85,10 @@ export function outstanding(
   }
   return totals;
 }
+
+export function netOwedMinor({
+  owedMinor,
+  advancesMinor,
+}: Outstanding): number {
+  return owedMinor - advancesMinor;
+}

@@ -235,6 +235,29 @@ export type Party = z.output<typeof partySchema>;
 export type Entry = z.output<typeof entrySchema>;
 export type Attachment = z.output<typeof attachmentSchema>;
 
+/** What a person decides about an entry. The book adds the rest. */
+export type EntryInput = Pick<
+  Entry,
+  | 'id'
+  | 'kind'
+  | 'reason'
+  | 'amountMinor'
+  | 'date'
+  | 'dueDate'
+  | 'partyId'
+  | 'accountId'
+  | 'toAccountId'
+  | 'categoryId'
+> & { note?: string };
+
+export type PartyInput = Pick<
+  Party,
+  'id' | 'type' | 'name' | 'phone' | 'notes' | 'creditLimitMinor' | 'creditDays'
+>;
+
+/** A photo whose file is already in the app's storage. */
+export type PhotoInput = Pick<Attachment, 'id' | 'mime' | 'sizeBytes'>;
+
 export interface Records {
   business: Business;
   settings: Settings;

@@ -92,3 +92,11 @@ export function useBookPages<Line>(
   );
   return { ...result, more: useCallback(() => watch.current?.more(), []) };
 }
+
+/** A query's result as the screen opened, for a form to start from. */
+export function useBookSnapshot<Data>(query: Work<Data>): QueryResult<Data> {
+  return useSubscription((book, onData, onError) => {
+    book.read(query).then(onData, onError);
+    return () => undefined;
+  }, []);
+}

@@ -93,3 +93,15 @@ export function balanceWords(
 ): string {
   return `${formatMoney(Math.abs(balanceMinor), currency)} ${t(`common.standing.${standingOf(type, balanceMinor)}`)}`;
 }
+
+/** A running balance: `₹2,450`, or `₹200 advance` below zero. */
+export function balanceFigure(
+  t: TFunction,
+  balanceMinor: number,
+  currency: string,
+): string {
+  const figure = formatMoney(Math.abs(balanceMinor), currency);
+  return balanceMinor < 0
+    ? `${figure} ${t('common.standing.advance')}`
+    : figure;
+}

@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
+import moment from 'moment';
 import {
   addDays,
   ALL_TIME,
   type Day,
+  dayAt,
   type Month,
   monthOf,
   monthPeriod,
@@ -37,4 +39,17 @@ export function periodName(t: TFunction, { from, to }: Period): string {
   return from === ALL_TIME.from
     ? t('common.period.upTo', { day: dayName(t, to) })
     : `${dayName(t, from)} – ${dayName(t, to)}`;
+}
+
+/** `7 Jan 2027, 18:05`, by the phone's clock. */
+export function timeName(t: TFunction, timeMs: number): string {
+  return `${dayName(t, dayAt(timeMs))}, ${moment(timeMs).format('HH:mm')}`;
+}
+
+/** `Overdue since 28 Dec`, `Due today` or `Due 15 Jan`. */
+export function dueWords(t: TFunction, dueDate: Day, today: Day): string {
+  if (dueDate === today) return t('dues.why.dueToday');
+  return t(dueDate < today ? 'dues.overdueSince' : 'dues.dueOn', {
+    day: dayName(t, dueDate, today),
+  });
 }

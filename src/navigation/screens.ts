@@ -9,6 +9,15 @@ import { plansScreens } from '../screens/plans/routes';
 import { receiptScreens } from '../screens/receipt/routes';
 import { reportsScreens } from '../screens/reports/routes';
 import { syncScreens } from '../screens/sync/routes';
+import { BinScreen } from '../screens/bin/BinScreen';
+import { AgeingScreen } from '../screens/dues/AgeingScreen';
+import { FollowUpsScreen } from '../screens/dues/FollowUpsScreen';
+import { OpenBillsScreen } from '../screens/dues/OpenBillsScreen';
+import { EntryDetailScreen } from '../screens/entry/EntryDetailScreen';
+import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
+import { PartyFormScreen } from '../screens/party/PartyFormScreen';
+import { PartyLedgerScreen } from '../screens/party/PartyLedgerScreen';
+import { UpiQrScreen } from '../screens/party/UpiQrScreen';
 import { BusinessProfileScreen } from '../screens/settings/BusinessProfileScreen';
 import { Tabs } from './Tabs';
 import type { RootRoutes, ScreenProps } from './types';
@@ -17,6 +26,15 @@ export const screens: {
   [Name in keyof RootRoutes]?: ComponentType<ScreenProps<Name>>;
 } = {
   Tabs,
+  Bin: BinScreen,
+  Ageing: AgeingScreen,
+  FollowUps: FollowUpsScreen,
+  OpenBills: OpenBillsScreen,
+  EntryDetail: EntryDetailScreen,
+  EntryForm: EntryFormScreen,
+  PartyForm: PartyFormScreen,
+  PartyLedger: PartyLedgerScreen,
+  UpiQr: UpiQrScreen,
   BusinessProfile: BusinessProfileScreen,
   ...accountsScreens,
   ...attachmentsScreens,

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Entry, PartyType } from '../domain/records';
+import type { EntryDraft, NewEntry } from '../domain/entryDraft';
+import type { PartyType } from '../domain/records';
 import type { AccountsRoutes } from '../screens/accounts/routes';
 import type { AttachmentsRoutes } from '../screens/attachments/routes';
 import type { BackupRoutes } from '../screens/backup/routes';
@@ -20,19 +21,15 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-/** What a new entry starts with. */
-export type NewEntry = Pick<Entry, 'kind'> &
-  Partial<Pick<Entry, 'partyId' | 'accountId' | 'categoryId' | 'date'>>;
-
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  PartyForm: { partyId: string } | { type: PartyType; name?: string };
+  PartyForm: { partyId: string } | { type: PartyType; nameOrPhone?: string };
   PartyLedger: { partyId: string };
   OpenBills: { partyId: string };
   UpiQr: { partyId: string };
   FollowUps: { type: PartyType };
   Ageing: { type: PartyType };
-  EntryForm: NewEntry | { entryId: string } | { resumeDraft: true };
+  EntryForm: NewEntry | { entryId: string } | { draft: EntryDraft };
   /** `saved` is set right after a save. `pairId` is the entry that was saved together with this one. */
   EntryDetail: { entryId: string; saved?: boolean; pairId?: string };
   BusinessProfile: undefined;

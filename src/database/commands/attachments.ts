@@ -1,11 +1,12 @@
-import { type Attachment, MAX_PHOTOS } from '../../domain/records';
+import {
+  type Attachment,
+  MAX_PHOTOS,
+  type PhotoInput,
+} from '../../domain/records';
 import { refuse } from '../../domain/refusal';
 import { editRecord } from '../putRecord';
 import { listAttachments } from '../queries/entries';
 import type { Transaction } from '../transaction';
-
-/** A photo whose file is already in the app's storage. */
-export type PhotoInput = Pick<Attachment, 'id' | 'mime' | 'sizeBytes'>;
 
 /** Applies what a form did to an entry's photos. One that another phone added meanwhile is in neither list, and stays. */
 export async function savePhotos(

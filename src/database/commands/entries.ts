@@ -1,25 +1,11 @@
 import { dayAt } from '../../domain/days';
-import { BUSINESS_ID, type Entry } from '../../domain/records';
+import { BUSINESS_ID, type Entry, type EntryInput } from '../../domain/records';
 import { refuse } from '../../domain/refusal';
 import { getTotals } from '../derived/totals';
 import { editRecord } from '../putRecord';
 import { getCatalog } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
-
-export type EntryInput = Pick<
-  Entry,
-  | 'id'
-  | 'kind'
-  | 'reason'
-  | 'amountMinor'
-  | 'date'
-  | 'dueDate'
-  | 'partyId'
-  | 'accountId'
-  | 'toAccountId'
-  | 'categoryId'
-> & { note?: string };
 
 const NAMED = [
   {

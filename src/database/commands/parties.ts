@@ -1,14 +1,9 @@
-import type { Party } from '../../domain/records';
+import type { Party, PartyInput } from '../../domain/records';
 import { refuse } from '../../domain/refusal';
 import { editRecord } from '../putRecord';
 import { isPartyTypeFixed } from '../queries/parties';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
-
-export type PartyInput = Pick<
-  Party,
-  'id' | 'type' | 'name' | 'phone' | 'notes' | 'creditLimitMinor' | 'creditDays'
->;
 
 export async function saveParty(
   tx: Transaction,

@@ -1,4 +1,5 @@
 import type { PartySummary } from '../../domain/partyList';
+import type { Party } from '../../domain/records';
 import {
   DUES,
   ENTRY_RECORDS,
@@ -8,6 +9,7 @@ import {
   type PartyRow,
   PROFILE,
 } from '../derived/partyRows';
+import { getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 
 /** A shard that has not changed gives the same summaries again, so their rows need no redraw. */
@@ -63,4 +65,18 @@ export async function isPartyTypeFixed(
   partyId: string,
 ): Promise<boolean> {
   return Boolean((await getPartyRow(tx, partyId))?.[ENTRY_RECORDS]);
+}
+
+export type PartyDetail = Party & PartySummary;
+
+/** The party's record with its figures. Absent while it is in the bin. */
+export async function getPartyDetail(
+  tx: Transaction,
+  partyId: string | undefined,
+): Promise<PartyDetail | undefined> {
+  const [record, summary] = await Promise.all([
+    getRecord(tx, 'parties', partyId),
+    getPartySummary(tx, partyId),
+  ]);
+  return record && summary && { ...record, ...summary };
 }

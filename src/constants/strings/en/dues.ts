@@ -1,1 +1,39 @@
-export const dues = {};
+export const dues = {
+  customer: {
+    title: 'Who to chase',
+    total: 'To collect now',
+  },
+  supplier: {
+    title: 'What to pay',
+    total: 'To pay now',
+  },
+  why: {
+    late: 'Overdue',
+    dueToday: 'Due today',
+    quiet: 'No payment for 30 days',
+  },
+  bands: {
+    notDue: 'Not yet due',
+    upTo30: '1–30 days late',
+    upTo60: '31–60 days late',
+    upTo90: '61–90 days late',
+    over90: 'Over 90 days late',
+    noDueDate: 'No due date',
+  },
+  ageing: 'Ageing of dues',
+  openBills: 'Open bills',
+  oldestFirst: 'Payments clear the oldest bill first',
+  dueOn: 'Due {{day}}',
+  overdueSince: 'Overdue since {{day}}',
+  amountOverdue: '{{amount}} overdue',
+  daysLate_one: '{{count}} day late',
+  daysLate_other: '{{count}} days late',
+  left: '{{amount}} left',
+  ofBill: 'of {{amount}}',
+  leftAndLate: '{{amount}} left, {{late}}',
+  unpaidSince: 'Unpaid since {{day}}',
+  pay: 'Pay {{name}}',
+  remindEach: 'Remind one by one',
+  nothingOwed: 'Nothing is owed',
+  nothingDue: 'Nothing is late or due today',
+};

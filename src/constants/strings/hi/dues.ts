@@ -1,3 +1,41 @@
 import type { dues as english } from '../en/dues';
 
-export const dues: typeof english = {};
+export const dues: typeof english = {
+  customer: {
+    title: 'किससे वसूलना है',
+    total: 'अभी वसूलने हैं',
+  },
+  supplier: {
+    title: 'किसे चुकाना है',
+    total: 'अभी चुकाने हैं',
+  },
+  why: {
+    late: 'लेट',
+    dueToday: 'आज देय',
+    quiet: '30 दिन से भुगतान नहीं',
+  },
+  bands: {
+    notDue: 'अभी देय नहीं',
+    upTo30: '1–30 दिन लेट',
+    upTo60: '31–60 दिन लेट',
+    upTo90: '61–90 दिन लेट',
+    over90: '90 दिन से ज़्यादा लेट',
+    noDueDate: 'कोई तारीख नहीं',
+  },
+  ageing: 'बकाया कितना पुराना',
+  openBills: 'बाकी बिल',
+  oldestFirst: 'भुगतान सबसे पुराने बिल से कटता है',
+  dueOn: '{{day}} तक',
+  overdueSince: '{{day}} से लेट',
+  amountOverdue: '{{amount}} लेट',
+  daysLate_one: '{{count}} दिन लेट',
+  daysLate_other: '{{count}} दिन लेट',
+  left: '{{amount}} बाकी',
+  ofBill: '{{amount}} में से',
+  leftAndLate: '{{amount}} बाकी, {{late}}',
+  unpaidSince: '{{day}} से भुगतान नहीं',
+  pay: '{{name}} को चुकाएँ',
+  remindEach: 'एक-एक करके याद दिलाएँ',
+  nothingOwed: 'कुछ बाकी नहीं',
+  nothingDue: 'आज कुछ लेट या देय नहीं',
+};

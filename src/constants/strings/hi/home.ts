@@ -1,3 +1,40 @@
 import type { home as english } from '../en/home';
 
-export const home: typeof english = {};
+export const home: typeof english = {
+  customer: {
+    first: 'अपना पहला ग्राहक जोड़ें',
+    firstHelp: 'अपनी कागज़ की बही से नाम उतारें, हर नाम के साथ आज की बाकी।',
+    advances: 'जमा एडवांस',
+  },
+  supplier: {
+    first: 'अपना पहला सप्लायर जोड़ें',
+    firstHelp: 'उधार खरीदे माल और चुकाई रकम का हिसाब रखें।',
+    advances: 'दिया हुआ एडवांस',
+  },
+  net: 'एडवांस घटाकर',
+  lastEntry: 'आख़िरी एंट्री {{day}}',
+  newEntry: '{{name}} की नई एंट्री',
+  overdue: '{{parties}} लेट · {{amount}}',
+  toFollowUp: '{{parties}} पर ध्यान दें',
+  sortAndFilter: 'क्रम और फ़िल्टर',
+  sortBy: 'क्रम',
+  show: 'दिखाएँ',
+  sorts: {
+    recent: 'हाल के',
+    amount: 'रकम',
+    name: 'नाम',
+    due: 'भुगतान की तारीख',
+  },
+  filters: {
+    all: 'सभी',
+    overdue: 'लेट',
+    settled: 'हिसाब बराबर',
+    archived: 'आर्काइव में',
+  },
+  addNamed: '“{{name}}” जोड़ें',
+  nobody: 'यहाँ कोई नहीं',
+  showInstead: {
+    all: 'सभी दिखाएँ',
+    archived: 'आर्काइव दिखाएँ',
+  },
+};

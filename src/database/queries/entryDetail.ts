@@ -1,0 +1,45 @@
+import { entryCounts } from '../../domain/bin';
+import type { Entry } from '../../domain/records';
+import { getRecord, getStored, type SyncState } from '../stored';
+import type { Transaction } from '../transaction';
+import { earlierVersions } from './entries';
+import { getPartyDetail, type PartyDetail } from './parties';
+
+export interface EntryVersion {
+  entry: Entry;
+  partyName?: string;
+}
+
+export interface EntryDetail {
+  entry: Entry;
+  syncState: SyncState;
+  party?: PartyDetail;
+  /** Oldest first. */
+  versions: EntryVersion[];
+}
+
+/** Absent while the entry is in the bin, on its own or with its party. */
+export async function getEntryDetail(
+  tx: Transaction,
+  entryId: string,
+): Promise<EntryDetail | undefined> {
+  const [stored, earlier] = await Promise.all([
+    getStored(tx, 'entries', entryId),
+    earlierVersions(tx, entryId),
+  ]);
+  if (!stored) return undefined;
+  const { record, syncState } = stored;
+  const party = await getPartyDetail(tx, record.partyId);
+  if (!entryCounts(record, await getRecord(tx, 'parties', record.partyId)))
+    return undefined;
+  const versions = earlier.map(async entry => ({
+    entry,
+    partyName: (await getRecord(tx, 'parties', entry.partyId))?.name,
+  }));
+  return {
+    entry: record,
+    syncState,
+    party,
+    versions: await Promise.all(versions),
+  };
+}

@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { RowButton } from '../../components/IconButton';
+import { PagedList } from '../../components/List';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { type BinLine, binPage } from '../../database';
+import { BIN_DAYS } from '../../domain/bin';
+import { useBin } from '../../hooks/useBin';
+import { useCatalog } from '../../hooks/useBook';
+import { useBookPages } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import { entryName, kindName, nameOf } from '../../i18n/bookWords';
+import { dayName } from '../../i18n/dayWords';
+
+export function BinScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const catalog = useCatalog();
+  const bin = useBin();
+  const pages = useBookPages((tx, page) => binPage(tx, page), []);
+
+  const describe = (line: BinLine): ListRowProps => {
+    if (line.collection === 'parties')
+      return {
+        title: line.record.name,
+        details: [t(`common.party.${line.record.type}`)],
+      };
+    if (line.collection !== 'entries')
+      return {
+        title: nameOf(t, line.record),
+        details: [t(`bin.${line.collection}`)],
+      };
+    const entry = line.record;
+    return {
+      title: line.party?.name ?? entryName(t, entry, catalog),
+      details: [entry.note, dayName(t, entry.date)],
+      figure: money(entry.amountMinor),
+      caption: kindName(t, entry),
+    };
+  };
+
+  const renderLine = (line: BinLine): ReactElement => {
+    const { details = [], ...row } = describe(line);
+    return (
+      <ListRow
+        {...row}
+        details={[...details, t('bin.daysLeft', { count: line.daysLeft })]}
+        trailing={
+          <RowButton
+            icon="restore"
+            label={t('bin.restore', {
+              name: [row.title, row.figure].filter(Boolean).join(' '),
+            })}
+            onPress={() => bin.restore(line.collection, line.record.id)}
+          />
+        }
+      />
+    );
+  };
+
+  return (
+    <Screen title={t('settings.bin')}>
+      <PagedList
+        pages={pages}
+        keyOf={({ collection, record }) => `${collection}/${record.id}`}
+        renderLine={renderLine}
+        empty={
+          <EmptyState
+            icon="delete-empty-outline"
+            title={t('bin.empty')}
+            help={t('bin.emptyHelp', { days: BIN_DAYS })}
+          />
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { colors } from '../../constants/colors';
+import { radii, spacing } from '../../constants/layout';
+import {
+  type Ageing,
+  AGEING_BANDS,
+  type AgeingBand,
+  isLateBand,
+} from '../../domain/bills';
+import { useMoney } from '../../hooks/useMoney';
+
+interface Props {
+  bands: Ageing;
+  chosen: AgeingBand;
+  onChoose(band: AgeingBand): void;
+}
+
+export function AgeingBars({ bands, chosen, onChoose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const largestMinor = Math.max(1, ...Object.values(bands));
+  return (
+    <View role="radiogroup" aria-label={t('dues.ageing')}>
+      {AGEING_BANDS.map(band => (
+        <Touchable
+          key={band}
+          role="radio"
+          aria-checked={band === chosen}
+          aria-label={`${t(`dues.bands.${band}`)}, ${money(bands[band])}`}
+          onPress={() => onChoose(band)}
+          style={[styles.band, band === chosen && styles.chosen]}
+        >
+          <View style={styles.words}>
+            <Text>{t(`dues.bands.${band}`)}</Text>
+            <Text variant="row" tone={bands[band] > 0 ? 'plain' : 'secondary'}>
+              {money(bands[band])}
+            </Text>
+          </View>
+          <View style={[styles.bar, styles.track]}>
+            <View
+              style={[
+                styles.bar,
+                isLateBand(band) && styles.late,
+                { width: `${(100 * bands[band]) / largestMinor}%` },
+              ]}
+            />
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    justifyContent: 'center',
+    gap: spacing.tiny,
+    paddingRight: spacing.gutter,
+    paddingLeft: spacing.medium,
+    paddingVertical: spacing.small,
+    borderLeftWidth: spacing.tiny,
+    borderColor: colors.surface,
+  },
+  chosen: { borderColor: colors.primary, backgroundColor: colors.band },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.small,
+  },
+  bar: {
+    height: spacing.tiny,
+    borderRadius: radii.control,
+    backgroundColor: colors.primary,
+  },
+  track: { backgroundColor: colors.rule },
+  late: { backgroundColor: colors.moneyOut },
+});

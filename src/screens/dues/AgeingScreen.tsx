@@ -1,0 +1,104 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Band } from '../../components/Band';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Strip, StripFigure } from '../../components/Strip';
+import { spacing } from '../../constants/layout';
+import { listParties } from '../../database';
+import {
+  ageing,
+  type AgeingBand,
+  partiesInBand,
+  worstBand,
+} from '../../domain/bills';
+import { outstanding } from '../../domain/postings';
+import { PARTY_TYPES, type PartyType } from '../../domain/records';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import type { ScreenProps } from '../../navigation/types';
+import { useToday } from '../../store/today';
+import { AgeingBars } from './AgeingBars';
+
+export function AgeingScreen({
+  route,
+  navigation,
+}: ScreenProps<'Ageing'>): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const today = useToday();
+  const [{ type, chosen }, setView] = useState<{
+    type: PartyType;
+    chosen?: AgeingBand;
+  }>(route.params);
+  const query = useBookQuery(tx => listParties(tx), []);
+  if (!query.data)
+    return (
+      <Screen title={t('dues.ageing')}>
+        <QueryState query={query} />
+      </Screen>
+    );
+
+  const parties = query.data.filter(party => party.type === type);
+  const bands = ageing(parties, today);
+  const band = chosen ?? worstBand(bands);
+  return (
+    <Screen title={t('dues.ageing')}>
+      <List
+        data={band ? partiesInBand(parties, band, today) : []}
+        keyExtractor={({ party }) => party.id}
+        renderItem={({ item: { party, amountMinor } }) => (
+          <ListRow
+            title={party.name}
+            figure={money(amountMinor)}
+            trailingIcon="chevron-right"
+            onPress={() =>
+              navigation.navigate('OpenBills', { partyId: party.id })
+            }
+          />
+        )}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check-all"
+            title={t(band ? 'home.nobody' : 'dues.nothingOwed')}
+          />
+        }
+        ListHeaderComponent={
+          <>
+            <Strip>
+              <Segments
+                name={t('party.type')}
+                values={PARTY_TYPES}
+                labelOf={each => t(`common.parties.${each}`)}
+                value={type}
+                onChange={each => setView({ type: each })}
+                style={styles.types}
+              />
+              <StripFigure
+                label={t(`common.standingTitle.${type}`)}
+                figure={money(outstanding(parties, type).owedMinor)}
+              />
+            </Strip>
+            {band && (
+              <AgeingBars
+                bands={bands}
+                chosen={band}
+                onChoose={each => setView({ type, chosen: each })}
+              />
+            )}
+            {band && <Band title={t(`dues.bands.${band}`)} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  types: { marginTop: spacing.small },
+});

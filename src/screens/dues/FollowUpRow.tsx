@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RowButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { daysLate, nextDue } from '../../domain/bills';
+import type { FollowUpLine } from '../../domain/followUps';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import { dayName } from '../../i18n/dayWords';
+import { remindedAtMs } from '../../store/reminders';
+import { useToday } from '../../store/today';
+import { remindedWords } from '../reminder/reminderWords';
+
+interface Props {
+  line: FollowUpLine;
+  onRemind(): void;
+}
+
+export function FollowUpRow({
+  line: { party, why, amountMinor },
+  onRemind,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { money } = useMoney();
+  const today = useToday();
+  const { id: partyId, name } = party;
+  const isCustomer = party.type === 'customer';
+  // The list recycles rows, so a result counts only for the party that it was read for.
+  const reminded = useBookQuery(
+    async tx => ({ partyId, atMs: await remindedAtMs(partyId).get(tx) }),
+    [partyId],
+  ).data;
+  return (
+    <ListRow
+      title={name}
+      details={[
+        why === 'late' &&
+          t('dues.daysLate', { count: daysLate(nextDue(party), today) }),
+        why === 'quiet' &&
+          party.unpaidSince &&
+          t('dues.unpaidSince', { day: dayName(t, party.unpaidSince, today) }),
+        isCustomer &&
+          reminded?.partyId === partyId &&
+          remindedWords(t, reminded.atMs, today),
+      ]}
+      figure={money(amountMinor)}
+      figureTone={why === 'late' ? 'out' : 'plain'}
+      caption={t('common.runningBalance', {
+        amount: money(party.balanceMinor),
+      })}
+      onPress={() => navigate('PartyLedger', { partyId })}
+      trailing={
+        isCustomer ? (
+          <RowButton
+            icon="bell-ring-outline"
+            label={t('reminder.title', { name })}
+            onPress={onRemind}
+          />
+        ) : (
+          <RowButton
+            icon="cash-fast"
+            label={t('dues.pay', { name })}
+            onPress={() => navigate('EntryForm', { kind: 'payment', partyId })}
+          />
+        )
+      }
+    />
+  );
+}

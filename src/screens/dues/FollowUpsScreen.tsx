@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Band } from '../../components/Band';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { List } from '../../components/List';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Strip, StripFigure } from '../../components/Strip';
+import { listParties } from '../../database';
+import { followUpsAmong, totalOf } from '../../domain/followUps';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import type { ScreenProps } from '../../navigation/types';
+import { useToday } from '../../store/today';
+import { Reminders } from '../reminder/Reminders';
+import { FollowUpRow } from './FollowUpRow';
+
+/** Who is late, due today or long silent: customers to chase, or suppliers to pay. */
+export function FollowUpsScreen({
+  route,
+}: ScreenProps<'FollowUps'>): ReactNode {
+  const { type } = route.params;
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const today = useToday();
+  const [reminding, setReminding] = useState<string[]>();
+  const query = useBookQuery(
+    async tx => followUpsAmong(await listParties(tx), type, today),
+    [type, today],
+  );
+  const lines = query.data;
+  const title = t(`dues.${type}.title`);
+  if (!lines)
+    return (
+      <Screen title={title}>
+        <QueryState query={query} />
+      </Screen>
+    );
+
+  return (
+    <Screen
+      title={title}
+      footer={
+        type === 'customer' &&
+        lines.length > 1 && (
+          <Button
+            icon="bell-ring-outline"
+            label={t('dues.remindEach')}
+            onPress={() => setReminding(lines.map(({ party }) => party.id))}
+          />
+        )
+      }
+    >
+      <List
+        data={lines}
+        keyExtractor={({ party }) => party.id}
+        renderItem={({ item, index }) => (
+          <>
+            {item.why !== lines[index - 1]?.why && (
+              <Band
+                title={t(`dues.why.${item.why}`)}
+                aside={money(totalOf(lines, item.why).amountMinor)}
+              />
+            )}
+            <FollowUpRow
+              line={item}
+              onRemind={() => setReminding([item.party.id])}
+            />
+          </>
+        )}
+        ListHeaderComponent={
+          <Strip>
+            <StripFigure
+              label={t(`dues.${type}.total`)}
+              figure={money(totalOf(lines).amountMinor)}
+            />
+          </Strip>
+        }
+        ListEmptyComponent={
+          <EmptyState icon="check-all" title={t('dues.nothingDue')} />
+        }
+      />
+      {reminding && (
+        <Reminders
+          partyIds={reminding}
+          onClose={() => setReminding(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

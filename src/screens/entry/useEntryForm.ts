@@ -1,0 +1,100 @@
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import {
+  type DraftContext,
+  type DraftPreview,
+  type EntryDraft,
+  previewOf,
+} from '../../domain/entryDraft';
+import { afterKey } from '../../domain/keypad';
+import { getPartyDetail, type PartyDetail } from '../../database';
+import { type Action, useAction } from '../../hooks/useAction';
+import { useBook } from '../../hooks/useBook';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { type Fields, useFields } from '../../hooks/useFields';
+import { useAmountFormat } from '../../hooks/useMoney';
+import { keptDraft } from '../../store/entryDraft';
+import { useToday } from '../../store/today';
+
+type AmountField = 'amount' | 'paidNow';
+
+export interface EntryForm {
+  action: Action;
+  fields: Fields<EntryDraft>;
+  context: DraftContext & { party?: PartyDetail };
+  preview: DraftPreview;
+  unsaved: boolean;
+  aimKeypad(field: AmountField): void;
+  pressKey(key: string): void;
+  discard(): void;
+}
+
+export interface FormStart {
+  draft: EntryDraft;
+  party?: PartyDetail;
+  /** The draft was typed before the app was last closed. */
+  resumed: boolean;
+}
+
+export function useEntryForm(start: FormStart): EntryForm {
+  const book = useBook();
+  const action = useAction();
+  const fields = useFields(start.draft, action);
+  const draft = fields.values;
+  const { partyId } = draft;
+  const party =
+    useBookQuery(tx => getPartyDetail(tx, partyId), [partyId]).data ??
+    start.party;
+  const today = useToday();
+  const context = { today, format: useAmountFormat(), party };
+  const hasInput = Boolean(
+    draft.original ||
+    draft.amount ||
+    draft.note ||
+    draft.paidNow ||
+    draft.photos.length,
+  );
+  const unsaved = hasInput && (fields.changed || start.resumed);
+
+  // If this fails the form still has its input, and Save will say what is wrong.
+  const keep = useCallback(
+    (kept?: EntryDraft) =>
+      void book.write(tx => keptDraft.set(tx, kept)).catch(() => undefined),
+    [book],
+  );
+
+  const latest = useRef({ fields, action });
+  useLayoutEffect(() => void (latest.current = { fields, action }));
+
+  useEffect(() => {
+    if (draft === start.draft || latest.current.action.isRunning()) return;
+    // The day is pinned, so that a sale typed tonight and resumed tomorrow keeps its date.
+    keep(
+      unsaved
+        ? { ...draft, date: draft.date ?? useToday.getState() }
+        : undefined,
+    );
+  }, [draft, start.draft, unsaved, keep]);
+
+  const aim = useRef<AmountField>('amount');
+  const preview = previewOf(draft, context);
+  const hasSecondAmount = preview.canPayNow && draft.paidNow !== undefined;
+  const pressKey = useCallback(
+    (key: string) => {
+      const field = hasSecondAmount ? aim.current : 'amount';
+      const { values, set } = latest.current.fields;
+      set({ [field]: afterKey(values[field] ?? '', key) });
+    },
+    [hasSecondAmount],
+  );
+
+  return {
+    action,
+    fields,
+    context,
+    preview,
+    unsaved,
+    pressKey,
+    aimKeypad: field => void (aim.current = field),
+    discard: () => keep(),
+  };
+}

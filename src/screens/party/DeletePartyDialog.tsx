@@ -1,0 +1,84 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Text } from '../../components/Text';
+import { type PartyDetail, partyDeletionEffect } from '../../database';
+import { BIN_DAYS } from '../../domain/bin';
+import { useAction } from '../../hooks/useAction';
+import { useBin } from '../../hooks/useBin';
+import { useBookSnapshot } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+
+interface Props {
+  party: PartyDetail;
+  onArchive(): void;
+  onClose(): void;
+}
+
+export function DeletePartyDialog({
+  party,
+  onArchive,
+  onClose,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { money } = useMoney();
+  const bin = useBin();
+  const action = useAction();
+  const query = useBookSnapshot(tx => partyDeletionEffect(tx, party.id));
+  const effect = query.data;
+
+  const remove = async (): Promise<void> => {
+    if (await bin.remove('parties', party.id))
+      navigation.dispatch(StackActions.popToTop());
+    else onClose();
+  };
+  const cashChange = (changeMinor: number): string =>
+    changeMinor === 0
+      ? t('party.cashSame')
+      : t(changeMinor > 0 ? 'party.cashRises' : 'party.cashFalls', {
+          amount: money(Math.abs(changeMinor)),
+        });
+
+  return (
+    <Dialog
+      title={t('party.deleteTitle', { name: party.name })}
+      onClose={onClose}
+    >
+      <QueryState query={query} />
+      {effect && (
+        <>
+          <Text>
+            {t('party.deleteEffect', { count: effect.entries, days: BIN_DAYS })}
+          </Text>
+          <Notice
+            kind={effect.cashChangeMinor === 0 ? 'info' : 'warning'}
+            message={effect.entries > 0 && cashChange(effect.cashChangeMinor)}
+          />
+          {effect.entries > 0 && !party.archived && (
+            <Button
+              icon="archive-outline"
+              label={t('party.archiveInstead')}
+              onPress={onArchive}
+            />
+          )}
+        </>
+      )}
+      <ButtonRow>
+        <Button look="outline" label={t('common.cancel')} onPress={onClose} />
+        <Button
+          look="out"
+          label={t('common.delete')}
+          disabled={!effect}
+          busy={action.busy}
+          onPress={() => action.run(remove)}
+        />
+      </ButtonRow>
+    </Dialog>
+  );
+}

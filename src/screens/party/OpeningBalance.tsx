@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Chips } from '../../components/Chip';
+import { Field } from '../../components/Field';
+import { Segments } from '../../components/Segments';
+import type { PartyDraft } from '../../domain/partyDraft';
+import type { Fields } from '../../hooks/useFields';
+import { useToday } from '../../store/today';
+import { DueDateChip } from '../entry/DateChips';
+
+interface Props {
+  fields: Fields<PartyDraft>;
+}
+
+export function OpeningBalance({
+  fields: { values, bind, set },
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  return (
+    <>
+      <Field
+        label={t('party.opening')}
+        inputMode="decimal"
+        {...bind('opening')}
+      />
+      {values.opening !== '' && (
+        <Chips>
+          <Segments
+            name={t('common.reasons.opening')}
+            values={['credit', 'payment'] as const}
+            labelOf={kind =>
+              t(
+                `common.standingTitle.${kind === 'credit' ? values.type : 'advance'}`,
+              )
+            }
+            value={values.openingKind}
+            onChange={openingKind => set({ openingKind })}
+            style={styles.kinds}
+          />
+          {values.openingKind === 'credit' && (
+            <DueDateChip
+              date={today}
+              dueDate={values.dueDate}
+              onChange={day => set({ dueDate: day ?? undefined })}
+            />
+          )}
+        </Chips>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  kinds: { flexGrow: 1, flexShrink: 1, minWidth: '60%' },
+});

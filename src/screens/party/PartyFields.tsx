@@ -1,0 +1,107 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import { Button } from '../../components/Button';
+import { Field, Labelled } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { Segments } from '../../components/Segments';
+import { listParties } from '../../database';
+import type { PartyDraft } from '../../domain/partyDraft';
+import { lookAlikes } from '../../domain/partyList';
+import { PARTY_TYPES } from '../../domain/records';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import type { Fields } from '../../hooks/useFields';
+import { ContactPicker } from './ContactPicker';
+import { OpeningBalance } from './OpeningBalance';
+
+interface Props {
+  fields: Fields<PartyDraft>;
+  isNew: boolean;
+  typeFixed: boolean;
+  nameRef: Ref<TextInput>;
+}
+
+export function PartyFields({
+  fields,
+  isNew,
+  typeFixed,
+  nameRef,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { values, bind, set, errorAt } = fields;
+  const [showMore, setShowMore] = useState(!isNew);
+  const { sameName, samePhone } = lookAlikes(
+    useBookQuery(tx => listParties(tx), []).data ?? [],
+    values,
+  );
+  return (
+    <>
+      {!typeFixed && (
+        <Labelled error={errorAt('type')}>
+          <Segments
+            name={t('party.type')}
+            values={PARTY_TYPES}
+            labelOf={type => t(`common.party.${type}`)}
+            value={values.type}
+            onChange={type => set({ type })}
+          />
+        </Labelled>
+      )}
+      {/* Someone who is in the book already keeps the name that the shop knows them by. */}
+      <ContactPicker
+        onPick={({ name, phone }) =>
+          set(
+            isNew
+              ? { name, phone: phone ?? '' }
+              : { phone: phone ?? values.phone },
+          )
+        }
+      />
+      <Field
+        ref={nameRef}
+        label={t('party.name')}
+        autoFocus={isNew}
+        autoCapitalize="words"
+        autoCorrect={false}
+        {...bind('name')}
+      />
+      <Notice
+        kind="warning"
+        message={
+          sameName &&
+          t(`party.${sameName.type}.sameName`, { name: sameName.name })
+        }
+      />
+      <Field label={t('settings.phone')} inputMode="tel" {...bind('phone')} />
+      <Notice
+        kind="warning"
+        message={samePhone && t('party.samePhone', { name: samePhone.name })}
+      />
+      {isNew && <OpeningBalance fields={fields} />}
+      {showMore ? (
+        <>
+          <Field
+            label={t('party.creditLimit')}
+            hint={t('party.creditLimitHint')}
+            inputMode="decimal"
+            {...bind('creditLimit')}
+          />
+          <Field
+            label={t('party.creditDays')}
+            hint={t('party.creditDaysHint')}
+            inputMode="numeric"
+            {...bind('creditDays')}
+          />
+          <Field label={t('party.notes')} multiline {...bind('notes')} />
+        </>
+      ) : (
+        <Button
+          look="link"
+          icon="chevron-down"
+          label={t('party.moreDetails')}
+          onPress={() => setShowMore(true)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { ListRow } from '../../components/ListRow';
+import { Sheet } from '../../components/Sheet';
+import { archiveParty, type PartyDetail } from '../../database';
+import { callLink } from '../../domain/reminders';
+import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useServices } from '../../hooks/useServices';
+import { showToast } from '../../store/toast';
+import { DeletePartyDialog } from './DeletePartyDialog';
+
+interface Props {
+  party: PartyDetail;
+}
+
+/** The ledger's header buttons: call, and the menu to edit, archive or delete. */
+export function PartyMenu({ party }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { links } = useServices();
+  const write = useQuickWrite();
+  const [open, setOpen] = useState<'menu' | 'delete'>();
+  const close = (): void => setOpen(undefined);
+  const { id, type, phone, archived } = party;
+
+  const call = async (number: string): Promise<void> => {
+    if (!(await links.open(callLink(number))))
+      showToast({ message: t('party.cannotCall', { phone }) });
+  };
+  const edit = (): void => {
+    close();
+    navigate('PartyForm', { partyId: id });
+  };
+  const toggleArchived = async (): Promise<void> => {
+    close();
+    if (await write(tx => archiveParty(tx, id, !archived)))
+      showToast({
+        message: t(archived ? 'party.unarchived' : 'party.archived'),
+      });
+  };
+
+  return (
+    <>
+      {phone && (
+        <IconButton
+          icon="phone-outline"
+          label={t('party.call')}
+          onPress={() => call(phone)}
+        />
+      )}
+      <IconButton
+        icon="dots-vertical"
+        label={t('common.more')}
+        onPress={() => setOpen('menu')}
+      />
+      {open === 'menu' && (
+        <Sheet title={party.name} onClose={close}>
+          <ListRow
+            icon="pencil-outline"
+            title={t(`party.${type}.edit`)}
+            onPress={edit}
+          />
+          <ListRow
+            icon="archive-outline"
+            title={t(archived ? 'party.unarchive' : 'party.archive')}
+            details={[!archived && t('party.archiveHelp')]}
+            onPress={toggleArchived}
+          />
+          <ListRow
+            icon="trash-can-outline"
+            title={t(`party.${type}.delete`)}
+            onPress={() => setOpen('delete')}
+          />
+        </Sheet>
+      )}
+      {open === 'delete' && (
+        <DeletePartyDialog
+          party={party}
+          onArchive={toggleArchived}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { type Book, bookValue, saveEntry, savePhotos } from '../database';
+import {
+  type DraftContext,
+  entriesOf,
+  type EntryDraft,
+} from '../domain/entryDraft';
+
+/** The half-typed entry, kept so that it outlives the app being killed. */
+export const keptDraft = bookValue<EntryDraft>('entryDraft');
+
+const resumed = new WeakSet<Book>();
+
+/** The draft that the last run of the app left, given once. */
+export async function draftToResume(
+  book: Book,
+): Promise<EntryDraft | undefined> {
+  if (resumed.has(book)) return undefined;
+  resumed.add(book);
+  return book.read(keptDraft.get);
+}
+
+/** Saves the entry, its pair and its photos, and drops the kept draft: all of that, or none. Gives the pair's id. */
+export function saveDraft(
+  book: Book,
+  draft: EntryDraft,
+  context: DraftContext,
+): Promise<string | undefined> {
+  return book.write(async tx => {
+    const entries = entriesOf(draft, context);
+    for (const entry of entries) await saveEntry(tx, entry);
+    if (draft.photos.length + draft.originalPhotos.length > 0)
+      await savePhotos(tx, draft.id, draft.originalPhotos, draft.photos);
+    keptDraft.set(tx, undefined);
+    return entries[1]?.id;
+  });
+}
