@@ -15,6 +15,7 @@ export type SyncContext = CloudContext &
 interface Session extends SyncContext {
   signal: AbortSignal;
   schedule: Schedule;
+  stop(): void;
 }
 
 /** Sync waits for the user to answer a question on the LinkBook screen. */
@@ -108,7 +109,6 @@ export function startSyncing(context: SyncContext): () => void {
   const { network, user } = context;
   const stopper = new AbortController();
   const schedule = scheduleSyncs(context, trySync);
-  session = { ...context, signal: stopper.signal, schedule };
   useSyncStatus.setState({ uid: user.uid, offline: !network.isOnline() });
   const stops = [
     schedule.stop,
@@ -117,8 +117,9 @@ export function startSyncing(context: SyncContext): () => void {
       if (waiting > 0 && !busy && !question) schedule.changed();
     }),
   ];
-  return () => {
-    for (const stop of stops) stop();
+  const stop = (): void => {
+    if (stopper.signal.aborted) return;
+    for (const stopOne of stops) stopOne();
     stopper.abort();
     session = undefined;
     useSyncStatus.setState({
@@ -128,9 +129,13 @@ export function startSyncing(context: SyncContext): () => void {
       unreadable: undefined,
     });
   };
+  session = { ...context, signal: stopper.signal, schedule, stop };
+  return stop;
 }
 
-/** For after the account is deleted and the phone has signed out: the whole book then goes to the next account. */
+/** For after the account is deleted: the whole book then goes to the next account. */
 export function unlinkBook(book: Book): Promise<void> {
+  // The deleted account's token is good for a while yet, and a sync would fill it again.
+  session?.stop();
   return inSyncTurn(() => unlink(book));
 }

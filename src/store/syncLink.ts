@@ -10,6 +10,7 @@ import {
 } from '../database';
 import { type Business, BUSINESS_ID } from '../domain/records';
 import { CloudCopy } from '../sync/cloudCopy';
+import { unlink } from '../sync/link';
 import {
   type Choices,
   type Doubles,
@@ -17,13 +18,7 @@ import {
   type Pair,
   stepsFor,
 } from '../sync/merge';
-import {
-  inSyncTurn,
-  reportFailure,
-  syncSession,
-  trySync,
-  unlinkBook,
-} from './sync';
+import { inSyncTurn, reportFailure, syncSession, trySync } from './sync';
 import { showProgress, useSyncStatus } from './syncStatus';
 
 export interface BookSummary extends Overview {
@@ -118,6 +113,6 @@ export function replaceBook(): Promise<void> {
 
 /** Gives the book to the signed-in account, which has none. */
 export async function uploadBook(): Promise<void> {
-  await unlinkBook(syncSession().book);
+  await inSyncTurn(() => unlink(syncSession().book));
   resumeSync();
 }

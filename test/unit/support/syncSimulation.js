@@ -212,14 +212,13 @@ class Simulation {
       );
     });
     expect(misfits).toEqual([]);
-    return lines;
   }
 }
 
-/** Rejects unless the books end equal with nothing lost. Gives the lines of the edit logs. */
+/** Rejects unless the books end equal with nothing lost. */
 export async function simulate(seed, server, steps) {
   const simulation = new Simulation(seed, server);
   await simulation.start();
   for (let step = 0; step < steps; step++) await simulation.step();
-  return simulation.check(await simulation.calmDown());
+  await simulation.check(await simulation.calmDown());
 }

@@ -1,0 +1,52 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { firestoreCloud } from '../../src/api/syncCloud';
+import { HOUR_MS, Phone, YEAR_MS } from '../unit/support/phones';
+import { syncCases } from '../unit/support/syncCases';
+import { simulate } from '../unit/support/syncSimulation';
+import { newUser } from './support/emulators';
+
+/** Here an hour lasts a moment, shorter than a slow reply. So the time comes from this machine's clock, which is the emulator's too. */
+async function emulatedServer() {
+  const user = await newUser();
+  const nowMs = Date.now;
+  return {
+    connect: () => ({ ...firestoreCloud(user.load, user), nowMs }),
+    nowMs,
+    pass: ms => ms >= HOUR_MS && sleep(100),
+  };
+}
+
+describe('sync under the real rules', () => syncCases(emulatedServer));
+
+test.each([1, 2, 3])(
+  'the simulation holds on the emulator: seed %i',
+  async seed => simulate(seed, await emulatedServer(), 60),
+);
+
+describe('the connection', () => {
+  let user, phone;
+  beforeEach(async () => {
+    user = await newUser();
+    const connect = () => firestoreCloud(user.load, user);
+    phone = await Phone.withBook({ connect, nowMs: Date.now });
+  });
+
+  test("dates an edit by the server's clock, and adds up revisions", async () => {
+    phone.skewMs = YEAR_MS;
+    for (const amountMinor of [1, 2]) {
+      await phone.save('sale', amountMinor);
+      await phone.sync();
+    }
+    const { updatedAt } = await phone.record('entries', 'sale');
+    expect(Math.abs(updatedAt - Date.now())).toBeLessThan(HOUR_MS);
+    expect(await phone.cloud.revisionSum('entries')).toBe(2);
+  });
+
+  test('takes a lost session for what it is, and not for a refused record', async () => {
+    await user.auth.signOut();
+    const record = await phone.save('sale', 1);
+    await expect(
+      phone.cloud.push([{ collection: 'entries', record, rev: 1 }]),
+    ).rejects.toMatchObject({ kind: 'signedOut' });
+  });
+});
