@@ -1,6 +1,7 @@
 import type { User } from 'firebase/auth';
 import type { Credentials } from '../domain/credentials';
 import type { LoadFirebase } from '../services/cloudServices';
+import { CloudError } from './cloudError';
 import { request } from './request';
 
 export interface CloudUser {
@@ -25,6 +26,21 @@ export function checkPassword(
     },
     { signal },
   );
+}
+
+/** As `checkPassword`, but any other account is refused with the SDK's code for that. */
+export async function checkPasswordOf(
+  load: LoadFirebase,
+  uid: string,
+  credentials: Credentials,
+  signal?: AbortSignal,
+): Promise<ProvenUser> {
+  const user = await checkPassword(load, credentials, signal);
+  if (user.uid === uid) return user;
+  throw new CloudError('refused', {
+    code: 'auth/user-mismatch',
+    message: 'Another account.',
+  });
 }
 
 export function createAccount(

@@ -1,3 +1,13 @@
-export type CloudRoutes = Record<never, never>;
+import { CloudAccountScreen } from './CloudAccountScreen';
+import { SignInScreen } from './SignInScreen';
 
-export const cloudScreens = {};
+export type CloudRoutes = {
+  /** Goes back by itself once the user is signed in. */
+  SignIn: { forPremium?: boolean } | undefined;
+  CloudAccount: undefined;
+};
+
+export const cloudScreens = {
+  SignIn: SignInScreen,
+  CloudAccount: CloudAccountScreen,
+};

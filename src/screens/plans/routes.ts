@@ -1,3 +1,9 @@
-export type PlansRoutes = Record<never, never>;
+import type { PaidFeature } from '../../domain/limits';
+import { PlansScreen } from './PlansScreen';
 
-export const plansScreens = {};
+export type PlansRoutes = {
+  /** Given a reason, it goes back by itself once the user has Premium. */
+  Plans: { reason?: PaidFeature } | undefined;
+};
+
+export const plansScreens = { Plans: PlansScreen };

@@ -17,7 +17,9 @@ import {
   useCloudStore,
 } from './state';
 
-export type PlanSuccess = 'bought' | 'restored' | 'alreadyPremium';
+const SUCCESSES = ['bought', 'changed', 'restored', 'alreadyPremium'] as const;
+
+type PlanSuccess = (typeof SUCCESSES)[number];
 
 export type PlanProblem =
   | PlanRefusal
@@ -32,6 +34,10 @@ export type PlanProblem =
 /** `open`: the purchase is stored, and goes on in the background. */
 export type PlanOutcome =
   PlanSuccess | PlanProblem | 'open' | 'cancelled' | 'nothingToRestore';
+
+export function isSuccess(outcome: PlanOutcome): outcome is PlanSuccess {
+  return SUCCESSES.some(success => success === outcome);
+}
 
 export type PurchaseStep = 'checking' | 'paying' | 'granting';
 
@@ -81,7 +87,6 @@ async function atStore(
   job: (buyer: Buyer, billing: BillingService) => Promise<PlanOutcome>,
 ): Promise<PlanOutcome> {
   const { billing } = context;
-  useCloudStore.setState({ lateFailure: undefined });
   return billing ? inTurn(context, buyer => job(buyer, billing)) : 'noBilling';
 }
 
@@ -147,7 +152,7 @@ export function buyPlan(
         planId,
         receipt: payment.receipt,
       });
-      return 'bought';
+      return order.changing ? 'changed' : 'bought';
     } catch (error) {
       const problem = problemOf(error, buyer);
       return openPurchase()?.step === 'paid' ? 'open' : problem;

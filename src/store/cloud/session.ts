@@ -42,7 +42,10 @@ export function followSession({
     if (!user || user.uid === uid) return;
     changeAccount(book, account =>
       account.user?.uid === user.uid
-        ? { lostEmail: user.email, purchases: account.purchases }
+        ? {
+            lost: { email: user.email, atMs: Date.now() },
+            purchases: account.purchases,
+          }
         : account,
     ).catch(crashes.report);
   });

@@ -25,7 +25,7 @@ export type OpenPurchase =
 export interface KeptAccount {
   user?: CloudUser;
   /** The account that the server signed out, as after a change of password on another phone. */
-  lostEmail?: string;
+  lost?: { email: string; atMs: number };
   plan?: { entitlement: Entitlement; clock: PlanClock };
   /** By uid: a payment waits for the account that made it. */
   purchases?: Record<string, OpenPurchase | undefined>;
@@ -37,6 +37,8 @@ export interface CloudState {
   tier: Tier;
   /** The time by which `tier` was judged. */
   planTimeMs: number;
+  /** By the same clock, when the phone last tried to hear from the server. */
+  triedAtMs: number;
   /** Why a purchase that was left to finish in the background came to nothing. */
   lateFailure?: 'paymentFailed' | 'receiptInvalid' | 'receiptTaken';
 }
@@ -46,6 +48,7 @@ const keptAccount = deviceValue<KeptAccount>('cloudAccount');
 export const useCloudStore = create<CloudState>(() => ({
   tier: 'free',
   planTimeMs: 0,
+  triedAtMs: 0,
 }));
 
 export function currentUser(): CloudUser | undefined {

@@ -22,10 +22,11 @@ export function keepAccountCurrent(
   let following: Promise<(() => void) | void> | undefined;
   let retrying: Promise<unknown> | undefined;
 
-  function catchUp() {
+  async function catchUp() {
     currentTier();
     keepPlanTime(book).catch(crashes.report);
-    if (canAsk()) refreshPlan(context);
+    if (canAsk()) await refreshPlan(context);
+    useCloudStore.setState(state => ({ triedAtMs: state.planTimeMs }));
   }
 
   const start = setTimeout(() => {

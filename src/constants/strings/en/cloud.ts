@@ -17,7 +17,7 @@ export const cloud = {
   signIn: {
     title: 'Sign in',
     headline: 'Keep your book safe if this phone is lost.',
-    hint: 'It is free, and the app still works without internet.',
+    hint: 'An account is free, and the app still works without internet.',
     submit: 'Sign in',
     waiting: 'Signing in…',
   },
@@ -37,7 +37,8 @@ export const cloud = {
   },
   toCreate: 'New here? Make an account',
   toSignIn: 'I already have an account',
-  signedInAs: 'Signed in as',
+  useOnAnotherPhone:
+    'Sign in with this e-mail on another phone to open your book there.',
   signOut: 'Sign out',
   signOutQuestion: 'Sign out?',
   signOutKeepsBook: 'Your book stays on this phone, and stops syncing.',

@@ -31,20 +31,20 @@ export const plans = {
     price: '{{price}} a month',
     buy: 'Get Premium for {{price}} a month',
     change: 'Change to {{price}} a month',
+    keep: 'Keep Premium for {{price}} a month',
     terms: 'Renews every month until you cancel.',
   },
   yearly: {
     name: 'Yearly',
-    price: '{{price}} a year',
     buy: 'Get Premium for {{price}} a year',
     change: 'Change to {{price}} a year',
+    keep: 'Keep Premium for {{price}} a year',
     terms: 'Renews every year until you cancel.',
   },
   yourPlan: 'Your plan',
-  keep: 'Keep Premium for {{price}}',
   changeTerms:
     'The store shows what you pay for the change before you confirm.',
-  signInFirst: 'You sign in first, so that Premium follows you to a new phone.',
+  signInFirst: 'Sign in first, so that Premium follows you to a new phone.',
   restore: 'Restore purchase',
   standing: {
     renewing: 'Renews on {{date}}.',
@@ -60,7 +60,7 @@ export const plans = {
   seePlans: 'See plans',
   howToCancel: 'How to cancel',
   howToCancelText:
-    'Open Subscriptions in the app store that you paid through, choose Gallabahi and cancel. Premium lasts until {{date}}. Signing out or removing the app does not cancel it.',
+    'Open Subscriptions in the app store that you paid through, choose Gallabahi and cancel. Premium lasts for the time you have paid for. Signing out or removing the app does not cancel it.',
   whenItEnds: 'When Premium ends',
   whenItEndsText:
     'Nothing is hidden or deleted. Your accounts keep working, and your backups can still be restored. Only new accounts over the limit, Excel export and new backups stop.',
@@ -81,7 +81,7 @@ export const plans = {
   checkAgain: 'Check again',
   outcomes: {
     bought: 'Premium is on. Thank you!',
-    changed: 'Your plan has been changed.',
+    changed: 'Your plan has been updated.',
     restored: 'Your Premium is restored.',
     alreadyPremium: 'You already have Premium. Nothing was charged.',
     cancelled: 'You closed the payment. Nothing was charged.',

@@ -18,7 +18,7 @@ export const cloud: typeof english = {
   signIn: {
     title: 'साइन इन',
     headline: 'फ़ोन खो जाए, तब भी बही सुरक्षित रहे।',
-    hint: 'यह मुफ़्त है, और ऐप बिना इंटरनेट भी चलता रहेगा।',
+    hint: 'अकाउंट मुफ़्त है, और ऐप बिना इंटरनेट भी चलता रहेगा।',
     submit: 'साइन इन करें',
     waiting: 'साइन इन हो रहा है…',
   },
@@ -38,7 +38,7 @@ export const cloud: typeof english = {
   },
   toCreate: 'पहली बार आए हैं? नया अकाउंट खोलें',
   toSignIn: 'मेरा अकाउंट पहले से है',
-  signedInAs: 'इस ई-मेल से साइन इन है',
+  useOnAnotherPhone: 'दूसरे फ़ोन पर अपनी बही खोलने के लिए इसी ई-मेल से साइन इन करें।',
   signOut: 'साइन आउट करें',
   signOutQuestion: 'साइन आउट करें?',
   signOutKeepsBook: 'बही इसी फ़ोन में रहेगी, पर सिंक रुक जाएगा।',

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { queueLength } from '../../database';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { usePlan } from '../../hooks/usePlan';
+
+interface Props {
+  onConfirm(): void;
+  onClose(): void;
+}
+
+export function SignOutDialog({ onConfirm, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const tier = usePlan();
+  const { data: count = 0, status } = useBookQuery(
+    async tx =>
+      (await queueLength(tx, 'unsent')) + (await queueLength(tx, 'refused')),
+    [],
+  );
+  if (status === 'loading') return null;
+  return (
+    <Dialog
+      title={t('cloud.signOutQuestion')}
+      message={t('cloud.signOutKeepsBook')}
+      onClose={onClose}
+    >
+      {tier !== 'free' && <Text>{t('cloud.signOutDropsPremium')}</Text>}
+      <Notice
+        kind="warning"
+        message={count > 0 && t('cloud.unsent', { count })}
+      />
+      <ButtonRow>
+        <Button look="outline" label={t('common.cancel')} onPress={onClose} />
+        <Button label={t('cloud.signOut')} onPress={onConfirm} />
+      </ButtonRow>
+    </Dialog>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { Progress } from '../../components/Progress';
+import { sizes } from '../../constants/layout';
+import { formatMoney } from '../../domain/money';
+import { useAction } from '../../hooks/useAction';
+import { useCloud } from '../../hooks/useCloud';
+import { usePlan } from '../../hooks/usePlan';
+import { retryPurchase } from '../../store/cloud/premium';
+import { openPurchaseIn, useCloudStore } from '../../store/cloud/state';
+import type { Plan } from '../../services/billing';
+import type { Checkout } from './useCheckout';
+import { useStanding } from './useStanding';
+
+interface Props {
+  checkout: Checkout;
+  chosen?: Plan;
+}
+
+/** The one thing to do next: wait, check on a payment, or buy. */
+export function CheckoutFooter({ checkout, chosen }: Props): ReactNode {
+  const { t } = useTranslation();
+  const cloud = useCloud();
+  const tier = usePlan();
+  const renews = useStanding()?.kind === 'renewing';
+  const openStep = useCloudStore(state => openPurchaseIn(state)?.step);
+  const check = useAction();
+  const { step, setback } = checkout;
+
+  if (step)
+    return (
+      <View style={styles.working}>
+        <Progress label={t(`plans.steps.${step}`)} />
+      </View>
+    );
+
+  function buyButton({ id, priceMinor, currency }: Plan) {
+    if (id === tier && renews) return null;
+    const verb = tier === 'free' ? 'buy' : id === tier ? 'keep' : 'change';
+    const price = formatMoney(priceMinor, currency);
+    return (
+      <Button
+        label={t(`plans.${id}.${verb}`, { price })}
+        onPress={() => checkout.buy(id)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Notice
+        kind={
+          setback === 'cancelled' || setback === 'nothingToRestore'
+            ? 'info'
+            : 'error'
+        }
+        message={setback && t(`plans.outcomes.${setback}`)}
+        onDismiss={checkout.dismiss}
+      />
+      {cloud && (openStep === 'pending' || openStep === 'paid') ? (
+        <>
+          <Notice
+            kind="warning"
+            message={
+              !setback &&
+              t(
+                `plans.open.${openStep === 'paid' && tier !== 'free' ? 'changed' : openStep}`,
+              )
+            }
+          />
+          <Button
+            look="outline"
+            label={t('plans.checkAgain')}
+            busy={check.busy}
+            onPress={() => check.run(() => retryPurchase(cloud))}
+          />
+        </>
+      ) : (
+        chosen && buyButton(chosen)
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  working: { minHeight: sizes.button, justifyContent: 'center' },
+});

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { PlanId } from '../../domain/entitlement';
+import { useCloud } from '../../hooks/useCloud';
+import { usePlan } from '../../hooks/usePlan';
+import {
+  buyPlan,
+  isSuccess,
+  type PlanOutcome,
+  type PurchaseStep,
+  restorePurchase,
+} from '../../store/cloud/premium';
+import {
+  type CloudContext,
+  currentUser,
+  useCloudStore,
+} from '../../store/cloud/state';
+import { showToast } from '../../store/toast';
+
+export interface Checkout {
+  /** Set while a purchase or a restore is under way. */
+  step?: PurchaseStep | 'restoring';
+  /** Why the last one gave no plan. */
+  setback?: Exclude<PlanOutcome, 'open'>;
+  buy(planId: PlanId): void;
+  restore(): void;
+  dismiss(): void;
+}
+
+type Job = (cloud: CloudContext, signal: AbortSignal) => Promise<PlanOutcome>;
+
+export function useCheckout(): Checkout {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const cloud = useCloud();
+  const changing = usePlan() !== 'free';
+  const lateFailure = useCloudStore(state => state.lateFailure);
+  const [step, setStep] = useState<Checkout['step']>();
+  const [setback, setSetback] = useState<Checkout['setback']>();
+  const running = useRef<AbortController>(undefined);
+  useEffect(() => () => running.current?.abort(), []);
+
+  function dismiss() {
+    setSetback(undefined);
+    useCloudStore.setState({ lateFailure: undefined });
+  }
+
+  /** Settles when the user is back, signed in or not. */
+  const visitSignIn = () =>
+    new Promise<void>(resolve => {
+      const stop = navigation.addListener('focus', () => resolve(stop()));
+      navigation.navigate('SignIn', { forPremium: true });
+    });
+
+  async function run(job: Job) {
+    if (!cloud || running.current) return;
+    const { signal } = (running.current = new AbortController());
+    dismiss();
+    if (!currentUser()) await visitSignIn();
+    const outcome = currentUser() && (await job(cloud, signal));
+    running.current = undefined;
+    setStep(undefined);
+    if (!outcome || outcome === 'open') return;
+    if (isSuccess(outcome))
+      showToast({ message: t(`plans.outcomes.${outcome}`) });
+    else setSetback(outcome);
+  }
+
+  return {
+    step,
+    setback: setback ?? lateFailure,
+    dismiss,
+    buy: planId =>
+      run((context, signal) =>
+        buyPlan(context, { planId, changing, signal, onStep: setStep }),
+      ),
+    restore: () =>
+      run(context => {
+        setStep('restoring');
+        return restorePurchase(context);
+      }),
+  };
+}
