@@ -1,3 +1,36 @@
 import type { attachments as english } from '../en/attachments';
 
-export const attachments: typeof english = {};
+export const attachments: typeof english = {
+  title: 'फ़ोटो',
+  add: 'फ़ोटो जोड़ें',
+  adding: 'फ़ोटो जुड़ रही है…',
+  camera: 'कैमरे से लें',
+  gallery: 'गैलरी से चुनें',
+  shutter: 'फ़ोटो खींचें',
+  numbered: 'फ़ोटो {{number}} / {{total}}',
+  previous: 'पिछली फ़ोटो',
+  next: 'अगली फ़ोटो',
+  zoomIn: 'बड़ा करें',
+  zoomOut: 'छोटा करें',
+  remove: 'फ़ोटो हटाएँ',
+  cameraDenied:
+    'ऐप को कैमरा चलाने की अनुमति नहीं है। सेटिंग में अनुमति दें, या गैलरी से फ़ोटो चुनें।',
+  cameraFailed: 'कैमरा नहीं चला। वापस जाकर फिर कोशिश करें, या गैलरी से फ़ोटो चुनें।',
+  unreadable: 'कोई तस्वीर खुल नहीं पाई, इसलिए वह नहीं जुड़ी। दूसरी चुनकर देखें।',
+  addFailed: 'फ़ोटो नहीं जुड़ी। देख लें कि फ़ोन में जगह खाली है, फिर कोशिश करें।',
+  stayOnPhone: 'फ़ोटो इसी फ़ोन में रहती हैं। इनका सिंक या बैकअप नहीं होता।',
+  untilSignIn: 'साइन इन करने तक फ़ोटो इसी फ़ोन में रहेंगी।',
+  upload: {
+    pending: 'अपलोड बाकी',
+    uploaded: 'अपलोड हो गई',
+    failed: 'अपलोड नहीं हुई',
+  },
+  uploadFailed:
+    'कोई फ़ोटो अपलोड नहीं हो पाई। वह इस फ़ोन में सुरक्षित है, और ऐप फिर कोशिश करेगा।',
+  absent: {
+    elsewhere: 'दूसरे फ़ोन में है',
+    elsewhereHelp: 'जिस फ़ोन से यह फ़ोटो ली गई, उससे यह अपलोड नहीं हुई है।',
+    unfetched: 'डाउनलोड नहीं हुई',
+    unfetchedHelp: 'यह फ़ोटो देखने के लिए इंटरनेट चालू करें।',
+  },
+};

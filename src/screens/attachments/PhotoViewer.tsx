@@ -1,0 +1,137 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Spinner } from '../../components/Progress';
+import { colors } from '../../constants/colors';
+import { PhotoStage } from './PhotoStage';
+import { usePhotoFile } from './usePhotoFile';
+
+interface Props {
+  ids: readonly string[];
+  openId: string;
+  /** With no id, the viewer closes. */
+  onOpen(id?: string): void;
+  onRemove?: (id: string) => void;
+}
+
+interface PictureProps {
+  id: string;
+  name: string;
+  zoom: number;
+}
+
+/** Enough to read a bill's small print. */
+const CLOSE_UP = 2.5;
+
+function Picture({ id, name, zoom }: PictureProps): ReactNode {
+  const { t } = useTranslation();
+  const { uri, absent, retry } = usePhotoFile(id);
+  const [frame, setFrame] = useState({ width: 0, height: 0 });
+
+  if (!uri)
+    return (
+      <View style={styles.blank}>
+        {absent ? (
+          <EmptyState
+            icon="image-off-outline"
+            title={t(`attachments.absent.${absent}`)}
+            help={t(`attachments.absent.${absent}Help`)}
+            action={
+              absent === 'unfetched'
+                ? { label: t('common.retry'), onPress: retry }
+                : undefined
+            }
+          />
+        ) : (
+          <Spinner />
+        )}
+      </View>
+    );
+  return (
+    <ScrollView onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
+      <ScrollView horizontal tabIndex={0}>
+        <Image
+          accessible
+          aria-label={name}
+          source={{ uri }}
+          resizeMode="contain"
+          resizeMethod="scale"
+          style={{ width: frame.width * zoom, height: frame.height * zoom }}
+        />
+      </ScrollView>
+    </ScrollView>
+  );
+}
+
+export function PhotoViewer({
+  ids,
+  openId,
+  onOpen,
+  onRemove,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const [zoomed, setZoomed] = useState(false);
+  const index = ids.indexOf(openId);
+  const name = t('attachments.numbered', {
+    number: index + 1,
+    total: ids.length,
+  });
+
+  const arrow = (step: 1 | -1): ReactNode =>
+    ids.length > 1 && (
+      <IconButton
+        tone="primary"
+        icon={step > 0 ? 'arrow-right' : 'arrow-left'}
+        label={t(step > 0 ? 'attachments.next' : 'attachments.previous')}
+        onPress={() => {
+          setZoomed(false);
+          onOpen(ids.at((index + step) % ids.length));
+        }}
+      />
+    );
+
+  return (
+    <PhotoStage
+      title={name}
+      onClose={() => onOpen()}
+      actions={
+        onRemove && (
+          <IconButton
+            icon="delete-outline"
+            label={t('attachments.remove')}
+            onPress={() => onRemove(openId)}
+          />
+        )
+      }
+      footer={
+        <View style={styles.controls}>
+          {arrow(-1)}
+          <Button
+            look="link"
+            icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+            label={t(zoomed ? 'attachments.zoomOut' : 'attachments.zoomIn')}
+            onPress={() => setZoomed(!zoomed)}
+            style={styles.zoom}
+          />
+          {arrow(1)}
+        </View>
+      }
+    >
+      <Picture
+        key={openId}
+        id={openId}
+        name={name}
+        zoom={zoomed ? CLOSE_UP : 1}
+      />
+    </PhotoStage>
+  );
+}
+
+const styles = StyleSheet.create({
+  blank: { flex: 1, justifyContent: 'center', backgroundColor: colors.band },
+  controls: { flexDirection: 'row' },
+  zoom: { flex: 1 },
+});
