@@ -94,6 +94,11 @@ export function movesOf(
     : [own];
 }
 
+/** The flows in which some accounts had money move. */
+export function flowsIn(tally: Tally, accountIds: Iterable<string>): Flow[] {
+  return [...accountIds].flatMap(id => Object.keys(tally[id] ?? {}) as Flow[]);
+}
+
 /** Sums a period's tallies for some accounts taken together. A transfer between two of them is neither in nor out. */
 export function summarise(
   broughtForwardMinor: number,
@@ -101,11 +106,11 @@ export function summarise(
   accountIds: ReadonlySet<string>,
 ): CashSummary {
   const flows: Partial<Record<Flow, number>> = {};
-  const flowsIn = (sums: typeof flows = {}) =>
+  const sumsIn = (sums: typeof flows = {}) =>
     Object.entries(sums) as [Flow, number][];
   for (const tally of tallies) {
     for (const accountId of accountIds) {
-      for (const [flow, amountMinor] of flowsIn(tally[accountId]))
+      for (const [flow, amountMinor] of sumsIn(tally[accountId]))
         addToSum(flows, flow, amountMinor);
     }
   }
@@ -118,7 +123,7 @@ export function summarise(
     sources: [],
     spending: [],
   };
-  for (const [flow, signedMinor] of flowsIn(flows).sort(
+  for (const [flow, signedMinor] of sumsIn(flows).sort(
     ([a, x], [b, y]) => Math.abs(y) - Math.abs(x) || (a < b ? -1 : 1),
   )) {
     const otherAccountId = /^(?:to|from):(.+)/.exec(flow)?.[1];

@@ -1,7 +1,16 @@
-import { type CashSummary, summarise, type Tally } from '../../domain/cashflow';
 import {
+  type CashSummary,
+  flowsIn,
+  summarise,
+  type Tally,
+} from '../../domain/cashflow';
+import { chunks } from '../../domain/chunks';
+import {
+  addDays,
   addMonths,
+  ALL_TIME,
   type Day,
+  dayAt,
   daysOf,
   type Month,
   monthOf,
@@ -10,9 +19,12 @@ import {
 } from '../../domain/days';
 import { sumOf } from '../../domain/money';
 import { cashAccountIds } from '../../domain/postings';
+import type { Account, Entry } from '../../domain/records';
 import { getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import { getCatalog } from './catalog';
+import { accountOpenings } from './entries';
+import type { Listing } from './pages';
 
 /** Every account of kind cash, every account, or one. */
 export type AccountScope = 'cash' | 'all' | { accountId: string };
@@ -46,26 +58,64 @@ export async function accountsBalanceMinor(
   });
 }
 
-/** One tally for each whole month of a period, and one for each day of the months at its ends. */
-async function talliesOf(
+/** The months of a period that have entries, oldest first. */
+async function monthsIn(
   tx: Transaction,
   { from, to }: Period,
-): Promise<Tally[]> {
+): Promise<Month[]> {
   const [first, last] = [monthOf(from), monthOf(to)];
-  const months = Object.keys((await getTotals(tx)).entries).filter(
-    month => month >= first && month <= last,
-  );
-  const stretches = months.flatMap(month => {
-    const whole = monthPeriod(month);
-    if (from <= whole.from && whole.to <= to) return [month];
-    return daysOf({
-      from: from > whole.from ? from : whole.from,
-      to: to < whole.to ? to : whole.to,
-    });
+  return Object.keys((await getTotals(tx)).entries)
+    .filter(month => month >= first && month <= last)
+    .sort();
+}
+
+function daysShared(one: Period, other: Period): Day[] {
+  return daysOf({
+    from: one.from > other.from ? one.from : other.from,
+    to: one.to < other.to ? one.to : other.to,
   });
+}
+
+async function getTallies(
+  tx: Transaction,
+  stretches: readonly (Day | Month)[],
+): Promise<Tally[]> {
   return (await tx.getMany<Tally>(stretches.map(tx.keys.tally))).map(
     tally => tally ?? {},
   );
+}
+
+/** One tally for each whole month of a period, and one for each day of the months at its ends. */
+async function talliesOf(tx: Transaction, period: Period): Promise<Tally[]> {
+  const stretches = (await monthsIn(tx, period)).flatMap(month => {
+    const whole = monthPeriod(month);
+    return period.from <= whole.from && whole.to <= period.to
+      ? [month]
+      : daysShared(period, whole);
+  });
+  return getTallies(tx, stretches);
+}
+
+const DAYS_AT_A_TIME = 8;
+
+/** The first day whose tally passes `holds`, and that `accepts` then takes. A month that does not pass is skipped whole. */
+export async function findDay(
+  tx: Transaction,
+  { period, oldestFirst }: Listing,
+  holds: (tally: Tally) => boolean,
+  accepts: (day: Day) => boolean | Promise<boolean> = () => true,
+): Promise<Day | undefined> {
+  const inOrder = (items: string[]) => (oldestFirst ? items : items.reverse());
+  for (const month of inOrder(await monthsIn(tx, period))) {
+    if (!(await getTallies(tx, [month])).some(holds)) continue;
+    const monthDays = inOrder(daysShared(period, monthPeriod(month)));
+    for (const days of chunks(monthDays, DAYS_AT_A_TIME)) {
+      const passed = (await getTallies(tx, days)).map(holds);
+      for (const [index, day] of days.entries())
+        if (passed[index] && (await accepts(day))) return day;
+    }
+  }
+  return undefined;
 }
 
 /** What the accounts held as a day began. It works back from the month's end, since the day asked for is mostly today. */
@@ -100,4 +150,53 @@ export async function cashSummary(
       accountsIn(tx, scope),
     ])),
   );
+}
+
+export interface AccountBalances {
+  accounts: (Account & { balanceMinor: number })[];
+  totalMinor: number;
+}
+
+export async function accountBalances(
+  tx: Transaction,
+): Promise<AccountBalances> {
+  const { accounts } = await getCatalog(tx);
+  return {
+    accounts: await Promise.all(
+      accounts.map(async account => ({
+        ...account,
+        balanceMinor: await accountsBalanceMinor(tx, { accountId: account.id }),
+      })),
+    ),
+    totalMinor: await accountsBalanceMinor(tx, 'all'),
+  };
+}
+
+export interface Opening {
+  entries: Entry[];
+  amountMinor: number;
+  /** With no entry yet, where one belongs: before the first money that moved in the account. */
+  date: Day;
+}
+
+export async function openingOf(
+  tx: Transaction,
+  accountId: string,
+): Promise<Opening> {
+  const entries = (await accountOpenings(tx)).filter(
+    entry => entry.accountId === accountId,
+  );
+  const amountMinor = sumOf(entries, entry => entry.amountMinor);
+  if (entries[0]) return { entries, amountMinor, date: entries[0].date };
+  const today = dayAt(tx.nowMs);
+  const firstDay = await findDay(
+    tx,
+    { period: { from: ALL_TIME.from, to: today }, oldestFirst: true },
+    tally => flowsIn(tally, [accountId]).length > 0,
+  );
+  return {
+    entries,
+    amountMinor,
+    date: firstDay ? addDays(firstDay, -1) : today,
+  };
 }

@@ -1,3 +1,35 @@
 import type { accounts as english } from '../en/accounts';
 
-export const accounts: typeof english = {};
+export const accounts: typeof english = {
+  add: 'खाता जोड़ें',
+  edit: 'खाता बदलें',
+  name: 'खाते का नाम',
+  namePrompt: 'SBI, PhonePe, घर की तिजोरी',
+  kind: 'प्रकार',
+  kindHint: 'हाथ में नकद में सिर्फ़ नकद खाते गिने जाते हैं।',
+  kinds: {
+    cash: 'नकद',
+    bank: 'बैंक',
+    upi: 'UPI',
+    card: 'कार्ड',
+    other: 'अन्य',
+  },
+  opening: 'शुरुआती बाकी (ज़रूरी नहीं)',
+  openingHint: 'यहाँ पहली एंट्री से पहले इसमें जितना पैसा था।',
+  openingDate: 'किस दिन था',
+  total: 'सभी खातों में',
+  onlyOne: 'अपना बैंक या UPI खाता जोड़ें, ताकि वहाँ आया पैसा गल्ले में न गिना जाए।',
+  transferNeedsTwo: 'ट्रांसफ़र के लिए दूसरा खाता चाहिए।',
+  addCategory: 'श्रेणी जोड़ें',
+  editCategory: 'श्रेणी बदलें',
+  categoryName: 'श्रेणी का नाम',
+  noCategories: 'कोई श्रेणी नहीं',
+  noCategoriesHelp: 'हर खर्च की एक श्रेणी होती है। “श्रेणी जोड़ें” दबाएँ।',
+  archive: 'आर्काइव करें',
+  archiveHelp: 'इसकी एंट्री रहेंगी और गिनी जाएँगी। नई एंट्री नहीं होगी।',
+  unarchive: 'आर्काइव से निकालें',
+  unarchiveHelp: 'इसमें फिर से नई एंट्री करें।',
+  deleteHelp: 'इसमें कोई एंट्री नहीं है।',
+  account: 'खाता',
+  scopes: { cash: 'नकद खाते', all: 'सभी खाते' },
+};

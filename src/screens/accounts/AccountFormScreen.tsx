@@ -1,0 +1,157 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { DaySheet } from '../../components/DaySheet';
+import { ChoiceField, Field } from '../../components/Field';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { active, type Opening, openingOf } from '../../database';
+import { newId } from '../../domain/ids';
+import { ACCOUNT_KINDS } from '../../domain/records';
+import { amountText, optionalAmount } from '../../domain/typedAmount';
+import { useAction } from '../../hooks/useAction';
+import { useBook, useCatalog } from '../../hooks/useBook';
+import { useBookSnapshot } from '../../hooks/useBookQuery';
+import { useFields } from '../../hooks/useFields';
+import { useAmountFormat } from '../../hooks/useMoney';
+import { usePlan } from '../../hooks/usePlan';
+import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { nameIn } from '../../i18n/bookWords';
+import { dayHeading } from '../../i18n/dayWords';
+import type { ScreenProps } from '../../navigation/types';
+import { saveTypedAccount } from '../../store/catalog';
+import { useToday } from '../../store/today';
+import { CatalogForm } from './CatalogForm';
+
+interface Props {
+  id: string;
+  title: string;
+  opening: Opening;
+}
+
+function Form({ id, title, opening }: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const book = useBook();
+  const format = useAmountFormat();
+  const today = useToday();
+  const tier = usePlan();
+  const allows = usePremiumGate();
+  const { accounts } = useCatalog();
+  const [account] = useState(() => accounts.find(each => each.id === id));
+  const [choosing, setChoosing] = useState<'kind' | 'date'>();
+  const close = (): void => setChoosing(undefined);
+  const action = useAction();
+  const { values, changed, bind, set, errorAt } = useFields(
+    {
+      name: nameIn(t, accounts, id),
+      kind: account?.kind ?? 'bank',
+      amount: opening.amountMinor
+        ? amountText(opening.amountMinor, format)
+        : '',
+      date: opening.date,
+    },
+    action,
+  );
+
+  const save = async (archived: boolean): Promise<void> => {
+    const { name, kind, amount, date } = values;
+    const amountMinor = optionalAmount('amount', amount, format) ?? 0;
+    const needsRoom = !archived && (!account || account.archived);
+    const activeAccounts = active(accounts).length;
+    if (needsRoom && !allows({ feature: 'accounts', activeAccounts })) return;
+    await book.write(tx =>
+      saveTypedAccount(
+        tx,
+        { id, name, kind, archived },
+        { amountMinor, date },
+        tier,
+      ),
+    );
+    navigation.goBack();
+  };
+
+  return (
+    <CatalogForm
+      title={title}
+      list="accounts"
+      record={account}
+      action={action}
+      unsaved={changed}
+      save={save}
+    >
+      <Field
+        label={t('accounts.name')}
+        placeholder={t('accounts.namePrompt')}
+        autoCapitalize="words"
+        autoFocus={!account}
+        {...bind('name')}
+      />
+      <ChoiceField
+        label={t('accounts.kind')}
+        hint={t(
+          account?.isDefaultCash
+            ? 'problems.mainCashFixed'
+            : 'accounts.kindHint',
+        )}
+        value={t(`accounts.kinds.${values.kind}`)}
+        disabled={account?.isDefaultCash}
+        onPress={() => setChoosing('kind')}
+      />
+      {!account?.archived && (
+        <Field
+          label={t('accounts.opening')}
+          hint={t('accounts.openingHint')}
+          inputMode="decimal"
+          {...bind('amount')}
+        />
+      )}
+      {!account?.archived && values.amount !== '' && (
+        <ChoiceField
+          label={t('accounts.openingDate')}
+          value={dayHeading(t, values.date, today)}
+          error={errorAt('date')}
+          onPress={() => setChoosing('date')}
+        />
+      )}
+      {choosing === 'kind' && (
+        <ChoiceSheet
+          title={t('accounts.kind')}
+          choices={ACCOUNT_KINDS.map(value => ({
+            value,
+            label: t(`accounts.kinds.${value}`),
+          }))}
+          value={values.kind}
+          onChoose={kind => set({ kind })}
+          onClose={close}
+        />
+      )}
+      {choosing === 'date' && (
+        <DaySheet
+          title={t('accounts.openingDate')}
+          value={values.date}
+          within={{ to: today }}
+          onChoose={date => set({ date })}
+          onClose={close}
+        />
+      )}
+    </CatalogForm>
+  );
+}
+
+export function AccountFormScreen({
+  route: { params },
+}: ScreenProps<'AccountForm'>): ReactNode {
+  const { t } = useTranslation();
+  const [id] = useState(() => params?.accountId ?? newId());
+  const opening = useBookSnapshot(tx => openingOf(tx, id));
+  const title = t(params ? 'accounts.edit' : 'accounts.add');
+  if (opening.data)
+    return <Form id={id} title={title} opening={opening.data} />;
+  return (
+    <Screen title={title}>
+      <QueryState query={opening} />
+    </Screen>
+  );
+}

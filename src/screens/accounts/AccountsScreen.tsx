@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import type { IconName } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Strip, StripFigure } from '../../components/Strip';
+import { accountBalances, active } from '../../database';
+import type { AccountKind } from '../../domain/records';
+import { useCatalog } from '../../hooks/useBook';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import type { ScreenProps } from '../../navigation/types';
+import { CatalogRows } from './CatalogRows';
+
+const KIND_ICONS: Record<AccountKind, IconName> = {
+  cash: 'cash',
+  bank: 'bank-outline',
+  upi: 'qrcode',
+  card: 'credit-card-outline',
+  other: 'wallet-outline',
+};
+
+export function AccountsScreen({
+  navigation: { navigate },
+}: ScreenProps<'Accounts'>): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const hasSeveral = active(useCatalog().accounts).length > 1;
+  const query = useBookQuery(tx => accountBalances(tx), []);
+  return (
+    <Screen
+      title={t('settings.accounts')}
+      body="rows"
+      footer={
+        <ButtonRow>
+          {hasSeveral && (
+            <Button
+              look="outline"
+              icon="swap-horizontal"
+              label={t('common.kinds.transfer')}
+              onPress={() => navigate('EntryForm', { kind: 'transfer' })}
+            />
+          )}
+          <Button
+            icon="plus"
+            label={t('accounts.add')}
+            onPress={() => navigate('AccountForm')}
+          />
+        </ButtonRow>
+      }
+    >
+      <QueryState query={query} />
+      {query.data && (
+        <>
+          <Strip>
+            <StripFigure
+              label={t('accounts.total')}
+              figure={money(query.data.totalMinor)}
+            />
+          </Strip>
+          <CatalogRows
+            items={query.data.accounts}
+            rowOf={({ id, kind, balanceMinor }) => ({
+              icon: KIND_ICONS[kind],
+              details: [t(`accounts.kinds.${kind}`)],
+              figure: money(balanceMinor),
+              figureTone: balanceMinor < 0 ? 'out' : 'plain',
+              onPress: () => navigate('AccountForm', { accountId: id }),
+            })}
+          />
+          <Notice inset message={!hasSeveral && t('accounts.onlyOne')} />
+        </>
+      )}
+    </Screen>
+  );
+}
