@@ -1,0 +1,171 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Book } from '../database';
+import {
+  type Instant,
+  locksOnReturn,
+  waitLeftMs,
+  type WrongTries,
+} from '../domain/lock';
+import {
+  isCodeRight,
+  newRecoveryCode,
+  type SaltedHash,
+} from '../domain/lockCodes';
+import type { DeviceServices } from '../services/deviceServices';
+import type { BiometricPrompt } from '../services/privacy';
+import { LockKeeper } from './lockKeeper';
+
+/** `unreadable`: the phone could not give the hash to compare with. It costs no try. */
+export type Verdict = 'right' | 'wrong' | 'wait' | 'unreadable';
+
+export interface LockState {
+  status: 'loading' | 'failed' | 'locked' | 'open';
+  hasPin: boolean;
+  biometric: boolean;
+  wrongTries: number;
+  waitSeconds: number;
+  away: boolean;
+  /** Counts each locking, so that a half-done recovery does not outlast one. */
+  lockings: number;
+
+  load(): Promise<void>;
+  /** Follows the app into the background and back. Gives the function that stops it. */
+  watch(): () => void;
+  checkPin(pin: string): Promise<Verdict>;
+  checkRecoveryCode(code: string): Promise<Verdict>;
+  /** For when the owner has proved who they are, by any means. */
+  unlock(): void;
+  /** Gives the new recovery code, which cannot be read again. */
+  setPin(pin: string): Promise<string>;
+  removePin(): Promise<void>;
+  /** False when the finger or face was not confirmed. */
+  setBiometric(on: boolean, prompt: BiometricPrompt): Promise<boolean>;
+}
+
+export type LockServices = Pick<
+  DeviceServices,
+  'secrets' | 'biometrics' | 'appState' | 'appSwitcher' | 'crashes'
+>;
+
+const now = (): Instant => ({
+  wallMs: Date.now(),
+  steadyMs: Math.round(performance.now()),
+});
+
+export function createLockStore(
+  book: Book,
+  { secrets, biometrics, appState, appSwitcher, crashes }: LockServices,
+): StoreApi<LockState> {
+  const keeper = new LockKeeper(book, secrets);
+  let countdown: ReturnType<typeof setTimeout> | undefined;
+
+  return createStore<LockState>((set, get) => {
+    /** The wait runs on the steady clock, so setting the date forward does not end it. */
+    function showTries(tries: WrongTries | undefined): void {
+      const endMs = now().steadyMs + waitLeftMs(tries, now().wallMs);
+      const tick = (): void => {
+        const leftMs = Math.max(0, endMs - now().steadyMs);
+        set({ waitSeconds: Math.ceil(leftMs / 1000) });
+        if (leftMs > 0) countdown = setTimeout(tick, leftMs % 1000 || 1000);
+      };
+      clearTimeout(countdown);
+      set({ wrongTries: tries?.count ?? 0 });
+      tick();
+    }
+
+    /** A full phone must still open for the right PIN, so the count goes on in memory if it cannot be stored. */
+    function keepTries(wrongTries: WrongTries | undefined): Promise<void> {
+      showTries(wrongTries);
+      return keeper.update({ wrongTries }).catch(crashes.report);
+    }
+
+    function forgetTries(): void {
+      if (get().wrongTries > 0) void keepTries(undefined);
+    }
+
+    async function check(
+      code: string,
+      reading: Promise<SaltedHash | undefined>,
+    ): Promise<Verdict> {
+      const kept = await reading.catch(error => void crashes.report(error));
+      if (get().waitSeconds > 0) return 'wait';
+      if (!kept) return 'unreadable';
+      if (isCodeRight(code, kept)) {
+        forgetTries();
+        return 'right';
+      }
+      await keepTries({ count: get().wrongTries + 1, lastAtMs: now().wallMs });
+      return 'wrong';
+    }
+
+    function showPin(hasPin: boolean, biometric: boolean): void {
+      appSwitcher.setHidden(hasPin);
+      set({ hasPin, biometric });
+    }
+
+    return {
+      status: 'loading',
+      hasPin: false,
+      biometric: false,
+      wrongTries: 0,
+      waitSeconds: 0,
+      away: false,
+      lockings: 0,
+
+      async load() {
+        try {
+          const lock = await keeper.read();
+          showPin(Boolean(lock), lock?.biometric ?? false);
+          showTries(lock?.wrongTries);
+          set({ status: lock ? 'locked' : 'open' });
+        } catch (error) {
+          crashes.report(error);
+          set({ status: 'failed' });
+        }
+      },
+
+      watch() {
+        let left = now();
+        return appState.onChange(foreground => {
+          if (!foreground) left = now();
+          else if (get().hasPin && locksOnReturn(left, now()))
+            set({ status: 'locked', lockings: get().lockings + 1 });
+          set({ away: !foreground });
+        });
+      },
+
+      checkPin: pin => check(pin, keeper.readPinHash()),
+      checkRecoveryCode: code =>
+        check(
+          code,
+          keeper.read().then(lock => lock?.recovery),
+        ),
+
+      unlock() {
+        forgetTries();
+        set({ status: 'open' });
+      },
+
+      async setPin(pin) {
+        const recoveryCode = newRecoveryCode();
+        await keeper.setPin(pin, recoveryCode);
+        showPin(true, get().biometric);
+        showTries(undefined);
+        return recoveryCode;
+      },
+
+      async removePin() {
+        await keeper.removePin();
+        showPin(false, false);
+        showTries(undefined);
+      },
+
+      async setBiometric(biometric, prompt) {
+        if (biometric && !(await biometrics.enrol(prompt))) return false;
+        await keeper.update({ biometric });
+        set({ biometric });
+        return true;
+      },
+    };
+  });
+}

@@ -1,0 +1,227 @@
+import { createLockStore } from '../../src/store/lock';
+import { openShop } from './support/books';
+
+beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 7, 10) }));
+afterEach(() => jest.useRealTimers());
+
+const setClockBy = ms => jest.setSystemTime(Date.now() + ms);
+
+/** A phone whose keychain can be made to fail. `launch` starts the app on it afresh. */
+async function newPhone(keychain = new Map()) {
+  const { reopen, storage } = await openShop();
+  const phone = { storage, keychain, keychainFails: false, finger: true };
+  const ask = async work => {
+    if (phone.keychainFails) throw new Error('keystore is not ready');
+    return work();
+  };
+  let store, tellForeground;
+  phone.lock = () => store.getState();
+  phone.launch = async () => {
+    store = createLockStore(await reopen(), {
+      secrets: {
+        get: name => ask(() => keychain.get(name)),
+        set: (name, value) => ask(() => keychain.set(name, value)),
+        remove: name => ask(() => keychain.delete(name)),
+      },
+      biometrics: { enrol: async () => phone.finger },
+      appState: { onChange: listener => (tellForeground = listener) },
+      appSwitcher: { setHidden: hidden => (phone.hidden = hidden) },
+      crashes: { report() {} },
+    });
+    phone.lock().watch();
+    await phone.lock().load();
+  };
+  phone.goAway = meanwhile => {
+    tellForeground(false);
+    meanwhile();
+    tellForeground(true);
+  };
+  phone.guess = async times => {
+    for (let n = 0; n < times; n++)
+      expect(await phone.lock().checkPin('0000')).toBe('wrong');
+  };
+  await phone.launch();
+  return phone;
+}
+
+async function phoneWithPin() {
+  const phone = await newPhone();
+  phone.recoveryCode = await phone.lock().setPin('1234');
+  return phone;
+}
+
+test('with no PIN the book is open, however long the app was away and whatever the keychain does', async () => {
+  const phone = await newPhone();
+  phone.keychainFails = true;
+  await phone.launch();
+  phone.goAway(() => jest.advanceTimersByTime(3_600_000));
+  expect([phone.lock().status, phone.hidden]).toEqual(['open', false]);
+});
+
+test('a PIN locks each launch and hides the app in the switcher, until it is removed', async () => {
+  const phone = await phoneWithPin();
+  await phone.launch();
+  expect([phone.lock().status, phone.hidden]).toEqual(['locked', true]);
+  expect(await phone.lock().checkPin('१२३४')).toBe('right');
+  await phone.lock().removePin();
+  expect([phone.keychain.size, phone.hidden]).toEqual([0, false]);
+  await phone.launch();
+  expect(phone.lock().status).toBe('open');
+});
+
+test('only salted hashes are kept, and the PIN’s only in the keychain', async () => {
+  const [phone, other] = [await phoneWithPin(), await phoneWithPin()];
+  const [kept, otherKept] = [phone, other].map(({ keychain }) =>
+    JSON.parse([...keychain.values()]),
+  );
+  expect(kept).toEqual({
+    salt: expect.stringMatching(/^\w{16}$/),
+    hash: expect.stringMatching(/^[\da-f]{64}$/),
+  });
+  expect(kept.hash).not.toBe(otherKept.hash);
+  const stored = [...phone.storage.values.values()].join();
+  for (const secret of [
+    kept.hash,
+    '"1234"',
+    phone.recoveryCode,
+    phone.recoveryCode.replace(/ /g, ''),
+  ])
+    expect(stored).not.toContain(secret);
+});
+
+test.each([
+  ['60 s', 'open', () => jest.advanceTimersByTime(60_000)],
+  ['just over 60 s', 'locked', () => jest.advanceTimersByTime(60_001)],
+  ['a sleep that the steady clock missed', 'locked', () => setClockBy(120_000)],
+  ['a clock set back', 'locked', () => setClockBy(-1000)],
+  [
+    'an hour, with the clock set back to hide it',
+    'locked',
+    () => {
+      jest.advanceTimersByTime(3_600_000);
+      setClockBy(-3_590_000);
+    },
+  ],
+])('coming back after %s leaves the book %s', async (_, status, meanwhile) => {
+  const phone = await phoneWithPin();
+  jest.advanceTimersByTime(600_000);
+  phone.goAway(meanwhile);
+  expect(phone.lock().status).toBe(status);
+});
+
+test('five wrong tries start a 30 s wait that refuses even the right PIN, and each later one does too', async () => {
+  const phone = await phoneWithPin();
+  await phone.guess(4);
+  expect(phone.lock().waitSeconds).toBe(0);
+  await phone.guess(1);
+  expect(phone.lock().waitSeconds).toBe(30);
+  jest.advanceTimersByTime(29_999);
+  expect(await phone.lock().checkPin('1234')).toBe('wait');
+  jest.advanceTimersByTime(1);
+  await phone.guess(1);
+  expect(phone.lock().waitSeconds).toBe(30);
+  jest.advanceTimersByTime(30_000);
+  expect(await phone.lock().checkPin('1234')).toBe('right');
+  await phone.guess(4);
+  expect(phone.lock().waitSeconds).toBe(0);
+});
+
+test('tries sent together are counted one by one', async () => {
+  const phone = await phoneWithPin();
+  const pins = ['1', '2', '3', '4', '5', '1234'];
+  const verdicts = await Promise.all(pins.map(phone.lock().checkPin));
+  expect(verdicts).toEqual([...Array(5).fill('wrong'), 'wait']);
+});
+
+test('the count and the wait survive a restart', async () => {
+  const phone = await phoneWithPin();
+  await phone.guess(3);
+  await phone.launch();
+  await phone.guess(2);
+  jest.advanceTimersByTime(10_000);
+  await phone.launch();
+  expect(phone.lock().waitSeconds).toBe(20);
+});
+
+test('setting the clock neither ends a running wait nor makes it longer than 30 s', async () => {
+  const phone = await phoneWithPin();
+  await phone.guess(5);
+  setClockBy(86_400_000);
+  jest.advanceTimersByTime(1000);
+  expect(phone.lock().waitSeconds).toBe(29);
+  setClockBy(-365 * 86_400_000);
+  await phone.launch();
+  expect(phone.lock().waitSeconds).toBe(30);
+});
+
+test('the recovery code shares the PIN’s count, is read however it is spaced, and goes with its PIN', async () => {
+  const phone = await phoneWithPin();
+  const { checkRecoveryCode, checkPin, setPin } = phone.lock();
+  await phone.guess(4);
+  expect(await checkRecoveryCode('1234')).toBe('wrong');
+  expect(await checkRecoveryCode(phone.recoveryCode)).toBe('wait');
+  jest.advanceTimersByTime(30_000);
+  expect(
+    await checkRecoveryCode(` ${phone.recoveryCode.replace(/ /g, '-')}\n`),
+  ).toBe('right');
+
+  await setPin('9876');
+  expect(await checkRecoveryCode(phone.recoveryCode)).toBe('wrong');
+  expect(await checkPin('1234')).toBe('wrong');
+  expect(await checkPin('9876')).toBe('right');
+  expect(phone.keychain.size).toBe(1);
+});
+
+test('a PIN left in the keychain by a deleted app does not lock a fresh install', async () => {
+  const { keychain } = await phoneWithPin();
+  expect((await newPhone(keychain)).lock()).toMatchObject({
+    status: 'open',
+    hasPin: false,
+  });
+});
+
+test.each([
+  ['fails', phone => (phone.keychainFails = true)],
+  ['has lost the PIN', phone => phone.keychain.clear()],
+])(
+  'a keychain that %s opens nothing and costs no try, and the recovery code still works',
+  async (_, spoil) => {
+    const phone = await phoneWithPin();
+    spoil(phone);
+    await phone.launch();
+    expect(await phone.lock().checkPin('1234')).toBe('unreadable');
+    expect(phone.lock()).toMatchObject({ status: 'locked', wrongTries: 0 });
+    expect(await phone.lock().checkRecoveryCode(phone.recoveryCode)).toBe(
+      'right',
+    );
+    await phone.lock().removePin();
+    await phone.launch();
+    expect(phone.lock().status).toBe('open');
+  },
+);
+
+test('on a full phone a change of PIN fails whole, the right PIN opens, and wrong ones still count', async () => {
+  const phone = await phoneWithPin();
+  phone.storage.writesLeft = 0;
+  await expect(phone.lock().setPin('9876')).rejects.toThrow('full');
+  expect(await phone.lock().checkPin('9876')).toBe('wrong');
+  expect(await phone.lock().checkPin('1234')).toBe('right');
+  await phone.guess(5);
+  expect(phone.lock().waitSeconds).toBe(30);
+});
+
+test('biometric unlock needs a confirmed finger, outlasts a change of PIN, and ends with the PIN', async () => {
+  const phone = await phoneWithPin();
+  phone.finger = false;
+  expect(await phone.lock().setBiometric(true)).toBe(false);
+  expect(phone.lock().biometric).toBe(false);
+  phone.finger = true;
+  await phone.lock().setBiometric(true);
+  await phone.lock().setPin('9876');
+  await phone.launch();
+  expect(phone.lock().biometric).toBe(true);
+  await phone.lock().removePin();
+  await phone.lock().setPin('1111');
+  await phone.launch();
+  expect(phone.lock().biometric).toBe(false);
+});
