@@ -27,12 +27,16 @@ export interface LockState {
   away: boolean;
   /** Counts each locking, so that a half-done recovery does not outlast one. */
   lockings: number;
+  /** Set while `confirmPin` is asking. */
+  answer?: (confirmed: boolean) => void;
 
   load(): Promise<void>;
   /** Follows the app into the background and back. Gives the function that stops it. */
   watch(): () => void;
   checkPin(pin: string): Promise<Verdict>;
   checkRecoveryCode(code: string): Promise<Verdict>;
+  /** Asks for the PIN, if one is set, and says whether to go on. */
+  confirmPin(): Promise<boolean>;
   /** For when the owner has proved who they are, by any means. */
   unlock(): void;
   /** Gives the new recovery code, which cannot be read again. */
@@ -57,6 +61,7 @@ export function createLockStore(
   { secrets, biometrics, appState, appSwitcher, crashes }: LockServices,
 ): StoreApi<LockState> {
   const keeper = new LockKeeper(book, secrets);
+  let lastCheck: Promise<unknown> = Promise.resolve();
   let countdown: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<LockState>((set, get) => {
@@ -73,29 +78,41 @@ export function createLockStore(
       tick();
     }
 
-    /** A full phone must still open for the right PIN, so the count goes on in memory if it cannot be stored. */
-    function keepTries(wrongTries: WrongTries | undefined): Promise<void> {
+    /**
+     * Stored before it is shown, or closing the app at once would give the try back. A full
+     * phone must still open for the right PIN, so then the count goes on in memory alone.
+     */
+    async function keepTries(
+      wrongTries: WrongTries | undefined,
+    ): Promise<void> {
+      await keeper.update({ wrongTries }).catch(crashes.report);
       showTries(wrongTries);
-      return keeper.update({ wrongTries }).catch(crashes.report);
     }
 
-    function forgetTries(): void {
-      if (get().wrongTries > 0) void keepTries(undefined);
+    async function forgetTries(): Promise<void> {
+      if (get().wrongTries > 0) await keepTries(undefined);
     }
 
-    async function check(
+    function check(
       code: string,
-      reading: Promise<SaltedHash | undefined>,
+      read: () => Promise<SaltedHash | undefined>,
     ): Promise<Verdict> {
-      const kept = await reading.catch(error => void crashes.report(error));
-      if (get().waitSeconds > 0) return 'wait';
-      if (!kept) return 'unreadable';
-      if (isCodeRight(code, kept)) {
-        forgetTries();
-        return 'right';
-      }
-      await keepTries({ count: get().wrongTries + 1, lastAtMs: now().wallMs });
-      return 'wrong';
+      const verdict = lastCheck.then(async () => {
+        if (get().waitSeconds > 0) return 'wait';
+        const kept = await read().catch(error => void crashes.report(error));
+        if (!kept) return 'unreadable';
+        if (isCodeRight(code, kept)) {
+          await forgetTries();
+          return 'right';
+        }
+        await keepTries({
+          count: get().wrongTries + 1,
+          lastAtMs: now().wallMs,
+        });
+        return 'wrong';
+      });
+      lastCheck = Promise.allSettled([verdict]);
+      return verdict;
     }
 
     function showPin(hasPin: boolean, biometric: boolean): void {
@@ -128,18 +145,25 @@ export function createLockStore(
         let left = now();
         return appState.onChange(foreground => {
           if (!foreground) left = now();
-          else if (get().hasPin && locksOnReturn(left, now()))
+          else if (get().hasPin && locksOnReturn(left, now())) {
+            get().answer?.(false);
             set({ status: 'locked', lockings: get().lockings + 1 });
+          }
           set({ away: !foreground });
         });
       },
 
-      checkPin: pin => check(pin, keeper.readPinHash()),
+      checkPin: pin => check(pin, () => keeper.readPinHash()),
       checkRecoveryCode: code =>
-        check(
-          code,
-          keeper.read().then(lock => lock?.recovery),
-        ),
+        check(code, async () => (await keeper.read())?.recovery),
+
+      async confirmPin() {
+        if (!get().hasPin) return true;
+        if (get().answer || get().status !== 'open') return false;
+        return new Promise<boolean>(answer => set({ answer })).finally(() =>
+          set({ answer: undefined }),
+        );
+      },
 
       unlock() {
         forgetTries();

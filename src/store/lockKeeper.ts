@@ -17,6 +17,19 @@ export interface KeptLock {
 
 const keptLock = deviceValue<KeptLock>('lock');
 
+const KEYCHAIN_TIMEOUT_MS = 15_000;
+
+/** A keychain that never answers must not hold the lock screen for ever. */
+function inTime<Result>(call: Promise<Result>): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error('The keychain did not answer')),
+      KEYCHAIN_TIMEOUT_MS,
+    );
+    call.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 export class LockKeeper {
   constructor(
     private readonly book: Book,
@@ -30,7 +43,7 @@ export class LockKeeper {
   /** Undefined when the keychain has lost it. Rejects when the keychain cannot be read. */
   async readPinHash(): Promise<SaltedHash | undefined> {
     const lock = await this.read();
-    const secret = lock && (await this.secrets.get(lock.secretName));
+    const secret = lock && (await inTime(this.secrets.get(lock.secretName)));
     return secret ? JSON.parse(secret) : undefined;
   }
 
@@ -44,7 +57,7 @@ export class LockKeeper {
   /** The hash goes under a new name, so the old PIN stands until the one write that switches to the new. */
   async setPin(pin: string, recoveryCode: string): Promise<void> {
     const secretName = `pin-${newId()}`;
-    await this.secrets.set(secretName, JSON.stringify(hashCode(pin)));
+    await inTime(this.secrets.set(secretName, JSON.stringify(hashCode(pin))));
     await this.replace({
       secretName,
       recovery: hashCode(recoveryCode),

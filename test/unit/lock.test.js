@@ -12,7 +12,7 @@ async function newPhone(keychain = new Map()) {
   const phone = { storage, keychain, keychainFails: false, finger: true };
   const ask = async work => {
     if (phone.keychainFails) throw new Error('keystore is not ready');
-    return work();
+    return phone.keychainHangs ? new Promise(() => {}) : work();
   };
   let store, tellForeground;
   phone.lock = () => store.getState();
@@ -200,6 +200,14 @@ test.each([
   },
 );
 
+test('a keychain that never answers is given up on', async () => {
+  const phone = await phoneWithPin();
+  phone.keychainHangs = true;
+  const verdict = phone.lock().checkPin('1234');
+  await jest.advanceTimersByTimeAsync(15_000);
+  expect(await verdict).toBe('unreadable');
+});
+
 test('on a full phone a change of PIN fails whole, the right PIN opens, and wrong ones still count', async () => {
   const phone = await phoneWithPin();
   phone.storage.writesLeft = 0;
@@ -224,4 +232,14 @@ test('biometric unlock needs a confirmed finger, outlasts a change of PIN, and e
   await phone.lock().setPin('1111');
   await phone.launch();
   expect(phone.lock().biometric).toBe(false);
+});
+
+test('a question for the PIN passes when none is set, and is answered no when the app locks over it', async () => {
+  expect(await (await newPhone()).lock().confirmPin()).toBe(true);
+  const phone = await phoneWithPin();
+  const asked = phone.lock().confirmPin();
+  expect(await phone.lock().confirmPin()).toBe(false);
+  phone.goAway(() => jest.advanceTimersByTime(90_000));
+  expect(await asked).toBe(false);
+  expect(phone.lock().answer).toBeUndefined();
 });

@@ -1,5 +1,66 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { QueryState } from '../../components/QueryState';
+import { useBook } from '../../hooks/useBook';
+import { useServices } from '../../hooks/useServices';
+import { createLockStore } from '../../store/lock';
+import { WholeScreen } from '../startup/WholeScreen';
+import { AskPin } from './AskPin';
+import { Cover } from './Cover';
+import { LockScreen } from './LockScreen';
+import { LockContext } from './useLock';
 
+/** Mounts the app once it is first unlocked. After that the lock only hides it, so that a half-filled form is kept. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
-  return children;
+  const { t } = useTranslation();
+  const book = useBook();
+  const services = useServices();
+  const store = useMemo(
+    () => createLockStore(book, services),
+    [book, services],
+  );
+  const { status, lockings, hasPin, away, answer, load, watch } =
+    useStore(store);
+  useEffect(() => {
+    void load();
+    return watch();
+  }, [load, watch]);
+
+  if (status === 'loading' || status === 'failed')
+    return (
+      <WholeScreen>
+        <QueryState query={{ status, retry: load }} />
+      </WholeScreen>
+    );
+
+  const covered = status === 'locked' || Boolean(answer);
+  return (
+    <LockContext value={store}>
+      <View style={styles.fill}>
+        <View
+          collapsable={false}
+          aria-hidden={covered}
+          style={[styles.fill, covered && styles.hidden]}
+        >
+          {(status === 'open' || lockings > 0) && children}
+        </View>
+        {answer && (
+          <Cover title={t('lock.title')} onBack={() => answer(false)}>
+            <AskPin title={t('lock.confirm')} onRight={() => answer(true)} />
+          </Cover>
+        )}
+        {status === 'locked' && <LockScreen key={lockings} />}
+        {/* The phone shows the app's last frame before it says that the app is back. */}
+        {hasPin && away && !covered && <Cover title={t('common.appName')} />}
+      </View>
+    </LockContext>
+  );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // On iOS `display: none` would tear down the native screens.
+  hidden: Platform.OS === 'ios' ? { opacity: 0 } : { display: 'none' },
+});

@@ -1,3 +1,8 @@
-export type LockRoutes = Record<never, never>;
+import { SetPinScreen } from './SetPinScreen';
 
-export const lockScreens = {};
+export type LockRoutes = {
+  /** Ask `useConfirmPin` before opening it. */
+  SetPin: undefined;
+};
+
+export const lockScreens = { SetPin: SetPinScreen };

@@ -1,4 +1,6 @@
+import { useLockStore } from './useLock';
+
 /** Gives a function that asks for the PIN, if one is set, and says whether to go on. */
 export function useConfirmPin(): () => Promise<boolean> {
-  return async () => true;
+  return useLockStore().getState().confirmPin;
 }

@@ -1,0 +1,50 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useServices } from '../../hooks/useServices';
+import { AskPin } from './AskPin';
+import { Cover } from './Cover';
+import { ForgotPin } from './ForgotPin';
+import { NewPin } from './NewPin';
+import { useBiometricPrompt, useLock } from './useLock';
+
+export function LockScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { biometrics } = useServices();
+  const { biometric, waitSeconds, unlock } = useLock();
+  const prompt = useBiometricPrompt();
+  const [step, setStep] = useState<'pin' | 'forgot' | 'newPin'>('pin');
+
+  const askForFinger = async (): Promise<void> => {
+    if (biometric && waitSeconds === 0 && (await biometrics.confirm(prompt)))
+      unlock();
+  };
+  const onShown = useEffectEvent(askForFinger);
+  useEffect(() => void onShown(), []);
+
+  if (step !== 'pin')
+    return (
+      <Cover title={t('lock.forgot')} onBack={() => setStep('pin')}>
+        {step === 'forgot' ? (
+          <ForgotPin onProved={() => setStep('newPin')} />
+        ) : (
+          <NewPin onDone={unlock} />
+        )}
+      </Cover>
+    );
+  return (
+    <Cover title={t('common.appName')}>
+      <AskPin
+        title={t('lock.enter')}
+        onRight={unlock}
+        onBiometric={biometric ? askForFinger : undefined}
+      >
+        <Button
+          look="link"
+          label={t('lock.forgot')}
+          onPress={() => setStep('forgot')}
+        />
+      </AskPin>
+    </Cover>
+  );
+}

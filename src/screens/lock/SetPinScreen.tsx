@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/types';
+import { NewPin } from './NewPin';
+
+export function SetPinScreen({ navigation }: ScreenProps<'SetPin'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('lock.title')}>
+      <NewPin onDone={navigation.goBack} />
+    </Screen>
+  );
+}

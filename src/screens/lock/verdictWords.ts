@@ -1,0 +1,17 @@
+import type { TFunction } from 'i18next';
+import { FREE_TRIES } from '../../domain/lock';
+import type { LockState, Verdict } from '../../store/lock';
+
+/** What to say under a PIN or a recovery code. */
+export function verdictWords(
+  t: TFunction,
+  { waitSeconds, wrongTries }: LockState,
+  verdict: Verdict | undefined,
+  wrongWords: string,
+): string | undefined {
+  if (waitSeconds > 0) return t('lock.wait', { count: waitSeconds });
+  if (verdict === 'unreadable') return t('lock.unreadable');
+  return verdict === 'wrong' && wrongTries < FREE_TRIES
+    ? `${wrongWords} ${t('lock.triesLeft', { count: FREE_TRIES - wrongTries })}`
+    : undefined;
+}
