@@ -1,3 +1,7 @@
-export type ReceiptRoutes = Record<never, never>;
+import { ReceiptScreen } from './ReceiptScreen';
 
-export const receiptScreens = {};
+export type ReceiptRoutes = {
+  Receipt: { entryId: string };
+};
+
+export const receiptScreens = { Receipt: ReceiptScreen };

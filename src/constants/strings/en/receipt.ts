@@ -1,1 +1,32 @@
-export const receipt = {};
+export const receipt = {
+  title: 'Receipt',
+  open: 'Share receipt',
+  share: 'Share as a picture',
+  headings: {
+    customer: { credit: 'Sale on credit', payment: 'Payment received' },
+    supplier: { credit: 'Purchase on credit', payment: 'Payment made' },
+  },
+  date: 'Date',
+  dueDate: 'Due date',
+  account: 'Payment account',
+  note: 'Note',
+  balance: 'Balance',
+  balanceAfter: 'Balance after this',
+  balanceOn: 'Balance on {{day}}',
+  standing: {
+    customer: '{{amount}} due',
+    supplier: '{{amount}} due to you',
+    advance: '{{amount}} advance',
+    settled: 'Nothing due',
+  },
+  thanks: 'Thank you',
+  card: {
+    title: 'Business card',
+    share: 'Share your shop’s details as a PDF',
+    bare: 'Add a phone or address to your profile to show it here',
+    making: 'Making the card…',
+    phone: 'Phone',
+    upi: 'UPI',
+    address: 'Address',
+  },
+};
