@@ -1,5 +1,7 @@
 import { Book } from '../../src/database';
 import { startOfDayMs } from '../../src/domain/days';
+import { i18n } from '../../src/i18n';
+import { readTable, writeCsv } from '../../src/reports';
 import { MemoryStorage } from '../memoryStorage';
 import { applyBook } from './applyBook';
 import type { BookFile } from './bookFile';
@@ -7,11 +9,20 @@ import { type Figures, readFigures } from './figures';
 
 export async function replay(
   file: BookFile,
-): Promise<Figures & { refused: string[] }> {
+): Promise<Figures & { refused: string[]; statementCsv?: string }> {
   const storage = new MemoryStorage();
   const nowMs = startOfDayMs(file.today);
   const open = (): Promise<Book> => Book.open(storage, { nowMs: () => nowMs });
   const refused = await applyBook(await open(), file);
   const book = await open();
-  return { ...(await book.read(tx => readFigures(tx, file.today))), refused };
+  const figures = await book.read(tx => readFigures(tx, file.today));
+  if (!file.statement) return { ...figures, refused };
+
+  const { partyId, from, to } = file.statement;
+  const reading = { book, t: i18n.getFixedT('en') };
+  const table = await readTable(
+    { kind: 'statement', partyId, period: { from, to } },
+    reading,
+  );
+  return { ...figures, refused, statementCsv: await writeCsv(table, reading) };
 }

@@ -1,5 +1,7 @@
+import { StatementScreen } from './ReportsScreen';
+
 export type ReportsRoutes = {
   Statement: { partyId: string };
 };
 
-export const reportsScreens = {};
+export const reportsScreens = { Statement: StatementScreen };

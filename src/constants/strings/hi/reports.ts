@@ -1,3 +1,76 @@
 import type { reports as english } from '../en/reports';
 
-export const reports: typeof english = {};
+export const reports: typeof english = {
+  report: 'रिपोर्ट',
+  titles: {
+    statement: 'स्टेटमेंट',
+    customers: 'सभी ग्राहकों का हिसाब',
+    suppliers: 'सभी सप्लायरों का हिसाब',
+    cashbook: 'रोकड़ बही',
+    expenses: 'खर्च',
+  },
+  about: {
+    statement: 'एक ग्राहक या सप्लायर की हर एंट्री',
+    customers: 'किस ग्राहक से कितना लेना है',
+    suppliers: 'किस सप्लायर को कितना देना है',
+    cashbook: 'कितना पैसा आया, गया और बचा',
+    expenses: 'हर खर्च, और हर श्रेणी का जोड़',
+  },
+  party: 'ग्राहक या सप्लायर',
+  partyNeeded: 'किसका स्टेटमेंट चाहिए?',
+  totals: 'इस रिपोर्ट का जोड़',
+  ready: 'आपकी माँगी हुई रिपोर्ट तैयार है।',
+  shareReady: 'इसे भेजें',
+  scopes: { cash: 'नकद खाते', all: 'सभी खाते' },
+  format: 'फ़ाइल का प्रकार',
+  formats: { pdf: 'PDF', xlsx: 'Excel', csv: 'CSV' },
+  formatHelp: {
+    pdf: 'WhatsApp पर भेजने या छापने के लिए।',
+    xlsx: 'अकाउंटेंट के लिए, जिसमें जोड़-घटाव हो सके।',
+    csv: 'सादी टेबल, जो हर स्प्रेडशीट में खुलती है।',
+  },
+  needsPremium: 'Excel के लिए प्रीमियम चाहिए। PDF और CSV मुफ़्त हैं।',
+  share: '{{format}} भेजें',
+  making: 'रिपोर्ट बन रही है। आप ऐप में काम करते रह सकते हैं।',
+  tooLong:
+    'इस रिपोर्ट में {{rows}} से ज़्यादा लाइनें हैं। इतनी एक {{format}} फ़ाइल में नहीं आतीं।',
+  instead: {
+    csv: 'CSV चुनें, या अवधि छोटी करें।',
+    csvOnly: 'CSV चुनें।',
+    shorter: 'अवधि छोटी करें, जैसे एक बार में एक साल।',
+  },
+  bookKeepsChanging:
+    'रिपोर्ट बनते समय एंट्री बदलती रहीं। सिंक पूरा होने पर फिर कोशिश करें।',
+  failed:
+    'फ़ाइल बन नहीं सकी या भेजी नहीं जा सकी। देखें कि फ़ोन में जगह खाली है, फिर कोशिश करें।',
+
+  empty: 'इस अवधि में कोई एंट्री नहीं',
+  total: 'कुल',
+  totalExpenses: 'कुल खर्च',
+  byCategory: 'श्रेणी के हिसाब से',
+  page: 'पन्ना {{page}} / {{pages}}',
+  columns: {
+    date: 'तारीख',
+    dueDate: 'देय तारीख',
+    details: 'ब्योरा',
+    phone: 'फ़ोन',
+    account: 'खाता',
+    category: 'श्रेणी',
+    name: 'नाम',
+    note: 'नोट',
+    previous: 'पिछला बाकी',
+    opening: 'शुरुआती बाकी',
+    gave: 'दिया',
+    got: 'मिला',
+    purchase: 'खरीदा',
+    paid: 'चुकाया',
+    in: 'आया',
+    out: 'गया',
+    amount: 'रकम',
+    balance: 'बाकी',
+    toReceive: 'लेने हैं',
+    toPay: 'देने हैं',
+    advance: 'एडवांस',
+    closing: 'आख़िरी बाकी',
+  },
+};

@@ -1,0 +1,34 @@
+import { movesOf } from '../../domain/cashflow';
+import { cashbookOf } from '../derived/cashbook';
+import { postingOf } from '../derived/postingRows';
+import { getTotals } from '../derived/totals';
+import type { Posting } from '../../domain/postings';
+import type { Transaction } from '../transaction';
+import { type AccountScope, accountsIn } from './cashFigures';
+import { type Cursor, type Listing, remainingRange } from './pages';
+
+const STRIDE = 1000;
+
+/** Counts a stretch of the cashbook from its list alone, which is far quicker than reading the entries. */
+export async function countCashLines(
+  tx: Transaction,
+  listing: Listing & { scope: AccountScope },
+  counts: (posting: Posting) => boolean,
+  cursor?: Cursor,
+): Promise<{ count: number; next?: Cursor }> {
+  const [accountIds, { binnedPartyIds }, rows] = await Promise.all([
+    accountsIn(tx, listing.scope),
+    getTotals(tx),
+    cashbookOf(tx).range({ ...remainingRange(listing, cursor), limit: STRIDE }),
+  ]);
+  const counted = rows
+    .map(postingOf)
+    .filter(
+      posting =>
+        counts(posting) &&
+        !binnedPartyIds.includes(posting.partyId ?? '') &&
+        movesOf(posting).some(({ accountId }) => accountIds.has(accountId)),
+    );
+  const last = rows[STRIDE - 1];
+  return { count: counted.length, next: last && { place: last } };
+}

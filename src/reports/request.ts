@@ -1,0 +1,35 @@
+import type { AccountScope } from '../database';
+import type { Period } from '../domain/days';
+
+export const REPORT_KINDS = [
+  'statement',
+  'customers',
+  'suppliers',
+  'cashbook',
+  'expenses',
+] as const;
+export const REPORT_FORMATS = ['pdf', 'xlsx', 'csv'] as const;
+
+export type ReportKind = (typeof REPORT_KINDS)[number];
+export type ReportFormat = (typeof REPORT_FORMATS)[number];
+
+export type ReportRequest = { period: Period } & (
+  | { kind: 'statement'; partyId: string }
+  | { kind: 'cashbook'; scope: AccountScope }
+  | { kind: 'customers' | 'suppliers' | 'expenses' }
+);
+
+/** docs/reports.md has the measurements behind these. */
+export const MAX_ROWS: Record<ReportFormat, number> = {
+  pdf: 2_500,
+  xlsx: 10_000,
+  csv: 100_000,
+};
+
+/** No file was made, for a cause that is no fault of the app's. */
+export class ReportStopped extends Error {
+  constructor(readonly why: 'cancelled' | 'tooLong' | 'bookKeepsChanging') {
+    super(`The report stopped: ${why}`);
+    this.name = 'ReportStopped';
+  }
+}
