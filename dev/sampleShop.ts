@@ -184,7 +184,7 @@ export function sampleShop(today: Day): BookFile {
         note: 'Helper’s wages',
       });
     if (date.endsWith('-05'))
-      add(ago, 'expense', random.between(70, 130) * 10, {
+      add(ago, 'expense', 780 + ago * 5, {
         categoryId: 'utilities',
         note: 'Electricity',
       });

@@ -52,5 +52,5 @@ export function DaySheet({
 const styles = StyleSheet.create({
   shortcuts: { paddingHorizontal: spacing.gutter },
   // A month of six weeks.
-  calendar: { height: 416 },
+  calendar: { height: 444 },
 });

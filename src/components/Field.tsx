@@ -1,4 +1,10 @@
-import type { ReactNode, Ref } from 'react';
+import {
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
@@ -59,7 +65,11 @@ export function Labelled({
   );
 }
 
+/** Of the fields that one save refuses, the first takes the focus, which scrolls it into view. */
+let focusTaken = false;
+
 export function Field({
+  ref,
   label,
   hint,
   error,
@@ -67,9 +77,18 @@ export function Field({
   style,
   ...input
 }: FieldProps): ReactNode {
+  const field = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => field.current as TextInput);
+  useEffect(() => {
+    if (!error || focusTaken) return;
+    focusTaken = true;
+    queueMicrotask(() => (focusTaken = false));
+    field.current?.focus();
+  }, [error]);
   return (
     <Labelled label={compact ? undefined : label} hint={hint} error={error}>
       <TextInput
+        ref={field}
         aria-label={label}
         placeholder={compact ? label : undefined}
         placeholderTextColor={colors.secondaryText}

@@ -58,7 +58,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
-  form: { padding: spacing.gutter, gap: spacing.gutter },
+  form: { padding: spacing.gutter, gap: spacing.medium },
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.small,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { type Binnable, moveToBin, restoreFromBin } from '../database';
 import { showToast } from '../store/toast';
+import { usePlan } from './usePlan';
 import { useQuickWrite } from './useQuickWrite';
 
 export interface Bin {
@@ -12,9 +13,10 @@ export interface Bin {
 export function useBin(): Bin {
   const { t } = useTranslation();
   const write = useQuickWrite();
+  const tier = usePlan();
 
   const restore: Bin['restore'] = async (collection, id) => {
-    if (await write(tx => restoreFromBin(tx, collection, id)))
+    if (await write(tx => restoreFromBin(tx, collection, id, tier)))
       showToast({ message: t('bin.restored') });
   };
 

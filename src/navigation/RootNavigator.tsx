@@ -1,10 +1,14 @@
-import { NavigationContainer } from '@react-navigation/native';
+import {
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { navigationTheme } from '../constants/theme';
 import { useOpenOverlays } from '../store/overlays';
+import { showToast } from '../store/toast';
 import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -22,9 +26,17 @@ function BehindOverlays({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function RootNavigator(): ReactNode {
+  // A toast follows the owner back from the screen that raised it, but not on into another task.
+  const depth = useRef(0);
+  const onMove = (state?: NavigationState): void => {
+    const index = state?.index ?? 0;
+    if (index > depth.current) showToast(undefined);
+    depth.current = index;
+  };
   return (
     <NavigationContainer
       theme={navigationTheme}
+      onStateChange={onMove}
       documentTitle={{ enabled: false }}
     >
       <Portal.Host>

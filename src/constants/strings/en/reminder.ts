@@ -9,8 +9,8 @@ export const reminder = {
   skip: 'Skip',
   position: '{{position}} of {{total}}',
   never: 'Not reminded yet',
-  openedToday: 'Reminded today',
-  openedOn: 'Reminded {{day}}',
+  openedToday: 'Reminder opened today',
+  openedOn: 'Reminder opened {{day}}',
   noPhone: 'No number is saved, so you will pick the chat yourself.',
   gentle: {
     name: 'Gentle',

@@ -11,8 +11,8 @@ export const reminder: typeof english = {
   skip: 'छोड़ें',
   position: '{{total}} में से {{position}}',
   never: 'अभी याद नहीं दिलाया',
-  openedToday: 'आज याद दिलाया',
-  openedOn: '{{day}} को याद दिलाया',
+  openedToday: 'तकाज़ा आज खोला',
+  openedOn: 'तकाज़ा {{day}} को खोला',
   noPhone: 'नंबर सेव नहीं है, इसलिए चैट आपको चुननी होगी।',
   gentle: {
     name: 'नरम',

@@ -1,0 +1,49 @@
+import type { Locator, Page } from '@playwright/test';
+import { button, pickDay, row } from './book';
+
+/** Starts the phone's clock at ten in the morning, in India, on a day. */
+export const startOn = (page: Page, day: string) =>
+  page.clock.install({ time: `${day}T10:00:00+05:30` });
+
+/** How many taps a job takes, as the page counts them. The keypad's digits are not counted. */
+export async function countTaps(page: Page, job: () => Promise<unknown>) {
+  const taps = await page.evaluateHandle(() => {
+    const labels: string[] = [];
+    document.addEventListener(
+      'pointerdown',
+      ({ target }) =>
+        labels.push(
+          (target as Element).closest('[aria-label]')?.ariaLabel ?? '',
+        ),
+      true,
+    );
+    return labels;
+  });
+  await job();
+  return (await taps.jsonValue()).filter(label => !/^\d+$/.test(label)).length;
+}
+
+/** For `addEntry`: sets the form's date, and its due date if one is given. */
+export const dated =
+  (app: Locator, today: string, date: string, dueDate?: string) => async () => {
+    await row(app, 'Date').click();
+    await pickDay(app, date, today);
+    if (!dueDate) return;
+    await button(app, 'Due date').click();
+    await pickDay(app, dueDate, date);
+  };
+
+/** The labels of a list's rows from top to bottom. The list recycles rows, so the page's own order says nothing. */
+export const labelsInOrder = (rows: Locator) =>
+  rows.evaluateAll(found =>
+    found
+      .sort(
+        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
+      )
+      .map(({ ariaLabel }) => ariaLabel),
+  );
+
+export const namesOnHome = async (app: Locator) =>
+  (await labelsInOrder(row(app, 'New entry for '))).map(label =>
+    label?.replace('New entry for ', ''),
+  );

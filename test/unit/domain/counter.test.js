@@ -1,0 +1,176 @@
+import {
+  amountSoFar,
+  entriesOf,
+  newDraft,
+  previewOf,
+  turnedTo,
+} from '../../../src/domain/entryDraft';
+import { afterKey, ERASE, ERASE_ALL } from '../../../src/domain/keypad';
+import { chosenParties } from '../../../src/domain/partyList';
+import { presetPeriod } from '../../../src/domain/periods';
+import { upiPayLink } from '../../../src/domain/upi';
+import { homeCountry, whatsAppLink } from '../../../src/domain/whatsApp';
+import { refusedFor, TODAY } from '../support/books';
+
+const format = { currency: 'INR', decimalSign: '.' };
+
+test.each([
+  [[...'8×35+220'], '8 × 35 + 220', 50_000],
+  [[...'+5+×'], '5 × ', 500],
+  [[...'..5.'], '0.5', 50],
+  [[...'12+', ERASE, ERASE], '1', 100],
+  [[...'12+3', ERASE_ALL], '', 0],
+])('the keys %j type "%s"', (keys, text, amountMinor) => {
+  expect(keys.reduce(afterKey, '')).toBe(text);
+  expect(amountSoFar(text, format)).toEqual({ amountMinor });
+});
+
+describe('a draft', () => {
+  const context = {
+    today: TODAY,
+    format,
+    party: { type: 'customer', balanceMinor: 102_000, creditDays: 7 },
+  };
+  const draft = fields => ({
+    ...newDraft({ kind: 'credit', partyId: 'ram' }),
+    ...fields,
+  });
+  const saved = fields =>
+    entriesOf(draft(fields), context).map(entry =>
+      [entry.kind, entry.reason, entry.amountMinor, entry.dueDate].filter(
+        Boolean,
+      ),
+    );
+
+  test('makes a pair only while the form shows it', () => {
+    expect(saved({ amount: '500', paidNow: '200', settles: true })).toEqual([
+      ['credit', 50_000, '2027-01-14'],
+      ['payment', 20_000],
+    ]);
+    expect(saved({ amount: '500', paidNow: '', dueDate: null })).toEqual([
+      ['credit', 50_000],
+    ]);
+    expect(
+      saved({ kind: 'payment', amount: '1000', paidNow: '200', settles: true }),
+    ).toEqual([
+      ['payment', 100_000],
+      ['payment', 'discount', 2000],
+    ]);
+    expect(saved({ kind: 'payment', amount: '1100', settles: true })).toEqual([
+      ['payment', 110_000],
+    ]);
+    expect(() => saved({ amount: '500', paidNow: 'some' })).toThrow(
+      refusedFor({ paidNow: 'amountNotNumber' }),
+    );
+  });
+
+  test('of an edit shows the balance without the entry as it was', () => {
+    const original = { kind: 'credit', partyId: 'ram', amountMinor: 2000 };
+    expect(previewOf(draft({ original, amount: '50' }), context)).toMatchObject(
+      { beforeMinor: 100_000, afterMinor: 105_000 },
+    );
+  });
+
+  test('keeps, when turned round, only a reason that both ways have', () => {
+    expect(
+      ['opening', 'loan'].map(
+        reason => turnedTo('payment', draft({ reason })).reason,
+      ),
+    ).toEqual(['opening', undefined]);
+  });
+});
+
+describe('the party list', () => {
+  const parties = [
+    {
+      name: 'José Müller',
+      phone: '098765 43210',
+      balanceMinor: 5,
+      dues: [[30_000, 5]],
+    },
+    { name: 'ज़ैद किराना', phone: '+91 91234-00078', balanceMinor: 9, dues: [] },
+    { name: 'عِمران علي', balanceMinor: 7, dues: [[20_000, 7]] },
+  ].map((party, index) => ({
+    id: String(index),
+    type: 'customer',
+    activeAt: index,
+    ...party,
+  }));
+  const list = choice =>
+    chosenParties(
+      parties,
+      {
+        type: 'customer',
+        search: '',
+        filter: 'all',
+        sort: 'recent',
+        ...choice,
+      },
+      TODAY,
+    )
+      .map(({ id }) => id)
+      .join('');
+
+  test.each([
+    [
+      '0',
+      ['jose', 'MULLER  josé', 'josemu', '+91 98765-43210', '65 432', '९८७६'],
+    ],
+    ['1', ['जैद', 'ज़ैदकिराना', '091234 00078', '00078']],
+    ['2', ['عمران', 'علی']],
+    ['', ['joseph', '555', '.*']],
+  ])('finds "%s" by %j', (found, searches) => {
+    expect(searches.map(search => list({ search }))).toEqual(
+      searches.map(() => found),
+    );
+  });
+
+  test('sorts and filters', () => {
+    expect(
+      ['recent', 'amount', 'name', 'due'].map(sort => list({ sort })),
+    ).toEqual(['210', '120', '021', '201']);
+    expect(list({ filter: 'overdue' })).toBe('2');
+  });
+});
+
+test('a number reaches the same chat however it was saved, even on a phone set to American English', () => {
+  const country = homeCountry({ currency: 'INR' }, 'en-US');
+  for (const phone of [
+    '098765 43210',
+    '+91 98765-43210',
+    '9876543210',
+    '919876543210',
+    '0091 98765 43210',
+  ]) {
+    expect(whatsAppLink(phone, country, 'Sharma & Sons #1')).toBe(
+      'https://wa.me/919876543210?text=Sharma%20%26%20Sons%20%231',
+    );
+  }
+  expect(whatsAppLink('12345', country, 'Hi')).toBe('https://wa.me/?text=Hi');
+  expect([
+    homeCountry({ currency: 'EUR' }, 'de-DE'),
+    homeCountry({ currency: 'USD', phone: '+593 99 123 4567' }, 'en-US'),
+  ]).toEqual(['DE', 'EC']);
+});
+
+test('the UPI link keeps its @ and escapes the name', () => {
+  expect(upiPayLink('shop@example', 'Sharma & Sons', 125_050)).toBe(
+    'upi://pay?pa=shop@example&pn=Sharma%20%26%20Sons&am=1250.50&cu=INR',
+  );
+});
+
+test('the financial year starts in April for a book in rupees', () => {
+  expect(presetPeriod('thisYear', '2027-03-31', 'INR').from).toBe('2026-04-01');
+  expect(presetPeriod('lastYear', '2027-04-01', 'INR')).toEqual({
+    from: '2026-04-01',
+    to: '2027-03-31',
+  });
+  expect(presetPeriod('lastYear', '2027-04-01', 'USD')).toEqual({
+    from: '2026-01-01',
+    to: '2026-12-31',
+  });
+  expect(presetPeriod('lastMonth', '2028-03-31', 'INR')).toEqual({
+    from: '2028-02-01',
+    to: '2028-02-29',
+  });
+});
