@@ -155,8 +155,7 @@ export class Book {
   }
 
   private announce(touched: Parameters<Listener>[0]): void {
-    // The newest watcher is the screen in front, so its query runs first.
-    for (const listener of [...this.listeners].reverse()) listener(touched);
+    for (const listener of [...this.listeners]) listener(touched);
   }
 
   private inTurn<Result>(job: () => Promise<Result>): Promise<Result> {

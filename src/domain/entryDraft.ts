@@ -142,7 +142,10 @@ export function amountSoFar(
   typed: string,
   format: AmountFormat,
 ): ReturnType<typeof parseAmount> {
-  return parseAmount(typed.replace(/[\s+×*−-]*[.,]?$/, '') || '0', format, 0);
+  const whole = parseAmount(typed.trim() || '0', format, 0);
+  return whole.problem === 'amountUnfinished'
+    ? parseAmount(typed.trim().slice(0, -1), format, 0)
+    : whole;
 }
 
 export function previewOf(

@@ -137,11 +137,11 @@ test('a failed write says so, and the same form then saves once', async ({
 }) => {
   await addParty(app, 'Asha');
   await button(app, 'Gave').click();
-  await phone(page).set({ storageFull: true });
+  await phone(page).set({ storageFails: true });
   await typeOnKeypad(app, '50');
   await button(app, 'Save ₹50').click();
   await expect(app.getByRole('alert')).toContainText('This was not saved');
-  await phone(page).set({ storageFull: false });
+  await phone(page).set({ storageFails: false });
   await button(app, 'Save ₹50').click();
   await button(app, 'Done').click();
   await expect(headline(app)).toHaveText('To receive₹50');

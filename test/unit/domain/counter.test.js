@@ -25,6 +25,14 @@ test.each([
   expect(amountSoFar(text, format)).toEqual({ amountMinor });
 });
 
+test('only a sign at the very end is forgiven while typing', () => {
+  expect(
+    ['500/-', '5+', '5××20', '×5'].map(
+      text => amountSoFar(text, format).amountMinor,
+    ),
+  ).toEqual([50_000, 500, undefined, undefined]);
+});
+
 describe('a draft', () => {
   const context = {
     today: TODAY,
