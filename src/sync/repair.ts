@@ -160,13 +160,16 @@ async function repairCurrency(run: Run): Promise<void> {
 /** Mends what two phones' edits, each right by itself, have made wrong together. */
 export async function repair(run: Run): Promise<void> {
   const { book } = run;
-  for (const doubt of await book.read(tx => partyDoubts(tx).range())) {
-    const [partyId, why] = doubt;
-    if (why === 'type') await repairType(run, partyId);
+  const doubts = await book.read(tx => partyDoubts(tx).range());
+  // Deletions come first: mending a type makes a new version, which is no longer the deletion in doubt.
+  for (const doubt of doubts.filter(([, why]) => why !== 'type'))
     await book.write(async tx => {
-      if (why !== 'type') await repairDeletion(tx, run, doubt);
+      await repairDeletion(tx, run, doubt);
       await partyDoubts(tx).remove(doubt);
     });
+  for (const doubt of doubts.filter(([, why]) => why === 'type')) {
+    await repairType(run, doubt[0]);
+    await book.write(tx => partyDoubts(tx).remove(doubt));
   }
   if (await book.read(currencyInDoubt.get)) await repairCurrency(run);
 }
