@@ -1,6 +1,7 @@
 import type { Collection, Records } from '../domain/records';
 import { type Page, type PageRequest, SCREENFUL } from './queries/pages';
 import { SortedList } from './sortedList';
+import { getRecord, requireRecord } from './stored';
 import type { Transaction } from './transaction';
 
 /** What sync changes by itself, when two phones' edits do not fit together. */
@@ -16,10 +17,17 @@ export type Version = {
   [C in Collection]: { collection: C; record: Records[C] };
 }[Collection];
 
+/** An entry comes with its party's name. */
+export type NamedVersion = Version & { partyName?: string };
+
 /** `lost` holds the version that lost a conflict, and `swapped` the one that gave way when another was put back. */
 export type LogKind = 'lost' | 'swapped' | 'otherCurrency' | Repair;
 
-export type LogLine = Version & { id: string; kind: LogKind; atMs: number };
+export type LogLine = NamedVersion & {
+  id: string;
+  kind: LogKind;
+  atMs: number;
+};
 
 const lineKey = (tx: Transaction, id: string): string =>
   tx.keys.local(`editLog/lines/${id}`);
@@ -61,8 +69,26 @@ export async function removeLogLine(
   await orderOf(tx).remove([atMs, id]);
 }
 
-export async function editLogLength(tx: Transaction): Promise<number> {
-  return (await orderOf(tx).sums())[0] ?? 0;
+export function withPartyNames<Item extends Version>(
+  tx: Transaction,
+  versions: readonly Item[],
+): Promise<(Item & NamedVersion)[]> {
+  return Promise.all(
+    versions.map(async version => {
+      const { partyId } = version.record as Partial<Records['entries']>;
+      const party = await getRecord(tx, 'parties', partyId);
+      return { ...version, partyName: party?.name };
+    }),
+  );
+}
+
+/** What the book holds now in place of a version. */
+export async function currentVersion(
+  tx: Transaction,
+  { collection, record: { id } }: Version,
+): Promise<NamedVersion | undefined> {
+  const record = await requireRecord(tx, collection, id);
+  return (await withPartyNames(tx, [{ collection, record } as Version]))[0];
 }
 
 /** Newest first. */
@@ -78,7 +104,10 @@ export async function editLogPage(
   const lines = await tx.getMany<LogLine>(rows.map(row => lineKey(tx, row[1])));
   const last = rows[limit - 1];
   return {
-    lines: lines.flatMap(line => line ?? []),
+    lines: await withPartyNames(
+      tx,
+      lines.flatMap(line => line ?? []),
+    ),
     next: last && { place: last },
   };
 }

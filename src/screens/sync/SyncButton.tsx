@@ -1,5 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
+import { useQuestionAfterSignIn } from './useQuestionAfterSignIn';
+import { useSyncState } from './useSyncState';
 
 export function SyncButton(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { state, icon } = useSyncState();
+  useQuestionAfterSignIn();
+  if (state === 'noCloud') return null;
+  return (
+    <IconButton
+      icon={icon}
+      label={t('sync.buttonLabel', { state: t(`sync.states.${state}`) })}
+      onPress={() => navigate('Sync')}
+    />
+  );
 }

@@ -1,1 +1,141 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  buttonLabel: 'Sync: {{state}}',
+  syncNow: 'Sync now',
+  answer: 'Choose what to do',
+  account: 'Account',
+  lastSync: 'Last sync',
+  never: 'Not yet',
+  states: {
+    noCloud: 'Only on this phone',
+    signedOut: 'Off',
+    question: 'Needs your answer',
+    offline: 'No internet',
+    syncing: 'Syncing…',
+    unreachable: 'Could not reach the cloud',
+    failed: 'Did not finish',
+    refused: 'Some changes were not accepted',
+    unreadable: 'Update the app',
+    waiting: 'About to sync',
+    done: 'Everything is synced',
+  },
+  help: {
+    noCloud: 'This version of Gallabahi has no cloud.',
+    signedOut:
+      'Sign in to keep a free copy of your book in the cloud, and to use it on another phone.',
+    question: 'Nothing is sent to this account until you choose.',
+    offline:
+      'Keep writing. Everything is saved on this phone, and is sent when the internet is back.',
+    syncing: 'You can keep writing meanwhile.',
+    unreachable:
+      'Your book is safe on this phone. Check your internet; the app keeps trying.',
+    failed:
+      'Your book is safe on this phone. Check that it has free space; the app keeps trying.',
+    refused:
+      'They are safe on this phone, and still count in your totals. Everything else is synced.',
+    unreadable:
+      'Another phone wrote something that this version cannot read, so totals here may be short.',
+    waiting: 'Your changes are saved on this phone.',
+    done: 'Your book is the same here and in the cloud.',
+  },
+  progress: {
+    sending: 'Sent {{done, number}} of {{total, number}}',
+    receiving: 'Getting the book from the cloud: {{percent}}%',
+    checking: 'Looking in the cloud…',
+  },
+  waiting: 'Waiting to be sent',
+  refused: 'Not accepted by the cloud',
+  retry: 'Retry',
+  andMore: 'And {{more, number}} more',
+  records: {
+    settings: 'Reminder style',
+    attachments: 'Photo',
+  },
+  facts: {
+    phone: 'Phone',
+    address: 'Address',
+    upiId: 'UPI id',
+    creditLimit: 'Credit limit',
+    creditDays: 'Credit days',
+    kind: 'Type',
+    deleted: 'Deleted',
+    inBook: 'In the book',
+  },
+  log: {
+    title: 'Edit log',
+    empty: 'No clashing edits',
+    emptyHelp:
+      'If two phones change the same thing, the later change stays and the other is kept here.',
+    kinds: {
+      lost: 'Changed on two phones. This version was set aside.',
+      swapped: 'Set aside when you put another version back.',
+      partyBack:
+        'Came back from the bin: deleted on one phone while another added an entry.',
+      typeKept:
+        'The type was changed on one phone while another added an entry, so it stays as it was.',
+      partySplit:
+        'Used as a customer on one phone and a supplier on another, so there is now one of each.',
+      currencyKept:
+        'The currency was changed on one phone while another added an entry. The book uses the currency of its entries.',
+      otherCurrency:
+        'Made in another currency than the book’s. Open it and correct the amount.',
+    },
+    thisVersion: 'This version',
+    now: 'In the book now',
+    blank: 'Blank',
+    same: 'The book already says the same as this version.',
+    putBack: 'Put this version back',
+    wasPutBack: 'That version is back in the book.',
+  },
+  link: {
+    open: 'I already have a book',
+    title: 'Your book in the cloud',
+    signedOut: 'Get your book on this phone',
+    signedOutHelp: 'Sign in with the e-mail that you used on your other phone.',
+    noBook: 'This account has no book yet',
+    noBookHelp:
+      'Nothing has been synced to {{email}}. Sign in on your other phone and let it sync, or use another account.',
+    otherAccount: 'Use another account',
+    unreachable:
+      'Could not reach the cloud. Check your internet and try again. Nothing on this phone has changed.',
+    failed:
+      'That did not work. Check that the phone has free space, and try again. Nothing has been lost.',
+    upload: 'Send this book to {{email}}?',
+    uploadHelp:
+      'This account has no book. Every customer, supplier and entry on this phone will be copied to it.',
+    uploadConfirm: 'Send my book',
+    wasLinked:
+      'This phone’s book was syncing with {{email}}. If you go on, it stops syncing there.',
+    twoBooks: 'There are two books',
+    twoBooksHelp:
+      '{{email}} has a book, and so does this phone. Nothing is sent until you choose.',
+    sides: { phone: 'On this phone', cloud: 'In the cloud' },
+    parties: 'Ledgers',
+    entries: 'Entries',
+    cashInHand: 'Cash in hand',
+    currencies:
+      'These books cannot be merged: this phone’s is in {{phone}} and the cloud’s is in {{cloud}}. To keep both, use another account for this phone.',
+    merge: 'Merge both books',
+    merged: 'The two books are being joined.',
+    replace: 'Replace this phone’s book',
+    replaceTitle: 'Erase the book on this phone?',
+    replaceHelp:
+      'The cloud’s book takes its place. Whatever is only on this phone is erased for good, and does not go to the bin.',
+    replaceConfirm: 'Erase and replace',
+    replaced: 'This phone now has the cloud’s book.',
+  },
+  doubles: {
+    title: 'These seem to be in both books',
+    help: 'Tap one to choose what to keep. Whatever you do not keep goes to the bin.',
+    opening: 'Opening balance of {{name}}',
+    phone: 'This phone: {{what}}',
+    cloud: 'Cloud: {{what}}',
+    keep: {
+      both: 'Keep both',
+      joined: 'Same person: make one ledger',
+      cloud: 'Keep only the cloud’s',
+      phone: 'Keep only this phone’s',
+    },
+    confirm: 'Merge now',
+  },
+};

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../components/Text';
+import { colors } from '../../constants/colors';
+import { radii, spacing } from '../../constants/layout';
+import { formatMoney } from '../../domain/money';
+import type { BookSummary } from '../../store/syncLink';
+import type { Pair } from '../../sync/merge';
+
+interface Props {
+  books: Pair<BookSummary>;
+}
+
+/** The two books' figures side by side, or one above the other where they do not fit. */
+export function BookTotals({ books }: Props): ReactNode {
+  const { t } = useTranslation();
+  const card = (side: keyof Props['books']): ReactNode => {
+    const book = books[side];
+    const money = (minor: number) => formatMoney(minor, book.business.currency);
+    const figures = [
+      [t('common.standingTitle.customer'), money(book.toReceiveMinor)],
+      [t('common.standingTitle.supplier'), money(book.toPayMinor)],
+      [t('sync.link.cashInHand'), money(book.cashInHandMinor)],
+      [t('sync.link.parties'), book.parties],
+      [t('sync.link.entries'), book.entries],
+    ];
+    return (
+      <View testID={`${side}Book`} style={styles.card}>
+        <View>
+          <Text role="heading" variant="row" tone="primary">
+            {t(`sync.link.sides.${side}`)}
+          </Text>
+          <Text variant="detail">{book.business.name}</Text>
+        </View>
+        {figures.map(([label, figure]) => (
+          <View key={label} accessible>
+            <Text variant="detail" tone="secondary">
+              {label}
+            </Text>
+            <Text variant="row">{figure}</Text>
+          </View>
+        ))}
+      </View>
+    );
+  };
+  return (
+    <View style={styles.cards}>
+      {card('phone')}
+      {card('cloud')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.small,
+    padding: spacing.gutter,
+  },
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '47%',
+    gap: spacing.small,
+    padding: spacing.medium,
+    borderWidth: 1,
+    borderColor: colors.stripRule,
+    borderRadius: radii.card,
+  },
+});

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { useSyncStatus } from '../../store/syncStatus';
+
+/** Warns that the book is about to leave another account. */
+export function FormerAccountNotice(): ReactNode {
+  const { t } = useTranslation();
+  const email = useSyncStatus(
+    ({ link, uid }) => link?.uid !== uid && link?.email,
+  );
+  return (
+    <Notice
+      inset
+      kind="warning"
+      message={email && t('sync.link.wasLinked', { email })}
+    />
+  );
+}

@@ -1,0 +1,155 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { spacing } from '../../constants/layout';
+import { useAction } from '../../hooks/useAction';
+import { useBook } from '../../hooks/useBook';
+import { useCloudUser } from '../../hooks/useCloudUser';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { signOut } from '../../store/cloud/session';
+import { trySync } from '../../store/sync';
+import {
+  dropCloudBook,
+  fetchCloudBook,
+  uploadBook,
+  useCloudBook,
+} from '../../store/syncLink';
+import { isLinked, useSyncStatus } from '../../store/syncStatus';
+import { FormerAccountNotice } from './FormerAccountNotice';
+import { SyncProgress } from './SyncProgress';
+import { TwoBooks } from './TwoBooks';
+
+export function LinkBookScreen({
+  navigation,
+}: ScreenProps<'LinkBook'>): ReactNode {
+  const { t } = useTranslation();
+  const { firebase, crashes } = useServices();
+  const book = useBook();
+  const email = useCloudUser()?.email;
+  const action = useAction(t('sync.link.failed'));
+  const inFront = useIsFocused();
+  const status = useSyncStatus();
+  const { comparison, failure: fetchFailure } = useCloudBook();
+  const { question, uid } = status;
+  const linked = isLinked(status);
+  const cloudHasBook = question === 'download' || question === 'twoBooks';
+  const failure = cloudHasBook ? fetchFailure : !status.busy && status.failure;
+
+  useEffect(() => {
+    if (uid) trySync();
+  }, [uid]);
+
+  useEffect(() => {
+    if (question) useSyncStatus.setState({ mayAsk: false });
+  }, [question]);
+
+  useEffect(() => {
+    if (!cloudHasBook) return;
+    fetchCloudBook();
+    return () => void dropCloudBook().catch(crashes.report);
+  }, [cloudHasBook, crashes]);
+
+  useEffect(() => {
+    if (linked && inFront) navigation.goBack();
+  }, [linked, inFront, navigation]);
+
+  if (comparison && email)
+    return <TwoBooks comparison={comparison} email={email} />;
+
+  const body = (): ReactNode => {
+    if (!firebase)
+      return (
+        <EmptyState
+          icon="cloud-off-outline"
+          title={t('cloud.localOnly')}
+          help={t('cloud.localOnlyHint')}
+        />
+      );
+    if (!email)
+      return (
+        <EmptyState
+          icon="cloud-download-outline"
+          title={t('sync.link.signedOut')}
+          help={t('sync.link.signedOutHelp')}
+          action={{
+            label: t('cloud.signIn.submit'),
+            onPress: () => navigation.navigate('SignIn'),
+          }}
+        />
+      );
+    if (failure)
+      return (
+        <Notice
+          inset
+          kind="error"
+          message={t(
+            `sync.link.${failure === 'unreachable' ? failure : 'failed'}`,
+          )}
+          action={{
+            label: t('common.retry'),
+            onPress: cloudHasBook ? fetchCloudBook : trySync,
+          }}
+        />
+      );
+    if (question === 'noBook' || question === 'upload')
+      return (
+        <>
+          <EmptyState
+            icon={`cloud-${question === 'upload' ? question : 'search'}-outline`}
+            title={t(`sync.link.${question}`, { email })}
+            help={t(`sync.link.${question}Help`, { email })}
+          />
+          <FormerAccountNotice />
+        </>
+      );
+    return (
+      <View style={styles.progress}>
+        <SyncProgress always />
+      </View>
+    );
+  };
+
+  const footer = firebase && email && (
+    <>
+      <Notice kind="error" message={action.error} />
+      {question === 'upload' && (
+        <Button
+          label={t('sync.link.uploadConfirm')}
+          busy={action.busy}
+          onPress={() => action.run(uploadBook)}
+        />
+      )}
+      {question === 'noBook' && (
+        <Button
+          label={t('common.retry')}
+          busy={action.busy}
+          onPress={() => action.run(trySync)}
+        />
+      )}
+      <Button
+        look="link"
+        label={t('sync.link.otherAccount')}
+        onPress={async () => {
+          if (await action.run(() => signOut({ book, firebase, crashes })))
+            navigation.navigate('SignIn');
+        }}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('sync.link.title')} body="rows" footer={footer}>
+      {body()}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { padding: spacing.large },
+});

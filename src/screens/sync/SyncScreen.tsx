@@ -1,0 +1,125 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Band } from '../../components/Band';
+import { Button } from '../../components/Button';
+import { DetailRow } from '../../components/DetailRow';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { editLogPage, type LogLine } from '../../database/editLog';
+import { useAction } from '../../hooks/useAction';
+import { useBook, useCatalog } from '../../hooks/useBook';
+import { useBookPages } from '../../hooks/useBookQuery';
+import { timeName } from '../../i18n/dayWords';
+import type { ScreenProps } from '../../navigation/types';
+import { trySync } from '../../store/sync';
+import { useSyncStatus } from '../../store/syncStatus';
+import { requeueRefused } from '../../sync/secondTries';
+import { Heading } from './Heading';
+import { QueueRows } from './QueueRows';
+import { SyncProgress } from './SyncProgress';
+import { useQuestionAfterSignIn } from './useQuestionAfterSignIn';
+import { useSyncState } from './useSyncState';
+import { VersionDialog } from './VersionDialog';
+import { versionRow } from './versionWords';
+
+export function SyncScreen({
+  navigation: { navigate },
+}: ScreenProps<'Sync'>): ReactNode {
+  const { t } = useTranslation();
+  const book = useBook();
+  const catalog = useCatalog();
+  const action = useAction();
+  const { state, icon, needsUser } = useSyncState();
+  const email = useSyncStatus(status => status.link?.email);
+  const lastMs = useSyncStatus(status => status.lastSyncAtMs);
+  const log = useBookPages((tx, page) => editLogPage(tx, page), []);
+  const [opened, setOpened] = useState<LogLine>();
+  useQuestionAfterSignIn();
+
+  const open = (line: LogLine): void => {
+    const { id } = line.record;
+    if (line.kind === 'lost' || line.kind === 'swapped') setOpened(line);
+    else if (line.collection === 'parties')
+      navigate('PartyLedger', { partyId: id });
+    else if (line.collection === 'entries')
+      navigate('EntryDetail', { entryId: id });
+    else navigate('BusinessProfile');
+  };
+
+  const renderLine = (line: LogLine): ReactElement => (
+    <ListRow
+      {...versionRow(t, line, catalog)}
+      details={[timeName(t, line.atMs), t(`sync.log.kinds.${line.kind}`)]}
+      onPress={() => open(line)}
+    />
+  );
+
+  const nextStep = (): { label: string; onPress(): void } => {
+    if (state === 'signedOut')
+      return {
+        label: t('cloud.signIn.submit'),
+        onPress: () => navigate('SignIn'),
+      };
+    if (state === 'question')
+      return { label: t('sync.answer'), onPress: () => navigate('LinkBook') };
+    return { label: t('sync.syncNow'), onPress: () => action.run(trySync) };
+  };
+
+  const header = (
+    <>
+      <Heading
+        icon={icon}
+        tone={needsUser ? 'out' : 'primary'}
+        title={t(`sync.states.${state}`)}
+        help={t(`sync.help.${state}`)}
+      >
+        <SyncProgress />
+      </Heading>
+      {email ? <DetailRow label={t('sync.account')} value={email} /> : null}
+      <DetailRow
+        label={t('sync.lastSync')}
+        value={lastMs ? timeName(t, lastMs) : t('sync.never')}
+      />
+      <QueueRows which="refused">
+        <Notice inset kind="error" message={action.error} />
+        <Button
+          look="link"
+          icon="refresh"
+          label={t('sync.retry')}
+          onPress={() => action.run(() => requeueRefused(book).then(trySync))}
+        />
+      </QueueRows>
+      {state !== 'noCloud' && <QueueRows which="waiting" />}
+      <Band title={t('sync.log.title')} />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('sync.title')}
+      footer={
+        state !== 'noCloud' && <Button {...nextStep()} busy={action.busy} />
+      }
+    >
+      <PagedList
+        pages={log}
+        keyOf={line => line.id}
+        renderLine={renderLine}
+        header={header}
+        empty={
+          <EmptyState
+            icon="history"
+            title={t('sync.log.empty')}
+            help={t('sync.log.emptyHelp')}
+          />
+        }
+      />
+      {opened && (
+        <VersionDialog line={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </Screen>
+  );
+}

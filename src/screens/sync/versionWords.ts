@@ -1,0 +1,117 @@
+import type { TFunction } from 'i18next';
+import type { ListRowProps } from '../../components/ListRow';
+import type { Catalog } from '../../database';
+import type { NamedVersion } from '../../database/editLog';
+import { formatMoney } from '../../domain/money';
+import { entryName, kindName, nameOf } from '../../i18n/bookWords';
+import { dayName } from '../../i18n/dayWords';
+import { entryFacts } from '../entry/entryFacts';
+
+/** Any record as a row of a list. */
+export function versionRow(
+  t: TFunction,
+  { collection, record, partyName }: NamedVersion,
+  catalog: Catalog,
+): ListRowProps {
+  const deleted = 'deleted' in record && record.deleted;
+  const row = (title: string, detail?: string): ListRowProps => ({
+    title,
+    details: [detail, deleted && t('sync.facts.deleted')],
+  });
+  switch (collection) {
+    case 'entries':
+      return {
+        ...row(
+          partyName ?? entryName(t, record, catalog),
+          dayName(t, record.date),
+        ),
+        figure: formatMoney(record.amountMinor, record.currency),
+        caption: kindName(t, record),
+      };
+    case 'parties':
+      return row(record.name, t(`common.party.${record.type}`));
+    case 'business':
+      return row(record.name, t('settings.profile'));
+    case 'accounts':
+    case 'categories':
+      return row(nameOf(t, record), t(`bin.${collection}`));
+    default:
+      return row(t(`sync.records.${collection}`));
+  }
+}
+
+/** Values by their labels. */
+type Facts = Record<string, string | undefined>;
+
+function ownFacts(
+  t: TFunction,
+  { collection, record, partyName }: NamedVersion,
+  catalog: Catalog,
+  currency: string,
+): Facts {
+  switch (collection) {
+    case 'entries':
+      return {
+        [t('entry.amount')]: formatMoney(record.amountMinor, record.currency),
+        [t('sync.facts.kind')]: kindName(t, record),
+        [t('party.name')]: partyName,
+        ...Object.fromEntries(
+          entryFacts(t, record, catalog).map(fact => [fact.label, fact.value]),
+        ),
+      };
+    case 'parties':
+      return {
+        [t('party.name')]: record.name,
+        [t('sync.facts.kind')]: t(`common.party.${record.type}`),
+        [t('sync.facts.phone')]: record.phone,
+        [t('entry.note')]: record.notes,
+        [t('sync.facts.creditDays')]: record.creditDays?.toString(),
+        [t('sync.facts.creditLimit')]: record.creditLimitMinor
+          ? formatMoney(record.creditLimitMinor, currency)
+          : undefined,
+      };
+    case 'business':
+      return {
+        [t('settings.businessName')]: record.name,
+        [t('settings.ownerName')]: record.ownerName,
+        [t('sync.facts.phone')]: record.phone,
+        [t('sync.facts.address')]: record.address,
+        [t('sync.facts.upiId')]: record.upiId,
+      };
+    case 'settings':
+      return {
+        [t('settings.language')]: t(
+          `common.languages.${record.reminderLanguage}`,
+        ),
+        [t('reminder.tone')]: t(`reminder.${record.reminderTone}.name`),
+      };
+    case 'accounts':
+      return {
+        [t('party.name')]: nameOf(t, record),
+        [t('sync.facts.kind')]: t(`accounts.kinds.${record.kind}`),
+      };
+    case 'categories':
+      return { [t('party.name')]: nameOf(t, record) };
+    case 'attachments':
+      return {};
+  }
+}
+
+/** All that a version says, in words. */
+export function versionFacts(
+  t: TFunction,
+  version: NamedVersion,
+  catalog: Catalog,
+  currency: string,
+): Facts {
+  const { record } = version;
+  const isArchived = 'archived' in record && record.archived;
+  const standing = t(isArchived ? 'common.archived' : 'sync.facts.inBook');
+  return {
+    ...ownFacts(t, version, catalog, currency),
+    [t('entry.status')]:
+      'deleted' in record && record.deleted
+        ? t('sync.facts.deleted')
+        : standing,
+  };
+}
