@@ -36,7 +36,10 @@ export function firestoreCloud(
         // To the rules a missing session looks just like a bad record.
         await auth.authStateReady();
         if (auth.currentUser?.uid !== uid) throw new CloudError('signedOut');
-        return work(await import('firebase/firestore/lite'), firestore);
+        const sdk = await import('firebase/firestore/lite');
+        // Else it logs each lost connection as an error, besides rejecting.
+        sdk.setLogLevel('silent');
+        return work(sdk, firestore);
       },
       { signal, timeoutMs },
     );

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +20,7 @@ import {
   useCloudBook,
 } from '../../store/syncLink';
 import { isLinked, useSyncStatus } from '../../store/syncStatus';
+import { useLeaveWhen } from '../cloud/useLeaveWhen';
 import { FormerAccountNotice } from './FormerAccountNotice';
 import { SyncProgress } from './SyncProgress';
 import { TwoBooks } from './TwoBooks';
@@ -33,11 +33,9 @@ export function LinkBookScreen({
   const book = useBook();
   const email = useCloudUser()?.email;
   const action = useAction(t('sync.link.failed'));
-  const inFront = useIsFocused();
   const status = useSyncStatus();
   const { comparison, failure: fetchFailure } = useCloudBook();
   const { question, uid } = status;
-  const linked = isLinked(status);
   const cloudHasBook = question === 'download' || question === 'twoBooks';
   const failure = cloudHasBook ? fetchFailure : !status.busy && status.failure;
 
@@ -55,9 +53,7 @@ export function LinkBookScreen({
     return () => void dropCloudBook().catch(crashes.report);
   }, [cloudHasBook, crashes]);
 
-  useEffect(() => {
-    if (linked && inFront) navigation.goBack();
-  }, [linked, inFront, navigation]);
+  useLeaveWhen(isLinked(status));
 
   if (comparison && email)
     return <TwoBooks comparison={comparison} email={email} />;
