@@ -1,3 +1,4 @@
+import { getAuth } from 'firebase-admin/auth';
 import { planStatus, redeemReceipt } from '../../src/api/plans';
 import { serverTime } from '../../src/api/serverTime';
 import { tierAt } from '../../src/domain/entitlement';
@@ -99,6 +100,15 @@ describe('redeeming', () => {
       ).rejects.toMatchObject({ kind: 'refused', reason: 'receiptTaken' });
     expect(await planStatus(other.load)).toMatchObject({ entitlement: null });
     expect(tierOf(await planStatus(owner.load))).toBe('monthly');
+  });
+
+  test("a deleted account's subscription is free for another", async () => {
+    const [{ uid, receipt }, { load }] = [
+      await newSubscriber(),
+      await newUser(),
+    ];
+    await getAuth().deleteUser(uid);
+    expect(tierOf(await redeemReceipt(load, { receipt }))).toBe('monthly');
   });
 
   test('by two accounts at once grants one of them', async () => {

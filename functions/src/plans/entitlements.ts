@@ -5,6 +5,7 @@ import { type Entitlement, tierAt } from '../../../src/domain/entitlement';
 import type { Tier } from '../../../src/domain/limits';
 import {
   entitlementFrom,
+  freeIfHolderIsGone,
   receiptKey,
   recordVerdicts,
   storedVerdicts,
@@ -51,6 +52,7 @@ export async function redeem(
   if (!subscription) throw planRefusal('receiptInvalid');
   const { id, entitlement } = subscription;
   const key = receiptKey(id);
+  await freeIfHolderIsGone(key, uid);
   // An earlier subscription that has since been refunded must not outrank this one.
   const others = (await storedVerdicts(uid)).filter(held => held.key !== key);
   return recordVerdicts(

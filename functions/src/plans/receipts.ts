@@ -1,3 +1,4 @@
+import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
@@ -84,4 +85,15 @@ export function removeEntitlement(uid: string): Promise<void> {
       transaction.delete(receipts().doc(key));
     transaction.delete(entitlementOf(uid));
   });
+}
+
+/** An account can go without freeing its receipts, as when it is deleted in the Firebase console. */
+export async function freeIfHolderIsGone(
+  key: string,
+  claimant: string,
+): Promise<void> {
+  const uid: string | undefined = (await receipts().doc(key).get()).get('uid');
+  if (!uid || uid === claimant) return;
+  const { users } = await getAuth().getUsers([{ uid }]);
+  if (users.length === 0) await removeEntitlement(uid);
 }

@@ -1,11 +1,18 @@
 import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useCloud } from '../../hooks/useCloud';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { useServices } from '../../hooks/useServices';
-import { loadAccount } from '../../store/cloud/state';
+import {
+  loadAccount,
+  openPurchaseIn,
+  useCloudStore,
+} from '../../store/cloud/state';
 import { keepAccountCurrent } from '../../store/cloud/upkeep';
+import { showToast } from '../../store/toast';
 
 export function useCloudSession(): void {
+  const { t } = useTranslation();
   const services = useServices();
   const cloud = useCloud();
   const user = useCloudUser();
@@ -15,5 +22,18 @@ export function useCloudSession(): void {
   useEffect(
     () => cloud && user && keepAccountCurrent(cloud, services),
     [cloud, user, services],
+  );
+  // A pending or interrupted purchase can complete on any screen.
+  useEffect(
+    () =>
+      useCloudStore.subscribe((state, before) => {
+        if (
+          before.tier === 'free' &&
+          state.tier !== 'free' &&
+          openPurchaseIn(before)
+        )
+          showToast({ message: t('plans.outcomes.bought') });
+      }),
+    [t],
   );
 }
