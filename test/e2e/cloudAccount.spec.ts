@@ -43,15 +43,15 @@ test('cloud account: Firebase is loaded only for signing in', async ({
   app,
   page,
 }) => {
-  const scripts: Promise<string>[] = [];
-  page.on(
-    'response',
-    reply => reply.url().endsWith('.js') && scripts.push(reply.text()),
-  );
-  const sdkLoaded = async () =>
-    (await Promise.all(scripts)).some(code => code.includes('@firebase/app'));
+  const sdkLoaded = () =>
+    page.evaluate(async () => {
+      const scripts = performance
+        .getEntriesByType('resource')
+        .filter(({ name }) => name.endsWith('.js'))
+        .map(async ({ name }) => (await fetch(name)).text());
+      return (await Promise.all(scripts)).join().includes('@firebase/app');
+    });
 
-  await page.reload();
   await openCloudAccount(app);
   expect(await sdkLoaded()).toBe(false);
   await submitNewAccount(app);
