@@ -1,4 +1,5 @@
 import { moneyDirection, type Posting } from './postings';
+import { totalOf } from './shares';
 
 /** Where money came from or went, other than a category. Each goes one way only. */
 export type Source =
@@ -152,4 +153,28 @@ export function expensesOf({
     const categoryId = categoryOfFlow(flow);
     return categoryId ? [{ categoryId, amountMinor }] : [];
   });
+}
+
+export function netMinor({ inMinor, outMinor }: CashSummary): number {
+  return inMinor - outMinor;
+}
+
+/** The part of a summary's in and out that only moved between the owner's accounts. */
+export function transfersOf(
+  summary: CashSummary,
+): Pick<CashSummary, 'inMinor' | 'outMinor'> {
+  return {
+    inMinor: summary.inMinor - totalOf(summary.sources),
+    outMinor: summary.outMinor - totalOf(summary.spending),
+  };
+}
+
+/** How much came from one source, or went on one kind of spending. */
+export function flowMinor(
+  { sources, spending }: CashSummary,
+  wanted: Flow,
+): number {
+  return totalOf(
+    [...sources, ...spending].filter(({ flow }) => flow === wanted),
+  );
 }

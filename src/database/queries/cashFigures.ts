@@ -76,7 +76,7 @@ function daysShared(one: Period, other: Period): Day[] {
   });
 }
 
-async function getTallies(
+export async function getTallies(
   tx: Transaction,
   stretches: readonly (Day | Month)[],
 ): Promise<Tally[]> {
@@ -150,6 +150,27 @@ export async function cashSummary(
       accountsIn(tx, scope),
     ])),
   );
+}
+
+export interface CashbookFigures {
+  balanceMinor: number;
+  today: CashSummary;
+  month: CashSummary;
+}
+
+/** All that the cashbook shows around its list. */
+export async function cashbookFigures(
+  tx: Transaction,
+  scope: AccountScope,
+  shownMonth: Month,
+  day: Day,
+): Promise<CashbookFigures> {
+  const [balanceMinor, today, month] = await Promise.all([
+    accountsBalanceMinor(tx, scope),
+    cashSummary(tx, scope, { from: day, to: day }),
+    cashSummary(tx, scope, monthPeriod(shownMonth)),
+  ]);
+  return { balanceMinor, today, month };
 }
 
 export interface AccountBalances {

@@ -1,17 +1,28 @@
-import { type Flow, flowOf } from '../../domain/cashflow';
-import { addDays } from '../../domain/days';
-import { accountsEffectMinor, type Posting } from '../../domain/postings';
+import {
+  categoryOfFlow,
+  type Flow,
+  flowsIn,
+  movesOf,
+  netMinor,
+  summarise,
+} from '../../domain/cashflow';
+import { addDays, type Day, type Month, monthPeriod } from '../../domain/days';
+import { accountsEffectMinor } from '../../domain/postings';
+import type { Entry } from '../../domain/records';
 import { cashbookOf } from '../derived/cashbook';
-import { postingOf } from '../derived/postingRows';
+import { postingOf, rangeOf } from '../derived/postingRows';
 import { getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import {
   type AccountScope,
   accountsIn,
   broughtForwardMinor,
+  findDay,
+  getTallies,
 } from './cashFigures';
 import { type EntryLine, entryLines } from './entries';
 import {
+  type Cursor,
   type Listing,
   type Page,
   type PageRequest,
@@ -26,78 +37,143 @@ export interface CashListing extends Listing {
   matches?: (line: EntryLine) => boolean;
 }
 
-export interface CashLine extends EntryLine {
+interface Movement {
   /** What the entry added to the accounts in scope. 0 for a transfer between two of them. */
   effectMinor: number;
   /** What those accounts held after it. */
   balanceMinor: number;
 }
 
-/** How many rows a page looks through once the first screenful has not been enough. */
-const SEARCH_STRIDE = 200;
+export interface CashLine extends EntryLine, Movement {}
 
-/** The entries that moved money in some accounts. A page is what passes the filters among the next rows. */
+export interface CashbookLine extends CashLine {
+  /** What the day opened with. It is true of a day's newest line, whose balance is what the day closed with. */
+  openedMinor: number;
+}
+
+/** How many entries a search looks through in a page, once the first screenful has not been enough. */
+const SEARCH_STRIDE = 200;
+/** A page ends after passing over this many rows, so that a save never waits long behind it. */
+const MAX_ROWS_SKIPPED = 500;
+
+/** Walks the list only on days whose tallies have something to show, so that a quiet account or a rare category stays cheap. */
+async function movementsPage(
+  tx: Transaction,
+  { scope, period, oldestFirst, only }: CashListing,
+  start: Cursor | undefined,
+  limit: number,
+): Promise<Page<Movement & { id: string }>> {
+  const [accountIds, { binnedPartyIds }] = await Promise.all([
+    accountsIn(tx, scope),
+    getTotals(tx),
+  ]);
+  const binned = new Set<string | undefined>(binnedPartyIds);
+  const isWanted = (flow: Flow): boolean =>
+    only === 'expenses'
+      ? Boolean(categoryOfFlow(flow))
+      : !only || flow === only;
+  const lines: (Movement & { id: string })[] = [];
+  let { place, carriedMinor } = start ?? {};
+  let skipped = 0;
+
+  const fillsPage = async (day: Day): Promise<boolean> => {
+    const resumed = place?.[0] === day ? { place } : undefined;
+    // Under `only`, other money may have moved on the days passed over.
+    if (carriedMinor === undefined || (only && !resumed))
+      carriedMinor = await broughtForwardMinor(
+        tx,
+        scope,
+        oldestFirst ? day : addDays(day, 1),
+      );
+    const listing = { period: { from: day, to: day }, oldestFirst };
+    const rows = await cashbookOf(tx).range({
+      ...remainingRange(listing, resumed),
+      limit,
+    });
+    for (const row of rows) {
+      place = row;
+      const posting = postingOf(row);
+      const counts = !binned.has(posting.partyId);
+      const effectMinor = counts ? accountsEffectMinor(posting, accountIds) : 0;
+      const balanceMinor = carriedMinor + (oldestFirst ? effectMinor : 0);
+      carriedMinor += oldestFirst ? effectMinor : -effectMinor;
+      const shows = movesOf(posting).some(
+        ({ accountId, flow }) => accountIds.has(accountId) && isWanted(flow),
+      );
+      if (counts && shows)
+        lines.push({ id: posting.id, effectMinor, balanceMinor });
+      else skipped++;
+      if (lines.length === limit || skipped === MAX_ROWS_SKIPPED) return true;
+    }
+    return rows.length === limit && fillsPage(day);
+  };
+
+  const remaining = {
+    ...period,
+    ...(place && { [oldestFirst ? 'from' : 'to']: place[0] }),
+  };
+  const filled = await findDay(
+    tx,
+    { period: remaining, oldestFirst },
+    tally => flowsIn(tally, accountIds).some(isWanted),
+    fillsPage,
+  );
+  return { lines, next: filled && place ? { place, carriedMinor } : undefined };
+}
+
+/** The entries that moved money in some accounts. */
 export async function cashPage(
   tx: Transaction,
   listing: CashListing,
   { cursor, limit = SCREENFUL }: PageRequest = {},
 ): Promise<Page<CashLine>> {
-  const { scope, period, oldestFirst, only, matches } = listing;
-  const stride =
-    cursor && (only || matches || typeof scope === 'object')
-      ? Math.max(limit, SEARCH_STRIDE)
-      : limit;
-  const [accountIds, { binnedPartyIds }, rows, startMinor] = await Promise.all([
-    accountsIn(tx, scope),
-    getTotals(tx),
-    cashbookOf(tx).range({ ...remainingRange(listing, cursor), limit: stride }),
-    cursor?.carriedMinor ??
-      broughtForwardMinor(
-        tx,
-        scope,
-        oldestFirst ? period.from : addDays(period.to, 1),
-      ),
-  ]);
-  const binned = new Set<string | undefined>(binnedPartyIds);
-  const inScope = ({
-    accountId,
-    toAccountId = accountId,
-    partyId,
-  }: Posting): boolean =>
-    (accountIds.has(accountId) || accountIds.has(toAccountId)) &&
-    !binned.has(partyId);
-  const wanted = (posting: Posting): boolean =>
-    !only ||
-    (only === 'expenses'
-      ? posting.kind === 'expense'
-      : flowOf(posting) === only);
-
-  let carriedMinor = startMinor;
-  const figures = rows
-    .map(postingOf)
-    .filter(inScope)
-    .flatMap(posting => {
-      const effectMinor = accountsEffectMinor(posting, accountIds);
-      const balanceMinor = oldestFirst
-        ? carriedMinor + effectMinor
-        : carriedMinor;
-      carriedMinor += oldestFirst ? effectMinor : -effectMinor;
-      return wanted(posting)
-        ? [{ id: posting.id, effectMinor, balanceMinor }]
-        : [];
-    });
+  const { matches } = listing;
+  const stride = cursor && matches ? Math.max(limit, SEARCH_STRIDE) : limit;
+  const page = await movementsPage(tx, listing, cursor, stride);
   const entries = await entryLines(
     tx,
-    figures.map(({ id }) => id),
+    page.lines.map(({ id }) => id),
   );
-  const lines = figures.map(({ effectMinor, balanceMinor }, index) => ({
+  const lines = page.lines.map(({ effectMinor, balanceMinor }, index) => ({
     ...(entries[index] as EntryLine),
     effectMinor,
     balanceMinor,
   }));
-  const last = rows[stride - 1];
-  return {
-    lines: matches ? lines.filter(matches) : lines,
-    next: last && { place: last, carriedMinor },
-  };
+  return { ...page, lines: matches ? lines.filter(matches) : lines };
+}
+
+/** A month of the cashbook, newest first. */
+export async function cashbookPage(
+  tx: Transaction,
+  scope: AccountScope,
+  month: Month,
+  request?: PageRequest,
+): Promise<Page<CashbookLine>> {
+  const [page, accountIds] = await Promise.all([
+    cashPage(tx, { scope, period: monthPeriod(month) }, request),
+    accountsIn(tx, scope),
+  ]);
+  const days = [...new Set(page.lines.map(({ entry }) => entry.date))];
+  const nets = (await getTallies(tx, days)).map(tally =>
+    netMinor(summarise(0, [tally], accountIds)),
+  );
+  const lines = page.lines.map(line => ({
+    ...line,
+    openedMinor: line.balanceMinor - (nets[days.indexOf(line.entry.date)] ?? 0),
+  }));
+  return { ...page, lines };
+}
+
+/** The entries that booked a day's count of one account as over or short, oldest first. */
+export async function drawerCounts(
+  tx: Transaction,
+  accountId: string,
+  day: Day,
+): Promise<Entry[]> {
+  const rows = await cashbookOf(tx).range(rangeOf({ from: day, to: day }));
+  const ids = rows
+    .map(postingOf)
+    .filter(each => each.reason === 'count' && each.accountId === accountId)
+    .map(({ id }) => id);
+  return (await entryLines(tx, ids)).map(({ entry }) => entry);
 }

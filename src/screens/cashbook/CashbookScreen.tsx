@@ -1,5 +1,120 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { cashbookFigures, cashbookPage } from '../../database';
+import { type Month, monthOf, monthPeriod } from '../../domain/days';
+import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
+import { monthName } from '../../i18n/dayWords';
+import { useToday } from '../../store/today';
+import { useAccountScope } from '../accounts/useAccountScope';
+import { CashbookHeader } from './CashbookHeader';
+import { CashList } from './CashList';
+import { MonthBar } from './MonthBar';
+import { useShareDay } from './useShareDay';
 
 export function CashbookScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const today = useToday();
+  const shareDay = useShareDay();
+  const chosen = useAccountScope('cash');
+  const { scope, account } = chosen;
+  // Left on this month, the cashbook moves on with the calendar.
+  const [otherMonth, setOtherMonth] = useState<Month>();
+  const month = otherMonth ?? monthOf(today);
+  const setMonth = (picked: Month): void =>
+    setOtherMonth(picked === monthOf(today) ? undefined : picked);
+
+  const query = useBookQuery(
+    tx => cashbookFigures(tx, scope, month, today),
+    [scope, month, today],
+  );
+  const pages = useBookPages(
+    (tx, page) => cashbookPage(tx, scope, month, page),
+    [scope, month],
+  );
+  const figures = query.data;
+
+  const entryButton = (direction: 'in' | 'out'): ReactNode => (
+    <Button
+      look={direction}
+      label={t(`common.kinds.cash_${direction}`)}
+      onPress={() =>
+        navigate('EntryForm', {
+          kind: `cash_${direction}`,
+          accountId: account?.id,
+        })
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title={t('common.tabs.Cashbook')}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label={t('cashbook.search.title')}
+            onPress={() =>
+              navigate('CashSearch', { scope, period: monthPeriod(month) })
+            }
+          />
+          {figures && (
+            <IconButton
+              icon="share-variant"
+              label={t('cashbook.shareToday')}
+              onPress={() =>
+                shareDay({ scope, day: today, summary: figures.today })
+              }
+            />
+          )}
+        </>
+      }
+      bar={
+        figures ? (
+          <MonthBar month={month} summary={figures.month} />
+        ) : (
+          pages.data && <QueryState query={query} />
+        )
+      }
+      footer={
+        account?.archived ? (
+          <Notice message={t('cashbook.archivedAccount')} />
+        ) : (
+          <ButtonRow>
+            {entryButton('out')}
+            {entryButton('in')}
+          </ButtonRow>
+        )
+      }
+    >
+      <CashList
+        pages={pages}
+        scope={scope}
+        header={
+          <CashbookHeader
+            {...chosen}
+            month={month}
+            setMonth={setMonth}
+            figures={figures}
+          />
+        }
+        empty={
+          <EmptyState
+            icon="cash-multiple"
+            title={t('cashbook.empty', { month: monthName(t, month) })}
+            help={t('cashbook.emptyHelp')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import type { AccountScope } from '../../database';
+import type { Account } from '../../domain/records';
+import { useCatalog } from '../../hooks/useBook';
+
+export interface ChosenScope {
+  scope: AccountScope;
+  setScope(scope: AccountScope): void;
+  /** The account, when the scope is just one. */
+  account?: Account;
+}
+
+/** The accounts that a screen shows. If the chosen one is deleted, it goes back to those it started with. */
+export function useAccountScope(initial: AccountScope): ChosenScope {
+  const [scope, setScope] = useState(initial);
+  const { accounts } = useCatalog();
+  if (typeof scope === 'string') return { scope, setScope };
+  const account = accounts.find(({ id }) => id === scope.accountId);
+  return { scope: account ? scope : initial, setScope, account };
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import type { Detail } from '../../components/DetailRow';
+import type { CashSummary } from '../../domain/cashflow';
+import { useMoney } from '../../hooks/useMoney';
+
+/** The rows Opening, In and Out. */
+export function useMovementDetails({
+  openingMinor,
+  inMinor,
+  outMinor,
+}: Pick<CashSummary, 'openingMinor' | 'inMinor' | 'outMinor'>): Detail[] {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  return [
+    { label: t('cashbook.figures.opening'), value: money(openingMinor) },
+    { label: t('cashbook.figures.in'), value: money(inMinor), tone: 'in' },
+    { label: t('cashbook.figures.out'), value: money(outMinor), tone: 'out' },
+  ];
+}

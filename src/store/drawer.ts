@@ -1,0 +1,46 @@
+import {
+  cashSummary,
+  drawerCounts,
+  moveToBin,
+  saveEntry,
+  type Transaction,
+} from '../database';
+import type { CashSummary } from '../domain/cashflow';
+import type { Day } from '../domain/days';
+import { countDifferenceMinor, drawerDay } from '../domain/drawer';
+import { newId } from '../domain/ids';
+
+/** One cash account on one day. */
+export interface Drawer {
+  accountId: string;
+  date: Day;
+}
+
+/** Makes the account close the day at what was counted, with at most one entry for the difference. Gives the day as it then stands. */
+export async function closeDay(
+  tx: Transaction,
+  { accountId, date }: Drawer,
+  countedMinor: number,
+): Promise<CashSummary> {
+  const readDay = () =>
+    cashSummary(tx, { accountId }, { from: date, to: date });
+  const [day, earlier] = await Promise.all([
+    readDay(),
+    drawerCounts(tx, accountId, date),
+  ]);
+  const differenceMinor = countDifferenceMinor(drawerDay(day), countedMinor);
+  const kept =
+    differenceMinor !== 0 &&
+    (await saveEntry(tx, {
+      id: earlier[0]?.id ?? newId(),
+      note: earlier[0]?.note,
+      kind: differenceMinor > 0 ? 'cash_in' : 'cash_out',
+      reason: 'count',
+      amountMinor: Math.abs(differenceMinor),
+      accountId,
+      date,
+    }));
+  for (const { id } of earlier.slice(kept ? 1 : 0))
+    await moveToBin(tx, 'entries', id);
+  return readDay();
+}
