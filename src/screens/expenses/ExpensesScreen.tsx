@@ -1,5 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { cashPage } from '../../database';
+import { expenseFlow } from '../../domain/cashflow';
+import type { Account, Category } from '../../domain/records';
+import { useBookPages } from '../../hooks/useBookQuery';
+import { CashList } from '../cashbook/CashList';
+import { ExpensesHeader } from './ExpensesHeader';
+import { useExpenseFilters } from './useExpenseFilters';
+
+const usableId = (record?: Account | Category): string | undefined =>
+  record?.archived ? undefined : record?.id;
 
 export function ExpensesScreen(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const filters = useExpenseFilters();
+  const { scope, account, period, category } = filters;
+  const only = category ? expenseFlow(category.id) : 'expenses';
+  const pages = useBookPages(
+    (tx, page) => cashPage(tx, { scope, period, only }, page),
+    [scope, period, only],
+  );
+  return (
+    <Screen
+      title={t('common.tabs.Expenses')}
+      footer={
+        <Button
+          icon="plus"
+          label={t('expenses.add')}
+          onPress={() =>
+            navigate('EntryForm', {
+              kind: 'expense',
+              accountId: usableId(account),
+              categoryId: usableId(category),
+            })
+          }
+        />
+      }
+    >
+      <CashList
+        pages={pages}
+        scope={scope}
+        header={<ExpensesHeader {...filters} />}
+        empty={
+          <EmptyState
+            icon="receipt-text-outline"
+            title={t('expenses.empty')}
+            help={t('expenses.emptyHelp')}
+          />
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,130 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DonutChart } from '../../components/charts/DonutChart';
+import { percentText } from '../../components/charts/LegendRow';
+import { ChoiceRow } from '../../components/ChoiceRow';
+import { PeriodRow } from '../../components/PeriodRow';
+import { QueryState } from '../../components/QueryState';
+import { Shortcut, Shortcuts } from '../../components/Shortcuts';
+import { Strip, StripFigure } from '../../components/Strip';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/layout';
+import { cashSummary } from '../../database';
+import { expensesOf } from '../../domain/cashflow';
+import { totalOf, withPercents } from '../../domain/shares';
+import { useCatalog } from '../../hooks/useBook';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import { nameIn, nameOf } from '../../i18n/bookWords';
+import { ScopeRow } from '../accounts/ScopeRow';
+import type { ExpenseFilters } from './useExpenseFilters';
+
+/** The total, the filters and, until one category is chosen, the chart. */
+export function ExpensesHeader({
+  scope,
+  setScope,
+  period,
+  setPeriod,
+  category,
+  setCategoryId,
+}: ExpenseFilters): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { money } = useMoney();
+  const { categories } = useCatalog();
+  const query = useBookQuery(
+    async tx => withPercents(expensesOf(await cashSummary(tx, scope, period))),
+    [scope, period],
+  );
+  const shares = query.data ?? [];
+  const total = money(totalOf(shares));
+  const share = shares.find(({ categoryId }) => categoryId === category?.id);
+  const figure = category ? money(share?.amountMinor ?? 0) : total;
+
+  return (
+    <>
+      <Strip>
+        <StripFigure
+          label={
+            category
+              ? t('expenses.spentOn', { category: nameOf(t, category) })
+              : t('expenses.spent')
+          }
+          figure={query.data ? figure : '–'}
+        >
+          {share && (
+            <Text variant="detail" tone="secondary">
+              {t('expenses.shareOf', {
+                percent: percentText(share.percent),
+                total,
+              })}
+            </Text>
+          )}
+        </StripFigure>
+        <PeriodRow period={period} onChange={setPeriod} />
+        <View style={styles.filters}>
+          <View style={styles.filter}>
+            <ChoiceRow
+              icon="tag-outline"
+              name={t('expenses.category')}
+              choices={[
+                { value: undefined, label: t('expenses.allCategories') },
+                ...categories.map(each => ({
+                  value: each.id,
+                  label: nameOf(t, each),
+                  detail: each.archived ? t('common.archived') : undefined,
+                })),
+              ]}
+              value={category?.id}
+              onChange={setCategoryId}
+            />
+          </View>
+          <View style={styles.filter}>
+            <ScopeRow scope={scope} onChange={setScope} />
+          </View>
+        </View>
+      </Strip>
+      <Shortcuts>
+        {category && (
+          <Shortcut
+            icon="chart-donut"
+            label={t('expenses.showAll')}
+            onPress={() => setCategoryId(undefined)}
+          />
+        )}
+        <Shortcut
+          icon="tag-edit-outline"
+          label={t('expenses.categories')}
+          onPress={() => navigate('Categories')}
+        />
+        <Shortcut
+          icon="bank-outline"
+          label={t('expenses.accounts')}
+          onPress={() => navigate('Accounts')}
+        />
+      </Shortcuts>
+      {query.status === 'failed' && <QueryState query={query} />}
+      {!category && shares.length > 0 && (
+        <DonutChart
+          label={t('expenses.picture')}
+          items={shares.map(each => ({
+            ...each,
+            name: nameIn(t, categories, each.categoryId),
+            onPress: () => setCategoryId(each.categoryId),
+          }))}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.gutter,
+  },
+  filter: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+});
