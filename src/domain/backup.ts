@@ -16,6 +16,12 @@ export const BACKUP_REFUSALS = [
   'accountClosed',
 ] as const;
 
+export const SUMMARY_TOTALS = [
+  'toReceiveMinor',
+  'toPayMinor',
+  'cashInHandMinor',
+] as const;
+
 const summarySchema = z.object({
   currency: z.string(),
   parties: z.int(),
@@ -92,7 +98,7 @@ export const previewsSchema = z.record(z.enum(RESTORE_MODES), previewSchema);
 const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,99}$/);
 
 export const backupRequestSchema = z.discriminatedUnion('kind', [
-  /** The phone makes `requestId` before its first try, so that a retry makes no second backup. */
+  /** A request that arrives twice has one `requestId`, and makes one backup. */
   z.strictObject({ kind: z.literal('manual'), requestId: id.max(64) }),
   /** The day is the server's, in the phone's time zone. */
   z.strictObject({

@@ -1,5 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/ListRow';
+import { planAllows } from '../../domain/limits';
+import { usePlan } from '../../hooks/usePlan';
 
 export function BackupSettingsRow(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const canBackUp = planAllows(usePlan(), { feature: 'backup' });
+  return (
+    <MenuRow
+      icon="backup-restore"
+      title={t('backup.title')}
+      detail={t(canBackUp ? 'backup.rowDetail' : 'backup.rowDetailFree')}
+      onPress={() => navigate('Backups')}
+    />
+  );
 }

@@ -1,5 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/ListRow';
+import { useConfirmPin } from '../lock/useConfirmPin';
 
 export function DeleteAccountRow(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const confirmPin = useConfirmPin();
+  return (
+    <MenuRow
+      icon="account-remove-outline"
+      title={t('backup.deleteAccount.title')}
+      detail={t('backup.deleteAccount.rowDetail')}
+      onPress={async () => (await confirmPin()) && navigate('DeleteAccount')}
+    />
+  );
 }

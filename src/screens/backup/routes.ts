@@ -1,3 +1,16 @@
-export type BackupRoutes = Record<never, never>;
+import type { Backup } from '../../domain/backup';
+import { BackupsScreen } from './BackupsScreen';
+import { DeleteAccountScreen } from './DeleteAccountScreen';
+import { RestoreScreen } from './RestoreScreen';
 
-export const backupScreens = {};
+export type BackupRoutes = {
+  Backups: undefined;
+  Restore: Pick<Backup, 'id' | 'takenAtMs'>;
+  DeleteAccount: undefined;
+};
+
+export const backupScreens = {
+  Backups: BackupsScreen,
+  Restore: RestoreScreen,
+  DeleteAccount: DeleteAccountScreen,
+};

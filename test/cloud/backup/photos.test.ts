@@ -2,18 +2,7 @@ import { snapshotsAt } from '../../../functions/src/backup/paths';
 import { removablePhotos } from '../../../src/api/backup';
 import { DAY_MS } from '../../../src/domain/days';
 import { newUser } from '../support/emulators';
-import { backUp, bin, newShop, put, sale } from './support';
-
-const photo = (id, entryId) => ({
-  id,
-  entryId,
-  createdAt: 1,
-  updatedAt: 1,
-  deleted: false,
-  mime: 'image/jpeg',
-  sizeBytes: 9,
-  remoteKey: `key-${id}`,
-});
+import { backUp, bin, newShop, photo, put, sale } from './support';
 
 const HOLDERS = [
   ['attachments', 'bill'],

@@ -29,6 +29,17 @@ export const sales = count =>
     saleNumber(number, { amountMinor: 100 }),
   );
 
+export const photo = (id, entryId) => ({
+  id,
+  entryId,
+  createdAt: 1,
+  updatedAt: 1,
+  deleted: false,
+  mime: 'image/jpeg',
+  sizeBytes: 9,
+  remoteKey: `key-${id}`,
+});
+
 /** Stores records as the next edit of each, as though a phone had sent them `daysAgo`. */
 export async function put({ uid }, collection, records, daysAgo = 0) {
   for (const some of chunks(records, 500)) {

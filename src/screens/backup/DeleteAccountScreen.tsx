@@ -1,0 +1,109 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { spacing } from '../../constants/layout';
+import { useServices } from '../../hooks/useServices';
+import { deleteCloudAccount } from '../../store/backupAccount';
+import { type BackupFailure, useBackups } from '../../store/backupState';
+import { useSyncStatus } from '../../store/syncStatus';
+import { showToast } from '../../store/toast';
+import { FreshSignIn } from '../cloud/FreshSignIn';
+import { useLeaveWhen } from '../cloud/useLeaveWhen';
+import { FailureNotice } from './FailureNotice';
+import { JobProgress } from './JobProgress';
+import { useBackupContext } from './useBackupContext';
+
+export function DeleteAccountScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { files, media } = useServices();
+  const context = useBackupContext();
+  const linkedUid = useSyncStatus(status => status.link?.uid);
+  const busy = useBackups(state => Boolean(state.stage));
+  const [failure, setFailure] = useState<BackupFailure>();
+  const [photosMissing, setPhotosMissing] = useState(0);
+  useLeaveWhen(!context);
+  if (!context) return null;
+  const { user } = context;
+
+  const remove = async (photosToLose = 0) => {
+    setFailure(undefined);
+    setPhotosMissing(0);
+    const outcome = await deleteCloudAccount(
+      { ...context, files, media },
+      user,
+      photosToLose,
+    );
+    if (outcome.failure) setFailure(outcome.failure);
+    else if (outcome.result === 'deleted')
+      showToast({ message: t('backup.deleteAccount.done') });
+    else setPhotosMissing(outcome.result.photosMissing);
+  };
+
+  return (
+    <Screen
+      title={t('backup.deleteAccount.title')}
+      body="rows"
+      footer={
+        busy ? <JobProgress /> : failure && <FailureNotice failure={failure} />
+      }
+    >
+      <ListRow
+        icon="cloud-remove-outline"
+        title={t('backup.deleteAccount.goes')}
+        details={[t('backup.deleteAccount.goesDetail', { email: user.email })]}
+      />
+      <ListRow
+        icon="cellphone-check"
+        title={t('backup.deleteAccount.stays')}
+        details={[t('backup.deleteAccount.staysDetail')]}
+      />
+      <View style={styles.form}>
+        {linkedUid !== user.uid && !busy && (
+          <Notice kind="error" message={t('backup.deleteAccount.otherBook')} />
+        )}
+        <Notice
+          kind="warning"
+          message={t('backup.deleteAccount.subscription')}
+        />
+        <FreshSignIn
+          account={user}
+          submitButton={{
+            label: t('backup.deleteAccount.confirm'),
+            look: 'out',
+          }}
+          onSignedIn={remove}
+        />
+      </View>
+      {photosMissing > 0 && (
+        <Dialog
+          title={t('backup.deleteAccount.photosMissing', {
+            count: photosMissing,
+          })}
+          message={t('backup.deleteAccount.photosMissingHelp')}
+          onClose={() => setPhotosMissing(0)}
+        >
+          <Button label={t('common.retry')} onPress={remove} />
+          <Button
+            look="out"
+            label={t('backup.deleteAccount.withoutPhotos')}
+            onPress={() => remove(photosMissing)}
+          />
+          <Button
+            look="link"
+            label={t('common.cancel')}
+            onPress={() => setPhotosMissing(0)}
+          />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.gutter, padding: spacing.gutter },
+});

@@ -1,0 +1,106 @@
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Progress } from '../../components/Progress';
+import { Screen } from '../../components/Screen';
+import { Segments } from '../../components/Segments';
+import { Strip } from '../../components/Strip';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/layout';
+import { RESTORE_MODES, type RestoreMode } from '../../domain/backup';
+import { timeName } from '../../i18n/dayWords';
+import type { ScreenProps } from '../../navigation/types';
+import { loadPreviews, restoreBackup } from '../../store/backup';
+import { type BackupFailure, useBackups } from '../../store/backupState';
+import { showToast } from '../../store/toast';
+import { useLeaveWhen } from '../cloud/useLeaveWhen';
+import { useConfirmPin } from '../lock/useConfirmPin';
+import { FailureNotice } from './FailureNotice';
+import { JobProgress } from './JobProgress';
+import { RestoreChanges } from './RestoreChanges';
+import { useAnswer } from './useAnswer';
+import { useBackupContext } from './useBackupContext';
+
+export function RestoreScreen({ route }: ScreenProps<'Restore'>): ReactNode {
+  const { id: backupId, takenAtMs } = route.params;
+  const { t } = useTranslation();
+  const context = useBackupContext();
+  const confirmPin = useConfirmPin();
+  const busy = useBackups(state => Boolean(state.stage));
+  const [mode, setMode] = useState<RestoreMode>('merge');
+  const [failure, setFailure] = useState<BackupFailure>();
+  const [restored, setRestored] = useState(false);
+  const [previews, previewAgain] = useAnswer(
+    useCallback(
+      async () =>
+        context
+          ? loadPreviews(context, backupId)
+          : ({ failure: 'signedOut' } as const),
+      [context, backupId],
+    ),
+  );
+  useLeaveWhen(restored);
+  const preview = previews?.result?.[mode];
+
+  async function confirm() {
+    if (!context || !preview) return;
+    if (mode === 'replace' && !(await confirmPin())) return;
+    setFailure(undefined);
+    const { restoreId } = preview;
+    const outcome = await restoreBackup(context, { restoreId, backupId, mode });
+    setFailure(outcome.failure);
+    setRestored(!outcome.failure);
+    if (!outcome.failure) showToast({ message: t('backup.restore.done') });
+    if (outcome.failure === 'bookChanged') previewAgain();
+  }
+
+  const hasChanges = Boolean(preview?.edits);
+  return (
+    <Screen
+      title={t('backup.restore.title')}
+      body="rows"
+      footer={
+        <>
+          <FailureNotice failure={failure} />
+          <JobProgress />
+          <Button
+            label={t(`backup.restore.confirm.${mode}`)}
+            look={mode === 'replace' ? 'out' : 'primary'}
+            busy={busy}
+            disabled={!hasChanges}
+            onPress={confirm}
+          />
+        </>
+      }
+    >
+      <Strip>
+        <View style={styles.choice}>
+          <Text variant="row">
+            {t('backup.restore.of', { when: timeName(t, takenAtMs) })}
+          </Text>
+          <Segments
+            name={t('backup.restore.how')}
+            values={RESTORE_MODES}
+            labelOf={each => t(`backup.restore.modes.${each}`)}
+            value={mode}
+            onChange={chosen => !busy && setMode(chosen)}
+          />
+          <Text variant="detail">{t(`backup.restore.meaning.${mode}`)}</Text>
+        </View>
+      </Strip>
+      {!previews && (
+        <View style={styles.waiting}>
+          <Progress label={t('backup.restore.comparing')} />
+        </View>
+      )}
+      <FailureNotice inset failure={previews?.failure} onRetry={previewAgain} />
+      {preview && <RestoreChanges mode={mode} preview={preview} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: spacing.small, paddingVertical: spacing.medium },
+  waiting: { padding: spacing.gutter },
+});

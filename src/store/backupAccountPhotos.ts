@@ -1,0 +1,99 @@
+import type { CloudUser } from '../api/auth';
+import { removablePhotos } from '../api/backup';
+import { firestoreCloud } from '../api/syncCloud';
+import { type Book, deviceValue, getListed } from '../database';
+import { chunks } from '../domain/chunks';
+import { type Attachment, SCHEMAS } from '../domain/records';
+import type { Services } from '../services';
+import type { CloudDocument } from '../sync/cloud';
+import { inTime, locatePhoto } from '../sync/photoTransfers';
+import type { CloudContext } from './cloud/state';
+
+export type PhotoContext = CloudContext & Pick<Services, 'files' | 'media'>;
+
+type OnFraction = (fraction: number) => void;
+
+const KEYS_PER_PAGE = 200;
+
+/** The remote keys still to be removed. They are kept apart from the book, which forgets them when it is unlinked. */
+const keyPage = (uid: string, page: number) =>
+  deviceValue<string[]>(`deletion/photos/${uid}/${page}`);
+
+export async function photosInBook(book: Book): Promise<Attachment[]> {
+  const places = (await book.recordIds()).attachments.map(
+    id => ({ collection: 'attachments', id }) as const,
+  );
+  const stored = await book.read(tx => getListed(tx, places));
+  return stored.map(({ record }) => record);
+}
+
+/** For an account whose book this phone does not hold. */
+export async function photosInCloud(
+  { firebase }: CloudContext,
+  user: CloudUser,
+): Promise<Attachment[]> {
+  const cloud = firestoreCloud(firebase, user);
+  const limit = cloud.limits.page;
+  const found: CloudDocument[] = [];
+  let after: CloudDocument | undefined;
+  do {
+    const page = await cloud.list('attachments', { sinceMs: 0, limit, after });
+    found.push(...page);
+    after = page[limit - 1];
+  } while (after);
+  return found.map(({ fields }) => SCHEMAS.attachments.parse(fields));
+}
+
+/** Downloads each photo that the phone lacks, and gives how many could not be had. */
+export async function fetchAllPhotos(
+  context: PhotoContext,
+  onFraction: OnFraction,
+): Promise<number> {
+  const photos = await photosInBook(context.book);
+  if (!photos.some(({ remoteKey }) => remoteKey)) return 0;
+  const pastTheBin = new Set(
+    (await removablePhotos(context.firebase, undefined)).map(({ id }) => id),
+  );
+  let missing = 0;
+  for (const [done, { id, remoteKey }] of photos.entries()) {
+    if (!remoteKey || pastTheBin.has(id)) continue;
+    onFraction(done / photos.length);
+    if (!(await locatePhoto(context, id, remoteKey).catch(() => undefined)))
+      missing += 1;
+  }
+  return missing;
+}
+
+/** Gives the number of pages, for `removeNotedPhotos`. */
+export async function notePhotos(
+  book: Book,
+  uid: string,
+  photos: readonly Attachment[],
+): Promise<number> {
+  const keys = photos.flatMap(({ remoteKey }) => remoteKey ?? []);
+  const pages = chunks(keys, KEYS_PER_PAGE);
+  for (const [page, some] of pages.entries())
+    await book.write(tx => keyPage(uid, page).set(tx, some));
+  return pages.length;
+}
+
+/** Says whether all are gone from the MediaStore. Those that are not stay noted for another try. */
+export async function removeNotedPhotos(
+  { book, media }: PhotoContext,
+  uid: string,
+  pages: number,
+  onFraction?: OnFraction,
+): Promise<boolean> {
+  let allGone = true;
+  for (let page = 0; media && page < pages; page += 1) {
+    const keys = (await book.read(keyPage(uid, page).get)) ?? [];
+    const left: string[] = [];
+    for (const [done, key] of keys.entries()) {
+      onFraction?.((page + done / keys.length) / pages);
+      await inTime(media.remove(key)).catch(() => left.push(key));
+    }
+    await book.write(tx => keyPage(uid, page).set(tx, left));
+    allGone &&= left.length === 0;
+  }
+  return allGone;
+}

@@ -1,0 +1,105 @@
+import { moveToBin } from '../../../src/database';
+import {
+  backUpNow,
+  keepBackingUp,
+  loadPreviews,
+  restoreBackup,
+} from '../../../src/store/backup';
+import { isIdle, useBackups } from '../../../src/store/backupState';
+import { currentTier } from '../../../src/store/cloud/state';
+import { syncNow } from '../../../src/store/sync';
+import { fakeStore, newUser } from '../support/emulators';
+import { eventually, loseNext, newPhone, untilTestEnds } from './phone';
+import { backupsOf, put, sales } from './support';
+
+const listed = ({ user }) => useBackups.getState().lists[user.uid]?.backups;
+
+async function backedUpPhone() {
+  const phone = await newPhone();
+  await phone.sell('a', 500);
+  expect((await backUpNow(phone)).failure).toBeUndefined();
+  return phone;
+}
+
+async function previewed(phone, mode) {
+  const backupId = listed(phone)[0].id;
+  const { result } = await loadPreviews(phone, backupId);
+  return { restoreId: result[mode].restoreId, backupId, mode };
+}
+
+test('unsent changes go first, into a backup and into the safety backup', async () => {
+  const phone = await backedUpPhone();
+  await phone.book.write(tx => moveToBin(tx, 'entries', 'a'));
+  await phone.sell('b', 70);
+  await restoreBackup(phone, await previewed(phone, 'replace'));
+  expect(await phone.owedMinor()).toBe(500);
+  expect(listed(phone)).toMatchObject([
+    { kind: 'safety', summary: { toReceiveMinor: 70 } },
+    { kind: 'manual', summary: { toReceiveMinor: 500 } },
+  ]);
+  expect(phone.crashes.report).not.toHaveBeenCalled();
+});
+
+test('an entry saved after the preview is not binned unseen', async () => {
+  const phone = await backedUpPhone();
+  await phone.sell('b', 70);
+  const request = await previewed(phone, 'replace');
+  await phone.sell('c', 1);
+  expect(await restoreBackup(phone, request)).toEqual({
+    failure: 'bookChanged',
+  });
+  expect(await phone.owedMinor()).toBe(571);
+});
+
+test('a restore whose reply is lost midway finishes by itself after the next sync', async () => {
+  const phone = await backedUpPhone();
+  await put(phone.owner, 'entries', sales(1100));
+  const request = await previewed(phone, 'replace');
+  loseNext('reply', 'advanceRestore');
+  expect(await restoreBackup(phone, request)).toEqual({
+    failure: 'restoreCutShort',
+  });
+  untilTestEnds(keepBackingUp(phone));
+  await syncNow();
+  await eventually(async () =>
+    expect([await phone.owedMinor(), isIdle()]).toEqual([500, true]),
+  );
+});
+
+const callsTo = (spy, name) =>
+  spy.mock.calls.filter(([url]) => String(url).endsWith(`/${name}`));
+
+test("the day's first sync with changes asks for a backup, and later ones do not", async () => {
+  const phone = await newPhone();
+  const spy = jest.spyOn(globalThis, 'fetch');
+  untilTestEnds(keepBackingUp(phone));
+  await phone.sell('a', 500);
+  await syncNow();
+  await eventually(() =>
+    expect(listed(phone)).toMatchObject([
+      { kind: 'daily', summary: { toReceiveMinor: 500 } },
+    ]),
+  );
+  await phone.sell('b', 1);
+  await syncNow();
+  await syncNow();
+  expect(callsTo(spy, 'takeBackup')).toHaveLength(1);
+});
+
+test('a free phone asks for no daily backup', async () => {
+  const phone = await newPhone(newUser);
+  const spy = jest.spyOn(globalThis, 'fetch');
+  untilTestEnds(keepBackingUp(phone));
+  await syncNow();
+  await syncNow();
+  expect(callsTo(spy, 'serverTime')).toHaveLength(2);
+  expect(callsTo(spy, 'takeBackup')).toEqual([]);
+});
+
+test('a phone that has not heard of a refund is refused, and learns of it', async () => {
+  const phone = await newPhone();
+  await fakeStore.cause(phone.owner.uid, 'Refund');
+  expect(await backUpNow(phone)).toEqual({ failure: 'premiumNeeded' });
+  expect(currentTier()).toBe('free');
+  expect(await backupsOf(phone.owner)).toEqual([]);
+});
