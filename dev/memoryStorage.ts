@@ -8,9 +8,10 @@ export class MemoryStorage implements KeyValueStorage {
   constructor(readonly values = new Map<string, string>()) {}
 
   async getMany(keys: string[]): Promise<Record<string, string | null>> {
-    return Object.fromEntries(
-      withinLimit(keys).map(key => [key, this.values.get(key) ?? null]),
-    );
+    const found: Record<string, string | null> = Object.create(null);
+    for (const key of withinLimit(keys))
+      found[key] = this.values.get(key) ?? null;
+    return found;
   }
 
   async setMany(entries: Record<string, string>): Promise<void> {

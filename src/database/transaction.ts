@@ -3,14 +3,12 @@ import type { KeyValueStorage } from '../services/storage';
 import { DamagedIndex, StoreError } from './errors';
 import { type BookKeys, MAX_KEYS_PER_CALL } from './keys';
 
-type Texts = Record<string, string | null>;
-
 /** One consistent look at the store, with its changes held in memory until `commit`. */
 export class Transaction {
   /** Every key that was read or set, parsed. */
   readonly values = new Map<string, unknown>();
   readonly changed = new Set<string>();
-  private readonly reads = new Map<string, Promise<Texts>>();
+  private readonly reads = new Map<string, Promise<void>>();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -104,16 +102,18 @@ export class Transaction {
       missing.filter(key => !this.reads.has(key)),
       MAX_KEYS_PER_CALL,
     )) {
-      const read = this.storage.getMany(wanted);
+      const read = this.fetch(wanted, into);
       for (const key of wanted) this.reads.set(key, read);
     }
-    const texts: Texts = Object.assign(
-      {},
-      ...(await Promise.all([
-        ...new Set(missing.map(key => this.reads.get(key))),
-      ])),
-    );
-    for (const key of missing) {
+    await Promise.all([...new Set(missing.map(key => this.reads.get(key)))]);
+  }
+
+  private async fetch(
+    keys: string[],
+    into: Map<string, unknown>,
+  ): Promise<void> {
+    const texts = await this.storage.getMany(keys);
+    for (const key of keys) {
       try {
         if (!into.has(key))
           into.set(key, JSON.parse(texts[key] ?? 'null') ?? undefined);

@@ -24,6 +24,7 @@ import {
   remainingRange,
   SCREENFUL,
 } from './pages';
+import { getPartyDetail, type PartyDetail } from './parties';
 
 export interface BillLine extends EntryLine {
   /** How much of a credit no payment covers. 0 for a payment. */
@@ -151,4 +152,16 @@ export async function partyDeletionEffect(
     cashChangeMinor:
       0 - sumOf(rows, row => accountsEffectMinor(postingOf(row), cash)),
   };
+}
+
+/** What a ledger shows above and below its rows. Absent while the party is in the bin. */
+export async function ledgerFigures(
+  tx: Transaction,
+  partyId: string,
+): Promise<{ party: PartyDetail; totals: LedgerSums } | undefined> {
+  const [party, totals] = await Promise.all([
+    getPartyDetail(tx, partyId),
+    ledgerSums(ledgerOf(tx, partyId)),
+  ]);
+  return party && { party, totals };
 }

@@ -7,12 +7,7 @@ import { PagedList } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { TotalBar } from '../../components/TotalBar';
-import {
-  getPartyDetail,
-  type LedgerLine,
-  ledgerPage,
-  ledgerTotals,
-} from '../../database';
+import { ledgerFigures, type LedgerLine, ledgerPage } from '../../database';
 import { ALL_TIME } from '../../domain/days';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
@@ -38,16 +33,7 @@ export function PartyLedgerScreen({
     (tx, page) => ledgerPage(tx, partyId, { period: ALL_TIME }, page),
     [partyId],
   );
-  const query = useBookQuery(
-    async tx => {
-      const [party, totals] = await Promise.all([
-        getPartyDetail(tx, partyId),
-        ledgerTotals(tx, partyId, ALL_TIME),
-      ]);
-      return party && { party, totals };
-    },
-    [partyId],
-  );
+  const query = useBookQuery(tx => ledgerFigures(tx, partyId), [partyId]);
   if (!query.data)
     return (
       <Screen title={t('common.appName')}>
@@ -68,7 +54,7 @@ export function PartyLedgerScreen({
   } as const;
   const balance = {
     label: t('entry.balanceNow'),
-    value: balanceWords(t, party.type, totals.closingMinor, currency),
+    value: balanceWords(t, party.type, party.balanceMinor, currency),
   };
   return (
     <Screen
