@@ -31,8 +31,11 @@ interface Page<Row> {
 
 const PAGE_SIZE = 48;
 
-const addSums = (a: number[], b: number[]): number[] =>
-  b.map((value, index) => value + (a[index] ?? 0));
+function addSums(total: number[], sums: number[]): number[] {
+  for (let index = 0; index < sums.length; index++)
+    total[index] = (total[index] ?? 0) + (sums[index] ?? 0);
+  return total;
+}
 
 /**
  * A sorted list in small pages: a B-tree whose parents hold their children's sums. Adding a row,

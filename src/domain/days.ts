@@ -27,9 +27,16 @@ export function startOfDayMs(day: Day): number {
   return moment(day, DAY_FORMAT).valueOf();
 }
 
+/** Home asks for today's number once for every party. */
+const lastParsed = { day: '', number: NaN };
+
 /** Days since 1 January 1970. */
 export function dayNumber(day: Day): number {
-  return Date.parse(day) / DAY_MS;
+  if (day !== lastParsed.day) {
+    lastParsed.day = day;
+    lastParsed.number = Date.parse(day) / DAY_MS;
+  }
+  return lastParsed.number;
 }
 
 export function dayFromNumber(days: number): Day {
@@ -60,8 +67,13 @@ export function monthPeriod(month: Month): Period {
   return { from, to: `${month}-${moment.utc(Date.parse(from)).daysInMonth()}` };
 }
 
+/** The days of a period that lies within one month. */
 export function daysOf({ from, to }: Period): Day[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, offset) =>
-    addDays(from, offset),
-  );
+  const days: Day[] = [];
+  const month = monthOf(from);
+  const first = Number(from.slice(8));
+  const last = first + daysBetween(from, to);
+  for (let date = first; date <= last; date++)
+    days.push(`${month}-${date < 10 ? '0' : ''}${date}`);
+  return days;
 }

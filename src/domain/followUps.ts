@@ -10,16 +10,23 @@ export interface FollowUpLine {
   amountMinor: number;
 }
 
-/** Who needs attention today: the late, then those due today, then the quiet, each with the largest amount first. */
+/** Who needs attention today, in no order. */
 export function followUpsAmong(
   parties: readonly PartySummary[],
   type: PartyType,
   today: Day,
 ): FollowUpLine[] {
-  const lines = parties.flatMap(party => {
+  const lines: FollowUpLine[] = [];
+  for (const party of parties) {
     const found = party.type === type && followUp(party, today);
-    return found ? [{ party, ...found }] : [];
-  });
+    if (found)
+      lines.push({ party, why: found.why, amountMinor: found.amountMinor });
+  }
+  return lines;
+}
+
+/** The late, then those due today, then the quiet, each with the largest amount first. */
+export function byUrgency(lines: readonly FollowUpLine[]): FollowUpLine[] {
   return FOLLOW_UPS.flatMap(why =>
     lines
       .filter(line => line.why === why)

@@ -8,7 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { listParties } from '../../database';
-import { followUpsAmong, totalOf } from '../../domain/followUps';
+import { byUrgency, followUpsAmong, totalOf } from '../../domain/followUps';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
@@ -26,7 +26,7 @@ export function FollowUpsScreen({
   const today = useToday();
   const [reminding, setReminding] = useState<string[]>();
   const query = useBookQuery(
-    async tx => followUpsAmong(await listParties(tx), type, today),
+    async tx => byUrgency(followUpsAmong(await listParties(tx), type, today)),
     [type, today],
   );
   const lines = query.data;
