@@ -22,6 +22,7 @@ import {
   submitSignIn,
   typeLogin,
 } from './support/cloud';
+import { setPin, typePin } from './support/lock';
 
 const ACCOUNTS = `/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts`;
 const SIGN_IN = '**/accounts:signInWithPassword*';
@@ -217,4 +218,20 @@ test('cloud account: a session that the server ended is reported on Home', async
   ).toBeVisible();
   await button(app, 'Sign in').click();
   await expect(field(app, 'E-mail')).toHaveValue(login.email);
+});
+
+test('cloud account: signing in and out each ask for the PIN', async ({
+  app,
+}) => {
+  const login = await existingLogin();
+  await setPin(app, '1234');
+  await openCloudAccount(app);
+  await submitSignIn(app, login);
+  await typePin(app, '1234');
+  await accountRow(app, login.email).click();
+
+  await button(app, 'Sign out').click();
+  await button(app.getByRole('dialog'), 'Sign out').click();
+  await typePin(app, '1234');
+  await expect(accountRow(app, 'Not signed in')).toBeVisible();
 });

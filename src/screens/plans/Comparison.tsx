@@ -51,7 +51,7 @@ export function Comparison(): ReactNode {
         >
           <Text style={styles.feature}>{t(`plans.features.${feature}`)}</Text>
           {values.map((value, column) => (
-            <View key={column} style={columns[column]}>
+            <View key={column} style={[columns[column], styles.value]}>
               {value === true ? (
                 <Icon name="check" tone="in" />
               ) : (
@@ -75,6 +75,8 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
   },
   feature: { flex: 1 },
-  free: { width: '17%', alignItems: 'center' },
-  premium: { width: '28%', alignItems: 'center' },
+  free: { minWidth: '17%', alignItems: 'center' },
+  premium: { minWidth: '28%', alignItems: 'center', paddingLeft: spacing.tiny },
+  // A value keeps to its column's least width; only a heading may grow past it.
+  value: { width: 0 },
 });

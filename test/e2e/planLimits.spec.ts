@@ -1,0 +1,111 @@
+import { expect, test } from './fixtures';
+import {
+  addEntry,
+  addParty,
+  button,
+  choose,
+  field,
+  headline,
+  onboard,
+  openTab,
+  row,
+  text,
+} from './support/book';
+import {
+  atTheStore,
+  buyPlan,
+  createAccount,
+  orderPlan,
+  submitNewAccount,
+} from './support/cloud';
+
+const WHY = 'More than 2 accounts need Premium.';
+
+async function openAccounts(app) {
+  await openTab(app, 'Settings');
+  await row(app, 'Payment accounts').click();
+}
+
+async function tryToAdd(app, name: string, opening = '') {
+  await button(app, 'Add account').click();
+  await field(app, 'Account name').fill(name);
+  await field(app, 'Opening balance').fill(opening);
+  await button(app, 'Save').click();
+}
+
+test.beforeEach(({ device }) => onboard(device));
+
+test('check 12: a third account on the free tier opens the plans', async ({
+  app,
+  page,
+}) => {
+  await openAccounts(app);
+  await tryToAdd(app, 'SBI');
+  await tryToAdd(app, 'PhonePe');
+  await expect(
+    app.getByRole('heading', { name: 'Gallabahi Premium' }),
+  ).toBeVisible();
+  await expect(text(app, WHY)).toBeVisible();
+  await expect(app.getByRole('radio')).toHaveText([/Yearly/, /Monthly/]);
+
+  await page.reload();
+  await openAccounts(app);
+  await expect(row(app, 'SBI')).toBeVisible();
+  await expect(row(app, 'PhonePe')).toBeHidden();
+});
+
+test('premium: after buying, the form is back as it was typed', async ({
+  app,
+}) => {
+  await openAccounts(app);
+  await tryToAdd(app, 'SBI');
+  await tryToAdd(app, 'PhonePe', '1,250');
+  await orderPlan(app, 'yearly');
+  await submitNewAccount(app);
+
+  await expect(field(app, 'Account name')).toHaveValue('PhonePe');
+  await button(app, 'Save').click();
+  await expect(row(app, 'PhonePe')).toContainText('₹1,250');
+});
+
+test('premium: expiry with four accounts keeps them all usable, and stops only new ones', async ({
+  device,
+  app,
+}) => {
+  await createAccount(app);
+  await buyPlan(app, 'monthly');
+  await openAccounts(app);
+  for (const name of ['SBI', 'PhonePe', 'Post office'])
+    await tryToAdd(app, name, '100');
+  await expect(headline(app)).toContainText('₹300');
+  await button(app, 'Back').click();
+
+  await openTab(app, 'Home');
+  await atTheStore(device, 'Expire');
+  await expect(text(app, 'Premium ended on')).toBeVisible();
+
+  await addParty(app, 'Ramesh');
+  await addEntry(app, 'Got', '50', async () => {
+    await row(app, 'Account').click();
+    await choose(app, 'Post office');
+  });
+  await button(app, 'Back').click();
+  await openAccounts(app);
+  await expect(row(app, 'Post office')).toContainText('₹150');
+  await expect(headline(app)).toContainText('₹350');
+
+  await row(app, 'SBI').click();
+  await field(app, 'Account name').fill('State Bank');
+  await button(app, 'Save').click();
+  await row(app, 'State Bank').click();
+  await button(app, 'Archive').click();
+  await row(app, 'State Bank').click();
+  await button(app, 'Unarchive').click();
+  await expect(text(app, WHY)).toBeVisible();
+  await button(app, 'Back').click();
+  await expect(button(app, 'Unarchive')).toBeVisible();
+  await button(app, 'Back').click();
+
+  await tryToAdd(app, 'A fifth');
+  await expect(text(app, WHY)).toBeVisible();
+});
