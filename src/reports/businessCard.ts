@@ -4,7 +4,12 @@ import type { Business } from '../domain/records';
 import { upiIdOf } from '../domain/upi';
 import type { PdfJob } from '../services/files';
 import { fileName } from './fileName';
-import { escapeHtml, htmlDocument, typedHtml } from './writers/htmlText';
+import {
+  addressLine,
+  escapeHtml,
+  htmlDocument,
+  typedHtml,
+} from './writers/htmlText';
 
 /** Twice a visiting card's 3½ × 2 inches, so that it reads well in a chat and prints down to size. */
 const CARD = { widthPt: 504, heightPt: 288, marginPt: 0 };
@@ -18,10 +23,7 @@ export function businessCard(t: TFunction, business: Business): PdfJob {
   const details = Object.entries({
     [t('receipt.card.phone')]: business.phone,
     [t('receipt.card.upi')]: upiIdOf(business),
-    [t('receipt.card.address')]: business.address?.replace(
-      /[,\s]*\n\s*/g,
-      ', ',
-    ),
+    [t('receipt.card.address')]: addressLine(business.address),
   });
   const rows = details.map(([label, value]) =>
     value

@@ -3,6 +3,7 @@ import type { AccountScope, Catalog } from '../database';
 import type { Day } from '../domain/days';
 import type { Entry } from '../domain/records';
 import { nameOf, reasonName } from '../i18n/bookWords';
+import { scopeName } from '../i18n/cashWords';
 import { dayName } from '../i18n/dayWords';
 
 /** Translating is slow beside the rest of a row, and rows repeat their words. */
@@ -29,7 +30,7 @@ export interface CatalogNames {
   category(id: string | undefined): string | undefined;
   /** An entry's account or, for a transfer, both. */
   accountsOf(entry: Entry): string;
-  scope(scope: AccountScope): string | undefined;
+  scope(scope: AccountScope): string;
 }
 
 export function catalogNames(t: TFunction, catalog: Catalog): CatalogNames {
@@ -44,9 +45,6 @@ export function catalogNames(t: TFunction, catalog: Catalog): CatalogNames {
       [accountId, toAccountId]
         .flatMap(id => accounts.get(id) ?? [])
         .join(' → '),
-    scope: scope =>
-      typeof scope === 'object'
-        ? accounts.get(scope.accountId)
-        : t(`reports.scopes.${scope}`),
+    scope: scope => scopeName(t, catalog.accounts, scope),
   };
 }

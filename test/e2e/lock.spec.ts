@@ -1,6 +1,15 @@
 import type { Locator } from '@playwright/test';
 import { expect, test } from './fixtures';
-import { button, field, onboard, openTab, row, text } from './support/book';
+import {
+  addParty,
+  button,
+  field,
+  onboard,
+  openTab,
+  row,
+  text,
+  typeOnKeypad,
+} from './support/book';
 import { device as phone } from './support/device';
 import {
   choosePin,
@@ -9,6 +18,7 @@ import {
   stayAway,
   typePin,
 } from './support/lock';
+import { thumbnails } from './support/photos';
 
 const pinScreen = (app: Locator) =>
   app.getByRole('heading', { name: 'Enter your PIN', exact: true });
@@ -117,6 +127,29 @@ test.describe(() => {
     await expect.poll(shown).toEqual(withNothingBehind);
     await typePin(app, '1234');
     await expect(app.getByRole('dialog', { name: 'Period' })).toBeVisible();
+  });
+
+  test('lock: after 90 s in the gallery, the amount and the photo are still there', async ({
+    page,
+    app,
+  }) => {
+    await openTab(app, 'Home');
+    await addParty(app, 'Ramesh');
+    await button(app, 'Gave').click();
+    await typeOnKeypad(app, '500');
+    const buffer = await app.screenshot();
+    await button(app, 'Add photo').click();
+    const gallery = page.waitForEvent('filechooser');
+    await button(app, 'Choose from gallery').click();
+    await stayAway(page, 90);
+    await (
+      await gallery
+    ).setFiles({ name: 'bill.png', mimeType: 'image/png', buffer });
+
+    await expect(pinScreen(app)).toBeVisible();
+    await typePin(app, '1234');
+    await expect(thumbnails(app)).toHaveCount(1);
+    await expect(button(app, 'Save ₹500')).toBeVisible();
   });
 
   test('lock: changing or removing the PIN asks for it', async ({

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import { formatMoney, plainAmount } from '../../domain/money';
+import type { Business } from '../../domain/records';
 import { periodName } from '../../i18n/dayWords';
 import { inSteps, type Job } from '../job';
 import {
@@ -10,7 +11,7 @@ import {
   type Row,
 } from '../table';
 import { dayWords } from '../words';
-import { escapeHtml, htmlDocument, typedHtml } from './htmlText';
+import { addressLine, escapeHtml, htmlDocument, typedHtml } from './htmlText';
 import {
   columnWidthsPt,
   LINE_PT,
@@ -37,13 +38,13 @@ const classOf = ({ holds }: Column): string =>
 const present = (...texts: (string | undefined)[]): string[] =>
   texts.flatMap(text => text ?? []);
 
+const contactOf = ({ address, phone }: Business): string[] =>
+  present(addressLine(address), phone);
+
 function letterhead({ business, title, subject }: ReportTable): string {
   return [
     element('h1', typedHtml(business.name)),
-    element(
-      'p',
-      present(business.address, business.phone).map(typedHtml).join(' · '),
-    ),
+    element('p', contactOf(business).map(typedHtml).join(' · ')),
     element('h2', present(title, subject).map(typedHtml).join(': ')),
   ].join('');
 }
@@ -123,8 +124,7 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
       breakdown.length > 0 ? across(t('reports.byCategory'), 'caption') : [],
       breakdown.map(row => printed(row)),
     ].flat(),
-    LETTERHEAD_PT +
-      LINE_PT * linesOf(present(business.address, business.phone).join(' · ')),
+    LETTERHEAD_PT + LINE_PT * linesOf(contactOf(business).join(' · ')),
   );
 
   const headings = columns.map(

@@ -53,7 +53,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
     >
       <QueryState query={query} />
       {receipt && (
-        <View ref={picture} collapsable={false} style={styles.picture}>
+        <View
+          testID="receipt"
+          ref={picture}
+          collapsable={false}
+          style={styles.picture}
+        >
           <ReceiptCard {...receipt} />
         </View>
       )}

@@ -1,11 +1,18 @@
+import type { Page } from '@playwright/test';
 import { parse } from 'csv-parse/sync';
 import { readSheet } from 'read-excel-file/node';
-import { extractText } from 'unpdf';
 
-/** Each page's text, on one line. */
-export async function pdfPages(bytes: Buffer): Promise<string[]> {
-  const { text } = await extractText(new Uint8Array(bytes));
-  return text.map(page => page.replace(/\s+/g, ' '));
+/** Each page's text, on one line. unpdf needs a newer Node than the project does, so it runs in the browser. */
+export async function pdfPages(bytes: Buffer, page: Page): Promise<string[]> {
+  await page.route('**/node_modules/unpdf/**', route =>
+    route.fulfill({ path: `.${new URL(route.request().url()).pathname}` }),
+  );
+  const { text } = await page.evaluate<{ text: string[] }>(`
+    import('/node_modules/unpdf/dist/index.mjs').then(async unpdf => {
+      await unpdf.definePDFJSModule(() => import('/node_modules/unpdf/dist/pdfjs.mjs'));
+      return unpdf.extractText(Uint8Array.from([${bytes.join()}]));
+    })`);
+  return text.map(words => words.replace(/\s+/g, ' '));
 }
 
 export const csvRows = (bytes: Buffer): string[][] =>
@@ -18,10 +25,12 @@ export const paiseIn = (text: string): number[] =>
   );
 
 const paise = (rupees: unknown): number => Math.round(Number(rupees) * 100);
-const CLOSING = /^(Closing balance|Total)$/;
+const TOTAL_ROW = /^((Previous|Opening|Closing) balance|Total)$/;
+const PRINTED_OPENING = / Balance (Previous|Opening) balance \S+/;
+const PRINTED_CLOSING = /(Closing balance|Total)( −?₹[\d,.]+)+/g;
 
-/** The amounts on a report's closing row, in paise, as a reader that shares no code with the app finds them. */
-export const closingAmounts = {
+/** The amounts on a report's opening and closing rows, in paise, as a reader that shares no code with the app finds them. */
+export const totalsIn = {
   CSV: async (bytes: Buffer) =>
     csvRows(bytes)
       .at(-1)!
@@ -29,14 +38,14 @@ export const closingAmounts = {
       .map(paise),
   Excel: async (bytes: Buffer) =>
     (await readSheet(bytes))
-      .find(row => row.some(cell => CLOSING.test(String(cell))))!
+      .filter(row => row.some(cell => TOTAL_ROW.test(String(cell))))
+      .flat()
       .filter(cell => typeof cell === 'number')
       .map(paise),
-  PDF: async (bytes: Buffer) =>
-    paiseIn(
-      (await pdfPages(bytes))
-        .join(' ')
-        .match(/(Closing balance|Total)( −?₹[\d,.]+)+/g)!
-        .at(-1)!,
-    ),
+  async PDF(bytes: Buffer, page: Page) {
+    const text = (await pdfPages(bytes, page)).join(' ');
+    return paiseIn(
+      `${text.match(PRINTED_OPENING)?.[0]} ${text.match(PRINTED_CLOSING)?.at(-1)}`,
+    );
+  },
 };

@@ -148,6 +148,14 @@ test.each([
   },
 );
 
+test('a PDF’s page holds each name as typed, apart from the text around it', async () => {
+  const notes = ['श्री लक्ष्मी', 'عمران', '<b>'];
+  const book = await bookWith(notes.map(note => gave('03-02', 1, { note })));
+  const { html } = await fileOf(book, STATEMENT, 'pdf');
+  for (const text of ['श्री लक्ष्मी', 'عمران', '&#60;b&#62;'])
+    expect(html).toContain(`<td><bdi>${text}</bdi></td>`);
+});
+
 test('a report follows the app’s language, built-in names too', async () => {
   const book = await bookWith(ENTRIES);
   const hindi = { language: 'hi' };

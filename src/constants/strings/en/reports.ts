@@ -19,7 +19,6 @@ export const reports = {
   totals: 'Totals in this report',
   ready: 'The report you asked for is ready.',
   shareReady: 'Share it',
-  scopes: { cash: 'Cash accounts', all: 'All accounts' },
   format: 'File type',
   formats: { pdf: 'PDF', xlsx: 'Excel', csv: 'CSV' },
   formatHelp: {

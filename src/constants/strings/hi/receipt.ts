@@ -9,7 +9,7 @@ export const receipt: typeof english = {
     supplier: { credit: 'उधार खरीद', payment: 'भुगतान किया' },
   },
   date: 'तारीख',
-  dueDate: 'देय तारीख',
+  dueDate: 'भुगतान की तारीख',
   account: 'भुगतान का खाता',
   note: 'नोट',
   balance: 'हिसाब',

@@ -21,7 +21,6 @@ export const reports: typeof english = {
   totals: 'इस रिपोर्ट का जोड़',
   ready: 'आपकी माँगी हुई रिपोर्ट तैयार है।',
   shareReady: 'इसे भेजें',
-  scopes: { cash: 'नकद खाते', all: 'सभी खाते' },
   format: 'फ़ाइल का प्रकार',
   formats: { pdf: 'PDF', xlsx: 'Excel', csv: 'CSV' },
   formatHelp: {
@@ -51,7 +50,7 @@ export const reports: typeof english = {
   page: 'पन्ना {{page}} / {{pages}}',
   columns: {
     date: 'तारीख',
-    dueDate: 'देय तारीख',
+    dueDate: 'भुगतान की तारीख',
     details: 'ब्योरा',
     phone: 'फ़ोन',
     account: 'खाता',

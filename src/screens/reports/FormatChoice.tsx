@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Labelled } from '../../components/Field';
+import { Segments } from '../../components/Segments';
+import { spacing } from '../../constants/layout';
+import { planAllows } from '../../domain/limits';
+import { usePlan } from '../../hooks/usePlan';
+import { REPORT_FORMATS, type ReportFormat } from '../../reports';
+
+interface Props {
+  format: ReportFormat;
+  onChange(format: ReportFormat): void;
+}
+
+export function FormatChoice({ format, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const tier = usePlan();
+  const needsPremium =
+    format === 'xlsx' && !planAllows(tier, { feature: format });
+  return (
+    <View style={styles.choice}>
+      <Labelled
+        hint={t(
+          needsPremium
+            ? 'reports.needsPremium'
+            : `reports.formatHelp.${format}`,
+        )}
+      >
+        <Segments
+          name={t('reports.format')}
+          values={REPORT_FORMATS}
+          labelOf={each => t(`reports.formats.${each}`)}
+          value={format}
+          onChange={onChange}
+        />
+      </Labelled>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { padding: spacing.gutter, paddingVertical: spacing.medium },
+});

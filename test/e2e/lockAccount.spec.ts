@@ -1,0 +1,53 @@
+import { expect, test } from './fixtures';
+import { button, field, onboard, row, text } from './support/book';
+import {
+  createAccount,
+  openCloudAccount,
+  passwordField,
+  submitNewAccount,
+  submitSignIn,
+} from './support/cloud';
+import { choosePin, setPin, typePin } from './support/lock';
+
+test('lock: signing in and out ask for the PIN, and Forgot PIN takes only the linked account', async ({
+  device,
+  page,
+  app,
+  openDevice,
+}) => {
+  const stranger = await openDevice();
+  await onboard(stranger);
+  const otherLogin = await createAccount(stranger.app);
+  await stranger.page.close();
+
+  await onboard(device);
+  await setPin(app, '1234');
+  await page.reload();
+  await button(app, 'Forgot PIN').click();
+  await expect(text(app, 'not linked to a cloud account')).toBeVisible();
+  await expect(passwordField(app)).toBeHidden();
+  await button(app, 'Back').click();
+  await typePin(app, '1234');
+
+  await openCloudAccount(app);
+  const login = await submitNewAccount(app);
+  await typePin(app, '1234');
+  await expect(row(app, 'Sync')).toContainText('Everything is synced');
+  await openCloudAccount(app);
+  await button(app, 'Sign out').click();
+  await button(app.getByRole('dialog'), 'Sign out').click();
+  await typePin(app, '1234');
+  await expect(row(app, 'Cloud account, Not signed in')).toBeVisible();
+
+  await page.reload();
+  await button(app, 'Forgot PIN').click();
+  await expect(field(app, 'E-mail')).toHaveValue('');
+  await expect(
+    button(app, /new here|create|forgot.*password|reset/i),
+  ).toHaveCount(0);
+  await submitSignIn(app, otherLogin);
+  await expect(text(app, 'not the account that this book')).toBeVisible();
+  await submitSignIn(app, login);
+  await choosePin(app, '5555');
+  await expect(app.getByRole('tab', { name: 'Home' })).toBeVisible();
+});

@@ -1,0 +1,86 @@
+import { writeFile } from 'node:fs/promises';
+import { expect, test } from './fixtures';
+import { button, openTab, row } from './support/book';
+import { device as phone } from './support/device';
+import { ledgerBook, loadBook } from './support/loadBook';
+import { pdfPages } from './support/reportFiles';
+
+const BOOK = ledgerBook('Sharma & Sons', [
+  { amountMinor: 50_000, note: 'Rice', dueDate: '2026-03-17' },
+  { amountMinor: 20_000, note: 'Part', kind: 'payment', date: '2026-03-12' },
+]);
+
+for (const { note, date, lines } of [
+  {
+    note: 'Rice',
+    date: '2026-03-10',
+    lines:
+      'Sale on credit|₹500|Sharma & Sons|Date|10 Mar 2026|Due date|17 Mar 2026|Note|Rice|Balance after this|₹500 due|Balance on 10 Apr 2026|₹300 due',
+  },
+  {
+    note: 'Part',
+    date: '2026-03-12',
+    lines:
+      'Payment received|₹200|Sharma & Sons|Date|12 Mar 2026|Payment account|Cash|Note|Part|Balance|₹300 due',
+  },
+])
+  test(`reports: the receipt card is shared as a picture: ${lines.split('|')[0]}`, async ({
+    device,
+    page,
+    app,
+  }, info) => {
+    await loadBook(device, BOOK);
+    await row(app, 'Sharma').click();
+    await row(app, note).click();
+    await button(app, 'Share receipt').click();
+    const card = app.getByTestId('receipt');
+    expect((await card.innerText()).replace(/\n/g, '|')).toBe(
+      `Sample Stores|${lines}|Thank you`,
+    );
+
+    const { name, bytes } = await phone(page).sharedFile(() =>
+      button(app, 'Share as a picture').click(),
+    );
+    await writeFile(info.outputPath(name), bytes);
+    expect(name).toBe(`Receipt_Sharma-Sons_${date}.png`);
+    expect(bytes.toString('latin1', 1, 4)).toBe('PNG');
+    const { width, height } = await card.boundingBox();
+    expect(bytes.readUInt32BE(20) / bytes.readUInt32BE(16)).toBeCloseTo(
+      height / width,
+      1,
+    );
+  });
+
+for (const [which, business] of Object.entries({
+  usual: {
+    name: 'Sharma & <Sons>',
+    ownerName: 'Asha Sharma',
+    phone: '98765 43210',
+    upiId: 'sharma@example',
+    address: '12 Market Road, Indore',
+  },
+  longest: {
+    name: 'WHOLESALE '.repeat(6).trim(),
+    ownerName: 'MAHESHWAR '.repeat(6).trim(),
+    phone: '+91 98765 43210',
+    upiId: `${'a'.repeat(40)}@example`,
+    address: 'MAIN ROAD '.repeat(20).trim(),
+  },
+}))
+  test(`reports: the business card is one page with the ${which} details`, async ({
+    device,
+    page,
+    app,
+  }, info) => {
+    await loadBook(device, ledgerBook('Ramesh', [], business));
+    await openTab(app, 'Settings');
+    const { name, bytes } = await phone(page).sharedFile(() =>
+      row(app, 'Business card').click(),
+    );
+    await writeFile(info.outputPath(name), bytes);
+    const pages = await pdfPages(bytes, page);
+    expect(name).toMatch(/^Business-card_.+\.pdf$/);
+    expect(pages).toHaveLength(1);
+    for (const value of Object.values(business))
+      expect(pages[0]).toContain(value);
+  });
