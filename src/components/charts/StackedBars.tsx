@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { colors } from '../../constants/colors';
 import { totalOf } from '../../domain/shares';
@@ -26,32 +27,34 @@ export default function StackedBars({
   const barWidth = columnWidth * BAR_PART;
   const gap = columnWidth - barWidth;
   return (
-    <BarChart
-      width={columnWidth * bars.length}
-      height={height}
-      maxValue={Math.max(...bars.map(totalOf))}
-      barWidth={barWidth}
-      spacing={gap}
-      initialSpacing={gap / 2}
-      endSpacing={0}
-      disableScroll
-      hideRules
-      hideYAxisText
-      yAxisLabelWidth={0}
-      yAxisThickness={0}
-      xAxisLabelsHeight={0}
-      xAxisColor={colors.stripRule}
-      stackData={bars.map(parts => ({
-        // The library reads a bar's first part, so an empty bar still needs one.
-        stacks:
-          parts.length === 0
-            ? [{ value: 0 }]
-            : parts.map(({ amountMinor, color, onPress }) => ({
-                value: amountMinor,
-                color,
-                onPress,
-              })),
-      }))}
-    />
+    <View style={{ marginLeft: gap / 2 }}>
+      <BarChart
+        width={columnWidth * bars.length - gap}
+        height={height}
+        maxValue={Math.max(...bars.map(totalOf))}
+        barWidth={barWidth}
+        spacing={gap}
+        initialSpacing={0}
+        endSpacing={0}
+        disableScroll
+        hideRules
+        hideYAxisText
+        yAxisLabelWidth={0}
+        yAxisThickness={0}
+        xAxisLabelsHeight={0}
+        xAxisColor={colors.stripRule}
+        stackData={bars.map(parts => ({
+          // The library reads a bar's first part, so an empty bar still needs one.
+          stacks:
+            parts.length === 0
+              ? [{ value: 0 }]
+              : parts.map(({ amountMinor, color, onPress }) => ({
+                  value: amountMinor,
+                  color,
+                  onPress,
+                })),
+        }))}
+      />
+    </View>
   );
 }

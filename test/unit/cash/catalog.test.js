@@ -1,0 +1,111 @@
+import { getCatalog, getRecord, openingOf } from '../../../src/database';
+import { i18n } from '../../../src/i18n';
+import {
+  saveTypedAccount,
+  saveTypedCategory,
+} from '../../../src/store/catalog';
+import { openShop, refusedFor, TODAY } from '../support/books';
+
+const BANK = { id: 'bank', name: 'bank', kind: 'bank' };
+
+async function openAccounts() {
+  const shop = await openShop();
+  return {
+    ...shop,
+    save: (input, amountMinor = 0, date = TODAY) =>
+      shop.book.write(tx =>
+        saveTypedAccount(tx, input, { amountMinor, date }, 'yearly'),
+      ),
+    opening: () => shop.book.read(tx => openingOf(tx, 'bank')),
+  };
+}
+
+afterEach(() => i18n.changeLanguage('en'));
+
+test.each(['rent', ' RÉNT. ', 'Tea  and-snacks', 'किराया', 'तनख्वाह'])(
+  'the category name %j is taken',
+  async name => {
+    const { book } = await openShop();
+    await expect(
+      book.write(tx => saveTypedCategory(tx, { id: 'new', name })),
+    ).rejects.toEqual(refusedFor({ name: 'nameTaken' }));
+  },
+);
+
+test.each(['CASH', 'नकद', 'U.P.I.', 'Bank'])(
+  'the account name %j is taken, even by an archived account',
+  async name => {
+    const { save } = await openAccounts();
+    await save({ ...BANK, archived: true });
+    await expect(save({ id: 'new', name, kind: 'other' })).rejects.toEqual(
+      refusedFor({ name: 'nameTaken' }),
+    );
+  },
+);
+
+test('a built-in saved under its Hindi name still follows the language, and a record may respell its own name', async () => {
+  const { book } = await openShop();
+  const rename = name =>
+    book.write(async tx => {
+      await saveTypedCategory(tx, { id: 'rent', name });
+      return (await getRecord(tx, 'categories', 'rent')).name;
+    });
+  await i18n.changeLanguage('hi');
+  expect(await rename('किराया')).toBe('Rent');
+  expect(await rename('RENT')).toBe('RENT');
+});
+
+test('an opening balance is one entry, through a change, a clearing and a new start', async () => {
+  const { save, opening } = await openAccounts();
+  for (const [amountMinor, entries] of [
+    [500, 1],
+    [700, 1],
+    [0, 0],
+    [900, 1],
+  ]) {
+    await save(BANK, amountMinor);
+    const stored = await opening();
+    expect([stored.amountMinor, stored.entries.length]).toEqual([
+      amountMinor,
+      entries,
+    ]);
+  }
+});
+
+test('two openings from merged books show as their sum, and become one only when it is changed', async () => {
+  const { add, save, opening } = await openAccounts();
+  for (const amountMinor of [300, 400])
+    await add({
+      kind: 'cash_in',
+      reason: 'opening',
+      accountId: 'bank',
+      amountMinor,
+    });
+  await save({ ...BANK, name: 'SBI' }, 700);
+  expect((await opening()).entries).toHaveLength(2);
+  await save(BANK, 400);
+  expect((await opening()).entries).toMatchObject([{ amountMinor: 400 }]);
+});
+
+test('an opening added late is offered the day before the account’s first entry', async () => {
+  const { add, opening } = await openAccounts();
+  await add({ kind: 'cash_in', amountMinor: 9, date: '2026-10-05' });
+  expect((await opening()).date).toBe(TODAY);
+  await add({
+    kind: 'transfer',
+    toAccountId: 'bank',
+    amountMinor: 5,
+    date: '2026-12-01',
+  });
+  expect((await opening()).date).toBe('2026-11-30');
+});
+
+test('an account and its opening balance are saved together or not at all', async () => {
+  const { book, save, opening } = await openAccounts();
+  await expect(
+    save({ id: 'new', name: 'SBI', kind: 'bank' }, 500, '2027-02-01'),
+  ).rejects.toEqual(refusedFor({ date: 'dateInFuture' }));
+  expect((await book.read(getCatalog)).accounts).toHaveLength(4);
+  await save({ ...BANK, archived: true }, 500);
+  expect((await opening()).amountMinor).toBe(500);
+});
