@@ -18,9 +18,10 @@ interface Props {
 const Donut = lazy(() => import('./Donut'));
 
 const SIZE = 140;
-const LEGEND_WIDTH = 130;
-/** A total with more characters than this is set smaller, to stay inside the ring. */
-const SHORT_TOTAL = 10;
+/** The legend drops under the ring unless it has this much room beside it. */
+const LEGEND_WIDTH = { short: 130, long: 190 };
+/** A total with more characters than this is long: it is set smaller, to stay inside the ring. */
+const SHORT_TOTAL = 9;
 
 const coloured = (items: readonly LegendItem[]) =>
   items.map((item, index) => ({
@@ -34,6 +35,8 @@ export function DonutChart({ label, items }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const [tailOpen, setTailOpen] = useState(false);
   const total = useMoney().money(totalOf(items));
+  const isLong = total.length > SHORT_TOTAL;
+  const legendWidth = LEGEND_WIDTH[isLong ? 'long' : 'short'] * fontScale;
   const { head, tail } = groupTail(items, chartColors.length);
   const grouped = tail
     ? [
@@ -60,15 +63,12 @@ export function DonutChart({ label, items }: Props): ReactNode {
           <Text variant="detail" tone="secondary" allowFontScaling={false}>
             {t('expenses.total')}
           </Text>
-          <Text
-            variant={total.length > SHORT_TOTAL ? 'tab' : 'title'}
-            allowFontScaling={false}
-          >
+          <Text variant={isLong ? 'tab' : 'title'} allowFontScaling={false}>
             {total}
           </Text>
         </View>
       </View>
-      <View style={[styles.legend, { flexBasis: LEGEND_WIDTH * fontScale }]}>
+      <View style={[styles.legend, { flexBasis: legendWidth }]}>
         {coloured(tailOpen ? items : grouped).map((item, index) => (
           <LegendRow key={index} narrow {...item} />
         ))}

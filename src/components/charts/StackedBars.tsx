@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { colors } from '../../constants/colors';
 import { totalOf } from '../../domain/shares';
 
 interface Props {
@@ -42,7 +41,7 @@ export default function StackedBars({
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisLabelsHeight={0}
-        xAxisColor={colors.stripRule}
+        xAxisThickness={0}
         stackData={bars.map(parts => ({
           // The library reads a bar's first part, so an empty bar still needs one.
           stacks:

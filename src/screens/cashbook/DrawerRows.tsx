@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { StripColumns } from '../../components/StripColumns';
 import { active } from '../../database';
 import { addDays } from '../../domain/days';
 import { useCatalog } from '../../hooks/useBook';
@@ -22,7 +23,7 @@ export function DrawerRows({ drawer, onChange }: Props): ReactNode {
     ({ kind }) => kind === 'cash',
   );
   return (
-    <>
+    <StripColumns>
       <ChoiceRow
         icon="calendar"
         name={t('cashbook.close.day')}
@@ -48,6 +49,6 @@ export function DrawerRows({ drawer, onChange }: Props): ReactNode {
           onChange={accountId => onChange({ ...drawer, accountId })}
         />
       )}
-    </>
+    </StripColumns>
   );
 }

@@ -100,8 +100,13 @@ const styles = StyleSheet.create({
     width: SIDES.length * COLUMN_WIDTH,
     paddingVertical: spacing.small,
   },
-  bars: { height: BARS_HEIGHT + spacing.gutter, overflow: 'hidden' },
-  captions: { flexDirection: 'row' },
+  bars: { height: BARS_HEIGHT + spacing.small, overflow: 'hidden' },
+  captions: {
+    flexDirection: 'row',
+    paddingTop: spacing.tiny,
+    borderTopWidth: 1,
+    borderColor: colors.stripRule,
+  },
   caption: { flex: 1 },
   legend: { paddingHorizontal: spacing.gutter },
 });

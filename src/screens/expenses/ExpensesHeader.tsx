@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { DonutChart } from '../../components/charts/DonutChart';
 import { percentText } from '../../components/charts/LegendRow';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -9,8 +8,8 @@ import { PeriodRow } from '../../components/PeriodRow';
 import { QueryState } from '../../components/QueryState';
 import { Shortcut, Shortcuts } from '../../components/Shortcuts';
 import { Strip, StripFigure } from '../../components/Strip';
+import { StripColumns } from '../../components/StripColumns';
 import { Text } from '../../components/Text';
-import { spacing } from '../../constants/layout';
 import { cashSummary } from '../../database';
 import { expensesOf } from '../../domain/cashflow';
 import { totalOf, withPercents } from '../../domain/shares';
@@ -64,27 +63,23 @@ export function ExpensesHeader({
           )}
         </StripFigure>
         <PeriodRow period={period} onChange={setPeriod} />
-        <View style={styles.filters}>
-          <View style={styles.filter}>
-            <ChoiceRow
-              icon="tag-outline"
-              name={t('expenses.category')}
-              choices={[
-                { value: undefined, label: t('expenses.allCategories') },
-                ...categories.map(each => ({
-                  value: each.id,
-                  label: nameOf(t, each),
-                  detail: each.archived ? t('common.archived') : undefined,
-                })),
-              ]}
-              value={category?.id}
-              onChange={setCategoryId}
-            />
-          </View>
-          <View style={styles.filter}>
-            <ScopeRow scope={scope} onChange={setScope} />
-          </View>
-        </View>
+        <StripColumns>
+          <ChoiceRow
+            icon="tag-outline"
+            name={t('expenses.category')}
+            choices={[
+              { value: undefined, label: t('expenses.allCategories') },
+              ...categories.map(each => ({
+                value: each.id,
+                label: nameOf(t, each),
+                detail: each.archived ? t('common.archived') : undefined,
+              })),
+            ]}
+            value={category?.id}
+            onChange={setCategoryId}
+          />
+          <ScopeRow scope={scope} onChange={setScope} />
+        </StripColumns>
       </Strip>
       <Shortcuts>
         {category && (
@@ -119,12 +114,3 @@ export function ExpensesHeader({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.gutter,
-  },
-  filter: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
-});

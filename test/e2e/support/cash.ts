@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 import { expect } from '../fixtures';
-import { addEntry, button, field, row } from './book';
+import { addEntry, button, field } from './book';
 import { labelsInOrder } from './counter';
 
 /** Opens a chip or a filter such as Account, and picks the choice whose label starts with the text. */
@@ -33,17 +33,9 @@ export const addExpense = (
     await more?.();
   });
 
-const UNSENT = /, On this phone$/;
-
 /** The entries on screen, from the top. */
 export const expectEntries = (app: Locator, labels: string[]) =>
-  expect
-    .poll(async () =>
-      (await labelsInOrder(button(app, UNSENT))).map(label =>
-        label?.replace(UNSENT, ''),
-      ),
-    )
-    .toEqual(labels);
+  expect.poll(() => labelsInOrder(button(app, /, [+−] ₹/))).toEqual(labels);
 
 /** A chart's legend, from the top. */
 export const expectLegend = (app: Locator, labels: string[]) =>
