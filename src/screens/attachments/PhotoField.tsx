@@ -20,6 +20,11 @@ export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
   const { add, busy, error } = useAddPhotos({ photos, onChange });
   const [step, setStep] = useState<'source' | 'camera' | 'denied' | 'adding'>();
   const close = (): void => setStep(undefined);
+  const hasRoom = photos.length < MAX_PHOTOS;
+  const sheetOpen =
+    step === 'source' ||
+    step === 'denied' ||
+    (step === 'adding' && (busy || error !== undefined));
 
   const openCamera = async (): Promise<void> =>
     setStep((await services.photos.requestCamera()) ? 'camera' : 'denied');
@@ -30,7 +35,7 @@ export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
 
   return (
     <>
-      {photos.length < MAX_PHOTOS && (
+      {hasRoom && (
         <Chip
           look="accent"
           icon={busy ? 'timer-sand' : 'paperclip'}
@@ -42,36 +47,38 @@ export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
         photos={photos}
         onRemove={id => onChange(photos.filter(photo => photo.id !== id))}
       />
-      {step === 'denied' && (
-        <View style={styles.line}>
+      {/* The sheet holds the messages, which the keypad would hide, and covers Save until the photos are in. */}
+      {sheetOpen && (
+        <Sheet title={t('attachments.add')} onClose={close}>
+          <Notice inset kind="error" message={step === 'adding' && error} />
           <Notice
+            inset
             kind="warning"
-            message={t('attachments.cameraDenied')}
+            message={step === 'denied' && t('attachments.cameraDenied')}
             action={{
               label: t('common.openSettings'),
               onPress: services.links.openAppSettings,
             }}
           />
-        </View>
-      )}
-      {error && step !== 'denied' ? (
-        <View style={styles.line}>
-          <Notice kind="error" message={error} />
-        </View>
-      ) : null}
-
-      {step === 'source' && (
-        <Sheet title={t('attachments.add')} onClose={close}>
-          <ListRow
-            icon="camera-outline"
-            title={t('attachments.camera')}
-            onPress={openCamera}
-          />
-          <ListRow
-            icon="image-multiple-outline"
-            title={t('attachments.gallery')}
-            onPress={() => addFrom(services.photos.pickFromGallery)}
-          />
+          {busy && (
+            <View style={styles.progress}>
+              <Progress label={t('attachments.adding')} />
+            </View>
+          )}
+          {hasRoom && !busy && (
+            <>
+              <ListRow
+                icon="camera-outline"
+                title={t('attachments.camera')}
+                onPress={openCamera}
+              />
+              <ListRow
+                icon="image-multiple-outline"
+                title={t('attachments.gallery')}
+                onPress={() => addFrom(services.photos.pickFromGallery)}
+              />
+            </>
+          )}
         </Sheet>
       )}
       {step === 'camera' && (
@@ -80,19 +87,10 @@ export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
           onClose={close}
         />
       )}
-      {/* It covers Save, which would leave out a photo that is still being compressed. */}
-      {step === 'adding' && busy && (
-        <Sheet title={t('attachments.add')} onClose={close}>
-          <View style={styles.progress}>
-            <Progress label={t('attachments.adding')} />
-          </View>
-        </Sheet>
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { width: '100%' },
   progress: { padding: spacing.gutter },
 });

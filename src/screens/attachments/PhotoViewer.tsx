@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -30,6 +30,8 @@ function Picture({ id, name, zoom }: PictureProps): ReactNode {
   const { t } = useTranslation();
   const { uri, absent, retry } = usePhotoFile(id);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
+  const down = useRef<ScrollView>(null);
+  const across = useRef<ScrollView>(null);
 
   if (!uri)
     return (
@@ -51,8 +53,27 @@ function Picture({ id, name, zoom }: PictureProps): ReactNode {
       </View>
     );
   return (
-    <ScrollView onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-      <ScrollView horizontal tabIndex={0}>
+    <ScrollView
+      ref={down}
+      onContentSizeChange={(_, height) =>
+        down.current?.scrollTo({
+          y: (height - frame.height) / 2,
+          animated: false,
+        })
+      }
+      onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}
+    >
+      <ScrollView
+        ref={across}
+        onContentSizeChange={width =>
+          across.current?.scrollTo({
+            x: (width - frame.width) / 2,
+            animated: false,
+          })
+        }
+        horizontal
+        tabIndex={0}
+      >
         <Image
           accessible
           aria-label={name}
