@@ -1,5 +1,10 @@
+const { version } = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Told the runtime's version, Babel imports its helpers instead of copying them into each module.
+    ['module:@react-native/babel-preset', { enableBabelRuntime: version }],
+  ],
   plugins: [
     // zod re-exports namespaces, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
