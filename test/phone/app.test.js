@@ -1,5 +1,5 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, NativeModules } from 'react-native';
 import releaseConfig from '../../release.config.json';
 
 jest.mock(
@@ -28,6 +28,16 @@ const type = async (label, text) =>
     text,
   );
 
+function putBillInGallery() {
+  const { ImagePicker, ImageResizer, ReactNativeFs } = NativeModules;
+  const uri = 'file:///app/cache/bill.jpg';
+  ReactNativeFs.disk.set('/app/cache/bill.jpg', 'bill');
+  ImagePicker.launchImageLibrary.mockImplementation((_, done) =>
+    done({ assets: [{ uri }] }),
+  );
+  ImageResizer.createResizedImage.mockResolvedValue({ uri, size: 4 });
+}
+
 let Root;
 beforeAll(() => {
   Object.assign(releaseConfig, {
@@ -53,12 +63,23 @@ test('the release takes a shopkeeper through onboarding and a first entry, and h
   await press('Add customer');
   await type('Name', 'Ramesh');
   await press('Save');
-  for (const name of ['Gave', '5', '00', 'Save ₹500', 'Done'])
+  putBillInGallery();
+  for (const name of ['Gave', '5', '00', 'Add photo', 'Choose from gallery'])
     await press(name);
+  await control('Photo 1 of 1');
+  await press('Save ₹500');
+  // A release is handed no media store.
+  await screen.findByText(/^Photos stay on this phone\./, {}, patiently);
+  await press('Done');
 
   await screen.unmountAsync();
   await renderAsync(<Root />);
   expect(await control(/^Ramesh.*₹500/)).toBeOnTheScreen();
   expect(mockEvaluated).toEqual([]);
+
+  for (const name of ['Cashbook', 'Expenses', 'Reports', 'Settings']) {
+    fireEvent.press(screen.getByRole('tab', { name }));
+    await screen.findByRole('heading', { name }, patiently);
+  }
   expect(errors).not.toHaveBeenCalled();
 });

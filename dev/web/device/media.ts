@@ -13,7 +13,10 @@ export const media: MediaStore = {
     const body = await fetchBlob(localUri);
     return (await ask('', { method: 'POST', body })).text();
   },
-  get: async remoteKey => URL.createObjectURL(await ask(remoteKey)),
+  get: async remoteKey =>
+    URL.createObjectURL(
+      new Blob([await ask(remoteKey)], { type: 'image/jpeg' }),
+    ),
   async remove(remoteKey) {
     await ask(remoteKey, { method: 'DELETE' });
   },
