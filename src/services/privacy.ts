@@ -1,4 +1,4 @@
-/** Small texts in the phone's keychain. */
+/** Small texts in the phone's keychain. On iOS they outlast the app's removal. */
 export interface Secrets {
   /** Undefined when none was set. Rejects when the keychain cannot be read. */
   get(name: string): Promise<string | undefined>;

@@ -6,7 +6,7 @@ import { files, snapshots } from './files';
 import { pdf } from './pdf';
 import { watchAppState, watchNetwork } from './phoneState';
 import { photos } from './photos';
-import { appSwitcher, biometrics, createSecrets } from './privacy';
+import { appSwitcher, biometrics, secrets } from './privacy';
 import { links, sharing } from './sharing';
 
 export function createPhoneDevice(
@@ -23,7 +23,7 @@ export function createPhoneDevice(
     pdf,
     snapshots,
     photos,
-    secrets: createSecrets(),
+    secrets,
     biometrics,
     appSwitcher,
     network: watchNetwork(),

@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { NativeModules, Platform, Settings } from 'react-native';
 import {
   ACCESS_CONTROL,
@@ -17,38 +16,18 @@ import type {
   Secrets,
 } from '../privacy';
 
-async function readInstallId(): Promise<string> {
-  const install = createAsyncStorage('install');
-  const known = await install.getItem('id');
-  if (known) return known;
-  const id = newId();
-  await install.setItem('id', id);
-  return id;
-}
-
-/** iOS keeps the keychain of a deleted app. Secrets belong to one install, or its PIN would lock the next. */
-export function createSecrets(): Secrets {
-  let installId: Promise<string> | undefined;
-  const item = async (name: string) => {
-    installId ??= readInstallId().catch(error => {
-      installId = undefined;
-      throw error;
-    });
-    return { service: `${await installId}.${name}` };
-  };
-  return {
-    async get(name) {
-      const found = await getGenericPassword(await item(name));
-      return found ? found.password : undefined;
-    },
-    async set(name, value) {
-      await setGenericPassword(name, value, await item(name));
-    },
-    async remove(name) {
-      await resetGenericPassword(await item(name));
-    },
-  };
-}
+export const secrets: Secrets = {
+  async get(service) {
+    const found = await getGenericPassword({ service });
+    return found ? found.password : undefined;
+  },
+  async set(service, value) {
+    await setGenericPassword(service, value, { service });
+  },
+  async remove(service) {
+    await resetGenericPassword({ service });
+  },
+};
 
 /** An item that only a finger or a face can read. Being able to read it is the proof. */
 const guardedItem = (authenticationPrompt: BiometricPrompt) => ({

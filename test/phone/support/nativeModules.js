@@ -56,7 +56,6 @@ function asyncStorage() {
     removeValues: async (name, keys) =>
       keys.forEach(key => rows(name).delete(key)),
     getKeys: async name => [...rows(name).keys()],
-    clearStorage: async name => rows(name).clear(),
   };
 }
 
