@@ -87,10 +87,16 @@ export async function removeNotedPhotos(
   let allGone = true;
   for (let page = 0; media && page < pages; page += 1) {
     const keys = (await book.read(keyPage(uid, page).get)) ?? [];
-    const left: string[] = [];
+    let left: string[] = [];
     for (const [done, key] of keys.entries()) {
       onFraction?.((page + done / keys.length) / pages);
-      await inTime(media.remove(key)).catch(() => left.push(key));
+      try {
+        await inTime(media.remove(key));
+      } catch {
+        // The store may be down, so the rest wait. This one goes last, to hold up no other.
+        left = [...keys.slice(done + 1), key];
+        break;
+      }
     }
     await book.write(tx => keyPage(uid, page).set(tx, left));
     allGone &&= left.length === 0;

@@ -58,6 +58,7 @@ export function RestoreChanges({ mode, preview }: Props): ReactNode {
           />
         ),
       )}
+      <Notice inset message={t('backup.restore.safety')} />
 
       <Band title={t('backup.restore.totals')} />
       {SUMMARY_TOTALS.map(total => {
@@ -110,7 +111,6 @@ export function RestoreChanges({ mode, preview }: Props): ReactNode {
           )}
         />
       ))}
-      <Notice inset message={t('backup.restore.safety')} />
     </>
   );
 }

@@ -1,4 +1,9 @@
-import { moveToBin } from '../../../src/database';
+import {
+  getOverview,
+  moveToBin,
+  saveEntry,
+  saveParty,
+} from '../../../src/database';
 import {
   backUpNow,
   keepBackingUp,
@@ -8,6 +13,7 @@ import {
 import { isIdle, useBackups } from '../../../src/store/backupState';
 import { currentTier } from '../../../src/store/cloud/state';
 import { syncNow } from '../../../src/store/sync';
+import { entryOf } from '../../unit/support/books';
 import { fakeStore, newUser } from '../support/emulators';
 import { eventually, loseNext, newPhone, untilTestEnds } from './phone';
 import { backupsOf, put, sales } from './support';
@@ -38,6 +44,22 @@ test('unsent changes go first, into a backup and into the safety backup', async 
     { kind: 'manual', summary: { toReceiveMinor: 500 } },
   ]);
   expect(phone.crashes.report).not.toHaveBeenCalled();
+});
+
+test("sync's repairs leave a replace alone, though it bins one party and changes another's type", async () => {
+  const phone = await backedUpPhone();
+  const backedUp = await phone.book.read(getOverview);
+  await phone.book.write(async tx => {
+    await saveParty(tx, { id: 'new', type: 'customer', name: 'New' });
+    const moved = { id: 'a', kind: 'credit', partyId: 'new', amountMinor: 9 };
+    await saveEntry(tx, entryOf(moved));
+    await saveEntry(tx, entryOf({ ...moved, id: 'b' }));
+    await saveParty(tx, { id: 'ram', type: 'supplier', name: 'Ramesh' });
+  });
+  await phone.sell('purchase', 70);
+  await restoreBackup(phone, await previewed(phone, 'replace'));
+  await syncNow();
+  expect(await phone.book.read(getOverview)).toEqual(backedUp);
 });
 
 test('an entry saved after the preview is not binned unseen', async () => {

@@ -44,7 +44,7 @@ export const backup: typeof english = {
   totals: {
     toReceiveMinor: 'लेने हैं',
     toPayMinor: 'देने हैं',
-    cashInHandMinor: 'गल्ले का नकद',
+    cashInHandMinor: 'हाथ में नकद',
   },
   stages: {
     sending: 'पहले यह फ़ोन सिंक हो रहा है…',
