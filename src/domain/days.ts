@@ -67,13 +67,16 @@ export function monthPeriod(month: Month): Period {
   return { from, to: `${month}-${moment.utc(Date.parse(from)).daysInMonth()}` };
 }
 
-/** The days of a period that lies within one month. */
+/** Every month has 28 days, so most steps need no calendar. */
+function nextDay(day: Day): Day {
+  const date = Number(day.slice(8)) + 1;
+  return date > 28
+    ? addDays(day, 1)
+    : `${day.slice(0, 8)}${date < 10 ? '0' : ''}${date}`;
+}
+
 export function daysOf({ from, to }: Period): Day[] {
   const days: Day[] = [];
-  const month = monthOf(from);
-  const first = Number(from.slice(8));
-  const last = first + daysBetween(from, to);
-  for (let date = first; date <= last; date++)
-    days.push(`${month}-${date < 10 ? '0' : ''}${date}`);
+  for (let day = from; day <= to; day = nextDay(day)) days.push(day);
   return days;
 }
