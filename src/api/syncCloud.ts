@@ -1,3 +1,4 @@
+import type { User } from 'firebase/auth';
 import type * as Lite from 'firebase/firestore/lite';
 import type { LoadFirebase } from '../services/cloudServices';
 import type { Cloud, CloudDocument, Place } from '../sync/cloud';
@@ -27,7 +28,7 @@ export function firestoreCloud(
     collection === 'business' ? root : `${root}/${collection}/${id}`;
 
   const ask = <Result>(
-    work: (sdk: typeof Lite, db: Lite.Firestore) => Promise<Result>,
+    work: (sdk: typeof Lite, db: Lite.Firestore, user: User) => Promise<Result>,
     timeoutMs?: number,
   ): Promise<Result> =>
     request(
@@ -35,11 +36,12 @@ export function firestoreCloud(
       async ({ auth, firestore }) => {
         // To the rules a missing session looks just like a bad record.
         await auth.authStateReady();
-        if (auth.currentUser?.uid !== uid) throw new CloudError('signedOut');
+        const user = auth.currentUser;
+        if (user?.uid !== uid) throw new CloudError('signedOut');
         const sdk = await import('firebase/firestore/lite');
         // Else it logs each lost connection as an error, besides rejecting.
         sdk.setLogLevel('silent');
-        return work(sdk, firestore);
+        return work(sdk, firestore, user);
       },
       { signal, timeoutMs },
     );
@@ -52,9 +54,12 @@ export function firestoreCloud(
       (await serverTime(load, undefined, { signal, uid })).nowMs,
 
     get: place =>
-      ask(async (sdk, db) => {
+      ask(async (sdk, db, user) => {
         const snapshot = await sdk.getDoc(sdk.doc(db, pathOf(place)));
-        return snapshot.exists() ? documentOf(snapshot) : undefined;
+        if (snapshot.exists()) return documentOf(snapshot);
+        // A deleted account's token works for up to an hour, and must not pass for an empty account's.
+        await user.reload();
+        return undefined;
       }),
 
     list: (collection, { sinceMs, limit, newestFirst, after }) =>

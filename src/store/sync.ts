@@ -10,7 +10,7 @@ import type { CloudContext } from './cloud/state';
 import { showProgress, useSyncStatus } from './syncStatus';
 
 export type SyncContext = CloudContext &
-  Pick<Services, 'network' | 'appState'> & { user: CloudUser };
+  Pick<Services, 'network' | 'appState' | 'files'> & { user: CloudUser };
 
 interface Session extends SyncContext {
   signal: AbortSignal;
@@ -63,7 +63,12 @@ function showOutcome(own: Session, outcome: Outcome): void {
   if (unreadable > (before.unreadable ?? 0))
     own.crashes.report(new Error(`${unreadable} cloud records are unreadable`));
   own.schedule.ended('well');
-  useSyncStatus.setState({ question, unreadable, failure: undefined });
+  useSyncStatus.setState({
+    question,
+    mayAsk: question && before.mayAsk,
+    unreadable,
+    failure: undefined,
+  });
   if (sent + received > 0) for (const listener of listeners) listener();
 }
 
@@ -114,7 +119,9 @@ export function startSyncing(context: SyncContext): () => void {
     schedule.stop,
     network.onChange(online => useSyncStatus.setState({ offline: !online })),
     useSyncStatus.subscribe(({ waiting, busy, question }) => {
-      if (waiting > 0 && !busy && !question) schedule.changed();
+      // The other two questions end as soon as onboarding starts a book.
+      const isHeld = question === 'twoBooks' || question === 'upload';
+      if (waiting > 0 && !busy && !isHeld) schedule.changed();
     }),
   ];
   const stop = (): void => {
@@ -136,6 +143,6 @@ export function startSyncing(context: SyncContext): () => void {
 /** For after the account is deleted: the whole book then goes to the next account. */
 export function unlinkBook(book: Book): Promise<void> {
   // The deleted account's token is good for a while yet, and a sync would fill it again.
-  session?.stop();
+  if (session?.user.uid === useSyncStatus.getState().link?.uid) session?.stop();
   return inSyncTurn(() => unlink(book));
 }

@@ -4,6 +4,7 @@ import { firestoreCloud } from '../api/syncCloud';
 import {
   getBusiness,
   getOverview,
+  getRecord,
   type Overview,
   requireRecord,
   type Transaction,
@@ -18,6 +19,7 @@ import {
   type Pair,
   stepsFor,
 } from '../sync/merge';
+import { fileNameOf } from '../sync/photoFiles';
 import { inSyncTurn, reportFailure, syncSession, trySync } from './sync';
 import { showProgress, useSyncStatus } from './syncStatus';
 
@@ -107,8 +109,13 @@ export function mergeBooks(doubles: Doubles, choices: Choices): Promise<void> {
   return answer(fetched => fetched.merge(stepsFor(doubles, choices)));
 }
 
-export function replaceBook(): Promise<void> {
-  return answer(fetched => fetched.replace());
+export async function replaceBook(): Promise<void> {
+  const { book, files, crashes } = syncSession();
+  const oldPhotoIds = (await book.recordIds()).attachments;
+  await answer(fetched => fetched.replace());
+  for (const id of oldPhotoIds)
+    if (!(await book.read(tx => getRecord(tx, 'attachments', id))))
+      await files.removePhoto(fileNameOf(id)).catch(crashes.report);
 }
 
 /** Gives the book to the signed-in account, which has none. */

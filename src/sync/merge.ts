@@ -1,20 +1,18 @@
 import {
   accountOpenings,
   type Book,
-  editRecord,
   getManyStored,
-  getRecord,
   listParties,
   type Transaction,
 } from '../database';
+import { type MergeStep, partyPostings } from '../database/syncValues';
 import {
-  type MergeStep,
-  mergeSteps,
-  partyPostings,
-} from '../database/syncValues';
-import { lookAlikes, type PartySummary } from '../domain/partyList';
+  lookAlikes,
+  type PartySummary,
+  sortParties,
+} from '../domain/partyList';
 import type { Posting } from '../domain/postings';
-import { PARTY_TYPES } from '../domain/records';
+import { searchKey } from '../domain/text';
 
 export interface Pair<Item> {
   phone: Item;
@@ -62,24 +60,42 @@ async function openingOf(
   return postings.find(({ reason }) => reason === 'opening');
 }
 
+/** Files the parties by name and by the end of their number, so that two long lists are not compared pair by pair. */
+function lookAlikeFinder(
+  others: readonly PartySummary[],
+): (party: PartySummary) => PartySummary | undefined {
+  const keysOf = ({ name, phone }: PartySummary): string[] => [
+    searchKey(name),
+    ...(phone ? [phone.replace(/\D/g, '').slice(-4)] : []),
+  ];
+  const filed = new Map<string, PartySummary[]>();
+  for (const other of others)
+    for (const key of keysOf(other))
+      filed.set(key, [...(filed.get(key) ?? []), other]);
+
+  return party => {
+    const likeIt = (among: PartySummary[]) => {
+      const { samePhone, sameName } = lookAlikes(among, party);
+      return samePhone ?? sameName;
+    };
+    const near = keysOf(party).flatMap(key => filed.get(key) ?? []);
+    return (
+      likeIt(near.filter(({ type }) => type === party.type)) ?? likeIt(near)
+    );
+  };
+}
+
 export async function findDoubles(books: Pair<Book>): Promise<Doubles> {
-  const theirs = await books.cloud.read(listParties);
+  const lookAlikeOf = lookAlikeFinder(await books.cloud.read(listParties));
   const ours = await onlyIn(books.phone, books.cloud, 'parties', listParties);
   const parties: PartyPair[] = [];
-  for (const type of PARTY_TYPES) {
-    const ofType = theirs.filter(party => party.type === type);
-    for (const phone of ours.filter(party => party.type === type)) {
-      const likeIt = (among: PartySummary[]) => {
-        const { samePhone, sameName } = lookAlikes(among, phone);
-        return samePhone ?? sameName;
-      };
-      const cloud = likeIt(ofType) ?? likeIt(theirs);
-      if (!cloud) continue;
-      const first = await openingOf(books.phone, phone);
-      const second = first && (await openingOf(books.cloud, cloud));
-      const openings = second && { phone: first, cloud: second };
-      parties.push({ phone, cloud, openings });
-    }
+  for (const phone of sortParties(ours, 'name')) {
+    const cloud = lookAlikeOf(phone);
+    if (!cloud) continue;
+    const first = await openingOf(books.phone, phone);
+    const second = first && (await openingOf(books.cloud, cloud));
+    const openings = second && { phone: first, cloud: second };
+    parties.push({ phone, cloud, openings });
   }
 
   const theirOpenings = await books.cloud.read(accountOpenings);
@@ -121,61 +137,4 @@ export function stepsFor(doubles: Doubles, choices: Choices): MergeStep[] {
     ...doubles.parties.flatMap(pair => stepsOf('parties', pair)),
     ...doubles.openings.flatMap(pair => stepsOf('entries', pair)),
   ];
-}
-
-async function bin(
-  tx: Transaction,
-  collection: 'parties' | 'entries',
-  id: string,
-): Promise<void> {
-  const record = await getRecord(tx, collection, id);
-  if (record && !record.deleted)
-    await editRecord(tx, collection, {
-      ...record,
-      deleted: true,
-      deletedAt: tx.nowMs,
-    });
-}
-
-const ENTRIES_PER_MOVE = 40;
-
-/** Moves some of a party's entries to another or, with none left, bins it. Gives whether there is more to do. */
-async function joinSome(
-  tx: Transaction,
-  fromId: string,
-  intoId: string,
-): Promise<boolean> {
-  const from = await getRecord(tx, 'parties', fromId);
-  const into = await getRecord(tx, 'parties', intoId);
-  if (!from || from.deleted || into?.type !== from.type || into.deleted)
-    return false;
-  const postings = await partyPostings(tx, fromId, ENTRIES_PER_MOVE);
-  for (const { id } of postings) {
-    const entry = await getRecord(tx, 'entries', id);
-    if (entry) await editRecord(tx, 'entries', { ...entry, partyId: intoId });
-  }
-  if (postings.length > 0) return true;
-  // Details that only the phone had, such as a number, are kept.
-  await editRecord(tx, 'parties', {
-    ...from,
-    ...into,
-    archived: from.archived && into.archived,
-  });
-  await bin(tx, 'parties', fromId);
-  return false;
-}
-
-/** Does what the user chose, once both books are on the phone. Each step is harmless to repeat. */
-export async function takeMergeSteps(book: Book): Promise<void> {
-  const steps = await book.read(mergeSteps.get);
-  if (!steps) return;
-  // Binning comes first, so that no entry is moved to a party that is on its way to the bin.
-  for (const step of steps)
-    if ('bin' in step) await book.write(tx => bin(tx, step.bin, step.id));
-  for (const step of steps) {
-    if ('bin' in step) continue;
-    const { joinPartyId, intoPartyId } = step;
-    while (await book.write(tx => joinSome(tx, joinPartyId, intoPartyId)));
-  }
-  await book.write(tx => mergeSteps.set(tx, undefined));
 }

@@ -2,7 +2,7 @@ import { type Book, queueLength } from '../database';
 import { lastSyncAtMs } from '../database/syncValues';
 import type { Cloud } from './cloud';
 import { BUSINESS, finishUnlinking, link, type Question } from './link';
-import { takeMergeSteps } from './merge';
+import { takeMergeSteps } from './mergeSteps';
 import { pull } from './pull';
 import { push } from './push';
 import { repair } from './repair';

@@ -3,7 +3,7 @@ import { firestoreCloud } from '../../src/api/syncCloud';
 import { HOUR_MS, Phone, YEAR_MS } from '../unit/support/phones';
 import { syncCases } from '../unit/support/syncCases';
 import { simulate } from '../unit/support/syncSimulation';
-import { newUser } from './support/emulators';
+import { adminDb, newUser, secondPhoneOf } from './support/emulators';
 
 /** Here an hour lasts a moment, shorter than a slow reply. So the time comes from this machine's clock, which is the emulator's too. */
 async function emulatedServer() {
@@ -40,6 +40,13 @@ describe('the connection', () => {
     const { updatedAt } = await phone.record('entries', 'sale');
     expect(Math.abs(updatedAt - Date.now())).toBeLessThan(HOUR_MS);
     expect(await phone.cloud.revisionSum('entries')).toBe(2);
+  });
+
+  test('uploads nothing to a deleted account whose token still works', async () => {
+    await (await secondPhoneOf(user)).auth.currentUser.delete();
+    await expect(phone.sync()).rejects.toMatchObject({ kind: 'signedOut' });
+    const business = await adminDb.doc(`businesses/${user.uid}`).get();
+    expect(business.exists).toBe(false);
   });
 
   test('takes a lost session for what it is, and not for a refused record', async () => {

@@ -1,0 +1,64 @@
+import {
+  type Book,
+  editRecord,
+  getRecord,
+  type Transaction,
+} from '../database';
+import { mergeSteps, partyPostings } from '../database/syncValues';
+
+async function bin(
+  tx: Transaction,
+  collection: 'parties' | 'entries',
+  id: string,
+): Promise<void> {
+  const record = await getRecord(tx, collection, id);
+  if (record && !record.deleted)
+    await editRecord(tx, collection, {
+      ...record,
+      deleted: true,
+      deletedAt: tx.nowMs,
+    });
+}
+
+const ENTRIES_PER_MOVE = 40;
+
+/** Moves some of a party's entries to another or, with none left, bins it. Gives whether there is more to do. */
+async function joinSome(
+  tx: Transaction,
+  fromId: string,
+  intoId: string,
+): Promise<boolean> {
+  const from = await getRecord(tx, 'parties', fromId);
+  const into = await getRecord(tx, 'parties', intoId);
+  if (!from || from.deleted || into?.type !== from.type || into.deleted)
+    return false;
+  const postings = await partyPostings(tx, fromId, ENTRIES_PER_MOVE);
+  for (const { id } of postings) {
+    const entry = await getRecord(tx, 'entries', id);
+    if (entry) await editRecord(tx, 'entries', { ...entry, partyId: intoId });
+  }
+  if (postings.length > 0) return true;
+  // Details that only the phone had, such as a number, are kept.
+  await editRecord(tx, 'parties', {
+    ...from,
+    ...into,
+    archived: from.archived && into.archived,
+  });
+  await bin(tx, 'parties', fromId);
+  return false;
+}
+
+/** Does what the user chose, once both books are on the phone. Each step is harmless to repeat. */
+export async function takeMergeSteps(book: Book): Promise<void> {
+  const steps = await book.read(mergeSteps.get);
+  if (!steps) return;
+  // Binning comes first, so that no entry is moved to a party that is on its way to the bin.
+  for (const step of steps)
+    if ('bin' in step) await book.write(tx => bin(tx, step.bin, step.id));
+  for (const step of steps) {
+    if ('bin' in step) continue;
+    const { joinPartyId, intoPartyId } = step;
+    while (await book.write(tx => joinSome(tx, joinPartyId, intoPartyId)));
+  }
+  await book.write(tx => mergeSteps.set(tx, undefined));
+}
