@@ -1,18 +1,20 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { firestoreCloud } from '../../src/api/syncCloud';
 import { HOUR_MS, Phone, YEAR_MS } from '../unit/support/phones';
 import { syncCases } from '../unit/support/syncCases';
 import { simulate } from '../unit/support/syncSimulation';
 import { adminDb, newUser, secondPhoneOf } from './support/emulators';
 
-/** Here an hour lasts a moment, shorter than a slow reply. So the time comes from this machine's clock, which is the emulator's too. */
+/** An hour lasts a second here, which a slow reply could outlast. So the clock moves only when a test says so. */
 async function emulatedServer() {
   const user = await newUser();
-  const nowMs = Date.now;
+  let timeMs = Date.now();
+  const nowMs = () => timeMs;
   return {
     connect: () => ({ ...firestoreCloud(user.load, user), nowMs }),
     nowMs,
-    pass: ms => ms >= HOUR_MS && sleep(100),
+    pass(ms) {
+      timeMs = Math.max(Date.now(), timeMs + Math.ceil(ms / 3600));
+    },
   };
 }
 

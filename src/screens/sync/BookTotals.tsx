@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
@@ -12,9 +12,13 @@ interface Props {
   books: Pair<BookSummary>;
 }
 
+/** Holds the largest amount at the usual text size. */
+const CARD_WIDTH = 140;
+
 /** The two books' figures side by side, or one above the other where they do not fit. */
 export function BookTotals({ books }: Props): ReactNode {
   const { t } = useTranslation();
+  const flexBasis = CARD_WIDTH * useWindowDimensions().fontScale;
   const card = (side: keyof Props['books']): ReactNode => {
     const book = books[side];
     const money = (minor: number) => formatMoney(minor, book.business.currency);
@@ -26,7 +30,7 @@ export function BookTotals({ books }: Props): ReactNode {
       [t('sync.link.entries'), book.entries],
     ];
     return (
-      <View testID={`${side}Book`} style={styles.card}>
+      <View testID={`${side}Book`} style={[styles.card, { flexBasis }]}>
         <View>
           <Text role="heading" variant="row" tone="primary">
             {t(`sync.link.sides.${side}`)}
@@ -62,9 +66,8 @@ const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '47%',
     gap: spacing.small,
-    padding: spacing.medium,
+    padding: spacing.small,
     borderWidth: 1,
     borderColor: colors.stripRule,
     borderRadius: radii.card,

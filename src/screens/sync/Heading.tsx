@@ -10,7 +10,6 @@ interface Props {
   tone?: Tone;
   title: string;
   help: string;
-  children?: ReactNode;
 }
 
 export function Heading({
@@ -18,11 +17,11 @@ export function Heading({
   tone = 'primary',
   title,
   help,
-  children,
 }: Props): ReactNode {
   return (
     <Strip>
-      <View style={styles.heading}>
+      {/* It takes focus, so that a keyboard can scroll a screen with no control in its body. */}
+      <View tabIndex={0} style={styles.heading}>
         <Icon name={icon} size={sizes.headerIcon} tone={tone} />
         <View style={styles.words}>
           <Text role="heading" variant="title">
@@ -31,7 +30,6 @@ export function Heading({
           <Text variant="detail" tone="secondary">
             {help}
           </Text>
-          {children}
         </View>
       </View>
     </Strip>

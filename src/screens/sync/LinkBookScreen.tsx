@@ -1,11 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { spacing } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useCloudUser } from '../../hooks/useCloudUser';
@@ -104,11 +102,7 @@ export function LinkBookScreen({
           <FormerAccountNotice />
         </>
       );
-    return (
-      <View style={styles.progress}>
-        <SyncProgress always />
-      </View>
-    );
+    return <SyncProgress always />;
   };
 
   const footer = firebase && email && (
@@ -145,7 +139,3 @@ export function LinkBookScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  progress: { padding: spacing.large },
-});

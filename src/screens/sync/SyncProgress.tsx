@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Progress } from '../../components/Progress';
+import { spacing } from '../../constants/layout';
 import { useSyncStatus } from '../../store/syncStatus';
 
 interface Props {
@@ -11,15 +13,19 @@ interface Props {
 export function SyncProgress({ always }: Props): ReactNode {
   const { t } = useTranslation();
   const progress = useSyncStatus(status => status.progress);
-  if (!progress)
-    return always && <Progress label={t('sync.progress.checking')} />;
-  const { direction, done, total } = progress;
-  const fraction = done / total;
-  const percent = Math.floor(fraction * 100);
+  if (!progress && !always) return null;
+  const fraction = progress && progress.done / progress.total;
+  const label = t(`sync.progress.${progress?.direction ?? 'checking'}`, {
+    ...progress,
+    percent: Math.floor((fraction ?? 0) * 100),
+  });
   return (
-    <Progress
-      label={t(`sync.progress.${direction}`, { done, total, percent })}
-      fraction={fraction}
-    />
+    <View style={styles.progress}>
+      <Progress label={label} fraction={fraction} />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { padding: spacing.gutter },
+});

@@ -75,9 +75,8 @@ export function SyncScreen({
         tone={needsUser ? 'out' : 'primary'}
         title={t(`sync.states.${state}`)}
         help={t(`sync.help.${state}`)}
-      >
-        <SyncProgress />
-      </Heading>
+      />
+      <SyncProgress />
       {email ? <DetailRow label={t('sync.account')} value={email} /> : null}
       <DetailRow
         label={t('sync.lastSync')}
