@@ -31,7 +31,7 @@ export function BookTotals({ books }: Props): ReactNode {
     ];
     return (
       <View testID={`${side}Book`} style={[styles.card, { flexBasis }]}>
-        <View>
+        <View style={styles.top}>
           <Text role="heading" variant="row" tone="primary">
             {t(`sync.link.sides.${side}`)}
           </Text>
@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
     gap: spacing.small,
     padding: spacing.gutter,
   },
+  top: { flexGrow: 1 },
   card: {
     flexGrow: 1,
     flexShrink: 1,
