@@ -10,7 +10,7 @@ export const CELL_PADDING_PT = 4;
 
 const TABLE_WIDTH_PT = A4.widthPt - 2 * A4.marginPt;
 /** Less than the page holds, since the heights below are estimates and phones' fonts differ. */
-const ROWS_HEIGHT_PT = 690;
+const ROWS_HEIGHT_PT = 675;
 const DAY_WIDTH_PT = 64;
 const LEAST_MONEY_WIDTH_PT = 56;
 const TEXT_SHARES = { name: 1, note: 1.4, day: 0, money: 0 };

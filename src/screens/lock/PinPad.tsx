@@ -72,6 +72,7 @@ export function PinPad({
           autoComplete="off"
           inputMode="numeric"
           rootStyle={styles.dots}
+          textInputStyle={styles.unseen}
           renderCell={({ index, symbol }) => (
             <View
               key={index}
@@ -126,6 +127,7 @@ const styles = StyleSheet.create({
     borderColor: colors.primary,
     borderRadius: radii.round,
   },
+  unseen: { color: colors.surface },
   filled: { backgroundColor: colors.primary },
   error: { minHeight: sizes.button },
   keys: {

@@ -58,7 +58,7 @@ export function ReceiptCard({
         <Text variant="label" tone="secondary" centered>
           {heading}
         </Text>
-        <Text variant="headline" centered>
+        <Text variant="headline" centered maxFontSizeMultiplier={1}>
           {money(entry.amountMinor)}
         </Text>
         {party && (

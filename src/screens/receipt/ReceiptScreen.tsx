@@ -55,6 +55,7 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
       {receipt && (
         <View
           testID="receipt"
+          tabIndex={0}
           ref={picture}
           collapsable={false}
           style={styles.picture}
