@@ -68,8 +68,9 @@ export type StoreEvent = keyof typeof EVENTS;
 
 export const STORE_EVENTS = Object.keys(EVENTS) as StoreEvent[];
 
-const pathOf = (shopper: string) =>
-  `/v1/projects/${PROJECT_ID}/databases/(default)/documents/fakeStore/of-${encodeURIComponent(shopper)}`;
+const DOCUMENTS = `projects/${PROJECT_ID}/databases/(default)/documents`;
+const documentOf = (shopper: string) =>
+  `${DOCUMENTS}/fakeStore/of-${shopper.replace(/\W/g, '-')}`;
 const receiptOf = (shopper: string, index: number) => `${index}:${shopper}`;
 const latestReceipt = (shopper: string, { subscriptions }: Purchases) =>
   receiptOf(shopper, subscriptions.length - 1);
@@ -89,7 +90,7 @@ export class FakeStore implements ReceiptVerifier {
     const [, index, shopper] = /^(\d+):(.+)$/.exec(receipt) ?? [];
     if (!shopper) return null;
     const entitlement = (await this.read(shopper)).subscriptions[Number(index)];
-    const id = receiptOf(shopper, Number(index));
+    const id = receiptOf(documentOf(shopper), Number(index));
     return entitlement ? { id, entitlement } : null;
   }
 
@@ -121,9 +122,16 @@ export class FakeStore implements ReceiptVerifier {
   }
 
   private async read(shopper: string): Promise<Purchases> {
-    const reply = await askEmulator(this.firestorePort, 'GET', pathOf(shopper));
-    if (reply.status === 404) return { subscriptions: [] };
-    return JSON.parse((await reply.json()).fields.json.stringValue);
+    const reply = await askEmulator(
+      this.firestorePort,
+      'POST',
+      `/v1/${DOCUMENTS}:batchGet`,
+      { documents: [documentOf(shopper)] },
+    );
+    const [{ found }] = await reply.json();
+    return found
+      ? JSON.parse(found.fields.json.stringValue)
+      : { subscriptions: [] };
   }
 
   private async change(
@@ -132,9 +140,14 @@ export class FakeStore implements ReceiptVerifier {
   ): Promise<Purchases> {
     const purchases = await this.read(shopper);
     apply(purchases);
-    await askEmulator(this.firestorePort, 'PATCH', pathOf(shopper), {
-      fields: { json: { stringValue: JSON.stringify(purchases) } },
-    });
+    await askEmulator(
+      this.firestorePort,
+      'PATCH',
+      `/v1/${documentOf(shopper)}`,
+      {
+        fields: { json: { stringValue: JSON.stringify(purchases) } },
+      },
+    );
     return purchases;
   }
 }

@@ -5,6 +5,9 @@ import { atEnd, ROOT, scratchFolder } from './script';
 
 const configFile = join(ROOT, 'vite.config.mts');
 
+// Vite's notice about a config loader that we do not use would bury the app's address.
+process.env.VITE_CONFIG_NATIVE_IGNORE_WARNING = 'true';
+
 function keepUntilEnd(server: PreviewServer | ViteDevServer): string {
   atEnd(() => server.close());
   const address = server.resolvedUrls?.local[0];

@@ -12,21 +12,28 @@ export interface CloudUser {
 /** An account whose password was just given. Nobody is signed in until it goes to `startSession`. */
 export type ProvenUser = User;
 
-export function checkPassword(
+type Prove = (
   load: LoadFirebase,
-  { email, password }: Credentials,
+  credentials: Credentials,
   signal?: AbortSignal,
-): Promise<ProvenUser> {
-  return request(
-    load,
-    async ({ trialAuth }) => {
-      const { signInWithEmailAndPassword } = await import('firebase/auth');
-      return (await signInWithEmailAndPassword(trialAuth, email, password))
-        .user;
-    },
-    { signal },
-  );
+) => Promise<ProvenUser>;
+
+function proveBy(
+  call: 'signInWithEmailAndPassword' | 'createUserWithEmailAndPassword',
+): Prove {
+  return (load, { email, password }, signal) =>
+    request(
+      load,
+      async ({ trialAuth }) => {
+        const sdk = await import('firebase/auth');
+        return (await sdk[call](trialAuth, email, password)).user;
+      },
+      { signal },
+    );
 }
+
+export const checkPassword = proveBy('signInWithEmailAndPassword');
+export const createAccount = proveBy('createUserWithEmailAndPassword');
 
 /** As `checkPassword`, but any other account is refused with the SDK's code for that. */
 export async function checkPasswordOf(
@@ -41,22 +48,6 @@ export async function checkPasswordOf(
     code: 'auth/user-mismatch',
     message: 'Another account.',
   });
-}
-
-export function createAccount(
-  load: LoadFirebase,
-  { email, password }: Credentials,
-  signal?: AbortSignal,
-): Promise<ProvenUser> {
-  return request(
-    load,
-    async ({ trialAuth }) => {
-      const { createUserWithEmailAndPassword } = await import('firebase/auth');
-      return (await createUserWithEmailAndPassword(trialAuth, email, password))
-        .user;
-    },
-    { signal },
-  );
 }
 
 export function sendPasswordReset(

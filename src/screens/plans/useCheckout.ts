@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { PlanId } from '../../domain/entitlement';
 import { useCloud } from '../../hooks/useCloud';
 import { usePlan } from '../../hooks/usePlan';
+import { isSuccess, type PlanOutcome } from '../../store/cloud/outcomes';
 import {
   buyPlan,
-  isSuccess,
-  type PlanOutcome,
   type PurchaseStep,
   restorePurchase,
 } from '../../store/cloud/premium';

@@ -1,5 +1,4 @@
-import { CloudError } from '../../api/cloudError';
-import type { PlanId, PlanRefusal } from '../../domain/entitlement';
+import type { PlanId } from '../../domain/entitlement';
 import type { BillingService } from '../../services/billing';
 import {
   askStatus,
@@ -10,34 +9,13 @@ import {
   redeemPurchase,
   resumePurchase,
 } from './grants';
+import { type PlanOutcome, type PlanProblem, problemOf } from './outcomes';
 import {
   type CloudContext,
   currentUser,
   openPurchaseIn,
   useCloudStore,
 } from './state';
-
-const SUCCESSES = ['bought', 'changed', 'restored', 'alreadyPremium'] as const;
-
-type PlanSuccess = (typeof SUCCESSES)[number];
-
-export type PlanProblem =
-  | PlanRefusal
-  | 'noBilling'
-  | 'storeUnreachable'
-  | 'paymentFailed'
-  | 'otherStore'
-  | 'unreachable'
-  | 'signedOut'
-  | 'failed';
-
-/** `open`: the purchase is stored, and goes on in the background. */
-export type PlanOutcome =
-  PlanSuccess | PlanProblem | 'open' | 'cancelled' | 'nothingToRestore';
-
-export function isSuccess(outcome: PlanOutcome): outcome is PlanSuccess {
-  return SUCCESSES.some(success => success === outcome);
-}
 
 export type PurchaseStep = 'checking' | 'paying' | 'granting';
 
@@ -54,18 +32,6 @@ let lastTurn: Promise<unknown> = Promise.resolve();
 let waitingRefresh: Promise<unknown> | undefined;
 
 const openPurchase = () => openPurchaseIn(useCloudStore.getState());
-
-function problemOf(error: unknown, { crashes }: CloudContext): PlanProblem {
-  if (error instanceof CloudError) {
-    if (error.kind === 'unreachable' || error.kind === 'signedOut')
-      return error.kind;
-    const refusal =
-      error.reason === 'noVerifier' ? error.reason : receiptRefusal(error);
-    if (refusal) return refusal;
-  }
-  crashes.report(error);
-  return 'failed';
-}
 
 /** One job at a time: a slow answer cannot undo a newer one, and a purchase under way is not taken for an abandoned one. */
 function inTurn<Result>(
