@@ -129,7 +129,7 @@ service cloud.firestore {
         'credit': ['reason', 'partyId', 'partyType', 'dueDate'],
         'payment': ['reason', 'partyId', 'partyType'],
         'cash_in': ['reason'],
-        'cash_out': ['reason', 'categoryId'],
+        'cash_out': ['reason'],
         'expense': ['categoryId'],
         'transfer': ['toAccountId']
       }[kind];

@@ -1,7 +1,7 @@
 import { writeBatch } from 'firebase/firestore';
 import { BUILT_IN_CATEGORIES, MAIN_CASH } from '../../../src/domain/builtIns';
 import { CURRENCIES } from '../../../src/domain/currencies';
-import { daysOf } from '../../../src/domain/days';
+import { addDays } from '../../../src/domain/days';
 import { newId } from '../../../src/domain/ids';
 import { maxAmountMinor } from '../../../src/domain/money';
 import {
@@ -194,10 +194,12 @@ test.each([
     'entries',
     variantsOf(
       'entries',
-      daysOf({ from: '2028-01-01', to: '2028-12-31' }).map(date => ({
-        date,
-        note: '😀'.repeat(MAX_NOTE),
-      })),
+      Array.from({ length: 366 }, (_, day) => addDays('2028-01-01', day)).map(
+        date => ({
+          date,
+          note: '😀'.repeat(MAX_NOTE),
+        }),
+      ),
     ),
   ],
 ])('batches pass with %s', async (_, name, records) => {
