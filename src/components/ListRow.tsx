@@ -141,7 +141,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.small,
   },
-  words: { flexGrow: 1, flexBasis: '45%', gap: 3 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', gap: 3 },
   details: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
   figures: { flexShrink: 1, alignItems: 'flex-end', gap: 3 },
 });

@@ -6,7 +6,12 @@ export * from './commands/business';
 export * from './commands/catalog';
 export * from './commands/entries';
 export * from './commands/parties';
-export { type Queued, queueLength, readQueue } from './derived/queues';
+export {
+  type Queued,
+  queuedIds,
+  queueLength,
+  readQueue,
+} from './derived/queues';
 export { StoreError } from './errors';
 export * from './localValues';
 export * from './putRecord';

@@ -2,6 +2,7 @@ import {
   bookValue,
   editRecord,
   getRecord,
+  queuedIds,
   readQueue,
   type Transaction,
 } from '../database';
@@ -101,13 +102,13 @@ export async function photoRevisions(tx: Transaction): Promise<number> {
 
 const fetchedRevisions = bookValue<number>('photos/fetched');
 
-/** Brings over the photos that other phones took, so that they open with no signal too. It lists the whole store. */
+/** Brings over the photos that other phones took, so that they open with no signal too.  */
 export async function fetchPhotos(cloud: PhotoCloud): Promise<void> {
   const { book, signal } = cloud;
   const revisions = await book.read(photoRevisions);
   if (revisions === (await book.read(fetchedRevisions.get))) return;
   let whole = true;
-  for (const id of (await book.recordIds()).attachments) {
+  for (const id of await book.read(tx => queuedIds(tx, 'uploaded'))) {
     if (signal.aborted) return;
     const photo = await book.read(tx => livePhoto(tx, id));
     await locatePhoto(cloud, id, photo?.remoteKey).catch(() => (whole = false));

@@ -1,8 +1,4 @@
-import {
-  type Attachment,
-  MAX_PHOTOS,
-  type PhotoInput,
-} from '../../domain/records';
+import { MAX_PHOTOS, type PhotoInput } from '../../domain/records';
 import { refuse } from '../../domain/refusal';
 import { editRecord } from '../putRecord';
 import { listAttachments } from '../queries/entries';

@@ -20,14 +20,14 @@ const bySyncState =
       collection,
     ];
 
-const byDeletion =
-  (...collections: Collection[]) =>
+const byUpload =
+  (uploaded: boolean) =>
   (collection: Collection, { record }: Stored): QueueRow | false =>
-    collections.includes(collection) &&
-    'deleted' in record &&
-    record.deleted && [
+    'entryId' in record &&
+    !record.deleted &&
+    Boolean(record.remoteKey) === uploaded && [
       0,
-      record.deletedAt ?? record.updatedAt,
+      record.createdAt,
       record.id,
       collection,
     ];
@@ -37,12 +37,17 @@ const QUEUES = {
   /** Parents come before the records that name them. */
   unsent: bySyncState('local'),
   refused: bySyncState('conflict'),
-  bin: byDeletion('accounts', 'categories', 'parties', 'entries'),
-  removedPhotos: byDeletion('attachments'),
-  uploads: (collection: Collection, { record }: Stored): QueueRow | false =>
-    'entryId' in record &&
-    !record.deleted &&
-    !record.remoteKey && [0, record.createdAt, record.id, collection],
+  bin: (collection: Collection, { record }: Stored): QueueRow | false =>
+    collection !== 'attachments' &&
+    'deleted' in record &&
+    record.deleted && [
+      0,
+      record.deletedAt ?? record.updatedAt,
+      record.id,
+      collection,
+    ],
+  uploads: byUpload(false),
+  uploaded: byUpload(true),
 };
 
 export type QueueName = keyof typeof QUEUES;
@@ -78,6 +83,13 @@ export async function queueLength(
   name: QueueName,
 ): Promise<number> {
   return (await queueOf(tx, name).sums())[0] ?? 0;
+}
+
+export async function queuedIds(
+  tx: Transaction,
+  name: QueueName,
+): Promise<string[]> {
+  return (await queueOf(tx, name).range()).map(row => row[2]);
 }
 
 export async function readQueue(
