@@ -19,7 +19,7 @@ const WIDTH_IN_CHARACTERS = { day: 13, money: 16, name: 26, note: 36 };
 
 /** A workbook of one sheet, in base64. */
 export async function writeXlsx(table: ReportTable, job: Job): Promise<string> {
-  const { utils, write } = await import('xlsx');
+  const { utils, write } = (await import('xlsx/dist/xlsx.mini.min.js')).default;
   const { t } = job;
   const { business, opening, closing, breakdown = [] } = table;
   const columns = printedColumns(table);
