@@ -1,49 +1,68 @@
 import type { ComponentType } from 'react';
-import { accountsScreens } from '../screens/accounts/routes';
-import { attachmentsScreens } from '../screens/attachments/routes';
-import { backupScreens } from '../screens/backup/routes';
-import { cashbookScreens } from '../screens/cashbook/routes';
-import { cloudScreens } from '../screens/cloud/routes';
-import { lockScreens } from '../screens/lock/routes';
-import { plansScreens } from '../screens/plans/routes';
-import { receiptScreens } from '../screens/receipt/routes';
-import { reportsScreens } from '../screens/reports/routes';
-import { syncScreens } from '../screens/sync/routes';
+import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
+import { AccountsScreen } from '../screens/accounts/AccountsScreen';
+import { CategoriesScreen } from '../screens/accounts/CategoriesScreen';
+import { CategoryFormScreen } from '../screens/accounts/CategoryFormScreen';
+import { BackupsScreen } from '../screens/backup/BackupsScreen';
+import { DeleteAccountScreen } from '../screens/backup/DeleteAccountScreen';
+import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { BinScreen } from '../screens/bin/BinScreen';
+import { CashSearchScreen } from '../screens/cashbook/CashSearchScreen';
+import { CloseDayScreen } from '../screens/cashbook/CloseDayScreen';
+import { FlowEntriesScreen } from '../screens/cashbook/FlowEntriesScreen';
+import { MonthChartScreen } from '../screens/cashbook/MonthChartScreen';
+import { CloudAccountScreen } from '../screens/cloud/CloudAccountScreen';
+import { SignInScreen } from '../screens/cloud/SignInScreen';
 import { AgeingScreen } from '../screens/dues/AgeingScreen';
 import { FollowUpsScreen } from '../screens/dues/FollowUpsScreen';
 import { OpenBillsScreen } from '../screens/dues/OpenBillsScreen';
 import { EntryDetailScreen } from '../screens/entry/EntryDetailScreen';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
+import { SetPinScreen } from '../screens/lock/SetPinScreen';
 import { PartyFormScreen } from '../screens/party/PartyFormScreen';
 import { PartyLedgerScreen } from '../screens/party/PartyLedgerScreen';
 import { UpiQrScreen } from '../screens/party/UpiQrScreen';
+import { PlansScreen } from '../screens/plans/PlansScreen';
+import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
+import { StatementScreen } from '../screens/reports/ReportsScreen';
 import { BusinessProfileScreen } from '../screens/settings/BusinessProfileScreen';
+import { LinkBookScreen } from '../screens/sync/LinkBookScreen';
+import { SyncScreen } from '../screens/sync/SyncScreen';
 import { Tabs } from './Tabs';
 import type { RootRoutes, ScreenProps } from './types';
 
+/** The root stack's screens. The first key is the initial route. */
 export const screens: {
-  [Name in keyof RootRoutes]?: ComponentType<ScreenProps<Name>>;
+  [Name in keyof RootRoutes]: ComponentType<ScreenProps<Name>>;
 } = {
   Tabs,
-  Bin: BinScreen,
-  Ageing: AgeingScreen,
-  FollowUps: FollowUpsScreen,
-  OpenBills: OpenBillsScreen,
-  EntryDetail: EntryDetailScreen,
-  EntryForm: EntryFormScreen,
   PartyForm: PartyFormScreen,
   PartyLedger: PartyLedgerScreen,
+  OpenBills: OpenBillsScreen,
   UpiQr: UpiQrScreen,
+  FollowUps: FollowUpsScreen,
+  Ageing: AgeingScreen,
+  EntryForm: EntryFormScreen,
+  EntryDetail: EntryDetailScreen,
+  Receipt: ReceiptScreen,
+  Statement: StatementScreen,
+  CashSearch: CashSearchScreen,
+  MonthChart: MonthChartScreen,
+  FlowEntries: FlowEntriesScreen,
+  CloseDay: CloseDayScreen,
   BusinessProfile: BusinessProfileScreen,
-  ...accountsScreens,
-  ...attachmentsScreens,
-  ...backupScreens,
-  ...cashbookScreens,
-  ...cloudScreens,
-  ...lockScreens,
-  ...plansScreens,
-  ...receiptScreens,
-  ...reportsScreens,
-  ...syncScreens,
+  Accounts: AccountsScreen,
+  AccountForm: AccountFormScreen,
+  Categories: CategoriesScreen,
+  CategoryForm: CategoryFormScreen,
+  Bin: BinScreen,
+  SetPin: SetPinScreen,
+  SignIn: SignInScreen,
+  CloudAccount: CloudAccountScreen,
+  DeleteAccount: DeleteAccountScreen,
+  Plans: PlansScreen,
+  Sync: SyncScreen,
+  LinkBook: LinkBookScreen,
+  Backups: BackupsScreen,
+  Restore: RestoreScreen,
 };

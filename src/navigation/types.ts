@@ -1,17 +1,12 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { AccountScope } from '../database';
+import type { Backup } from '../domain/backup';
+import type { Flow } from '../domain/cashflow';
+import type { Month, Period } from '../domain/days';
 import type { EntryDraft, NewEntry } from '../domain/entryDraft';
+import type { PaidFeature } from '../domain/limits';
 import type { PartyType } from '../domain/records';
-import type { AccountsRoutes } from '../screens/accounts/routes';
-import type { AttachmentsRoutes } from '../screens/attachments/routes';
-import type { BackupRoutes } from '../screens/backup/routes';
-import type { CashbookRoutes } from '../screens/cashbook/routes';
-import type { CloudRoutes } from '../screens/cloud/routes';
-import type { LockRoutes } from '../screens/lock/routes';
-import type { PlansRoutes } from '../screens/plans/routes';
-import type { ReceiptRoutes } from '../screens/receipt/routes';
-import type { ReportsRoutes } from '../screens/reports/routes';
-import type { SyncRoutes } from '../screens/sync/routes';
 
 export type TabRoutes = {
   Home: undefined;
@@ -32,18 +27,35 @@ export type RootRoutes = {
   EntryForm: NewEntry | { entryId: string } | { draft: EntryDraft };
   /** `saved` is set right after a save. `pairId` is the entry that was saved together with this one. */
   EntryDetail: { entryId: string; saved?: boolean; pairId?: string };
+  Receipt: { entryId: string };
+  Statement: { partyId: string };
+
+  CashSearch: { scope: AccountScope; period: Period };
+  MonthChart: { scope: AccountScope; month: Month };
+  FlowEntries: { scope: AccountScope; period: Period; flow: Flow };
+  CloseDay: { accountId: string };
+
   BusinessProfile: undefined;
+  Accounts: undefined;
+  AccountForm: { accountId: string } | undefined;
+  Categories: undefined;
+  CategoryForm: { categoryId: string } | undefined;
   Bin: undefined;
-} & AccountsRoutes &
-  AttachmentsRoutes &
-  BackupRoutes &
-  CashbookRoutes &
-  CloudRoutes &
-  LockRoutes &
-  PlansRoutes &
-  ReceiptRoutes &
-  ReportsRoutes &
-  SyncRoutes;
+  /** The caller must verify the current PIN with `useConfirmPin` first. */
+  SetPin: undefined;
+
+  /** Pops itself once the user is signed in. */
+  SignIn: { forPremium?: boolean } | undefined;
+  CloudAccount: undefined;
+  DeleteAccount: undefined;
+  /** With `reason`, pops itself once the user has Premium. */
+  Plans: { reason?: PaidFeature } | undefined;
+  Sync: undefined;
+  /** Prompts for upload, merge or replace, and pops itself once the book is linked. */
+  LinkBook: undefined;
+  Backups: undefined;
+  Restore: Pick<Backup, 'id' | 'takenAtMs'>;
+};
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   RootRoutes,

@@ -1,3 +1,0 @@
-export type AttachmentsRoutes = Record<never, never>;
-
-export const attachmentsScreens = {};
