@@ -40,7 +40,7 @@ test('daily use: a credit sale takes 2 taps and the digits, and 3 to be back on 
   );
 });
 
-test('daily use: Home keeps its place after a save, and Save stays in sight above a keyboard', async ({
+test('daily use: Home keeps its scroll offset after a save', async ({
   device,
   page,
   app,
@@ -49,20 +49,29 @@ test('daily use: Home keeps its place after a save, and Save stays in sight abov
   await loadSampleShop(device);
   await row(app, 'Sort and filter').click();
   await choose(app, 'Name');
+  const newEntryButton = button(app, 'New entry for Green Park Hostel');
   await app.getByRole('searchbox').hover();
   await page.mouse.wheel(0, 330);
-  const add = button(app, 'New entry for Green Park Hostel');
-  await add.evaluate(found =>
-    found.scrollIntoView({
-      block: 'start',
-      container: 'nearest',
-    } as ScrollIntoViewOptions),
-  );
-  const place = await add.boundingBox();
-  await addEntry(app, 'New entry for Green Park Hostel', '5', () =>
-    expect(row(app, 'Save')).toBeInViewport({ ratio: 1 }),
-  );
-  await expect.poll(() => add.boundingBox()).toEqual(place);
+  await expect(newEntryButton).toBeInViewport({ ratio: 1 });
+  await newEntryButton.hover();
+  const expectedBox = await newEntryButton.boundingBox();
+
+  await addEntry(app, 'New entry for Green Park Hostel', '5');
+
+  await expect.poll(() => newEntryButton.boundingBox()).toEqual(expectedBox);
+});
+
+test('daily use: Save stays visible in the height that a keyboard leaves', async ({
+  device,
+  page,
+  app,
+}) => {
+  await loadSampleShop(device);
+  await row(app, 'New entry for').first().click();
+
+  await page.setViewportSize({ width: 360, height: 360 });
+
+  await expect(row(app, 'Save')).toBeInViewport({ ratio: 1 });
 });
 
 test('daily use: bought 500 and paid 200 now, and 1,020 settled for 1,000, are one flow each', async ({
