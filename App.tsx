@@ -7,6 +7,7 @@ import {
   SafeAreaProvider,
   SafeAreaView,
 } from 'react-native-safe-area-context';
+import { paperSettings } from './src/components/paperSettings';
 import { colors } from './src/constants/colors';
 import { sizes } from './src/constants/layout';
 import { paperTheme } from './src/constants/theme';
@@ -46,7 +47,7 @@ export default function App({ services }: Props): ReactNode {
           <StatusBar barStyle="light-content" />
           <SafeAreaView edges={['left', 'right']} style={styles.window}>
             <KeyboardAvoidingView behavior="padding" style={styles.column}>
-              <PaperProvider theme={paperTheme}>
+              <PaperProvider theme={paperTheme} settings={paperSettings}>
                 <BookGate>
                   <BackgroundWork />
                   <LockGate>

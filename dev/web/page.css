@@ -21,6 +21,11 @@ body {
   overflow: hidden;
   background: #fff;
 }
+/* Yoga lets text shrink below its longest word. CSS flexbox does not by default. */
+:where(#phone [dir='auto']) {
+  min-width: 0;
+}
+
 #panel {
   padding: 16px;
 }

@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
   },
   search: {
     flexGrow: 1,
-    flexBasis: '60%',
+    flexBasis: '70%',
     flexDirection: 'row',
     alignItems: 'center',
   },

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   part: { flexShrink: 1 },
-  aside: { alignItems: 'flex-end', gap: 2 },
+  aside: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -64,7 +64,7 @@ export function CashSearchScreen({
       <Strip>
         <SearchField
           autoFocus
-          label={t('cashbook.search.prompt')}
+          label={t('common.search')}
           value={text}
           onChange={setText}
         />

@@ -2,7 +2,7 @@ export const accounts = {
   add: 'Add account',
   edit: 'Edit account',
   name: 'Account name',
-  namePrompt: 'SBI, PhonePe, Home safe',
+  namePrompt: 'SBI, PhonePe, Safe',
   kind: 'Kind',
   kindHint: 'Only cash accounts count as cash in hand.',
   kinds: {

@@ -73,7 +73,7 @@ export const common = {
     customer: 'Customer',
     supplier: 'Supplier',
     choose: 'Choose a customer or supplier',
-    search: 'Search name or phone',
+    search: 'Name or phone',
   },
   parties: { customer: 'Customers', supplier: 'Suppliers' },
   standing: {

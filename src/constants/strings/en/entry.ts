@@ -7,7 +7,7 @@ export const entry = {
   dueDate: 'Due date',
   inDays: '{{days}} days',
   note: 'Note',
-  notePrompt: 'Note: items, bill number',
+  notePrompt: 'Note: items, bill no.',
   reason: 'What for',
   accountId: 'Account',
   fromAccount: 'From account',

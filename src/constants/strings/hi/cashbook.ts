@@ -36,7 +36,6 @@ export const cashbook: typeof english = {
   shareToday: 'आज का हिसाब भेजें',
   search: {
     title: 'रोकड़ में खोजें',
-    prompt: 'नोट, नाम या रकम',
     start: 'कोई एंट्री खोजें',
     startHelp: 'नोट या नाम का कोई हिस्सा, या रकम लिखें।',
     noneHelp: 'कम शब्द लिखें, या दूसरी अवधि या खाता चुनें।',
