@@ -5,23 +5,17 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import {
-  getPartyDetail,
-  listAttachments,
-  requireRecord,
-  type Transaction,
-} from '../../database';
-import { draftOf, type EntryDraft, newDraft } from '../../domain/entryDraft';
-import type { AmountFormat } from '../../domain/typedAmount';
+import { getPartyDetail } from '../../database';
 import { useBook } from '../../hooks/useBook';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
 import { kindName } from '../../i18n/bookWords';
-import type { RootRoutes, ScreenProps } from '../../navigation/types';
+import type { ScreenProps } from '../../navigation/types';
 import { saveDraft } from '../../store/entryDraft';
 import { EntryFields } from './EntryFields';
 import { Keypad } from './Keypad';
+import { readInitialDraft } from './readInitialDraft';
 import { type FormStart, useEntryForm } from './useEntryForm';
 
 type Props = ScreenProps<'EntryForm'>;
@@ -36,20 +30,6 @@ const CHIP_FIELDS = [
   'categoryId',
   'photos',
 ];
-
-async function firstDraft(
-  tx: Transaction,
-  params: RootRoutes['EntryForm'],
-  format: AmountFormat,
-): Promise<EntryDraft> {
-  if ('draft' in params) return params.draft;
-  if ('kind' in params) return newDraft(params);
-  return draftOf(
-    await requireRecord(tx, 'entries', params.entryId),
-    await listAttachments(tx, params.entryId),
-    format,
-  );
-}
 
 function Form({
   start,
@@ -129,7 +109,7 @@ export function EntryFormScreen({
   const { t } = useTranslation();
   const format = useAmountFormat();
   const start = useBookSnapshot(async (tx): Promise<FormStart> => {
-    const draft = await firstDraft(tx, params, format);
+    const draft = await readInitialDraft(tx, params, format);
     return {
       draft,
       party: await getPartyDetail(tx, draft.partyId),
