@@ -6,7 +6,7 @@ import { chunks } from '../domain/chunks';
 import { type Attachment, SCHEMAS } from '../domain/records';
 import type { Services } from '../services';
 import type { CloudDocument } from '../sync/cloud';
-import { inTime, locatePhoto } from '../sync/photoTransfers';
+import { locatePhoto, withMediaTimeout } from '../sync/photoTransfers';
 import type { CloudContext } from './cloud/state';
 
 export type PhotoContext = CloudContext & Pick<Services, 'files' | 'media'>;
@@ -91,7 +91,7 @@ export async function removeNotedPhotos(
     for (const [done, key] of keys.entries()) {
       onFraction?.((page + done / keys.length) / pages);
       try {
-        await inTime(media.remove(key));
+        await withMediaTimeout(media.remove(key));
       } catch {
         // The store may be down, so the rest wait. This one goes last, to hold up no other.
         left = [...keys.slice(done + 1), key];

@@ -2,6 +2,7 @@ import { type Book, deviceValue } from '../database';
 import { newId } from '../domain/ids';
 import type { WrongTries } from '../domain/lock';
 import { hashCode, type SaltedHash } from '../domain/lockCodes';
+import { withTimeout } from '../domain/timeout';
 import type { Secrets } from '../services/privacy';
 
 /**
@@ -19,15 +20,9 @@ const keptLock = deviceValue<KeptLock>('lock');
 
 const KEYCHAIN_TIMEOUT_MS = 15_000;
 
-/** A keychain that never answers must not hold the lock screen for ever. */
-function inTime<Result>(call: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error('The keychain did not answer')),
-      KEYCHAIN_TIMEOUT_MS,
-    );
-    call.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+/** Keeps an unresponsive keychain from blocking the lock screen. */
+function withKeychainTimeout<Result>(call: Promise<Result>): Promise<Result> {
+  return withTimeout(call, KEYCHAIN_TIMEOUT_MS, 'Keychain call');
 }
 
 export class LockKeeper {
@@ -43,7 +38,8 @@ export class LockKeeper {
   /** Undefined when the keychain has lost it. Rejects when the keychain cannot be read. */
   async readPinHash(): Promise<SaltedHash | undefined> {
     const lock = await this.read();
-    const secret = lock && (await inTime(this.secrets.get(lock.secretName)));
+    const secret =
+      lock && (await withKeychainTimeout(this.secrets.get(lock.secretName)));
     return secret ? JSON.parse(secret) : undefined;
   }
 
@@ -57,7 +53,9 @@ export class LockKeeper {
   /** The hash goes under a new name, so the old PIN stands until the one write that switches to the new. */
   async setPin(pin: string, recoveryCode: string): Promise<void> {
     const secretName = `pin-${newId()}`;
-    await inTime(this.secrets.set(secretName, JSON.stringify(hashCode(pin))));
+    await withKeychainTimeout(
+      this.secrets.set(secretName, JSON.stringify(hashCode(pin))),
+    );
     await this.replace({
       secretName,
       recovery: hashCode(recoveryCode),

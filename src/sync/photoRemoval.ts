@@ -2,7 +2,7 @@ import { bookValue } from '../database';
 import type { RemovablePhoto } from '../domain/backup';
 import { DAY_MS } from '../domain/days';
 import { fileNameOf, livePhoto, type PhotoPlaces } from './photoFiles';
-import { inTime } from './photoTransfers';
+import { withMediaTimeout } from './photoTransfers';
 
 const ASK_EVERY_MS = 7 * DAY_MS;
 
@@ -29,7 +29,7 @@ export async function removeExpiredPhotos(
     if (removed.has(id) || (await book.read(tx => livePhoto(tx, id)))) continue;
     await files.removePhoto(fileNameOf(id));
     const [{ status }] = await Promise.allSettled([
-      media && remoteKey && inTime(media.remove(remoteKey)),
+      media && remoteKey && withMediaTimeout(media.remove(remoteKey)),
     ]);
     if (status === 'fulfilled') removed.add(id);
   }

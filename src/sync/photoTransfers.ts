@@ -7,6 +7,7 @@ import {
   type Transaction,
 } from '../database';
 import { bookLink, revisionSums } from '../database/syncValues';
+import { withTimeout } from '../domain/timeout';
 import type { MediaStore } from '../services/media';
 import { fileNameOf, livePhoto, type PhotoPlaces } from './photoFiles';
 
@@ -23,14 +24,10 @@ const TRANSFER_TIMEOUT_MS = 300_000;
 /** So many in one round mean that the store or the signal is down, and the rest can wait. */
 const MAX_FAILED_UPLOADS = 3;
 
-export function inTime<Result>(transfer: Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error('The media store did not answer')),
-      TRANSFER_TIMEOUT_MS,
-    );
-    transfer.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+export function withMediaTimeout<Result>(
+  call: Promise<Result>,
+): Promise<Result> {
+  return withTimeout(call, TRANSFER_TIMEOUT_MS, 'MediaStore call');
 }
 
 async function upload(
@@ -38,7 +35,7 @@ async function upload(
   id: string,
   localUri: string,
 ): Promise<void> {
-  const remoteKey = await inTime(media.put(localUri));
+  const remoteKey = await withMediaTimeout(media.put(localUri));
   const recorded = await book.write(async tx => {
     // Meanwhile another phone may have uploaded it, or the book may have left the account.
     const photo = await getRecord(tx, 'attachments', id);
@@ -46,7 +43,7 @@ async function upload(
       return undefined;
     return editRecord(tx, 'attachments', { ...photo, remoteKey });
   });
-  if (!recorded) await inTime(media.remove(remoteKey));
+  if (!recorded) await withMediaTimeout(media.remove(remoteKey));
 }
 
 /**
@@ -87,7 +84,7 @@ export async function locatePhoto(
   if (!downloads.has(id))
     downloads.set(
       id,
-      inTime(media.get(remoteKey))
+      withMediaTimeout(media.get(remoteKey))
         .then(uri => files.keepPhoto(name, uri))
         .finally(() => downloads.delete(id)),
     );
