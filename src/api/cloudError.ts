@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { TimeoutError } from '../domain/timeout';
 
 export type CloudErrorKind =
   /** No answer came. The request may have been carried out all the same. */
@@ -19,7 +20,7 @@ const KINDS: [CloudErrorKind, RegExp][] = [
   ],
   [
     'signedOut',
-    /^(auth\/(user-token-expired|invalid-user-token)|(functions\/)?unauthenticated)$/,
+    /^(auth\/(user-token-expired|invalid-(user|refresh)-token)|(functions\/)?unauthenticated)$/,
   ],
   [
     'refused',
@@ -54,6 +55,7 @@ export class CloudError extends Error {
 }
 
 function kindOf(error: unknown): CloudErrorKind {
+  if (error instanceof TimeoutError) return 'unreachable';
   const { code = '', message = '' } =
     sdkErrorSchema.safeParse(error).data ?? {};
   // A failed fetch and a crashed function share a code. The message ends with the HTTP status.

@@ -1,3 +1,4 @@
+import { withTimeout } from '../domain/timeout';
 import type { Firebase, LoadFirebase } from '../services/cloudServices';
 import { asCloudError, CloudError } from './cloudError';
 
@@ -6,6 +7,27 @@ export const DEFAULT_TIMEOUT_MS = 30_000;
 export interface RequestOptions {
   timeoutMs?: number;
   signal?: AbortSignal;
+}
+
+const TOKEN_REJECTED_CODES = ['unauthenticated', 'functions/unauthenticated'];
+
+/**
+ * Runs `work`, and once more with a new ID token if the server rejects the cached one.
+ * The SDK judges expiry by the phone's clock, so it keeps an expired token after the clock is set back.
+ */
+async function runWithTokenRefresh<Result>(
+  firebase: Firebase,
+  work: (firebase: Firebase) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work(firebase);
+  } catch (error) {
+    const user = firebase.auth.currentUser;
+    const { code = '' } = asCloudError(error);
+    if (!user || !TOKEN_REJECTED_CODES.includes(code)) throw error;
+    await user.getIdToken(true);
+    return work(firebase);
+  }
 }
 
 /**
@@ -17,18 +39,16 @@ export function request<Result>(
   work: (firebase: Firebase) => Promise<Result>,
   { timeoutMs = DEFAULT_TIMEOUT_MS, signal }: RequestOptions = {},
 ): Promise<Result> {
-  let timer: ReturnType<typeof setTimeout>;
   let cancel: () => void;
-  return new Promise<Result>((resolve, reject) => {
+  const response = new Promise<Result>((resolve, reject) => {
     cancel = () => reject(new CloudError('cancelled'));
     if (signal?.aborted) return cancel();
     signal?.addEventListener('abort', cancel);
-    timer = setTimeout(() => reject(new CloudError('unreachable')), timeoutMs);
     load()
-      .then(work)
-      .then(resolve, error => reject(asCloudError(error)));
-  }).finally(() => {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', cancel);
+      .then(firebase => runWithTokenRefresh(firebase, work))
+      .then(resolve, reject);
   });
+  return withTimeout(response, timeoutMs, 'Cloud request')
+    .catch(error => Promise.reject(asCloudError(error)))
+    .finally(() => signal?.removeEventListener('abort', cancel));
 }

@@ -94,3 +94,39 @@ test('checking a password leaves the session as it was', async () => {
   expect((await checkPassword(user.load, other.login)).uid).toBe(other.uid);
   expect(user.auth.currentUser.uid).toBe(user.uid);
 });
+
+// The SDK judges a token's expiry by the phone's clock, so after that is set back it keeps sending an expired one.
+describe('when the server rejects a token that the SDK considers valid', () => {
+  async function createUserWithExpiredToken() {
+    const user = await newUser();
+    const getIdToken = jest.spyOn(user.auth.currentUser, 'getIdToken');
+    const realFetch = fetch;
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (url, init) =>
+        getIdToken.mock.calls.some(([forceRefresh]) => forceRefresh)
+          ? realFetch(url, init)
+          : Response.json(
+              {
+                error: { status: 'UNAUTHENTICATED', message: 'Token expired.' },
+              },
+              { status: 401 },
+            ),
+      );
+    return user;
+  }
+  afterEach(() => jest.restoreAllMocks());
+
+  test('a function call succeeds with a refreshed token', async () => {
+    const { load } = await createUserWithExpiredToken();
+    expect(await serverTime(load)).toEqual({ nowMs: expect.any(Number) });
+  });
+
+  test('a Firestore read succeeds with a refreshed token', async () => {
+    const { load, uid } = await createUserWithExpiredToken();
+    const snapshot = await request(load, ({ firestore }) =>
+      getDoc(doc(firestore, `businesses/${uid}`)),
+    );
+    expect(snapshot.exists()).toBe(false);
+  });
+});
