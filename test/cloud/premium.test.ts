@@ -20,6 +20,7 @@ import {
 } from '../../src/store/cloud/state';
 import { FaultyStorage } from '../unit/support/books';
 import { fakeStore, newClient } from './support/emulators';
+import { hangUntilTimeout } from './support/timeouts';
 
 const openPurchase = () => openPurchaseIn(useCloudStore.getState());
 
@@ -178,6 +179,24 @@ test('a declined change of plan keeps the old one, and says so', async () => {
     lateFailure: 'paymentFailed',
   });
   expect(openPurchase()).toBeUndefined();
+});
+
+describe('when billing.getStatus never settles', () => {
+  test('a purchase fails as storeUnreachable', async () => {
+    const phone = await newPhone();
+    phone.billing.getStatus = hangUntilTimeout;
+    expect(await phone.buy('yearly')).toBe('storeUnreachable');
+  });
+
+  test('an open purchase does not block the plan refresh', async () => {
+    const phone = await subscribedPhone();
+    phone.store.behaviour = 'pending';
+    await phone.buy('yearly', { changing: true });
+    await fakeStore.cause(phone.store.shopper, 'Approve the payment');
+    phone.billing.getStatus = hangUntilTimeout;
+    await refreshPlan(phone);
+    expect(currentTier()).toBe('yearly');
+  });
 });
 
 test('a grant that arrives after signing out is not copied', async () => {

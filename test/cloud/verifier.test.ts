@@ -7,6 +7,7 @@ import {
 import { removeEntitlement } from '../../functions/src/plans/receipts';
 import { newId } from '../../src/domain/ids';
 import { adminDb, fakeStore } from './support/emulators';
+import { hangUntilTimeout } from './support/timeouts';
 
 // The server's logic runs in this process here, so that each test can hand it another verifier.
 
@@ -65,6 +66,11 @@ test('while the store is down, a subscriber stays one and a new receipt can be t
   await expect(redeem(storeDown, newId(), receipt)).rejects.toMatchObject({
     code: 'unavailable',
   });
+});
+
+test('a subscriber stays one when the verifier never settles', async () => {
+  const { uid } = await subscriber();
+  expect(await checkTier({ verify: hangUntilTimeout }, uid)).toBe('monthly');
 });
 
 test('a receipt that the store no longer knows grants nothing', async () => {

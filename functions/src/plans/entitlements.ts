@@ -3,6 +3,7 @@ import { warn } from 'firebase-functions/logger';
 import { isDeepStrictEqual } from 'node:util';
 import { type Entitlement, tierAt } from '../../../src/domain/entitlement';
 import type { Tier } from '../../../src/domain/limits';
+import { withTimeout } from '../../../src/domain/timeout';
 import {
   entitlementFrom,
   freeIfHolderIsGone,
@@ -14,11 +15,19 @@ import {
 import { planRefusal } from './refusal';
 import type { ReceiptVerifier } from './verifier';
 
+/** Shorter than the phone's 30 s request timeout, so that the phone still gets the stored entitlement. */
+const VERIFY_TIMEOUT_MS = 10_000;
+
 /** Undefined when the store cannot be asked. */
 async function askStore(verifier: ReceiptVerifier, receipt: string) {
   const askedAtMs = Date.now();
   try {
-    return { askedAtMs, subscription: await verifier.verify(receipt) };
+    const subscription = await withTimeout(
+      verifier.verify(receipt),
+      VERIFY_TIMEOUT_MS,
+      'ReceiptVerifier.verify',
+    );
+    return { askedAtMs, subscription };
   } catch (error) {
     warn('The store could not be asked about a receipt.', error);
     return undefined;

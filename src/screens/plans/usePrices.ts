@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useCloud } from '../../hooks/useCloud';
 import type { Plan } from '../../services/billing';
+import { getBillingPlans } from '../../store/cloud/billing';
 
 interface Prices {
   status: 'unavailable' | 'loading' | 'failed' | 'ready';
@@ -13,7 +14,7 @@ export function usePrices(): Prices {
   const [plans, setPlans] = useState<Plan[]>();
   const reload = useCallback(() => {
     setPlans(undefined);
-    billing?.getPlans().then(setPlans, () => setPlans([]));
+    if (billing) getBillingPlans(billing).then(setPlans);
   }, [billing]);
   useEffect(reload, [reload]);
 

@@ -3,6 +3,7 @@ import { planStatus, redeemReceipt } from '../../api/plans';
 import { type PlanStatus, tierAt } from '../../domain/entitlement';
 import type { Tier } from '../../domain/limits';
 import { clockFromServer } from '../../domain/planClock';
+import { getBillingStatus } from './billing';
 import {
   changeAccount,
   type CloudContext,
@@ -83,7 +84,7 @@ export async function resumePurchase(
   const payment =
     purchase.step === 'paid'
       ? { status: purchase.step, receipt: purchase.receipt }
-      : await buyer.billing?.getStatus().catch(() => undefined);
+      : buyer.billing && (await getBillingStatus(buyer.billing));
   if (!payment) return;
   if (payment.status === 'pending') {
     if (step !== 'pending')

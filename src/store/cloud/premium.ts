@@ -1,5 +1,6 @@
 import type { PlanId } from '../../domain/entitlement';
 import type { BillingService } from '../../services/billing';
+import { getBillingStatus } from './billing';
 import {
   askStatus,
   type Buyer,
@@ -65,7 +66,7 @@ async function reasonNotToPay(
   const earlier = openPurchase();
   if (earlier?.step === 'paid') await redeemPurchase(buyer, earlier);
 
-  const running = await billing.getStatus().catch(() => undefined);
+  const running = await getBillingStatus(billing);
   if (!running) return 'storeUnreachable';
   if (running.status === 'pending') {
     await keepPurchase(buyer, {
