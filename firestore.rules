@@ -42,11 +42,18 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
+    // A deleted account's ID tokens stay valid for up to an hour. Only creates check this, since the
+    // deletion removes updated documents anyway. A batch may make 20 document accesses, and a push has 20 writes.
+    function isAccountClosed(uid) {
+      return exists(/databases/$(database)/documents/closedAccounts/$(uid));
+    }
+
     // The writer has seen the stored version, and its clock cannot lock out later edits.
     function isNextEdit(uid, id) {
       let edit = request.resource.data;
       let stored = resource == null ? {'rev': 0, 'updatedAt': 0} : resource.data;
       return isOwner(uid)
+        && (resource != null || !isAccountClosed(uid))
         && edit.id == id && isId(id) && isId(edit.editId)
         && edit.serverTime == request.time
         && edit.rev is int && edit.rev == stored.rev + 1

@@ -1,9 +1,10 @@
 import type { CloudUser } from '../api/auth';
+import { deleteAccount } from '../api/backup';
 import { asCloudError, CloudError } from '../api/cloudError';
 import { firestoreCloud } from '../api/syncCloud';
 import type { Book } from '../database';
 import type { Services } from '../services';
-import { type Question, unlink } from '../sync/link';
+import { LinkRefusedError, type Question, unlink } from '../sync/link';
 import { type Schedule, scheduleSyncs } from '../sync/schedule';
 import { type Outcome, syncBook } from '../sync/syncBook';
 import type { CloudContext } from './cloud/state';
@@ -72,14 +73,34 @@ function showOutcome(own: Session, outcome: Outcome): void {
   if (sent + received > 0) for (const listener of listeners) listener();
 }
 
+/** Completes an interrupted deletion of the account if that blocks the sync, since the phone that began it may be gone. */
+async function syncAccount({
+  book,
+  firebase,
+  user,
+  signal,
+}: Session): Promise<Outcome> {
+  const cloud = firestoreCloud(firebase, user, signal);
+  try {
+    return await syncBook(book, cloud, showProgress);
+  } catch (error) {
+    if (!(error instanceof LinkRefusedError)) throw error;
+    const { deleted } = await deleteAccount(
+      firebase,
+      { onlyIfBegun: true },
+      { uid: user.uid, signal },
+    );
+    throw deleted ? new CloudError('signedOut') : error;
+  }
+}
+
 async function syncOnce(): Promise<Outcome> {
   nextSync = undefined;
   const own = syncSession();
-  const { book, firebase, user, signal } = own;
+  const { signal } = own;
   useSyncStatus.setState({ busy: true });
   try {
-    const cloud = firestoreCloud(firebase, user, signal);
-    const outcome = await syncBook(book, cloud, showProgress);
+    const outcome = await syncAccount(own);
     if (!signal.aborted) showOutcome(own, outcome);
     return outcome;
   } catch (error) {

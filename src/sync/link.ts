@@ -42,6 +42,14 @@ export type Question =
   | 'download'
   | 'noBook';
 
+/** The account has no Business record and the rules refuse to create one, as they do once its deletion has begun. */
+export class LinkRefusedError extends Error {
+  constructor() {
+    super('The rules refused to create the Business record');
+    this.name = 'LinkRefusedError';
+  }
+}
+
 /** Whether the book holds more than onboarding put there. */
 async function hasData(tx: Transaction): Promise<boolean> {
   const { accounts, categories } = await getCatalog(tx);
@@ -86,7 +94,8 @@ export async function link(
   // The first Business record to arrive claims an empty account, so two phones cannot both take it for theirs.
   if (!found) await cloud.push(await prepare(run, [BUSINESS]));
   const claimed = found ?? (await cloud.get(BUSINESS));
-  const theirs = claimed && revisionOf('business', claimed);
+  if (!claimed) throw new LinkRefusedError();
+  const theirs = revisionOf('business', claimed);
   if (!theirs) throw new Error('The cloud has no readable Business record');
 
   return book.write(async tx => {

@@ -1,8 +1,10 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { bestOf, type Entitlement } from '../../../src/domain/entitlement';
+import { closedAccountAt } from '../backup/paths';
 import { planRefusal } from './refusal';
 
 /** What the store said of a receipt. A null entitlement means that it no longer knows it. */
@@ -54,6 +56,8 @@ export function recordVerdicts(
 ): Promise<Entitlement | null> {
   return getFirestore().runTransaction(async transaction => {
     if (claimedKey) {
+      if ((await transaction.get(closedAccountAt(uid))).exists)
+        throw new HttpsError('unauthenticated', `Account ${uid} is closed.`);
       const claimed = await transaction.get(receipts().doc(claimedKey));
       if (claimed.exists && claimed.get('uid') !== uid)
         throw planRefusal('receiptTaken');

@@ -1,3 +1,5 @@
+import { Timestamp } from 'firebase-admin/firestore';
+import { fieldOverrides } from '../../../firestore.indexes.json';
 import {
   backupsAt,
   bookAt,
@@ -52,6 +54,25 @@ test('it removes the book, the backups, the plan and the sign-in, frees the rece
   expect(await redeemReceipt(load, { receipt: user.receipt })).toMatchObject({
     entitlement: user.entitlement,
   });
+});
+
+test('the closed-account marker has a timestamp in the field that its TTL policy names', async () => {
+  const user = await newUser();
+  await remove(user);
+  const policy = fieldOverrides.find(
+    ({ collectionGroup, ttl }) => collectionGroup === 'closedAccounts' && ttl,
+  );
+  const marker = await closedAccountAt(user.uid).get();
+  expect(marker.get(policy.fieldPath)).toBeInstanceOf(Timestamp);
+});
+
+test("a deleted account's unexpired token cannot redeem a receipt", async () => {
+  const user = await newShop();
+  await remove(user);
+  await expect(
+    redeemReceipt(user.load, { receipt: user.receipt }),
+  ).rejects.toMatchObject({ kind: 'signedOut' });
+  expect(await whatIsLeft(user)).toEqual([]);
 });
 
 test('a free user can delete the account', async () => {

@@ -1,3 +1,5 @@
+import { closedAccountAt } from '../../../functions/src/backup/paths';
+import { checkPassword } from '../../../src/api/auth';
 import { editRecord } from '../../../src/database';
 import { bookLink } from '../../../src/database/syncValues';
 import {
@@ -140,4 +142,14 @@ test("a phone with a book of its own keeps it, and still removes the account's p
   expect(await remove(phone)).toEqual({ result: 'deleted' });
   expect(await stateOf(phone)).toEqual(GONE);
   expect(await phone.owedMinor()).toBe(9);
+});
+
+test('a phone that cannot upload to a half-deleted account completes the deletion', async () => {
+  const phone = await newPhone(newUser);
+  const { uid, load, login } = phone.owner;
+  await closedAccountAt(uid).set({});
+  await expect(syncNow()).rejects.toMatchObject({ kind: 'signedOut' });
+  await expect(checkPassword(load, login)).rejects.toMatchObject({
+    kind: 'refused',
+  });
 });

@@ -58,6 +58,7 @@ describe.each([
   ['receipts/UID', [], { receipt: 'paid', entitlement: ENTITLEMENT }],
   ['backups/UID', [], party],
   ['backups/UID/chunks/record-1', [], party],
+  ['closedAccounts/UID', [], { expiresAt: 0 }],
   ['users/UID', [], { role: 'admin' }],
 ])('%s', (template, ownerMay, data) => {
   const pathFor = ({ uid }) => template.replaceAll('UID', uid);
