@@ -24,6 +24,9 @@ import {
 } from './reading';
 import { backupRefusal } from './refusal';
 
+/** Deleted documents count toward a transaction's limit of 10 MiB, and a chunk is under 1 MiB. */
+const MAX_CHUNK_DELETES = 10;
+
 export function snapshotOf(
   { copy, readAtMs }: CloudBook,
   kind: BackupKind,
@@ -71,11 +74,14 @@ export async function takeBackup(
   });
 }
 
-/** Drops the backups that are no longer kept and, in the same transaction, every chunk that nothing names. */
-export function thinOut(uid: string): Promise<void> {
+/**
+ * Deletes the backups that are no longer kept, and up to MAX_CHUNK_DELETES chunks that no kept
+ * backup references. Returns whether unreferenced chunks remain.
+ */
+function deleteExpiredBatch(uid: string): Promise<boolean> {
   return getFirestore().runTransaction(async tx => {
     const restore = await readRestore(tx, uid);
-    if (restore && !isFinished(restore)) return;
+    if (restore && !isFinished(restore)) return false;
     const snapshots = await readSnapshots(tx, uid);
     const stored = await tx.get(chunksAt(uid).select());
 
@@ -85,8 +91,17 @@ export function thinOut(uid: string): Promise<void> {
     );
     for (const { id } of snapshots)
       if (!kept.has(id)) tx.delete(snapshotsAt(uid).doc(id));
-    for (const { id, ref } of stored.docs) if (!needed.has(id)) tx.delete(ref);
+    const unreferenced = stored.docs.filter(({ id }) => !needed.has(id));
+    for (const { ref } of unreferenced.slice(0, MAX_CHUNK_DELETES))
+      tx.delete(ref);
+    return unreferenced.length > MAX_CHUNK_DELETES;
   });
+}
+
+/** Deletes the backups that are no longer kept, and every chunk that no kept backup references. */
+export async function thinOut(uid: string): Promise<void> {
+  let hasMore = true;
+  while (hasMore) hasMore = await deleteExpiredBatch(uid);
 }
 
 export function listBackups(uid: string): Promise<BackupList> {

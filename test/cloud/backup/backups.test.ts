@@ -1,8 +1,10 @@
+import { Transaction } from 'firebase-admin/firestore';
 import {
   chunksAt,
   recordAt,
   snapshotsAt,
 } from '../../../functions/src/backup/paths';
+import { thinOut } from '../../../functions/src/backup/snapshots';
 import { takeBackup } from '../../../src/api/backup';
 import { BACKUPS_KEPT } from '../../../src/domain/backupRetention';
 import { fakeStore, newUser } from '../support/emulators';
@@ -121,6 +123,23 @@ test('thinning drops old backups with their own chunks, and each kept one still 
     await restore(user, backup, 'replace');
     expect(await owedMinor(user, backup)).toBe(backup.summary.toReceiveMinor);
   }
+});
+
+// Production counts deleted documents toward a transaction's 10 MiB. The emulator does not.
+test('thinning deletes at most 10 chunks in one transaction, and all in the end', async () => {
+  const user = await newUser();
+  for (let index = 0; index < 25; index += 1)
+    await chunksAt(user.uid).doc(`unreferenced-${index}`).set({});
+  const deleteSpy = jest.spyOn(Transaction.prototype, 'delete');
+
+  await thinOut(user.uid);
+
+  const deleteCounts = new Map();
+  for (const transaction of deleteSpy.mock.contexts)
+    deleteCounts.set(transaction, (deleteCounts.get(transaction) ?? 0) + 1);
+  deleteSpy.mockRestore();
+  expect([...deleteCounts.values()]).toEqual([10, 10, 5]);
+  expect(await storedChunkIds(user)).toEqual([]);
 });
 
 test('backups that race with each other and with edits each keep their chunks', async () => {
