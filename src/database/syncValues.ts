@@ -11,8 +11,16 @@ export interface Link {
   email: string;
 }
 
-/** What the user chose to do with a look-alike when merging two books. */
+/** Replaces the phone's account or category `sourceId` with the cloud's `targetId`, which has the same name. */
+export interface CatalogJoin {
+  collection: 'accounts' | 'categories';
+  sourceId: string;
+  targetId: string;
+}
+
+/** What to do with a duplicate when merging two books. */
 export type MergeStep =
+  | CatalogJoin
   | { bin: 'parties' | 'entries'; id: string }
   | { joinPartyId: string; intoPartyId: string };
 

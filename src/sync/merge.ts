@@ -1,17 +1,23 @@
 import {
   accountOpenings,
   type Book,
+  getCatalog,
   getManyStored,
   listParties,
   type Transaction,
 } from '../database';
-import { type MergeStep, partyPostings } from '../database/syncValues';
+import {
+  type CatalogJoin,
+  type MergeStep,
+  partyPostings,
+} from '../database/syncValues';
 import {
   lookAlikes,
   type PartySummary,
   sortParties,
 } from '../domain/partyList';
 import type { Posting } from '../domain/postings';
+import type { Account, Category, Collection } from '../domain/records';
 import { searchKey } from '../domain/text';
 
 export interface Pair<Item> {
@@ -28,6 +34,8 @@ export interface PartyPair extends Pair<PartySummary> {
 export interface Doubles {
   parties: PartyPair[];
   openings: Pair<Posting>[];
+  /** These need no choice: a book does not allow two accounts or categories of one name. */
+  catalogJoins: CatalogJoin[];
 }
 
 /** `joined` puts two parties' entries in one ledger. What is not kept goes to the bin. */
@@ -43,7 +51,7 @@ export const USUAL_CHOICE = { parties: 'both', entries: 'cloud' } as const;
 async function onlyIn<Item extends { id: string }>(
   book: Book,
   other: Book,
-  collection: 'parties' | 'entries',
+  collection: Collection,
   list: (tx: Transaction) => Promise<Item[]>,
 ): Promise<Item[]> {
   const items = await book.read(list);
@@ -85,6 +93,48 @@ function lookAlikeFinder(
   };
 }
 
+/** Equal for categories with the same name, and for accounts with the same name and kind. */
+function getMatchKey(record: Account | Category): string {
+  const nameKey = searchKey(record.name) || record.name;
+  return 'kind' in record ? `${record.kind}/${nameKey}` : nameKey;
+}
+
+async function findCatalogJoins(
+  books: Pair<Book>,
+  collection: CatalogJoin['collection'],
+): Promise<CatalogJoin[]> {
+  const listRecords = async (
+    tx: Transaction,
+  ): Promise<(Account | Category)[]> => (await getCatalog(tx))[collection];
+  const sources = await onlyIn(
+    books.phone,
+    books.cloud,
+    collection,
+    listRecords,
+  );
+  const targets = await onlyIn(
+    books.cloud,
+    books.phone,
+    collection,
+    listRecords,
+  );
+  const targetIds = new Map(
+    targets
+      .filter(target => !target.deleted)
+      .map(target => [getMatchKey(target), target.id]),
+  );
+  const joins: CatalogJoin[] = [];
+  for (const source of sources) {
+    const matchKey = getMatchKey(source);
+    const targetId = targetIds.get(matchKey);
+    if (!targetId) continue;
+    joins.push({ collection, sourceId: source.id, targetId });
+    // Two sources for one target could turn a transfer between them into one within an account.
+    targetIds.delete(matchKey);
+  }
+  return joins;
+}
+
 export async function findDoubles(books: Pair<Book>): Promise<Doubles> {
   const lookAlikeOf = lookAlikeFinder(await books.cloud.read(listParties));
   const ours = await onlyIn(books.phone, books.cloud, 'parties', listParties);
@@ -98,16 +148,25 @@ export async function findDoubles(books: Pair<Book>): Promise<Doubles> {
     parties.push({ phone, cloud, openings });
   }
 
+  const accountJoins = await findCatalogJoins(books, 'accounts');
+  const categoryJoins = await findCatalogJoins(books, 'categories');
   const theirOpenings = await books.cloud.read(accountOpenings);
   const openings = (
     await onlyIn(books.phone, books.cloud, 'entries', accountOpenings)
   ).flatMap(phone => {
+    const join = accountJoins.find(
+      ({ sourceId }) => sourceId === phone.accountId,
+    );
     const cloud = theirOpenings.find(
-      ({ accountId }) => accountId === phone.accountId,
+      ({ accountId }) => accountId === (join?.targetId ?? phone.accountId),
     );
     return cloud ? { phone, cloud } : [];
   });
-  return { parties, openings };
+  return {
+    parties,
+    openings,
+    catalogJoins: [...accountJoins, ...categoryJoins],
+  };
 }
 
 export function stepsFor(doubles: Doubles, choices: Choices): MergeStep[] {
@@ -136,5 +195,6 @@ export function stepsFor(doubles: Doubles, choices: Choices): MergeStep[] {
   return [
     ...doubles.parties.flatMap(pair => stepsOf('parties', pair)),
     ...doubles.openings.flatMap(pair => stepsOf('entries', pair)),
+    ...doubles.catalogJoins,
   ];
 }

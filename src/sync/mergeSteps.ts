@@ -1,14 +1,20 @@
 import {
+  type Binnable,
   type Book,
   editRecord,
+  getListed,
   getRecord,
   type Transaction,
 } from '../database';
-import { mergeSteps, partyPostings } from '../database/syncValues';
+import {
+  type CatalogJoin,
+  mergeSteps,
+  partyPostings,
+} from '../database/syncValues';
 
 async function bin(
   tx: Transaction,
-  collection: 'parties' | 'entries',
+  collection: Binnable,
   id: string,
 ): Promise<void> {
   const record = await getRecord(tx, collection, id);
@@ -48,6 +54,64 @@ async function joinSome(
   return false;
 }
 
+/** Points every entry that references a join's `sourceId` at its `targetId`. Deleted entries too, since they can be restored. */
+async function reassignEntries(
+  book: Book,
+  joins: readonly CatalogJoin[],
+): Promise<void> {
+  const getTargetId = (
+    collection: CatalogJoin['collection'],
+    id: string,
+  ): string =>
+    joins.find(join => join.collection === collection && join.sourceId === id)
+      ?.targetId ?? id;
+
+  await book.writeInBatches(
+    (await book.recordIds()).entries,
+    async (tx, ids) => {
+      const entries = await getListed(
+        tx,
+        ids.map(id => ({ collection: 'entries', id })),
+      );
+      for (const { record } of entries) {
+        const accountId = getTargetId('accounts', record.accountId);
+        const toAccountId =
+          record.toAccountId && getTargetId('accounts', record.toAccountId);
+        const categoryId =
+          record.categoryId && getTargetId('categories', record.categoryId);
+        const isUnchanged =
+          accountId === record.accountId &&
+          toAccountId === record.toAccountId &&
+          categoryId === record.categoryId;
+        // A transfer between a source and its target, saved since the pull, needs both accounts.
+        if (isUnchanged || accountId === toAccountId) continue;
+        await editRecord(tx, 'entries', {
+          ...record,
+          accountId,
+          toAccountId,
+          categoryId,
+        });
+      }
+    },
+  );
+}
+
+async function applyCatalogJoins(
+  book: Book,
+  joins: readonly CatalogJoin[],
+): Promise<void> {
+  if (joins.length === 0) return;
+  await reassignEntries(book, joins);
+  for (const { collection, sourceId, targetId } of joins)
+    await book.write(async tx => {
+      const source = await getRecord(tx, collection, sourceId);
+      const target = await getRecord(tx, collection, targetId);
+      if (target?.archived && !source?.archived)
+        await editRecord(tx, collection, { ...target, archived: false });
+      await bin(tx, collection, sourceId);
+    });
+}
+
 /** Does what the user chose, once both books are on the phone. Each step is harmless to repeat. */
 export async function takeMergeSteps(book: Book): Promise<void> {
   const steps = await book.read(mergeSteps.get);
@@ -56,9 +120,13 @@ export async function takeMergeSteps(book: Book): Promise<void> {
   for (const step of steps)
     if ('bin' in step) await book.write(tx => bin(tx, step.bin, step.id));
   for (const step of steps) {
-    if ('bin' in step) continue;
+    if (!('joinPartyId' in step)) continue;
     const { joinPartyId, intoPartyId } = step;
     while (await book.write(tx => joinSome(tx, joinPartyId, intoPartyId)));
   }
+  await applyCatalogJoins(
+    book,
+    steps.filter(step => 'sourceId' in step),
+  );
   await book.write(tx => mergeSteps.set(tx, undefined));
 }

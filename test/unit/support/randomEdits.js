@@ -70,10 +70,18 @@ export function randomEdit({ pick, between, chance }, ids, fresh) {
     tx =>
       saveAccount(
         tx,
-        { id: pick(['cash', fresh]), name: fresh, kind: 'cash' },
+        {
+          id: pick(['cash', fresh]),
+          name: pick(['Drawer', fresh]),
+          kind: 'cash',
+        },
         'yearly',
       ),
-    tx => saveCategory(tx, { id: pick(['rent', fresh]), name: fresh }),
+    tx =>
+      saveCategory(tx, {
+        id: pick(['rent', fresh]),
+        name: pick(['Packing', fresh]),
+      }),
     async tx =>
       saveBusiness(tx, {
         ...(await getBusiness(tx)),

@@ -1,6 +1,15 @@
-import { binPage, listParties } from '../../../src/database';
+import {
+  binPage,
+  getCatalog,
+  listParties,
+  moveToBin,
+  saveAccount,
+  saveCategory,
+} from '../../../src/database';
 import { CloudCopy } from '../../../src/sync/cloudCopy';
-import { unlink } from '../../../src/sync/link';
+import { BUSINESS, unlink } from '../../../src/sync/link';
+import { pull } from '../../../src/sync/pull';
+import { startRun } from '../../../src/sync/run';
 import { refusedFor, saveAll } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, Phone, syncAll, twoPhones } from '../support/phones';
@@ -25,6 +34,42 @@ async function twoBooks(business) {
   await phone.save('sale', 5, { partyId: 'ram2' });
   server.pass(HOUR_MS);
   return { server, old, phone };
+}
+
+/** Each book has its own cash account "Drawer" with an opening balance, and its own category "Packing" with an expense of 10. */
+async function createBooksWithDuplicateNames(phoneAccountKind = 'cash') {
+  const server = new MemoryServer();
+  async function createBook(prefix, kind, openingMinor) {
+    const phone = await Phone.withBook(server);
+    const accountId = `${prefix}Drawer`;
+    const categoryId = `${prefix}Packing`;
+    await phone.write(
+      saveAccount,
+      { id: accountId, name: 'Drawer', kind },
+      'free',
+    );
+    await phone.write(saveCategory, { id: categoryId, name: 'Packing' });
+    await phone.save(`${prefix}Opening`, openingMinor, {
+      accountId,
+      ...opening,
+    });
+    await phone.save(`${prefix}Expense`, 10, {
+      kind: 'expense',
+      accountId,
+      categoryId,
+    });
+    return phone;
+  }
+  const old = await createBook('cloud', 'cash', 1000);
+  await old.sync();
+  const phone = await createBook('phone', phoneAccountKind, 3000);
+  server.pass(HOUR_MS);
+  return { old, phone };
+}
+
+async function getCatalogIds(phone, collection, name) {
+  const records = (await phone.read(getCatalog))[collection];
+  return records.filter(record => record.name === name).map(({ id }) => id);
 }
 
 /** Runs `scene` with the app killed at its first write, then at its second, and so on until it gets through. */
@@ -84,6 +129,87 @@ test.each([
     parties: 3,
     toReceiveMinor,
     cashInHandMinor,
+  });
+});
+
+describe('a merge of books with an account and a category of the same name', () => {
+  test.each([
+    [{}, 980],
+    [{ phoneOpening: 'phone' }, 2980],
+    [{ phoneOpening: 'both' }, 3980],
+  ])(
+    "applies the choice %j to the account's opening balances",
+    async (choices, expectedMinor) => {
+      const { old, phone } = await createBooksWithDuplicateNames();
+      await phone.merge(() => choices);
+      await syncAll(phone, old);
+      expect((await old.overview()).cashInHandMinor).toBe(expectedMinor);
+    },
+  );
+
+  test("leaves only the cloud's account and category", async () => {
+    const { old, phone } = await createBooksWithDuplicateNames();
+    await phone.merge();
+    await syncAll(phone, old);
+    expect(await getCatalogIds(old, 'accounts', 'Drawer')).toEqual([
+      'cloudDrawer',
+    ]);
+    expect(await getCatalogIds(old, 'categories', 'Packing')).toEqual([
+      'cloudPacking',
+    ]);
+  });
+
+  test('reassigns transfers and deleted entries too', async () => {
+    const { old, phone } = await createBooksWithDuplicateNames();
+    await phone.save('transfer', 5, {
+      kind: 'transfer',
+      toAccountId: 'phoneDrawer',
+    });
+    await phone.write(moveToBin, 'entries', 'phoneExpense');
+    await phone.merge();
+    expect(await syncAll(phone, old)).toMatchObject({
+      'entries/transfer': { toAccountId: 'cloudDrawer' },
+      'entries/phoneExpense': {
+        accountId: 'cloudDrawer',
+        categoryId: 'cloudPacking',
+        deleted: true,
+      },
+    });
+  });
+
+  test("unarchives the cloud's account if the phone's is active", async () => {
+    const { old, phone } = await createBooksWithDuplicateNames();
+    const account = await old.record('accounts', 'cloudDrawer');
+    await old.write(saveAccount, { ...account, archived: true }, 'free');
+    await old.sync();
+    await phone.merge();
+    const contents = await syncAll(phone, old);
+    expect(contents['accounts/cloudDrawer'].archived).toBe(false);
+  });
+
+  test('keeps accounts of different kinds apart', async () => {
+    const { old, phone } = await createBooksWithDuplicateNames('bank');
+    await phone.merge();
+    await syncAll(phone, old);
+    expect(await getCatalogIds(old, 'accounts', 'Drawer')).toHaveLength(2);
+  });
+
+  test('keeps a transfer saved between the two accounts before they are joined', async () => {
+    const { old, phone } = await createBooksWithDuplicateNames();
+    await phone.merge();
+    await pull(
+      await startRun(phone.book, phone.cloud),
+      await phone.cloud.get(BUSINESS),
+    );
+    const transfer = {
+      kind: 'transfer',
+      accountId: 'phoneDrawer',
+      toAccountId: 'cloudDrawer',
+    };
+    await phone.save('transfer', 5, transfer);
+    expect((await syncAll(phone, old))['entries/transfer']).toMatchObject(
+      transfer,
+    );
   });
 });
 
@@ -175,6 +301,18 @@ describe('killed at any step', () => {
       expect(parties.filter(({ id }) => id.startsWith('ram'))).toMatchObject([
         { name: 'Ramesh', phone: '90000 00001', balanceMinor: 205 },
       ]);
+    }));
+
+  test('a merge joins accounts of the same name', () =>
+    killedAtEachWrite(async kill => {
+      const { old, phone } = await createBooksWithDuplicateNames();
+      await kill(phone, () => phone.merge().then(phone.sync));
+      if ((await phone.sync()).question) await phone.merge();
+      await syncAll(phone, old);
+      expect(await getCatalogIds(old, 'accounts', 'Drawer')).toEqual([
+        'cloudDrawer',
+      ]);
+      expect((await old.overview()).cashInHandMinor).toBe(980);
     }));
 
   test('a move to a new account uploads everything', () =>
