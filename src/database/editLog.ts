@@ -10,6 +10,7 @@ export const REPAIRS = [
   'typeKept',
   'partySplit',
   'currencyKept',
+  'otherCurrency',
 ] as const;
 export type Repair = (typeof REPAIRS)[number];
 
@@ -21,7 +22,7 @@ export type Version = {
 export type NamedVersion = Version & { partyName?: string };
 
 /** `lost` holds the version that lost a conflict, and `swapped` the one that gave way when another was put back. */
-export type LogKind = 'lost' | 'swapped' | 'otherCurrency' | Repair;
+export type LogKind = 'lost' | 'swapped' | Repair;
 
 export type LogLine = NamedVersion & {
   id: string;

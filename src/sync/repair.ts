@@ -15,9 +15,12 @@ import {
   partyPostings,
 } from '../database/syncValues';
 import { chunks } from '../domain/chunks';
+import { currencyOf } from '../domain/currencies';
+import { maxAmountMinor } from '../domain/money';
 import {
   BUSINESS_ID,
   type Collection,
+  type Entry,
   type Party,
   type Records,
 } from '../domain/records';
@@ -121,7 +124,15 @@ async function repairType(run: Run, partyId: string): Promise<void> {
   });
 }
 
-/** The book takes the currency of most of its entries. No rate can be known, so the edit log names each of the others. */
+/** The number that was typed for `entry`, in minor units of `currency`: rounded half up, and clamped to a valid amount. */
+function getFaceValueMinor(entry: Entry, currency: string): number {
+  const scaled = entry.amountMinor * 10 ** currencyOf(currency).decimals;
+  const divisor = 10 ** currencyOf(entry.currency).decimals;
+  const rounded = Math.floor((2 * scaled + divisor) / (2 * divisor));
+  return Math.min(Math.max(rounded, 1), maxAmountMinor(currency));
+}
+
+/** The book takes the currency of most of its entries. The others change to it at face value, since a shop trades in one currency. */
 async function repairCurrency(run: Run): Promise<void> {
   const { book } = run;
   const placesOf = (ids: string[]) =>
@@ -146,13 +157,21 @@ async function repairCurrency(run: Run): Promise<void> {
       await amend(tx, run, 'business', business, { currency }, 'currencyKept');
     return currency;
   });
+  if (!kept) return;
 
   const otherIds = Object.entries(idsByCurrency).flatMap(([code, ids]) =>
     code === kept ? [] : ids,
   );
   await book.writeInBatches(otherIds, async (tx, ids) => {
-    for (const { record } of await getListed(tx, placesOf(ids)))
-      await addToEditLog(tx, 'otherCurrency', 'entries', record);
+    for (const entry of await getListed(tx, placesOf(ids))) {
+      // The user may have edited or deleted it since it was counted.
+      if (entry.record.deleted || entry.record.currency === kept) continue;
+      const changes = {
+        currency: kept,
+        amountMinor: getFaceValueMinor(entry.record, kept),
+      };
+      await amend(tx, run, 'entries', entry, changes, 'otherCurrency');
+    }
   });
   await book.write(tx => currencyInDoubt.set(tx, undefined));
 }

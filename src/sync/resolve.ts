@@ -1,5 +1,7 @@
 import type { Stored } from '../database';
 import { isUntouchedBuiltIn } from '../domain/builtIns';
+import { newId } from '../domain/ids';
+import type { Attachment } from '../domain/records';
 import { differingFields } from '../domain/versions';
 import type { Revision } from './cloud';
 import { marksOf, type Stamped } from './stamp';
@@ -19,6 +21,27 @@ export function adopted({ record, rev }: Revision): Stamped {
 
 const isLater = (a: AnyRecord, b: AnyRecord): boolean =>
   a.updatedAt === b.updatedAt ? a.editId > b.editId : a.updatedAt > b.updatedAt;
+
+/**
+ * If one version removes a photo and the other records its upload, returns a version with both changes.
+ * Either alone would undo the user's removal, or lose the `remoteKey` needed to delete the file.
+ */
+function combineRemovalAndUpload(
+  ours: AnyRecord,
+  theirs: AnyRecord,
+): Attachment | undefined {
+  if (!('entryId' in ours && 'entryId' in theirs)) return undefined;
+  const versions = [ours, theirs];
+  const removal = versions.find(photo => photo.deleted && !photo.remoteKey);
+  const upload = versions.find(photo => photo.remoteKey);
+  if (!removal || !upload) return undefined;
+  return {
+    ...removal,
+    remoteKey: upload.remoteKey,
+    updatedAt: Math.max(ours.updatedAt, theirs.updatedAt) + 1,
+    editId: newId(),
+  };
+}
 
 /** Decides between an unsent edit and a revision that this phone has not seen. */
 export function resolve(
@@ -44,6 +67,18 @@ export function resolve(
   const isUploadedPhoto = 'remoteKey' in theirs.record;
   if (isUntouchedBuiltIn(ours.record) || (agree && isUploadedPhoto))
     return { kept: takeTheirs };
+
+  // With rev 0, as in a merge, a missing remoteKey was cleared by unlinking and says nothing about order.
+  const combined =
+    marks.rev > 0 && combineRemovalAndUpload(ours.record, theirs.record);
+  if (combined)
+    return {
+      kept: {
+        record: combined,
+        syncState: 'local',
+        marks: marksOf(combined, theirs.rev),
+      },
+    };
 
   const [kept, loser] = isLater(ours.record, theirs.record)
     ? [keepOurs, theirs.record]

@@ -1,5 +1,13 @@
-import { moveToBin, restoreFromBin, saveBusiness } from '../../../src/database';
+import {
+  editRecord,
+  moveToBin,
+  restoreFromBin,
+  saveBusiness,
+  savePhotos,
+} from '../../../src/database';
+import { maxAmountMinor } from '../../../src/domain/money';
 import { requeueRefused } from '../../../src/sync/secondTries';
+import { syncBook } from '../../../src/sync/syncBook';
 import { saveAll } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, SHOP, syncAll, twoPhones, YEAR_MS } from '../support/phones';
@@ -66,16 +74,114 @@ describe('with a server that the test steers', () => {
     expect((await syncAll(a, b))['parties/ram'].deleted).toBe(true);
   });
 
-  test('with entries in two currencies, the commoner stays and the others are named', async () => {
-    await a.write(saveBusiness, { ...SHOP, currency: 'USD' });
-    await a.save('dollars', 5);
-    await saveAll(b.book, sales(2));
-    expect((await syncAll(a, b))['business/business'].currency).toBe('INR');
-    for (const phone of [a, b])
-      expect((await kindsIn(phone)).sort()).toEqual([
-        'currencyKept',
-        'otherCurrency',
-      ]);
+  describe('with entries in two currencies', () => {
+    /** A records one entry in `currency` while B records two of ₹1. */
+    async function syncMixedCurrencies(currency, amountMinor) {
+      await a.write(saveBusiness, { ...SHOP, currency });
+      await a.save('foreign', amountMinor);
+      await saveAll(b.book, sales(2));
+      return syncAll(a, b);
+    }
+
+    test('the book takes the currency of most entries', async () => {
+      const contents = await syncMixedCurrencies('USD', 5);
+      expect(contents['business/business'].currency).toBe('INR');
+    });
+
+    test.each([
+      ['USD', 1250, 1250],
+      ['JPY', 500, 50_000],
+      ['JOD', 12_500, 1250],
+      ['JOD', 12_345, 1235],
+      ['JOD', 1, 1],
+    ])(
+      'an entry in %s of %i minor units counts as %i paise',
+      async (currency, amountMinor, expectedMinor) => {
+        const contents = await syncMixedCurrencies(currency, amountMinor);
+        expect(contents['entries/foreign']).toMatchObject({
+          currency: 'INR',
+          amountMinor: expectedMinor,
+        });
+        expect((await b.overview()).cashInHandMinor).toBe(200 + expectedMinor);
+      },
+    );
+
+    test("rounding does not exceed the currency's maximum amount", async () => {
+      await a.save('largest', maxAmountMinor('INR'));
+      await b.write(saveBusiness, { ...SHOP, currency: 'JPY' });
+      await saveAll(b.book, sales(2));
+      const contents = await syncAll(a, b);
+      expect(contents['entries/largest'].amountMinor).toBe(
+        maxAmountMinor('JPY'),
+      );
+    });
+
+    test("every phone's edit log reports the repair", async () => {
+      await syncMixedCurrencies('USD', 5);
+      for (const phone of [a, b])
+        expect((await kindsIn(phone)).sort()).toEqual([
+          'currencyKept',
+          'otherCurrency',
+        ]);
+    });
+  });
+
+  describe('when one phone removes a photo that another is uploading', () => {
+    const PHOTO = { id: 'photo', mime: 'image/jpeg', sizeBytes: 9 };
+    const removePhoto = () => b.write(savePhotos, 'sale', [PHOTO], []);
+    const recordUpload = async () =>
+      a.write(editRecord, 'attachments', {
+        ...(await a.record('attachments', 'photo')),
+        remoteKey: 'key',
+      });
+
+    beforeEach(async () => {
+      await a.save('sale', 1);
+      await a.write(savePhotos, 'sale', [], [PHOTO]);
+      await syncAll(a, b);
+    });
+
+    test.each([
+      ['removal', 'remover'],
+      ['removal', 'uploader'],
+      ['upload', 'remover'],
+      ['upload', 'uploader'],
+    ])(
+      'it stays removed and keeps its remoteKey: %s first, %s syncs first',
+      async (firstEdit, firstToSync) => {
+        const edits = [removePhoto, recordUpload];
+        if (firstEdit === 'upload') edits.reverse();
+        for (const edit of edits) {
+          server.pass(HOUR_MS);
+          await edit();
+        }
+        const phones = firstToSync === 'uploader' ? [a, b] : [b, a];
+        expect((await syncAll(...phones))['attachments/photo']).toMatchObject({
+          deleted: true,
+          remoteKey: 'key',
+        });
+      },
+    );
+  });
+
+  test('an upload reports its progress', async () => {
+    await saveAll(a.book, sales(60));
+    const onProgress = jest.fn();
+    await syncBook(a.book, a.cloud, onProgress);
+    expect(onProgress.mock.calls.flat()).toEqual(
+      [20, 40, 60].map(done => ({ direction: 'sending', done, total: 60 })),
+    );
+  });
+
+  test('a download reports its progress', async () => {
+    await saveAll(a.book, sales(30));
+    await a.sync();
+    const cloud = { ...b.cloud, limits: { newest: 5, page: 10, push: 20 } };
+    const onProgress = jest.fn();
+    await syncBook(b.book, cloud, onProgress);
+    expect(onProgress.mock.calls.flat()).toEqual(
+      [0, 10, 20].map(done => ({ direction: 'receiving', done, total: 25 })),
+    );
   });
 
   test('what a phone with a slow clock deletes can be restored on another', async () => {

@@ -78,7 +78,7 @@ export const sync = {
       currencyKept:
         'The currency was changed on one phone while another added an entry. The book uses the currency of its entries.',
       otherCurrency:
-        'Made in another currency than the book’s. Open it and correct the amount.',
+        'Made in another currency. It now counts as the same number in the book’s currency. Open it and check the amount.',
     },
     thisVersion: 'This version',
     now: 'In the book now',
