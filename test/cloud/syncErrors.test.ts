@@ -1,0 +1,42 @@
+import { getStored, putStored } from '../../src/database';
+import { trySync } from '../../src/store/sync';
+import { useSyncStatus } from '../../src/store/syncStatus';
+import { loseNext, newPhone } from './backup/phone';
+import { newUser } from './support/emulators';
+
+test('a server error during sync is shown and sent to the crash reporter', async () => {
+  const phone = await newPhone(newUser);
+  const realFetch = fetch;
+  jest
+    .spyOn(globalThis, 'fetch')
+    .mockImplementation(async (url, init) =>
+      String(url).endsWith('/serverTime')
+        ? Response.json({ error: { status: 'INTERNAL' } }, { status: 500 })
+        : realFetch(url, init),
+    );
+  await trySync();
+  expect(useSyncStatus.getState().failure).toBe('failed');
+  expect(phone.crashes.report).toHaveBeenCalledTimes(1);
+});
+
+test('a refused record is sent to the crash reporter', async () => {
+  const phone = await newPhone(newUser);
+  await phone.sell('invalid', 500);
+  await phone.book.write(async tx => {
+    const stored = await getStored(tx, 'entries', 'invalid');
+    const record = { ...stored.record, note: 'x'.repeat(500) };
+    await putStored(tx, 'entries', { ...stored, record });
+  });
+  await trySync();
+  expect(phone.crashes.report.mock.calls).toEqual([
+    [new Error('The cloud refused 1 records')],
+  ]);
+});
+
+test('a lost connection during sync is shown and not reported', async () => {
+  const phone = await newPhone(newUser);
+  loseNext('request', 'serverTime');
+  await trySync();
+  expect(useSyncStatus.getState().failure).toBe('unreachable');
+  expect(phone.crashes.report).not.toHaveBeenCalled();
+});
