@@ -21,6 +21,23 @@ export interface Caller {
 /** The input of a function that takes none. */
 export const noInput = z.strictObject({}).nullish();
 
+function parseInput<Input>(schema: z.ZodType<Input>, data: unknown): Input {
+  const input = schema.safeParse(data);
+  if (!input.success)
+    throw new HttpsError('invalid-argument', z.prettifyError(input.error));
+  return input.data;
+}
+
+/** A function that needs no sign-in. It must write nothing and return no user data. */
+export function createPublicCallable<Input>(
+  schema: z.ZodType<Input>,
+  handle: (input: Input) => unknown,
+): Callable {
+  return onCall({ region: FUNCTIONS_REGION }, ({ data }) =>
+    handle(parseInput(schema, data)),
+  );
+}
+
 /** A function that runs only for a signed-in caller with valid input. It acts on `caller.uid`, never on a uid in the input. */
 export function signedInCallable<Input>(
   schema: z.ZodType<Input>,
@@ -29,10 +46,7 @@ export function signedInCallable<Input>(
 ): Callable {
   return onCall({ region: FUNCTIONS_REGION, ...options }, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
-    const input = schema.safeParse(data);
-    if (!input.success)
-      throw new HttpsError('invalid-argument', z.prettifyError(input.error));
-    return handle(input.data, {
+    return handle(parseInput(schema, data), {
       uid: auth.uid,
       signedInAtMs: auth.token.auth_time * 1000,
     });

@@ -49,12 +49,14 @@ export const removablePhotos: Call<void, RemovablePhoto[]> = callable(
   WHOLE_BOOK_TIMEOUT_MS,
 );
 
+const deletionStatusSchema = z.object({ deleted: z.boolean() });
+
+/** Whether the account `uid` no longer exists. It needs no session. */
+export const getDeletionStatus: Call<{ uid: string }, { deleted: boolean }> =
+  callable('getDeletionStatus', deletionStatusSchema);
+
 /** With `onlyIfBegun`, it finishes a deletion that was cut short, and starts none. */
 export const deleteAccount: Call<
   { onlyIfBegun: boolean },
   { deleted: boolean }
-> = callable(
-  'deleteAccount',
-  z.object({ deleted: z.boolean() }),
-  WHOLE_BOOK_TIMEOUT_MS,
-);
+> = callable('deleteAccount', deletionStatusSchema, WHOLE_BOOK_TIMEOUT_MS);

@@ -1,5 +1,5 @@
 import type { CloudUser } from '../api/auth';
-import { deleteAccount } from '../api/backup';
+import { deleteAccount, getDeletionStatus } from '../api/backup';
 import { type Book, deviceValue } from '../database';
 import { bookLink } from '../database/syncValues';
 import type { Network } from '../services/phoneState';
@@ -127,8 +127,13 @@ export function deleteCloudAccount(
 async function settle(context: PhotoContext, deletion: Deletion) {
   const { book, firebase } = context;
   const { user, confirmed } = deletion;
-  // A deleted account cannot ask the server, which shows its answer by ending the session.
-  if (confirmed || lostSession(user)) return clearUp(context, deletion);
+  if (confirmed) return clearUp(context, deletion);
+  if (lostSession(user)) {
+    // A password change ends the session too, and then the account still needs its photos.
+    const { deleted } = await getDeletionStatus(firebase, { uid: user.uid });
+    if (deleted) await clearUp(context, deletion);
+    return;
+  }
   if (!isSignedIn(user)) return;
   const answer = await deleteAccount(firebase, { onlyIfBegun: true }, user);
   await (answer.deleted

@@ -4,12 +4,19 @@ import { z } from 'zod';
 import { DAY_MS } from '../../../src/domain/days';
 import { backupsAt, bookAt, closedAccountAt } from '../backup/paths';
 import { backupRefusal } from '../backup/refusal';
-import { type Callables, signedInCallable } from '../callable';
+import {
+  type Callables,
+  createPublicCallable,
+  signedInCallable,
+} from '../callable';
+import { isUserDeleted } from './users';
 
 const FRESH_SIGN_IN_MS = 5 * 60_000;
 
 /** `onlyIfBegun` finishes a deletion whose reply was lost, and never starts one. */
 const inputSchema = z.strictObject({ onlyIfBegun: z.boolean() });
+
+const statusInputSchema = z.strictObject({ uid: z.string().min(1).max(128) });
 
 async function removeUser(uid: string): Promise<void> {
   try {
@@ -26,6 +33,11 @@ export function accountFunctions(
   removeEntitlement: (uid: string) => Promise<void>,
 ): Callables {
   return {
+    // Public, because a deleted account has no session to ask with.
+    getDeletionStatus: createPublicCallable(
+      statusInputSchema,
+      async ({ uid }) => ({ deleted: await isUserDeleted(uid) }),
+    ),
     deleteAccount: signedInCallable(
       inputSchema,
       async ({ onlyIfBegun }, { uid, signedInAtMs }) => {

@@ -1,9 +1,9 @@
-import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { bestOf, type Entitlement } from '../../../src/domain/entitlement';
+import { isUserDeleted } from '../account/users';
 import { closedAccountAt } from '../backup/paths';
 import { planRefusal } from './refusal';
 
@@ -98,6 +98,5 @@ export async function freeIfHolderIsGone(
 ): Promise<void> {
   const uid: string | undefined = (await receipts().doc(key).get()).get('uid');
   if (!uid || uid === claimant) return;
-  const { users } = await getAuth().getUsers([{ uid }]);
-  if (users.length === 0) await removeEntitlement(uid);
+  if (await isUserDeleted(uid)) await removeEntitlement(uid);
 }

@@ -7,9 +7,13 @@ import {
 } from '../../../functions/src/backup/paths';
 import { accountFunctions } from '../../../functions/src/account';
 import { checkPassword } from '../../../src/api/auth';
-import { advanceRestore, deleteAccount } from '../../../src/api/backup';
+import {
+  advanceRestore,
+  deleteAccount,
+  getDeletionStatus,
+} from '../../../src/api/backup';
 import { redeemReceipt } from '../../../src/api/plans';
-import { adminDb, newUser } from '../support/emulators';
+import { adminDb, newClient, newUser } from '../support/emulators';
 import {
   backUp,
   bin,
@@ -130,3 +134,39 @@ test.each(['backup', 'restore'])(
     expect(await whatIsLeft(user)).not.toContain('chunks');
   },
 );
+
+describe('getDeletionStatus', () => {
+  test.each([
+    ['a signed-out caller', newClient],
+    ['another user', newUser],
+  ])(
+    'tells %s only whether the account is deleted',
+    async (_, createCaller) => {
+      const user = await newUser();
+      const { call } = await createCaller();
+      const input = { uid: user.uid };
+      expect(await call('getDeletionStatus', input)).toEqual({
+        deleted: false,
+      });
+      await remove(user);
+      expect(await call('getDeletionStatus', input)).toEqual({ deleted: true });
+    },
+  );
+
+  test('changes nothing, however often it is called', async () => {
+    const user = await newShop([sale('a', 500)]);
+    const expected = await whatIsLeft(user);
+    await getDeletionStatus(user.load, { uid: user.uid });
+    await getDeletionStatus(user.load, { uid: user.uid });
+    expect(await whatIsLeft(user)).toEqual(expected);
+  });
+
+  test.each([null, { uid: '' }, { uid: 7 }, { email: 'asha@example.com' }])(
+    'refuses the input %j',
+    async input => {
+      await expect(
+        newClient().call('getDeletionStatus', input),
+      ).rejects.toMatchObject({ code: 'functions/invalid-argument' });
+    },
+  );
+});

@@ -132,6 +132,18 @@ test('after a lost reply, the end of the session tells the phone to clear up', a
   expect(await stateOf(phone)).toEqual(GONE);
 });
 
+test('after a lost request, a session that ends for another reason removes no photos', async () => {
+  const phone = await phoneWithPhotos();
+  loseNext('request', 'deleteAccount');
+  await remove(phone);
+  untilTestEnds(await followSession(phone));
+  // Firebase ends the session in the same way after a password change on another phone.
+  await (await phone.firebase()).auth.signOut();
+  await eventually(() => expect(currentUser()).toBeUndefined());
+  await settleDeletions(phone);
+  expect(await stateOf(phone)).toEqual({ ...UNTOUCHED, signedIn: false });
+});
+
 test("a phone with a book of its own keeps it, and still removes the account's photos", async () => {
   const owner = await newShop([sale('a', 500)]);
   await put(owner, 'attachments', [photo('bill', 'a')]);
