@@ -1,32 +1,17 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { AppRegistry, NativeModules } from 'react-native';
 import releaseConfig from '../../release.config.json';
-
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+import { findButton, pressButton, typeText } from './support/screen';
 
 // Each of these takes long to evaluate on a cheap phone.
 const mockEvaluated = [];
-jest.mock('xlsx', () => mockEvaluated.push('xlsx'));
+jest.mock('xlsx/dist/xlsx.mini.min.js', () => mockEvaluated.push('xlsx'));
 jest.mock('react-native-vision-camera', () => mockEvaluated.push('camera'));
 jest.mock('@sentry/react-native', () => mockEvaluated.push('sentry'));
 jest.mock('firebase/app', () => mockEvaluated.push('firebase'));
 jest.mock('firebase/auth', () => mockEvaluated.push('auth'));
 jest.mock('firebase/firestore/lite', () => mockEvaluated.push('firestore'));
 jest.mock('firebase/functions', () => mockEvaluated.push('functions'));
-
-// With a cold cache, Babel compiles React Native as the screens first draw.
-jest.setTimeout(600_000);
-const patiently = { timeout: 180_000 };
-const control = name => screen.findByRole('button', { name }, patiently);
-const press = async name => fireEvent.press(await control(name));
-const type = async (label, text) =>
-  fireEvent.changeText(
-    await screen.findByLabelText(label, {}, patiently),
-    text,
-  );
 
 function putBillInGallery() {
   const { ImagePicker, ImageResizer, ReactNativeFs } = NativeModules;
@@ -52,34 +37,32 @@ beforeAll(() => {
 });
 
 test('the release takes a shopkeeper through onboarding and a first entry, and has it after a restart, without loading xlsx, the camera or Firebase', async () => {
-  // The book answers in its own time, as on a phone, so updates come outside act().
-  global.IS_REACT_ACT_ENVIRONMENT = false;
   const errors = jest.spyOn(console, 'error');
   await renderAsync(<Root />);
-  await type('Business name', 'Sample Stores');
-  await type('Your name', 'Owner');
-  await press('Start my book');
+  await typeText('Business name', 'Sample Stores');
+  await typeText('Your name', 'Owner');
+  await pressButton('Start my book');
 
-  await press('Add customer');
-  await type('Name', 'Ramesh');
-  await press('Save');
+  await pressButton('Add customer');
+  await typeText('Name', 'Ramesh');
+  await pressButton('Save');
   putBillInGallery();
   for (const name of ['Gave', '5', '00', 'Add photo', 'Choose from gallery'])
-    await press(name);
-  await control('Photo 1 of 1');
-  await press('Save ₹500');
+    await pressButton(name);
+  await findButton('Photo 1 of 1');
+  await pressButton('Save ₹500');
   // A release is handed no media store.
-  await screen.findByText(/^Photos stay on this phone\./, {}, patiently);
-  await press('Done');
+  await screen.findByText(/^Photos stay on this phone\./);
+  await pressButton('Done');
 
   await screen.unmountAsync();
   await renderAsync(<Root />);
-  expect(await control(/^Ramesh.*₹500/)).toBeOnTheScreen();
+  expect(await findButton(/^Ramesh.*₹500/)).toBeOnTheScreen();
   expect(mockEvaluated).toEqual([]);
 
   for (const name of ['Cashbook', 'Expenses', 'Reports', 'Settings']) {
     fireEvent.press(screen.getByRole('tab', { name }));
-    await screen.findByRole('heading', { name }, patiently);
+    await screen.findByRole('heading', { name });
   }
   expect(errors).not.toHaveBeenCalled();
 });

@@ -2,6 +2,11 @@
 // Objective-C sources. Their JavaScript halves run for real.
 const { NativeModules, Platform } = require('react-native');
 
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
 const emitter = () => ({ addListener: jest.fn(), removeListeners: jest.fn() });
 
 function fileSystem() {

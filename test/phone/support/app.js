@@ -1,0 +1,30 @@
+import { renderAsync } from '@testing-library/react-native';
+import { AppState, BackHandler, DeviceEventEmitter } from 'react-native';
+import App from '../../../App';
+import { createPhoneCloud } from '../../../src/services/phone/cloud';
+import { createPhoneDevice } from '../../../src/services/phone/device';
+
+/** Renders the app on `storage`, with the phone's services and no cloud. */
+export async function renderApp(storage, serviceOverrides) {
+  const services = {
+    ...createPhoneDevice({ report: jest.fn() }),
+    ...createPhoneCloud(null),
+    storage,
+    ...serviceOverrides,
+  };
+  await renderAsync(<App services={services} />);
+  return services;
+}
+
+export function emitAppState(state) {
+  for (const [event, listener] of AppState.addEventListener.mock.calls)
+    if (event === 'change') listener(state);
+}
+
+/** Emits Android's Back event. Returns false if no handler consumed it. */
+export function pressHardwareBack() {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
+  exitApp.mockClear();
+  DeviceEventEmitter.emit('hardwareBackPress');
+  return exitApp.mock.calls.length === 0;
+}
