@@ -51,6 +51,11 @@ export type LockServices = Pick<
   'secrets' | 'biometrics' | 'appState' | 'appSwitcher' | 'crashes'
 >;
 
+/** True while the app is unlocked and in the foreground. */
+export function isAppVisible({ status, away }: LockState): boolean {
+  return status === 'open' && !away;
+}
+
 const now = (): Instant => ({
   wallMs: Date.now(),
   steadyMs: Math.round(performance.now()),

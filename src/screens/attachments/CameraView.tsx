@@ -1,17 +1,12 @@
-import {
-  type ReactNode,
-  Suspense,
-  useCallback,
-  useRef,
-  useState,
-  useSyncExternalStore,
-} from 'react';
+import { type ReactNode, Suspense, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { Shutter } from '../../services/photos';
+import { isAppVisible } from '../../store/lock';
+import { useLock } from '../lock/useLock';
 import { PhotoStage } from './PhotoStage';
 
 interface Props {
@@ -21,11 +16,8 @@ interface Props {
 
 export function CameraView({ onTaken, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { appState, crashes, photos } = useServices();
-  const foreground = useSyncExternalStore(
-    appState.onChange,
-    appState.isForeground,
-  );
+  const { crashes, photos } = useServices();
+  const lock = useLock();
   const shutter = useRef<Shutter>(null);
   const shot = useAction();
   const [camera, setCamera] = useState<'ready' | 'failed'>();
@@ -69,7 +61,7 @@ export function CameraView({ onTaken, onClose }: Props): ReactNode {
       <Suspense>
         <photos.Viewfinder
           ref={shutter}
-          active={foreground}
+          active={isAppVisible(lock)}
           onReady={onReady}
           onError={onError}
         />

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { QueryState } from '../../components/QueryState';
 import { useBook } from '../../hooks/useBook';
@@ -27,6 +27,15 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     void load();
     return watch();
   }, [load, watch]);
+  // Android keeps the keyboard open when focus moves to the PIN field. A store
+  // subscription runs before that field mounts, so it blurs the previous input.
+  useEffect(
+    () =>
+      store.subscribe((state, previousState) => {
+        if (state.lockings > previousState.lockings) Keyboard.dismiss();
+      }),
+    [store],
+  );
 
   if (status === 'loading' || status === 'failed')
     return (

@@ -12,6 +12,7 @@ import {
   ReportStopped,
 } from '../../reports';
 import type { ShareableFile } from '../../services/files';
+import { isAppVisible } from '../../store/lock';
 import { useLockStore } from '../lock/useLock';
 
 interface ExportState {
@@ -48,7 +49,7 @@ function failureWords(
 
 /** Makes a report and opens the share sheet. A change of request or format cancels one that is under way. */
 export function useReportExport(
-  request: ReportRequest | undefined,
+  request: ReportRequest,
   format: ReportFormat,
 ): ReportExport {
   const { t } = useTranslation();
@@ -66,7 +67,6 @@ export function useReportExport(
   useEffect(() => cancel, [request, format]);
 
   const share = async (made?: ShareableFile): Promise<void> => {
-    if (!request) return;
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
     const onProgress = (progress: number): void => {
@@ -82,8 +82,7 @@ export function useReportExport(
           { book, t, signal, onProgress },
           services,
         ));
-      const { status, away } = lock.getState();
-      if (!navigation.isFocused() || status !== 'open' || away)
+      if (!navigation.isFocused() || !isAppVisible(lock.getState()))
         return setState({ waiting: file });
       setState({});
       await services.sharing.shareFile(file);
