@@ -1,5 +1,6 @@
 import { NativeModules, Platform } from 'react-native';
 import { localMedia } from '../../dev/phone/media';
+import { A4 } from '../../src/reports/writers/pageLayout';
 import { files, snapshots } from '../../src/services/phone/files';
 import { pdf } from '../../src/services/phone/pdf';
 
@@ -111,4 +112,23 @@ test("the dev phone's media store gives back what it was given, until that is re
   expect(contentAt(await localMedia.get(remoteKey))).toBe('bill');
   await localMedia.remove(remoteKey);
   await expect(localMedia.get(remoteKey)).rejects.toThrow(remoteKey);
+});
+
+test('a PDF job that never settles times out and does not block the next job', async () => {
+  jest.useFakeTimers();
+  disk.set('/tmp/out.pdf', 'pdf');
+  HtmlToPdf.convert
+    .mockReturnValueOnce(new Promise(() => {}))
+    .mockResolvedValueOnce({ filePath: '/tmp/out.pdf' });
+  const job = { name: 'report.pdf', html: '<p>', page: A4 };
+  const onSettled = jest.fn();
+
+  Promise.allSettled([pdf.print(job), pdf.print(job)]).then(onSettled);
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+
+  expect(onSettled).toHaveBeenCalledWith([
+    expect.objectContaining({ status: 'rejected' }),
+    expect.objectContaining({ status: 'fulfilled' }),
+  ]);
 });

@@ -4,6 +4,9 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import type { PdfJob, PdfPrinter, ShareableFile } from '../files';
 import { shareable } from './files';
 
+/** The library's iOS module never settles its promise if the web view fails to load. */
+const PRINT_TIMEOUT_MS = 120_000;
+
 async function print({ name, html, page }: PdfJob): Promise<ShareableFile> {
   // Android takes its margins from CSS, and iOS from `padding`.
   const cssMarginPt = Platform.OS === 'android' ? page.marginPt : 0;
@@ -19,12 +22,25 @@ async function print({ name, html, page }: PdfJob): Promise<ShareableFile> {
   return shareable(name, 'application/pdf', path => moveFile(filePath, path));
 }
 
+function printWithTimeout(job: PdfJob): Promise<ShareableFile> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () =>
+        reject(new Error(`generatePDF timed out after ${PRINT_TIMEOUT_MS} ms`)),
+      PRINT_TIMEOUT_MS,
+    );
+    print(job)
+      .then(resolve, reject)
+      .finally(() => clearTimeout(timer));
+  });
+}
+
 let lastJob: Promise<unknown> = Promise.resolve();
 
 /** One job at a time: Android refuses a second, and iOS would never answer the first. */
 export const pdf: PdfPrinter = {
   print(job) {
-    const printed = lastJob.then(() => print(job));
+    const printed = lastJob.then(() => printWithTimeout(job));
     lastJob = Promise.allSettled([printed]);
     return printed;
   },
