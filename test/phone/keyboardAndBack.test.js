@@ -1,0 +1,76 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import {
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Platform,
+} from 'react-native';
+import { openShop } from '../unit/support/books';
+import { pressHardwareBack, renderApp } from './support/app';
+import { findButton, pressButton } from './support/screen';
+
+const WINDOW = { x: 0, y: 0, width: 360, height: 640 };
+const KEYBOARD_HEIGHT = 280;
+
+function showKeyboard() {
+  const endCoordinates = {
+    height: KEYBOARD_HEIGHT,
+    screenY: WINDOW.height - KEYBOARD_HEIGHT,
+  };
+  if (Platform.OS === 'ios')
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates });
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates });
+}
+
+beforeEach(async () => {
+  const { storage } = await openShop();
+  await renderApp(storage);
+  for (const name of [/^Ramesh/, 'Gave', '5']) await pressButton(name);
+});
+
+describe('the keyboard', () => {
+  afterEach(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+
+  test('pads the whole app by its height', async () => {
+    const container = screen
+      .UNSAFE_getByType(KeyboardAvoidingView)
+      .findByType('View');
+    fireEvent(container, 'layout', {
+      persist() {},
+      nativeEvent: { layout: WINDOW },
+    });
+
+    showKeyboard();
+
+    await waitFor(() =>
+      expect(container).toHaveStyle({ paddingBottom: KEYBOARD_HEIGHT }),
+    );
+  });
+
+  test('replaces the keypad and leaves Save visible', async () => {
+    await act(async () => showKeyboard());
+
+    expect(screen.queryByRole('button', { name: '5' })).toBeNull();
+    expect(await findButton('Save ₹5')).toBeVisible();
+  });
+});
+
+if (Platform.OS === 'android')
+  describe('Back', () => {
+    test('closes a sheet and not the form behind it', async () => {
+      await pressButton('Add photo');
+      await findButton('Take a photo');
+
+      pressHardwareBack();
+
+      expect(await findButton('Save ₹5')).toBeOnTheScreen();
+      expect(screen.queryByText('Take a photo')).toBeNull();
+    });
+
+    test('asks before discarding unsaved input', async () => {
+      pressHardwareBack();
+
+      expect(
+        await screen.findByText('Leave without saving?'),
+      ).toBeOnTheScreen();
+    });
+  });
