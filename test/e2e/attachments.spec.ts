@@ -4,10 +4,12 @@ import {
   addParty,
   button,
   onboard,
+  openTab,
   row,
   text,
   typeOnKeypad,
 } from './support/book';
+import { addAccount, pick } from './support/cash';
 import { device as controls } from './support/device';
 import {
   fileShownIn,
@@ -194,4 +196,41 @@ test('attachments: an unreadable picture or a full phone gets a message, and the
   await row(app, 'Save ₹500').click();
   await button(app, 'Done').waitFor();
   await expect(thumbnails(app)).toHaveCount(1);
+});
+
+test('attachments: every kind of entry takes a photo', async ({ app }) => {
+  const openEntryForm = async (buttonName: string) => {
+    await button(app, buttonName).click();
+    await typeOnKeypad(app, '5');
+  };
+  const saveWithPhoto = async () => {
+    await takePhoto(app);
+    await row(app, 'Save').click();
+    await button(app, 'Done').waitFor();
+    await expect(thumbnails(app)).toHaveCount(1);
+    await button(app, 'Done').click();
+  };
+
+  await saveWithPhoto();
+  await openEntryForm('Got');
+  await saveWithPhoto();
+  await button(app, 'Back').click();
+
+  await openTab(app, 'Expenses');
+  await openEntryForm('Add expense');
+  await pick(app, 'Category', 'Rent');
+  await saveWithPhoto();
+
+  await button(app, 'Accounts').click();
+  await addAccount(app, 'SBI');
+  await openEntryForm('Transfer');
+  await pick(app, 'To account', 'SBI');
+  await saveWithPhoto();
+  await button(app, 'Back').click();
+
+  await openTab(app, 'Cashbook');
+  await openEntryForm('Cash in');
+  await saveWithPhoto();
+  await openEntryForm('Cash out');
+  await saveWithPhoto();
 });

@@ -8,6 +8,7 @@ import {
   submitSignIn,
 } from './support/cloud';
 import { choosePin, setPin, typePin } from './support/lock';
+import { SYNC_WAIT, untilSynced } from './support/sync';
 
 test('lock: signing in and out ask for the PIN, and Forgot PIN takes only the linked account', async ({
   device,
@@ -50,4 +51,38 @@ test('lock: signing in and out ask for the PIN, and Forgot PIN takes only the li
   await submitSignIn(app, login);
   await choosePin(app, '5555');
   await expect(app.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('lock: replacing the book asks for the PIN', async ({
+  device,
+  app,
+  openDevice,
+}) => {
+  const otherDevice = await openDevice();
+  await onboard(otherDevice, { name: 'Cloud Stores' });
+  const login = await createAccount(otherDevice.app);
+  await untilSynced(otherDevice.app);
+  await otherDevice.page.close();
+  await onboard(device, { name: 'Local Stores', openingCash: '100' });
+  await setPin(app, '1234');
+  await openCloudAccount(app);
+  await submitSignIn(app, login);
+  await typePin(app, '1234');
+  const requestReplacement = async () => {
+    await row(app, 'Replace').click(SYNC_WAIT);
+    await button(app, 'Erase and replace').click();
+  };
+
+  await requestReplacement();
+  await typePin(app, '0000');
+  await expect(text(app, 'Wrong PIN')).toBeVisible();
+  await button(app, 'Back').click();
+  await expect(app.getByTestId('phoneBook')).toContainText('Local Stores');
+
+  await requestReplacement();
+  await typePin(app, '1234');
+  await expect(row(app, 'Business profile')).toContainText(
+    'Cloud Stores',
+    SYNC_WAIT,
+  );
 });
