@@ -3,16 +3,13 @@ import { cashPage, cashSummary, type Transaction } from '../../database';
 import { countCashLines } from '../../database/queries/cashCount';
 import { addToSum, expensesOf } from '../../domain/cashflow';
 import type { Period } from '../../domain/days';
-import { sumOf } from '../../domain/money';
+import { totalOf } from '../../domain/shares';
 import { readTurn } from '../job';
 import { columnsOf } from './columns';
 import { readLines } from './readLines';
 import type { Report } from './report';
 
 type Amounts = { amountMinor: number }[];
-
-const totalOf = (amounts: Amounts): number =>
-  sumOf(amounts, ({ amountMinor }) => amountMinor);
 
 const expenseFigures = (t: TFunction, categories: Amounts) => [
   { label: t('reports.totalExpenses'), amountMinor: totalOf(categories) },
