@@ -1,3 +1,8 @@
 const { getDefaultConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-module.exports = getDefaultConfig(__dirname);
+// Excludes Sentry's browser-only and server-only code from the bundle.
+module.exports = withSentryConfig(getDefaultConfig(__dirname), {
+  includeWebReplay: false,
+  includeWebFeedback: false,
+});
