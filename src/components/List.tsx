@@ -17,12 +17,16 @@ interface PagedProps<Line> {
 // A new row at the top should come into view, not push the list past it.
 const fromTheTop = { disabled: true };
 
+// The default of 2 rows per layout pass takes five passes to fill a screen.
+const overrideProps = { initialDrawBatchSize: 8 };
+
 /** A virtualised list. */
 export function List<Item>(props: FlashListProps<Item>): ReactNode {
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={fromTheTop}
+      overrideProps={overrideProps}
       {...props}
     />
   );
