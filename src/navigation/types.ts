@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AccountScope } from '../database';
+import type { AccountScope, EntryDetail } from '../database';
 import type { Backup } from '../domain/backup';
 import type { Flow } from '../domain/cashflow';
 import type { Month, Period } from '../domain/days';
@@ -25,8 +25,8 @@ export type RootRoutes = {
   FollowUps: { type: PartyType };
   Ageing: { type: PartyType };
   EntryForm: NewEntry | { entryId: string } | { draft: EntryDraft };
-  /** `saved` is set right after a save. `pairId` is the entry that was saved together with this one. */
-  EntryDetail: { entryId: string; saved?: boolean; pairId?: string };
+  /** `savedDetail` is set after a save, so that the first render does not wait for a query. */
+  EntryDetail: { entryId: string; savedDetail?: EntryDetail };
   Receipt: { entryId: string };
   Statement: { partyId: string };
 

@@ -1,4 +1,11 @@
-import { type Book, bookValue, saveEntry, savePhotos } from '../database';
+import {
+  type Book,
+  bookValue,
+  type EntryDetail,
+  getEntryDetail,
+  saveEntry,
+  savePhotos,
+} from '../database';
 import {
   type DraftContext,
   entriesOf,
@@ -19,18 +26,18 @@ export async function draftToResume(
   return book.read(keptDraft.get);
 }
 
-/** Saves the entry, its pair and its photos, and drops the kept draft: all of that, or none. Gives the pair's id. */
+/** Atomically saves the entry, its pair and its photos, and clears the stored draft. Returns the saved entry's detail. */
 export function saveDraft(
   book: Book,
   draft: EntryDraft,
   context: DraftContext,
-): Promise<string | undefined> {
+): Promise<EntryDetail | undefined> {
   return book.write(async tx => {
     const entries = entriesOf(draft, context);
     for (const entry of entries) await saveEntry(tx, entry);
     if (draft.photos.length + draft.originalPhotos.length > 0)
       await savePhotos(tx, draft.id, draft.originalPhotos, draft.photos);
     keptDraft.set(tx, undefined);
-    return entries[1]?.id;
+    return getEntryDetail(tx, draft.id, entries[1]?.id);
   });
 }

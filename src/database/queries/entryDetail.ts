@@ -14,6 +14,8 @@ export interface EntryDetail {
   entry: Entry;
   syncState: SyncState;
   party?: PartyDetail;
+  /** The payment or discount that was saved in the same transaction as `entry`. */
+  pair?: Entry;
   /** Oldest first. */
   versions: EntryVersion[];
 }
@@ -22,10 +24,12 @@ export interface EntryDetail {
 export async function getEntryDetail(
   tx: Transaction,
   entryId: string,
+  pairId?: string,
 ): Promise<EntryDetail | undefined> {
-  const [stored, earlier] = await Promise.all([
+  const [stored, earlier, pair] = await Promise.all([
     getStored(tx, 'entries', entryId),
     earlierVersions(tx, entryId),
+    getRecord(tx, 'entries', pairId),
   ]);
   if (!stored) return undefined;
   const { record, syncState } = stored;
@@ -40,6 +44,7 @@ export async function getEntryDetail(
     entry: record,
     syncState,
     party,
+    pair,
     versions: await Promise.all(versions),
   };
 }

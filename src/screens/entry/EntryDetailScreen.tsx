@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Strip, StripRow } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
-import { getEntryDetail, getRecord } from '../../database';
+import { getEntryDetail } from '../../database';
 import { useBin } from '../../hooks/useBin';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -28,29 +28,26 @@ export function EntryDetailScreen({
   route,
   navigation,
 }: ScreenProps<'EntryDetail'>): ReactNode {
-  const { entryId, saved, pairId } = route.params;
+  const { entryId, savedDetail } = route.params;
+  const saved = savedDetail !== undefined;
+  const pairId = savedDetail?.pair?.id;
   const { t } = useTranslation();
   const { money, currency } = useMoney();
   const today = useToday();
   const catalog = useCatalog();
   const bin = useBin();
   const query = useBookQuery(
-    async tx => {
-      const [detail, pair] = await Promise.all([
-        getEntryDetail(tx, entryId),
-        getRecord(tx, 'entries', pairId),
-      ]);
-      return detail && { ...detail, pair };
-    },
+    tx => getEntryDetail(tx, entryId, pairId),
     [entryId, pairId],
   );
-  if (!query.data)
+  const detail = query.status === 'loading' ? savedDetail : query.data;
+  if (!detail)
     return (
       <Screen title={t('entry.title')}>
         <QueryState query={query} />
       </Screen>
     );
-  const { entry, party, pair, syncState, versions } = query.data;
+  const { entry, party, pair, syncState, versions } = detail;
 
   const remove = async (): Promise<void> => {
     if ((await bin.remove('entries', entryId)) && navigation.isFocused())

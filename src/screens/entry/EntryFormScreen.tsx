@@ -44,14 +44,9 @@ function Form({
   const draft = form.fields.values;
 
   const save = async (): Promise<void> => {
-    const pairId = await saveDraft(book, draft, context);
+    const savedDetail = await saveDraft(book, draft, context);
     if (draft.original) navigation.goBack();
-    else
-      navigation.replace('EntryDetail', {
-        entryId: draft.id,
-        saved: true,
-        pairId,
-      });
+    else navigation.replace('EntryDetail', { entryId: draft.id, savedDetail });
   };
 
   return (
