@@ -32,11 +32,20 @@ function mirror(book: Book, query: Work<Partial<BookState>>): Promise<void> {
   );
 }
 
+/** The storage whose Book is open or opening. */
+let activeStorage: Services['storage'] | undefined;
+
+/**
+ * Opens the book on `storage` at most once. Android can remount the app in the same JavaScript
+ * runtime, and a second Book would write to the storage from a second queue.
+ */
 export async function openBook({
   storage,
   locale,
   crashes,
 }: Services): Promise<void> {
+  if (storage === activeStorage) return;
+  activeStorage = storage;
   useBookStore.setState(useBookStore.getInitialState(), true);
   try {
     const book = await Book.open(storage, {
@@ -49,6 +58,7 @@ export async function openBook({
     ]);
     useBookStore.setState({ book });
   } catch (error) {
+    activeStorage = undefined;
     crashes.report(error);
     useBookStore.setState({
       failure: error instanceof StoreError ? error.why : 'unreadable',

@@ -15,14 +15,19 @@ import {
 /** The half-typed entry, kept so that it outlives the app being killed. */
 export const keptDraft = bookValue<EntryDraft>('entryDraft');
 
-const resumed = new WeakSet<Book>();
+let isResumePending = false;
 
-/** The draft that the last run of the app left, given once. */
-export async function draftToResume(
+/** Call when the app mounts. */
+export function requestDraftResume(): void {
+  isResumePending = true;
+}
+
+/** Returns the stored draft once per `requestDraftResume`, so that recovering from a crash in the form does not reopen it. */
+export async function takeDraftToResume(
   book: Book,
 ): Promise<EntryDraft | undefined> {
-  if (resumed.has(book)) return undefined;
-  resumed.add(book);
+  if (!isResumePending) return undefined;
+  isResumePending = false;
   return book.read(keptDraft.get);
 }
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useBook } from '../../hooks/useBook';
 import { useServices } from '../../hooks/useServices';
-import { draftToResume } from '../../store/entryDraft';
+import { takeDraftToResume } from '../../store/entryDraft';
 
 /** After a launch, opens the entry that was half typed when the app was killed. */
 export function useResumeDraft(): void {
@@ -10,7 +10,7 @@ export function useResumeDraft(): void {
   const navigation = useNavigation();
   const { crashes } = useServices();
   useEffect(() => {
-    draftToResume(book).then(
+    takeDraftToResume(book).then(
       draft => draft && navigation.navigate('EntryForm', { draft }),
       crashes.report,
     );

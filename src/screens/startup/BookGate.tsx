@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Progress, Spinner } from '../../components/Progress';
 import { useServices } from '../../hooks/useServices';
 import { openBook, useBookStore } from '../../store/book';
+import { requestDraftResume } from '../../store/entryDraft';
 import { WholeScreen } from './WholeScreen';
 
 function Rebuilding(): ReactNode {
@@ -26,7 +27,10 @@ export function BookGate({ children }: { children: ReactNode }): ReactNode {
   const services = useServices();
   const isOpen = useBookStore(state => Boolean(state.book));
   const failure = useBookStore(state => state.failure);
-  useEffect(() => void openBook(services), [services]);
+  useEffect(() => {
+    requestDraftResume();
+    void openBook(services);
+  }, [services]);
 
   const waiting = failure ? (
     <EmptyState
