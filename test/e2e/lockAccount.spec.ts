@@ -7,7 +7,7 @@ import {
   submitNewAccount,
   submitSignIn,
 } from './support/cloud';
-import { choosePin, setPin, typePin } from './support/lock';
+import { choosePin, pinSwitch, setPin, typePin } from './support/lock';
 import { SYNC_WAIT, untilSynced } from './support/sync';
 
 test('lock: signing in and out ask for the PIN, and Forgot PIN takes only the linked account', async ({
@@ -85,4 +85,20 @@ test('lock: replacing the book asks for the PIN', async ({
     'Cloud Stores',
     SYNC_WAIT,
   );
+});
+
+test('lock: Use another account asks for the PIN before it signs out', async ({
+  page,
+  app,
+}) => {
+  await page.goto('/');
+  await pinSwitch(app).click();
+  await choosePin(app, '1234');
+  await button(app, 'I already have a book').click();
+  await submitNewAccount(app);
+  await typePin(app, '1234');
+
+  await button(app, 'Use another account').click(SYNC_WAIT);
+
+  await expect(text(app, 'Enter your PIN to go on')).toBeVisible();
 });

@@ -19,6 +19,7 @@ import {
 } from '../../store/syncLink';
 import { isLinked, useSyncStatus } from '../../store/syncStatus';
 import { useLeaveWhen } from '../cloud/useLeaveWhen';
+import { useConfirmPin } from '../lock/useConfirmPin';
 import { FormerAccountNotice } from './FormerAccountNotice';
 import { SyncProgress } from './SyncProgress';
 import { TwoBooks } from './TwoBooks';
@@ -31,6 +32,7 @@ export function LinkBookScreen({
   const book = useBook();
   const email = useCloudUser()?.email;
   const action = useAction(t('sync.link.failed'));
+  const confirmPin = useConfirmPin();
   const status = useSyncStatus();
   const { comparison, failure: fetchFailure } = useCloudBook();
   const { question, uid } = status;
@@ -126,6 +128,7 @@ export function LinkBookScreen({
         look="link"
         label={t('sync.link.otherAccount')}
         onPress={async () => {
+          if (!(await confirmPin())) return;
           if (await action.run(() => signOut({ book, firebase, crashes })))
             navigation.navigate('SignIn');
         }}
