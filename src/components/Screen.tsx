@@ -2,9 +2,9 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { Header } from './Header';
 import { ToastBar } from './ToastBar';
 
@@ -31,9 +31,9 @@ export function Screen({
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isFirst = useRoute().name === 'Tabs' || isTab;
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
-    <View style={[styles.screen, !isTab && { paddingBottom: bottom }]}>
+    <View style={[styles.screen, !isTab && { paddingBottom: bottomInset }]}>
       <Header
         title={title}
         actions={actions}

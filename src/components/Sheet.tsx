@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
+import { useBottomInset } from '../hooks/useBottomInset';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -37,11 +37,15 @@ export function SheetTitle({ title, onClose }: TitleProps): ReactNode {
 }
 
 export function Sheet({ title, onClose, tall, children }: Props): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <Overlay title={title} onClose={onClose} style={styles.overlay}>
       <View
-        style={[styles.sheet, tall && styles.tall, { paddingBottom: bottom }]}
+        style={[
+          styles.sheet,
+          tall && styles.tall,
+          { paddingBottom: bottomInset },
+        ]}
       >
         <SheetTitle title={title} onClose={onClose} />
         {tall ? (

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   DeviceEventEmitter,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
 } from 'react-native';
@@ -52,6 +53,16 @@ describe('the keyboard', () => {
     expect(screen.queryByRole('button', { name: '5' })).toBeNull();
     expect(await findButton('Save ₹5')).toBeVisible();
   });
+
+  if (Platform.OS === 'android')
+    test('is dismissed when the amount field takes the focus', async () => {
+      const dismiss = jest.spyOn(Keyboard, 'dismiss');
+      await act(async () => showKeyboard());
+
+      fireEvent(screen.getByLabelText('Amount'), 'focus');
+
+      expect(dismiss).toHaveBeenCalledTimes(1);
+    });
 });
 
 if (Platform.OS === 'android')

@@ -27,7 +27,7 @@ const DIRECTIONS: EntryKind[][] = [
 
 /** The direction, the sum as typed, what it comes to, and what it does to the balance. */
 export function AmountStrip({
-  form: { fields, context, preview, aimKeypad },
+  form: { fields, context, preview, setKeypadTarget },
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -40,7 +40,7 @@ export function AmountStrip({
 
   const backToKeypad = (): void => {
     Keyboard.dismiss();
-    aimKeypad('amount');
+    setKeypadTarget('amount');
   };
 
   return (
@@ -65,7 +65,7 @@ export function AmountStrip({
         autoFocus
         showSoftInputOnFocus={false}
         autoCorrect={false}
-        onFocus={() => aimKeypad('amount')}
+        onFocus={() => setKeypadTarget('amount')}
         style={styles.sum}
       />
       <Pressable tabIndex={-1} onPress={backToKeypad}>

@@ -54,7 +54,7 @@ export function PayChips({
 }
 
 export function PaidNowField({
-  form: { fields, preview, aimKeypad },
+  form: { fields, preview, setKeypadTarget },
 }: Props): ReactNode {
   const { t } = useTranslation();
   if (!preview.canPayNow || fields.values.paidNow === undefined) return null;
@@ -70,7 +70,7 @@ export function PaidNowField({
           placeholder=""
           autoFocus
           showSoftInputOnFocus={false}
-          onFocus={() => aimKeypad('paidNow')}
+          onFocus={() => setKeypadTarget('paidNow')}
           {...fields.bind('paidNow')}
         />
       </View>

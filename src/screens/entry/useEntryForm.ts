@@ -1,4 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import {
   type DraftContext,
   type DraftPreview,
@@ -23,7 +24,7 @@ export interface EntryForm {
   context: DraftContext & { party?: PartyDetail };
   preview: DraftPreview;
   unsaved: boolean;
-  aimKeypad(field: AmountField): void;
+  setKeypadTarget(field: AmountField): void;
   pressKey(key: string): void;
   discard(): void;
 }
@@ -75,12 +76,12 @@ export function useEntryForm(start: FormStart): EntryForm {
     );
   }, [draft, start.draft, unsaved, keep]);
 
-  const aim = useRef<AmountField>('amount');
+  const keypadTarget = useRef<AmountField>('amount');
   const preview = previewOf(draft, context);
   const hasSecondAmount = preview.canPayNow && draft.paidNow !== undefined;
   const pressKey = useCallback(
     (key: string) => {
-      const field = hasSecondAmount ? aim.current : 'amount';
+      const field = hasSecondAmount ? keypadTarget.current : 'amount';
       const { values, set } = latest.current.fields;
       set({ [field]: afterKey(values[field] ?? '', key) });
     },
@@ -94,7 +95,11 @@ export function useEntryForm(start: FormStart): EntryForm {
     preview,
     unsaved,
     pressKey,
-    aimKeypad: field => void (aim.current = field),
+    setKeypadTarget(field) {
+      keypadTarget.current = field;
+      // Android keeps the keyboard open when focus moves to a field with showSoftInputOnFocus={false}.
+      if (Platform.OS === 'android' && Keyboard.isVisible()) Keyboard.dismiss();
+    },
     discard: () => keep(),
   };
 }

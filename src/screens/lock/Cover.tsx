@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Header } from '../../components/Header';
 import { colors } from '../../constants/colors';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useBottomInset } from '../../hooks/useBottomInset';
 
 interface Props {
   title: string;
@@ -13,12 +13,16 @@ interface Props {
 
 /** A screen over the whole app. Android's Back never gets past it to the screens behind. */
 export function Cover({ title, onBack, children }: Props): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   useBackButton(() => onBack?.());
   return (
     <View
       accessibilityViewIsModal
-      style={[StyleSheet.absoluteFill, styles.cover, { paddingBottom: bottom }]}
+      style={[
+        StyleSheet.absoluteFill,
+        styles.cover,
+        { paddingBottom: bottomInset },
+      ]}
     >
       <Header title={title} onBack={onBack} />
       {children}

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
@@ -14,6 +13,7 @@ import { radii, spacing } from '../../constants/layout';
 import { getPartySummary, getSettings } from '../../database';
 import { owesUs } from '../../domain/reminders';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { languageFor } from '../../store/language';
 import { remindedAtMs } from '../../store/reminders';
 import { useToday } from '../../store/today';
@@ -30,7 +30,7 @@ export default function ReminderSheet({
   onClose,
 }: ReminderSheetProps): ReactNode {
   const { t, i18n } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const today = useToday();
   const [position, setPosition] = useState(0);
   const partyId = partyIds[position] ?? '';
@@ -66,7 +66,7 @@ export default function ReminderSheet({
       >
         <BottomSheetScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: bottom }}
+          contentContainerStyle={{ paddingBottom: bottomInset }}
         >
           <SheetTitle
             title={
