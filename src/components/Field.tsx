@@ -9,6 +9,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
 import { typography } from '../constants/typography';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,6 +33,7 @@ interface ChoiceFieldProps extends Labelling {
 }
 
 export function FieldError({ message }: { message?: string }): ReactNode {
+  useAnnouncement(message);
   return message ? (
     <Text role="alert" aria-live="polite" variant="detail" tone="out">
       {message}

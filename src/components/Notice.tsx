@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -33,6 +34,7 @@ export function Notice({
   inset,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(kind !== 'info' && message);
   if (!message) return null;
   return (
     <View

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { showToast, useToast } from '../store/toast';
 import { Button } from './Button';
 import { Text } from './Text';
@@ -10,7 +11,9 @@ import { Text } from './Text';
 /** It takes room of its own on the screen in front, so that it never covers a button. */
 export function ToastBar(): ReactNode {
   const { toast } = useToast();
-  if (!useIsFocused() || !toast) return null;
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && toast?.message);
+  if (!isFocused || !toast) return null;
   const { message, action } = toast;
   const act = (): void => {
     showToast(undefined);

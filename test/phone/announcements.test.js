@@ -1,0 +1,24 @@
+import { render } from '@testing-library/react-native';
+import { I18nextProvider } from 'react-i18next';
+import { AccessibilityInfo, Platform } from 'react-native';
+import { FieldError } from '../../src/components/Field';
+import { Notice } from '../../src/components/Notice';
+import { i18n } from '../../src/i18n';
+
+const MESSAGE = 'Enter an amount.';
+
+test.each([
+  ['FieldError', <FieldError message={MESSAGE} />],
+  ['Notice', <Notice kind="error" message={MESSAGE} />],
+])(
+  '%s announces its message on iOS, and leaves it to the live region on Android',
+  (_name, element) => {
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    render(<I18nextProvider i18n={i18n}>{element}</I18nextProvider>);
+
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
+      Platform.OS === 'ios' ? [[MESSAGE]] : [],
+    );
+  },
+);
