@@ -73,6 +73,22 @@ test('daily use: a contact fills the form, and a denied permission leads to Sett
   await expect.poll(phone(page).openedLinks).toContain('tel:+919876543210');
 });
 
+test('daily use: a contact with no name keeps the typed name', async ({
+  device,
+  page,
+  app,
+}) => {
+  await onboard(device);
+  await button(app, 'Add customer').click();
+  await field(app, 'Name').fill('Imran');
+  await phone(page).set({ contact: { name: '', phone: '98765 43210' } });
+
+  await button(app, 'Pick from contacts').click();
+
+  await expect(field(app, 'Phone')).toHaveValue('98765 43210');
+  await expect(field(app, 'Name')).toHaveValue('Imran');
+});
+
 test('daily use: a search with no match offers the name, and a repeat warns without blocking', async ({
   device,
   app,

@@ -52,7 +52,7 @@ export function PartyFields({
         onPick={({ name, phone }) =>
           set(
             isNew
-              ? { name, phone: phone ?? '' }
+              ? { name: name || values.name, phone: phone ?? '' }
               : { phone: phone ?? values.phone },
           )
         }
