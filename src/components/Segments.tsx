@@ -57,7 +57,8 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '33%',
+    // Not a percentage: in a track that fits its content, Yoga resolves one against the outer container.
+    minWidth: 64,
     justifyContent: 'center',
     paddingHorizontal: spacing.tiny,
     borderWidth: 3,
