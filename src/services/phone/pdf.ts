@@ -1,6 +1,7 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
+import { withTimeout } from '../../domain/timeout';
 import type { PdfJob, PdfPrinter, ShareableFile } from '../files';
 import { shareable } from './files';
 
@@ -22,25 +23,14 @@ async function print({ name, html, page }: PdfJob): Promise<ShareableFile> {
   return shareable(name, 'application/pdf', path => moveFile(filePath, path));
 }
 
-function printWithTimeout(job: PdfJob): Promise<ShareableFile> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () =>
-        reject(new Error(`generatePDF timed out after ${PRINT_TIMEOUT_MS} ms`)),
-      PRINT_TIMEOUT_MS,
-    );
-    print(job)
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
-
 let lastJob: Promise<unknown> = Promise.resolve();
 
 /** One job at a time: Android refuses a second, and iOS would never answer the first. */
 export const pdf: PdfPrinter = {
   print(job) {
-    const printed = lastJob.then(() => printWithTimeout(job));
+    const printed = lastJob.then(() =>
+      withTimeout(print(job), PRINT_TIMEOUT_MS, 'generatePDF'),
+    );
     lastJob = Promise.allSettled([printed]);
     return printed;
   },
