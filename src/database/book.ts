@@ -11,6 +11,8 @@ import { Transaction } from './transaction';
 /** It must not call the book again or wait on anything slow: everything else queues behind it. */
 export type Work<Result> = (tx: Transaction) => Result | Promise<Result>;
 
+export type RefreshScheduler = (refresh: () => void) => void;
+
 export interface BookOptions {
   nowMs?: () => number;
   /** Told how far a rebuild has come, from 0 to 1, and `undefined` when it ends. */
@@ -84,18 +86,21 @@ export class Book {
       await this.write(tx => work(tx, batch));
   }
 
-  /** Runs a query now, and again whenever a key that it read changes. Gives the function that stops it. */
+  /** Runs `query` now, and again through `scheduleRefresh` whenever a key that it read changes. Returns the unsubscribe function. */
   watch<Result>(
     query: Work<Result>,
     onResult: (result: Result) => void,
     onError: (error: unknown) => void,
+    scheduleRefresh: RefreshScheduler = refresh => refresh(),
   ): () => void {
     let keysRead: ReadonlyMap<string, unknown> | undefined;
     const listener: Listener = touched => {
-      if (keysRead && touched(keysRead)) run();
-    };
-    const run = (): void => {
+      if (!keysRead || !touched(keysRead)) return;
       keysRead = undefined;
+      scheduleRefresh(runQuery);
+    };
+    const runQuery = (): void => {
+      if (!this.listeners.has(listener)) return;
       this.read(tx => {
         keysRead = tx.values;
         return query(tx);
@@ -105,7 +110,7 @@ export class Book {
       );
     };
     this.listeners.add(listener);
-    run();
+    runQuery();
     return () => void this.listeners.delete(listener);
   }
 

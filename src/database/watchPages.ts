@@ -1,4 +1,4 @@
-import type { Book } from './book';
+import type { Book, RefreshScheduler } from './book';
 import type { Cursor, Page, PageRequest } from './queries/pages';
 import type { Transaction } from './transaction';
 
@@ -22,6 +22,7 @@ export function watchPages<Line>(
   query: PageQuery<Line>,
   onLines: (lines: Line[], complete: boolean) => void,
   onError: (error: unknown) => void,
+  scheduleRefresh?: RefreshScheduler,
 ): PageWatch {
   const pages: Page<Line>[] = [];
   const watches: (() => void)[] = [];
@@ -50,7 +51,9 @@ export function watchPages<Line>(
       pages.splice(index, pages.length, page);
       advance();
     };
-    watches.push(book.watch(tx => query(tx, { cursor }), onPage, onError));
+    watches.push(
+      book.watch(tx => query(tx, { cursor }), onPage, onError, scheduleRefresh),
+    );
   };
 
   open();

@@ -35,6 +35,11 @@ type Subscribe<Data> = (
   onError: (error: unknown) => void,
 ) => () => void;
 
+/** Defers a refresh, so that the result of a save is drawn before the screens behind it are updated. */
+function scheduleAfterFrame(refresh: () => void): void {
+  requestAnimationFrame(() => setTimeout(refresh, 0));
+}
+
 function useSubscription<Data>(
   subscribe: Subscribe<Data>,
   deps: DependencyList,
@@ -67,7 +72,8 @@ export function useBookQuery<Data>(
   deps: DependencyList,
 ): QueryResult<Data> {
   return useSubscription(
-    (book, onData, onError) => book.watch(query, onData, onError),
+    (book, onData, onError) =>
+      book.watch(query, onData, onError, scheduleAfterFrame),
     deps,
   );
 }
@@ -85,6 +91,7 @@ export function useBookPages<Line>(
         query,
         (lines, complete) => onData({ lines, complete }),
         onError,
+        scheduleAfterFrame,
       );
       return watch.current.stop;
     },
