@@ -49,14 +49,12 @@ export class Book {
     const book = new Book(storage, keys, options);
     const tx = book.begin();
     const businessKey = keys.record('business', BUSINESS_ID);
-    const [stale, business, totals] = await tx
-      .getMany([keys.stale(), businessKey, keys.totals()])
-      .catch(error => {
-        if (error instanceof DamagedIndex) return [true];
-        throw error;
-      });
-    if (totals && !business) throw tx.damaged(businessKey);
-    book.stale = Boolean(stale || (business && !totals));
+    const [[stale, business], hasTotals] = await Promise.all([
+      tx.getMany([keys.stale(), businessKey]),
+      tx.hasStoredValue(keys.totals()),
+    ]);
+    if (hasTotals && !business) throw tx.damaged(businessKey);
+    book.stale = Boolean(stale || (business && !hasTotals));
     return book;
   }
 

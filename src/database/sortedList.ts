@@ -29,12 +29,29 @@ interface Page<Row> {
   made?: number;
 }
 
-const PAGE_SIZE = 48;
+const PAGE_SIZE = 32;
 
-function addSums(total: number[], sums: number[]): number[] {
-  for (let index = 0; index < sums.length; index++)
-    total[index] = (total[index] ?? 0) + (sums[index] ?? 0);
-  return total;
+function sumColumns(vectors: readonly number[][]): number[] {
+  const totals: number[] = [];
+  const columnCount = vectors[0]?.length ?? 0;
+  for (let column = 0; column < columnCount; column++) {
+    let total = 0;
+    for (let index = 0; index < vectors.length; index++)
+      total += vectors[index]?.[column] ?? 0;
+    totals.push(total);
+  }
+  return totals;
+}
+
+function slicePage<Row>(
+  page: Page<Row>,
+  start: number,
+  end: number,
+): Page<Row> {
+  return {
+    rows: page.rows?.slice(start, end),
+    children: page.children?.slice(start, end),
+  };
 }
 
 /**
@@ -50,12 +67,12 @@ export class SortedList<Row extends readonly Cell[]> {
   ) {}
 
   insert(row: Row): Promise<void> {
-    return this.change(row, (rows, at) => rows.splice(at, 0, row));
+    return this.editLeaf(row, (rows, index) => rows.splice(index, 0, row));
   }
 
   remove(row: SortKey): Promise<void> {
-    return this.change(row, (rows, at) => {
-      const [removed] = at > 0 ? rows.splice(at - 1, 1) : [];
+    return this.editLeaf(row, (rows, index) => {
+      const [removed] = index > 0 ? rows.splice(index - 1, 1) : [];
       if (!removed || this.compare(removed, row) !== 0)
         throw this.tx.damaged(this.rootKey);
     });
@@ -72,7 +89,7 @@ export class SortedList<Row extends readonly Cell[]> {
       page = await this.open(page.children[at]);
     }
     const rows = (page.rows ?? []).filter(row => this.compare(row, below) < 0);
-    return [...parts, ...rows.map(this.shape.measure)].reduce(addSums, []);
+    return sumColumns([...parts, ...rows.map(this.shape.measure)]);
   }
 
   async range({
@@ -111,81 +128,84 @@ export class SortedList<Row extends readonly Cell[]> {
   ): Promise<{ row: Row; part: number }[]> {
     const found: { row: Row; part: number }[] = [];
     let position = 0;
-    const partOf = (length: number): number =>
-      found.length < limit
-        ? Math.min(end, position + length) - Math.max(start, position)
-        : 0;
-    const visit = async ({
+    const visitPage = async ({
       rows = [],
       children = [],
     }: Page<Row>): Promise<void> => {
       for (const row of rows) {
-        const length = this.shape.measure(row)[figure] ?? 0;
-        const part = partOf(length);
+        if (position >= end || found.length >= limit) return;
+        const rowStart = position;
+        position += this.shape.measure(row)[figure] ?? 0;
+        if (position <= start) continue;
+        const part = Math.min(end, position) - Math.max(start, rowStart);
         if (part > 0) found.push({ row, part });
-        position += length;
       }
       for (const child of children) {
+        if (position >= end || found.length >= limit) return;
         const length = child[2][figure] ?? 0;
-        if (partOf(length) > 0) await visit(await this.open(child));
+        if (length > 0 && position + length > start)
+          await visitPage(await this.open(child));
         else position += length;
       }
     };
-    await visit(await this.root());
+    await visitPage(await this.root());
     return found;
   }
 
-  /** Edits the rows of the page that a key belongs in. `at` is the place just after that key. */
-  private async change(
+  /** Calls `edit` with the rows of `key`'s leaf and the index just after `key`, then writes the changed pages bottom-up. */
+  private async editLeaf(
     key: SortKey,
-    edit: (rows: Row[], at: number) => unknown,
+    edit: (rows: Row[], index: number) => unknown,
   ): Promise<void> {
     const root = await this.root();
-    let made = root.made ?? 0;
+    const ancestors: { children: Child[]; index: number }[] = [];
+    let page = root;
+    while (page.children) {
+      const index = this.childFor(page.children, key);
+      ancestors.unshift({ children: page.children, index });
+      page = await this.open(page.children[index]);
+    }
 
-    /** Stores a page as none, one or two pages, and gives what its parent should hold. */
-    const store = (number: number, page: Page<Row>): Child[] => {
-      const size = this.sizeOf(page);
+    const rows = page.rows ?? [];
+    const rowIndex = this.countUpTo(rows, row => row, key);
+    const isAtEnd =
+      rowIndex === rows.length &&
+      ancestors.every(({ children, index }) => index === children.length - 1);
+    edit(rows, rowIndex);
+
+    let pageCount = root.made ?? 0;
+    /** Writes `content` as zero, one or two pages, and returns their entries for the parent. */
+    const writePage = (pageNumber: number, content: Page<Row>): Child[] => {
+      const size = this.sizeOf(content);
       if (size > this.pageSize) {
-        const part = (from: number, to: number): Page<Row> => ({
-          rows: page.rows?.slice(from, to),
-          children: page.children?.slice(from, to),
-        });
-        const half = Math.ceil(size / 2);
+        // Most inserts append. Leaving the left page full keeps the pages that they rewrite small.
+        const splitIndex = isAtEnd ? this.pageSize : Math.ceil(size / 2);
         return [
-          ...store(number, part(0, half)),
-          ...store(++made, part(half, size)),
+          ...writePage(pageNumber, slicePage(content, 0, splitIndex)),
+          ...writePage(++pageCount, slicePage(content, splitIndex, size)),
         ];
       }
-      const first =
-        page.rows?.[0]?.slice(0, this.shape.keyLength) ??
-        page.children?.[0]?.[1];
-      this.tx.set(this.pageKey(number), first && page);
-      return first ? [[number, first, this.sumsOf(page)]] : [];
+      const firstKey =
+        content.rows?.[0]?.slice(0, this.shape.keyLength) ??
+        content.children?.[0]?.[1];
+      this.tx.set(this.pageKey(pageNumber), firstKey && content);
+      return firstKey ? [[pageNumber, firstKey, this.sumsOf(content)]] : [];
     };
 
-    const descend = async ({
-      rows = [],
-      children,
-    }: Page<Row>): Promise<Page<Row>> => {
-      if (!children) {
-        edit(
-          rows,
-          this.countUpTo(rows, row => row, key),
-        );
-        return { rows };
-      }
-      const at = this.childFor(children, key);
-      const child = children[at];
-      const page = await descend(await this.open(child));
-      children.splice(at, 1, ...store(child?.[0] ?? 0, page));
-      return children.length > 0 ? { children } : {};
-    };
-
-    const top = await descend(root);
-    const fitted =
-      this.sizeOf(top) > this.pageSize ? { children: store(++made, top) } : top;
-    this.tx.set(this.rootKey, { ...fitted, made });
+    page = { rows };
+    for (const { children, index } of ancestors) {
+      const oldChild = children[index] as Child;
+      const newChildren = writePage(oldChild[0], page);
+      const areAncestorsUnchanged =
+        pageCount === root.made &&
+        JSON.stringify(newChildren) === JSON.stringify([oldChild]);
+      if (areAncestorsUnchanged) return;
+      children.splice(index, 1, ...newChildren);
+      page = children.length > 0 ? { children } : {};
+    }
+    if (this.sizeOf(page) > this.pageSize)
+      page = { children: writePage(++pageCount, page) };
+    this.tx.set(this.rootKey, { ...page, made: pageCount });
   }
 
   private compare(a: SortKey, b: SortKey): number {
@@ -223,9 +243,9 @@ export class SortedList<Row extends readonly Cell[]> {
   }
 
   private sumsOf({ rows = [], children }: Page<Row>): number[] {
-    return (
-      children?.map(child => child[2]) ?? rows.map(this.shape.measure)
-    ).reduce(addSums, []);
+    return sumColumns(
+      children?.map(child => child[2]) ?? rows.map(this.shape.measure),
+    );
   }
 
   private pageKey(number: number): string {

@@ -19,7 +19,8 @@ export class Transaction {
   ) {}
 
   async get<Value>(key: string): Promise<Value | undefined> {
-    if (!this.values.has(key)) await this.load([key], this.values);
+    if (!this.values.has(key))
+      await (this.reads.get(key) ?? this.startRead([key], this.values));
     return this.values.get(key) as Value | undefined;
   }
 
@@ -28,6 +29,12 @@ export class Transaction {
   ): Promise<(Value | undefined)[]> {
     await this.load(keys, this.values);
     return keys.map(key => this.values.get(key) as Value | undefined);
+  }
+
+  /** Returns whether `key` has a stored value, without parsing it. */
+  async hasStoredValue(key: string): Promise<boolean> {
+    const texts = await this.storage.getMany([key]);
+    return Boolean(texts[key]);
   }
 
   /** As `getMany`, for keys that are read so often that they stay in memory until they change. */
@@ -98,14 +105,16 @@ export class Transaction {
     into: Map<string, unknown>,
   ): Promise<void> {
     const missing = keys.filter(key => !into.has(key));
-    for (const wanted of chunks(
-      missing.filter(key => !this.reads.has(key)),
-      MAX_KEYS_PER_CALL,
-    )) {
-      const read = this.fetch(wanted, into);
-      for (const key of wanted) this.reads.set(key, read);
-    }
+    const unrequested = missing.filter(key => !this.reads.has(key));
+    for (const batch of chunks(unrequested, MAX_KEYS_PER_CALL))
+      void this.startRead(batch, into);
     await Promise.all([...new Set(missing.map(key => this.reads.get(key)))]);
+  }
+
+  private startRead(keys: string[], into: Map<string, unknown>): Promise<void> {
+    const read = this.fetch(keys, into);
+    for (const key of keys) this.reads.set(key, read);
+    return read;
   }
 
   private async fetch(

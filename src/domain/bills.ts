@@ -1,7 +1,12 @@
 import { type Day, dayFromNumber, dayNumber, daysBetween } from './days';
 
-/** What is still open, for each due date (as a `dayNumber`), earliest first. */
-export type Dues = readonly (readonly [dueDay: number, leftMinor: number])[];
+/** The unpaid amount for each due date (a `dayNumber`), earliest first. Parallel arrays parse faster than pairs. */
+export interface Dues {
+  days: readonly number[];
+  amountsMinor: readonly number[];
+}
+
+export const NO_DUES: Dues = { days: [], amountsMinor: [] };
 
 /** Where a party stands. */
 export interface Standing {
@@ -47,21 +52,29 @@ export function addToDues(
   parts: readonly { dueDate?: Day; leftMinor: number }[],
   sign: 1 | -1,
 ): Dues {
-  const sums = [...dues];
+  const days = [...dues.days];
+  const amountsMinor = [...dues.amountsMinor];
   for (const { dueDate, leftMinor } of parts) {
     if (!dueDate) continue;
-    const day = dayNumber(dueDate);
-    const later = sums.findIndex(due => due[0] >= day);
-    const at = later < 0 ? sums.length : later;
-    const held = sums[at]?.[0] === day ? sums.splice(at, 1)[0] : undefined;
-    const sumMinor = (held?.[1] ?? 0) + sign * leftMinor;
-    if (sumMinor !== 0) sums.splice(at, 0, [day, sumMinor]);
+    const dueDay = dayNumber(dueDate);
+    let index = days.indexOf(dueDay);
+    if (index < 0) {
+      index = days.filter(day => day < dueDay).length;
+      days.splice(index, 0, dueDay);
+      amountsMinor.splice(index, 0, 0);
+    }
+    amountsMinor[index] = (amountsMinor[index] ?? 0) + sign * leftMinor;
+    if (amountsMinor[index] === 0) {
+      days.splice(index, 1);
+      amountsMinor.splice(index, 1);
+    }
   }
-  return sums;
+  return { days, amountsMinor };
 }
 
 export function nextDue({ dues }: Standing): Day | undefined {
-  return dues[0] && dayFromNumber(dues[0][0]);
+  const firstDay = dues.days[0];
+  return firstDay === undefined ? undefined : dayFromNumber(firstDay);
 }
 
 /** 0 up to and including the due date. */
@@ -71,10 +84,10 @@ export function daysLate(dueDate: Day | undefined, today: Day): number {
 
 export function overdueMinor({ dues }: Standing, today: Day): number {
   const todayNumber = dayNumber(today);
-  return dues.reduce(
-    (total, due) => (due[0] < todayNumber ? total + due[1] : total),
-    0,
-  );
+  let totalMinor = 0;
+  for (let index = 0; (dues.days[index] ?? Infinity) < todayNumber; index++)
+    totalMinor += dues.amountsMinor[index] ?? 0;
+  return totalMinor;
 }
 
 function bandOf(days: number): AgeingBand {
@@ -101,10 +114,11 @@ export function ageing(parties: readonly Standing[], today: Day): Ageing {
   const todayNumber = dayNumber(today);
   for (const { balanceMinor, dues } of parties) {
     bands.noDueDate += Math.max(0, balanceMinor);
-    for (const [dueDay, leftMinor] of dues) {
+    dues.days.forEach((dueDay, index) => {
+      const leftMinor = dues.amountsMinor[index] ?? 0;
       bands[bandOf(todayNumber - dueDay)] += leftMinor;
       bands.noDueDate -= leftMinor;
-    }
+    });
   }
   return bands;
 }
@@ -135,9 +149,8 @@ export function followUp(
   if (party.balanceMinor <= 0) return undefined;
   const lateMinor = overdueMinor(party, today);
   if (lateMinor > 0) return { why: 'late', amountMinor: lateMinor };
-  const [first] = party.dues;
-  if (first?.[0] === dayNumber(today))
-    return { why: 'dueToday', amountMinor: first[1] };
+  if (party.dues.days[0] === dayNumber(today))
+    return { why: 'dueToday', amountMinor: party.dues.amountsMinor[0] ?? 0 };
   const amountMinor = ageing([party], today).noDueDate;
   const quiet =
     party.unpaidSince && daysBetween(party.unpaidSince, today) >= QUIET_DAYS;

@@ -93,7 +93,7 @@ const ORDERS: Record<PartySort, (a: PartySummary, b: PartySummary) => number> =
     amount: (a, b) => b.balanceMinor - a.balanceMinor,
     name: (a, b) => inOrder(keysOf(a).name, keysOf(b).name),
     due: (a, b) =>
-      (a.dues[0]?.[0] ?? NEVER) - (b.dues[0]?.[0] ?? NEVER) ||
+      (a.dues.days[0] ?? NEVER) - (b.dues.days[0] ?? NEVER) ||
       b.balanceMinor - a.balanceMinor,
   };
 
@@ -101,8 +101,7 @@ export function sortParties(
   parties: readonly PartySummary[],
   sort: PartySort,
 ): PartySummary[] {
-  const order = ORDERS[sort];
-  return [...parties].sort((a, b) => order(a, b) || inOrder(a.id, b.id));
+  return [...parties].sort(ORDERS[sort]);
 }
 
 /** Another party with the same name, and another with the same phone, however either was typed. */

@@ -25,7 +25,7 @@ export function pressingPart(
     }
   | undefined {
   const dueDate = nextDue(party);
-  const firstMinor = party.dues[0]?.[1];
+  const firstMinor = party.dues.amountsMinor[0];
   if (!dueDate || !firstMinor) return undefined;
   const lateMinor = overdueMinor(party, today);
   if (lateMinor === 0)

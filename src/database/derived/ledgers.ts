@@ -65,14 +65,14 @@ export async function creditsOn(
 }
 
 /**
- * The stretch of credit that is open because a credit is in the ledger, or covered because a payment is.
- * A credit dated among bills that are already paid opens as much of the bills after them.
+ * Returns the credit amounts that `posting` opens (a credit) or covers (a payment). `ledger` and its
+ * payment total `paymentMinor` must include `posting`. A credit dated among paid bills reopens later ones.
  */
-async function stretchDecidedBy(
+async function findAffectedCredits(
   ledger: SortedList<PostingRow>,
   posting: Posting,
+  paymentMinor: number,
 ): Promise<OpenPart[]> {
-  const { paymentMinor } = await ledgerSums(ledger);
   const startMinor =
     posting.kind === 'credit'
       ? Math.max(
@@ -92,11 +92,18 @@ export async function postToLedger(
 ): Promise<void> {
   const ledger = ledgerOf(tx, partyId);
   if (sign > 0) await ledger.insert(rowOf(posting));
-  const stretch = await stretchDecidedBy(ledger, posting);
-  if (sign < 0) await ledger.remove(rowOf(posting));
+  let sums = await ledger.sums();
+  const affectedCredits = await findAffectedCredits(
+    ledger,
+    posting,
+    sums[PAYMENTS] ?? 0,
+  );
+  if (sign < 0) {
+    await ledger.remove(rowOf(posting));
+    sums = await ledger.sums();
+  }
 
-  const [creditMinor = 0, paymentMinor = 0, moneyPayments = 0] =
-    await ledger.sums();
+  const [creditMinor = 0, paymentMinor = 0, moneyPayments = 0] = sums;
   const [row, [last], [oldestOpen], [lastPayment]] = await Promise.all([
     editPartyRow(tx, partyId),
     ledger.range({ descending: true, limit: 1 }),
@@ -107,7 +114,7 @@ export async function postToLedger(
   const unpaidSince =
     oldestOpen && (paidOn > oldestOpen.date ? paidOn : oldestOpen.date);
   const opens = (posting.kind === 'credit') === sign > 0;
-  row[DUES] = addToDues(row[DUES], stretch, opens ? 1 : -1);
+  row[DUES] = addToDues(row[DUES], affectedCredits, opens ? 1 : -1);
   row[FIGURES] = [
     creditMinor - paymentMinor,
     last?.[0] ?? null,

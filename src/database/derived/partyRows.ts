@@ -1,4 +1,4 @@
-import type { Dues } from '../../domain/bills';
+import { type Dues, NO_DUES } from '../../domain/bills';
 import type { Day } from '../../domain/days';
 import type { Party, PartyType } from '../../domain/records';
 import { PARTY_SHARDS } from '../keys';
@@ -73,7 +73,7 @@ export async function editPartyRow(
   const shard = await tx.edit<PartyRow[]>(shardKey(tx, partyId), []);
   const known = shard.find(row => row[0] === partyId);
   if (known) return known;
-  const row: PartyRow = [partyId, null, [0, null, 0, null], [], 0];
+  const row: PartyRow = [partyId, null, [0, null, 0, null], NO_DUES, 0];
   shard.push(row);
   return row;
 }

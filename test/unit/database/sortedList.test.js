@@ -63,3 +63,16 @@ test('a list with tiny pages behaves as a sorted array', async () => {
   );
   await fc.assert(property, { seed: 7, numRuns: 80 });
 });
+
+test('appended rows fill each leaf before the next one starts', async () => {
+  const storage = new MemoryStorage();
+  const book = await Book.open(storage);
+
+  for (let index = 0; index < 7; index++)
+    await book.write(tx => listIn(tx).insert([index, 0]));
+
+  const leafSizes = [...storage.values.values()].flatMap(
+    text => JSON.parse(text).rows?.length ?? [],
+  );
+  expect(leafSizes).toEqual([3, 3, 1]);
+});

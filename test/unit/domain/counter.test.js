@@ -94,10 +94,19 @@ describe('the party list', () => {
       name: 'José Müller',
       phone: '098765 43210',
       balanceMinor: 5,
-      dues: [[30_000, 5]],
+      dues: { days: [30_000], amountsMinor: [5] },
     },
-    { name: 'ज़ैद किराना', phone: '+91 91234-00078', balanceMinor: 9, dues: [] },
-    { name: 'عِمران علي', balanceMinor: 7, dues: [[20_000, 7]] },
+    {
+      name: 'ज़ैद किराना',
+      phone: '+91 91234-00078',
+      balanceMinor: 9,
+      dues: { days: [], amountsMinor: [] },
+    },
+    {
+      name: 'عِمران علي',
+      balanceMinor: 7,
+      dues: { days: [20_000], amountsMinor: [7] },
+    },
   ].map((party, index) => ({
     id: String(index),
     type: 'customer',
