@@ -105,9 +105,9 @@ export async function startEmulatorsUnlessSkipped(
   config: EmulatorConfig,
 ): Promise<void> {
   if (process.env.NO_EMULATORS === '1') return;
-  console.log('Starting the Firebase emulators…');
+  console.error('Starting the Firebase emulators…');
   await startEmulators(config);
-  console.log(
+  console.error(
     `The emulators are ready. Their log: ${join(config.folder, LOG_FILE)}`,
   );
 }
