@@ -1,4 +1,4 @@
-const esmPackages = ['nanoid', '@noble'];
+const esmPackages = ['nanoid', '@noble', 'quick-lru'];
 const phonePackages = [
   '(jest-)?react-native',
   '@react-native',

@@ -9,9 +9,18 @@ import { DevicePanel } from './panel/DevicePanel';
 
 const services = { ...createBrowserDevice(), ...createDevCloud() };
 
-createRoot(document.getElementById('phone')!).render(
-  <App services={services} />,
+const phoneRoot = createRoot(document.getElementById('phone')!);
+
+// A phone runs one instance of the app. Tabs share the storage, so only the tab with this lock runs it.
+phoneRoot.render(
+  <p id="other-tab">
+    Gallabahi is open in another tab. Close that tab to use it here.
+  </p>,
 );
+void navigator.locks.request('app', () => {
+  phoneRoot.render(<App services={services} />);
+  return new Promise(() => {});
+});
 
 createRoot(document.getElementById('panel')!).render(
   <>

@@ -26,6 +26,19 @@ body {
   min-width: 0;
 }
 
+#other-tab {
+  margin: auto;
+  padding: 32px;
+  text-align: center;
+  animation: appear 0s 500ms backwards;
+}
+
+@keyframes appear {
+  from {
+    visibility: hidden;
+  }
+}
+
 #panel {
   padding: 16px;
 }

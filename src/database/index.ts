@@ -1,5 +1,6 @@
 export type { EntryInput, PartyInput, PhotoInput } from '../domain/records';
 export * from './book';
+export * from './cachedStorage';
 export * from './commands/attachments';
 export * from './commands/bin';
 export * from './commands/business';

@@ -44,7 +44,7 @@ export class Transaction {
     const unseen = keys.filter(key => !this.values.has(key));
     await this.load(unseen, this.resident);
     for (const key of unseen) this.values.set(key, this.resident.get(key));
-    return this.getMany(keys);
+    return keys.map(key => this.values.get(key) as Value | undefined);
   }
 
   /** Storage cannot set and remove in one step, so `undefined` is stored as `null`. */
@@ -104,11 +104,17 @@ export class Transaction {
     keys: readonly string[],
     into: Map<string, unknown>,
   ): Promise<void> {
-    const missing = keys.filter(key => !into.has(key));
-    const unrequested = missing.filter(key => !this.reads.has(key));
-    for (const batch of chunks(unrequested, MAX_KEYS_PER_CALL))
-      void this.startRead(batch, into);
-    await Promise.all([...new Set(missing.map(key => this.reads.get(key)))]);
+    const pendingReads = new Set<Promise<void>>();
+    const unrequestedKeys: string[] = [];
+    for (const key of keys) {
+      if (into.has(key)) continue;
+      const read = this.reads.get(key);
+      if (read) pendingReads.add(read);
+      else unrequestedKeys.push(key);
+    }
+    for (const batch of chunks(unrequestedKeys, MAX_KEYS_PER_CALL))
+      pendingReads.add(this.startRead(batch, into));
+    await Promise.all(pendingReads);
   }
 
   private startRead(keys: string[], into: Map<string, unknown>): Promise<void> {

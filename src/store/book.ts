@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import {
   Book,
+  CachedStorage,
   type Catalog,
   getBusiness,
   getCatalog,
@@ -48,7 +49,7 @@ export async function openBook({
   activeStorage = storage;
   useBookStore.setState(useBookStore.getInitialState(), true);
   try {
-    const book = await Book.open(storage, {
+    const book = await Book.open(new CachedStorage(storage), {
       onRebuild: rebuildProgress => useBookStore.setState({ rebuildProgress }),
     });
     await Promise.all([

@@ -14,3 +14,21 @@ test('the dev page shows the app at phone size beside its tools, on each device'
     expect(await page.evaluate(() => navigator.language)).toBe('en-IN');
   }
 });
+
+test('a second tab runs the app only after the first is closed', async ({
+  page,
+  app,
+  context,
+}) => {
+  await page.goto('/');
+  await app.getByRole('button', { name: 'Start my book' }).waitFor();
+  const secondTab = await context.newPage();
+  await secondTab.goto('/');
+  await expect(secondTab.getByText('open in another tab')).toBeVisible();
+
+  await page.close();
+
+  await expect(
+    secondTab.getByRole('button', { name: 'Start my book' }),
+  ).toBeVisible();
+});
