@@ -3,7 +3,7 @@ import type { Collection } from '../domain/records';
 
 export const FORMAT_VERSION = 1;
 export const META_KEY = 'meta';
-export const PARTY_SHARDS = 512;
+export const PARTY_SHARDS = 256;
 
 /** Android's SQLite takes 999 variables in a statement. */
 export const MAX_KEYS_PER_CALL = 800;

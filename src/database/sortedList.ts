@@ -197,8 +197,7 @@ export class SortedList<Row extends readonly Cell[]> {
       const oldChild = children[index] as Child;
       const newChildren = writePage(oldChild[0], page);
       const areAncestorsUnchanged =
-        pageCount === root.made &&
-        JSON.stringify(newChildren) === JSON.stringify([oldChild]);
+        pageCount === root.made && this.isSameChild(oldChild, newChildren[0]);
       if (areAncestorsUnchanged) return;
       children.splice(index, 1, ...newChildren);
       page = children.length > 0 ? { children } : {};
@@ -206,6 +205,14 @@ export class SortedList<Row extends readonly Cell[]> {
     if (this.sizeOf(page) > this.pageSize)
       page = { children: writePage(++pageCount, page) };
     this.tx.set(this.rootKey, { ...page, made: pageCount });
+  }
+
+  private isSameChild(a: Child, b: Child | undefined): boolean {
+    return (
+      b !== undefined &&
+      a[2].every((sum, index) => sum === b[2][index]) &&
+      this.compare(a[1], b[1]) === 0
+    );
   }
 
   private compare(a: SortKey, b: SortKey): number {

@@ -6,8 +6,6 @@ export interface Dues {
   amountsMinor: readonly number[];
 }
 
-export const NO_DUES: Dues = { days: [], amountsMinor: [] };
-
 /** Where a party stands. */
 export interface Standing {
   balanceMinor: number;

@@ -1,8 +1,9 @@
 import { addToDues } from '../../domain/bills';
+import type { Day } from '../../domain/days';
 import type { Posting } from '../../domain/postings';
 import { type ListShape, SortedList, type SortKey } from '../sortedList';
 import type { Transaction } from '../transaction';
-import { DUES, editPartyRow, FIGURES } from './partyRows';
+import { DUE_AMOUNTS, DUE_DAYS, editPartyRow, FIGURES } from './partyRows';
 import {
   POSTING_KEY_LENGTH,
   postingOf,
@@ -83,6 +84,23 @@ async function findAffectedCredits(
   return creditsOn(ledger, startMinor, posting.amountMinor);
 }
 
+/** Returns the later of the last payment's date and the oldest open bill's, or null if no bill is open. */
+async function findUnpaidSince(
+  ledger: SortedList<PostingRow>,
+  sums: readonly number[],
+): Promise<Day | null> {
+  const paymentCount = sums[MONEY_PAYMENTS] ?? 0;
+  const [[oldestOpenBill], [lastPayment]] = await Promise.all([
+    creditsOn(ledger, sums[PAYMENTS] ?? 0, 1),
+    ledger.spanning(MONEY_PAYMENTS, paymentCount - 1, paymentCount),
+  ]);
+  if (!oldestOpenBill) return null;
+  const lastPaymentDate = lastPayment?.row[0] ?? '';
+  return lastPaymentDate > oldestOpenBill.date
+    ? lastPaymentDate
+    : oldestOpenBill.date;
+}
+
 /** Puts an entry into its party's ledger and Home row, or takes it out. */
 export async function postToLedger(
   tx: Transaction,
@@ -103,22 +121,32 @@ export async function postToLedger(
     sums = await ledger.sums();
   }
 
-  const [creditMinor = 0, paymentMinor = 0, moneyPayments = 0] = sums;
-  const [row, [last], [oldestOpen], [lastPayment]] = await Promise.all([
+  const [row, [last]] = await Promise.all([
     editPartyRow(tx, partyId),
     ledger.range({ descending: true, limit: 1 }),
-    creditsOn(ledger, paymentMinor, 1),
-    ledger.spanning(MONEY_PAYMENTS, moneyPayments - 1, moneyPayments),
   ]);
-  const paidOn = lastPayment?.row[0] ?? '';
-  const unpaidSince =
-    oldestOpen && (paidOn > oldestOpen.date ? paidOn : oldestOpen.date);
+  // The most common entry, a later credit to a party that already owes, cannot change this date.
+  const previousUnpaidSince = row[FIGURES][3];
+  const isLaterCredit =
+    sign > 0 &&
+    posting.kind === 'credit' &&
+    previousUnpaidSince !== null &&
+    posting.date >= previousUnpaidSince;
+  const unpaidSince = isLaterCredit
+    ? previousUnpaidSince
+    : await findUnpaidSince(ledger, sums);
   const opens = (posting.kind === 'credit') === sign > 0;
-  row[DUES] = addToDues(row[DUES], affectedCredits, opens ? 1 : -1);
+  const dues = addToDues(
+    { days: row[DUE_DAYS], amountsMinor: row[DUE_AMOUNTS] },
+    affectedCredits,
+    opens ? 1 : -1,
+  );
+  row[DUE_DAYS] = dues.days;
+  row[DUE_AMOUNTS] = dues.amountsMinor;
   row[FIGURES] = [
-    creditMinor - paymentMinor,
+    (sums[CREDITS] ?? 0) - (sums[PAYMENTS] ?? 0),
     last?.[0] ?? null,
     last?.[1] ?? 0,
-    unpaidSince ?? null,
+    unpaidSince,
   ];
 }

@@ -1,4 +1,4 @@
-import { type Dues, NO_DUES } from '../../domain/bills';
+import type { Dues } from '../../domain/bills';
 import type { Day } from '../../domain/days';
 import type { Party, PartyType } from '../../domain/records';
 import { PARTY_SHARDS } from '../keys';
@@ -24,11 +24,14 @@ export type PartyRow = [
   id: string,
   profile: Profile | null,
   figures: Figures,
-  dues: Dues,
+  dueDays: Dues['days'],
+  dueAmountsMinor: Dues['amountsMinor'],
   entryRecords: number,
 ];
 
-export const [PROFILE, FIGURES, DUES, ENTRY_RECORDS] = [1, 2, 3, 4] as const;
+export const [PROFILE, FIGURES, DUE_DAYS, DUE_AMOUNTS, ENTRY_RECORDS] = [
+  1, 2, 3, 4, 5,
+] as const;
 
 function shardKey(tx: Transaction, partyId: string): string {
   let shard = 0;
@@ -73,7 +76,7 @@ export async function editPartyRow(
   const shard = await tx.edit<PartyRow[]>(shardKey(tx, partyId), []);
   const known = shard.find(row => row[0] === partyId);
   if (known) return known;
-  const row: PartyRow = [partyId, null, [0, null, 0, null], NO_DUES, 0];
+  const row: PartyRow = [partyId, null, [0, null, 0, null], [], [], 0];
   shard.push(row);
   return row;
 }

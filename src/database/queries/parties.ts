@@ -1,7 +1,8 @@
 import type { PartySummary } from '../../domain/partyList';
 import type { Party } from '../../domain/records';
 import {
-  DUES,
+  DUE_AMOUNTS,
+  DUE_DAYS,
   ENTRY_RECORDS,
   FIGURES,
   getPartyRow,
@@ -32,7 +33,7 @@ function summariesOf(rows: readonly PartyRow[]): PartySummary[] {
       lastEntryDate: figures[1] ?? undefined,
       activeAt: Math.max(profile[4], figures[2]),
       unpaidSince: figures[3] ?? undefined,
-      dues: row[DUES],
+      dues: { days: row[DUE_DAYS], amountsMinor: row[DUE_AMOUNTS] },
     });
   }
   return summaries;
