@@ -1,8 +1,8 @@
-import { FOLLOW_UPS, type FollowUp, followUp } from './bills';
+import { FOLLOW_UPS, type FollowUp, followUp, overdueMinor } from './bills';
 import type { Day } from './days';
-import { sumOf } from './money';
 import type { PartySummary } from './partyList';
 import type { PartyType } from './records';
+import { totalOf } from './shares';
 
 export interface FollowUpLine {
   party: PartySummary;
@@ -25,6 +25,28 @@ export function followUpsAmong(
   return lines;
 }
 
+export interface FollowUpSummary {
+  /** The overdue parties or, if `lateMinor` is 0, all that need a follow-up. */
+  partyCount: number;
+  lateMinor: number;
+}
+
+export function summariseFollowUps(
+  parties: readonly PartySummary[],
+  type: PartyType,
+  today: Day,
+): FollowUpSummary {
+  let partyCount = 0;
+  let lateMinor = 0;
+  for (const party of parties) {
+    const partyLateMinor = party.type === type ? overdueMinor(party, today) : 0;
+    if (partyLateMinor > 0) partyCount++;
+    lateMinor += partyLateMinor;
+  }
+  if (lateMinor === 0) partyCount = followUpsAmong(parties, type, today).length;
+  return { partyCount, lateMinor };
+}
+
 /** The late, then those due today, then the quiet, each with the largest amount first. */
 export function byUrgency(lines: readonly FollowUpLine[]): FollowUpLine[] {
   return FOLLOW_UPS.flatMap(why =>
@@ -34,13 +56,9 @@ export function byUrgency(lines: readonly FollowUpLine[]): FollowUpLine[] {
   );
 }
 
-export function totalOf(
+export function sumFollowUpsMinor(
   lines: readonly FollowUpLine[],
   why?: FollowUp,
-): { count: number; amountMinor: number } {
-  const counted = lines.filter(line => !why || line.why === why);
-  return {
-    count: counted.length,
-    amountMinor: sumOf(counted, line => line.amountMinor),
-  };
+): number {
+  return totalOf(lines.filter(line => !why || line.why === why));
 }

@@ -8,7 +8,11 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { listParties } from '../../database';
-import { byUrgency, followUpsAmong, totalOf } from '../../domain/followUps';
+import {
+  byUrgency,
+  followUpsAmong,
+  sumFollowUpsMinor,
+} from '../../domain/followUps';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
@@ -60,7 +64,7 @@ export function FollowUpsScreen({
             {item.why !== lines[index - 1]?.why && (
               <Band
                 title={t(`dues.why.${item.why}`)}
-                aside={money(totalOf(lines, item.why).amountMinor)}
+                aside={money(sumFollowUpsMinor(lines, item.why))}
               />
             )}
             <FollowUpRow
@@ -73,7 +77,7 @@ export function FollowUpsScreen({
           <Strip>
             <StripFigure
               label={t(`dues.${type}.total`)}
-              figure={money(totalOf(lines).amountMinor)}
+              figure={money(sumFollowUpsMinor(lines))}
             />
           </Strip>
         }

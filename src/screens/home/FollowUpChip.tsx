@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
-import { followUpsAmong, totalOf } from '../../domain/followUps';
+import { summariseFollowUps } from '../../domain/followUps';
 import type { PartySummary } from '../../domain/partyList';
 import type { PartyType } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
@@ -20,21 +20,25 @@ export const FollowUpChip = memo(function FollowUpChip({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { money } = useMoney();
-  const lines = followUpsAmong(parties, type, useToday());
-  if (lines.length === 0) return null;
-  const late = totalOf(lines, 'late');
+  const { partyCount, lateMinor } = summariseFollowUps(
+    parties,
+    type,
+    useToday(),
+  );
+  if (partyCount === 0) return null;
+
   return (
     <Chip
       icon="bell-ring-outline"
       trailingIcon="chevron-right"
-      look={late.count > 0 ? 'alert' : 'outline'}
+      look={lateMinor > 0 ? 'alert' : 'outline'}
       label={
-        late.count > 0
+        lateMinor > 0
           ? t('home.overdue', {
-              parties: late.count,
-              amount: money(late.amountMinor),
+              parties: partyCount,
+              amount: money(lateMinor),
             })
-          : t('home.toFollowUp', { parties: lines.length })
+          : t('home.toFollowUp', { parties: partyCount })
       }
       onPress={() => navigate('FollowUps', { type })}
     />
