@@ -1,15 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Band } from '../../components/Band';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
+import { PartyTypeSegments } from '../../components/PartyTypeSegments';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
 import { Strip, StripFigure } from '../../components/Strip';
-import { spacing } from '../../constants/layout';
 import { listParties } from '../../database';
 import {
   ageing,
@@ -18,7 +16,7 @@ import {
   worstBand,
 } from '../../domain/bills';
 import { outstanding } from '../../domain/postings';
-import { PARTY_TYPES, type PartyType } from '../../domain/records';
+import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
@@ -71,13 +69,9 @@ export function AgeingScreen({
         ListHeaderComponent={
           <>
             <Strip>
-              <Segments
-                name={t('party.type')}
-                values={PARTY_TYPES}
-                labelOf={each => t(`common.parties.${each}`)}
+              <PartyTypeSegments
                 value={type}
                 onChange={each => setView({ type: each })}
-                style={styles.types}
               />
               <StripFigure
                 label={t(`common.standingTitle.${type}`)}
@@ -98,7 +92,3 @@ export function AgeingScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  types: { marginTop: spacing.small },
-});

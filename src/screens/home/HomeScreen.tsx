@@ -6,10 +6,10 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
+import { PartyTypeSegments } from '../../components/PartyTypeSegments';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
-import { Segments } from '../../components/Segments';
 import { Strip, StripFigure } from '../../components/Strip';
 import { TotalBar } from '../../components/TotalBar';
 import { colors } from '../../constants/colors';
@@ -21,7 +21,6 @@ import {
   type PartySummary,
 } from '../../domain/partyList';
 import { netOwedMinor, outstanding } from '../../domain/postings';
-import { PARTY_TYPES } from '../../domain/records';
 import { tidyLine } from '../../domain/text';
 import { useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -153,13 +152,9 @@ export function HomeScreen(): ReactNode {
         ListHeaderComponent={
           <>
             <Strip>
-              <Segments
-                name={t('party.type')}
-                values={PARTY_TYPES}
-                labelOf={each => t(`common.parties.${each}`)}
+              <PartyTypeSegments
                 value={type}
                 onChange={each => change({ type: each })}
-                style={styles.types}
               />
               <StripFigure label={owed.label} figure={owed.value}>
                 <FollowUpChip parties={parties} type={type} />
@@ -194,7 +189,6 @@ export function HomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  types: { marginTop: spacing.small },
   clearOfButton: { paddingBottom: sizes.button + spacing.large },
   add: {
     position: 'absolute',
