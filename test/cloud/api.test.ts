@@ -101,18 +101,16 @@ describe('when the server rejects a token that the SDK considers valid', () => {
     const user = await newUser();
     const getIdToken = jest.spyOn(user.auth.currentUser, 'getIdToken');
     const realFetch = fetch;
-    jest
-      .spyOn(globalThis, 'fetch')
-      .mockImplementation(async (url, init) =>
-        getIdToken.mock.calls.some(([forceRefresh]) => forceRefresh)
-          ? realFetch(url, init)
-          : Response.json(
-              {
-                error: { status: 'UNAUTHENTICATED', message: 'Token expired.' },
-              },
-              { status: 401 },
-            ),
-      );
+    jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) =>
+      getIdToken.mock.calls.some(([forceRefresh]) => forceRefresh)
+        ? realFetch(url, init)
+        : Response.json(
+            {
+              error: { status: 'UNAUTHENTICATED', message: 'Token expired.' },
+            },
+            { status: 401 },
+          ),
+    );
     return user;
   }
   afterEach(() => jest.restoreAllMocks());
