@@ -17,7 +17,8 @@ import { readChunks } from './chunkStore';
 import { backupsAt, bookAt, snapshotsAt } from './paths';
 import { backupRefusal } from './refusal';
 
-const PAGE_SIZE = 5000;
+/** Large, because every page must be read before the transaction expires. */
+const PAGE_SIZE = 25_000;
 /** A write is stamped before it commits, so it can appear with a time that is already past. */
 const OVERLAP_MS = 5 * 60_000;
 
