@@ -46,3 +46,8 @@ export function searchKey(text: string): string {
     .replace(/[يى]/g, 'ی')
     .replace(/ك/g, 'ک');
 }
+
+/** Returns the key under which two account or category names are equal. A name of only punctuation is its own key. */
+export function getNameKey(name: string): string {
+  return searchKey(name) || tidyLine(name);
+}

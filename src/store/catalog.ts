@@ -15,7 +15,7 @@ import { newId } from '../domain/ids';
 import type { Tier } from '../domain/limits';
 import { LANGUAGES } from '../domain/records';
 import { refuse } from '../domain/refusal';
-import { searchKey, tidyLine } from '../domain/text';
+import { getNameKey, tidyLine } from '../domain/text';
 import { i18n } from '../i18n';
 import { nameOf } from '../i18n/bookWords';
 
@@ -24,8 +24,6 @@ export interface OpeningInput {
   amountMinor: number;
   date: Day;
 }
-
-const nameKey = (name: string): string => searchKey(name) || tidyLine(name);
 
 /** The name to store. One left as it was shown stays as stored, so that a built-in goes on following the language. */
 async function freeName(
@@ -41,7 +39,8 @@ async function freeName(
       record !== own &&
       LANGUAGES.some(
         language =>
-          nameKey(nameOf(i18n.getFixedT(language), record)) === nameKey(name),
+          getNameKey(nameOf(i18n.getFixedT(language), record)) ===
+          getNameKey(name),
       ),
   );
   return taken ? refuse('name', 'nameTaken') : name;

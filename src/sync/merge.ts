@@ -18,7 +18,7 @@ import {
 } from '../domain/partyList';
 import type { Posting } from '../domain/postings';
 import type { Account, Category, Collection } from '../domain/records';
-import { searchKey } from '../domain/text';
+import { getNameKey, searchKey } from '../domain/text';
 
 export interface Pair<Item> {
   phone: Item;
@@ -95,7 +95,7 @@ function lookAlikeFinder(
 
 /** Equal for categories with the same name, and for accounts with the same name and kind. */
 function getMatchKey(record: Account | Category): string {
-  const nameKey = searchKey(record.name) || record.name;
+  const nameKey = getNameKey(record.name);
   return 'kind' in record ? `${record.kind}/${nameKey}` : nameKey;
 }
 
