@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not allowed here is denied. Cloud Functions are not bound by these rules.
-// The record checks mirror the schemas in src/domain/records.ts, and a test holds the two together.
+// The record checks mirror the schemas in src/domain/records, and a test holds the two together.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /entitlements/{uid} {

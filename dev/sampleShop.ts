@@ -1,5 +1,5 @@
 import type { Book, EntryInput, PartyInput } from '../src/database';
-import { addDays, type Day, dayAt } from '../src/domain/days';
+import { addDays, type Day, dayAt } from '../src/domain/calendar/days';
 import { seededRandom } from './random';
 import { applyBook } from './replay/applyBook';
 import type { BookFile, Step } from './replay/bookFile';

@@ -2,12 +2,12 @@ import type {
   ReceiptVerifier,
   Subscription,
 } from '../../functions/src/plans/verifier';
-import { DAY_MS } from '../../src/domain/days';
+import { DAY_MS } from '../../src/domain/calendar/days';
 import {
   type Entitlement,
   type PlanId,
   tierAt,
-} from '../../src/domain/entitlement';
+} from '../../src/domain/plans/entitlement';
 import type { BillingStatus } from '../../src/services/billing';
 import { askEmulator, PROJECT_ID } from './emulatorAddress';
 

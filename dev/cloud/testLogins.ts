@@ -1,4 +1,4 @@
-import type { Credentials } from '../../src/domain/credentials';
+import type { Credentials } from '../../src/domain/cloud/credentials';
 
 export const TEST_PASSWORD = 'galla-1234';
 

@@ -3,7 +3,7 @@ import {
   DocumentDirectoryPath,
   exists,
 } from '@dr.pogodin/react-native-fs';
-import { newId } from '../../src/domain/ids';
+import { newId } from '../../src/domain/records/ids';
 import type { MediaStore } from '../../src/services/media';
 import { removeFile, vacantPath } from '../../src/services/phone/files';
 import { pathOf, uriOf } from '../../src/services/phone/paths';

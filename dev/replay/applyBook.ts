@@ -10,12 +10,12 @@ import {
   saveParty,
   type Transaction,
 } from '../../src/database';
-import { Refusal, refuse } from '../../src/domain/refusal';
+import { Refusal, refuse } from '../../src/domain/records/refusal';
 import {
   type AmountFormat,
   decimalSignOf,
   parseAmount,
-} from '../../src/domain/typedAmount';
+} from '../../src/domain/money/typedAmount';
 import type { BookFile, Step } from './bookFile';
 
 async function applyStep(

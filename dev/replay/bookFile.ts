@@ -5,7 +5,7 @@ import type {
   EntryInput,
   PartyInput,
 } from '../../src/database';
-import type { Day, Period } from '../../src/domain/days';
+import type { Day, Period } from '../../src/domain/calendar/days';
 
 export type Step =
   | { op: 'add' | 'edit'; entry: EntryInput & { amountText?: string } }

@@ -6,10 +6,14 @@ import {
   listParties,
   type Transaction,
 } from '../../src/database';
-import { nextDue, overdueMinor } from '../../src/domain/bills';
-import { expensesOf } from '../../src/domain/cashflow';
-import { type Day, type Month, monthPeriod } from '../../src/domain/days';
-import { outstanding } from '../../src/domain/postings';
+import { nextDue, overdueMinor } from '../../src/domain/ledger/bills';
+import { expensesOf } from '../../src/domain/cash/cashflow';
+import {
+  type Day,
+  type Month,
+  monthPeriod,
+} from '../../src/domain/calendar/days';
+import { outstanding } from '../../src/domain/ledger/postings';
 
 export interface Figures {
   toReceive: number;

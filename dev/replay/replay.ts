@@ -1,5 +1,5 @@
 import { Book } from '../../src/database';
-import { startOfDayMs } from '../../src/domain/days';
+import { startOfDayMs } from '../../src/domain/calendar/days';
 import { i18n } from '../../src/i18n';
 import { readTable, writeCsv } from '../../src/reports';
 import { MemoryStorage } from '../memoryStorage';

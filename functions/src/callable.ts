@@ -5,7 +5,7 @@ import {
   onCall,
 } from 'firebase-functions/https';
 import { z } from 'zod';
-import { FUNCTIONS_REGION } from '../../src/domain/region';
+import { FUNCTIONS_REGION } from '../../src/domain/cloud/region';
 
 export type Callable = CallableFunction<unknown, unknown>;
 

@@ -1,5 +1,5 @@
 import type { User } from 'firebase/auth';
-import type { Credentials } from '../domain/credentials';
+import type { Credentials } from '../domain/cloud/credentials';
 import type { LoadFirebase } from '../services/cloudServices';
 import { CloudError } from './cloudError';
 import { request } from './request';

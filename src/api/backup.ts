@@ -12,7 +12,7 @@ import {
   type RestorePreviews,
   type RestoreRequest,
   restoreSchema,
-} from '../domain/backup';
+} from '../domain/backup/protocol';
 import { type Call, callable } from './callable';
 
 /** The server may have to go through every record of a large book. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { TimeoutError } from '../domain/timeout';
+import { TimeoutError } from '../utils/timeout';
 
 export type CloudErrorKind =
   /** No answer came. The request may have been carried out all the same. */

@@ -6,7 +6,7 @@ import {
 } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
-import { FUNCTIONS_REGION } from '../domain/region';
+import { FUNCTIONS_REGION } from '../domain/cloud/region';
 import type { Firebase } from '../services/cloudServices';
 
 /** This module evaluates the SDK, so reach it only through `import()`. */

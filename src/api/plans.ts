@@ -1,4 +1,4 @@
-import { type PlanStatus, planStatusSchema } from '../domain/entitlement';
+import { type PlanStatus, planStatusSchema } from '../domain/plans/entitlement';
 import { type Call, callable } from './callable';
 
 export const redeemReceipt: Call<{ receipt: string }, PlanStatus> = callable(

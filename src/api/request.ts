@@ -1,4 +1,4 @@
-import { withTimeout } from '../domain/timeout';
+import { withTimeout } from '../utils/timeout';
 import type { Firebase, LoadFirebase } from '../services/cloudServices';
 import { asCloudError, CloudError } from './cloudError';
 

@@ -12,7 +12,7 @@ import {
   dayAt,
   type Period,
   startOfDayMs,
-} from '../domain/days';
+} from '../domain/calendar/days';
 
 export interface DayCalendarProps {
   value: Day;

@@ -1,7 +1,7 @@
 import { lazy, type ReactNode, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/layout';
-import type { Day } from '../domain/days';
+import type { Day } from '../domain/calendar/days';
 import { Chip, Chips } from './Chip';
 import type { DayCalendarProps } from './DayCalendar';
 import { Spinner } from './Progress';

@@ -5,7 +5,7 @@ import {
   type PartySummary,
   searchParties,
   sortParties,
-} from '../domain/partyList';
+} from '../domain/ledger/partyList';
 import { useBookQuery } from '../hooks/useBookQuery';
 import { QueryState } from './QueryState';
 import { SearchSheet } from './SearchSheet';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Day, Period } from '../domain/days';
-import { PERIOD_PRESETS, presetPeriod } from '../domain/periods';
+import type { Day, Period } from '../domain/calendar/days';
+import { PERIOD_PRESETS, presetPeriod } from '../domain/calendar/periods';
 import { useMoney } from '../hooks/useMoney';
 import { periodName } from '../i18n/dayWords';
 import { useToday } from '../store/today';

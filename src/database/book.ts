@@ -1,4 +1,4 @@
-import { chunks } from '../domain/chunks';
+import { chunks } from '../utils/chunks';
 import { BUSINESS_ID, type Collection, COLLECTIONS } from '../domain/records';
 import type { KeyValueStorage } from '../services/storage';
 import { derive } from './derived/derive';

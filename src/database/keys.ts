@@ -1,4 +1,4 @@
-import type { Day, Month } from '../domain/days';
+import type { Day, Month } from '../domain/calendar/days';
 import type { Collection } from '../domain/records';
 
 export const FORMAT_VERSION = 1;

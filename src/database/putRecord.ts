@@ -1,12 +1,12 @@
-import { newId } from '../domain/ids';
+import { newId } from '../domain/records/ids';
 import {
   type Collection,
   type Entry,
   type Records,
   SCHEMAS,
 } from '../domain/records';
-import { checked } from '../domain/refusal';
-import { differingFields } from '../domain/versions';
+import { checked } from '../domain/records/refusal';
+import { differingFields } from '../domain/records/versions';
 import { derive } from './derived/derive';
 import { getStored, type Stored } from './stored';
 import type { Transaction } from './transaction';

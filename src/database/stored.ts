@@ -1,5 +1,5 @@
 import type { Collection, Records } from '../domain/records';
-import { refuse } from '../domain/refusal';
+import { refuse } from '../domain/records/refusal';
 import type { SyncMarks } from './syncMarks';
 import type { Transaction } from './transaction';
 

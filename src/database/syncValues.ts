@@ -1,4 +1,4 @@
-import type { Posting } from '../domain/postings';
+import type { Posting } from '../domain/ledger/postings';
 import type { Collection } from '../domain/records';
 import { ledgerOf } from './derived/ledgers';
 import { postingOf } from './derived/postingRows';

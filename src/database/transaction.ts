@@ -1,4 +1,4 @@
-import { chunks } from '../domain/chunks';
+import { chunks } from '../utils/chunks';
 import type { KeyValueStorage } from '../services/storage';
 import { DamagedIndex, StoreError } from './errors';
 import { type BookKeys, MAX_KEYS_PER_CALL } from './keys';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type Problems, Refusal } from '../domain/refusal';
+import { type Problems, Refusal } from '../domain/records/refusal';
 import { useServices } from './useServices';
 
 export interface Action {

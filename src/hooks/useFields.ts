@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { differingFields } from '../domain/versions';
+import { differingFields } from '../domain/records/versions';
 import type { Action } from './useAction';
 
 type TextField<Values> = {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
-import { DEFAULT_CURRENCY } from '../domain/currencies';
-import { formatMoney, formatSignedMoney } from '../domain/money';
-import { type AmountFormat, decimalSignOf } from '../domain/typedAmount';
+import { DEFAULT_CURRENCY } from '../domain/money/currencies';
+import { formatMoney, formatSignedMoney } from '../domain/money/amounts';
+import { type AmountFormat, decimalSignOf } from '../domain/money/typedAmount';
 import { useBookStore } from '../store/book';
 import { useServices } from './useServices';
 

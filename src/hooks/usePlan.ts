@@ -1,4 +1,4 @@
-import type { Tier } from '../domain/limits';
+import type { Tier } from '../domain/plans/limits';
 import { useCloudStore } from '../store/cloud/state';
 
 export function usePlan(): Tier {

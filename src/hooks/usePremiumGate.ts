@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type LimitedUse, planAllows } from '../domain/limits';
+import { type LimitedUse, planAllows } from '../domain/plans/limits';
 import { currentTier } from '../store/cloud/state';
 
 /** Says whether the plan allows a use. If not, it opens the plans screen, which comes back here after a purchase. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Work } from '../database';
-import { Refusal } from '../domain/refusal';
+import { Refusal } from '../domain/records/refusal';
 import { showToast } from '../store/toast';
 import { useBook } from './useBook';
 import { useServices } from './useServices';

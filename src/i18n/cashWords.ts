@@ -7,9 +7,9 @@ import {
   type FlowTotal,
   type Source,
   transfersOf,
-} from '../domain/cashflow';
-import type { Day } from '../domain/days';
-import { formatMoney } from '../domain/money';
+} from '../domain/cash/cashflow';
+import type { Day } from '../domain/calendar/days';
+import { formatMoney } from '../domain/money/amounts';
 import type { Account, Business, Category } from '../domain/records';
 import { nameIn } from './bookWords';
 import { dayName } from './dayWords';

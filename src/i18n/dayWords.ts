@@ -9,7 +9,7 @@ import {
   monthOf,
   monthPeriod,
   type Period,
-} from '../domain/days';
+} from '../domain/calendar/days';
 
 const monthIn = (names: string, when: Day | Month): string | undefined =>
   names.split(' ')[Number(when.slice(5, 7)) - 1];

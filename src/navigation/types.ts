@@ -1,11 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { AccountScope, EntryDetail } from '../database';
-import type { Backup } from '../domain/backup';
-import type { Flow } from '../domain/cashflow';
-import type { Month, Period } from '../domain/days';
-import type { EntryDraft, NewEntry } from '../domain/entryDraft';
-import type { PaidFeature } from '../domain/limits';
+import type { Backup } from '../domain/backup/protocol';
+import type { Flow } from '../domain/cash/cashflow';
+import type { Month, Period } from '../domain/calendar/days';
+import type { EntryDraft, NewEntry } from '../domain/ledger/entryDraft';
+import type { PaidFeature } from '../domain/plans/limits';
 import type { PartyType } from '../domain/records';
 
 export type TabRoutes = {

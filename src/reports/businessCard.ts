@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { colors } from '../constants/colors';
 import type { Business } from '../domain/records';
-import { upiIdOf } from '../domain/upi';
+import { upiIdOf } from '../domain/money/upi';
 import type { PdfJob } from '../services/files';
 import { fileName } from './fileName';
 import {

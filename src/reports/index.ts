@@ -1,5 +1,5 @@
 import { requireRecord } from '../database';
-import { ALL_TIME } from '../domain/days';
+import { ALL_TIME } from '../domain/calendar/days';
 import { BUSINESS_ID } from '../domain/records';
 import type { Files, PdfPrinter, ShareableFile } from '../services/files';
 import { fileName } from './fileName';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { Book, Work } from '../database';
-import { chunks } from '../domain/chunks';
+import { chunks } from '../utils/chunks';
 import { ReportStopped } from './request';
 
 /** A report is made in short steps, so that a tap or a save gets in between any two. */

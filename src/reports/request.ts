@@ -1,5 +1,5 @@
 import type { AccountScope } from '../database';
-import type { Period } from '../domain/days';
+import type { Period } from '../domain/calendar/days';
 
 export const REPORT_KINDS = [
   'statement',

@@ -1,4 +1,4 @@
-import type { Day, Period } from '../domain/days';
+import type { Day, Period } from '../domain/calendar/days';
 import type { Business } from '../domain/records';
 
 /** Text, a day, an amount in minor units, or nothing. */

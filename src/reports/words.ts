@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { AccountScope, Catalog } from '../database';
-import type { Day } from '../domain/days';
+import type { Day } from '../domain/calendar/days';
 import type { Entry } from '../domain/records';
 import { nameOf, reasonName } from '../i18n/bookWords';
 import { scopeName } from '../i18n/cashWords';

@@ -1,4 +1,4 @@
-import type { PlanId } from '../domain/entitlement';
+import type { PlanId } from '../domain/plans/entitlement';
 
 export interface Plan {
   id: PlanId;

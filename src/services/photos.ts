@@ -1,6 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 import { MAX_PHOTO_BYTES } from '../domain/records';
-import { refuse } from '../domain/refusal';
+import { refuse } from '../domain/records/refusal';
 
 export const MAX_PHOTO_SIDE_PX = 1600;
 

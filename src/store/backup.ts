@@ -5,9 +5,9 @@ import type {
   BackupList,
   RestorePreviews,
   RestoreRequest,
-} from '../domain/backup';
-import { type Day, dayAt } from '../domain/days';
-import { planAllows } from '../domain/limits';
+} from '../domain/backup/protocol';
+import { type Day, dayAt } from '../domain/calendar/days';
+import { planAllows } from '../domain/plans/limits';
 import {
   backUp,
   type BackupSession,

@@ -2,7 +2,7 @@ import type { CloudUser } from '../api/auth';
 import { removablePhotos } from '../api/backup';
 import { firestoreCloud } from '../api/syncCloud';
 import { type Book, deviceValue, getListed } from '../database';
-import { chunks } from '../domain/chunks';
+import { chunks } from '../utils/chunks';
 import { type Attachment, SCHEMAS } from '../domain/records';
 import type { Services } from '../services';
 import type { CloudDocument } from '../sync/cloud';

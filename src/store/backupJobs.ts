@@ -4,8 +4,8 @@ import {
   isFinished,
   type RestorePreviews,
   type RestoreRequest,
-} from '../domain/backup';
-import { newId } from '../domain/ids';
+} from '../domain/backup/protocol';
+import { newId } from '../domain/records/ids';
 import type { LoadFirebase } from '../services/cloudServices';
 
 /** Each has a sentence under `backup.stages` in the strings. */

@@ -4,7 +4,7 @@ import {
   BACKUP_REFUSALS,
   type BackupList,
   type BackupRefusal,
-} from '../domain/backup';
+} from '../domain/backup/protocol';
 import type { Stage } from './backupJobs';
 import type { CloudContext } from './cloud/state';
 import { NotLinked } from './sync';

@@ -10,12 +10,12 @@ import {
   saveEntry,
   type Transaction,
 } from '../database';
-import type { Day } from '../domain/days';
-import { newId } from '../domain/ids';
-import type { Tier } from '../domain/limits';
+import type { Day } from '../domain/calendar/days';
+import { newId } from '../domain/records/ids';
+import type { Tier } from '../domain/plans/limits';
 import { LANGUAGES } from '../domain/records';
-import { refuse } from '../domain/refusal';
-import { getNameKey, tidyLine } from '../domain/text';
+import { refuse } from '../domain/records/refusal';
+import { getNameKey, tidyLine } from '../utils/text';
 import { i18n } from '../i18n';
 import { nameOf } from '../i18n/bookWords';
 

@@ -5,10 +5,10 @@ import {
   saveEntry,
   type Transaction,
 } from '../database';
-import type { CashSummary } from '../domain/cashflow';
-import type { Day } from '../domain/days';
-import { countDifferenceMinor, drawerDay } from '../domain/drawer';
-import { newId } from '../domain/ids';
+import type { CashSummary } from '../domain/cash/cashflow';
+import type { Day } from '../domain/calendar/days';
+import { countDifferenceMinor, drawerDay } from '../domain/cash/drawer';
+import { newId } from '../domain/records/ids';
 
 /** One cash account on one day. */
 export interface Drawer {

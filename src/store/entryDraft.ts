@@ -10,7 +10,7 @@ import {
   type DraftContext,
   entriesOf,
   type EntryDraft,
-} from '../domain/entryDraft';
+} from '../domain/ledger/entryDraft';
 
 /** The half-typed entry, kept so that it outlives the app being killed. */
 export const keptDraft = bookValue<EntryDraft>('entryDraft');

@@ -5,12 +5,12 @@ import {
   locksOnReturn,
   waitLeftMs,
   type WrongTries,
-} from '../domain/lock';
+} from '../domain/lock/lock';
 import {
   isCodeRight,
   newRecoveryCode,
   type SaltedHash,
-} from '../domain/lockCodes';
+} from '../domain/lock/lockCodes';
 import type { DeviceServices } from '../services/deviceServices';
 import type { BiometricPrompt } from '../services/privacy';
 import { LockKeeper } from './lockKeeper';

@@ -1,8 +1,8 @@
 import { type Book, deviceValue } from '../database';
-import { newId } from '../domain/ids';
-import type { WrongTries } from '../domain/lock';
-import { hashCode, type SaltedHash } from '../domain/lockCodes';
-import { withTimeout } from '../domain/timeout';
+import { newId } from '../domain/records/ids';
+import type { WrongTries } from '../domain/lock/lock';
+import { hashCode, type SaltedHash } from '../domain/lock/lockCodes';
+import { withTimeout } from '../utils/timeout';
 import type { Secrets } from '../services/privacy';
 
 /**

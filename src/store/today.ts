@@ -1,5 +1,10 @@
 import { create } from 'zustand';
-import { addDays, type Day, dayAt, startOfDayMs } from '../domain/days';
+import {
+  addDays,
+  type Day,
+  dayAt,
+  startOfDayMs,
+} from '../domain/calendar/days';
 import type { AppState } from '../services/phoneState';
 
 /** How soon a change of clock or time zone is noticed. */

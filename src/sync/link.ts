@@ -21,9 +21,9 @@ import {
   revisionSums,
   unlinking,
 } from '../database/syncValues';
-import { isUntouchedBuiltIn } from '../domain/builtIns';
+import { isUntouchedBuiltIn } from '../domain/records/builtIns';
 import { BUSINESS_ID, COLLECTIONS } from '../domain/records';
-import { refuse } from '../domain/refusal';
+import { refuse } from '../domain/records/refusal';
 import type { CloudDocument, Place, Revision } from './cloud';
 import { prepare } from './push';
 import { putRevised, revisionOf } from './receive';

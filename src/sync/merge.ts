@@ -15,10 +15,10 @@ import {
   lookAlikes,
   type PartySummary,
   sortParties,
-} from '../domain/partyList';
-import type { Posting } from '../domain/postings';
+} from '../domain/ledger/partyList';
+import type { Posting } from '../domain/ledger/postings';
 import type { Account, Category, Collection } from '../domain/records';
-import { getNameKey, searchKey } from '../domain/text';
+import { getNameKey, searchKey } from '../utils/text';
 
 export interface Pair<Item> {
   phone: Item;

@@ -6,8 +6,8 @@ import {
   type PhotoInput,
   type Transaction,
 } from '../database';
-import { entryCounts } from '../domain/bin';
-import { newId } from '../domain/ids';
+import { entryCounts } from '../domain/records/bin';
+import { newId } from '../domain/records/ids';
 import type { Attachment } from '../domain/records';
 import type { Files } from '../services/files';
 import type { MediaStore } from '../services/media';

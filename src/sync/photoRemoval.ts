@@ -1,6 +1,6 @@
 import { bookValue } from '../database';
-import type { RemovablePhoto } from '../domain/backup';
-import { DAY_MS } from '../domain/days';
+import type { RemovablePhoto } from '../domain/backup/protocol';
+import { DAY_MS } from '../domain/calendar/days';
 import { fileNameOf, livePhoto, type PhotoPlaces } from './photoFiles';
 import { withMediaTimeout } from './photoTransfers';
 

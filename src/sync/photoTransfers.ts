@@ -7,7 +7,7 @@ import {
   type Transaction,
 } from '../database';
 import { bookLink, revisionSums } from '../database/syncValues';
-import { withTimeout } from '../domain/timeout';
+import { withTimeout } from '../utils/timeout';
 import type { MediaStore } from '../services/media';
 import { fileNameOf, livePhoto, type PhotoPlaces } from './photoFiles';
 

@@ -1,5 +1,5 @@
 import { getListed, putStored, queueLength, readQueue } from '../database';
-import { chunks } from '../domain/chunks';
+import { chunks } from '../utils/chunks';
 import type { Place, Revision } from './cloud';
 import { noteDoubts, readPartiesAhead } from './doubts';
 import { putRevised, receive } from './receive';

@@ -14,9 +14,9 @@ import {
   partyDoubts,
   partyPostings,
 } from '../database/syncValues';
-import { chunks } from '../domain/chunks';
-import { currencyOf } from '../domain/currencies';
-import { maxAmountMinor } from '../domain/money';
+import { chunks } from '../utils/chunks';
+import { currencyOf } from '../domain/money/currencies';
+import { maxAmountMinor } from '../domain/money/amounts';
 import {
   BUSINESS_ID,
   type Collection,

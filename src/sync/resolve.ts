@@ -1,8 +1,8 @@
 import type { Stored } from '../database';
-import { isUntouchedBuiltIn } from '../domain/builtIns';
-import { newId } from '../domain/ids';
+import { isUntouchedBuiltIn } from '../domain/records/builtIns';
+import { newId } from '../domain/records/ids';
 import type { Attachment } from '../domain/records';
-import { differingFields } from '../domain/versions';
+import { differingFields } from '../domain/records/versions';
 import type { Revision } from './cloud';
 import { marksOf, type Stamped } from './stamp';
 

@@ -16,8 +16,8 @@ import {
   removeLogLine,
   type Version,
 } from '../database/editLog';
-import type { Tier } from '../domain/limits';
-import { refuse } from '../domain/refusal';
+import type { Tier } from '../domain/plans/limits';
+import { refuse } from '../domain/records/refusal';
 import { meaningfulDifferences } from './resolve';
 
 /** An old version, held to the rules that the book has come under since. */

@@ -1,6 +1,6 @@
 import type { Stored } from '../database';
 import type { SyncMarks } from '../database/syncMarks';
-import { isUntouchedBuiltIn } from '../domain/builtIns';
+import { isUntouchedBuiltIn } from '../domain/records/builtIns';
 import type { Collection } from '../domain/records';
 import type { Clock } from './run';
 

@@ -1,7 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { planStatus, redeemReceipt } from '../../src/api/plans';
 import { serverTime } from '../../src/api/serverTime';
-import { tierAt } from '../../src/domain/entitlement';
+import { tierAt } from '../../src/domain/plans/entitlement';
 import {
   adminDb,
   fakeStore,

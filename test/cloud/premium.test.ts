@@ -3,8 +3,8 @@ import { newLogin } from '../../dev/cloud/testLogins';
 import { checkPassword, createAccount } from '../../src/api/auth';
 import { CloudError } from '../../src/api/cloudError';
 import { Book } from '../../src/database';
-import { DAY_MS } from '../../src/domain/days';
-import { newId } from '../../src/domain/ids';
+import { DAY_MS } from '../../src/domain/calendar/days';
+import { newId } from '../../src/domain/records/ids';
 import {
   buyPlan,
   refreshPlan,

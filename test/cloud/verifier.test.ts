@@ -5,7 +5,7 @@ import {
   redeem,
 } from '../../functions/src/plans/entitlements';
 import { removeEntitlement } from '../../functions/src/plans/receipts';
-import { newId } from '../../src/domain/ids';
+import { newId } from '../../src/domain/records/ids';
 import { adminDb, fakeStore } from './support/emulators';
 import { hangUntilTimeout } from './support/timeouts';
 

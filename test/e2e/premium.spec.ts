@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/domain/days';
+import { DAY_MS } from '../../src/domain/calendar/days';
 import { expect, test } from './fixtures';
 import { button, field, onboard, openTab, row, text } from './support/book';
 import {

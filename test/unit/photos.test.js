@@ -4,8 +4,8 @@ import {
   restoreFromBin,
   savePhotos,
 } from '../../src/database';
-import { DAY_MS } from '../../src/domain/days';
-import { newId } from '../../src/domain/ids';
+import { DAY_MS } from '../../src/domain/calendar/days';
+import { newId } from '../../src/domain/records/ids';
 import { unlink } from '../../src/sync/link';
 import { keepNewPhoto, removeAbandonedPhotos } from '../../src/sync/photoFiles';
 import { removeExpiredPhotos } from '../../src/sync/photoRemoval';

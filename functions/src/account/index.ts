@@ -1,7 +1,7 @@
 import { FirebaseAuthError, getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { DAY_MS } from '../../../src/domain/days';
+import { DAY_MS } from '../../../src/domain/calendar/days';
 import { backupsAt, bookAt, closedAccountAt } from '../backup/paths';
 import { backupRefusal } from '../backup/refusal';
 import {

@@ -1,7 +1,7 @@
 import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { gunzipSync, gzipSync } from 'node:zlib';
-import { chunks as inGroups } from '../../../src/domain/chunks';
+import { chunks as inGroups } from '../../../src/utils/chunks';
 import type { Chunk } from './chunking';
 import { chunksAt, closedAccountAt } from './paths';
 import { backupRefusal } from './refusal';

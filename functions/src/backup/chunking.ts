@@ -5,7 +5,7 @@ import {
   newCopy,
   putIn,
   recordsOf,
-} from '../../../src/domain/backupCopy';
+} from '../../../src/domain/backup/copy';
 import {
   type Collection,
   COLLECTIONS,

@@ -3,8 +3,8 @@ import {
   backupRequestSchema,
   previewRequestSchema,
   restoreRequestSchema,
-} from '../../../src/domain/backup';
-import { planAllows, type Tier } from '../../../src/domain/limits';
+} from '../../../src/domain/backup/protocol';
+import { planAllows, type Tier } from '../../../src/domain/plans/limits';
 import { accountFunctions } from '../account';
 import { type Callables, noInput, signedInCallable } from '../callable';
 import { removablePhotos } from './photos';

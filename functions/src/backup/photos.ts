@@ -1,9 +1,9 @@
 import type { DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
-import type { RemovablePhoto } from '../../../src/domain/backup';
-import type { BookCopy } from '../../../src/domain/backupCopy';
-import { backupNeedsPhoto } from '../../../src/domain/backupPhotos';
-import { daysLeftInBin } from '../../../src/domain/bin';
-import { chunks } from '../../../src/domain/chunks';
+import type { RemovablePhoto } from '../../../src/domain/backup/protocol';
+import type { BookCopy } from '../../../src/domain/backup/copy';
+import { backupNeedsPhoto } from '../../../src/domain/backup/photos';
+import { daysLeftInBin } from '../../../src/domain/records/bin';
+import { chunks } from '../../../src/utils/chunks';
 import type {
   Attachment,
   Collection,

@@ -5,8 +5,8 @@ import {
   Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
-import type { Backup, Restore } from '../../../src/domain/backup';
-import { type BookCopy, newCopy, putIn } from '../../../src/domain/backupCopy';
+import type { Backup, Restore } from '../../../src/domain/backup/protocol';
+import { type BookCopy, newCopy, putIn } from '../../../src/domain/backup/copy';
 import {
   type Collection,
   COLLECTIONS,

@@ -1,5 +1,5 @@
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
-import type { BackupRefusal } from '../../../src/domain/backup';
+import type { BackupRefusal } from '../../../src/domain/backup/protocol';
 
 const REFUSALS: Record<BackupRefusal, [FunctionsErrorCode, string]> = {
   premiumNeeded: ['permission-denied', 'A new backup needs Premium.'],

@@ -3,10 +3,10 @@ import {
   type RestoreMode,
   type RestorePreviews,
   type RestoreRequest,
-} from '../../../src/domain/backup';
-import { describeRestore } from '../../../src/domain/backupPreview';
-import { editsBetween, restored } from '../../../src/domain/backupRestore';
-import { chunks } from '../../../src/domain/chunks';
+} from '../../../src/domain/backup/protocol';
+import { describeRestore } from '../../../src/domain/backup/preview';
+import { editsBetween, restored } from '../../../src/domain/backup/restore';
+import { chunks } from '../../../src/utils/chunks';
 import { chunkOf, hashOf } from './chunking';
 import { storeChunks } from './chunkStore';
 import { backupsAt, snapshotsAt } from './paths';

@@ -9,9 +9,9 @@ import {
   type Restore,
   type RestoreRequest,
   restoreSchema,
-} from '../../../src/domain/backup';
-import type { RestoreEdit } from '../../../src/domain/backupRestore';
-import { newId } from '../../../src/domain/ids';
+} from '../../../src/domain/backup/protocol';
+import type { RestoreEdit } from '../../../src/domain/backup/restore';
+import { newId } from '../../../src/domain/records/ids';
 import { readChunks } from './chunkStore';
 import { backupsAt, chunksAt, closedAccountAt, recordAt } from './paths';
 import { atOneInstant, readRestore, type StoredRestore } from './reading';

@@ -7,10 +7,10 @@ import {
   type BackupRequest,
   backupSchema,
   isFinished,
-} from '../../../src/domain/backup';
-import { summarise } from '../../../src/domain/backupCopy';
-import { keptBackupIds } from '../../../src/domain/backupRetention';
-import { DAY_MS, dayFromNumber } from '../../../src/domain/days';
+} from '../../../src/domain/backup/protocol';
+import { summarise } from '../../../src/domain/backup/copy';
+import { keptBackupIds } from '../../../src/domain/backup/retention';
+import { DAY_MS, dayFromNumber } from '../../../src/domain/calendar/days';
 import { type Chunk, splitBook } from './chunking';
 import { storeChunks } from './chunkStore';
 import { chunksAt, snapshotsAt } from './paths';

@@ -1,9 +1,12 @@
 import { HttpsError } from 'firebase-functions/https';
 import { warn } from 'firebase-functions/logger';
 import { isDeepStrictEqual } from 'node:util';
-import { type Entitlement, tierAt } from '../../../src/domain/entitlement';
-import type { Tier } from '../../../src/domain/limits';
-import { withTimeout } from '../../../src/domain/timeout';
+import {
+  type Entitlement,
+  tierAt,
+} from '../../../src/domain/plans/entitlement';
+import type { Tier } from '../../../src/domain/plans/limits';
+import { withTimeout } from '../../../src/utils/timeout';
 import {
   entitlementFrom,
   freeIfHolderIsGone,

@@ -1,5 +1,8 @@
 import { z } from 'zod';
-import type { Entitlement, PlanStatus } from '../../../src/domain/entitlement';
+import type {
+  Entitlement,
+  PlanStatus,
+} from '../../../src/domain/plans/entitlement';
 import { type Callables, noInput, signedInCallable } from '../callable';
 import { recheck, redeem } from './entitlements';
 import { planRefusal } from './refusal';

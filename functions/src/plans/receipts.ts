@@ -2,7 +2,10 @@ import { getFirestore, type Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { createHash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
-import { bestOf, type Entitlement } from '../../../src/domain/entitlement';
+import {
+  bestOf,
+  type Entitlement,
+} from '../../../src/domain/plans/entitlement';
 import { isUserDeleted } from '../account/users';
 import { closedAccountAt } from '../backup/paths';
 import { planRefusal } from './refusal';

@@ -1,5 +1,5 @@
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
-import type { PlanRefusal } from '../../../src/domain/entitlement';
+import type { PlanRefusal } from '../../../src/domain/plans/entitlement';
 
 const REFUSALS: Record<PlanRefusal, [FunctionsErrorCode, string]> = {
   noVerifier: ['failed-precondition', 'This server cannot check receipts.'],

@@ -1,4 +1,4 @@
-import type { Entitlement } from '../../../src/domain/entitlement';
+import type { Entitlement } from '../../../src/domain/plans/entitlement';
 
 export interface Subscription {
   /** The same for every receipt of one subscription, through renewals and changes of plan. */

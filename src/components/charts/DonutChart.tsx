@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { chartColors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
-import { groupTail, totalOf } from '../../domain/shares';
+import { groupTail, totalOf } from '../../domain/cash/shares';
 import { useMoney } from '../../hooks/useMoney';
 import { Text } from '../Text';
 import { type LegendItem, LegendRow } from './LegendRow';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/layout';
-import type { Share } from '../../domain/shares';
+import type { Share } from '../../domain/cash/shares';
 import { useMoney } from '../../hooks/useMoney';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
-import { totalOf } from '../../domain/shares';
+import { totalOf } from '../../domain/cash/shares';
 
 interface Props {
   /** The room that each bar stands in the middle of. */

@@ -1,5 +1,5 @@
 import { MAX_PHOTOS, type PhotoInput } from '../../domain/records';
-import { refuse } from '../../domain/refusal';
+import { refuse } from '../../domain/records/refusal';
 import { editRecord } from '../putRecord';
 import { listAttachments } from '../queries/entries';
 import type { Transaction } from '../transaction';

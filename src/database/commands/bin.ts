@@ -1,8 +1,8 @@
-import { daysLeftInBin } from '../../domain/bin';
-import { MAIN_CASH_ID } from '../../domain/builtIns';
-import type { Tier } from '../../domain/limits';
+import { daysLeftInBin } from '../../domain/records/bin';
+import { MAIN_CASH_ID } from '../../domain/records/builtIns';
+import type { Tier } from '../../domain/plans/limits';
 import type { Records } from '../../domain/records';
-import { refuse } from '../../domain/refusal';
+import { refuse } from '../../domain/records/refusal';
 import { editRecord } from '../putRecord';
 import { isInUse } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';

@@ -1,12 +1,12 @@
-import { BUILT_IN_CATEGORIES, MAIN_CASH } from '../../domain/builtIns';
-import { currencyOf } from '../../domain/currencies';
+import { BUILT_IN_CATEGORIES, MAIN_CASH } from '../../domain/records/builtIns';
+import { currencyOf } from '../../domain/money/currencies';
 import {
   type Business,
   BUSINESS_ID,
   type Settings,
   SETTINGS_ID,
 } from '../../domain/records';
-import { refuse } from '../../domain/refusal';
+import { refuse } from '../../domain/records/refusal';
 import { editRecord, putStored } from '../putRecord';
 import { getBusiness, isCurrencyFixed } from '../queries/business';
 import { listParties } from '../queries/parties';

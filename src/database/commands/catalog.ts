@@ -1,6 +1,6 @@
-import { planAllows, type Tier } from '../../domain/limits';
+import { planAllows, type Tier } from '../../domain/plans/limits';
 import type { Account, Category } from '../../domain/records';
-import { refuse } from '../../domain/refusal';
+import { refuse } from '../../domain/records/refusal';
 import { editRecord } from '../putRecord';
 import { active, getCatalog } from '../queries/catalog';
 import { getRecord } from '../stored';

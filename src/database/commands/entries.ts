@@ -1,6 +1,6 @@
-import { dayAt } from '../../domain/days';
+import { dayAt } from '../../domain/calendar/days';
 import { BUSINESS_ID, type Entry, type EntryInput } from '../../domain/records';
-import { refuse } from '../../domain/refusal';
+import { refuse } from '../../domain/records/refusal';
 import { getTotals } from '../derived/totals';
 import { editRecord } from '../putRecord';
 import { getCatalog } from '../queries/catalog';

@@ -1,5 +1,5 @@
 import type { Party, PartyInput } from '../../domain/records';
-import { refuse } from '../../domain/refusal';
+import { refuse } from '../../domain/records/refusal';
 import { editRecord } from '../putRecord';
 import { isPartyTypeFixed } from '../queries/parties';
 import { getRecord, requireRecord } from '../stored';

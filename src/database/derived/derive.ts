@@ -1,5 +1,5 @@
-import { addToSum } from '../../domain/cashflow';
-import { moneyDirection } from '../../domain/postings';
+import { addToSum } from '../../domain/cash/cashflow';
+import { moneyDirection } from '../../domain/ledger/postings';
 import type {
   Account,
   Attachment,

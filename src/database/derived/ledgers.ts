@@ -1,6 +1,6 @@
-import { addToDues } from '../../domain/bills';
-import type { Day } from '../../domain/days';
-import type { Posting } from '../../domain/postings';
+import { addToDues } from '../../domain/ledger/bills';
+import type { Day } from '../../domain/calendar/days';
+import type { Posting } from '../../domain/ledger/postings';
 import { type ListShape, SortedList, type SortKey } from '../sortedList';
 import type { Transaction } from '../transaction';
 import { DUE_AMOUNTS, DUE_DAYS, editPartyRow, FIGURES } from './partyRows';

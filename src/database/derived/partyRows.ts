@@ -1,5 +1,5 @@
-import type { Dues } from '../../domain/bills';
-import type { Day } from '../../domain/days';
+import type { Dues } from '../../domain/ledger/bills';
+import type { Day } from '../../domain/calendar/days';
 import type { Party, PartyType } from '../../domain/records';
 import { PARTY_SHARDS } from '../keys';
 import type { Transaction } from '../transaction';

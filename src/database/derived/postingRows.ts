@@ -1,5 +1,5 @@
-import { addDays, type Day, type Period } from '../../domain/days';
-import type { Posting } from '../../domain/postings';
+import { addDays, type Day, type Period } from '../../domain/calendar/days';
+import type { Posting } from '../../domain/ledger/postings';
 import type { EntryKind, PartyType, Reason } from '../../domain/records';
 import type { Range } from '../sortedList';
 

@@ -1,6 +1,6 @@
-import { addToSum, movesOf, type Tally } from '../../domain/cashflow';
-import { type Month, monthOf } from '../../domain/days';
-import type { Posting } from '../../domain/postings';
+import { addToSum, movesOf, type Tally } from '../../domain/cash/cashflow';
+import { type Month, monthOf } from '../../domain/calendar/days';
+import type { Posting } from '../../domain/ledger/postings';
 import type { Transaction } from '../transaction';
 
 type Sums<Name extends string = string> = Partial<Record<Name, number>>;

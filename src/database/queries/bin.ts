@@ -1,5 +1,5 @@
-import { BIN_DAYS, daysLeftInBin } from '../../domain/bin';
-import { DAY_MS } from '../../domain/days';
+import { BIN_DAYS, daysLeftInBin } from '../../domain/records/bin';
+import { DAY_MS } from '../../domain/calendar/days';
 import type { Party } from '../../domain/records';
 import type { Binnable } from '../commands/bin';
 import { type Queued, readQueue } from '../derived/queues';

@@ -1,4 +1,4 @@
-import type { Month } from '../../domain/days';
+import type { Month } from '../../domain/calendar/days';
 import {
   type Business,
   BUSINESS_ID,

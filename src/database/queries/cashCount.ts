@@ -1,8 +1,8 @@
-import { movesOf } from '../../domain/cashflow';
+import { movesOf } from '../../domain/cash/cashflow';
 import { cashbookOf } from '../derived/cashbook';
 import { postingOf } from '../derived/postingRows';
 import { getTotals } from '../derived/totals';
-import type { Posting } from '../../domain/postings';
+import type { Posting } from '../../domain/ledger/postings';
 import type { Transaction } from '../transaction';
 import { type AccountScope, accountsIn } from './cashFigures';
 import { type Cursor, type Listing, remainingRange } from './pages';

@@ -3,8 +3,8 @@ import {
   flowsIn,
   summarise,
   type Tally,
-} from '../../domain/cashflow';
-import { chunks } from '../../domain/chunks';
+} from '../../domain/cash/cashflow';
+import { chunks } from '../../utils/chunks';
 import {
   addDays,
   addMonths,
@@ -16,9 +16,9 @@ import {
   monthOf,
   monthPeriod,
   type Period,
-} from '../../domain/days';
-import { sumOf } from '../../domain/money';
-import { cashAccountIds } from '../../domain/postings';
+} from '../../domain/calendar/days';
+import { sumOf } from '../../domain/money/amounts';
+import { cashAccountIds } from '../../domain/ledger/postings';
 import type { Account, Entry } from '../../domain/records';
 import { getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';

@@ -5,9 +5,14 @@ import {
   movesOf,
   netMinor,
   summarise,
-} from '../../domain/cashflow';
-import { addDays, type Day, type Month, monthPeriod } from '../../domain/days';
-import { accountsEffectMinor } from '../../domain/postings';
+} from '../../domain/cash/cashflow';
+import {
+  addDays,
+  type Day,
+  type Month,
+  monthPeriod,
+} from '../../domain/calendar/days';
+import { accountsEffectMinor } from '../../domain/ledger/postings';
 import type { Entry } from '../../domain/records';
 import { cashbookOf } from '../derived/cashbook';
 import { postingOf, rangeOf } from '../derived/postingRows';

@@ -1,4 +1,4 @@
-import { entryCounts } from '../../domain/bin';
+import { entryCounts } from '../../domain/records/bin';
 import type { Entry } from '../../domain/records';
 import { getRecord, getStored, type SyncState } from '../stored';
 import type { Transaction } from '../transaction';

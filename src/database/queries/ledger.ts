@@ -1,11 +1,11 @@
-import { uncoveredMinor } from '../../domain/bills';
-import type { Period } from '../../domain/days';
-import { sumOf } from '../../domain/money';
+import { uncoveredMinor } from '../../domain/ledger/bills';
+import type { Period } from '../../domain/calendar/days';
+import { sumOf } from '../../domain/money/amounts';
 import {
   accountsEffectMinor,
   cashAccountIds,
   partyEffectMinor,
-} from '../../domain/postings';
+} from '../../domain/ledger/postings';
 import {
   creditsOn,
   ledgerOf,

@@ -1,5 +1,5 @@
-import { sumOf } from '../../domain/money';
-import { outstanding } from '../../domain/postings';
+import { sumOf } from '../../domain/money/amounts';
+import { outstanding } from '../../domain/ledger/postings';
 import type { Transaction } from '../transaction';
 import { entriesByMonth } from './business';
 import { accountsBalanceMinor } from './cashFigures';

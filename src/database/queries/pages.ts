@@ -1,4 +1,4 @@
-import type { Period } from '../../domain/days';
+import type { Period } from '../../domain/calendar/days';
 import { rangeOf } from '../derived/postingRows';
 import type { Range, SortKey } from '../sortedList';
 

@@ -1,4 +1,4 @@
-import type { PartySummary } from '../../domain/partyList';
+import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Party } from '../../domain/records';
 import {
   DUE_AMOUNTS,

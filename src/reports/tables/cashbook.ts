@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
 import { type AccountScope, cashPage, cashSummary } from '../../database';
 import { countCashLines } from '../../database/queries/cashCount';
-import type { CashSummary } from '../../domain/cashflow';
-import type { Period } from '../../domain/days';
-import { formatMoney } from '../../domain/money';
-import type { Posting } from '../../domain/postings';
+import type { CashSummary } from '../../domain/cash/cashflow';
+import type { Period } from '../../domain/calendar/days';
+import { formatMoney } from '../../domain/money/amounts';
+import type { Posting } from '../../domain/ledger/postings';
 import { readTurn } from '../job';
 import { entryWords } from '../words';
 import { columnsOf, figuresOf } from './columns';

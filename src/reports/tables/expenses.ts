@@ -1,9 +1,9 @@
 import type { TFunction } from 'i18next';
 import { cashPage, cashSummary, type Transaction } from '../../database';
 import { countCashLines } from '../../database/queries/cashCount';
-import { addToSum, expensesOf } from '../../domain/cashflow';
-import type { Period } from '../../domain/days';
-import { totalOf } from '../../domain/shares';
+import { addToSum, expensesOf } from '../../domain/cash/cashflow';
+import type { Period } from '../../domain/calendar/days';
+import { totalOf } from '../../domain/cash/shares';
 import { readTurn } from '../job';
 import { columnsOf } from './columns';
 import { readLines } from './readLines';

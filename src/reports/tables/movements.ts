@@ -1,4 +1,4 @@
-import { sumOf } from '../../domain/money';
+import { sumOf } from '../../domain/money/amounts';
 import type { Row } from '../table';
 import type { ColumnKey } from './columns';
 

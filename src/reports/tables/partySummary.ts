@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { type LedgerTotals, ledgerTotals, listParties } from '../../database';
-import type { Period } from '../../domain/days';
-import { sumOf } from '../../domain/money';
-import { type PartySummary, sortParties } from '../../domain/partyList';
+import type { Period } from '../../domain/calendar/days';
+import { sumOf } from '../../domain/money/amounts';
+import { type PartySummary, sortParties } from '../../domain/ledger/partyList';
 import type { PartyType } from '../../domain/records';
 import { type Reading, readTurn, stopIfTooLong } from '../job';
 import { columnsOf, figuresOf, PARTY_COLUMNS } from './columns';

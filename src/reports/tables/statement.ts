@@ -5,8 +5,8 @@ import {
   ledgerTotals,
   requireRecord,
 } from '../../database';
-import type { Period } from '../../domain/days';
-import { moneyDirection, partyEffectMinor } from '../../domain/postings';
+import type { Period } from '../../domain/calendar/days';
+import { moneyDirection, partyEffectMinor } from '../../domain/ledger/postings';
 import type { PartyType } from '../../domain/records';
 import { readTurn } from '../job';
 import type { Figure } from '../table';

@@ -1,4 +1,4 @@
-import { plainAmount } from '../../domain/money';
+import { plainAmount } from '../../domain/money/amounts';
 import { inSteps, type Job } from '../job';
 import type { Cell, ReportTable, Row } from '../table';
 

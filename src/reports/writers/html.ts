@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { formatMoney, plainAmount } from '../../domain/money';
+import { formatMoney, plainAmount } from '../../domain/money/amounts';
 import type { Business } from '../../domain/records';
 import { periodName } from '../../i18n/dayWords';
 import { inSteps, type Job } from '../job';

@@ -1,4 +1,4 @@
-import { sumOf } from '../../domain/money';
+import { sumOf } from '../../domain/money/amounts';
 import type { PageSize } from '../../services/files';
 import type { Column } from '../table';
 

@@ -1,6 +1,6 @@
 import type { CellObject } from 'xlsx';
-import { dayNumber } from '../../domain/days';
-import { plainAmount } from '../../domain/money';
+import { dayNumber } from '../../domain/calendar/days';
+import { plainAmount } from '../../domain/money/amounts';
 import { periodName } from '../../i18n/dayWords';
 import { inSteps, type Job } from '../job';
 import {

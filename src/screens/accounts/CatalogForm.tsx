@@ -7,7 +7,7 @@ import { Labelled } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { type Catalog, isInUse } from '../../database';
-import { MAIN_CASH_ID } from '../../domain/builtIns';
+import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import type { Account, Category } from '../../domain/records';
 import type { Action } from '../../hooks/useAction';
 import { useBin } from '../../hooks/useBin';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/Field';
-import { newId } from '../../domain/ids';
+import { newId } from '../../domain/records/ids';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useCatalog } from '../../hooks/useBook';
 import { useFields } from '../../hooks/useFields';

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PhotoInput } from '../../database';
 import { MAX_PHOTOS } from '../../domain/records';
-import { Refusal } from '../../domain/refusal';
+import { Refusal } from '../../domain/records/refusal';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useServices } from '../../hooks/useServices';

@@ -7,8 +7,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
-import { type Backup, SUMMARY_TOTALS } from '../../domain/backup';
-import { formatMoney } from '../../domain/money';
+import { type Backup, SUMMARY_TOTALS } from '../../domain/backup/protocol';
+import { formatMoney } from '../../domain/money/amounts';
 import { timeName } from '../../i18n/dayWords';
 
 interface Props {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
-import { planAllows } from '../../domain/limits';
+import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 
 export function BackupSettingsRow(): ReactNode {

@@ -9,8 +9,8 @@ import {
   type RestoreMode,
   type RestorePreview,
   SUMMARY_TOTALS,
-} from '../../domain/backup';
-import { formatMoney } from '../../domain/money';
+} from '../../domain/backup/protocol';
+import { formatMoney } from '../../domain/money/amounts';
 import { balanceWords, standingOf } from '../../i18n/bookWords';
 
 interface Props {

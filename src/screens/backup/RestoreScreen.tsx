@@ -8,7 +8,7 @@ import { Segments } from '../../components/Segments';
 import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
-import { RESTORE_MODES, type RestoreMode } from '../../domain/backup';
+import { RESTORE_MODES, type RestoreMode } from '../../domain/backup/protocol';
 import { timeName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
 import { loadPreviews, restoreBackup } from '../../store/backup';

@@ -6,7 +6,7 @@ import { PagedList } from '../../components/List';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { type BinLine, binPage } from '../../database';
-import { BIN_DAYS } from '../../domain/bin';
+import { BIN_DAYS } from '../../domain/records/bin';
 import { useBin } from '../../hooks/useBin';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookPages } from '../../hooks/useBookQuery';

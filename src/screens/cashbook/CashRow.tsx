@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryRow } from '../../components/EntryRow';
 import type { AccountScope, CashLine } from '../../database';
-import { cashAccountIds } from '../../domain/postings';
+import { cashAccountIds } from '../../domain/ledger/postings';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { entryName, kindName, nameIn } from '../../i18n/bookWords';

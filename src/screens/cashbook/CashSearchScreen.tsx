@@ -6,8 +6,11 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Strip } from '../../components/Strip';
 import { type CashListing, cashPage, type EntryLine } from '../../database';
-import { entryMatcher, type EntryMatcher } from '../../domain/entrySearch';
-import { presetPeriod } from '../../domain/periods';
+import {
+  entryMatcher,
+  type EntryMatcher,
+} from '../../domain/ledger/entrySearch';
+import { presetPeriod } from '../../domain/calendar/periods';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookPages } from '../../hooks/useBookQuery';
 import { useAmountFormat } from '../../hooks/useMoney';

@@ -9,7 +9,7 @@ import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { cashbookFigures, cashbookPage } from '../../database';
-import { type Month, monthOf, monthPeriod } from '../../domain/days';
+import { type Month, monthOf, monthPeriod } from '../../domain/calendar/days';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { monthName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';

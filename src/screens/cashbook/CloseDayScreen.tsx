@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { cashSummary } from '../../database';
-import type { CashSummary } from '../../domain/cashflow';
+import type { CashSummary } from '../../domain/cash/cashflow';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import type { ScreenProps } from '../../navigation/types';
 import type { Drawer } from '../../store/drawer';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { StripColumns } from '../../components/StripColumns';
 import { active } from '../../database';
-import { addDays } from '../../domain/days';
+import { addDays } from '../../domain/calendar/days';
 import { useCatalog } from '../../hooks/useBook';
 import { nameOf } from '../../i18n/bookWords';
 import { dayHeading, dayName } from '../../i18n/dayWords';

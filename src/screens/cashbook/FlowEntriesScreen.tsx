@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { cashPage, cashSummary } from '../../database';
-import { flowMinor } from '../../domain/cashflow';
+import { flowMinor } from '../../domain/cash/cashflow';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';

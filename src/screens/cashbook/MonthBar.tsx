@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TotalBar } from '../../components/TotalBar';
-import { type CashSummary, netMinor } from '../../domain/cashflow';
-import type { Month } from '../../domain/days';
+import { type CashSummary, netMinor } from '../../domain/cash/cashflow';
+import type { Month } from '../../domain/calendar/days';
 import { useMoney } from '../../hooks/useMoney';
 import { monthName } from '../../i18n/dayWords';
 import { useMovementDetails } from './useMovementDetails';

@@ -9,7 +9,12 @@ import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { entriesByMonth } from '../../database';
-import { addMonths, ALL_TIME, type Month, monthOf } from '../../domain/days';
+import {
+  addMonths,
+  ALL_TIME,
+  type Month,
+  monthOf,
+} from '../../domain/calendar/days';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { monthName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Detail } from '../../components/DetailRow';
-import type { CashSummary } from '../../domain/cashflow';
+import type { CashSummary } from '../../domain/cash/cashflow';
 import { useMoney } from '../../hooks/useMoney';
 
 /** The rows Opening, In and Out. */

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { spacing } from '../../constants/layout';
-import { MIN_PASSWORD } from '../../domain/credentials';
+import { MIN_PASSWORD } from '../../domain/cloud/credentials';
 import { PasswordField } from './PasswordField';
 import { type CredentialsJob, useCredentialsForm } from './useCredentialsForm';
 

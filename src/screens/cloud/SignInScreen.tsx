@@ -12,7 +12,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
-import type { Credentials, CredentialsUse } from '../../domain/credentials';
+import type {
+  Credentials,
+  CredentialsUse,
+} from '../../domain/cloud/credentials';
 import { useCloud } from '../../hooks/useCloud';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import type { ScreenProps } from '../../navigation/types';

@@ -8,7 +8,7 @@ import {
   type CredentialsUse,
   MIN_PASSWORD,
   tidyEmail,
-} from '../../domain/credentials';
+} from '../../domain/cloud/credentials';
 import { useServices } from '../../hooks/useServices';
 import { type SignInProblems, signInProblemsOf } from './signInProblems';
 

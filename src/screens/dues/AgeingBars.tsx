@@ -10,7 +10,7 @@ import {
   AGEING_BANDS,
   type AgeingBand,
   isLateBand,
-} from '../../domain/bills';
+} from '../../domain/ledger/bills';
 import { useMoney } from '../../hooks/useMoney';
 
 interface Props {

@@ -14,8 +14,8 @@ import {
   type AgeingBand,
   partiesInBand,
   worstBand,
-} from '../../domain/bills';
-import { outstanding } from '../../domain/postings';
+} from '../../domain/ledger/bills';
+import { outstanding } from '../../domain/ledger/postings';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';

@@ -12,7 +12,7 @@ import {
   byUrgency,
   followUpsAmong,
   sumFollowUpsMinor,
-} from '../../domain/followUps';
+} from '../../domain/ledger/followUps';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';

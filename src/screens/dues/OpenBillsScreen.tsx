@@ -7,7 +7,7 @@ import { PagedList } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Strip, StripRow } from '../../components/Strip';
 import { type BillLine, getPartyDetail, openBillsPage } from '../../database';
-import { daysLate } from '../../domain/bills';
+import { daysLate } from '../../domain/ledger/bills';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { reasonName } from '../../i18n/bookWords';

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { typography } from '../../constants/typography';
-import { amountSoFar, turnedTo } from '../../domain/entryDraft';
+import { amountSoFar, turnedTo } from '../../domain/ledger/entryDraft';
 import type { EntryKind } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
 import { balanceFigure, kindName } from '../../i18n/bookWords';

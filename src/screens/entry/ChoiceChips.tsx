@@ -5,7 +5,7 @@ import { Chip } from '../../components/Chip';
 import { type Choice, ChoiceSheet } from '../../components/ChoiceSheet';
 import type { IconName } from '../../components/Icon';
 import { MenuRow } from '../../components/ListRow';
-import { moneyDirection } from '../../domain/postings';
+import { moneyDirection } from '../../domain/ledger/postings';
 import { REASONS_BY_KIND } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
 import { nameIn, nameOf, reasonName } from '../../i18n/bookWords';

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { DaySheet } from '../../components/DaySheet';
-import { addDays, type Day } from '../../domain/days';
+import { addDays, type Day } from '../../domain/calendar/days';
 import { dayHeading, dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 

@@ -6,8 +6,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { ERASE, ERASE_ALL } from '../../domain/keypad';
-import type { DecimalSign } from '../../domain/typedAmount';
+import { ERASE, ERASE_ALL } from '../../domain/money/keypad';
+import type { DecimalSign } from '../../domain/money/typedAmount';
 
 interface Props {
   decimalSign: DecimalSign;

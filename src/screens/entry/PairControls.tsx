@@ -6,7 +6,7 @@ import { Field } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
-import { amountText } from '../../domain/typedAmount';
+import { amountText } from '../../domain/money/typedAmount';
 import { useMoney } from '../../hooks/useMoney';
 import type { EntryForm } from './useEntryForm';
 

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Detail } from '../../components/DetailRow';
 import type { Catalog } from '../../database';
-import { moneyDirection } from '../../domain/postings';
+import { moneyDirection } from '../../domain/ledger/postings';
 import type { Entry } from '../../domain/records';
 import { nameIn, reasonName } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';

@@ -5,8 +5,12 @@ import {
   requireRecord,
   type Transaction,
 } from '../../database';
-import { draftOf, type EntryDraft, newDraft } from '../../domain/entryDraft';
-import type { AmountFormat } from '../../domain/typedAmount';
+import {
+  draftOf,
+  type EntryDraft,
+  newDraft,
+} from '../../domain/ledger/entryDraft';
+import type { AmountFormat } from '../../domain/money/typedAmount';
 import type { RootRoutes } from '../../navigation/types';
 
 /** Returns the only active account other than `sourceAccountId`, or undefined if there are several. */

@@ -5,8 +5,8 @@ import {
   type DraftPreview,
   type EntryDraft,
   previewOf,
-} from '../../domain/entryDraft';
-import { afterKey } from '../../domain/keypad';
+} from '../../domain/ledger/entryDraft';
+import { afterKey } from '../../domain/money/keypad';
 import { getPartyDetail, type PartyDetail } from '../../database';
 import { type Action, useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { cashPage } from '../../database';
-import { expenseFlow } from '../../domain/cashflow';
+import { expenseFlow } from '../../domain/cash/cashflow';
 import type { Account, Category } from '../../domain/records';
 import { useBookPages } from '../../hooks/useBookQuery';
 import { CashList } from '../cashbook/CashList';

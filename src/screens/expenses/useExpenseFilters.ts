@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { monthOf, monthPeriod, type Period } from '../../domain/days';
+import { monthOf, monthPeriod, type Period } from '../../domain/calendar/days';
 import type { Category } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
 import { useToday } from '../../store/today';

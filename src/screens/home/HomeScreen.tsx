@@ -19,9 +19,9 @@ import {
   chosenParties,
   type ListChoice,
   type PartySummary,
-} from '../../domain/partyList';
-import { netOwedMinor, outstanding } from '../../domain/postings';
-import { tidyLine } from '../../domain/text';
+} from '../../domain/ledger/partyList';
+import { netOwedMinor, outstanding } from '../../domain/ledger/postings';
+import { tidyLine } from '../../utils/text';
 import { useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';

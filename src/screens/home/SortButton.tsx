@@ -12,7 +12,7 @@ import {
   type ListChoice,
   PARTY_FILTERS,
   PARTY_SORTS,
-} from '../../domain/partyList';
+} from '../../domain/ledger/partyList';
 
 interface Props extends Pick<ListChoice, 'sort' | 'filter'> {
   onChange(choice: Partial<ListChoice>): void;

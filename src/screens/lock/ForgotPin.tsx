@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { bookLink } from '../../database/syncValues';
-import { codeDigits, RECOVERY_CODE_LENGTH } from '../../domain/lockCodes';
+import { codeDigits, RECOVERY_CODE_LENGTH } from '../../domain/lock/lockCodes';
 import { useAction } from '../../hooks/useAction';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import type { Verdict } from '../../store/lock';

@@ -8,8 +8,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { PIN_LENGTH } from '../../domain/lock';
-import { codeDigits } from '../../domain/lockCodes';
+import { PIN_LENGTH } from '../../domain/lock/lock';
+import { codeDigits } from '../../domain/lock/lockCodes';
 
 interface Props {
   title: string;

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { FREE_TRIES } from '../../domain/lock';
+import { FREE_TRIES } from '../../domain/lock/lock';
 import type { LockState, Verdict } from '../../store/lock';
 
 /** What to say under a PIN or a recovery code. */

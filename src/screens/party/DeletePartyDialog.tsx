@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
 import { type PartyDetail, partyDeletionEffect } from '../../database';
-import { BIN_DAYS } from '../../domain/bin';
+import { BIN_DAYS } from '../../domain/records/bin';
 import { useAction } from '../../hooks/useAction';
 import { useBin } from '../../hooks/useBin';
 import { useBookSnapshot } from '../../hooks/useBookQuery';

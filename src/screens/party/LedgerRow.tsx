@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { EntryRow } from '../../components/EntryRow';
 import type { LedgerLine } from '../../database';
-import { daysLate } from '../../domain/bills';
-import { moneyDirection } from '../../domain/postings';
+import { daysLate } from '../../domain/ledger/bills';
+import { moneyDirection } from '../../domain/ledger/postings';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Segments } from '../../components/Segments';
-import type { PartyDraft } from '../../domain/partyDraft';
+import type { PartyDraft } from '../../domain/ledger/partyDraft';
 import type { Fields } from '../../hooks/useFields';
 import { useToday } from '../../store/today';
 import { DueDateChip } from '../entry/DateChips';

@@ -19,7 +19,7 @@ import {
   type PartyDraft,
   partyDraftOf,
   partyOf,
-} from '../../domain/partyDraft';
+} from '../../domain/ledger/partyDraft';
 import type { Party } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';

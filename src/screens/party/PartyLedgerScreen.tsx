@@ -8,7 +8,7 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { TotalBar } from '../../components/TotalBar';
 import { ledgerFigures, type LedgerLine, ledgerPage } from '../../database';
-import { ALL_TIME } from '../../domain/days';
+import { ALL_TIME } from '../../domain/calendar/days';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { balanceWords } from '../../i18n/bookWords';

@@ -5,7 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
 import { archiveParty, type PartyDetail } from '../../database';
-import { callLink } from '../../domain/reminders';
+import { callLink } from '../../domain/messages/reminders';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
 import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../store/toast';

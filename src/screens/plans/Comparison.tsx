@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
-import { FREE_ACCOUNTS, planAllows } from '../../domain/limits';
+import { FREE_ACCOUNTS, planAllows } from '../../domain/plans/limits';
 
 /** Free beside Premium. */
 export function Comparison(): ReactNode {

@@ -6,9 +6,12 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
-import type { PlanId } from '../../domain/entitlement';
-import { formatMoney } from '../../domain/money';
-import { perMonthMinor, yearlySavingPercent } from '../../domain/planPrices';
+import type { PlanId } from '../../domain/plans/entitlement';
+import { formatMoney } from '../../domain/money/amounts';
+import {
+  perMonthMinor,
+  yearlySavingPercent,
+} from '../../domain/plans/planPrices';
 import { usePlan } from '../../hooks/usePlan';
 import type { Plan } from '../../services/billing';
 

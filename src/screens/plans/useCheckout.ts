@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PlanId } from '../../domain/entitlement';
+import type { PlanId } from '../../domain/plans/entitlement';
 import { useCloud } from '../../hooks/useCloud';
 import { usePlan } from '../../hooks/usePlan';
 import { isSuccess, type PlanOutcome } from '../../store/cloud/outcomes';

@@ -5,7 +5,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { moneyDirection } from '../../domain/postings';
+import { moneyDirection } from '../../domain/ledger/postings';
 import { isPartyKind } from '../../domain/records';
 import { useBusiness, useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';

@@ -4,7 +4,7 @@ import {
   getRecord,
   type Transaction,
 } from '../../database';
-import type { PartySummary } from '../../domain/partyList';
+import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Entry } from '../../domain/records';
 
 export interface Receipt {

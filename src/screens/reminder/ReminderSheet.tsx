@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import { getPartySummary, getSettings } from '../../database';
-import { owesUs } from '../../domain/reminders';
+import { owesUs } from '../../domain/messages/reminders';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { languageFor } from '../../store/language';

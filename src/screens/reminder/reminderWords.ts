@@ -1,10 +1,10 @@
 import type { TFunction } from 'i18next';
-import { type Day, dayAt } from '../../domain/days';
-import { formatMoney } from '../../domain/money';
-import type { PartySummary } from '../../domain/partyList';
+import { type Day, dayAt } from '../../domain/calendar/days';
+import { formatMoney } from '../../domain/money/amounts';
+import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Business, Settings } from '../../domain/records';
-import { pressingPart } from '../../domain/reminders';
-import { upiIdOf } from '../../domain/upi';
+import { pressingPart } from '../../domain/messages/reminders';
+import { upiIdOf } from '../../domain/money/upi';
 import { i18n } from '../../i18n';
 import { dayName } from '../../i18n/dayWords';
 

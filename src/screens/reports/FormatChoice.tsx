@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Labelled } from '../../components/Field';
 import { Segments } from '../../components/Segments';
 import { spacing } from '../../constants/layout';
-import { planAllows } from '../../domain/limits';
+import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 import { REPORT_FORMATS, type ReportFormat } from '../../reports';
 

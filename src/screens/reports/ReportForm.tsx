@@ -8,7 +8,7 @@ import { PeriodRow } from '../../components/PeriodRow';
 import { Screen } from '../../components/Screen';
 import { Strip, StripRow } from '../../components/Strip';
 import { getPartySummary } from '../../database';
-import { presetPeriod } from '../../domain/periods';
+import { presetPeriod } from '../../domain/calendar/periods';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import {

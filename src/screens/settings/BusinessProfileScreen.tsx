@@ -10,7 +10,7 @@ import {
   isCurrencyFixed,
   saveBusiness,
 } from '../../database';
-import { UPI_CURRENCY } from '../../domain/upi';
+import { UPI_CURRENCY } from '../../domain/money/upi';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';

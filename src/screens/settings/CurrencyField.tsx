@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/Field';
 import { SearchSheet } from '../../components/SearchSheet';
-import { CURRENCIES, currencyOf } from '../../domain/currencies';
-import { searchKey } from '../../domain/text';
+import { CURRENCIES, currencyOf } from '../../domain/money/currencies';
+import { searchKey } from '../../utils/text';
 
 interface Props {
   value: string;

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { formatMoney } from '../../domain/money';
+import { formatMoney } from '../../domain/money/amounts';
 import type { BookSummary } from '../../store/syncLink';
 import type { Pair } from '../../sync/merge';
 

@@ -1,7 +1,7 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
-import { withTimeout } from '../../domain/timeout';
+import { withTimeout } from '../../utils/timeout';
 import type { PdfJob, PdfPrinter, ShareableFile } from '../files';
 import { shareable } from './files';
 

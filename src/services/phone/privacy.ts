@@ -8,7 +8,7 @@ import {
   setGenericPassword,
   STORAGE_TYPE,
 } from 'react-native-keychain';
-import { newId } from '../../domain/ids';
+import { newId } from '../../domain/records/ids';
 import type {
   AppSwitcher,
   BiometricPrompt,

@@ -1,8 +1,8 @@
 import { asCloudError } from '../../api/cloudError';
 import { planStatus, redeemReceipt } from '../../api/plans';
-import { type PlanStatus, tierAt } from '../../domain/entitlement';
-import type { Tier } from '../../domain/limits';
-import { clockFromServer } from '../../domain/planClock';
+import { type PlanStatus, tierAt } from '../../domain/plans/entitlement';
+import type { Tier } from '../../domain/plans/limits';
+import { clockFromServer } from '../../domain/plans/planClock';
 import { getBillingStatus } from './billing';
 import {
   changeAccount,

@@ -1,5 +1,5 @@
 import { CloudError } from '../../api/cloudError';
-import type { PlanRefusal } from '../../domain/entitlement';
+import type { PlanRefusal } from '../../domain/plans/entitlement';
 import { receiptRefusal } from './grants';
 import type { CloudContext } from './state';
 

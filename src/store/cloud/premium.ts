@@ -1,4 +1,4 @@
-import type { PlanId } from '../../domain/entitlement';
+import type { PlanId } from '../../domain/plans/entitlement';
 import type { BillingService } from '../../services/billing';
 import { getBillingStatus } from './billing';
 import {

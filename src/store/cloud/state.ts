@@ -5,9 +5,9 @@ import {
   type Entitlement,
   type PlanId,
   tierAt,
-} from '../../domain/entitlement';
-import type { Tier } from '../../domain/limits';
-import { advanceClock, type PlanClock } from '../../domain/planClock';
+} from '../../domain/plans/entitlement';
+import type { Tier } from '../../domain/plans/limits';
+import { advanceClock, type PlanClock } from '../../domain/plans/planClock';
 import type { Services } from '../../services';
 import type { LoadFirebase } from '../../services/cloudServices';
 

@@ -6,7 +6,7 @@ import {
 } from '../../../functions/src/backup/paths';
 import { thinOut } from '../../../functions/src/backup/snapshots';
 import { takeBackup } from '../../../src/api/backup';
-import { BACKUPS_KEPT } from '../../../src/domain/backupRetention';
+import { BACKUPS_KEPT } from '../../../src/domain/backup/retention';
 import { fakeStore, newUser } from '../support/emulators';
 import {
   backUp,

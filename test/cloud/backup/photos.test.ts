@@ -1,6 +1,6 @@
 import { snapshotsAt } from '../../../functions/src/backup/paths';
 import { removablePhotos } from '../../../src/api/backup';
-import { DAY_MS } from '../../../src/domain/days';
+import { DAY_MS } from '../../../src/domain/calendar/days';
 import { newUser } from '../support/emulators';
 import { backUp, bin, newShop, photo, put, sale } from './support';
 

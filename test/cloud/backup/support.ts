@@ -11,10 +11,10 @@ import {
   previewRestore,
   takeBackup,
 } from '../../../src/api/backup';
-import { isFinished } from '../../../src/domain/backup';
-import { chunks } from '../../../src/domain/chunks';
-import { DAY_MS } from '../../../src/domain/days';
-import { newId } from '../../../src/domain/ids';
+import { isFinished } from '../../../src/domain/backup/protocol';
+import { chunks } from '../../../src/utils/chunks';
+import { DAY_MS } from '../../../src/domain/calendar/days';
+import { newId } from '../../../src/domain/records/ids';
 import { copyOf, saleNumber } from '../../unit/backup/copies';
 import { openShop } from '../../unit/support/books';
 import { adminDb, newSubscriber } from '../support/emulators';

@@ -2,7 +2,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { doc, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { EMULATOR_HOST, PROJECT_ID } from '../../../dev/cloud/emulatorAddress';
 import { runningEmulatorPorts } from '../../../dev/scripts/emulatorConfig';
-import { newId } from '../../../src/domain/ids';
+import { newId } from '../../../src/domain/records/ids';
 
 let environment;
 

@@ -1,9 +1,9 @@
 import { writeBatch } from 'firebase/firestore';
-import { BUILT_IN_CATEGORIES, MAIN_CASH } from '../../../src/domain/builtIns';
-import { CURRENCIES } from '../../../src/domain/currencies';
-import { addDays } from '../../../src/domain/days';
-import { newId } from '../../../src/domain/ids';
-import { maxAmountMinor } from '../../../src/domain/money';
+import { BUILT_IN_CATEGORIES, MAIN_CASH } from '../../../src/domain/records/builtIns';
+import { CURRENCIES } from '../../../src/domain/money/currencies';
+import { addDays } from '../../../src/domain/calendar/days';
+import { newId } from '../../../src/domain/records/ids';
+import { maxAmountMinor } from '../../../src/domain/money/amounts';
 import {
   ACCOUNT_KINDS,
   COLLECTIONS,

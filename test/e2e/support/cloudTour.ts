@@ -1,4 +1,4 @@
-import type { Credentials } from '../../../src/domain/credentials';
+import type { Credentials } from '../../../src/domain/cloud/credentials';
 import { button } from './book';
 import { newLogin } from './cloud';
 import { loadBook } from './loadBook';

@@ -6,7 +6,7 @@ import {
   type BusinessInput,
   type EntryInput,
 } from '../../../src/database';
-import { startOfDayMs } from '../../../src/domain/days';
+import { startOfDayMs } from '../../../src/domain/calendar/days';
 import { STORAGE_NAME } from '../../../src/services/storage';
 import { type Device, expect } from '../fixtures';
 

@@ -1,5 +1,5 @@
 import type { Locator } from '@playwright/test';
-import type { Credentials } from '../../../src/domain/credentials';
+import type { Credentials } from '../../../src/domain/cloud/credentials';
 import { type Device, expect } from '../fixtures';
 import { button, openTab, row } from './book';
 import { submitSignIn } from './cloud';

@@ -1,6 +1,6 @@
 import type { BookFile } from '../../../dev/replay/bookFile';
 import { sampleShop } from '../../../dev/sampleShop';
-import { addDays, dayAt } from '../../../src/domain/days';
+import { addDays, dayAt } from '../../../src/domain/calendar/days';
 
 /** A book to tour, with the names and the amount that the tours tap and type. */
 export interface TourBook {

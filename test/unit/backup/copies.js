@@ -1,7 +1,7 @@
 import { getManyStored, putStored } from '../../../src/database';
-import { newCopy, putIn } from '../../../src/domain/backupCopy';
-import { editsBetween, restored } from '../../../src/domain/backupRestore';
-import { newId } from '../../../src/domain/ids';
+import { newCopy, putIn } from '../../../src/domain/backup/copy';
+import { editsBetween, restored } from '../../../src/domain/backup/restore';
+import { newId } from '../../../src/domain/records/ids';
 import { SCHEMAS } from '../../../src/domain/records';
 
 export async function copyOf(book) {

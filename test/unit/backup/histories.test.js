@@ -17,9 +17,9 @@ import {
   isLive,
   liveRecords,
   summarise,
-} from '../../../src/domain/backupCopy';
-import { namedBy } from '../../../src/domain/backupMerge';
-import { Refusal } from '../../../src/domain/refusal';
+} from '../../../src/domain/backup/copy';
+import { namedBy } from '../../../src/domain/backup/merge';
+import { Refusal } from '../../../src/domain/records/refusal';
 import { entryOf, openShop } from '../support/books';
 import { copyOf, restoreInto } from './copies';
 

@@ -16,9 +16,9 @@ import {
   newCopy,
   putIn,
   summarise,
-} from '../../../src/domain/backupCopy';
-import { describeRestore } from '../../../src/domain/backupPreview';
-import { editsBetween, restored } from '../../../src/domain/backupRestore';
+} from '../../../src/domain/backup/copy';
+import { describeRestore } from '../../../src/domain/backup/preview';
+import { editsBetween, restored } from '../../../src/domain/backup/restore';
 import { openShop, refusedFor } from '../support/books';
 import { copyOf, restoreInto } from './copies';
 

@@ -1,7 +1,7 @@
 import { joinBook, splitBook } from '../../../functions/src/backup/chunking';
-import { newCopy, putIn } from '../../../src/domain/backupCopy';
-import { keptBackupIds } from '../../../src/domain/backupRetention';
-import { addDays } from '../../../src/domain/days';
+import { newCopy, putIn } from '../../../src/domain/backup/copy';
+import { keptBackupIds } from '../../../src/domain/backup/retention';
+import { addDays } from '../../../src/domain/calendar/days';
 import { saleNumber } from './copies';
 
 function bookOf(entries) {

@@ -4,7 +4,7 @@ import {
   getBusiness,
   getCatalog,
 } from '../../../src/database';
-import { addDays } from '../../../src/domain/days';
+import { addDays } from '../../../src/domain/calendar/days';
 import { i18n } from '../../../src/i18n';
 import { daySummaryText } from '../../../src/i18n/cashWords';
 import { closeDay } from '../../../src/store/drawer';

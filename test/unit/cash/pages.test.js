@@ -5,7 +5,7 @@ import {
   cashPage,
   moveToBin,
 } from '../../../src/database';
-import { addDays, ALL_TIME } from '../../../src/domain/days';
+import { addDays, ALL_TIME } from '../../../src/domain/calendar/days';
 import { allLines, openShop, saveAll, TODAY } from '../support/books';
 import { NaiveBook } from '../support/naiveBook';
 

@@ -1,4 +1,4 @@
-import { entryMatcher } from '../../../src/domain/entrySearch';
+import { entryMatcher } from '../../../src/domain/ledger/entrySearch';
 
 const RUPEES = { currency: 'INR', decimalSign: '.' };
 const ENTRIES = {

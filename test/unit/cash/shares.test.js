@@ -1,5 +1,9 @@
 import fc from 'fast-check';
-import { groupTail, totalOf, withPercents } from '../../../src/domain/shares';
+import {
+  groupTail,
+  totalOf,
+  withPercents,
+} from '../../../src/domain/cash/shares';
 
 const sharesOf = amounts =>
   withPercents(amounts.map(amountMinor => ({ amountMinor })));

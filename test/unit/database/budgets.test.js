@@ -2,7 +2,7 @@ import { generateBook, SIZES } from '../../../dev/bench/generate';
 import { bytesIn, MeteredStorage } from '../../../dev/bench/meteredStorage';
 import { OPERATIONS } from '../../../dev/bench/operations';
 import { Book } from '../../../src/database';
-import { dayAt } from '../../../src/domain/days';
+import { dayAt } from '../../../src/domain/calendar/days';
 
 test('in a book of 20,000 entries, no screen reads and no save writes more than its budget', async () => {
   const today = dayAt(Date.now());

@@ -6,7 +6,7 @@ import {
   moveToBin,
   saveBusiness,
 } from '../../../src/database';
-import { addDays } from '../../../src/domain/days';
+import { addDays } from '../../../src/domain/calendar/days';
 import { FaultyStorage, openShop, saveAll, TODAY } from '../support/books';
 
 const sale = { kind: 'credit', partyId: 'ram', amountMinor: 500 };

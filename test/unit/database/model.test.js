@@ -11,8 +11,8 @@ import {
   saveEntry,
   saveParty,
 } from '../../../src/database';
-import { nextDue, overdueMinor } from '../../../src/domain/bills';
-import { addDays, ALL_TIME } from '../../../src/domain/days';
+import { nextDue, overdueMinor } from '../../../src/domain/ledger/bills';
+import { addDays, ALL_TIME } from '../../../src/domain/calendar/days';
 import { allLines, openShop, TODAY } from '../support/books';
 import { NaiveBook } from '../support/naiveBook';
 

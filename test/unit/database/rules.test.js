@@ -4,8 +4,8 @@ import {
   followUp,
   nextDue,
   overdueMinor,
-} from '../../../src/domain/bills';
-import { addDays, ALL_TIME, DAY_MS } from '../../../src/domain/days';
+} from '../../../src/domain/ledger/bills';
+import { addDays, ALL_TIME, DAY_MS } from '../../../src/domain/calendar/days';
 import { entryOf, openShop, refusedFor, TODAY } from '../support/books';
 
 const gave = (amountMinor, more) => ({

@@ -4,7 +4,7 @@ import {
   moveToBin,
   watchPages,
 } from '../../../src/database';
-import { ALL_TIME } from '../../../src/domain/days';
+import { ALL_TIME } from '../../../src/domain/calendar/days';
 import { openShop, saveAll } from '../support/books';
 
 test('a scrolled list follows a change far down it, and never shrinks while it is read again', async () => {

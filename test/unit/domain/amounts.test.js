@@ -1,15 +1,15 @@
 import fc from 'fast-check';
-import { CURRENCIES } from '../../../src/domain/currencies';
+import { CURRENCIES } from '../../../src/domain/money/currencies';
 import {
   formatMoney,
   maxAmountMinor,
   plainAmount,
-} from '../../../src/domain/money';
+} from '../../../src/domain/money/amounts';
 import {
   amountText,
   decimalSignOf,
   parseAmount,
-} from '../../../src/domain/typedAmount';
+} from '../../../src/domain/money/typedAmount';
 
 function read(text, currency = 'INR', locale = 'en-IN') {
   const { amountMinor, problem } = parseAmount(text, {

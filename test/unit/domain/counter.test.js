@@ -4,12 +4,15 @@ import {
   newDraft,
   previewOf,
   turnedTo,
-} from '../../../src/domain/entryDraft';
-import { afterKey, ERASE, ERASE_ALL } from '../../../src/domain/keypad';
-import { chosenParties } from '../../../src/domain/partyList';
-import { presetPeriod } from '../../../src/domain/periods';
-import { upiPayLink } from '../../../src/domain/upi';
-import { homeCountry, whatsAppLink } from '../../../src/domain/whatsApp';
+} from '../../../src/domain/ledger/entryDraft';
+import { afterKey, ERASE, ERASE_ALL } from '../../../src/domain/money/keypad';
+import { chosenParties } from '../../../src/domain/ledger/partyList';
+import { presetPeriod } from '../../../src/domain/calendar/periods';
+import { upiPayLink } from '../../../src/domain/money/upi';
+import {
+  homeCountry,
+  whatsAppLink,
+} from '../../../src/domain/messages/whatsApp';
 import { refusedFor, TODAY } from '../support/books';
 
 const format = { currency: 'INR', decimalSign: '.' };

@@ -1,13 +1,23 @@
 import fc from 'fast-check';
-import { credentialProblems, tidyEmail } from '../../../src/domain/credentials';
-import { DAY_MS } from '../../../src/domain/days';
-import { bestOf, standingAt, tierAt } from '../../../src/domain/entitlement';
-import { planAllows } from '../../../src/domain/limits';
-import { advanceClock, clockFromServer } from '../../../src/domain/planClock';
+import {
+  credentialProblems,
+  tidyEmail,
+} from '../../../src/domain/cloud/credentials';
+import { DAY_MS } from '../../../src/domain/calendar/days';
+import {
+  bestOf,
+  standingAt,
+  tierAt,
+} from '../../../src/domain/plans/entitlement';
+import { planAllows } from '../../../src/domain/plans/limits';
+import {
+  advanceClock,
+  clockFromServer,
+} from '../../../src/domain/plans/planClock';
 import {
   perMonthMinor,
   yearlySavingPercent,
-} from '../../../src/domain/planPrices';
+} from '../../../src/domain/plans/planPrices';
 
 const NOW_MS = Date.UTC(2027, 0, 7);
 const YEAR_MS = 365 * DAY_MS;

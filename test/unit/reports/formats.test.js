@@ -1,7 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { replay } from '../../../dev/replay/replay';
 import { saveParty } from '../../../src/database';
-import { ALL_TIME } from '../../../src/domain/days';
+import { ALL_TIME } from '../../../src/domain/calendar/days';
 import { REPORT_KINDS } from '../../../src/reports';
 import { openShop, saveAll } from '../support/books';
 import { csvOf, fileOf, gave, got, MARCH, sheetOf, STATEMENT } from './support';

@@ -6,8 +6,8 @@ import {
   saveEntry,
   saveParty,
 } from '../../../src/database';
-import { startOfDayMs } from '../../../src/domain/days';
-import { newId } from '../../../src/domain/ids';
+import { startOfDayMs } from '../../../src/domain/calendar/days';
+import { newId } from '../../../src/domain/records/ids';
 
 export const TODAY = '2027-01-07';
 

@@ -1,6 +1,6 @@
-import { startOfDayMs } from '../../../src/domain/days';
-import { newId } from '../../../src/domain/ids';
-import { sumOf } from '../../../src/domain/money';
+import { startOfDayMs } from '../../../src/domain/calendar/days';
+import { newId } from '../../../src/domain/records/ids';
+import { sumOf } from '../../../src/domain/money/amounts';
 import { SCHEMAS } from '../../../src/domain/records';
 import { TODAY } from './books';
 

@@ -1,6 +1,6 @@
 import { seededRandom } from '../../../dev/random';
 import { saveBusiness } from '../../../src/database';
-import { Refusal } from '../../../src/domain/refusal';
+import { Refusal } from '../../../src/domain/records/refusal';
 import { FaultyStorage } from './books';
 import { HOUR_MS, MINUTE_MS, Phone, SHOP, syncAll, YEAR_MS } from './phones';
 import { randomEdit } from './randomEdits';

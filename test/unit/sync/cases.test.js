@@ -5,7 +5,7 @@ import {
   saveBusiness,
   savePhotos,
 } from '../../../src/database';
-import { maxAmountMinor } from '../../../src/domain/money';
+import { maxAmountMinor } from '../../../src/domain/money/amounts';
 import { requeueRefused } from '../../../src/sync/secondTries';
 import { syncBook } from '../../../src/sync/syncBook';
 import { saveAll } from '../support/books';

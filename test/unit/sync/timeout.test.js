@@ -1,4 +1,4 @@
-import { TimeoutError, withTimeout } from '../../../src/domain/timeout';
+import { TimeoutError, withTimeout } from '../../../src/utils/timeout';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

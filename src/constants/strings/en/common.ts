@@ -1,4 +1,4 @@
-import { BUILT_IN_NAMES } from '../../../domain/builtIns';
+import { BUILT_IN_NAMES } from '../../../domain/records/builtIns';
 
 export const common = {
   appName: 'Gallabahi',

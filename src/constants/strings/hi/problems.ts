@@ -1,12 +1,12 @@
-import { BIN_DAYS } from '../../../domain/bin';
-import { FREE_ACCOUNTS } from '../../../domain/limits';
+import { BIN_DAYS } from '../../../domain/records/bin';
+import { FREE_ACCOUNTS } from '../../../domain/plans/limits';
 import {
   MAX_CREDIT_DAYS,
   MAX_NAME,
   MAX_NOTE,
   MAX_PHOTOS,
 } from '../../../domain/records';
-import type { ProblemCode } from '../../../domain/refusal';
+import type { ProblemCode } from '../../../domain/records/refusal';
 
 export const problems: Record<ProblemCode, string> = {
   invalid: 'यह बही में नहीं लिखा जा सकता। जाँचकर फिर कोशिश करें।',

@@ -1,0 +1,78 @@
+import type { Moves, RestorePreview } from './protocol';
+import {
+  balancesMinor,
+  type BookCopy,
+  isLive,
+  liveRecords,
+  recordsOf,
+  summarise,
+} from './copy';
+import type { RestoreEdit } from './restore';
+import type { Collection } from '../records';
+
+const MAX_BALANCES_SHOWN = 50;
+
+type BalanceChange = RestorePreview['balances'][number];
+
+function balanceChanges(now: BookCopy, result: BookCopy): BalanceChange[] {
+  const balancesNow = balancesMinor(liveRecords(now, 'entries'));
+  const balancesAfter = balancesMinor(liveRecords(result, 'entries'));
+  const sizeOf = ({ before, after }: BalanceChange): number =>
+    before.type === after.type
+      ? Math.abs(after.balanceMinor - before.balanceMinor)
+      : Math.abs(after.balanceMinor) + Math.abs(before.balanceMinor);
+  return recordsOf(result, 'parties')
+    .map(({ id, name, type }) => ({
+      id,
+      name,
+      before: {
+        type: now.parties.get(id)?.type ?? type,
+        balanceMinor: balancesNow.get(id) ?? 0,
+      },
+      after: { type, balanceMinor: balancesAfter.get(id) ?? 0 },
+    }))
+    .filter(change => sizeOf(change) > 0)
+    .sort((a, b) => sizeOf(b) - sizeOf(a));
+}
+
+/** A restore as its owner will notice it: a party that comes back counts with its entries, though their records stay as they are. */
+export function describeRestore(
+  now: BookCopy,
+  result: BookCopy,
+  edits: readonly RestoreEdit[],
+): Omit<RestorePreview, 'restoreId'> {
+  const movesOf = (collection: Collection): Moves => {
+    const edited = new Set(
+      edits.flatMap(edit =>
+        edit.collection === collection ? edit.record.id : [],
+      ),
+    );
+    const moves = { back: 0, changed: 0, removed: 0 };
+    for (const id of result[collection].keys()) {
+      const was = isLive(now, collection, id);
+      const willBe = isLive(result, collection, id);
+      if (was !== willBe) moves[willBe ? 'back' : 'removed'] += 1;
+      else if (was && edited.has(id)) moves.changed += 1;
+    }
+    return moves;
+  };
+  const balances = balanceChanges(now, result);
+  return {
+    edits: edits.length,
+    before: summarise(now),
+    after: summarise(result),
+    moves: {
+      parties: movesOf('parties'),
+      entries: movesOf('entries'),
+      attachments: movesOf('attachments'),
+      accounts: movesOf('accounts'),
+      categories: movesOf('categories'),
+    },
+    profileChanges: edits.some(
+      ({ collection }) =>
+        collection === 'business' || collection === 'settings',
+    ),
+    balances: balances.slice(0, MAX_BALANCES_SHOWN),
+    balancesChanged: balances.length,
+  };
+}

@@ -1,0 +1,109 @@
+import { MAIN_CASH_ID } from '../records/builtIns';
+import type { Day } from '../calendar/days';
+import { newId } from '../records/ids';
+import type { EntryInput, Party, PartyInput, PartyType } from '../records';
+import { refuse } from '../records/refusal';
+import { plainFigures } from '../../utils/text';
+import {
+  type AmountFormat,
+  amountText,
+  optionalAmount,
+} from '../money/typedAmount';
+
+/** The Party Form's input, as typed. */
+export interface PartyDraft extends Pick<Party, 'id' | 'type' | 'name'> {
+  phone: string;
+  notes: string;
+  creditLimit: string;
+  creditDays: string;
+  openingId: string;
+  opening: string;
+  /** Owed, or an advance. */
+  openingKind: 'credit' | 'payment';
+  dueDate?: Day;
+}
+
+/** What was searched for goes into the phone if it is a number, and otherwise into the name. */
+export function newPartyDraft(type: PartyType, nameOrPhone = ''): PartyDraft {
+  const isPhone = /^[\d ()+-]{6,}$/.test(plainFigures(nameOrPhone));
+  return {
+    id: newId(),
+    type,
+    name: isPhone ? '' : nameOrPhone,
+    phone: isPhone ? nameOrPhone : '',
+    notes: '',
+    creditLimit: '',
+    creditDays: '',
+    openingId: newId(),
+    opening: '',
+    openingKind: 'credit',
+  };
+}
+
+export function partyDraftOf(
+  {
+    id,
+    type,
+    name,
+    phone = '',
+    notes = '',
+    creditLimitMinor,
+    creditDays,
+  }: Party,
+  format: AmountFormat,
+): PartyDraft {
+  return {
+    ...newPartyDraft(type),
+    id,
+    name,
+    phone,
+    notes,
+    creditLimit: creditLimitMinor ? amountText(creditLimitMinor, format) : '',
+    creditDays: String(creditDays ?? ''),
+  };
+}
+
+function readCreditDays(typed: string): number | undefined {
+  const text = plainFigures(typed);
+  if (text === '') return undefined;
+  return Number(
+    /^(\d+) ?(days?|दिन)?$/i.exec(text)?.[1] ??
+      refuse('creditDays', 'creditDaysInvalid'),
+  );
+}
+
+export function partyOf(
+  { id, type, name, phone, notes, creditLimit, creditDays }: PartyDraft,
+  format: AmountFormat,
+): PartyInput {
+  return {
+    id,
+    type,
+    name,
+    phone,
+    notes,
+    creditLimitMinor: optionalAmount('creditLimit', creditLimit, format),
+    creditDays: readCreditDays(creditDays),
+  };
+}
+
+/** A balance from the paper book may be overdue already. It is then dated on its due date. */
+export function openingOf(
+  draft: PartyDraft,
+  format: AmountFormat,
+  today: Day,
+): EntryInput | undefined {
+  const amountMinor = optionalAmount('opening', draft.opening, format);
+  if (!amountMinor) return undefined;
+  const dueDate = draft.openingKind === 'credit' ? draft.dueDate : undefined;
+  return {
+    id: draft.openingId,
+    kind: draft.openingKind,
+    reason: 'opening',
+    partyId: draft.id,
+    accountId: MAIN_CASH_ID,
+    amountMinor,
+    dueDate,
+    date: dueDate && dueDate < today ? dueDate : today,
+  };
+}

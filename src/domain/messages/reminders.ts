@@ -1,0 +1,49 @@
+import { nextDue, overdueMinor, type Standing } from '../ledger/bills';
+import type { Day } from '../calendar/days';
+import type { PartyType } from '../records';
+
+/** Only a customer who owes is reminded, or shown a QR to pay by. */
+export function owesUs({
+  type,
+  balanceMinor,
+}: {
+  type: PartyType;
+  balanceMinor: number;
+}): boolean {
+  return type === 'customer' && balanceMinor > 0;
+}
+
+/** The part of a balance that a reminder names, with its date: all that is overdue or, with nothing late, what falls due next. */
+export function pressingPart(
+  party: Standing,
+  today: Day,
+):
+  | {
+      state: 'coming' | 'late' | 'lateOnSeveral';
+      amountMinor: number;
+      dueDate: Day;
+    }
+  | undefined {
+  const dueDate = nextDue(party);
+  const firstMinor = party.dues.amountsMinor[0];
+  if (!dueDate || !firstMinor) return undefined;
+  const lateMinor = overdueMinor(party, today);
+  if (lateMinor === 0)
+    return { state: 'coming', amountMinor: firstMinor, dueDate };
+  return {
+    state: lateMinor > firstMinor ? 'lateOnSeveral' : 'late',
+    amountMinor: lateMinor,
+    dueDate,
+  };
+}
+
+const dialable = (phone: string): string =>
+  phone.replace('(0)', '').replace(/[^\d+]/g, '');
+
+export function callLink(phone: string): string {
+  return `tel:${dialable(phone)}`;
+}
+
+export function smsLink(phone: string | undefined, message: string): string {
+  return `sms:${dialable(phone ?? '')}?body=${encodeURIComponent(message)}`;
+}
