@@ -1,7 +1,7 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
 import { openFirebase } from '../../src/api/openFirebase';
+import { FUNCTIONS_REGION } from '../../src/domain/region';
 import type { Firebase } from '../../src/services/cloudServices';
 import {
   EMULATOR_HOST,
@@ -16,12 +16,15 @@ export function openEmulatedFirebase(
   name?: string,
 ): Firebase {
   const config = { projectId: PROJECT_ID, apiKey: 'any-key' };
-  const firebase = openFirebase(config, persistence, name);
+  const firebase = openFirebase(config, persistence, {
+    name,
+    // `connectFunctionsEmulator` would request us-central1, since `openFirebase` gives the SDK no region.
+    functionsUrl: `http://${EMULATOR_HOST}:${ports.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}`,
+  });
   for (const auth of [firebase.auth, firebase.trialAuth])
     connectAuthEmulator(auth, `http://${EMULATOR_HOST}:${ports.auth}`, {
       disableWarnings: true,
     });
   connectFirestoreEmulator(firebase.firestore, EMULATOR_HOST, ports.firestore);
-  connectFunctionsEmulator(firebase.functions, EMULATOR_HOST, ports.functions);
   return firebase;
 }

@@ -28,10 +28,14 @@ const KINDS: [CloudErrorKind, RegExp][] = [
   ],
 ];
 
+/** A fetch of any other URL fails with any connection, which is a fault of the app. */
+const ABSOLUTE_URL = /^https?:\/\/[\w.-]+(:\d+)?\//;
+
 const sdkErrorSchema = z.object({
   code: z.string(),
   message: z.string(),
   details: z.object({ reason: z.string() }).optional().catch(undefined),
+  customData: z.object({ url: z.string() }).optional().catch(undefined),
 });
 
 /** The one error that src/api rejects with. */
@@ -56,11 +60,14 @@ export class CloudError extends Error {
 
 function kindOf(error: unknown): CloudErrorKind {
   if (error instanceof TimeoutError) return 'unreachable';
-  const { code = '', message = '' } =
-    sdkErrorSchema.safeParse(error).data ?? {};
+  const {
+    code = '',
+    message = '',
+    customData,
+  } = sdkErrorSchema.safeParse(error).data ?? {};
   // A failed fetch and a crashed function share a code. The message ends with the HTTP status.
   if (code === 'functions/internal' && message.endsWith('[0]'))
-    return 'unreachable';
+    return ABSOLUTE_URL.test(customData?.url ?? '') ? 'unreachable' : 'failed';
   return KINDS.find(([, codes]) => codes.test(code))?.[0] ?? 'failed';
 }
 

@@ -9,11 +9,20 @@ import { getFunctions } from 'firebase/functions';
 import { FUNCTIONS_REGION } from '../domain/cloud/region';
 import type { Firebase } from '../services/cloudServices';
 
+interface OpenOptions {
+  /** Each name is a separate client. */
+  name?: string;
+  functionsUrl?: string;
+}
+
 /** This module evaluates the SDK, so reach it only through `import()`. */
 export function openFirebase(
   config: FirebaseOptions,
   persistence: Persistence,
-  name = 'gallabahi',
+  {
+    name = 'gallabahi',
+    functionsUrl = `https://${FUNCTIONS_REGION}-${config.projectId}.cloudfunctions.net`,
+  }: OpenOptions = {},
 ): Firebase {
   const app = initializeApp(config, name);
   return {
@@ -23,6 +32,7 @@ export function openFirebase(
     }),
     // Lite rejects when offline. The full client would answer with an empty success, and replay writes later.
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
-    functions: getFunctions(app, FUNCTIONS_REGION),
+    // The SDK treats this argument as a region only if `new URL` throws, and React Native's `URL` accepts any string.
+    functions: getFunctions(app, functionsUrl),
   };
 }
