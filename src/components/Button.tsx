@@ -3,6 +3,7 @@ import {
   ActivityIndicator,
   type StyleProp,
   StyleSheet,
+  View,
   type ViewStyle,
 } from 'react-native';
 import { colors } from '../constants/colors';
@@ -51,7 +52,9 @@ export function Button({
       style={[styles.button, looks[look], disabled && styles.disabled, style]}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={tones[tone].color} />
+        <View aria-hidden>
+          <ActivityIndicator color={tones[tone].color} />
+        </View>
       ) : (
         icon && <Icon name={icon} tone={tone} />
       )}

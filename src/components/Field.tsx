@@ -35,7 +35,12 @@ interface ChoiceFieldProps extends Labelling {
 export function FieldError({ message }: { message?: string }): ReactNode {
   useAnnouncement(message);
   return message ? (
-    <Text role="alert" aria-live="polite" variant="detail" tone="out">
+    <Text
+      role="alert"
+      accessibilityLiveRegion="polite"
+      variant="detail"
+      tone="out"
+    >
       {message}
     </Text>
   ) : null;

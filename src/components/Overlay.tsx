@@ -39,6 +39,8 @@ export function Overlay({ title, onClose, style, children }: Props): ReactNode {
       <View
         role="dialog"
         aria-modal
+        // View does not translate aria-modal for iOS.
+        accessibilityViewIsModal
         aria-label={title}
         onAccessibilityEscape={onClose}
         style={[

@@ -33,7 +33,8 @@ export function Spinner(): ReactNode {
   const { t } = useTranslation();
   return (
     <ActivityIndicator
-      aria-label={t('common.loading')}
+      accessible
+      accessibilityLabel={t('common.loading')}
       color={colors.primary}
       style={styles.spinner}
     />

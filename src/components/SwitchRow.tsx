@@ -26,7 +26,7 @@ export function SwitchRow({
       details={[detail]}
       trailing={
         <Switch
-          aria-label={title}
+          accessibilityLabel={title}
           hitSlop={spacing.medium}
           value={value}
           onValueChange={onChange}

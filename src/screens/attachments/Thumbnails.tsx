@@ -53,7 +53,9 @@ function Thumbnail({
         ) : absent ? (
           <Icon name="image-off-outline" tone="secondary" />
         ) : (
-          <ActivityIndicator aria-hidden color={colors.primary} />
+          <View aria-hidden>
+            <ActivityIndicator color={colors.primary} />
+          </View>
         )}
       </View>
       {large && words ? (
