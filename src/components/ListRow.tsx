@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { sizes, spacing } from '../constants/layout';
 import { Icon, type IconName } from './Icon';
+import { type Mark, renderMarks } from './marks';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,12 +13,14 @@ export interface ListRowProps {
   details?: readonly (string | false | undefined)[];
   detailTone?: Tone;
   /** Small icons after the details, each with the words that a screen reader says for it. */
-  marks?: readonly { icon: IconName; label: string }[];
+  marks?: readonly Mark[];
   figure?: string;
   figureTone?: Tone;
   /** Shown under the figure. */
   caption?: string;
   icon?: IconName;
+  /** Starts the row, such as an Avatar. */
+  leading?: ReactNode;
   trailingIcon?: IconName;
   onPress?: () => void;
   /** A control of its own, at the end of the row. */
@@ -34,6 +37,7 @@ export function ListRow({
   figureTone,
   caption,
   icon,
+  leading,
   trailingIcon,
   onPress,
   trailing,
@@ -41,24 +45,16 @@ export function ListRow({
   const shown = details.filter(Boolean);
   const content = (
     <>
+      {leading}
       {icon && <Icon name={icon} size={22} tone="primary" />}
       <View style={styles.columns}>
         <View style={styles.words}>
           <Text variant="row">{title}</Text>
           {shown.length + marks.length > 0 && (
-            <View style={styles.details}>
-              <Text variant="detail" tone={detailTone}>
-                {shown.join(' · ')}
-              </Text>
-              {marks.map(mark => (
-                <Icon
-                  key={mark.icon}
-                  name={mark.icon}
-                  size={15}
-                  tone="secondary"
-                />
-              ))}
-            </View>
+            <Text variant="detail" tone={detailTone}>
+              {shown.join(' · ')}
+              {renderMarks(marks)}
+            </Text>
           )}
         </View>
         {figure !== undefined && (
@@ -122,7 +118,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.small,
-    marginHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
@@ -132,16 +128,16 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.medium,
-    paddingVertical: spacing.small,
+    paddingVertical: 6,
   },
   columns: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'flex-end',
     columnGap: spacing.small,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', gap: 3 },
-  details: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-  figures: { flexShrink: 1, alignItems: 'flex-end', gap: 3 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  figures: { flexShrink: 1, alignItems: 'flex-end' },
 });

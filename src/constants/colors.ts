@@ -11,6 +11,8 @@ export const colors = {
   surface: '#ffffff',
   band: '#f4f6fb',
   rule: '#e3e8f5',
+  /** Behind the Gave or Out column of a list. */
+  outColumn: '#fdf5f5',
   fieldBorder: '#7f8fc0',
   warningFill: '#fdf4d7',
   errorFill: '#fdecec',
@@ -27,4 +29,13 @@ export const chartColors = [
   '#d2603a',
   '#6f94e8',
   '#8a949b',
+] as const;
+
+/** Fill and text colours for initials. Each pair has a contrast of at least 4.5. */
+export const avatarColors = [
+  { fill: colors.strip, text: colors.primary },
+  { fill: '#fdf4d7', text: '#6b4e00' },
+  { fill: '#dff3ee', text: '#0f5f52' },
+  { fill: '#fde7df', text: '#8f2f0f' },
+  { fill: '#efe6fa', text: '#55308d' },
 ] as const;

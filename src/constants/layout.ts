@@ -10,7 +10,8 @@ export const sizes = {
   touch: 44,
   button: 48,
   header: 52,
-  row: 60,
+  row: 52,
+  avatar: 36,
   icon: 20,
   headerIcon: 24,
   /** On a tablet the app is a column this wide. */
