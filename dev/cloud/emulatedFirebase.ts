@@ -1,7 +1,7 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { openFirebase } from '../../src/api/openFirebase';
-import { FUNCTIONS_REGION } from '../../src/domain/region';
+import { FUNCTIONS_REGION } from '../../src/domain/cloud/region';
 import type { Firebase } from '../../src/services/cloudServices';
 import {
   EMULATOR_HOST,
