@@ -1,4 +1,4 @@
-const esmPackages = ['nanoid', '@noble', 'quick-lru'];
+const esmPackages = ['nanoid', '@noble', 'quick-lru', 'p-limit', 'yocto-queue'];
 const phonePackages = [
   '(jest-)?react-native',
   '@react-native',
