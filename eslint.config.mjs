@@ -3,6 +3,8 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { layerOrder } from './dev/lint/layerOrder.mjs';
+import { noFeatureCycle } from './dev/lint/noFeatureCycle.mjs';
 
 const lackingInHermes = 'Hermes, the engine on the phone, lacks this.';
 
@@ -92,6 +94,21 @@ export default defineConfig(
           message: lackingInHermes,
         })),
       ],
+    },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    plugins: {
+      architecture: {
+        rules: {
+          'layer-order': layerOrder,
+          'no-feature-cycle': noFeatureCycle,
+        },
+      },
+    },
+    rules: {
+      'architecture/layer-order': 'error',
+      'architecture/no-feature-cycle': 'error',
     },
   },
   {

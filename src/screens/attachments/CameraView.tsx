@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import type { Shutter } from '../../services/photos';
 import { isAppVisible } from '../../store/lock';
-import { useLock } from '../lock/useLock';
+import { useLock } from '../../hooks/useLock';
 import { PhotoStage } from './PhotoStage';
 
 interface Props {

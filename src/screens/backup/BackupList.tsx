@@ -26,7 +26,7 @@ import {
   useBackups,
 } from '../../store/backupState';
 import { showToast } from '../../store/toast';
-import { Intro } from '../cloud/Intro';
+import { Intro } from '../../components/Intro';
 import { BackupRow } from './BackupRow';
 import { FailureNotice } from './FailureNotice';
 import { JobProgress } from './JobProgress';

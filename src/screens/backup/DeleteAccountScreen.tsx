@@ -13,7 +13,7 @@ import { type BackupFailure, useBackups } from '../../store/backupState';
 import { useSyncStatus } from '../../store/syncStatus';
 import { showToast } from '../../store/toast';
 import { FreshSignIn } from '../cloud/FreshSignIn';
-import { useLeaveWhen } from '../cloud/useLeaveWhen';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { FailureNotice } from './FailureNotice';
 import { JobProgress } from './JobProgress';
 import { useBackupContext } from './useBackupContext';

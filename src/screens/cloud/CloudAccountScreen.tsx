@@ -7,12 +7,12 @@ import { useAction } from '../../hooks/useAction';
 import { useCloud } from '../../hooks/useCloud';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { signOut } from '../../store/cloud/session';
-import { DeleteAccountRow } from '../backup/DeleteAccountRow';
-import { useConfirmPin } from '../lock/useConfirmPin';
+import { DeleteAccountRow } from './DeleteAccountRow';
+import { useConfirmPin } from '../../hooks/useConfirmPin';
 import { PlanRow } from '../plans/PlanRow';
-import { Intro } from './Intro';
+import { Intro } from '../../components/Intro';
 import { SignOutDialog } from './SignOutDialog';
-import { useLeaveWhen } from './useLeaveWhen';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 
 export function CloudAccountScreen(): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloudStore } from '../../store/cloud/state';
 import { PlanNotice } from '../plans/PlanNotice';
-import { DismissibleNotice } from './DismissibleNotice';
+import { DismissibleNotice } from '../../components/DismissibleNotice';
 
 export function CloudNotice(): ReactNode {
   const { t } = useTranslation();

@@ -21,10 +21,10 @@ import { useCloudUser } from '../../hooks/useCloudUser';
 import type { ScreenProps } from '../../navigation/types';
 import { signIn } from '../../store/cloud/session';
 import { useCloudStore } from '../../store/cloud/state';
-import { useConfirmPin } from '../lock/useConfirmPin';
+import { useConfirmPin } from '../../hooks/useConfirmPin';
 import { CredentialsForm } from './CredentialsForm';
-import { Intro } from './Intro';
-import { useLeaveWhen } from './useLeaveWhen';
+import { Intro } from '../../components/Intro';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 
 const LINKS = {
   signIn: [

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Verdict } from '../../store/lock';
 import { PinPad } from './PinPad';
-import { useLock } from './useLock';
+import { useLock } from '../../hooks/useLock';
 import { verdictWords } from './verdictWords';
 
 interface Props {

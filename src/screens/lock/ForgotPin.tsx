@@ -12,7 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import type { Verdict } from '../../store/lock';
 import { FreshSignIn } from '../cloud/FreshSignIn';
-import { useLock } from './useLock';
+import { useLock } from '../../hooks/useLock';
 import { verdictWords } from './verdictWords';
 
 interface Props {

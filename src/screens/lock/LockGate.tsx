@@ -6,11 +6,11 @@ import { QueryState } from '../../components/QueryState';
 import { useBook } from '../../hooks/useBook';
 import { useServices } from '../../hooks/useServices';
 import { createLockStore } from '../../store/lock';
-import { WholeScreen } from '../startup/WholeScreen';
+import { WholeScreen } from '../../components/WholeScreen';
 import { AskPin } from './AskPin';
 import { Cover } from './Cover';
 import { LockScreen } from './LockScreen';
-import { LockContext } from './useLock';
+import { LockContext } from '../../hooks/useLock';
 
 /** Mounts the app once it is first unlocked. After that the lock only hides it, so that a half-filled form is kept. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {

@@ -6,7 +6,7 @@ import { AskPin } from './AskPin';
 import { Cover } from './Cover';
 import { ForgotPin } from './ForgotPin';
 import { NewPin } from './NewPin';
-import { useBiometricPrompt, useLock } from './useLock';
+import { useBiometricPrompt, useLock } from '../../hooks/useLock';
 
 export function LockScreen(): ReactNode {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../store/toast';
 import { PinSwitch } from './PinSwitch';
-import { useBiometricPrompt, useLock } from './useLock';
+import { useBiometricPrompt, useLock } from '../../hooks/useLock';
 
 function BiometricSwitch(): ReactNode {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { PinPad } from './PinPad';
-import { useLock } from './useLock';
+import { useLock } from '../../hooks/useLock';
 
 interface Props {
   onDone(): void;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAction } from '../../hooks/useAction';
-import { useLock } from './useLock';
+import { useLock } from '../../hooks/useLock';
 
 export function PinSwitch(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCloudStore } from '../../store/cloud/state';
-import { DismissibleNotice } from '../cloud/DismissibleNotice';
+import { DismissibleNotice } from '../../components/DismissibleNotice';
 import { useStanding } from './useStanding';
 
 /** Says on Home that Premium is about to end, or has. */

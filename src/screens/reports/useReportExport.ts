@@ -13,7 +13,7 @@ import {
 } from '../../reports';
 import type { ShareableFile } from '../../services/files';
 import { isAppVisible } from '../../store/lock';
-import { useLockStore } from '../lock/useLock';
+import { useLockStore } from '../../hooks/useLock';
 
 interface ExportState {
   /** From 0 to 1, while the file is being made. */

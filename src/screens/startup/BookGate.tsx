@@ -6,7 +6,7 @@ import { Progress, Spinner } from '../../components/Progress';
 import { useServices } from '../../hooks/useServices';
 import { openBook, useBookStore } from '../../store/book';
 import { requestDraftResume } from '../../store/entryDraft';
-import { WholeScreen } from './WholeScreen';
+import { WholeScreen } from '../../components/WholeScreen';
 
 function Rebuilding(): ReactNode {
   const { t } = useTranslation();

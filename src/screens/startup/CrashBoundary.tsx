@@ -1,7 +1,7 @@
 import { Component, type ReactNode } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { i18n } from '../../i18n';
-import { WholeScreen } from './WholeScreen';
+import { WholeScreen } from '../../components/WholeScreen';
 
 interface Props {
   onCrash(error: unknown): void;

@@ -18,8 +18,8 @@ import {
   useCloudBook,
 } from '../../store/syncLink';
 import { isLinked, useSyncStatus } from '../../store/syncStatus';
-import { useLeaveWhen } from '../cloud/useLeaveWhen';
-import { useConfirmPin } from '../lock/useConfirmPin';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
+import { useConfirmPin } from '../../hooks/useConfirmPin';
 import { FormerAccountNotice } from './FormerAccountNotice';
 import { SyncProgress } from './SyncProgress';
 import { TwoBooks } from './TwoBooks';

@@ -8,7 +8,7 @@ import { useAction } from '../../hooks/useAction';
 import { type Comparison, mergeBooks, replaceBook } from '../../store/syncLink';
 import { showToast } from '../../store/toast';
 import type { Choices } from '../../sync/merge';
-import { useConfirmPin } from '../lock/useConfirmPin';
+import { useConfirmPin } from '../../hooks/useConfirmPin';
 import { BookTotals } from './BookTotals';
 import { DoublesReview } from './DoublesReview';
 import { FormerAccountNotice } from './FormerAccountNotice';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
-import { useConfirmPin } from '../lock/useConfirmPin';
+import { useConfirmPin } from '../../hooks/useConfirmPin';
 
 export function DeleteAccountRow(): ReactNode {
   const { t } = useTranslation();

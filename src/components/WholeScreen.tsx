@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Header } from '../../components/Header';
-import { colors } from '../../constants/colors';
-import { spacing } from '../../constants/layout';
+import { Header } from './Header';
+import { colors } from '../constants/colors';
+import { spacing } from '../constants/layout';
 
 /** A screen for when there is no navigator. */
 export function WholeScreen({ children }: { children: ReactNode }): ReactNode {

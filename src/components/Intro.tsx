@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Strip } from '../../components/Strip';
-import { Text } from '../../components/Text';
-import { spacing } from '../../constants/layout';
+import { Strip } from './Strip';
+import { Text } from './Text';
+import { spacing } from '../constants/layout';
 
 interface Props {
   headline: string;

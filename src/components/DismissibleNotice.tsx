@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { Notice } from '../../components/Notice';
-import { deviceValue } from '../../database';
-import { useBookQuery } from '../../hooks/useBookQuery';
-import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { Notice } from './Notice';
+import { deviceValue } from '../database';
+import { useBookQuery } from '../hooks/useBookQuery';
+import { useQuickWrite } from '../hooks/useQuickWrite';
 
 interface Props extends ComponentProps<typeof Notice> {
   topic: 'signIn' | 'plan';
