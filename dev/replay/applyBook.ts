@@ -13,9 +13,9 @@ import {
 import { Refusal, refuse } from '../../src/domain/records/refusal';
 import {
   type AmountFormat,
-  decimalSignOf,
   parseAmount,
 } from '../../src/domain/money/typedAmount';
+import { getLocaleSeparators } from '../../src/domain/money/separators';
 import type { BookFile, Step } from './bookFile';
 
 async function applyStep(
@@ -60,7 +60,7 @@ export async function applyBook(book: Book, file: BookFile): Promise<string[]> {
 
   const format = {
     currency: business.currency,
-    decimalSign: decimalSignOf(locale),
+    decimalSign: getLocaleSeparators(locale).decimalSign,
   };
   const refused: string[] = [];
   for (const step of file.steps) {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { DEFAULT_CURRENCY } from '../domain/money/currencies';
-import { formatMoney, formatSignedMoney } from '../domain/money/amounts';
-import { type AmountFormat, decimalSignOf } from '../domain/money/typedAmount';
+import { formatMoney, formatSignedMoney } from '../i18n/money';
+import type { AmountFormat } from '../domain/money/typedAmount';
 import { useBookStore } from '../store/book';
 import { useServices } from './useServices';
 
@@ -29,9 +29,6 @@ export function useMoney(): Money {
 /** How amounts are typed in this book on this phone, for `parseAmount` and `amountText`. */
 export function useAmountFormat(): AmountFormat {
   const { currency } = useMoney();
-  const { locale } = useServices();
-  return useMemo(
-    () => ({ currency, decimalSign: decimalSignOf(locale) }),
-    [currency, locale],
-  );
+  const { decimalSign } = useServices().separators;
+  return useMemo(() => ({ currency, decimalSign }), [currency, decimalSign]);
 }

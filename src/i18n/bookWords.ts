@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Catalog } from '../database';
 import { hasBuiltInName } from '../domain/records/builtIns';
-import { formatMoney } from '../domain/money/amounts';
+import { formatMoney } from './money';
 import { type Entry, isPartyKind, type PartyType } from '../domain/records';
 
 interface Named {

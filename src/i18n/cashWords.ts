@@ -9,7 +9,7 @@ import {
   transfersOf,
 } from '../domain/cash/cashflow';
 import type { Day } from '../domain/calendar/days';
-import { formatMoney } from '../domain/money/amounts';
+import { formatMoney } from './money';
 import type { Account, Business, Category } from '../domain/records';
 import { nameIn } from './bookWords';
 import { dayName } from './dayWords';

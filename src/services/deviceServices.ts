@@ -1,3 +1,4 @@
+import type { Separators } from '../domain/money/separators';
 import type { Contacts } from './contacts';
 import type { Files, PdfPrinter, Snapshots } from './files';
 import type { AppState, Network } from './phoneState';
@@ -11,6 +12,8 @@ export interface DeviceServices {
   storage: KeyValueStorage;
   /** A BCP 47 tag, such as `en-IN`. */
   locale: string;
+  /** From the phone's number format, which can differ from its language. */
+  separators: Separators;
   crashes: { report(error: unknown): void };
   contacts: Contacts;
   links: Links;

@@ -9,6 +9,7 @@ import {
   type Work,
 } from '../database';
 import type { Business } from '../domain/records';
+import { setSeparators } from '../i18n/money';
 import type { Services } from '../services';
 import { loadLanguage } from './language';
 
@@ -43,10 +44,12 @@ let activeStorage: Services['storage'] | undefined;
 export async function openBook({
   storage,
   locale,
+  separators,
   crashes,
 }: Services): Promise<void> {
   if (storage === activeStorage) return;
   activeStorage = storage;
+  setSeparators(separators);
   useBookStore.setState(useBookStore.getInitialState(), true);
   try {
     const book = await Book.open(new CachedStorage(storage), {

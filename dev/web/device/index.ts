@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getLocaleSeparators } from '../../../src/domain/money/separators';
 import type { Services } from '../../../src/services';
 import type { Contacts } from '../../../src/services/contacts';
 import type { AppState, Network } from '../../../src/services/phoneState';
@@ -62,6 +63,7 @@ export function createBrowserDevice(): Services {
   return {
     storage: createStorage(),
     locale: navigator.language,
+    separators: getLocaleSeparators(navigator.language),
     crashes: { report: console.warn },
     contacts,
     links,

@@ -1,4 +1,5 @@
 import { currencyOf } from './currencies';
+import type { Separators } from './separators';
 
 const COUNTED_IN_LAKHS = ['INR', 'NPR', 'PKR', 'BDT'];
 
@@ -23,8 +24,17 @@ export function plainAmount(amountMinor: number, currency: string): string {
   return `${amountMinor < 0 ? '-' : ''}${whole}${fraction && '.'}${fraction}`;
 }
 
-/** For people: `₹1,25,000.50`, `₹500`, `−₹200`. */
-export function formatMoney(amountMinor: number, currency: string): string {
+export interface DisplayFormat extends Separators {
+  currency: string;
+  /** Writes `₹500.00` for `₹500`, so that the figures of a column line up. */
+  keepZeroDecimals?: boolean;
+}
+
+/** For people: `₹1,25,000.50`, `€1.250,50`, `−₹200`. */
+export function formatAmount(
+  amountMinor: number,
+  { currency, decimalSign, groupSign, keepZeroDecimals }: DisplayFormat,
+): string {
   const { symbol } = currencyOf(currency);
   const { whole, fraction } = digitsOf(amountMinor, currency);
   const groups = COUNTED_IN_LAKHS.includes(currency)
@@ -32,21 +42,13 @@ export function formatMoney(amountMinor: number, currency: string): string {
     : /\B(?=(\d{3})+$)/g;
   // A right-to-left symbol would reorder the figures around it, so its code stands in.
   const unit = /[\u0600-\u06ff\ufdfc]/.test(symbol) ? currency : symbol;
+  const hasDecimals = keepZeroDecimals ? fraction !== '' : Number(fraction) > 0;
   return [
     amountMinor < 0 ? '−' : '',
     /[a-z]$/i.test(unit) ? `${unit}\u00a0` : unit,
-    whole.replace(groups, ','),
-    Number(fraction) ? `.${fraction}` : '',
+    whole.replace(groups, groupSign),
+    hasDecimals ? decimalSign + fraction : '',
   ].join('');
-}
-
-/** A movement with its direction: `+ ₹800`, `− ₹780`. */
-export function formatSignedMoney(
-  amountMinor: number,
-  currency: string,
-): string {
-  const sign = amountMinor > 0 ? '+ ' : amountMinor < 0 ? '− ' : '';
-  return sign + formatMoney(Math.abs(amountMinor), currency);
 }
 
 export function sumOf<Item>(

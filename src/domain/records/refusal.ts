@@ -6,6 +6,8 @@ export const PROBLEM_CODES = [
   'amountEmpty',
   'amountNotNumber',
   'amountUnfinished',
+  'amountDivideByZero',
+  'amountPercentAlone',
   'amountGrouping',
   'amountDecimals',
   'amountWholeOnly',

@@ -3,7 +3,7 @@ import { type AccountScope, cashPage, cashSummary } from '../../database';
 import { countCashLines } from '../../database/queries/cashCount';
 import type { CashSummary } from '../../domain/cash/cashflow';
 import type { Period } from '../../domain/calendar/days';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import type { Posting } from '../../domain/ledger/postings';
 import { readTurn } from '../job';
 import { entryWords } from '../words';

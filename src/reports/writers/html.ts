@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { formatMoney, plainAmount } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import type { Business } from '../../domain/records';
 import { periodName } from '../../i18n/dayWords';
 import { inSteps, type Job } from '../job';
@@ -62,8 +62,7 @@ function figureStrip({ figures, business }: ReportTable): string {
 
 /** With all its decimals, so that a column's figures line up. */
 function tableAmount(amountMinor: number, currency: string): string {
-  const [zeros = ''] = /\.0+$/.exec(plainAmount(amountMinor, currency)) ?? [];
-  return formatMoney(amountMinor, currency) + zeros;
+  return formatMoney(amountMinor, currency, { keepZeroDecimals: true });
 }
 
 function widestAmount(table: ReportTable, { key }: Column): string {

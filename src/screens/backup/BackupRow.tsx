@@ -8,7 +8,7 @@ import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { type Backup, SUMMARY_TOTALS } from '../../domain/backup/protocol';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import { timeName } from '../../i18n/dayWords';
 
 interface Props {

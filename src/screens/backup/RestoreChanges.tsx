@@ -10,7 +10,7 @@ import {
   type RestorePreview,
   SUMMARY_TOTALS,
 } from '../../domain/backup/protocol';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import { balanceWords, standingOf } from '../../i18n/bookWords';
 
 interface Props {

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
+import { Keypad } from '../../components/Keypad';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
@@ -13,15 +14,14 @@ import { spacing } from '../../constants/layout';
 import type { CashSummary } from '../../domain/cash/cashflow';
 import { countDifferenceMinor, drawerDay } from '../../domain/cash/drawer';
 import { amountSoFar } from '../../domain/ledger/entryDraft';
-import { afterKey } from '../../domain/money/keypad';
 import { requireAmount } from '../../domain/money/typedAmount';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useFields } from '../../hooks/useFields';
+import { useKeypadInput } from '../../hooks/useKeypadInput';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
 import { differenceWords } from '../../i18n/cashWords';
 import { closeDay, type Drawer } from '../../store/drawer';
-import { Keypad } from '../entry/Keypad';
 import { useMovementDetails } from './useMovementDetails';
 
 interface Props {
@@ -43,7 +43,10 @@ export function CountForm({
   const format = useAmountFormat();
   const book = useBook();
   const action = useAction();
-  const { values, changed, bind, set } = useFields({ counted: '' }, action);
+  const { values, changed, errorAt, set } = useFields({ counted: '' }, action);
+  const { inputProps, pressKey } = useKeypadInput(values.counted, counted =>
+    set({ counted }),
+  );
   const day = drawerDay(summary);
   const movements = useMovementDetails(day);
 
@@ -61,12 +64,7 @@ export function CountForm({
     <Screen
       title={t('cashbook.close.title')}
       body="rows"
-      bar={
-        <Keypad
-          decimalSign={format.decimalSign}
-          onKey={key => set({ counted: afterKey(values.counted, key) })}
-        />
-      }
+      bar={<Keypad onKey={pressKey} />}
       footer={
         <>
           <Notice
@@ -102,9 +100,8 @@ export function CountForm({
           label={t('cashbook.close.counted')}
           hint={hasCount ? undefined : t('cashbook.close.countedHint')}
           autoFocus
-          showSoftInputOnFocus={false}
-          autoCorrect={false}
-          {...bind('counted')}
+          error={errorAt('counted')}
+          {...inputProps}
         />
         {hasCount && (
           <View role="status" aria-live="polite" style={styles.outcome}>

@@ -27,7 +27,7 @@ const DIRECTIONS: EntryKind[][] = [
 
 /** The direction, the sum as typed, what it comes to, and what it does to the balance. */
 export function AmountStrip({
-  form: { fields, context, preview, setKeypadTarget },
+  form: { fields, context, preview, inputs, setKeypadTarget },
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function AmountStrip({
   const draft = fields.values;
   const { party } = context;
   const directions = DIRECTIONS.find(pair => pair.includes(draft.kind));
-  const { error, ...amount } = fields.bind('amount');
+  const error = fields.errorAt('amount');
   const { problem } = amountSoFar(draft.amount, context.format);
 
   const backToKeypad = (): void => {
@@ -58,13 +58,11 @@ export function AmountStrip({
       )}
       {/* A real field, so that an amount can be pasted, or typed on a hardware keyboard. */}
       <TextInput
-        {...amount}
+        {...inputs.amount.inputProps}
         aria-label={t('entry.amount')}
         placeholder={t('entry.amount')}
         placeholderTextColor={colors.secondaryText}
         autoFocus
-        showSoftInputOnFocus={false}
-        autoCorrect={false}
         onFocus={() => setKeypadTarget('amount')}
         style={styles.sum}
       />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { ListRow } from '../../components/ListRow';
 import type { EntryVersion } from '../../database';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import { useCatalog } from '../../hooks/useBook';
 import { kindName } from '../../i18n/bookWords';
 import { timeName } from '../../i18n/dayWords';

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
+import { Keypad } from '../../components/Keypad';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -14,7 +15,6 @@ import { kindName } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { saveDraft } from '../../store/entryDraft';
 import { EntryFields } from './EntryFields';
-import { Keypad } from './Keypad';
 import { readInitialDraft } from './readInitialDraft';
 import { type FormStart, useEntryForm } from './useEntryForm';
 
@@ -66,12 +66,7 @@ function Form({
               action.error ?? CHIP_FIELDS.map(action.errorAt).find(Boolean)
             }
           />
-          {!keyboardShown && (
-            <Keypad
-              decimalSign={context.format.decimalSign}
-              onKey={form.pressKey}
-            />
-          )}
+          {!keyboardShown && <Keypad onKey={form.pressKey} />}
         </>
       }
       footer={

@@ -54,7 +54,7 @@ export function PayChips({
 }
 
 export function PaidNowField({
-  form: { fields, preview, setKeypadTarget },
+  form: { fields, preview, inputs, setKeypadTarget },
 }: Props): ReactNode {
   const { t } = useTranslation();
   if (!preview.canPayNow || fields.values.paidNow === undefined) return null;
@@ -69,9 +69,9 @@ export function PaidNowField({
           label={t('entry.paidNow')}
           placeholder=""
           autoFocus
-          showSoftInputOnFocus={false}
           onFocus={() => setKeypadTarget('paidNow')}
-          {...fields.bind('paidNow')}
+          error={fields.errorAt('paidNow')}
+          {...inputs.paidNow.inputProps}
         />
       </View>
       <IconButton

@@ -6,12 +6,12 @@ import {
   type EntryDraft,
   previewOf,
 } from '../../domain/ledger/entryDraft';
-import { afterKey } from '../../domain/money/keypad';
 import { getPartyDetail, type PartyDetail } from '../../database';
 import { type Action, useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { type Fields, useFields } from '../../hooks/useFields';
+import { type KeypadInput, useKeypadInput } from '../../hooks/useKeypadInput';
 import { useAmountFormat } from '../../hooks/useMoney';
 import { keptDraft } from '../../store/entryDraft';
 import { useToday } from '../../store/today';
@@ -24,6 +24,7 @@ export interface EntryForm {
   context: DraftContext & { party?: PartyDetail };
   preview: DraftPreview;
   unsaved: boolean;
+  inputs: Record<AmountField, KeypadInput>;
   setKeypadTarget(field: AmountField): void;
   pressKey(key: string): void;
   discard(): void;
@@ -79,13 +80,20 @@ export function useEntryForm(start: FormStart): EntryForm {
   const keypadTarget = useRef<AmountField>('amount');
   const preview = previewOf(draft, context);
   const hasSecondAmount = preview.canPayNow && draft.paidNow !== undefined;
+  const amount = useKeypadInput(draft.amount, text =>
+    fields.set({ amount: text }),
+  );
+  const paidNow = useKeypadInput(draft.paidNow ?? '', text =>
+    fields.set({ paidNow: text }),
+  );
+  const { pressKey: pressAmountKey } = amount;
+  const { pressKey: pressPaidNowKey } = paidNow;
   const pressKey = useCallback(
-    (key: string) => {
-      const field = hasSecondAmount ? keypadTarget.current : 'amount';
-      const { values, set } = latest.current.fields;
-      set({ [field]: afterKey(values[field] ?? '', key) });
-    },
-    [hasSecondAmount],
+    (key: string) =>
+      hasSecondAmount && keypadTarget.current === 'paidNow'
+        ? pressPaidNowKey(key)
+        : pressAmountKey(key),
+    [hasSecondAmount, pressAmountKey, pressPaidNowKey],
   );
 
   return {
@@ -94,6 +102,7 @@ export function useEntryForm(start: FormStart): EntryForm {
     context,
     preview,
     unsaved,
+    inputs: { amount, paidNow },
     pressKey,
     setKeypadTarget(field) {
       keypadTarget.current = field;

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { sizes } from '../../constants/layout';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import { useAction } from '../../hooks/useAction';
 import { useCloud } from '../../hooks/useCloud';
 import { usePlan } from '../../hooks/usePlan';

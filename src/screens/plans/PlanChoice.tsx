@@ -7,7 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
 import type { PlanId } from '../../domain/plans/entitlement';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import {
   perMonthMinor,
   yearlySavingPercent,

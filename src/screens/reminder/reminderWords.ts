@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { type Day, dayAt } from '../../domain/calendar/days';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Business, Settings } from '../../domain/records';
 import { pressingPart } from '../../domain/messages/reminders';

@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/Field';
 import { SearchSheet } from '../../components/SearchSheet';
-import { CURRENCIES, currencyOf } from '../../domain/money/currencies';
-import { searchKey } from '../../utils/text';
+import { CURRENCIES } from '../../domain/money/currencies';
+import { getCurrencyName, matchesCurrency } from '../../i18n/currencyWords';
 
 interface Props {
   value: string;
@@ -18,14 +18,14 @@ export function CurrencyField({
   onChangeText,
   fixed,
 }: Props): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const [open, setOpen] = useState(false);
   const label = t('settings.currency');
   return (
     <>
       <ChoiceField
         label={label}
-        value={`${currencyOf(value).name} (${value})`}
+        value={`${getCurrencyName(value, i18n.language)} (${value})`}
         hint={t('problems.currencyFixed')}
         error={error}
         disabled={fixed}
@@ -36,11 +36,12 @@ export function CurrencyField({
           title={label}
           searchLabel={t('common.search')}
           search={text =>
-            CURRENCIES.filter(({ name, code, symbol }) =>
-              searchKey(`${name}/${code}/${symbol}`).includes(searchKey(text)),
-            )
+            CURRENCIES.filter(currency => matchesCurrency(currency, text))
           }
-          rowOf={({ name, code }) => ({ title: name, figure: code })}
+          rowOf={({ code }) => ({
+            title: getCurrencyName(code, i18n.language),
+            figure: code,
+          })}
           onChoose={({ code }) => onChangeText(code)}
           onClose={() => setOpen(false)}
         />

@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import type { BookSummary } from '../../store/syncLink';
 import type { Pair } from '../../sync/merge';
 

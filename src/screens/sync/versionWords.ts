@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { ListRowProps } from '../../components/ListRow';
 import type { Catalog } from '../../database';
 import type { NamedVersion } from '../../database/editLog';
-import { formatMoney } from '../../domain/money/amounts';
+import { formatMoney } from '../../i18n/money';
 import { entryName, kindName, nameOf } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
 import { entryFacts } from '../entry/entryFacts';

@@ -1,4 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import { getNumberFormatSettings } from 'react-native-localize';
+import { normalizeSeparators } from '../../domain/money/separators';
 import type { DeviceServices } from '../deviceServices';
 import { STORAGE_NAME } from '../storage';
 import { contacts } from './contacts';
@@ -12,9 +14,11 @@ import { links, sharing } from './sharing';
 export function createPhoneDevice(
   crashes: DeviceServices['crashes'],
 ): DeviceServices {
+  const { decimalSeparator, groupingSeparator } = getNumberFormatSettings();
   return {
     storage: createAsyncStorage(STORAGE_NAME),
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    separators: normalizeSeparators(decimalSeparator, groupingSeparator),
     crashes,
     contacts,
     links,

@@ -69,6 +69,9 @@ export async function typeOnKeypad(app: Locator, keys: string) {
     '+': 'Plus',
     '−': 'Minus',
     '×': 'Times',
+    '÷': 'Divide',
+    '%': 'Percent',
+    C: 'Clear',
     '.': 'Decimal point',
   };
   for (const key of keys) await button(app, names[key] ?? key).click();

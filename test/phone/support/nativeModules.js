@@ -99,6 +99,12 @@ Object.assign(NativeModules, {
     isBase64File: async () => false,
     open: jest.fn(async () => ({ success: true, message: 'OK' })),
   },
+  RNLocalize: {
+    getNumberFormatSettings: jest.fn(() => ({
+      decimalSeparator: '.',
+      groupingSeparator: ',',
+    })),
+  },
   RNPermissions: { request: jest.fn(async () => 'granted') },
   RNViewShot: { captureRef: jest.fn() },
   HtmlToPdf: { convert: jest.fn() },

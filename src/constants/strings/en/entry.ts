@@ -36,6 +36,9 @@ export const entry = {
   earlierVersion: 'Earlier version',
   keys: {
     erase: 'Erase',
+    clear: 'Clear',
+    divide: 'Divide',
+    percent: 'Percent',
     times: 'Times',
     minus: 'Minus',
     plus: 'Plus',

@@ -11,9 +11,12 @@ import type { ProblemCode } from '../../../domain/records/refusal';
 export const problems: Record<ProblemCode, string> = {
   invalid: 'This is not something the book can hold. Check it and try again.',
   amountEmpty: 'Enter an amount.',
-  amountNotNumber: 'Use only digits, a decimal point, and + − ×.',
+  amountNotNumber: 'Use only digits, a decimal point, and + − × ÷ %.',
   amountUnfinished:
-    'The sum is unfinished. Each + − × needs a number on both sides.',
+    'The sum is unfinished. Each + − × ÷ needs a number on both sides.',
+  amountDivideByZero: 'An amount cannot be divided by 0.',
+  amountPercentAlone:
+    'A percentage needs an amount, as in 1000 − 10% or 500 × 5%.',
   amountGrouping:
     'The commas, points or spaces are unclear. Type just the digits and one decimal point.',
   amountDecimals: 'That has too many decimals for this currency.',

@@ -38,6 +38,9 @@ export const entry: typeof english = {
   earlierVersion: 'पहले ऐसे थी',
   keys: {
     erase: 'मिटाएँ',
+    clear: 'सब मिटाएँ',
+    divide: 'भाग',
+    percent: 'प्रतिशत',
     times: 'गुणा',
     minus: 'घटाएँ',
     plus: 'जोड़',

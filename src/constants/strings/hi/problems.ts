@@ -11,8 +11,10 @@ import type { ProblemCode } from '../../../domain/records/refusal';
 export const problems: Record<ProblemCode, string> = {
   invalid: 'यह बही में नहीं लिखा जा सकता। जाँचकर फिर कोशिश करें।',
   amountEmpty: 'रकम लिखें।',
-  amountNotNumber: 'सिर्फ़ अंक, दशमलव और + − × लिखें।',
-  amountUnfinished: 'हिसाब अधूरा है। हर + − × के दोनों ओर संख्या चाहिए।',
+  amountNotNumber: 'सिर्फ़ अंक, दशमलव और + − × ÷ % लिखें।',
+  amountUnfinished: 'हिसाब अधूरा है। हर + − × ÷ के दोनों ओर संख्या चाहिए।',
+  amountDivideByZero: 'रकम को 0 से भाग नहीं दे सकते।',
+  amountPercentAlone: 'प्रतिशत के साथ रकम चाहिए, जैसे 1000 − 10% या 500 × 5%।',
   amountGrouping: 'कॉमा, बिंदु या खाली जगह साफ़ नहीं है। सिर्फ़ अंक और एक दशमलव लिखें।',
   amountDecimals: 'इस मुद्रा के लिए दशमलव के बाद बहुत ज़्यादा अंक हैं।',
   amountWholeOnly: 'इस मुद्रा में दशमलव नहीं होता। पूरी रकम लिखें।',

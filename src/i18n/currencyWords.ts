@@ -1,0 +1,19 @@
+import { HINDI_CURRENCY_NAMES } from '../constants/hindiCurrencyNames';
+import { type Currency, currencyOf } from '../domain/money/currencies';
+import { searchKey } from '../utils/text';
+
+export function getCurrencyName(code: string, language: string): string {
+  const translatedName = language === 'hi' && HINDI_CURRENCY_NAMES[code];
+  return translatedName || currencyOf(code).name;
+}
+
+/** True if `query` is part of the currency's code, its symbol, or its name in either language. */
+export function matchesCurrency(
+  { name, code, symbol }: Currency,
+  query: string,
+): boolean {
+  const key = searchKey(query);
+  return [name, code, symbol, getCurrencyName(code, 'hi')].some(text =>
+    searchKey(text).includes(key),
+  );
+}
