@@ -10,6 +10,7 @@ import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
 import { typography } from '../constants/typography';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useRegisterFieldError } from '../hooks/useFieldErrors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -34,6 +35,7 @@ interface ChoiceFieldProps extends Labelling {
 
 export function FieldError({ message }: { message?: string }): ReactNode {
   useAnnouncement(message);
+  useRegisterFieldError(message);
   return message ? (
     <Text
       role="alert"

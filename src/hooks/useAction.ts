@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type Problems, Refusal } from '../domain/records/refusal';
+import { useFieldErrorCounts } from './useFieldErrors';
 import { useServices } from './useServices';
 
 export interface Action {
@@ -11,7 +12,7 @@ export interface Action {
   isRunning(): boolean;
   /** The sentence to show at a field. */
   errorAt(field: string): string | undefined;
-  /** The sentence for a failure that belongs to no field. */
+  /** The sentence for a failure, or for a refusal that no field on the screen shows. Every form must render it. */
   error?: string;
   /** Forgets one field's error, or all. */
   clear(field?: string): void;
@@ -33,13 +34,21 @@ export function useAction(failureMessage?: string): Action {
     return code && t(`problems.${code}`);
   };
 
+  // Deferred, so that the fields have rendered and registered their errors first.
+  const renderedProblems = useDeferredValue(state.problems);
+  const unshownRefusal = useFieldErrorCounts(counts =>
+    Object.keys(renderedProblems ?? {})
+      .map(errorAt)
+      .find(message => message && !counts[message]),
+  );
+
   return {
     busy: Boolean(state.busy),
     isRunning: () => running.current,
     errorAt,
     error: state.failed
       ? (failureMessage ?? t('common.saveFailed'))
-      : errorAt('record'),
+      : unshownRefusal,
     clear(field) {
       if (state.failed || state.problems)
         setState(({ problems }) =>

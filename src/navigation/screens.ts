@@ -21,7 +21,7 @@ import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { SetPinScreen } from '../screens/lock/SetPinScreen';
 import { PartyFormScreen } from '../screens/party/PartyFormScreen';
 import { PartyLedgerScreen } from '../screens/party/PartyLedgerScreen';
-import { UpiQrScreen } from '../screens/party/UpiQrScreen';
+import { UpiQrScreen } from '../screens/upi/UpiQrScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
 import { StatementScreen } from '../screens/reports/ReportsScreen';
