@@ -24,7 +24,10 @@ export type RootRoutes = {
   UpiQr: { partyId: string };
   FollowUps: { type: PartyType };
   Ageing: { type: PartyType };
-  EntryForm: NewEntry | { entryId: string } | { draft: EntryDraft };
+  EntryForm:
+    | (NewEntry & { amountMinor?: number })
+    | { entryId: string }
+    | { draft: EntryDraft };
   /** `savedDetail` is set after a save, so that the first render does not wait for a query. */
   EntryDetail: { entryId: string; savedDetail?: EntryDetail };
   Receipt: { entryId: string };

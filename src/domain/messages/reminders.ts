@@ -2,7 +2,7 @@ import { nextDue, overdueMinor, type Standing } from '../ledger/bills';
 import type { Day } from '../calendar/days';
 import type { PartyType } from '../records';
 
-/** Only a customer who owes is reminded, or shown a QR to pay by. */
+/** Only a customer who owes is reminded. */
 export function owesUs({
   type,
   balanceMinor,

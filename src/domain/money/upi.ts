@@ -7,11 +7,14 @@ export function upiIdOf({ currency, upiId }: Business): string | undefined {
   return currency === UPI_CURRENCY ? upiId : undefined;
 }
 
-/** What the counter's QR holds. The id's `@` stays unescaped, or payment apps refuse it. */
+/** What a QR holds. With no `amountMinor`, the payer types the amount. The id's `@` stays unescaped, or payment apps refuse it. */
 export function upiPayLink(
   upiId: string,
   payeeName: string,
-  amountMinor: number,
+  amountMinor?: number,
 ): string {
-  return `upi://pay?pa=${upiId}&pn=${encodeURIComponent(payeeName)}&am=${plainAmount(amountMinor, UPI_CURRENCY)}&cu=${UPI_CURRENCY}`;
+  const amount = amountMinor
+    ? `&am=${plainAmount(amountMinor, UPI_CURRENCY)}`
+    : '';
+  return `upi://pay?pa=${upiId}&pn=${encodeURIComponent(payeeName)}${amount}&cu=${UPI_CURRENCY}`;
 }

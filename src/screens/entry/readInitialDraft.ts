@@ -10,7 +10,7 @@ import {
   type EntryDraft,
   newDraft,
 } from '../../domain/ledger/entryDraft';
-import type { AmountFormat } from '../../domain/money/typedAmount';
+import { type AmountFormat, amountText } from '../../domain/money/typedAmount';
 import type { RootRoutes } from '../../navigation/types';
 
 /** Returns the only active account other than `sourceAccountId`, or undefined if there are several. */
@@ -39,7 +39,9 @@ export async function readInitialDraft(
       format,
     );
 
-  const draft = newDraft(params);
+  const { amountMinor, ...start } = params;
+  const draft = newDraft(start);
+  if (amountMinor) draft.amount = amountText(amountMinor, format);
   if (draft.kind === 'transfer')
     draft.toAccountId = await findDefaultDestinationId(tx, draft.accountId);
   return draft;

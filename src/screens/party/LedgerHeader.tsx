@@ -87,7 +87,7 @@ export function LedgerHeader({ party }: Props): ReactNode {
               onPress={() => navigate('OpenBills', { partyId })}
             />
           )}
-          {owesUs(party) && upiId && (
+          {party.type === 'customer' && upiId && (
             <Shortcut
               icon="qrcode"
               label={t('party.upiQr')}

@@ -167,6 +167,12 @@ test('the UPI link keeps its @ and escapes the name', () => {
   );
 });
 
+test('a UPI link with no amount leaves it to the payer', () => {
+  expect(upiPayLink('shop@example', 'Asha')).toBe(
+    'upi://pay?pa=shop@example&pn=Asha&cu=INR',
+  );
+});
+
 test('the financial year starts in April for a book in rupees', () => {
   expect(presetPeriod('thisYear', '2027-03-31', 'INR').from).toBe('2026-04-01');
   expect(presetPeriod('lastYear', '2027-04-01', 'INR')).toEqual({

@@ -37,11 +37,6 @@ export const party = {
   limit: 'Limit {{amount}}',
   statement: 'Statement',
   upiQr: 'UPI QR',
-  scanToPay: 'Scan with any UPI app to pay {{business}}',
-  checkArrived:
-    'See the money arrive in your own UPI app before you record it.',
-  recordPayment: 'Record the payment',
-  addUpiAccount: 'Add a UPI account to record it in',
   call: 'Call',
   cannotCall: 'This device cannot make calls. The number is {{phone}}.',
   archive: 'Archive',

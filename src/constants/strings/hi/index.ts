@@ -19,6 +19,7 @@ import { reminder } from './reminder';
 import { reports } from './reports';
 import { settings } from './settings';
 import { sync } from './sync';
+import { upi } from './upi';
 
 export const hi = {
   accounts,
@@ -42,4 +43,5 @@ export const hi = {
   reports,
   settings,
   sync,
+  upi,
 };

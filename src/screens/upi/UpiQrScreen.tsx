@@ -1,0 +1,164 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Chip } from '../../components/Chip';
+import { Notice } from '../../components/Notice';
+import { QueryState } from '../../components/QueryState';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/layout';
+import { active, getPartySummary } from '../../database';
+import type { PartySummary } from '../../domain/ledger/partyList';
+import { upiIdOf } from '../../domain/money/upi';
+import { useAction } from '../../hooks/useAction';
+import { useBusiness, useCatalog } from '../../hooks/useBook';
+import { useBookQuery } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import { useServices } from '../../hooks/useServices';
+import type { ScreenProps } from '../../navigation/types';
+import { fileName } from '../../reports/fileName';
+import { AmountSheet } from './AmountSheet';
+import { UpiQrCard } from './UpiQrCard';
+
+type Props = ScreenProps<'UpiQr'>;
+
+interface RequestProps extends Pick<Props, 'navigation'> {
+  party: PartySummary;
+  upiId: string;
+}
+
+function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const { snapshots, sharing } = useServices();
+  const business = useBusiness();
+  const accounts = active(useCatalog().accounts);
+  const action = useAction(t('common.shareFailed'));
+  const card = useRef<View>(null);
+  const owedMinor = party.balanceMinor > 0 ? party.balanceMinor : undefined;
+  const [amountMinor, setAmountMinor] = useState(owedMinor);
+  const [isTyping, setIsTyping] = useState(false);
+
+  const shareCard = async (): Promise<void> => {
+    const name = fileName([t('party.upiQr'), business.name], 'png');
+    if (card.current)
+      await sharing.shareFile(await snapshots.capture(card.current, name));
+  };
+
+  // Money paid by UPI is not in the drawer, so with no other account the owner is sent to add one.
+  const account =
+    accounts.find(({ kind }) => kind === 'upi') ??
+    accounts.find(({ kind }) => kind !== 'cash');
+  const recordPayment = (): void =>
+    account
+      ? navigation.replace('EntryForm', {
+          kind: 'payment',
+          partyId: party.id,
+          accountId: account.id,
+          amountMinor,
+        })
+      : navigation.navigate('Accounts');
+
+  return (
+    <Screen
+      title={party.name}
+      body="rows"
+      footer={
+        <>
+          <Notice kind="error" message={action.error} />
+          <Text variant="detail" tone="secondary" centered>
+            {t('upi.checkArrived')}
+          </Text>
+          <ButtonRow>
+            <Button
+              look="outline"
+              icon="share-variant"
+              label={t('upi.share')}
+              busy={action.busy}
+              onPress={() => action.run(shareCard)}
+            />
+            <Button
+              look="in"
+              label={t(account ? 'upi.recordPayment' : 'upi.addUpiAccount')}
+              onPress={recordPayment}
+            />
+          </ButtonRow>
+        </>
+      }
+    >
+      <UpiQrCard
+        ref={card}
+        payeeName={business.name}
+        upiId={upiId}
+        amountMinor={amountMinor}
+      />
+      <View style={styles.choices}>
+        <Chip
+          icon="pencil-outline"
+          label={t(amountMinor ? 'upi.changeAmount' : 'upi.setAmount')}
+          onPress={() => setIsTyping(true)}
+        />
+        {amountMinor !== undefined && (
+          <Chip
+            look="outline"
+            label={t('upi.noAmount')}
+            onPress={() => setAmountMinor(undefined)}
+          />
+        )}
+        {owedMinor !== undefined && amountMinor !== owedMinor && (
+          <Chip
+            look="outline"
+            label={t('entry.fullBalance', { amount: money(owedMinor) })}
+            onPress={() => setAmountMinor(owedMinor)}
+          />
+        )}
+      </View>
+      {isTyping && (
+        <AmountSheet
+          onSubmit={setAmountMinor}
+          onClose={() => setIsTyping(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function UpiQrScreen({ route, navigation }: Props): ReactNode {
+  const { partyId } = route.params;
+  const { t } = useTranslation();
+  const upiId = upiIdOf(useBusiness());
+  const query = useBookQuery(tx => getPartySummary(tx, partyId), [partyId]);
+  if (query.data && upiId)
+    return (
+      <PaymentRequest
+        party={query.data}
+        upiId={upiId}
+        navigation={navigation}
+      />
+    );
+  return (
+    <Screen title={t('party.upiQr')}>
+      <Notice
+        inset
+        message={!upiId && t('upi.noUpiId')}
+        action={{
+          label: t('upi.addUpiId'),
+          onPress: () => navigation.navigate('BusinessProfile'),
+        }}
+      />
+      <QueryState query={query} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: spacing.small,
+    paddingHorizontal: spacing.gutter,
+  },
+});
