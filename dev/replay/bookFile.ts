@@ -19,5 +19,6 @@ export interface BookFile {
   categories?: CategoryInput[];
   parties?: PartyInput[];
   steps: Step[];
+  searches?: string[];
   statement?: Period & { partyId: string };
 }

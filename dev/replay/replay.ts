@@ -6,17 +6,21 @@ import { MemoryStorage } from '../memoryStorage';
 import { applyBook } from './applyBook';
 import type { BookFile } from './bookFile';
 import { type Figures, readFigures } from './figures';
+import { runSearches, type Searches } from './searches';
 
 export async function replay(
   file: BookFile,
-): Promise<Figures & { refused: string[]; statementCsv?: string }> {
+): Promise<
+  Figures & { refused: string[]; searches?: Searches; statementCsv?: string }
+> {
   const storage = new MemoryStorage();
   const nowMs = startOfDayMs(file.today);
   const open = (): Promise<Book> => Book.open(storage, { nowMs: () => nowMs });
   const refused = await applyBook(await open(), file);
   const book = await open();
   const figures = await book.read(tx => readFigures(tx, file.today));
-  if (!file.statement) return { ...figures, refused };
+  const searches = await runSearches(book, file);
+  if (!file.statement) return { ...figures, refused, searches };
 
   const { partyId, from, to } = file.statement;
   const reading = { book, t: i18n.getFixedT('en') };
@@ -24,5 +28,10 @@ export async function replay(
     { kind: 'statement', partyId, period: { from, to } },
     reading,
   );
-  return { ...figures, refused, statementCsv: await writeCsv(table, reading) };
+  return {
+    ...figures,
+    refused,
+    searches,
+    statementCsv: await writeCsv(table, reading),
+  };
 }

@@ -46,5 +46,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.round,
   },
-  filled: { backgroundColor: colors.strip },
+  // The border keeps the touch target larger than the disc.
+  filled: {
+    backgroundColor: colors.strip,
+    borderWidth: (sizes.touch - sizes.avatar) / 2,
+    borderColor: colors.surface,
+  },
 });

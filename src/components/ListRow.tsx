@@ -16,6 +16,8 @@ export interface ListRowProps {
   marks?: readonly Mark[];
   figure?: string;
   figureTone?: Tone;
+  /** What a screen reader says in place of `figure` and `caption`. */
+  figureLabel?: string;
   /** Shown under the figure. */
   caption?: string;
   icon?: IconName;
@@ -35,6 +37,7 @@ export function ListRow({
   marks = [],
   figure,
   figureTone,
+  figureLabel,
   caption,
   icon,
   leading,
@@ -43,6 +46,11 @@ export function ListRow({
   trailing,
 }: ListRowProps): ReactNode {
   const shown = details.filter(Boolean);
+  const figureText = figure !== undefined && (
+    <Text variant="row" tone={figureTone}>
+      {figure}
+    </Text>
+  );
   const content = (
     <>
       {leading}
@@ -57,17 +65,15 @@ export function ListRow({
             </Text>
           )}
         </View>
-        {figure !== undefined && (
+        {caption ? (
           <View style={styles.figures}>
-            <Text variant="row" tone={figureTone}>
-              {figure}
+            {figureText}
+            <Text variant="detail" tone="secondary">
+              {caption}
             </Text>
-            {caption ? (
-              <Text variant="detail" tone="secondary">
-                {caption}
-              </Text>
-            ) : null}
           </View>
+        ) : (
+          figureText
         )}
       </View>
       {trailingIcon && <Icon name={trailingIcon} tone="secondary" />}
@@ -76,8 +82,7 @@ export function ListRow({
   const label = [
     title,
     ...shown,
-    figure,
-    caption,
+    ...(figureLabel ? [figureLabel] : [figure, caption]),
     ...marks.map(mark => mark.label),
   ]
     .filter(Boolean)

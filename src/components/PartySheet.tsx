@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listParties } from '../database';
-import {
-  type PartySummary,
-  searchParties,
-  sortParties,
-} from '../domain/ledger/partyList';
+import { type PartySummary, sortParties } from '../domain/ledger/partyList';
+import { searchParties } from '../domain/search/partySearch';
 import { useBookQuery } from '../hooks/useBookQuery';
+import { usePhoneticEncoder } from '../hooks/usePhoneticEncoder';
+import { Avatar } from './Avatar';
 import { QueryState } from './QueryState';
 import { SearchSheet } from './SearchSheet';
 
@@ -21,14 +20,16 @@ export function PartySheet(props: Props): ReactNode {
     async tx => sortParties(await listParties(tx), 'name'),
     [],
   );
+  const encode = usePhoneticEncoder(parties.data, true);
   return (
     <SearchSheet
       {...props}
       title={t('common.party.choose')}
       searchLabel={t('common.party.search')}
-      search={text => searchParties(parties.data ?? [], text)}
+      search={text => searchParties(parties.data ?? [], text, encode)}
       rowOf={party => ({
         title: party.name,
+        leading: <Avatar name={party.name} />,
         details: [
           t(`common.party.${party.type}`),
           party.phone,

@@ -34,7 +34,7 @@ function Results<Item>({
   };
   return (
     <>
-      <Strip>
+      <Strip padTop>
         <SearchField label={searchLabel} value={text} onChange={setText} />
       </Strip>
       <List

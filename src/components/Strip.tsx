@@ -6,10 +6,18 @@ import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
 
+interface StripProps {
+  /** For a strip that starts with a SearchField. */
+  padTop?: boolean;
+  children: ReactNode;
+}
+
 interface FigureProps {
   label: string;
   figure: string;
   tone?: Tone;
+  /** Makes the figure a button that opens its breakdown. */
+  link?: { label: string; onPress(): void };
   /** Shown to the right, or below when there is no room. */
   children?: ReactNode;
 }
@@ -24,8 +32,10 @@ interface RowProps {
 }
 
 /** The pale-blue band under the header, for a summary and filters. */
-export function Strip({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.strip}>{children}</View>;
+export function Strip({ padTop, children }: StripProps): ReactNode {
+  return (
+    <View style={[styles.strip, padTop && styles.padTop]}>{children}</View>
+  );
 }
 
 /** A screen's headline figure. */
@@ -33,18 +43,35 @@ export function StripFigure({
   label,
   figure,
   tone,
+  link,
   children,
 }: FigureProps): ReactNode {
+  const headline = (
+    <View accessible={!link} testID="headline" style={styles.part}>
+      <Text variant="detail" tone="secondary">
+        {label}
+      </Text>
+      <Text variant="headline" tone={tone}>
+        {figure}
+      </Text>
+    </View>
+  );
   return (
     <View style={styles.figure}>
-      <View accessible testID="headline" style={styles.part}>
-        <Text variant="detail" tone="secondary">
-          {label}
-        </Text>
-        <Text variant="headline" tone={tone}>
-          {figure}
-        </Text>
-      </View>
+      {link ? (
+        <Touchable
+          aria-label={`${link.label}: ${label} ${figure}`}
+          onPress={() => link.onPress()}
+          style={styles.link}
+        >
+          {headline}
+          <View style={styles.chevron}>
+            <Icon name="chevron-right" tone="primary" />
+          </View>
+        </Touchable>
+      ) : (
+        headline
+      )}
       <View style={[styles.part, styles.aside]}>{children}</View>
     </View>
   );
@@ -74,6 +101,7 @@ export function StripRow({
 
 const styles = StyleSheet.create({
   strip: { paddingHorizontal: spacing.gutter, backgroundColor: colors.strip },
+  padTop: { paddingTop: spacing.small },
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -84,6 +112,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   part: { flexShrink: 1 },
+  link: { flexShrink: 1, flexDirection: 'row', alignItems: 'flex-end' },
+  chevron: { paddingBottom: 6 },
   aside: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
   row: {
     flexDirection: 'row',

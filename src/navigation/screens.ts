@@ -19,6 +19,7 @@ import { OpenBillsScreen } from '../screens/dues/OpenBillsScreen';
 import { EntryDetailScreen } from '../screens/entry/EntryDetailScreen';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { SetPinScreen } from '../screens/lock/SetPinScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PartyFormScreen } from '../screens/party/PartyFormScreen';
 import { PartyLedgerScreen } from '../screens/party/PartyLedgerScreen';
 import { UpiQrScreen } from '../screens/upi/UpiQrScreen';
@@ -36,6 +37,7 @@ export const screens: {
   [Name in keyof RootRoutes]: ComponentType<ScreenProps<Name>>;
 } = {
   Tabs,
+  Onboarding: OnboardingScreen,
   PartyForm: PartyFormScreen,
   PartyLedger: PartyLedgerScreen,
   OpenBills: OpenBillsScreen,

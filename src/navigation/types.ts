@@ -18,6 +18,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Onboarding: undefined;
   PartyForm: { partyId: string } | { type: PartyType; nameOrPhone?: string };
   PartyLedger: { partyId: string };
   OpenBills: { partyId: string };

@@ -1,5 +1,7 @@
 const DIGIT = /\p{Nd}/u;
-const NON_ASCII = /[^ -~]/gu;
+const NON_ASCII_DIGIT = /(?![0-9])\p{Nd}/gu;
+const ONLY_ASCII = /^[ -~]*$/;
+const SEPARATORS = /[\s.,'’()-]/g;
 
 /** Marks that come along with pasted text and show nothing. The joiners stay: they shape Indic and Arabic letters. */
 const INVISIBLE =
@@ -7,11 +9,11 @@ const INVISIBLE =
 
 /** Rewrites the digits of any script as 0–9. Unicode lays each script's out in a run of ten that starts at zero. */
 export function asciiDigits(text: string): string {
-  return text.replace(NON_ASCII, char => {
+  return text.replace(NON_ASCII_DIGIT, char => {
     const code = char.codePointAt(0) ?? 0;
     let run = 0;
     while (DIGIT.test(String.fromCodePoint(code - run))) run++;
-    return run === 0 ? char : String((run - 1) % 10);
+    return String((run - 1) % 10);
   });
 }
 
@@ -33,12 +35,11 @@ export function plainFigures(text: string): string {
 
 /** What a search compares: the text without case, accents, vowel points, spacing or punctuation. */
 export function searchKey(text: string): string {
+  if (ONLY_ASCII.test(text)) return text.toLowerCase().replace(SEPARATORS, '');
   return asciiDigits(text.normalize('NFKD').toLowerCase())
     .replace(INVISIBLE, '')
-    .replace(
-      /[\u0300-\u036f]|[\u064b-\u065f]|\u0640|\u093c|\u200c|\u200d|[\s.,'’()-]/g,
-      '',
-    )
+    .replace(/[\u0300-\u036f]|[\u064b-\u065f]|\u0640|\u093c|\u200c|\u200d/g, '')
+    .replace(SEPARATORS, '')
     .replace(/\u0901/g, '\u0902')
     .replace(/ς/g, 'σ')
     .replace(/ı/g, 'i')

@@ -88,7 +88,7 @@ test('daily use: the overdue chip steps through the late, the due and the quiet 
   await button(app, 'Back').click();
 
   const taps = await countTaps(page, async () => {
-    await button(app, '1 overdue · ₹1,250').click();
+    await button(app, '1 late · ₹1,250').click();
     await expect(headline(app)).toHaveText('To collect now₹1,450');
     await button(app, 'Remind one by one').click();
     for (const [name, way] of [
@@ -133,7 +133,7 @@ test('daily use: payments clear the oldest bill first, in open bills and in agei
     ]);
   await button(app, 'Back').click();
   await button(app, 'Back').click();
-  await button(app, 'Ageing of dues').click();
+  await row(app, 'Ageing of dues').click();
   for (const name of [
     'Not yet due, ₹0',
     '1–30 days late, ₹1,250',
@@ -162,7 +162,7 @@ test('daily use: suppliers get a list of what to pay, and only a customer who ow
   await expect(headline(app)).toHaveText('To pay₹900');
   await expect(button(app, 'Remind')).toBeHidden();
   await button(app, 'Back').click();
-  await button(app, '1 overdue · ₹900').click();
+  await button(app, '1 late · ₹900').click();
   await expect(row(app, 'Sugar Mill')).toHaveAccessibleName(
     'Sugar Mill, 1 day late, ₹900, Bal ₹900',
   );

@@ -43,8 +43,8 @@ test('daily use: the paper book goes in at one tap a name, with balances, advanc
   await button(app, 'Back').click();
 
   await expect(headline(app)).toHaveText('To receive₹1,650');
-  await expect(button(app, 'Advances held ₹300')).toBeVisible();
-  await expect(row(app, 'Chitra')).toHaveAccessibleName(/Overdue since 1 Mar/);
+  await expect(button(app, 'Advances ₹300')).toBeVisible();
+  await expect(row(app, 'Chitra')).toHaveAccessibleName(/14 days late/);
   await openTab(app, 'Cashbook');
   await expect(headline(app)).toHaveText('Cash in hand₹0');
 });
@@ -116,13 +116,14 @@ test('daily use: Hindi and another currency are chosen at onboarding, and the la
   app,
 }) => {
   await page.goto('/');
-  await row(app, 'Currency').click();
-  await app.getByRole('searchbox').fill('yen');
-  await row(app, 'Yen').click();
   await choose(app, 'हिन्दी');
+  await button(app, 'मेरी बही शुरू करें').click();
+  await button(app, /INR/).click();
+  await app.getByRole('searchbox').fill('jpy');
+  await button(app, /JPY/).click();
   await field(app, 'कारोबार का नाम').fill('श्री लक्ष्मी स्टोर');
   await field(app, 'आपका नाम').fill('मालिक');
-  await button(app, 'मेरी बही शुरू करें').click();
+  await button(app, 'मेरी बही खोलें').click();
   await expect(text(app, 'अपना पहला ग्राहक जोड़ें')).toBeVisible();
   await page.reload();
   await expect(headline(app)).toHaveText('लेने हैं¥0');

@@ -40,6 +40,7 @@ test('lock: a PIN chosen at onboarding keeps the form, and locks the next launch
   app,
 }) => {
   await page.goto('/');
+  await button(app, 'Start my book').click();
   await field(app, 'Business name').fill('Secret Stores');
   await field(app, 'Your name').fill('Owner');
   await pinSwitch(app).click();
@@ -47,7 +48,7 @@ test('lock: a PIN chosen at onboarding keeps the form, and locks the next launch
   await typePin(app, '1243');
   await expect(text(app, 'The two PINs were different')).toBeVisible();
   await choosePin(app, '1234');
-  await button(app, 'Start my book').click();
+  await button(app, 'Open my book').click();
   await expect(tabs(app)).toBeVisible();
 
   await page.reload();

@@ -8,6 +8,7 @@ const mockEvaluated = [];
 jest.mock('xlsx/dist/xlsx.mini.min.js', () => mockEvaluated.push('xlsx'));
 jest.mock('react-native-vision-camera', () => mockEvaluated.push('camera'));
 jest.mock('@sentry/react-native', () => mockEvaluated.push('sentry'));
+jest.mock('transliteration', () => mockEvaluated.push('transliteration'));
 jest.mock('firebase/app', () => mockEvaluated.push('firebase'));
 jest.mock('firebase/auth', () => mockEvaluated.push('auth'));
 jest.mock('firebase/firestore/lite', () => mockEvaluated.push('firestore'));
@@ -39,9 +40,10 @@ beforeAll(() => {
 test('the release takes a shopkeeper through onboarding and a first entry, and has it after a restart, without loading xlsx, the camera or Firebase', async () => {
   const errors = jest.spyOn(console, 'error');
   await renderAsync(<Root />);
+  await pressButton('Start my book');
   await typeText('Business name', 'Sample Stores');
   await typeText('Your name', 'Owner');
-  await pressButton('Start my book');
+  await pressButton('Open my book');
 
   await pressButton('Add customer');
   await typeText('Name', 'Ramesh');

@@ -64,7 +64,7 @@ export function CashSearchScreen({
 
   return (
     <Screen title={t('cashbook.search.title')}>
-      <Strip>
+      <Strip padTop>
         <SearchField
           autoFocus
           label={t('common.search')}

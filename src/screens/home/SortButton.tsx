@@ -1,18 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Band } from '../../components/Band';
 import { Choices } from '../../components/ChoiceSheet';
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
-import { spacing } from '../../constants/layout';
-import {
-  type ListChoice,
-  PARTY_FILTERS,
-  PARTY_SORTS,
-} from '../../domain/ledger/partyList';
+import { PARTY_FILTERS, PARTY_SORTS } from '../../domain/ledger/partyList';
+import type { ListChoice } from '../../domain/search/partySearch';
 
 interface Props extends Pick<ListChoice, 'sort' | 'filter'> {
   onChange(choice: Partial<ListChoice>): void;
@@ -29,15 +22,12 @@ export function SortButton({ sort, filter, onChange }: Props): ReactNode {
   };
   return (
     <>
-      <Touchable
-        aria-label={`${t('home.sortAndFilter')}: ${label}`}
+      <IconButton
+        icon={filter === 'all' ? 'sort' : 'filter'}
+        tone="primary"
+        label={`${t('home.sortAndFilter')}: ${label}`}
         onPress={() => setOpen(true)}
-        style={styles.button}
-      >
-        {filter !== 'all' && <Icon name="filter" size={16} tone="primary" />}
-        <Text variant="label">{label}</Text>
-        <Icon name="chevron-down" />
-      </Touchable>
+      />
       {open && (
         <Sheet title={t('home.sortAndFilter')} onClose={() => setOpen(false)}>
           <Band title={t('home.sortBy')} />
@@ -65,7 +55,3 @@ export function SortButton({ sort, filter, onChange }: Props): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
-});

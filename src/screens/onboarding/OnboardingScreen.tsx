@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { saveBusiness, saveEntry, type Transaction } from '../../database';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { DEFAULT_CURRENCY } from '../../domain/money/currencies';
@@ -15,12 +14,13 @@ import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useFields } from '../../hooks/useFields';
 import { useAmountFormat } from '../../hooks/useMoney';
+import type { ScreenProps } from '../../navigation/types';
 import { OnboardingPin } from '../lock/OnboardingPin';
 import { CurrencyField } from '../settings/CurrencyField';
-import { LanguageSwitch } from '../settings/LanguageSwitch';
-import { ExistingBookButton } from '../sync/ExistingBookButton';
 
-export function OnboardingScreen(): ReactNode {
+export function OnboardingScreen({
+  navigation,
+}: ScreenProps<'Onboarding'>): ReactNode {
   const { t } = useTranslation();
   const book = useBook();
   const action = useAction();
@@ -48,9 +48,14 @@ export function OnboardingScreen(): ReactNode {
       });
   };
 
+  const finish = async (): Promise<void> => {
+    await book.write(start);
+    navigation.popTo('Tabs');
+  };
+
   return (
     <Screen
-      title={t('common.appName')}
+      title={t('onboarding.title')}
       body="form"
       footer={
         <>
@@ -59,18 +64,17 @@ export function OnboardingScreen(): ReactNode {
             message={action.error ?? action.errorAt('date')}
           />
           <Button
-            label={t('onboarding.start')}
+            label={t('onboarding.finish')}
             busy={action.busy}
-            onPress={() => action.run(() => book.write(start))}
+            onPress={() => action.run(finish)}
           />
-          <ExistingBookButton />
         </>
       }
     >
-      <Text variant="title">{t('onboarding.welcome')}</Text>
-      <LanguageSwitch />
       <Field
         label={t('settings.businessName')}
+        hint={t('onboarding.nameHint')}
+        autoFocus
         autoCapitalize="words"
         {...bind('name')}
       />

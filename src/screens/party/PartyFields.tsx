@@ -50,11 +50,10 @@ export function PartyFields({
       {/* Someone who is in the book already keeps the name that the shop knows them by. */}
       <ContactPicker
         onPick={({ name, phone }) =>
-          set(
-            isNew
-              ? { name: name || values.name, phone: phone ?? '' }
-              : { phone: phone ?? values.phone },
-          )
+          set({
+            name: (isNew && name) || values.name,
+            phone: phone || values.phone,
+          })
         }
       />
       <Field

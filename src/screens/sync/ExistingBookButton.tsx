@@ -12,5 +12,5 @@ export function ExistingBookButton(): ReactNode {
     navigate('LinkBook');
     if (state === 'signedOut') navigate('SignIn');
   };
-  return <Button look="link" label={t('sync.link.open')} onPress={open} />;
+  return <Button look="outline" label={t('sync.link.open')} onPress={open} />;
 }

@@ -34,10 +34,11 @@ export async function onboard(
   { name = 'Sample Stores', openingCash = '' } = {},
 ) {
   await page.goto('/');
+  await button(app, 'Start my book').click();
   await field(app, 'Business name').fill(name);
   await field(app, 'Your name').fill('Owner');
   await field(app, 'Cash in the drawer').fill(openingCash);
-  await button(app, 'Start my book').click();
+  await button(app, 'Open my book').click();
   await expect(app.getByRole('heading', { name })).toBeVisible();
 }
 

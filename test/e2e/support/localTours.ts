@@ -25,18 +25,17 @@ export async function completeOnboarding(driver: TourDriver) {
     driver.book.file.business.name,
   );
   await driver.fillField('settings.ownerName', 'Owner');
-  await driver.tap('onboarding.start');
+  await driver.tap('onboarding.finish');
 }
 
 export async function tourEmptyScreens(driver: TourDriver) {
   await driver.page.goto('/');
-  await driver.inspectScreen(
-    'Onboarding',
-    driver.getButton('onboarding.start'),
-  );
-  await visitSheet(driver, 'settings.currency', 'currency sheet');
-  await visitScreen(driver, 'sync.link.open', 'SignIn from Onboarding');
+  await driver.inspectScreen('Welcome', driver.getButton('onboarding.start'));
+  await visitScreen(driver, 'sync.link.open', 'SignIn from Welcome');
   await driver.page.reload();
+  await driver.tap('onboarding.start');
+  await driver.inspectScreen('Onboarding');
+  await visitSheet(driver, 'settings.currency', 'currency sheet');
   await completeOnboarding(driver);
 
   for (const tabName of ['Cashbook', 'Expenses', 'Reports', 'Home']) {
@@ -197,6 +196,7 @@ export async function tourSettingsScreens(driver: TourDriver) {
 export async function tourLockScreens(driver: TourDriver) {
   const { app, page, t } = driver;
   await page.goto('/');
+  await driver.tap('onboarding.start');
   await app.getByRole('switch').click();
   await driver.inspectScreen('SetPin');
   await typeOnKeypad(app, '1234');

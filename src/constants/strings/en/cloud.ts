@@ -48,8 +48,7 @@ export const cloud = {
     '{{count}} change has not reached the cloud yet. It is only on this phone until you sign in again.',
   unsent_other:
     '{{count}} changes have not reached the cloud yet. They are only on this phone until you sign in again.',
-  offer:
-    'This book is only on this phone. Sign in to keep a free copy in the cloud.',
+  offer: 'Keep a free copy in the cloud',
   sessionLost:
     'You were signed out of {{email}}. Sign in again to keep your book in the cloud.',
   problems: {

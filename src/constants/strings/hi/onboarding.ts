@@ -1,7 +1,18 @@
 import type { onboarding as english } from '../en/onboarding';
 
 export const onboarding: typeof english = {
-  welcome: 'आपकी उधार बही और रोकड़, नेटवर्क हो या न हो।',
+  tagline: 'आपकी उधार बही और रोकड़',
+  benefits: {
+    credit: {
+      title: 'जानें किस पर कितना बाकी है',
+      detail: 'और एक टैप में याद दिलाएँ',
+    },
+    cash: { title: 'जानें गल्ले में कितना है', detail: 'नकद, UPI और खर्च, सब एक जगह' },
+    offline: { title: 'बिना नेटवर्क के चलती है', detail: 'न साइन अप, न विज्ञापन' },
+  },
+  title: 'आपकी दुकान',
+  nameHint: 'ग्राहक इसे संदेशों और रसीदों पर देखेंगे।',
   openingCash: 'अभी गल्ले में नकद (वैकल्पिक)',
   start: 'मेरी बही शुरू करें',
+  finish: 'मेरी बही खोलें',
 };

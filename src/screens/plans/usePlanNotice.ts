@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { HomeNotice } from '../../components/Banner';
 import { useCloudStore } from '../../store/cloud/state';
-import { DismissibleNotice } from '../../components/DismissibleNotice';
 import { useStanding } from './useStanding';
 
 /** Says on Home that Premium is about to end, or has. */
-export function PlanNotice(): ReactNode {
+export function usePlanNotice(): HomeNotice | undefined {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const standing = useStanding();
   const triedAtMs = useCloudStore(state => state.triedAtMs);
-  if (!standing) return null;
+  if (!standing) return undefined;
   const { kind, expiresAtMs, sentence } = standing;
   const renewalExpected = kind === 'lapsed' && triedAtMs < expiresAtMs;
   if (kind === 'renewing' || kind === 'cancelled' || renewalExpected)
-    return null;
-  return (
-    <DismissibleNotice
-      topic="plan"
-      news={`${kind} ${expiresAtMs}`}
-      kind="warning"
-      message={sentence}
-      action={{ label: t('plans.seePlans'), onPress: () => navigate('Plans') }}
-    />
-  );
+    return undefined;
+  return {
+    icon: 'crown-outline',
+    message: sentence,
+    actionLabel: t('plans.seePlans'),
+    onPress: () => navigate('Plans'),
+    dismissal: { topic: 'plan', version: `${kind} ${expiresAtMs}` },
+  };
 }

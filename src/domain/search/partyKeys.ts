@@ -1,0 +1,96 @@
+import { searchKey } from '../../utils/text';
+import type { Party } from '../records';
+import type { PhoneticEncoder, PhoneticKeys } from './phonetics';
+
+export type NamedParty = Pick<Party, 'name' | 'phone'>;
+
+interface PartyKeys {
+  /** The `searchKey` of the whole name. */
+  name: string;
+  /** The `searchKey` of each word, with a space before and after it. */
+  words: string;
+  /** As `name`, with numbers padded so that they sort by value. */
+  sortKey: string;
+  /** The digits of each of the party's numbers. */
+  phones: string[];
+}
+
+/** `spelling` and `crossScript` hold the name from each word onward (" ramlal lal"), and `skeleton` its separate words. */
+interface PartyPhoneticKeys extends PhoneticKeys {
+  scripts: number[];
+}
+
+const NUMBER_WIDTH = 12;
+const MIN_PHONE_DIGITS = 7;
+const LATIN_SCRIPT = 0;
+const NON_LATIN_LETTER = /[\u0370-\u1dff]|[\u3040-\ud7af]/;
+
+const keyCache = new WeakMap<NamedParty, PartyKeys>();
+const phoneticKeyCache = new WeakMap<NamedParty, PartyPhoneticKeys>();
+
+export function splitWords(text: string): string[] {
+  return text.split(/[\s.,()-]+/).filter(Boolean);
+}
+
+/** Returns a number that differs between scripts: the 128-character Unicode block of the first non-Latin letter. */
+export function getScript(word: string): number {
+  const letter = NON_LATIN_LETTER.exec(word)?.[0];
+  return letter ? Math.floor(letter.charCodeAt(0) / 128) : LATIN_SCRIPT;
+}
+
+/** Returns a number's digits without the zeros that dial out. */
+export function getPhoneKey(text: string): string {
+  return searchKey(text)
+    .replace(/\D/g, '')
+    .replace(/^0+(?=[1-9])/, '');
+}
+
+/** Compares two phone keys, either of which may lack the country code. */
+export function isSamePhone(a: string, b: string): boolean {
+  return Math.min(a.length, b.length) >= MIN_PHONE_DIGITS
+    ? a.endsWith(b) || b.endsWith(a)
+    : a !== '' && a === b;
+}
+
+export function getPartyKeys(party: NamedParty): PartyKeys {
+  let keys = keyCache.get(party);
+  if (!keys) {
+    const words = splitWords(party.name).map(searchKey);
+    keys = {
+      name: words.join(''),
+      words: ` ${words.join(' ')} `,
+      sortKey: words
+        .join(' ')
+        .replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'))
+        .replace(/ /g, ''),
+      phones: party.phone ? [getPhoneKey(party.phone)] : [],
+    };
+    keyCache.set(party, keys);
+  }
+  return keys;
+}
+
+export function getPartyPhoneticKeys(
+  party: NamedParty,
+  encode: PhoneticEncoder,
+): PartyPhoneticKeys {
+  let keys = phoneticKeyCache.get(party);
+  if (!keys) {
+    const words = splitWords(party.name);
+    const encoded = words.map(encode);
+    const joinSuffixes = (key: keyof PhoneticKeys): string => {
+      const parts = encoded.map(word => word[key]);
+      return parts
+        .map((_, index) => ` ${parts.slice(index).join('')}`)
+        .join('');
+    };
+    keys = {
+      spelling: joinSuffixes('spelling'),
+      crossScript: joinSuffixes('crossScript'),
+      skeleton: ` ${encoded.map(word => word.skeleton).join(' ')} `,
+      scripts: words.filter(word => /\D/.test(word)).map(getScript),
+    };
+    phoneticKeyCache.set(party, keys);
+  }
+  return keys;
+}

@@ -1,0 +1,87 @@
+import { searchKey } from '../../utils/text';
+
+/** Latin keys of one word, from the strictest to the loosest. They serve search only: never merge two names by them. */
+export interface PhoneticKeys {
+  /** Equal for the usual spellings of a word: Laxmi and Lakshmi. */
+  spelling: string;
+  /** `spelling` without the "a" that Indian scripts do not write: Ramesh and रमेश. */
+  crossScript: string;
+  /** `spelling` without vowels: Tailors and टेलर्स. Unrelated words often share it. */
+  skeleton: string;
+}
+
+export type PhoneticEncoder = (word: string) => PhoneticKeys;
+
+type Rule = readonly [pattern: RegExp, replacement: string];
+
+const INDIC_LETTER = /[\u0900-\u0dff]/;
+const DOUBLED_LETTER_RULE: Rule = [/([a-z])\1+/g, '$1'];
+
+/** Letters whose usual Latin spelling differs from their letter-by-letter transliteration. Input is in NFD. */
+const SOURCE_RULES: readonly Rule[] = [
+  [/ज्ञ/g, 'ग्य'],
+  [/\u0902ह/g, '\u0902घ'],
+  [/[डढ]\u093c/g, 'र'],
+  [/\u0949|ऑ/g, 'ओ'],
+  [/ச/g, 'ஸ'],
+  [/(.)و/g, '$1u'],
+  // An unwritten vowel precedes an h that is a letter of its own: महेश is not "mhesh".
+  [/(\p{Lo})(?=[हহਹહହஹహಹഹحهہ])/gu, '$1a'],
+];
+
+/** The library writes ऋ as R, the nasal dot as N and च as c. */
+const INDIC_RULES: readonly Rule[] = [
+  [/R/g, 'ri'],
+  [/N(?=[pb])/g, 'm'],
+  [/c/g, 'ch'],
+];
+
+/** In order. The key's "c" stands for the sound of "ch". */
+const SPELLING_RULES: readonly Rule[] = [
+  [/[^a-z\d]/g, ''],
+  [/^sch/, 'sk'],
+  [/c(?=[eiy])/g, 's'],
+  [/c(?!c?h)|q/g, 'k'],
+  [/x/g, 'ks'],
+  [/ph/g, 'f'],
+  [/ee|\By/g, 'i'],
+  [/oo/g, 'u'],
+  [/au|ou|ow(?![aeiou])/g, 'o'],
+  [/w/g, 'v'],
+  [/z/g, 'j'],
+  [/([^aeiou\d])h+/g, '$1'],
+  DOUBLED_LETTER_RULE,
+];
+
+const CROSS_SCRIPT_RULES: readonly Rule[] = [[/\Ba/g, ''], DOUBLED_LETTER_RULE];
+
+const SKELETON_RULES: readonly Rule[] = [
+  [/\B[aeiou]/g, ''],
+  [/^[eiou]/, 'a'],
+  DOUBLED_LETTER_RULE,
+];
+
+function applyRules(text: string, rules: readonly Rule[]): string {
+  return rules.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    text,
+  );
+}
+
+/** Loads the transliteration tables, which launch must not evaluate. */
+export async function loadPhoneticEncoder(): Promise<PhoneticEncoder> {
+  const { transliterate } = await import('transliteration');
+  return word => {
+    const source = applyRules(word.normalize('NFD'), SOURCE_RULES);
+    const latin = applyRules(
+      transliterate(searchKey(source).normalize('NFC')),
+      INDIC_LETTER.test(word) ? INDIC_RULES : [],
+    );
+    const spelling = applyRules(latin.toLowerCase(), SPELLING_RULES);
+    return {
+      spelling,
+      crossScript: applyRules(spelling, CROSS_SCRIPT_RULES),
+      skeleton: applyRules(spelling, SKELETON_RULES),
+    };
+  };
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconDisc } from '../../components/Avatar';
+import { Band } from '../../components/Band';
+import { ListRow } from '../../components/ListRow';
+import { getPartyKeys } from '../../domain/search/partyKeys';
+import { searchKey, tidyLine } from '../../utils/text';
+import { EmptyList, type EmptyListProps } from './EmptyList';
+
+interface Props extends EmptyListProps {
+  hasMatches: boolean;
+}
+
+/** Follows the parties that a search found: offers to add the typed name unless a party has it. */
+export function SearchFooter({ hasMatches, ...list }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { type, search, filter } = list.choice;
+  if (filter !== 'all') return !hasMatches && <EmptyList {...list} />;
+
+  const name = tidyLine(search);
+  const key = searchKey(name);
+  const isKnown = list.parties.some(
+    party => party.type === type && getPartyKeys(party).name === key,
+  );
+  return (
+    <>
+      {!hasMatches && <Band title={t('home.noSuchName')} />}
+      {!isKnown && (
+        <ListRow
+          leading={<IconDisc icon="account-plus-outline" />}
+          title={t('home.addNamed', { name })}
+          trailingIcon="chevron-right"
+          onPress={() => navigate('PartyForm', { type, nameOrPhone: name })}
+        />
+      )}
+    </>
+  );
+}
