@@ -11,31 +11,28 @@ import { paperSettings } from './src/components/paperSettings';
 import { colors } from './src/constants/colors';
 import { sizes } from './src/constants/layout';
 import { paperTheme } from './src/constants/theme';
-import { ServicesContext, useServices } from './src/hooks/useServices';
+import { ServicesContext } from './src/hooks/useServices';
 import { i18n } from './src/i18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { usePhotoSync } from './src/screens/attachments/usePhotoSync';
-import { useDailyBackup } from './src/screens/backup/useDailyBackup';
-import { useCloudSession } from './src/screens/cloud/useCloudSession';
 import { LockGate } from './src/screens/lock/LockGate';
 import { BookGate } from './src/screens/startup/BookGate';
 import { CrashBoundary } from './src/screens/startup/CrashBoundary';
-import { useSyncRunner } from './src/screens/sync/useSyncRunner';
 import type { Services } from './src/services';
-import { keepTodayCurrent } from './src/store/today';
+import { openBook, useBookStore } from './src/store/book';
+import { loadLanguage } from './src/store/language';
 
 interface Props {
   services: Services;
 }
 
-/** What runs for as long as the book is open, whichever screen is in front. */
-function BackgroundWork(): ReactNode {
-  const { appState } = useServices();
-  useEffect(() => keepTodayCurrent(appState), [appState]);
-  useCloudSession();
-  useSyncRunner();
-  usePhotoSync();
-  useDailyBackup();
+/** Opens the book and runs its background work, whether or not the app is locked. */
+function Startup({ services }: Props): ReactNode {
+  const session = useBookStore(state => state.session);
+  useEffect(() => {
+    void loadLanguage(services);
+    void openBook(services);
+  }, [services]);
+  useEffect(() => session?.start(), [session]);
   return null;
 }
 
@@ -48,14 +45,14 @@ export default function App({ services }: Props): ReactNode {
           <SafeAreaView edges={['left', 'right']} style={styles.window}>
             <KeyboardAvoidingView behavior="padding" style={styles.column}>
               <PaperProvider theme={paperTheme} settings={paperSettings}>
-                <BookGate>
-                  <BackgroundWork />
-                  <LockGate>
+                <Startup services={services} />
+                <LockGate>
+                  <BookGate>
                     <CrashBoundary onCrash={services.crashes.report}>
                       <RootNavigator />
                     </CrashBoundary>
-                  </LockGate>
-                </BookGate>
+                  </BookGate>
+                </LockGate>
               </PaperProvider>
             </KeyboardAvoidingView>
           </SafeAreaView>

@@ -7,6 +7,15 @@ import { layerOrder } from './dev/lint/layerOrder.mjs';
 import { noFeatureCycle } from './dev/lint/noFeatureCycle.mjs';
 
 const lackingInHermes = 'Hermes, the engine on the phone, lacks this.';
+const colourLiteral = {
+  selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
+  message: 'Take colours from src/constants/colors.ts.',
+};
+const moduleLevelVariable = {
+  selector:
+    ':matches(Program, ExportNamedDeclaration) > VariableDeclaration[kind="let"]',
+  message: 'Keep mutable state in a zustand store, BookSession or a worker.',
+};
 
 export default defineConfig(
   globalIgnores([
@@ -115,13 +124,13 @@ export default defineConfig(
     files: ['App.tsx', 'src/**/*.{ts,tsx}'],
     ignores: ['src/constants/colors.ts'],
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]',
-          message: 'Take colours from src/constants/colors.ts.',
-        },
-      ],
+      'no-restricted-syntax': ['error', colourLiteral],
+    },
+  },
+  {
+    files: ['src/store/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': ['error', colourLiteral, moduleLevelVariable],
     },
   },
 );

@@ -8,8 +8,6 @@ export const PARTY_SHARDS = 256;
 /** Android's SQLite takes 999 variables in a statement. */
 export const MAX_KEYS_PER_CALL = 800;
 
-export const deviceKey = (name: string): string => `device/${name}`;
-
 /** The keys of one book. A replacement is filled under the next generation, then switched to. */
 export class BookKeys {
   readonly prefix: string;

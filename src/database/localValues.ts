@@ -1,4 +1,3 @@
-import { deviceKey } from './keys';
 import type { Transaction } from './transaction';
 
 /** A small JSON value that never leaves the phone. Setting `undefined` clears it. */
@@ -17,9 +16,4 @@ function valueAt<Value>(keyOf: (tx: Transaction) => string): LocalValue<Value> {
 /** Belongs to this book, and goes when the book is replaced: a draft, a sync cursor. */
 export function bookValue<Value>(name: string): LocalValue<Value> {
   return valueAt(tx => tx.keys.local(name));
-}
-
-/** Belongs to the phone, whichever book it holds: the language, the copy of the plan. */
-export function deviceValue<Value>(name: string): LocalValue<Value> {
-  return valueAt(() => deviceKey(name));
 }

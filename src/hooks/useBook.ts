@@ -1,11 +1,18 @@
 import type { Book, Catalog } from '../database';
 import type { Business } from '../domain/records';
 import { useBookStore } from '../store/book';
+import type { BookSession } from '../store/bookSession';
 
 export function useBook(): Book {
   const book = useBookStore(state => state.book);
   if (!book) throw new Error('The book is not open yet');
   return book;
+}
+
+export function useBookSession(): BookSession {
+  const session = useBookStore(state => state.session);
+  if (!session) throw new Error('useBookSession needs BookGate around it');
+  return session;
 }
 
 /** For the screens after onboarding. */

@@ -1,12 +1,13 @@
+import { z } from 'zod';
 import type { CloudUser } from '../api/auth';
 import { listBackups, takeBackup } from '../api/backup';
-import { deviceValue } from '../database';
+import { defineDeviceSetting } from '../database/deviceStore';
 import type {
   BackupList,
   RestorePreviews,
   RestoreRequest,
 } from '../domain/backup/protocol';
-import { type Day, dayAt } from '../domain/calendar/days';
+import { dayAt } from '../domain/calendar/days';
 import { planAllows } from '../domain/plans/limits';
 import {
   backUp,
@@ -17,8 +18,8 @@ import {
 } from './backupJobs';
 import {
   afterEachSync,
-  asChore,
   attempt,
+  createBackgroundTask,
   isIdle,
   type Outcome,
   runJob,
@@ -26,28 +27,32 @@ import {
   useBackups,
 } from './backupState';
 import { refreshPlan } from './cloud/premium';
-import { type CloudContext, currentTier } from './cloud/state';
-import { onSyncedChanges, syncNow } from './sync';
+import { currentTier } from './cloud/state';
+import type { AccountContext } from './context';
+import { combineStops, type StopWorker } from './workers';
 
-export interface BackupContext extends CloudContext {
-  user: CloudUser;
-}
-
-const lastDailyOf = ({ uid }: CloudUser) =>
-  deviceValue<Day>(`backup/lastDaily/${uid}`);
+/** The day of the account's last daily backup from this phone. */
+const getLastDailySetting = ({ uid }: CloudUser) =>
+  defineDeviceSetting(`backup/lastDaily/${uid}`, z.string());
 /** True from the start of a restore until it is known to have ended. */
-const restoringOf = ({ uid }: CloudUser) =>
-  deviceValue<boolean>(`backup/restoring/${uid}`);
+const getRestoringSetting = ({ uid }: CloudUser) =>
+  defineDeviceSetting(`backup/restoring/${uid}`, z.boolean(), {
+    hasReplica: true,
+  });
 
-const sessionOf = ({ firebase, user }: BackupContext): BackupSession => ({
+const sessionOf = ({
+  firebase,
+  user,
+  sync,
+}: AccountContext): BackupSession => ({
   firebase,
   uid: user.uid,
-  sync: syncNow,
+  sync: sync.syncNow,
   onStage: showStage,
 });
 
 export function loadBackups(
-  context: BackupContext,
+  context: AccountContext,
 ): Promise<Outcome<BackupList>> {
   const { uid } = context.user;
   return attempt(context, async () => {
@@ -58,7 +63,7 @@ export function loadBackups(
 }
 
 export async function backUpNow(
-  context: BackupContext,
+  context: AccountContext,
 ): Promise<Outcome<void>> {
   const outcome = await runJob(context, async () => {
     await backUp(sessionOf(context));
@@ -70,26 +75,26 @@ export async function backUpNow(
 }
 
 export function loadPreviews(
-  context: BackupContext,
+  context: AccountContext,
   backupId: string,
 ): Promise<Outcome<RestorePreviews>> {
   return attempt(context, () => preview(sessionOf(context), backupId));
 }
 
 export async function restoreBackup(
-  context: BackupContext,
+  context: AccountContext,
   request: RestoreRequest,
 ): Promise<Outcome<void>> {
-  const { book, user } = context;
+  const { deviceStore, user } = context;
   let mayHaveBegun = false;
   const onStage = (stage: Stage): void => {
     mayHaveBegun = stage.name !== 'sending';
     showStage(stage);
   };
   const outcome = await runJob(context, async () => {
-    await book.write(tx => restoringOf(user).set(tx, true));
+    await deviceStore.set(getRestoringSetting(user), true);
     await restore({ ...sessionOf(context), onStage }, request);
-    await book.write(tx => restoringOf(user).set(tx, undefined));
+    await deviceStore.set(getRestoringSetting(user), undefined);
     await loadBackups(context);
   });
   return mayHaveBegun && outcome.failure === 'unreachable'
@@ -98,39 +103,40 @@ export async function restoreBackup(
 }
 
 /** A half-restored book has wrong figures, so this asks nobody. It starts no restore that the server has not begun. */
-async function finishRestore(context: BackupContext): Promise<void> {
-  const { book, user } = context;
-  if (!(await book.read(restoringOf(user).get))) return;
+async function finishRestore(context: AccountContext): Promise<void> {
+  const { deviceStore, user } = context;
+  if (!(await deviceStore.get(getRestoringSetting(user)))) return;
   const { result: list } = await loadBackups(context);
   if (list?.unfinished) await restoreBackup(context, list.unfinished);
   else if (list && isIdle())
-    await book.write(tx => restoringOf(user).set(tx, undefined));
+    await deviceStore.set(getRestoringSetting(user), undefined);
 }
 
-async function backUpOnceToday(context: BackupContext): Promise<void> {
-  const { book, firebase, user } = context;
+async function backUpOnceToday(context: AccountContext): Promise<void> {
+  const { deviceStore, firebase, user } = context;
   const today = dayAt(Date.now());
   if (!planAllows(currentTier(), { feature: 'backup' })) return;
-  if ((await book.read(lastDailyOf(user).get)) === today) return;
+  if ((await deviceStore.get(getLastDailySetting(user))) === today) return;
 
   const utcOffsetMinutes = -new Date().getTimezoneOffset();
   const { failure } = await attempt(context, () =>
     takeBackup(firebase, { kind: 'daily', utcOffsetMinutes }, user),
   );
   if (!failure) {
-    await book.write(tx => lastDailyOf(user).set(tx, today));
+    await deviceStore.set(getLastDailySetting(user), today);
     await loadBackups(context);
   } else if (failure === 'restoreUnfinished') {
     // The phone that began it may be lost.
-    await book.write(tx => restoringOf(user).set(tx, true));
+    await deviceStore.set(getRestoringSetting(user), true);
   }
 }
 
-/** Takes the daily backup and finishes a restore that was cut short. After a failure, a later sync tries again. Gives the function that stops it. */
-export function keepBackingUp(context: BackupContext): () => void {
-  const stops = [
-    onSyncedChanges(asChore(context, backUpOnceToday)),
-    afterEachSync(asChore(context, finishRestore)),
-  ];
-  return () => stops.forEach(stop => stop());
+/** Takes the daily backup and finishes a restore that was cut short. After a failure, a later sync tries again. */
+export function startBackupWorker(context: AccountContext): StopWorker {
+  return combineStops([
+    context.sync.onSyncedChanges(
+      createBackgroundTask(context, backUpOnceToday),
+    ),
+    afterEachSync(createBackgroundTask(context, finishRestore)),
+  ]);
 }

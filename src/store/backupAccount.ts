@@ -1,54 +1,55 @@
+import { z } from 'zod';
 import type { CloudUser } from '../api/auth';
 import { deleteAccount, getDeletionStatus } from '../api/backup';
-import { type Book, deviceValue } from '../database';
+import type { Book } from '../database';
+import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
 import { bookLink } from '../database/syncValues';
-import type { Network } from '../services/phoneState';
 import {
   fetchAllPhotos,
   notePhotos,
-  type PhotoContext,
   photosInBook,
   photosInCloud,
   removeNotedPhotos,
 } from './backupAccountPhotos';
 import {
   afterEachSync,
-  asChore,
+  createBackgroundTask,
   type Outcome,
   runJob,
   showStage,
 } from './backupState';
 import { signOut } from './cloud/session';
-import { currentUser, useCloudStore } from './cloud/state';
-import {
-  inSyncTurn,
-  NotLinked,
-  syncNow,
-  syncSession,
-  unlinkBook,
-} from './sync';
+import { cloudUserSchema, currentUser, useCloudStore } from './cloud/state';
+import type { CloudContext } from './context';
+import { NotLinked } from './sync';
 import { useSyncStatus } from './syncStatus';
+import { combineStops, type StopWorker } from './workers';
 
 /** Stored before the server is asked, so that a lost reply or a crash leaves nothing undone. */
-interface Deletion {
-  user: CloudUser;
+const deletionSchema = z.object({
+  user: cloudUserSchema,
   /** How many pages of remote keys are noted. */
-  photoPages: number;
+  photoPages: z.number(),
   /** The server has said that the account is gone. */
-  confirmed?: boolean;
-}
+  confirmed: z.boolean().optional(),
+});
 
-const deletions = deviceValue<Deletion[]>('deletion/open');
+type Deletion = z.output<typeof deletionSchema>;
 
-function noteDeletion(
-  book: Book,
+const deletionsSetting = defineDeviceSetting(
+  'deletion/open',
+  z.array(deletionSchema),
+  { hasReplica: true },
+);
+
+async function saveDeletion(
+  deviceStore: DeviceStore,
   { uid }: CloudUser,
   deletion: Deletion | undefined,
 ): Promise<void> {
-  return book.write(async tx => {
-    const open = (await deletions.get(tx)) ?? [];
-    const others = open.filter(({ user }) => user.uid !== uid);
-    deletions.set(tx, deletion ? [...others, deletion] : others);
+  await deviceStore.update(deletionsSetting, (deletions = []) => {
+    const others = deletions.filter(({ user }) => user.uid !== uid);
+    return deletion ? [...others, deletion] : others;
   });
 }
 
@@ -62,20 +63,21 @@ const lostSession = ({ email }: CloudUser): boolean =>
 
 /** All that the phone does once the account is gone. It is harmless to repeat. */
 async function clearUp(
-  context: PhotoContext,
+  context: CloudContext,
   deletion: Deletion,
   onFraction?: (fraction: number) => void,
 ): Promise<void> {
-  const { book } = context;
+  const { book, deviceStore, sync } = context;
   const { user } = deletion;
   const isOwnBook = await holdsBookOf(book, user);
   // Noted only now, since an upload may have ended meanwhile.
   const photoPages = isOwnBook
-    ? await notePhotos(book, user.uid, await photosInBook(book))
+    ? await notePhotos(deviceStore, user.uid, await photosInBook(book))
     : deletion.photoPages;
-  await noteDeletion(book, user, { user, photoPages, confirmed: true });
-  if (isOwnBook) await unlinkBook(book);
-  else if (useSyncStatus.getState().uid === user.uid) syncSession().stop();
+  await saveDeletion(deviceStore, user, { user, photoPages, confirmed: true });
+  if (isOwnBook) await sync.unlinkBook(book);
+  else if (useSyncStatus.getState().uid === user.uid)
+    sync.requireConnection().disconnect();
   // Photos go before the sign-out, as a MediaStore may need the session's token.
   const allGone = await removeNotedPhotos(
     context,
@@ -84,7 +86,7 @@ async function clearUp(
     onFraction,
   );
   if (isSignedIn(user) || lostSession(user)) await signOut(context);
-  if (allGone) await noteDeletion(book, user, undefined);
+  if (allGone) await saveDeletion(deviceStore, user, undefined);
 }
 
 /**
@@ -92,13 +94,13 @@ async function clearUp(
  * If more photos cannot be fetched than `photosToLose`, it deletes nothing and gives their number.
  */
 export function deleteCloudAccount(
-  context: PhotoContext,
+  context: CloudContext,
   user: CloudUser,
   photosToLose = 0,
 ): Promise<Outcome<'deleted' | { photosMissing: number }>> {
-  const { book, firebase } = context;
+  const { book, deviceStore, firebase, sync } = context;
   return runJob(context, async () => {
-    await syncNow().catch(error => {
+    await sync.syncNow().catch(error => {
       if (!(error instanceof NotLinked)) throw error;
     });
     const isOwnBook = await holdsBookOf(book, user);
@@ -112,9 +114,13 @@ export function deleteCloudAccount(
     showStage({ name: 'deleting' });
     const photoPages = isOwnBook
       ? 0
-      : await notePhotos(book, user.uid, await photosInCloud(context, user));
-    await noteDeletion(book, user, { user, photoPages });
-    await inSyncTurn(() =>
+      : await notePhotos(
+          deviceStore,
+          user.uid,
+          await photosInCloud(context, user),
+        );
+    await saveDeletion(deviceStore, user, { user, photoPages });
+    await sync.runExclusive(() =>
       deleteAccount(firebase, { onlyIfBegun: false }, user),
     );
     await clearUp(context, { user, photoPages }, fraction =>
@@ -124,8 +130,8 @@ export function deleteCloudAccount(
   });
 }
 
-async function settle(context: PhotoContext, deletion: Deletion) {
-  const { book, firebase } = context;
+async function settle(context: CloudContext, deletion: Deletion) {
+  const { deviceStore, firebase } = context;
   const { user, confirmed } = deletion;
   if (confirmed) return clearUp(context, deletion);
   if (lostSession(user)) {
@@ -138,27 +144,23 @@ async function settle(context: PhotoContext, deletion: Deletion) {
   const answer = await deleteAccount(firebase, { onlyIfBegun: true }, user);
   await (answer.deleted
     ? clearUp(context, deletion)
-    : noteDeletion(book, user, undefined));
+    : saveDeletion(deviceStore, user, undefined));
 }
 
 /** Finishes each deletion that was cut short, or forgets it if it never reached the server. */
-export async function settleDeletions(context: PhotoContext): Promise<void> {
-  for (const deletion of (await context.book.read(deletions.get)) ?? [])
-    await settle(context, deletion);
+export async function settleDeletions(context: CloudContext): Promise<void> {
+  const deletions = await context.deviceStore.get(deletionsSetting);
+  for (const deletion of deletions ?? []) await settle(context, deletion);
 }
 
-/** Settles deletions at launch and whenever the cloud may have come within reach. Gives the function that stops it. */
-export function keepSettlingDeletions(
-  context: PhotoContext,
-  network: Network,
-): () => void {
-  const settleAll = asChore(context, settleDeletions);
-  const stops = [
-    network.onChange(settleAll),
+/** Settles deletions at launch and whenever the cloud may have come within reach. */
+export function startDeletionWorker(context: CloudContext): StopWorker {
+  const settleAll = createBackgroundTask(context, settleDeletions);
+  return combineStops([
+    context.network.onChange(settleAll),
     useCloudStore.subscribe(({ account }, before) => {
       if (account !== before.account) settleAll();
     }),
     afterEachSync(settleAll),
-  ];
-  return () => stops.forEach(stop => stop());
+  ]);
 }

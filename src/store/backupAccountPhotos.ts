@@ -1,23 +1,24 @@
+import { z } from 'zod';
 import type { CloudUser } from '../api/auth';
 import { removablePhotos } from '../api/backup';
 import { firestoreCloud } from '../api/syncCloud';
-import { type Book, deviceValue, getListed } from '../database';
+import { type Book, getListed } from '../database';
+import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
 import { chunks } from '../utils/chunks';
 import { type Attachment, SCHEMAS } from '../domain/records';
-import type { Services } from '../services';
 import type { CloudDocument } from '../sync/cloud';
 import { locatePhoto, withMediaTimeout } from '../sync/photoTransfers';
-import type { CloudContext } from './cloud/state';
-
-export type PhotoContext = CloudContext & Pick<Services, 'files' | 'media'>;
+import type { CloudContext } from './context';
 
 type OnFraction = (fraction: number) => void;
 
 const KEYS_PER_PAGE = 200;
 
 /** The remote keys still to be removed. They are kept apart from the book, which forgets them when it is unlinked. */
-const keyPage = (uid: string, page: number) =>
-  deviceValue<string[]>(`deletion/photos/${uid}/${page}`);
+const getKeyPageSetting = (uid: string, page: number) =>
+  defineDeviceSetting(`deletion/photos/${uid}/${page}`, z.array(z.string()), {
+    hasReplica: true,
+  });
 
 export async function photosInBook(book: Book): Promise<Attachment[]> {
   const places = (await book.recordIds()).attachments.map(
@@ -46,7 +47,7 @@ export async function photosInCloud(
 
 /** Downloads each photo that the phone lacks, and gives how many could not be had. */
 export async function fetchAllPhotos(
-  context: PhotoContext,
+  context: CloudContext,
   onFraction: OnFraction,
 ): Promise<number> {
   const photos = await photosInBook(context.book);
@@ -66,27 +67,27 @@ export async function fetchAllPhotos(
 
 /** Gives the number of pages, for `removeNotedPhotos`. */
 export async function notePhotos(
-  book: Book,
+  deviceStore: DeviceStore,
   uid: string,
   photos: readonly Attachment[],
 ): Promise<number> {
   const keys = photos.flatMap(({ remoteKey }) => remoteKey ?? []);
   const pages = chunks(keys, KEYS_PER_PAGE);
   for (const [page, some] of pages.entries())
-    await book.write(tx => keyPage(uid, page).set(tx, some));
+    await deviceStore.set(getKeyPageSetting(uid, page), some);
   return pages.length;
 }
 
 /** Says whether all are gone from the MediaStore. Those that are not stay noted for another try. */
 export async function removeNotedPhotos(
-  { book, media }: PhotoContext,
+  { deviceStore, media }: CloudContext,
   uid: string,
   pages: number,
   onFraction?: OnFraction,
 ): Promise<boolean> {
   let allGone = true;
   for (let page = 0; media && page < pages; page += 1) {
-    const keys = (await book.read(keyPage(uid, page).get)) ?? [];
+    const keys = (await deviceStore.get(getKeyPageSetting(uid, page))) ?? [];
     let left: string[] = [];
     for (const [done, key] of keys.entries()) {
       onFraction?.((page + done / keys.length) / pages);
@@ -98,7 +99,7 @@ export async function removeNotedPhotos(
         break;
       }
     }
-    await book.write(tx => keyPage(uid, page).set(tx, left));
+    await deviceStore.set(getKeyPageSetting(uid, page), left);
     allGone &&= left.length === 0;
   }
   return allGone;

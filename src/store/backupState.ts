@@ -6,7 +6,7 @@ import {
   type BackupRefusal,
 } from '../domain/backup/protocol';
 import type { Stage } from './backupJobs';
-import type { CloudContext } from './cloud/state';
+import type { CloudContext } from './context';
 import { NotLinked } from './sync';
 import { useSyncStatus } from './syncStatus';
 
@@ -67,15 +67,15 @@ export async function runJob<Result>(
   return outcome;
 }
 
-/** Gives a function that starts background work, unless it or a job is running already. */
-export function asChore<Context extends CloudContext>(
+/** Returns a function that starts `task`, unless it or a job is running already. */
+export function createBackgroundTask<Context extends CloudContext>(
   context: Context,
-  chore: (context: Context) => Promise<void>,
+  task: (context: Context) => Promise<void>,
 ): () => void {
   let running: Promise<unknown> | undefined;
   return () => {
     if (isIdle())
-      running ??= attempt(context, () => chore(context)).then(
+      running ??= attempt(context, () => task(context)).then(
         () => (running = undefined),
       );
   };

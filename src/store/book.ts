@@ -11,11 +11,14 @@ import {
 import type { Business } from '../domain/records';
 import { setSeparators } from '../i18n/money';
 import type { Services } from '../services';
-import { loadLanguage } from './language';
+import { BookSession } from './bookSession';
 
 interface BookState {
+  /** The storage whose Book is open or opening. */
+  storage?: Services['storage'];
   /** Set once the book is open and the fields below are loaded. */
   book?: Book;
+  session?: BookSession;
   /** Absent until onboarding ends. */
   business?: Business;
   catalog: Catalog;
@@ -34,37 +37,28 @@ function mirror(book: Book, query: Work<Partial<BookState>>): Promise<void> {
   );
 }
 
-/** The storage whose Book is open or opening. */
-let activeStorage: Services['storage'] | undefined;
-
 /**
  * Opens the book on `storage` at most once. Android can remount the app in the same JavaScript
  * runtime, and a second Book would write to the storage from a second queue.
  */
-export async function openBook({
-  storage,
-  locale,
-  separators,
-  crashes,
-}: Services): Promise<void> {
-  if (storage === activeStorage) return;
-  activeStorage = storage;
-  setSeparators(separators);
-  useBookStore.setState(useBookStore.getInitialState(), true);
+export async function openBook(services: Services): Promise<void> {
+  const { storage, crashes } = services;
+  if (storage === useBookStore.getState().storage) return;
+  useBookStore.setState({ ...useBookStore.getInitialState(), storage }, true);
+  setSeparators(services.separators);
   try {
     const book = await Book.open(new CachedStorage(storage), {
       onRebuild: rebuildProgress => useBookStore.setState({ rebuildProgress }),
     });
     await Promise.all([
-      loadLanguage(book, locale),
       mirror(book, async tx => ({ business: await getBusiness(tx) })),
       mirror(book, async tx => ({ catalog: await getCatalog(tx) })),
     ]);
-    useBookStore.setState({ book });
+    useBookStore.setState({ book, session: new BookSession(book, services) });
   } catch (error) {
-    activeStorage = undefined;
     crashes.report(error);
     useBookStore.setState({
+      storage: undefined,
       failure: error instanceof StoreError ? error.why : 'unreadable',
     });
   }

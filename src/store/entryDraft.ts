@@ -15,22 +15,6 @@ import {
 /** The half-typed entry, kept so that it outlives the app being killed. */
 export const keptDraft = bookValue<EntryDraft>('entryDraft');
 
-let isResumePending = false;
-
-/** Call when the app mounts. */
-export function requestDraftResume(): void {
-  isResumePending = true;
-}
-
-/** Returns the stored draft once per `requestDraftResume`, so that recovering from a crash in the form does not reopen it. */
-export async function takeDraftToResume(
-  book: Book,
-): Promise<EntryDraft | undefined> {
-  if (!isResumePending) return undefined;
-  isResumePending = false;
-  return book.read(keptDraft.get);
-}
-
 /** Atomically saves the entry, its pair and its photos, and clears the stored draft. Returns the saved entry's detail. */
 export function saveDraft(
   book: Book,

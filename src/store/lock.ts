@@ -1,5 +1,6 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Book } from '../database';
+import { DamagedSettingError, type DeviceStore } from '../database/deviceStore';
 import {
   type Instant,
   locksOnReturn,
@@ -13,7 +14,7 @@ import {
 } from '../domain/lock/lockCodes';
 import type { DeviceServices } from '../services/deviceServices';
 import type { BiometricPrompt } from '../services/privacy';
-import { LockKeeper } from './lockKeeper';
+import { LockRepository } from './lockRepository';
 
 /** `unreadable`: the phone could not give the hash to compare with. It costs no try. */
 export type Verdict = 'right' | 'wrong' | 'wait' | 'unreadable';
@@ -21,6 +22,8 @@ export type Verdict = 'right' | 'wrong' | 'wait' | 'unreadable';
 export interface LockState {
   status: 'loading' | 'failed' | 'locked' | 'open';
   hasPin: boolean;
+  /** No copy of the stored lock is intact, so only the book's cloud account can unlock. */
+  isDamaged: boolean;
   biometric: boolean;
   wrongTries: number;
   waitSeconds: number;
@@ -62,11 +65,11 @@ const now = (): Instant => ({
 });
 
 export function createLockStore(
-  book: Book,
+  deviceStore: DeviceStore,
   { secrets, biometrics, appState, appSwitcher, crashes }: LockServices,
 ): StoreApi<LockState> {
-  const keeper = new LockKeeper(book, secrets);
-  let lastCheck: Promise<unknown> = Promise.resolve();
+  const repository = new LockRepository(deviceStore, secrets);
+  const enqueueCheck = pLimit(1);
   let countdown: ReturnType<typeof setTimeout> | undefined;
 
   return createStore<LockState>((set, get) => {
@@ -90,7 +93,7 @@ export function createLockStore(
     async function keepTries(
       wrongTries: WrongTries | undefined,
     ): Promise<void> {
-      await keeper.update({ wrongTries }).catch(crashes.report);
+      await repository.update({ wrongTries }).catch(crashes.report);
       showTries(wrongTries);
     }
 
@@ -102,7 +105,7 @@ export function createLockStore(
       code: string,
       read: () => Promise<SaltedHash | undefined>,
     ): Promise<Verdict> {
-      const verdict = lastCheck.then(async () => {
+      return enqueueCheck(async (): Promise<Verdict> => {
         if (get().waitSeconds > 0) return 'wait';
         const kept = await read().catch(error => void crashes.report(error));
         if (!kept) return 'unreadable';
@@ -116,18 +119,17 @@ export function createLockStore(
         });
         return 'wrong';
       });
-      lastCheck = Promise.allSettled([verdict]);
-      return verdict;
     }
 
     function showPin(hasPin: boolean, biometric: boolean): void {
       appSwitcher.setHidden(hasPin);
-      set({ hasPin, biometric });
+      set({ hasPin, biometric, isDamaged: false });
     }
 
     return {
       status: 'loading',
       hasPin: false,
+      isDamaged: false,
       biometric: false,
       wrongTries: 0,
       waitSeconds: 0,
@@ -136,13 +138,16 @@ export function createLockStore(
 
       async load() {
         try {
-          const lock = await keeper.read();
+          const lock = await repository.read();
           showPin(Boolean(lock), lock?.biometric ?? false);
           showTries(lock?.wrongTries);
           set({ status: lock ? 'locked' : 'open' });
         } catch (error) {
           crashes.report(error);
-          set({ status: 'failed' });
+          if (error instanceof DamagedSettingError) {
+            showPin(true, false);
+            set({ status: 'locked', isDamaged: true });
+          } else set({ status: 'failed' });
         }
       },
 
@@ -158,9 +163,9 @@ export function createLockStore(
         });
       },
 
-      checkPin: pin => check(pin, () => keeper.readPinHash()),
+      checkPin: pin => check(pin, () => repository.readPinHash()),
       checkRecoveryCode: code =>
-        check(code, async () => (await keeper.read())?.recovery),
+        check(code, async () => (await repository.read())?.recovery),
 
       async confirmPin() {
         if (!get().hasPin) return true;
@@ -177,21 +182,21 @@ export function createLockStore(
 
       async setPin(pin) {
         const recoveryCode = newRecoveryCode();
-        await keeper.setPin(pin, recoveryCode);
+        await repository.setPin(pin, recoveryCode);
         showPin(true, get().biometric);
         showTries(undefined);
         return recoveryCode;
       },
 
       async removePin() {
-        await keeper.removePin();
+        await repository.removePin();
         showPin(false, false);
         showTries(undefined);
       },
 
       async setBiometric(biometric, prompt) {
         if (biometric && !(await biometrics.enrol(prompt))) return false;
-        await keeper.update({ biometric });
+        await repository.update({ biometric });
         set({ biometric });
         return true;
       },

@@ -1,15 +1,19 @@
 import { create } from 'zustand';
 import { removablePhotos } from '../api/backup';
 import type { Attachment } from '../domain/records';
-import type { Services } from '../services';
+import { removeAbandonedPhotos } from '../sync/photoFiles';
 import { removeExpiredPhotos } from '../sync/photoRemoval';
 import {
   fetchPhotos,
   photoRevisions,
   uploadPhotos,
 } from '../sync/photoTransfers';
-import { reportFailure, syncSession } from './sync';
+import { CoalescingQueue } from '../utils/coalescingQueue';
+import type { SessionContext } from './context';
+import { keptDraft } from './entryDraft';
+import { reportFailure } from './sync';
 import { isLinked, useSyncStatus } from './syncStatus';
+import type { StopWorker } from './workers';
 
 export type UploadState = 'pending' | 'uploaded' | 'failed';
 
@@ -27,21 +31,18 @@ export function uploadStateOf(
 }
 
 /**
- * Photos move after each sync that ends well: so after a save, on reconnecting and on return to
- * the app, and never before the book is linked. Gives the function that stops it.
+ * Removes abandoned photo files, and then transfers photos after each successful sync: so after a
+ * save, on reconnecting and on return to the app, and never before the book is linked.
  */
-export function syncPhotos({
-  files,
-  media,
-}: Pick<Services, 'files' | 'media'>): () => void {
-  let running = false;
-  let dueAgain = false;
+export function startPhotoWorker(context: SessionContext): StopWorker {
+  const { book, files, media, sync, crashes } = context;
+  const queue = new CoalescingQueue<void>();
   let fetchedAtMs = 0;
 
-  async function round(): Promise<void> {
-    const session = syncSession();
-    const { book, firebase, signal } = session;
-    const { uid } = session.user;
+  async function transferPhotos(): Promise<void> {
+    if (!isLinked(useSyncStatus.getState())) return;
+    const { firebase, user, signal } = sync.requireConnection();
+    const { uid } = user;
     const cloud = media && { book, files, media, uid, signal };
     try {
       if ((await book.read(photoRevisions)) === 0) return;
@@ -60,19 +61,17 @@ export function syncPhotos({
         removablePhotos(firebase, undefined, { uid, signal }),
       );
     } catch (error) {
-      reportFailure(session, error);
+      reportFailure(context, error);
     }
   }
 
-  return useSyncStatus.subscribe(async (status, before) => {
-    if (status.busy || !before.busy || status.failure) return;
-    dueAgain = true;
-    if (running) return;
-    running = true;
-    while (dueAgain && isLinked(useSyncStatus.getState())) {
-      dueAgain = false;
-      await round();
-    }
-    running = false;
+  removeAbandonedPhotos(
+    context,
+    async tx => (await keptDraft.get(tx))?.photos ?? [],
+  ).catch(crashes.report);
+
+  return useSyncStatus.subscribe((status, before) => {
+    if (before.busy && !status.busy && !status.failure)
+      queue.runCoalesced(transferPhotos).catch(crashes.report);
   });
 }

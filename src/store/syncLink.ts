@@ -20,7 +20,7 @@ import {
   stepsFor,
 } from '../sync/merge';
 import { fileNameOf } from '../sync/photoFiles';
-import { inSyncTurn, reportFailure, syncSession, trySync } from './sync';
+import { reportFailure, type SyncRunner } from './sync';
 import { showProgress, useSyncStatus } from './syncStatus';
 
 export interface BookSummary extends Overview {
@@ -36,90 +36,105 @@ export const useCloudBook = create<{
   failure?: CloudErrorKind;
 }>(() => ({}));
 
-let copy: CloudCopy | undefined;
-let stopper = new AbortController();
-
 const summaryOf = async (tx: Transaction): Promise<BookSummary> => ({
   business: await requireRecord(tx, 'business', BUSINESS_ID),
   ...(await getOverview(tx)),
 });
 
-function takeCopy(): CloudCopy {
-  const taken = copy;
-  if (!taken) throw new Error("The cloud's book has not been fetched");
-  copy = undefined;
-  return taken;
-}
+/** Carries out the user's answer to the question on the LinkBook screen. */
+export class BookLinker {
+  private copy?: CloudCopy;
+  private abortController = new AbortController();
 
-function resumeSync(): void {
-  useSyncStatus.setState({ question: undefined });
-  trySync();
-}
+  constructor(private readonly sync: SyncRunner) {}
 
-/** Downloads the account's book. A phone with no book takes it; any other gets a comparison. Never rejects. */
-export function fetchCloudBook(): Promise<void> {
-  const own = syncSession();
-  const { book, firebase, user } = own;
-  const { signal } = stopper;
-  useCloudBook.setState({}, true);
-  return inSyncTurn(async () => {
-    try {
-      if (signal.aborted) return;
-      const cloud = firestoreCloud(firebase, user, signal);
-      copy ??= await CloudCopy.open(book, cloud);
-      await copy.download(showProgress);
-      const hasBook = await book.read(getBusiness);
-      if (signal.aborted) return;
-      if (!hasBook) return await takeCopy().replace().then(resumeSync);
-      const comparison = {
-        phone: await book.read(summaryOf),
-        cloud: await copy.book.read(summaryOf),
-        doubles: await findDoubles({ phone: book, cloud: copy.book }),
-      };
-      if (!signal.aborted) useCloudBook.setState({ comparison });
-    } catch (error) {
-      if (!signal.aborted)
-        useCloudBook.setState({ failure: reportFailure(own, error) });
-    } finally {
-      useSyncStatus.setState({ progress: undefined });
-    }
-  });
-}
-
-/** Stops the download and drops what it fetched. The phone's book is as it was. */
-export function dropCloudBook(): Promise<void> {
-  stopper.abort();
-  stopper = new AbortController();
-  useCloudBook.setState({}, true);
-  return inSyncTurn(async () => copy && takeCopy().discard());
-}
-
-async function answer(act: (fetched: CloudCopy) => Promise<void>) {
-  try {
-    await inSyncTurn(() => act(takeCopy()));
-    resumeSync();
-  } catch (error) {
-    // The copy is spent, so another try begins by fetching again.
-    useCloudBook.setState({ failure: 'failed' }, true);
-    throw error;
+  /** Downloads the account's book. A phone with no book takes it; any other gets a comparison. Never rejects. */
+  fetchCloudBook(): Promise<void> {
+    const connection = this.sync.requireConnection();
+    const { book, firebase, user } = connection;
+    const { signal } = this.abortController;
+    useCloudBook.setState({}, true);
+    return this.sync.runExclusive(async () => {
+      try {
+        if (signal.aborted) return;
+        const cloud = firestoreCloud(firebase, user, signal);
+        this.copy ??= await CloudCopy.open(book, cloud);
+        const { copy } = this;
+        await copy.download(showProgress);
+        const hasBook = await book.read(getBusiness);
+        if (signal.aborted) return;
+        if (!hasBook) {
+          await this.takeCopy().replace();
+          return this.resumeSync();
+        }
+        const comparison = {
+          phone: await book.read(summaryOf),
+          cloud: await copy.book.read(summaryOf),
+          doubles: await findDoubles({ phone: book, cloud: copy.book }),
+        };
+        if (!signal.aborted) useCloudBook.setState({ comparison });
+      } catch (error) {
+        if (!signal.aborted)
+          useCloudBook.setState({ failure: reportFailure(connection, error) });
+      } finally {
+        useSyncStatus.setState({ progress: undefined });
+      }
+    });
   }
-}
 
-export function mergeBooks(doubles: Doubles, choices: Choices): Promise<void> {
-  return answer(fetched => fetched.merge(stepsFor(doubles, choices)));
-}
+  /** Stops the download and drops what it fetched. The phone's book is as it was. */
+  dropCloudBook(): Promise<void> {
+    this.abortController.abort();
+    this.abortController = new AbortController();
+    useCloudBook.setState({}, true);
+    return this.sync.runExclusive(async () => {
+      if (this.copy) await this.takeCopy().discard();
+    });
+  }
 
-export async function replaceBook(): Promise<void> {
-  const { book, files, crashes } = syncSession();
-  const oldPhotoIds = (await book.recordIds()).attachments;
-  await answer(fetched => fetched.replace());
-  for (const id of oldPhotoIds)
-    if (!(await book.read(tx => getRecord(tx, 'attachments', id))))
-      await files.removePhoto(fileNameOf(id)).catch(crashes.report);
-}
+  mergeBooks(doubles: Doubles, choices: Choices): Promise<void> {
+    return this.applyCopy(copy => copy.merge(stepsFor(doubles, choices)));
+  }
 
-/** Gives the book to the signed-in account, which has none. */
-export async function uploadBook(): Promise<void> {
-  await inSyncTurn(() => unlink(syncSession().book));
-  resumeSync();
+  async replaceBook(): Promise<void> {
+    const { book, files, crashes } = this.sync.requireConnection();
+    const oldPhotoIds = (await book.recordIds()).attachments;
+    await this.applyCopy(copy => copy.replace());
+    for (const id of oldPhotoIds)
+      if (!(await book.read(tx => getRecord(tx, 'attachments', id))))
+        await files.removePhoto(fileNameOf(id)).catch(crashes.report);
+  }
+
+  /** Gives the book to the signed-in account, which has none. */
+  async uploadBook(): Promise<void> {
+    await this.sync.runExclusive(() =>
+      unlink(this.sync.requireConnection().book),
+    );
+    this.resumeSync();
+  }
+
+  private async applyCopy(
+    apply: (copy: CloudCopy) => Promise<void>,
+  ): Promise<void> {
+    try {
+      await this.sync.runExclusive(() => apply(this.takeCopy()));
+      this.resumeSync();
+    } catch (error) {
+      // The copy is consumed, so a retry begins by fetching again.
+      useCloudBook.setState({ failure: 'failed' }, true);
+      throw error;
+    }
+  }
+
+  private takeCopy(): CloudCopy {
+    const { copy } = this;
+    if (!copy) throw new Error("The cloud's book has not been fetched");
+    this.copy = undefined;
+    return copy;
+  }
+
+  private resumeSync(): void {
+    useSyncStatus.setState({ question: undefined });
+    void this.sync.trySync();
+  }
 }

@@ -5,18 +5,19 @@ export interface Toast {
   action?: { label: string; onPress(): void };
 }
 
-export const useToast = create<{ toast?: Toast }>(() => ({}));
+interface ToastState {
+  toast?: Toast;
+  hideTimer?: ReturnType<typeof setTimeout>;
+}
+
+export const useToast = create<ToastState>(() => ({}));
 
 const SHOWN_MS = 5000;
 const SHOWN_WITH_ACTION_MS = 10_000;
-let timer: ReturnType<typeof setTimeout> | undefined;
 
 export function showToast(toast: Toast | undefined): void {
-  useToast.setState({ toast });
-  clearTimeout(timer);
-  if (toast)
-    timer = setTimeout(
-      () => showToast(undefined),
-      toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
-    );
+  clearTimeout(useToast.getState().hideTimer);
+  const durationMs = toast?.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
+  const hideTimer = toast && setTimeout(() => showToast(undefined), durationMs);
+  useToast.setState({ toast, hideTimer });
 }

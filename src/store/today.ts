@@ -5,7 +5,8 @@ import {
   dayAt,
   startOfDayMs,
 } from '../domain/calendar/days';
-import type { AppState } from '../services/phoneState';
+import type { SessionContext } from './context';
+import type { StopWorker } from './workers';
 
 /** How soon a change of clock or time zone is noticed. */
 const RECHECK_MS = 60_000;
@@ -13,7 +14,7 @@ const RECHECK_MS = 60_000;
 export const useToday = create<Day>(() => dayAt(Date.now()));
 
 /** Rolls today over at local midnight, and on return to the app, since timers sleep with the phone. */
-export function keepTodayCurrent(appState: AppState): () => void {
+export function startTodayWorker({ appState }: SessionContext): StopWorker {
   let timer: ReturnType<typeof setTimeout>;
   const check = (): void => {
     const today = dayAt(Date.now());

@@ -1,11 +1,12 @@
+import { z } from 'zod';
 import {
   type Book,
-  deviceValue,
   getManyStored,
   getRecord,
   type PhotoInput,
   type Transaction,
 } from '../database';
+import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
 import { entryCounts } from '../domain/records/bin';
 import { newId } from '../domain/records/ids';
 import type { Attachment } from '../domain/records';
@@ -19,44 +20,45 @@ export interface PhotoPlaces {
   media?: MediaStore;
 }
 
+interface PickedPhotoContext extends PhotoPlaces {
+  deviceStore: DeviceStore;
+}
+
 export const fileNameOf = (photoId: string): string => `${photoId}.jpg`;
 
 /** The photos that were put in a form since launch. The form may never be saved. */
-const pickedIds = deviceValue<string[]>('photos/picked');
+const pickedIdsSetting = defineDeviceSetting(
+  'photos/picked',
+  z.array(z.string()),
+);
 
 /** Keeps the file at once, so that a half-typed entry still has it after the app is killed. */
 export async function keepNewPhoto(
-  { book, files }: PhotoPlaces,
+  { deviceStore, files }: Omit<PickedPhotoContext, 'book'>,
   { uri, sizeBytes }: CompressedPhoto,
 ): Promise<PhotoInput> {
   const id = newId();
-  await book.write(async tx =>
-    pickedIds.set(tx, [...((await pickedIds.get(tx)) ?? []), id]),
-  );
+  await deviceStore.update(pickedIdsSetting, (ids = []) => [...ids, id]);
   await files.keepPhoto(fileNameOf(id), uri);
   return { id, mime: 'image/jpeg', sizeBytes };
 }
 
 /** Removes the files that no entry and no draft took. For launch, when no form is open. */
 export async function removeAbandonedPhotos(
-  { book, files }: PhotoPlaces,
+  { book, deviceStore, files }: PickedPhotoContext,
   draftPhotos: (tx: Transaction) => Promise<readonly PhotoInput[]>,
 ): Promise<void> {
+  const pickedIds = (await deviceStore.get(pickedIdsSetting)) ?? [];
   const { settled, saved } = await book.read(async tx => {
     const drafted = (await draftPhotos(tx)).map(({ id }) => id);
-    const ids = ((await pickedIds.get(tx)) ?? []).filter(
-      id => !drafted.includes(id),
-    );
+    const ids = pickedIds.filter(id => !drafted.includes(id));
     return { settled: ids, saved: await getManyStored(tx, 'attachments', ids) };
   });
   if (settled.length === 0) return;
   for (const [index, id] of settled.entries())
     if (!saved[index]) await files.removePhoto(fileNameOf(id));
-  await book.write(async tx =>
-    pickedIds.set(
-      tx,
-      (await pickedIds.get(tx))?.filter(id => !settled.includes(id)),
-    ),
+  await deviceStore.update(pickedIdsSetting, ids =>
+    ids?.filter(id => !settled.includes(id)),
   );
 }
 

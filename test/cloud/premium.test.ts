@@ -2,7 +2,7 @@ import { createFakeBilling } from '../../dev/cloud/fakeBilling';
 import { newLogin } from '../../dev/cloud/testLogins';
 import { checkPassword, createAccount } from '../../src/api/auth';
 import { CloudError } from '../../src/api/cloudError';
-import { Book } from '../../src/database';
+import { DeviceStore } from '../../src/database/deviceStore';
 import { DAY_MS } from '../../src/domain/calendar/days';
 import { newId } from '../../src/domain/records/ids';
 import {
@@ -18,6 +18,7 @@ import {
   openPurchaseIn,
   useCloudStore,
 } from '../../src/store/cloud/state';
+import { CoalescingQueue } from '../../src/utils/coalescingQueue';
 import { FaultyStorage } from '../unit/support/books';
 import { fakeStore, newClient } from './support/emulators';
 import { hangUntilTimeout } from './support/timeouts';
@@ -39,8 +40,9 @@ async function newPhone({ shopper = newId(), login = undefined } = {}) {
       phone.online ? load() : Promise.reject(new CloudError('unreachable')),
     async restart() {
       useCloudStore.setState(useCloudStore.getInitialState(), true);
-      phone.book = await Book.open(phone.storage);
-      await loadAccount(phone.book);
+      phone.deviceStore = new DeviceStore(phone.storage, phone.crashes.report);
+      phone.planQueue = new CoalescingQueue();
+      await loadAccount(phone.deviceStore);
     },
     signInAs: async (account, prove = checkPassword) =>
       signIn(phone, await prove(load, account)),
@@ -220,7 +222,7 @@ test('Premium lasts offline until it expires, and an earlier clock does not revi
   for (const day of [27, 32, 1, -400]) {
     jest.spyOn(Date, 'now').mockReturnValue(boughtMs + day * DAY_MS);
     await phone.restart();
-    await keepPlanTime(phone.book);
+    await keepPlanTime(phone.deviceStore);
     await refreshPlan(phone);
     tiers.push(currentTier());
   }

@@ -1,5 +1,4 @@
 import { getStored, putStored } from '../../src/database';
-import { trySync } from '../../src/store/sync';
 import { useSyncStatus } from '../../src/store/syncStatus';
 import { loseNext, newPhone } from './backup/phone';
 import { newUser } from './support/emulators';
@@ -14,7 +13,7 @@ test('a server error during sync is shown and sent to the crash reporter', async
         ? Response.json({ error: { status: 'INTERNAL' } }, { status: 500 })
         : realFetch(url, init),
     );
-  await trySync();
+  await phone.sync.trySync();
   expect(useSyncStatus.getState().failure).toBe('failed');
   expect(phone.crashes.report).toHaveBeenCalledTimes(1);
 });
@@ -27,7 +26,7 @@ test('a refused record is sent to the crash reporter', async () => {
     const record = { ...stored.record, note: 'x'.repeat(500) };
     await putStored(tx, 'entries', { ...stored, record });
   });
-  await trySync();
+  await phone.sync.trySync();
   expect(phone.crashes.report.mock.calls).toEqual([
     [new Error('The cloud refused 1 records')],
   ]);
@@ -36,7 +35,7 @@ test('a refused record is sent to the crash reporter', async () => {
 test('a lost connection during sync is shown and not reported', async () => {
   const phone = await newPhone(newUser);
   loseNext('request', 'serverTime');
-  await trySync();
+  await phone.sync.trySync();
   expect(useSyncStatus.getState().failure).toBe('unreachable');
   expect(phone.crashes.report).not.toHaveBeenCalled();
 });

@@ -8,6 +8,7 @@ import {
   submitSignIn,
 } from './support/cloud';
 import { choosePin, pinSwitch, setPin, typePin } from './support/lock';
+import { storedValue } from './support/store';
 import { SYNC_WAIT, untilSynced } from './support/sync';
 
 test('lock: signing in and out ask for the PIN, and Forgot PIN takes only the linked account', async ({
@@ -101,4 +102,22 @@ test('lock: Use another account asks for the PIN before it signs out', async ({
   await button(app, 'Use another account').click(SYNC_WAIT);
 
   await expect(text(app, 'Enter your PIN to go on')).toBeVisible();
+});
+
+test('lock: with no intact copy, the linked account sets a new PIN', async ({
+  device,
+  page,
+  app,
+}) => {
+  await onboard(device);
+  const login = await createAccount(app);
+  await untilSynced(app);
+  await storedValue(page, 'device/lock', '{"secretName":"pin-');
+
+  await page.reload();
+  await expect(text(app, 'Your book stays locked')).toBeVisible();
+  await submitSignIn(app, login);
+  await choosePin(app, '5555');
+
+  await expect(app.getByRole('tab', { name: 'Home' })).toBeVisible();
 });

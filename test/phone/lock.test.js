@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard, Platform, View } from 'react-native';
+import { DeviceStore } from '../../src/database/deviceStore';
 import { photos } from '../../src/services/phone/photos';
 import { secrets } from '../../src/services/phone/privacy';
-import { LockKeeper } from '../../src/store/lockKeeper';
+import { LockRepository } from '../../src/store/lockRepository';
 import { openShop } from '../unit/support/books';
 import { emitAppState, pressHardwareBack, renderApp } from './support/app';
 import { findButton, pressButton, typeText } from './support/screen';
@@ -30,8 +31,9 @@ async function openEntryForm() {
 }
 
 beforeEach(async () => {
-  const { book, storage } = await openShop();
-  await new LockKeeper(book, secrets).setPin(PIN, '0');
+  const { storage } = await openShop();
+  const deviceStore = new DeviceStore(storage, jest.fn());
+  await new LockRepository(deviceStore, secrets).setPin(PIN, '0');
   await renderApp(storage, { photos: { ...photos, Viewfinder } });
   await screen.findByText('Enter your PIN');
 });

@@ -1,5 +1,6 @@
+import { DeviceStore } from '../../src/database/deviceStore';
 import { createLockStore } from '../../src/store/lock';
-import { openShop } from './support/books';
+import { FaultyStorage } from './support/books';
 
 beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 7, 10) }));
 afterEach(() => jest.useRealTimers());
@@ -8,7 +9,7 @@ const setClockBy = ms => jest.setSystemTime(Date.now() + ms);
 
 /** A phone whose keychain can be made to fail. `launch` starts the app on it afresh. */
 async function newPhone(keychain = new Map()) {
-  const { reopen, storage } = await openShop();
+  const storage = new FaultyStorage();
   const phone = { storage, keychain, keychainFails: false, finger: true };
   const ask = async work => {
     if (phone.keychainFails) throw new Error('keystore is not ready');
@@ -17,7 +18,7 @@ async function newPhone(keychain = new Map()) {
   let store, tellForeground;
   phone.lock = () => store.getState();
   phone.launch = async () => {
-    store = createLockStore(await reopen(), {
+    store = createLockStore(new DeviceStore(storage, () => {}), {
       secrets: {
         get: name => ask(() => keychain.get(name)),
         set: (name, value) => ask(() => keychain.set(name, value)),
@@ -242,4 +243,54 @@ test('a question for the PIN passes when none is set, and is answered no when th
   phone.goAway(() => jest.advanceTimersByTime(90_000));
   expect(await asked).toBe(false);
   expect(phone.lock().answer).toBeUndefined();
+});
+
+describe('a damaged lock', () => {
+  const LOCK_KEYS = ['device/lock', 'device/lock/replica'];
+  const DAMAGE = {
+    truncated: (values, key) => values.set(key, values.get(key).slice(0, 20)),
+    emptied: (values, key) => values.set(key, ''),
+    mistyped: (values, key) => values.set(key, 'false'),
+    missing: (values, key) => values.delete(key),
+  };
+
+  async function launchWithDamage(phone, damage, keys) {
+    for (const key of keys) DAMAGE[damage](phone.storage.values, key);
+    await phone.launch();
+  }
+
+  test.each(
+    LOCK_KEYS.flatMap(key => Object.keys(DAMAGE).map(damage => [key, damage])),
+  )('stays locked and accepts the PIN when %s is %s', async (key, damage) => {
+    const phone = await phoneWithPin();
+    await launchWithDamage(phone, damage, [key]);
+    expect(phone.lock().status).toBe('locked');
+    expect(await phone.lock().checkPin('1234')).toBe('right');
+  });
+
+  test('recovers from the replica that a format 1 lock gains at its first launch', async () => {
+    const phone = await phoneWithPin();
+    await launchWithDamage(phone, 'missing', ['device/lock/replica']);
+    await launchWithDamage(phone, 'truncated', ['device/lock']);
+    expect(await phone.lock().checkPin('1234')).toBe('right');
+  });
+
+  test.each(['truncated', 'emptied', 'mistyped'])(
+    'fails closed when both copies are %s',
+    async damage => {
+      const phone = await phoneWithPin();
+      await launchWithDamage(phone, damage, LOCK_KEYS);
+      expect(await phone.lock().checkPin('0000')).toBe('unreadable');
+      await phone.launch();
+      expect(phone.lock()).toMatchObject({ status: 'locked', isDamaged: true });
+    },
+  );
+
+  test('is replaced by a new PIN', async () => {
+    const phone = await phoneWithPin();
+    await launchWithDamage(phone, 'truncated', LOCK_KEYS);
+    await phone.lock().setPin('9876');
+    await phone.launch();
+    expect(await phone.lock().checkPin('9876')).toBe('right');
+  });
 });

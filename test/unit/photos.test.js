@@ -1,9 +1,11 @@
+import { MemoryStorage } from '../../dev/memoryStorage';
 import {
   listAttachments,
   moveToBin,
   restoreFromBin,
   savePhotos,
 } from '../../src/database';
+import { DeviceStore } from '../../src/database/deviceStore';
 import { DAY_MS } from '../../src/domain/calendar/days';
 import { newId } from '../../src/domain/records/ids';
 import { unlink } from '../../src/sync/link';
@@ -30,7 +32,8 @@ function withPhotos(phone) {
   const { signal } = new AbortController();
   const { uid } = phone.cloud.account;
   const held = () => [...disk.values()].sort();
-  return Object.assign(phone, { files, media, uid, signal, held });
+  const deviceStore = new DeviceStore(new MemoryStorage(), jest.fn());
+  return Object.assign(phone, { deviceStore, files, media, uid, signal, held });
 }
 
 const pick = (phone, uri) => keepNewPhoto(phone, { uri, sizeBytes: 100 });

@@ -8,11 +8,11 @@ import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { listAttachments } from '../../database';
+import { useBookSession } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { useServices } from '../../hooks/useServices';
 import { uploadStateOf, useFailedUploads } from '../../store/photos';
-import { trySync } from '../../store/sync';
 import { Thumbnails } from './Thumbnails';
 
 interface Props {
@@ -21,6 +21,7 @@ interface Props {
 
 export function EntryPhotos({ entryId }: Props): ReactNode {
   const { t } = useTranslation();
+  const { trySync } = useBookSession().sync;
   const { firebase, media } = useServices();
   const user = useCloudUser();
   const failedIds = useFailedUploads();

@@ -4,7 +4,7 @@ import type { PhotoInput } from '../../database';
 import { MAX_PHOTOS } from '../../domain/records';
 import { Refusal } from '../../domain/records/refusal';
 import { useAction } from '../../hooks/useAction';
-import { useBook } from '../../hooks/useBook';
+import { useDeviceStore } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
 import { keepNewPhoto } from '../../sync/photoFiles';
 
@@ -23,7 +23,7 @@ interface Adding {
 export function useAddPhotos(list: PhotoList): Adding {
   const { t } = useTranslation();
   const { files, photos } = useServices();
-  const book = useBook();
+  const deviceStore = useDeviceStore();
   const action = useAction(t('attachments.addFailed'));
   const [leftOut, setLeftOut] = useState<string>();
 
@@ -56,7 +56,7 @@ export function useAddPhotos(list: PhotoList): Adding {
         for (const uri of uris.slice(0, room)) {
           const compressed = await photos.compress(uri).catch(explain);
           if (!compressed) continue;
-          const photo = await keepNewPhoto({ book, files }, compressed);
+          const photo = await keepNewPhoto({ deviceStore, files }, compressed);
           const all = [...latest.current.photos, photo];
           latest.current = { ...latest.current, photos: all };
           latest.current.onChange(all);

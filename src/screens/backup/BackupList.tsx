@@ -14,17 +14,13 @@ import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { timeName } from '../../i18n/dayWords';
-import {
-  type BackupContext,
-  backUpNow,
-  loadBackups,
-  restoreBackup,
-} from '../../store/backup';
+import { backUpNow, loadBackups, restoreBackup } from '../../store/backup';
 import {
   type BackupFailure,
   type Outcome,
   useBackups,
 } from '../../store/backupState';
+import type { AccountContext } from '../../store/context';
 import { showToast } from '../../store/toast';
 import { Intro } from '../../components/Intro';
 import { BackupRow } from './BackupRow';
@@ -33,7 +29,7 @@ import { JobProgress } from './JobProgress';
 import { useAnswer } from './useAnswer';
 
 interface Props {
-  context: BackupContext;
+  context: AccountContext;
 }
 
 export function BackupList({ context }: Props): ReactNode {

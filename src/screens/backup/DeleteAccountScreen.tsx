@@ -7,7 +7,6 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
-import { useServices } from '../../hooks/useServices';
 import { deleteCloudAccount } from '../../store/backupAccount';
 import { type BackupFailure, useBackups } from '../../store/backupState';
 import { useSyncStatus } from '../../store/syncStatus';
@@ -20,7 +19,6 @@ import { useBackupContext } from './useBackupContext';
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslation();
-  const { files, media } = useServices();
   const context = useBackupContext();
   const linkedUid = useSyncStatus(status => status.link?.uid);
   const busy = useBackups(state => Boolean(state.stage));
@@ -33,11 +31,7 @@ export function DeleteAccountScreen(): ReactNode {
   const remove = async (photosToLose = 0) => {
     setFailure(undefined);
     setPhotosMissing(0);
-    const outcome = await deleteCloudAccount(
-      { ...context, files, media },
-      user,
-      photosToLose,
-    );
+    const outcome = await deleteCloudAccount(context, user, photosToLose);
     if (outcome.failure) setFailure(outcome.failure);
     else if (outcome.result === 'deleted')
       showToast({ message: t('backup.deleteAccount.done') });

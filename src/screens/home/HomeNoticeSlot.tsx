@@ -1,14 +1,16 @@
 import { memo, type ReactNode } from 'react';
+import { z } from 'zod';
 import { Banner, type HomeNotice } from '../../components/Banner';
-import { deviceValue } from '../../database';
-import { useBookQuery } from '../../hooks/useBookQuery';
-import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { defineDeviceSetting } from '../../database/deviceStore';
+import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { useSignedOutNotice, useSignInOffer } from '../cloud/signInNotices';
 import { usePlanNotice } from '../plans/usePlanNotice';
 
 /** The last dismissed version of each topic. */
-const dismissedVersions =
-  deviceValue<Record<string, string>>('dismissedCloudNews');
+const dismissedVersions = defineDeviceSetting(
+  'dismissedCloudNews',
+  z.record(z.string(), z.string()),
+);
 
 /** Every notice that Home can show, the most urgent first. A hook returns undefined while it has nothing to say. */
 function useHomeNotices(): (HomeNotice | undefined)[] {
@@ -28,23 +30,20 @@ export const HomeNoticeSlot = memo(function HomeNoticeSlot({
 }: {
   hidden: boolean;
 }): ReactNode {
-  const write = useQuickWrite();
-  const query = useBookQuery(tx => dismissedVersions.get(tx), []);
+  const {
+    value: versions,
+    isLoaded,
+    save,
+  } = useDeviceSetting(dismissedVersions);
   const isDismissed = ({ dismissal }: HomeNotice): boolean =>
     dismissal !== undefined &&
-    query.data?.[dismissal.topic] === dismissal.version;
+    versions?.[dismissal.topic] === dismissal.version;
   const notice = useHomeNotices().find(each => each && !isDismissed(each));
-  if (hidden || !notice || query.status === 'loading') return null;
+  if (hidden || !notice || !isLoaded) return null;
 
   const { dismissal, ...content } = notice;
   const dismiss =
     dismissal &&
-    (() =>
-      write(tx =>
-        dismissedVersions.set(tx, {
-          ...query.data,
-          [dismissal.topic]: dismissal.version,
-        }),
-      ));
+    (() => save({ ...versions, [dismissal.topic]: dismissal.version }));
   return <Banner {...content} onDismiss={dismiss} />;
 });

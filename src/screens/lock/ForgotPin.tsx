@@ -4,26 +4,22 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
-import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
-import { bookLink } from '../../database/syncValues';
 import { codeDigits, RECOVERY_CODE_LENGTH } from '../../domain/lock/lockCodes';
 import { useAction } from '../../hooks/useAction';
-import { useBookQuery } from '../../hooks/useBookQuery';
 import type { Verdict } from '../../store/lock';
-import { FreshSignIn } from '../cloud/FreshSignIn';
 import { useLock } from '../../hooks/useLock';
+import { AccountRecovery } from './AccountRecovery';
 import { verdictWords } from './verdictWords';
 
 interface Props {
   onProved(): void;
 }
 
-export function ForgotPin({ onProved }: Props): ReactNode {
+function RecoveryCodeForm({ onProved }: Props): ReactNode {
   const { t } = useTranslation();
   const lock = useLock();
   const action = useAction();
-  const link = useBookQuery(tx => bookLink.get(tx), []);
   const [code, setCode] = useState('');
   const [verdict, setVerdict] = useState<Verdict | 'badLength'>();
 
@@ -37,10 +33,7 @@ export function ForgotPin({ onProved }: Props): ReactNode {
   };
 
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.form}
-    >
+    <>
       <Field
         label={t('lock.recoveryCode')}
         hint={t('lock.codeHint')}
@@ -61,23 +54,28 @@ export function ForgotPin({ onProved }: Props): ReactNode {
         disabled={lock.waitSeconds > 0}
         onPress={() => action.run(check)}
       />
-      {link.data && (
-        <>
-          <Text role="heading" variant="row" style={styles.other}>
-            {t('lock.orSignIn')}
-          </Text>
-          {/* Without its e-mail, which a stranger at the lock screen has no need to see. */}
-          <FreshSignIn account={{ uid: link.data.uid }} onSignedIn={onProved} />
-        </>
+    </>
+  );
+}
+
+export function ForgotPin({ onProved }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isDamaged } = useLock();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.form}
+    >
+      {isDamaged ? (
+        <Notice kind="warning" message={t('lock.damaged')} />
+      ) : (
+        <RecoveryCodeForm onProved={onProved} />
       )}
-      <Notice
-        message={link.status === 'ready' && !link.data && t('lock.noAccount')}
-      />
+      <AccountRecovery onProved={onProved} />
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   form: { gap: spacing.gutter, padding: spacing.gutter },
-  other: { marginTop: spacing.gutter },
 });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { QueryState } from '../../components/QueryState';
-import { useBook } from '../../hooks/useBook';
+import { useDeviceStore } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
 import { createLockStore } from '../../store/lock';
 import { WholeScreen } from '../../components/WholeScreen';
@@ -15,11 +15,11 @@ import { LockContext } from '../../hooks/useLock';
 /** Mounts the app once it is first unlocked. After that the lock only hides it, so that a half-filled form is kept. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const book = useBook();
+  const deviceStore = useDeviceStore();
   const services = useServices();
   const store = useMemo(
-    () => createLockStore(book, services),
-    [book, services],
+    () => createLockStore(deviceStore, services),
+    [deviceStore, services],
   );
   const { status, lockings, hasPin, away, answer, load, watch } =
     useStore(store);

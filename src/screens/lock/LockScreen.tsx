@@ -11,9 +11,10 @@ import { useBiometricPrompt, useLock } from '../../hooks/useLock';
 export function LockScreen(): ReactNode {
   const { t } = useTranslation();
   const { biometrics } = useServices();
-  const { biometric, waitSeconds, unlock } = useLock();
+  const { biometric, isDamaged, waitSeconds, unlock } = useLock();
   const prompt = useBiometricPrompt();
-  const [step, setStep] = useState<'pin' | 'forgot' | 'newPin'>('pin');
+  const firstStep = isDamaged ? 'forgot' : 'pin';
+  const [step, setStep] = useState<'pin' | 'forgot' | 'newPin'>(firstStep);
 
   const askForFinger = async (): Promise<void> => {
     if (biometric && waitSeconds === 0 && (await biometrics.confirm(prompt)))
@@ -24,7 +25,10 @@ export function LockScreen(): ReactNode {
 
   if (step !== 'pin')
     return (
-      <Cover title={t('lock.forgot')} onBack={() => setStep('pin')}>
+      <Cover
+        title={t(isDamaged ? 'lock.title' : 'lock.forgot')}
+        onBack={step === firstStep ? undefined : () => setStep(firstStep)}
+      >
         {step === 'forgot' ? (
           <ForgotPin onProved={() => setStep('newPin')} />
         ) : (

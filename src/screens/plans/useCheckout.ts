@@ -10,11 +10,8 @@ import {
   type PurchaseStep,
   restorePurchase,
 } from '../../store/cloud/premium';
-import {
-  type CloudContext,
-  currentUser,
-  useCloudStore,
-} from '../../store/cloud/state';
+import { currentUser, useCloudStore } from '../../store/cloud/state';
+import type { CloudContext } from '../../store/context';
 import { showToast } from '../../store/toast';
 
 export interface Checkout {

@@ -4,12 +4,12 @@ import { Labelled } from '../../components/Field';
 import { Segments } from '../../components/Segments';
 import { LANGUAGES } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
-import { useBook } from '../../hooks/useBook';
+import { useDeviceStore } from '../../hooks/useDeviceSetting';
 import { chooseLanguage, languageFor } from '../../store/language';
 
 export function LanguageSwitch(): ReactNode {
   const { t, i18n } = useTranslation();
-  const book = useBook();
+  const deviceStore = useDeviceStore();
   const action = useAction();
   return (
     <Labelled error={action.error}>
@@ -18,7 +18,9 @@ export function LanguageSwitch(): ReactNode {
         values={LANGUAGES}
         labelOf={language => t(`common.languages.${language}`)}
         value={languageFor(i18n.language)}
-        onChange={language => action.run(() => chooseLanguage(book, language))}
+        onChange={language =>
+          action.run(() => chooseLanguage(deviceStore, language))
+        }
       />
     </Labelled>
   );

@@ -1,11 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Progress, Spinner } from '../../components/Progress';
 import { useServices } from '../../hooks/useServices';
 import { openBook, useBookStore } from '../../store/book';
-import { requestDraftResume } from '../../store/entryDraft';
 import { WholeScreen } from '../../components/WholeScreen';
 
 function Rebuilding(): ReactNode {
@@ -21,16 +20,12 @@ function Rebuilding(): ReactNode {
   );
 }
 
-/** Opens the book, and shows its children once that has worked. */
+/** Shows its children once the book is open. */
 export function BookGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const isOpen = useBookStore(state => Boolean(state.book));
   const failure = useBookStore(state => state.failure);
-  useEffect(() => {
-    requestDraftResume();
-    void openBook(services);
-  }, [services]);
 
   const waiting = failure ? (
     <EmptyState

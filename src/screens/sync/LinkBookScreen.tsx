@@ -5,18 +5,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
-import { useBook } from '../../hooks/useBook';
+import { useBookSession } from '../../hooks/useBook';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
 import { signOut } from '../../store/cloud/session';
-import { trySync } from '../../store/sync';
-import {
-  dropCloudBook,
-  fetchCloudBook,
-  uploadBook,
-  useCloudBook,
-} from '../../store/syncLink';
+import { useCloudBook } from '../../store/syncLink';
 import { isLinked, useSyncStatus } from '../../store/syncStatus';
 import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useConfirmPin } from '../../hooks/useConfirmPin';
@@ -28,8 +22,8 @@ export function LinkBookScreen({
   navigation,
 }: ScreenProps<'LinkBook'>): ReactNode {
   const { t } = useTranslation();
-  const { firebase, crashes } = useServices();
-  const book = useBook();
+  const { crashes } = useServices();
+  const { cloud, linker, sync } = useBookSession();
   const email = useCloudUser()?.email;
   const action = useAction(t('sync.link.failed'));
   const confirmPin = useConfirmPin();
@@ -40,8 +34,8 @@ export function LinkBookScreen({
   const failure = cloudHasBook ? fetchFailure : !status.busy && status.failure;
 
   useEffect(() => {
-    if (uid) trySync();
-  }, [uid]);
+    if (uid) sync.trySync();
+  }, [uid, sync]);
 
   useEffect(() => {
     if (question) useSyncStatus.setState({ mayAsk: false });
@@ -49,9 +43,9 @@ export function LinkBookScreen({
 
   useEffect(() => {
     if (!cloudHasBook) return;
-    fetchCloudBook();
-    return () => void dropCloudBook().catch(crashes.report);
-  }, [cloudHasBook, crashes]);
+    linker.fetchCloudBook();
+    return () => void linker.dropCloudBook().catch(crashes.report);
+  }, [cloudHasBook, linker, crashes]);
 
   useLeaveWhen(isLinked(status));
 
@@ -59,7 +53,7 @@ export function LinkBookScreen({
     return <TwoBooks comparison={comparison} email={email} />;
 
   const body = (): ReactNode => {
-    if (!firebase)
+    if (!cloud)
       return (
         <EmptyState
           icon="cloud-off-outline"
@@ -89,7 +83,9 @@ export function LinkBookScreen({
           )}
           action={{
             label: t('common.retry'),
-            onPress: cloudHasBook ? fetchCloudBook : trySync,
+            onPress: cloudHasBook
+              ? () => linker.fetchCloudBook()
+              : sync.trySync,
           }}
         />
       );
@@ -107,21 +103,21 @@ export function LinkBookScreen({
     return <SyncProgress always />;
   };
 
-  const footer = firebase && email && (
+  const footer = cloud && email && (
     <>
       <Notice kind="error" message={action.error} />
       {question === 'upload' && (
         <Button
           label={t('sync.link.uploadConfirm')}
           busy={action.busy}
-          onPress={() => action.run(uploadBook)}
+          onPress={() => action.run(() => linker.uploadBook())}
         />
       )}
       {question === 'noBook' && (
         <Button
           label={t('common.retry')}
           busy={action.busy}
-          onPress={() => action.run(trySync)}
+          onPress={() => action.run(sync.trySync)}
         />
       )}
       <Button
@@ -129,7 +125,7 @@ export function LinkBookScreen({
         label={t('sync.link.otherAccount')}
         onPress={async () => {
           if (!(await confirmPin())) return;
-          if (await action.run(() => signOut({ book, firebase, crashes })))
+          if (await action.run(() => signOut(cloud)))
             navigation.navigate('SignIn');
         }}
       />

@@ -10,11 +10,10 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { editLogPage, type LogLine } from '../../database/editLog';
 import { useAction } from '../../hooks/useAction';
-import { useBook, useCatalog } from '../../hooks/useBook';
+import { useBook, useCatalog, useBookSession } from '../../hooks/useBook';
 import { useBookPages } from '../../hooks/useBookQuery';
 import { timeName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
-import { trySync } from '../../store/sync';
 import { useSyncStatus } from '../../store/syncStatus';
 import { requeueRefused } from '../../sync/secondTries';
 import { Heading } from './Heading';
@@ -29,6 +28,7 @@ export function SyncScreen({
   navigation: { navigate },
 }: ScreenProps<'Sync'>): ReactNode {
   const { t } = useTranslation();
+  const { trySync } = useBookSession().sync;
   const book = useBook();
   const catalog = useCatalog();
   const action = useAction();

@@ -4,8 +4,9 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { useBookSession } from '../../hooks/useBook';
 import { useAction } from '../../hooks/useAction';
-import { type Comparison, mergeBooks, replaceBook } from '../../store/syncLink';
+import type { Comparison } from '../../store/syncLink';
 import { showToast } from '../../store/toast';
 import type { Choices } from '../../sync/merge';
 import { useConfirmPin } from '../../hooks/useConfirmPin';
@@ -22,6 +23,7 @@ interface Props {
 /** Merge or replace? */
 export function TwoBooks({ comparison, email }: Props): ReactNode {
   const { t } = useTranslation();
+  const { linker } = useBookSession();
   const action = useAction();
   const confirmPin = useConfirmPin();
   const [step, setStep] = useState<'review' | 'confirmReplace'>();
@@ -36,14 +38,14 @@ export function TwoBooks({ comparison, email }: Props): ReactNode {
 
   const merge = (choices: Choices) =>
     action.run(async () => {
-      await mergeBooks(doubles, choices);
+      await linker.mergeBooks(doubles, choices);
       showToast({ message: t('sync.link.merged') });
     });
   const replace = () =>
     action.run(async () => {
       stepBack();
       if (!(await confirmPin())) return;
-      await replaceBook();
+      await linker.replaceBook();
       showToast({ message: t('sync.link.replaced') });
     });
 

@@ -1,4 +1,5 @@
 import { moveFile } from '@dr.pogodin/react-native-fs';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { withTimeout } from '../../utils/timeout';
@@ -23,15 +24,12 @@ async function print({ name, html, page }: PdfJob): Promise<ShareableFile> {
   return shareable(name, 'application/pdf', path => moveFile(filePath, path));
 }
 
-let lastJob: Promise<unknown> = Promise.resolve();
+const enqueuePrint = pLimit(1);
 
 /** One job at a time: Android refuses a second, and iOS would never answer the first. */
 export const pdf: PdfPrinter = {
-  print(job) {
-    const printed = lastJob.then(() =>
+  print: job =>
+    enqueuePrint(() =>
       withTimeout(print(job), PRINT_TIMEOUT_MS, 'generatePDF'),
-    );
-    lastJob = Promise.allSettled([printed]);
-    return printed;
-  },
+    ),
 };

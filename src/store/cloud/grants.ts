@@ -3,13 +3,9 @@ import { planStatus, redeemReceipt } from '../../api/plans';
 import { type PlanStatus, tierAt } from '../../domain/plans/entitlement';
 import type { Tier } from '../../domain/plans/limits';
 import { clockFromServer } from '../../domain/plans/planClock';
+import type { CloudContext } from '../context';
 import { getBillingStatus } from './billing';
-import {
-  changeAccount,
-  type CloudContext,
-  type OpenPurchase,
-  useCloudStore,
-} from './state';
+import { changeAccount, type OpenPurchase, useCloudStore } from './state';
 
 /** Work for one account, which may sign out before it ends. */
 export interface Buyer extends CloudContext {
@@ -19,11 +15,14 @@ export interface Buyer extends CloudContext {
 export type Grant = PlanStatus & { tier: Tier };
 
 /** The only way in which a plan reaches the phone: as a copy of the server's answer. */
-async function copy({ book, uid }: Buyer, status: PlanStatus): Promise<Grant> {
+async function copy(
+  { deviceStore, uid }: Buyer,
+  status: PlanStatus,
+): Promise<Grant> {
   const { entitlement, nowMs } = status;
   const clock = clockFromServer(nowMs, Date.now());
   const plan = entitlement ? { entitlement, clock } : undefined;
-  await changeAccount(book, account =>
+  await changeAccount(deviceStore, account =>
     account.user?.uid === uid ? { ...account, plan } : account,
   );
   return { ...status, tier: tierAt(entitlement, nowMs) };
@@ -40,10 +39,10 @@ export async function redeem(buyer: Buyer, receipt: string): Promise<Grant> {
 }
 
 export function keepPurchase(
-  { book, uid }: Buyer,
+  { deviceStore, uid }: Buyer,
   purchase: OpenPurchase | undefined,
 ): Promise<void> {
-  return changeAccount(book, account => ({
+  return changeAccount(deviceStore, account => ({
     ...account,
     purchases: { ...account.purchases, [uid]: purchase },
   }));

@@ -1,7 +1,7 @@
 import { CloudError } from '../../api/cloudError';
 import type { PlanRefusal } from '../../domain/plans/entitlement';
+import type { CloudContext } from '../context';
 import { receiptRefusal } from './grants';
-import type { CloudContext } from './state';
 
 const SUCCESSES = ['bought', 'changed', 'restored', 'alreadyPremium'] as const;
 

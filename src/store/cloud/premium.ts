@@ -1,5 +1,6 @@
 import type { PlanId } from '../../domain/plans/entitlement';
 import type { BillingService } from '../../services/billing';
+import type { CloudContext } from '../context';
 import { getBillingStatus } from './billing';
 import {
   askStatus,
@@ -11,12 +12,7 @@ import {
   resumePurchase,
 } from './grants';
 import { type PlanOutcome, type PlanProblem, problemOf } from './outcomes';
-import {
-  type CloudContext,
-  currentUser,
-  openPurchaseIn,
-  useCloudStore,
-} from './state';
+import { currentUser, openPurchaseIn, useCloudStore } from './state';
 
 export type PurchaseStep = 'checking' | 'paying' | 'granting';
 
@@ -29,24 +25,27 @@ export interface Order {
   onStep?: (step: PurchaseStep) => void;
 }
 
-let lastTurn: Promise<unknown> = Promise.resolve();
-let waitingRefresh: Promise<unknown> | undefined;
-
 const openPurchase = () => openPurchaseIn(useCloudStore.getState());
 
-/** One job at a time: a slow answer cannot undo a newer one, and a purchase under way is not taken for an abandoned one. */
-function inTurn<Result>(
+/** Runs `job` for the signed-in account. Never rejects. */
+async function runAsBuyer<Result>(
   context: CloudContext,
   job: (buyer: Buyer) => Promise<Result>,
 ): Promise<Result | PlanProblem> {
-  const turn = lastTurn
-    .then<Result | PlanProblem>(() => {
-      const user = currentUser();
-      return user ? job({ ...context, uid: user.uid }) : 'signedOut';
-    })
-    .catch(error => problemOf(error, context));
-  lastTurn = turn;
-  return turn;
+  const user = currentUser();
+  if (!user) return 'signedOut';
+  try {
+    return await job({ ...context, uid: user.uid });
+  } catch (error) {
+    return problemOf(error, context);
+  }
+}
+
+function enqueuePlanJob<Result>(
+  context: CloudContext,
+  job: (buyer: Buyer) => Promise<Result>,
+): Promise<Result | PlanProblem> {
+  return context.planQueue.run(() => runAsBuyer(context, job));
 }
 
 async function atStore(
@@ -54,7 +53,9 @@ async function atStore(
   job: (buyer: Buyer, billing: BillingService) => Promise<PlanOutcome>,
 ): Promise<PlanOutcome> {
   const { billing } = context;
-  return billing ? inTurn(context, buyer => job(buyer, billing)) : 'noBilling';
+  return billing
+    ? enqueuePlanJob(context, buyer => job(buyer, billing))
+    : 'noBilling';
 }
 
 /** Takes no money that the server could not honour, or for what the account has already. */
@@ -155,17 +156,15 @@ async function resumeOpenPurchase(buyer: Buyer): Promise<void> {
 
 /** Tries the open purchase again, if there is one. Never rejects. */
 export async function retryPurchase(context: CloudContext): Promise<void> {
-  await inTurn(context, resumeOpenPurchase);
+  await enqueuePlanJob(context, resumeOpenPurchase);
 }
 
 /** Finishes an open purchase and copies the plan from the server. Never rejects: the last copy stands. */
 export async function refreshPlan(context: CloudContext): Promise<void> {
-  if (!waitingRefresh) {
-    lastTurn = lastTurn.then(() => (waitingRefresh = undefined));
-    waitingRefresh = inTurn(context, async buyer => {
+  await context.planQueue.runCoalesced(() =>
+    runAsBuyer(context, async buyer => {
       await resumeOpenPurchase(buyer);
       await askStatus(buyer);
-    });
-  }
-  await waitingRefresh;
+    }),
+  );
 }

@@ -4,20 +4,16 @@ import {
   startSession,
   watchSession,
 } from '../../api/auth';
-import {
-  changeAccount,
-  type CloudContext,
-  currentUser,
-  useCloudStore,
-} from './state';
+import type { CloudContext } from '../context';
+import { changeAccount, currentUser, useCloudStore } from './state';
 
 /** Makes this the phone's account. Another account's Premium does not carry over. */
 export async function signIn(
-  { book, firebase }: CloudContext,
+  { deviceStore, firebase }: CloudContext,
   proven: ProvenUser,
 ): Promise<void> {
   const user = await startSession(firebase, proven);
-  await changeAccount(book, ({ user: before, plan, purchases }) => ({
+  await changeAccount(deviceStore, ({ user: before, plan, purchases }) => ({
     user,
     plan: before?.uid === user.uid ? plan : undefined,
     purchases,
@@ -25,22 +21,25 @@ export async function signIn(
 }
 
 /** Works offline. The book stays; Premium goes. */
-export async function signOut({ book, firebase }: CloudContext): Promise<void> {
-  await changeAccount(book, ({ purchases }) => ({ purchases }));
+export async function signOut({
+  deviceStore,
+  firebase,
+}: CloudContext): Promise<void> {
+  await changeAccount(deviceStore, ({ purchases }) => ({ purchases }));
   useCloudStore.setState({ lateFailure: undefined });
   await endSession(firebase);
 }
 
 /** Signs the phone out when Firebase finds that the session is no longer good. Gives a function that stops watching. */
 export function followSession({
-  book,
+  deviceStore,
   firebase,
   crashes,
 }: CloudContext): Promise<() => void> {
   return watchSession(firebase, uid => {
     const user = currentUser();
     if (!user || user.uid === uid) return;
-    changeAccount(book, account =>
+    changeAccount(deviceStore, account =>
       account.user?.uid === user.uid
         ? {
             lost: { email: user.email, atMs: Date.now() },

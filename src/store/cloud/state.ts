@@ -1,39 +1,56 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import type { CloudUser } from '../../api/auth';
-import { type Book, deviceValue } from '../../database';
 import {
-  type Entitlement,
-  type PlanId,
+  defineDeviceSetting,
+  type DeviceStore,
+} from '../../database/deviceStore';
+import {
+  entitlementSchema,
+  PLAN_IDS,
   tierAt,
 } from '../../domain/plans/entitlement';
 import type { Tier } from '../../domain/plans/limits';
-import { advanceClock, type PlanClock } from '../../domain/plans/planClock';
-import type { Services } from '../../services';
-import type { LoadFirebase } from '../../services/cloudServices';
+import { advanceClock } from '../../domain/plans/planClock';
 
-export interface CloudContext extends Pick<Services, 'billing' | 'crashes'> {
-  book: Book;
-  firebase: LoadFirebase;
-}
+export const cloudUserSchema = z.object({ uid: z.string(), email: z.string() });
 
 /** Stored before the store is opened, and until the server has answered, so that a crash at any step loses no payment. */
-export type OpenPurchase =
-  | { step: 'started' | 'pending'; planId: PlanId }
-  | { step: 'paid'; planId: PlanId; receipt: string };
+const openPurchaseSchema = z.union([
+  z.object({ step: z.enum(['started', 'pending']), planId: z.enum(PLAN_IDS) }),
+  z.object({
+    step: z.literal('paid'),
+    planId: z.enum(PLAN_IDS),
+    receipt: z.string(),
+  }),
+]);
+
+export type OpenPurchase = z.output<typeof openPurchaseSchema>;
+
+const planSchema = z.object({
+  entitlement: entitlementSchema,
+  clock: z.object({
+    nowMs: z.number(),
+    phoneMs: z.number(),
+    offsetMs: z.number(),
+  }),
+});
 
 /** One value, so that the user and the user's plan change together. */
-export interface KeptAccount {
-  user?: CloudUser;
+const storedAccountSchema = z.object({
+  user: cloudUserSchema.optional(),
   /** The account that the server signed out, as after a change of password on another phone. */
-  lost?: { email: string; atMs: number };
-  plan?: { entitlement: Entitlement; clock: PlanClock };
+  lost: z.object({ email: z.string(), atMs: z.number() }).optional(),
+  plan: planSchema.optional(),
   /** By uid: a payment waits for the account that made it. */
-  purchases?: Record<string, OpenPurchase | undefined>;
-}
+  purchases: z.record(z.string(), openPurchaseSchema.optional()).optional(),
+});
+
+export type StoredAccount = z.output<typeof storedAccountSchema>;
 
 export interface CloudState {
   /** Undefined until it is read from storage, just after launch. */
-  account?: KeptAccount;
+  account?: StoredAccount;
   tier: Tier;
   /** The time by which `tier` was judged. */
   planTimeMs: number;
@@ -43,7 +60,11 @@ export interface CloudState {
   lateFailure?: 'paymentFailed' | 'receiptInvalid' | 'receiptTaken';
 }
 
-const keptAccount = deviceValue<KeptAccount>('cloudAccount');
+const accountSetting = defineDeviceSetting(
+  'cloudAccount',
+  storedAccountSchema,
+  { hasReplica: true },
+);
 
 export const useCloudStore = create<CloudState>(() => ({
   tier: 'free',
@@ -61,7 +82,7 @@ export function openPurchaseIn({
   return account?.user && account.purchases?.[account.user.uid];
 }
 
-function upToNow(account: KeptAccount): KeptAccount {
+function upToNow(account: StoredAccount): StoredAccount {
   const { plan } = account;
   return plan
     ? {
@@ -71,7 +92,7 @@ function upToNow(account: KeptAccount): KeptAccount {
     : account;
 }
 
-function show(account: KeptAccount | undefined): Tier {
+function show(account: StoredAccount | undefined): Tier {
   const plan = account && upToNow(account).plan;
   const planTimeMs = plan?.clock.nowMs ?? 0;
   const tier = tierAt(plan?.entitlement ?? null, planTimeMs);
@@ -84,31 +105,27 @@ export function currentTier(): Tier {
   return show(useCloudStore.getState().account);
 }
 
-function showStored(account: KeptAccount): void {
+function showStored(account: StoredAccount): void {
   // The same user stays the same object, so that work which depends on it does not start over.
   const user = currentUser();
   show(user?.uid === account.user?.uid ? { ...account, user } : account);
 }
 
-export async function loadAccount(book: Book): Promise<void> {
-  showStored((await book.read(keptAccount.get)) ?? {});
+export async function loadAccount(deviceStore: DeviceStore): Promise<void> {
+  showStored((await deviceStore.get(accountSetting)) ?? {});
 }
 
 export async function changeAccount(
-  book: Book,
-  change: (account: KeptAccount) => KeptAccount,
+  deviceStore: DeviceStore,
+  change: (account: StoredAccount) => StoredAccount,
 ): Promise<void> {
   showStored(
-    await book.write(async tx => {
-      const account = change((await keptAccount.get(tx)) ?? {});
-      keptAccount.set(tx, account);
-      return account;
-    }),
+    await deviceStore.update(accountSetting, (account = {}) => change(account)),
   );
 }
 
 /** Stores how far time has come, so that setting the clock back cannot undo it. */
-export async function keepPlanTime(book: Book): Promise<void> {
+export async function keepPlanTime(deviceStore: DeviceStore): Promise<void> {
   if (useCloudStore.getState().account?.plan)
-    await changeAccount(book, upToNow);
+    await changeAccount(deviceStore, upToNow);
 }

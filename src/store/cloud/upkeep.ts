@@ -1,10 +1,15 @@
-import type { Services } from '../../services';
+import { i18n } from '../../i18n';
+import type { CloudContext } from '../context';
+import { useSyncStatus } from '../syncStatus';
+import { showToast } from '../toast';
+import type { StopWorker } from '../workers';
 import { refreshPlan, retryPurchase } from './premium';
 import { followSession } from './session';
 import {
-  type CloudContext,
   currentTier,
   keepPlanTime,
+  loadAccount,
+  openPurchaseIn,
   useCloudStore,
 } from './state';
 
@@ -12,19 +17,31 @@ import {
 const AFTER_LAUNCH_MS = 1500;
 const TICK_MS = 10_000;
 
-/** Keeps a signed-in phone's session and plan current. Gives a function that stops it. */
-export function keepAccountCurrent(
-  context: CloudContext,
-  { network, appState }: Pick<Services, 'network' | 'appState'>,
-): () => void {
-  const { book, crashes } = context;
+/** Loads the stored account, and handles the changes to it that can happen on any screen. */
+export function startAccountLoader({
+  deviceStore,
+  crashes,
+}: CloudContext): StopWorker {
+  loadAccount(deviceStore).catch(crashes.report);
+  return useCloudStore.subscribe(({ account, tier }, before) => {
+    // The next sign-in may open the LinkBook screen.
+    if (account !== before.account && !account?.user)
+      useSyncStatus.setState({ mayAsk: true });
+    if (before.tier === 'free' && tier !== 'free' && openPurchaseIn(before))
+      showToast({ message: i18n.t('plans.outcomes.bought') });
+  });
+}
+
+/** Keeps a signed-in phone's session and plan current. */
+export function startPlanWorker(context: CloudContext): StopWorker {
+  const { deviceStore, crashes, network, appState } = context;
   const canAsk = () => appState.isForeground() && network.isOnline();
   let following: Promise<(() => void) | void> | undefined;
   let retrying: Promise<unknown> | undefined;
 
   async function catchUp() {
     currentTier();
-    keepPlanTime(book).catch(crashes.report);
+    keepPlanTime(deviceStore).catch(crashes.report);
     if (canAsk()) await refreshPlan(context);
     useCloudStore.setState(state => ({ triedAtMs: state.planTimeMs }));
   }
@@ -48,7 +65,7 @@ export function keepAccountCurrent(
       if (tier === 'free' && before.tier !== 'free') catchUp();
     }),
   ];
-  keepPlanTime(book).catch(crashes.report);
+  keepPlanTime(deviceStore).catch(crashes.report);
 
   return () => {
     clearTimeout(start);

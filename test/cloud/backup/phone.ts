@@ -1,5 +1,6 @@
 import { checkPassword } from '../../../src/api/auth';
 import { getOverview } from '../../../src/database';
+import { DeviceStore } from '../../../src/database/deviceStore';
 import { signIn } from '../../../src/store/cloud/session';
 import { refreshPlan } from '../../../src/store/cloud/premium';
 import {
@@ -7,8 +8,9 @@ import {
   loadAccount,
   useCloudStore,
 } from '../../../src/store/cloud/state';
-import { startSyncing } from '../../../src/store/sync';
+import { SyncRunner } from '../../../src/store/sync';
 import { mirrorBook } from '../../../src/store/syncStatus';
+import { CoalescingQueue } from '../../../src/utils/coalescingQueue';
 import { openShop } from '../../unit/support/books';
 import { newClient, newSubscriber } from '../support/emulators';
 
@@ -46,13 +48,17 @@ export function loseNext(what: 'request' | 'reply', name: string) {
 
 /** The app's stores on one signed-in phone. It seems offline to the schedule, so it syncs only when asked. */
 export async function newPhone(newOwner = newSubscriber) {
-  const { book, add } = await openShop();
+  const { book, storage, add } = await openShop();
   const { load } = newClient();
   const never = () => () => undefined;
+  const crashes = { report: jest.fn() };
   const phone = {
     book,
+    deviceStore: new DeviceStore(storage, crashes.report),
+    sync: new SyncRunner(),
+    planQueue: new CoalescingQueue(),
     firebase: load,
-    crashes: { report: jest.fn() },
+    crashes,
     network: { isOnline: () => false, onChange: never },
     appState: { isForeground: () => true, onChange: never },
     owner: await newOwner(),
@@ -64,11 +70,11 @@ export async function newPhone(newOwner = newSubscriber) {
       await signIn(phone, await checkPassword(load, login));
       await refreshPlan(phone);
       phone.user = currentUser();
-      untilTestEnds(startSyncing(phone));
+      untilTestEnds(phone.sync.connect(phone));
     },
   };
   useCloudStore.setState(useCloudStore.getInitialState(), true);
-  await loadAccount(book);
+  await loadAccount(phone.deviceStore);
   untilTestEnds(mirrorBook(book, phone.crashes.report));
   await phone.signInAs(phone.owner);
   return phone;

@@ -6,13 +6,12 @@ import {
 } from '../../../src/database';
 import {
   backUpNow,
-  keepBackingUp,
+  startBackupWorker,
   loadPreviews,
   restoreBackup,
 } from '../../../src/store/backup';
 import { isIdle, useBackups } from '../../../src/store/backupState';
 import { currentTier } from '../../../src/store/cloud/state';
-import { syncNow } from '../../../src/store/sync';
 import { entryOf } from '../../unit/support/books';
 import { fakeStore, newUser } from '../support/emulators';
 import { eventually, loseNext, newPhone, untilTestEnds } from './phone';
@@ -58,7 +57,7 @@ test("sync's repairs leave a replace alone, though it bins one party and changes
   });
   await phone.sell('purchase', 70);
   await restoreBackup(phone, await previewed(phone, 'replace'));
-  await syncNow();
+  await phone.sync.syncNow();
   expect(await phone.book.read(getOverview)).toEqual(backedUp);
 });
 
@@ -81,8 +80,8 @@ test('a restore whose reply is lost midway finishes by itself after the next syn
   expect(await restoreBackup(phone, request)).toEqual({
     failure: 'restoreCutShort',
   });
-  untilTestEnds(keepBackingUp(phone));
-  await syncNow();
+  untilTestEnds(startBackupWorker(phone));
+  await phone.sync.syncNow();
   await eventually(async () =>
     expect([await phone.owedMinor(), isIdle()]).toEqual([500, true]),
   );
@@ -94,26 +93,26 @@ const callsTo = (spy, name) =>
 test("the day's first sync with changes asks for a backup, and later ones do not", async () => {
   const phone = await newPhone();
   const spy = jest.spyOn(globalThis, 'fetch');
-  untilTestEnds(keepBackingUp(phone));
+  untilTestEnds(startBackupWorker(phone));
   await phone.sell('a', 500);
-  await syncNow();
+  await phone.sync.syncNow();
   await eventually(() =>
     expect(listed(phone)).toMatchObject([
       { kind: 'daily', summary: { toReceiveMinor: 500 } },
     ]),
   );
   await phone.sell('b', 1);
-  await syncNow();
-  await syncNow();
+  await phone.sync.syncNow();
+  await phone.sync.syncNow();
   expect(callsTo(spy, 'takeBackup')).toHaveLength(1);
 });
 
 test('a free phone asks for no daily backup', async () => {
   const phone = await newPhone(newUser);
   const spy = jest.spyOn(globalThis, 'fetch');
-  untilTestEnds(keepBackingUp(phone));
-  await syncNow();
-  await syncNow();
+  untilTestEnds(startBackupWorker(phone));
+  await phone.sync.syncNow();
+  await phone.sync.syncNow();
   expect(callsTo(spy, 'serverTime')).toHaveLength(2);
   expect(callsTo(spy, 'takeBackup')).toEqual([]);
 });

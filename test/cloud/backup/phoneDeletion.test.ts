@@ -8,7 +8,6 @@ import {
 } from '../../../src/store/backupAccount';
 import { followSession } from '../../../src/store/cloud/session';
 import { currentUser } from '../../../src/store/cloud/state';
-import { syncNow } from '../../../src/store/sync';
 import { newUser } from '../support/emulators';
 import { eventually, loseNext, newPhone, untilTestEnds } from './phone';
 import { newShop, photo, put, sale, stored } from './support';
@@ -42,7 +41,7 @@ async function phoneWithPhotos() {
   await phone.book.write(tx =>
     editRecord(tx, 'attachments', photo('ours', 'a')),
   );
-  await syncNow();
+  await phone.sync.syncNow();
   await put(phone.owner, 'entries', [sale('b', 70)]);
   await put(phone.owner, 'attachments', [photo('theirs', 'b')]);
   return phone;
@@ -82,7 +81,7 @@ test('the phone is left with the whole book and every photo, which a new account
 
   const next = await newUser();
   await phone.signInAs(next);
-  await syncNow();
+  await phone.sync.syncNow();
   expect((await stored(next, 'entries', 'b')).amountMinor).toBe(70);
   expect(await stored(next, 'attachments', 'theirs')).not.toHaveProperty(
     'remoteKey',
@@ -160,7 +159,9 @@ test('a phone that cannot upload to a half-deleted account completes the deletio
   const phone = await newPhone(newUser);
   const { uid, load, login } = phone.owner;
   await closedAccountAt(uid).set({});
-  await expect(syncNow()).rejects.toMatchObject({ kind: 'signedOut' });
+  await expect(phone.sync.syncNow()).rejects.toMatchObject({
+    kind: 'signedOut',
+  });
   await expect(checkPassword(load, login)).rejects.toMatchObject({
     kind: 'refused',
   });

@@ -38,6 +38,13 @@ export const lock = {
   codeLength: 'A recovery code has 12 digits.',
   useCode: 'Use recovery code',
   orSignIn: 'Or sign in to this book’s cloud account',
+  bookNotOpen:
+    'Your book is not open yet. If it has a cloud account, you can sign in here once it opens.',
+  damaged:
+    'The PIN lock saved on this phone is damaged, so your PIN and recovery code cannot be checked. Your book stays locked.',
+  signInToReset: 'Sign in to this book’s cloud account to set a new PIN',
+  damagedNoAccount:
+    'This book is not linked to a cloud account, so the lock cannot be reset here. Do not uninstall the app: that would delete the book.',
   noAccount:
     'This book is not linked to a cloud account, so only the recovery code can open it. Do not uninstall the app: that would delete the book.',
 };

@@ -1,0 +1,84 @@
+import type { Book } from '../database';
+import type { EntryDraft } from '../domain/ledger/entryDraft';
+import type { Services } from '../services';
+import { CoalescingQueue } from '../utils/coalescingQueue';
+import { startBackupWorker } from './backup';
+import { startDeletionWorker } from './backupAccount';
+import { startAccountLoader, startPlanWorker } from './cloud/upkeep';
+import type { AccountContext, CloudContext, SessionContext } from './context';
+import { getDeviceStore } from './device';
+import { keptDraft } from './entryDraft';
+import { startPhotoWorker } from './photos';
+import { startSyncStatusWorker, startSyncWorker, SyncRunner } from './sync';
+import { BookLinker } from './syncLink';
+import { startTodayWorker } from './today';
+import {
+  combineStops,
+  startAccountWorkers,
+  startWorkers,
+  type StopWorker,
+  type Worker,
+} from './workers';
+
+/** Run in every build, also while the app is locked. */
+const BOOK_WORKERS: Worker<SessionContext>[] = [
+  startTodayWorker,
+  startSyncStatusWorker,
+  startPhotoWorker,
+];
+
+/** Run in a build that has a cloud. */
+const CLOUD_WORKERS: Worker<CloudContext>[] = [
+  startAccountLoader,
+  startDeletionWorker,
+];
+
+/** Run while an account is signed in. */
+const ACCOUNT_WORKERS: Worker<AccountContext>[] = [
+  startPlanWorker,
+  startSyncWorker,
+  startBackupWorker,
+];
+
+/** Owns an open book's background work. It lives as long as its Book, so its queues outlast a remount of the app. */
+export class BookSession {
+  readonly sync = new SyncRunner();
+  readonly linker = new BookLinker(this.sync);
+  /** Undefined in a build that has no cloud. */
+  readonly cloud?: CloudContext;
+  private readonly context: SessionContext;
+  private hasResumedDraft = false;
+
+  constructor(book: Book, services: Services) {
+    const { firebase } = services;
+    const deviceStore = getDeviceStore(services);
+    this.context = { ...services, book, deviceStore, sync: this.sync };
+    this.cloud = firebase && {
+      ...this.context,
+      firebase,
+      planQueue: new CoalescingQueue(),
+    };
+  }
+
+  /** Call when the app mounts. Returns the function to call when it unmounts. */
+  start(): StopWorker {
+    const stops = [startWorkers(BOOK_WORKERS, this.context)];
+    if (this.cloud)
+      stops.push(
+        startAccountWorkers(ACCOUNT_WORKERS, this.cloud),
+        startWorkers(CLOUD_WORKERS, this.cloud),
+      );
+    const stopWorkers = combineStops(stops);
+    return () => {
+      stopWorkers();
+      this.hasResumedDraft = false;
+    };
+  }
+
+  /** Returns the stored draft once per mount of the app, so that recovering from a crash in the form does not reopen it. */
+  async takeDraftToResume(): Promise<EntryDraft | undefined> {
+    if (this.hasResumedDraft) return undefined;
+    this.hasResumedDraft = true;
+    return this.context.book.read(keptDraft.get);
+  }
+}
