@@ -10,7 +10,13 @@ import {
   row,
   text,
 } from './support/book';
-import { countTaps, dated, labelsInOrder, startOn } from './support/counter';
+import {
+  countTaps,
+  dated,
+  labelsInOrder,
+  passDoubleTapTime,
+  startOn,
+} from './support/counter';
 import { device as phone } from './support/device';
 
 const TODAY = '2027-03-15';
@@ -99,6 +105,7 @@ test('daily use: the overdue chip steps through the late, the due and the quiet 
       await expect(field(app, 'Message')).toHaveValue(
         new RegExp(`^Hello ${name},`),
       );
+      await passDoubleTapTime(page);
       await button(app, way).click();
     }
   });

@@ -12,7 +12,12 @@ import {
   row,
   text,
 } from './support/book';
-import { countTaps, labelsInOrder, namesOnHome } from './support/counter';
+import {
+  countTaps,
+  labelsInOrder,
+  namesOnHome,
+  passDoubleTapTime,
+} from './support/counter';
 
 test.beforeEach(async ({ device, app }) => {
   await onboard(device);
@@ -85,6 +90,7 @@ test('daily use: a party comes back from the bin without the entry that was dele
   await row(app, 'Bin').click();
   await button(app, 'Restore Asha ₹100').click();
   await expect(text(app, 'Restore them first.')).toBeVisible();
+  await passDoubleTapTime(app.page());
   await button(app, 'Restore Asha').click();
   await expect
     .poll(() => labelsInOrder(row(app, 'Restore')))

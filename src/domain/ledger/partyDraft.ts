@@ -1,5 +1,5 @@
 import { MAIN_CASH_ID } from '../records/builtIns';
-import type { Day } from '../calendar/days';
+import { addDays, type Day } from '../calendar/days';
 import { newId } from '../records/ids';
 import type { EntryInput, Party, PartyInput, PartyType } from '../records';
 import { refuse } from '../records/refusal';
@@ -20,7 +20,8 @@ export interface PartyDraft extends Pick<Party, 'id' | 'type' | 'name'> {
   opening: string;
   /** Owed, or an advance. */
   openingKind: 'credit' | 'payment';
-  dueDate?: Day;
+  /** Undefined follows `creditDays`, and null is a choice of no due date. */
+  dueDate?: Day | null;
 }
 
 /** What was searched for goes into the phone if it is a number, and otherwise into the name. */
@@ -63,13 +64,14 @@ export function partyDraftOf(
   };
 }
 
+function parseCreditDays(typed: string): number | undefined {
+  const digits = /^(\d{1,4}) ?(days?|दिन)?$/i.exec(plainFigures(typed))?.[1];
+  return digits === undefined ? undefined : Number(digits);
+}
+
 function readCreditDays(typed: string): number | undefined {
-  const text = plainFigures(typed);
-  if (text === '') return undefined;
-  return Number(
-    /^(\d+) ?(days?|दिन)?$/i.exec(text)?.[1] ??
-      refuse('creditDays', 'creditDaysInvalid'),
-  );
+  if (plainFigures(typed) === '') return undefined;
+  return parseCreditDays(typed) ?? refuse('creditDays', 'creditDaysInvalid');
 }
 
 export function partyOf(
@@ -87,6 +89,16 @@ export function partyOf(
   };
 }
 
+/** Returns the chosen due date of an owed opening balance or, if none was chosen, the one that the credit days give. */
+export function getOpeningDueDate(
+  { openingKind, dueDate, creditDays }: PartyDraft,
+  today: Day,
+): Day | undefined {
+  if (openingKind !== 'credit' || dueDate === null) return undefined;
+  const days = parseCreditDays(creditDays);
+  return dueDate ?? (days === undefined ? undefined : addDays(today, days));
+}
+
 /** A balance from the paper book may be overdue already. It is then dated on its due date. */
 export function openingOf(
   draft: PartyDraft,
@@ -95,7 +107,7 @@ export function openingOf(
 ): EntryInput | undefined {
   const amountMinor = optionalAmount('opening', draft.opening, format);
   if (!amountMinor) return undefined;
-  const dueDate = draft.openingKind === 'credit' ? draft.dueDate : undefined;
+  const dueDate = getOpeningDueDate(draft, today);
   return {
     id: draft.openingId,
     kind: draft.openingKind,

@@ -1,6 +1,9 @@
+import type { CountryCode } from 'libphonenumber-js';
 import { nextDue, overdueMinor, type Standing } from '../ledger/bills';
 import type { Day } from '../calendar/days';
 import type { PartyType } from '../records';
+import { getRecipient } from './recipient';
+import { splitPhones } from './splitPhones';
 
 /** Only a customer who owes is reminded. */
 export function owesUs({
@@ -37,13 +40,20 @@ export function pressingPart(
   };
 }
 
-const dialable = (phone: string): string =>
+const dialable = (phone = ''): string =>
   phone.replace('(0)', '').replace(/[^\d+]/g, '');
 
+/** Dials the first number in `phone`. */
 export function callLink(phone: string): string {
-  return `tel:${dialable(phone)}`;
+  return `tel:${dialable(splitPhones(phone)[0])}`;
 }
 
-export function smsLink(phone: string | undefined, message: string): string {
-  return `sms:${dialable(phone ?? '')}?body=${encodeURIComponent(message)}`;
+/** `country` tells which of two numbers is the mobile. */
+export function smsLink(
+  phone: string | undefined,
+  message: string,
+  country?: CountryCode,
+): string {
+  const number = dialable(getRecipient(phone, country)?.text);
+  return `sms:${number}?body=${encodeURIComponent(message)}`;
 }

@@ -3,6 +3,7 @@ import parsePhone, {
   isSupportedCountry,
 } from 'libphonenumber-js';
 import type { Business } from '../records';
+import { getRecipient } from './recipient';
 
 /**
  * The country of a number that was saved without a code: that of the shop's own phone, of its currency, or of the
@@ -28,6 +29,6 @@ export function whatsAppLink(
   country: CountryCode | undefined,
   message: string,
 ): string {
-  const parsed = parsePhone(phone ?? '', country);
-  return `https://wa.me/${parsed?.isValid() ? parsed.number.slice(1) : ''}?text=${encodeURIComponent(message)}`;
+  const digits = getRecipient(phone, country)?.international?.slice(1) ?? '';
+  return `https://wa.me/${digits}?text=${encodeURIComponent(message)}`;
 }

@@ -1,4 +1,5 @@
 import { searchKey } from '../../utils/text';
+import { splitPhones } from '../messages/splitPhones';
 import type { Party } from '../records';
 import type { PhoneticEncoder, PhoneticKeys } from './phonetics';
 
@@ -63,7 +64,7 @@ export function getPartyKeys(party: NamedParty): PartyKeys {
         .join(' ')
         .replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'))
         .replace(/ /g, ''),
-      phones: party.phone ? [getPhoneKey(party.phone)] : [],
+      phones: splitPhones(party.phone).map(getPhoneKey),
     };
     keyCache.set(party, keys);
   }

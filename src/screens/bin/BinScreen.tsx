@@ -10,6 +10,7 @@ import { BIN_DAYS } from '../../domain/records/bin';
 import { useBin } from '../../hooks/useBin';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookPages } from '../../hooks/useBookQuery';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useMoney } from '../../hooks/useMoney';
 import { entryName, kindName, nameOf } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
@@ -19,6 +20,7 @@ export function BinScreen(): ReactNode {
   const { money } = useMoney();
   const catalog = useCatalog();
   const bin = useBin();
+  const guardTap = useDoubleTapGuard();
   const pages = useBookPages((tx, page) => binPage(tx, page), []);
 
   const describe = (line: BinLine): ListRowProps => {
@@ -53,7 +55,9 @@ export function BinScreen(): ReactNode {
             label={t('bin.restore', {
               name: [row.title, row.figure].filter(Boolean).join(' '),
             })}
-            onPress={() => bin.restore(line.collection, line.record.id)}
+            onPress={() =>
+              guardTap(() => bin.restore(line.collection, line.record.id))
+            }
           />
         }
       />

@@ -4,7 +4,10 @@ import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
 import { Segments } from '../../components/Segments';
-import type { PartyDraft } from '../../domain/ledger/partyDraft';
+import {
+  getOpeningDueDate,
+  type PartyDraft,
+} from '../../domain/ledger/partyDraft';
 import type { Fields } from '../../hooks/useFields';
 import { useToday } from '../../store/today';
 import { DueDateChip } from '../entry/DateChips';
@@ -42,8 +45,8 @@ export function OpeningBalance({
           {values.openingKind === 'credit' && (
             <DueDateChip
               date={today}
-              dueDate={values.dueDate}
-              onChange={day => set({ dueDate: day ?? undefined })}
+              dueDate={getOpeningDueDate(values, today)}
+              onChange={dueDate => set({ dueDate })}
             />
           )}
         </Chips>

@@ -4,12 +4,14 @@ import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field, Labelled } from '../../components/Field';
 import { Notice } from '../../components/Notice';
+import { PhoneWarning } from '../../components/PhoneWarning';
 import { Segments } from '../../components/Segments';
 import { listParties } from '../../database';
 import type { PartyDraft } from '../../domain/ledger/partyDraft';
 import { lookAlikes } from '../../domain/ledger/partyList';
 import { PARTY_TYPES } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Fields } from '../../hooks/useFields';
 import { ContactPicker } from './ContactPicker';
 import { OpeningBalance } from './OpeningBalance';
@@ -21,6 +23,9 @@ interface Props {
   nameRef: Ref<TextInput>;
 }
 
+/** Longer than a pause between digits, so that a number is not called incomplete while it is typed. */
+const PHONE_WARNING_DELAY_MS = 1200;
+
 export function PartyFields({
   fields,
   isNew,
@@ -30,6 +35,7 @@ export function PartyFields({
   const { t } = useTranslation();
   const { values, bind, set, errorAt } = fields;
   const [showMore, setShowMore] = useState(!isNew);
+  const settledPhone = useDebouncedValue(values.phone, PHONE_WARNING_DELAY_MS);
   const { sameName, samePhone } = lookAlikes(
     useBookQuery(tx => listParties(tx), []).data ?? [],
     values,
@@ -72,6 +78,7 @@ export function PartyFields({
         }
       />
       <Field label={t('settings.phone')} inputMode="tel" {...bind('phone')} />
+      <PhoneWarning phone={settledPhone} />
       <Notice
         kind="warning"
         message={samePhone && t('party.samePhone', { name: samePhone.name })}

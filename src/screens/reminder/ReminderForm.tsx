@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { fieldStyle } from '../../components/Field';
 import { Notice } from '../../components/Notice';
+import { PhoneWarning } from '../../components/PhoneWarning';
 import { Segments } from '../../components/Segments';
 import { saveSettings } from '../../database';
 import type { PartySummary } from '../../domain/ledger/partyList';
@@ -14,6 +15,7 @@ import { smsLink } from '../../domain/messages/reminders';
 import { homeCountry, whatsAppLink } from '../../domain/messages/whatsApp';
 import { useAction } from '../../hooks/useAction';
 import { useBusiness } from '../../hooks/useBook';
+import type { DoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
 import { useServices } from '../../hooks/useServices';
 import { remindedAtMs } from '../../store/reminders';
@@ -24,10 +26,17 @@ interface Props {
   party: PartySummary;
   /** How the last reminder was worded. */
   usual: Wording;
+  /** Outlives this form, which the next party's replaces under the finger. */
+  guardTap: DoubleTapGuard;
   onOpened(): void;
 }
 
-export function ReminderForm({ party, usual, onOpened }: Props): ReactNode {
+export function ReminderForm({
+  party,
+  usual,
+  guardTap,
+  onOpened,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { links, sharing, locale } = useServices();
   const business = useBusiness();
@@ -42,7 +51,9 @@ export function ReminderForm({ party, usual, onOpened }: Props): ReactNode {
     edits[version] ?? reminderMessage(party, business, wording, today);
   const blank = message.trim() === '';
 
-  const open = (linkOf?: () => string): Promise<boolean> =>
+  const country = homeCountry(business, locale);
+
+  const send = (linkOf?: () => string): Promise<boolean> =>
     action.run(async () => {
       if (!linkOf || !(await links.open(linkOf())))
         await sharing.shareText(message);
@@ -52,6 +63,7 @@ export function ReminderForm({ party, usual, onOpened }: Props): ReactNode {
       });
       onOpened();
     });
+  const open = (linkOf?: () => string): void => guardTap(() => send(linkOf));
 
   return (
     <>
@@ -81,17 +93,14 @@ export function ReminderForm({ party, usual, onOpened }: Props): ReactNode {
         style={[fieldStyle, styles.message]}
       />
       <Notice message={!party.phone && t('reminder.noPhone')} />
+      <PhoneWarning phone={party.phone} />
       <Notice kind="error" message={action.error} />
       <Button
         look="in"
         icon="whatsapp"
         label={t('reminder.whatsApp')}
         disabled={blank}
-        onPress={() =>
-          open(() =>
-            whatsAppLink(party.phone, homeCountry(business, locale), message),
-          )
-        }
+        onPress={() => open(() => whatsAppLink(party.phone, country, message))}
       />
       <ButtonRow>
         <Button
@@ -99,7 +108,7 @@ export function ReminderForm({ party, usual, onOpened }: Props): ReactNode {
           icon="message-text-outline"
           label={t('reminder.sms')}
           disabled={blank}
-          onPress={() => open(() => smsLink(party.phone, message))}
+          onPress={() => open(() => smsLink(party.phone, message, country))}
         />
         <Button
           look="outline"

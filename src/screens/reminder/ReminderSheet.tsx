@@ -14,6 +14,7 @@ import { getPartySummary, getSettings } from '../../database';
 import { owesUs } from '../../domain/messages/reminders';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useBottomInset } from '../../hooks/useBottomInset';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { languageFor } from '../../store/language';
 import { remindedAtMs } from '../../store/reminders';
 import { useToday } from '../../store/today';
@@ -32,6 +33,7 @@ export default function ReminderSheet({
   const { t, i18n } = useTranslation();
   const bottomInset = useBottomInset();
   const today = useToday();
+  const guardTap = useDoubleTapGuard();
   const [position, setPosition] = useState(0);
   const partyId = partyIds[position] ?? '';
   const query = useBookQuery(
@@ -102,13 +104,18 @@ export default function ReminderSheet({
                       reminderTone: 'gentle',
                     }
                   }
+                  guardTap={guardTap}
                   onOpened={next}
                 />
               ) : (
                 <Notice message={t('dues.nothingOwed')} />
               ))}
             {inTurn && (
-              <Button look="link" label={t('reminder.skip')} onPress={next} />
+              <Button
+                look="link"
+                label={t('reminder.skip')}
+                onPress={() => guardTap(next)}
+              />
             )}
           </View>
         </BottomSheetScrollView>

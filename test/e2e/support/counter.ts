@@ -1,9 +1,14 @@
 import type { Locator, Page } from '@playwright/test';
+import { DOUBLE_TAP_MS } from '../../../src/hooks/useDoubleTapGuard';
 import { button, pickDay, row } from './book';
 
 /** Starts the phone's clock at ten in the morning, in India, on a day. */
 export const startOn = (page: Page, day: string) =>
   page.clock.install({ time: `${day}T10:00:00+05:30` });
+
+/** Waits until the next tap no longer counts as the second of a double tap. */
+export const passDoubleTapTime = (page: Page) =>
+  page.waitForTimeout(DOUBLE_TAP_MS * 1.5);
 
 /** How many taps a job takes, as the page counts them. The keypad's digits are not counted. */
 export async function countTaps(page: Page, job: () => Promise<unknown>) {

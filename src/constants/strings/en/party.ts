@@ -21,6 +21,8 @@ export const party = {
   name: 'Name',
   notes: 'Notes (optional)',
   opening: 'Opening balance (optional)',
+  phoneIncomplete:
+    'Messages cannot reach {{phone}}. Check for a missing or extra digit.',
   samePhone: '{{name}} has this number too. You can still save.',
   creditLimit: 'Credit limit (optional)',
   creditLimitHint: 'You are warned past it, never stopped.',

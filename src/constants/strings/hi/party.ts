@@ -19,6 +19,8 @@ export const party: typeof english = {
   name: 'नाम',
   notes: 'नोट (वैकल्पिक)',
   opening: 'शुरुआती बाकी (वैकल्पिक)',
+  phoneIncomplete:
+    '{{phone}} पर संदेश नहीं पहुँचेगा। देखें कि कोई अंक कम या ज़्यादा तो नहीं।',
   samePhone: 'यह नंबर {{name}} का भी है। फिर भी सेव कर सकते हैं।',
   creditLimit: 'उधार की सीमा (वैकल्पिक)',
   creditLimitHint: 'इसके पार चेतावनी मिलती है, रोक नहीं लगती।',
