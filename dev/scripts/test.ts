@@ -14,10 +14,17 @@ runScript(async () => {
   const jestExitCode = await runTool('jest', jestArgs, emulators.env);
   if (jestOnly) return jestExitCode;
 
+  const releaseExitCode = await runTool(
+    'tsx',
+    ['dev/scripts/testRelease.ts'],
+    emulators.env,
+  );
   const browserExitCode = await runTool('playwright', ['test'], {
     ...emulators.env,
     APP_URL: await serveBuild(emulators.ports),
   });
   if (jestExitCode !== 0) console.error('Some Jest tests failed: see above.');
-  return jestExitCode || browserExitCode;
+  if (releaseExitCode !== 0)
+    console.error('Some release tests failed: see above.');
+  return jestExitCode || releaseExitCode || browserExitCode;
 });

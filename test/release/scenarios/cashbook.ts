@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import { test } from '../support/scenario';
+import {
+  addEntry,
+  openTab,
+  pressShareButton,
+  startBook,
+  waitForHeadline,
+} from '../support/steps';
+
+async function openCashbookWithRent() {
+  const phone = await startBook();
+  await openTab(phone, 'Cashbook');
+  await addEntry(phone, 'Cash in', '1000');
+  await openTab(phone, 'Expenses');
+  await addEntry(phone, 'Add expense', '250', { category: 'Rent' });
+  await openTab(phone, 'Cashbook');
+  return phone;
+}
+
+test('check 4: cash in of 1000 and rent of 250 leave 750, and Rent is 100%', async () => {
+  const phone = await openCashbookWithRent();
+
+  await waitForHeadline(phone, 'Cash in hand ₹750');
+  await openTab(phone, 'Expenses');
+  await phone.waitForText('Rent, ₹250, 100%');
+});
+
+test('the month chart leads to the entries of a category', async () => {
+  const phone = await openCashbookWithRent();
+
+  await phone.pressButtons('Month chart', 'Rent, ₹250, 100%');
+
+  await phone.waitForText(/^Rent.*− ₹250/);
+});
+
+test('a search finds an entry by its amount', async () => {
+  const phone = await openCashbookWithRent();
+  await phone.pressButton('Search the cashbook');
+
+  await phone.typeText(/^Search/, '250');
+
+  await phone.waitForText(/^Rent.*− ₹250/);
+  assert.equal(phone.hasText(/₹1,000/), false);
+});
+
+test('closing the day books a short drawer and shares the summary', async () => {
+  const phone = await openCashbookWithRent();
+  await phone.pressButton('Close the day');
+  await phone.typeText('Cash you counted', '700');
+
+  await phone.pressButton('Book ₹50 short');
+  const { message } = await pressShareButton(phone, 'Share the day’s summary');
+
+  assert.match(String(message), /₹700/);
+});

@@ -1,0 +1,75 @@
+import assert from 'node:assert/strict';
+import { GALLERY_PHOTO } from '../standIns/imagePicker';
+import { platform, test } from '../support/scenario';
+import {
+  addParty,
+  fillEntry,
+  pressShareButton,
+  readShownImage,
+  startBook,
+} from '../support/steps';
+
+async function openLedger() {
+  const phone = await startBook();
+  await addParty(phone, 'Asha');
+  return phone;
+}
+
+test('check 5: a due date before the entry date blocks saving', async () => {
+  const phone = await openLedger();
+  await fillEntry(phone, 'Gave', '500', {
+    date: '2027-03-10',
+    dueDate: '2027-03-09',
+  });
+
+  await phone.pressButton('Save ₹500');
+
+  await phone.waitForText('The due date cannot be before the entry date.');
+  await phone.pressButtons('Back', 'Discard');
+  await phone.waitForText('No entries yet');
+});
+
+test('a photo stays on a phone that has no media store', async () => {
+  const phone = await openLedger();
+  await fillEntry(phone, 'Gave', '500', { withPhoto: true });
+
+  await phone.pressButton('Save ₹500');
+
+  await phone.waitForText(/^Photos stay on this phone\./);
+  await phone.pressButton(/^Photo 1 of 1/);
+  assert.equal(await readShownImage(phone), GALLERY_PHOTO);
+});
+
+test('a receipt is shared as a picture', async () => {
+  const phone = await openLedger();
+  await fillEntry(phone, 'Gave', '500');
+  await phone.pressButtons('Save ₹500', 'Share receipt');
+
+  const { mime, content } = await pressShareButton(phone, 'Share as a picture');
+
+  assert.equal(mime, 'image/png');
+  assert.match(String(content), /^view \d+$/);
+});
+
+if (platform === 'android') {
+  test('Back closes a sheet and not the form behind it', async () => {
+    const phone = await openLedger();
+    await fillEntry(phone, 'Gave', '5');
+    await phone.pressButton('Add photo');
+    await phone.waitForText('Take a photo');
+
+    await phone.emitEvent('hardwareBackPress');
+
+    assert.equal(phone.hasText('Take a photo'), false);
+    await phone.waitForText('Save ₹5');
+  });
+
+  test('Back asks before discarding unsaved input', async () => {
+    const phone = await openLedger();
+    await fillEntry(phone, 'Gave', '5');
+
+    await phone.emitEvent('hardwareBackPress');
+
+    await phone.waitForText('Leave without saving?');
+  });
+}

@@ -1,0 +1,60 @@
+import assert from 'node:assert/strict';
+import { platform, test } from '../support/scenario';
+import { addParty, fillEntry, PIN, setPin, startBook } from '../support/steps';
+
+const TWO_MINUTES_MS = 120_000;
+
+async function startBookWithPin() {
+  const phone = await startBook();
+  await setPin(phone);
+  return phone;
+}
+
+test('check 7: the PIN is asked after 2 minutes away, and five wrong tries start a 30 s wait', async () => {
+  const phone = await startBookWithPin();
+
+  await phone.suspendApp(TWO_MINUTES_MS);
+  await phone.waitForText('Enter your PIN');
+  await phone.pressButtons(...'9999'.repeat(5));
+
+  await phone.waitForText(/Try again in 30 seconds/);
+  await phone.advanceClock(29_000);
+  assert.deepEqual(phone.listButtons(/^\d$/), []);
+  await phone.pressButtons(...PIN);
+  await phone.waitForText('Settings');
+});
+
+test('a restart asks for the PIN before it shows the book', async () => {
+  const phone = await startBookWithPin();
+
+  await phone.launchApp();
+
+  await phone.waitForText('Enter your PIN');
+  assert.equal(phone.hasText('Home'), false);
+  await phone.pressButtons(...PIN);
+  await phone.waitForText('Home');
+});
+
+test('the lock hides a form from a screen reader and preserves its input', async () => {
+  const phone = await startBookWithPin();
+  await addParty(phone, 'Asha');
+  await fillEntry(phone, 'Gave', '5');
+
+  await phone.suspendApp(TWO_MINUTES_MS);
+
+  assert.equal(phone.hasText(/Asha/), false);
+  await phone.pressButtons(...PIN);
+  await phone.waitForText('Save ₹5');
+});
+
+if (platform === 'android')
+  test('Back on the lock screen does not reach the navigator', async () => {
+    const phone = await startBookWithPin();
+    await addParty(phone, 'Asha');
+    await phone.suspendApp(TWO_MINUTES_MS);
+
+    await phone.emitEvent('hardwareBackPress');
+
+    await phone.pressButtons(...PIN);
+    await phone.waitForText('No entries yet');
+  });

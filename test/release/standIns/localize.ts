@@ -1,0 +1,10 @@
+export default function createLocalize() {
+  return {
+    RNLocalize: {
+      getNumberFormatSettings: () => ({
+        decimalSeparator: '.',
+        groupingSeparator: ',',
+      }),
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export default function createPermissions() {
+  return {
+    RNPermissions: { request: async (_permission: string) => 'granted' },
+  };
+}
