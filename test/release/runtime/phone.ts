@@ -28,8 +28,8 @@ import {
 } from './screen';
 import { isSwitch, isTextInput, type ShadowNode } from './shadowTree';
 
-/** The virtual time between two actions of the user. */
-const ACTION_INTERVAL_MS = 400;
+/** The virtual time between two actions of the user. It is longer than a double tap. */
+const ACTION_INTERVAL_MS = 600;
 const WAIT_TIMEOUT_MS = 20_000;
 
 /**

@@ -43,7 +43,7 @@ test('the ageing puts an overdue bill in its band', async () => {
   const phone = await openOverdueLedger();
   await openTab(phone, 'Home');
 
-  await phone.pressButton('Ageing of dues');
+  await phone.pressButton(/^Ageing of dues/);
 
   await phone.waitForText('1–30 days late, ₹1,250');
 });
@@ -52,7 +52,7 @@ test('the follow-ups list an overdue customer', async () => {
   const phone = await openOverdueLedger();
   await openTab(phone, 'Home');
 
-  await phone.pressButton('1 overdue · ₹1,250');
+  await phone.pressButton('1 late · ₹1,250');
 
   await phone.waitForText('Who to chase');
   await phone.waitForText(/^Asha/);

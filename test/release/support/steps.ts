@@ -29,9 +29,10 @@ const PARTY_LISTS = { customer: 'Customers', supplier: 'Suppliers' };
 /** Launches a fresh install and completes onboarding. Ends on Home. */
 export async function startBook(phone = createPhone()): Promise<Phone> {
   await phone.launchApp();
+  await phone.pressButton('Start my book');
   await phone.typeText('Business name', BUSINESS_NAME);
   await phone.typeText('Your name', 'Owner');
-  await phone.pressButton('Start my book');
+  await phone.pressButton('Open my book');
   await phone.waitForText('Add your first customer');
   return phone;
 }
