@@ -9,6 +9,8 @@ const phonePackages = [
   '@bam.tech',
   '@dr.pogodin',
   'gifted-charts-core',
+  'react-freeze',
+  '@?firebase/',
 ];
 const compile = packages => [`node_modules/(?!(${packages.join('|')}))`];
 
@@ -34,15 +36,16 @@ const onPhone = platform => ({
   roots: ['<rootDir>/test/phone'],
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
-  resolver: 'react-native-reanimated/jest/resolver',
+  resolver: '<rootDir>/test/phone/support/resolver.js',
   setupFiles: [
+    '<rootDir>/test/phone/support/platformConstants.js',
     'react-native-gesture-handler/jestSetup',
     '@shopify/flash-list/jestSetup',
     '<rootDir>/test/phone/support/nativeModules.js',
   ],
   transform: {
     // Metro handles `import()` itself. Jest needs it turned into `require`.
-    '^.+\\.(js|ts|tsx)$': [
+    '^.+\\.(js|mjs|ts|tsx)$': [
       'babel-jest',
       { plugins: ['@babel/plugin-transform-dynamic-import'] },
     ],
@@ -55,7 +58,18 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     { ...onNode, displayName: 'unit', roots: ['<rootDir>/test/unit'] },
-    { ...onNode, displayName: 'cloud', roots: ['<rootDir>/test/cloud'] },
+    // The rules' test library needs the SDK's Node build.
+    { ...onNode, displayName: 'rules', roots: ['<rootDir>/test/cloud/rules'] },
+    {
+      ...onPhone('ios'),
+      displayName: 'cloud',
+      roots: ['<rootDir>/test/cloud'],
+      testPathIgnorePatterns: ['<rootDir>/test/cloud/rules'],
+      setupFiles: [
+        '<rootDir>/test/phone/support/platformConstants.js',
+        '<rootDir>/test/cloud/support/networking.js',
+      ],
+    },
     onPhone('android'),
     onPhone('ios'),
   ],

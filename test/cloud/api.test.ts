@@ -1,10 +1,12 @@
 import { doc, getDoc } from 'firebase/firestore/lite';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { NativeModules } from 'react-native';
 import { checkPassword, createAccount } from '../../src/api/auth';
 import { request } from '../../src/api/request';
 import { serverTime } from '../../src/api/serverTime';
 import { newClient, newUser } from './support/emulators';
+import { createErrorResponse } from './support/responses';
 
 const LOGIN = { email: 'nobody@example.com', password: 'not-a-password' };
 const servers = [];
@@ -26,6 +28,15 @@ const readDocument = (load, options?) =>
     ({ firestore }) => getDoc(doc(firestore, 'businesses/another')),
     options,
   );
+
+test("a function call goes through React Native's networking", async () => {
+  const { load } = await newUser();
+  const sendRequest = jest.spyOn(NativeModules.Networking, 'sendRequest');
+
+  await serverTime(load);
+
+  expect(sendRequest.mock.lastCall[0].url).toMatch(/^http:.+\/serverTime$/);
+});
 
 test('a dropped connection is unreachable, for all three services', async () => {
   // After a failed fetch the Auth SDK leaves a long timer running, which would hold Jest open.
@@ -101,16 +112,13 @@ describe('when the server rejects a token that the SDK considers valid', () => {
     const user = await newUser();
     const getIdToken = jest.spyOn(user.auth.currentUser, 'getIdToken');
     const realFetch = fetch;
-    jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, init) =>
-      getIdToken.mock.calls.some(([forceRefresh]) => forceRefresh)
-        ? realFetch(url, init)
-        : Response.json(
-            {
-              error: { status: 'UNAUTHENTICATED', message: 'Token expired.' },
-            },
-            { status: 401 },
-          ),
-    );
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (url, init) =>
+        getIdToken.mock.calls.some(([forceRefresh]) => forceRefresh)
+          ? realFetch(url, init)
+          : createErrorResponse(401, 'UNAUTHENTICATED'),
+      );
     return user;
   }
   afterEach(() => jest.restoreAllMocks());

@@ -2,6 +2,7 @@ import { getStored, putStored } from '../../src/database';
 import { useSyncStatus } from '../../src/store/syncStatus';
 import { loseNext, newPhone } from './backup/phone';
 import { newUser } from './support/emulators';
+import { createErrorResponse } from './support/responses';
 
 test('a server error during sync is shown and sent to the crash reporter', async () => {
   const phone = await newPhone(newUser);
@@ -10,7 +11,7 @@ test('a server error during sync is shown and sent to the crash reporter', async
     .spyOn(globalThis, 'fetch')
     .mockImplementation(async (url, init) =>
       String(url).endsWith('/serverTime')
-        ? Response.json({ error: { status: 'INTERNAL' } }, { status: 500 })
+        ? createErrorResponse(500, 'INTERNAL')
         : realFetch(url, init),
     );
   await phone.sync.trySync();
