@@ -1,7 +1,6 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { fieldStyle } from '../../components/Field';
@@ -85,7 +84,8 @@ export function ReminderForm({
           }
         />
       </ButtonRow>
-      <BottomSheetTextInput
+      {/* App already pads for the keyboard. With BottomSheetTextInput, the sheet would subtract its height again on iOS. */}
+      <TextInput
         multiline
         aria-label={t('reminder.message')}
         value={message}

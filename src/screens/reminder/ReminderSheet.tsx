@@ -62,8 +62,6 @@ export default function ReminderSheet({
         accessibilityRole={null}
         accessibilityLabel={null}
         enableContentPanningGesture={false}
-        keyboardBehavior="extend"
-        android_keyboardInputMode="adjustResize"
         style={styles.sheet}
       >
         <BottomSheetScrollView
