@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { AboutScreen } from '../screens/about/AboutScreen';
 import { AccountFormScreen } from '../screens/accounts/AccountFormScreen';
 import { AccountsScreen } from '../screens/accounts/AccountsScreen';
 import { CategoriesScreen } from '../screens/accounts/CategoriesScreen';
@@ -58,6 +59,7 @@ export const screens: {
   Categories: CategoriesScreen,
   CategoryForm: CategoryFormScreen,
   Bin: BinScreen,
+  About: AboutScreen,
   SetPin: SetPinScreen,
   SignIn: SignInScreen,
   CloudAccount: CloudAccountScreen,

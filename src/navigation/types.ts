@@ -45,6 +45,7 @@ export type RootRoutes = {
   Categories: undefined;
   CategoryForm: { categoryId: string } | undefined;
   Bin: undefined;
+  About: undefined;
   /** The caller must verify the current PIN with `useConfirmPin` first. */
   SetPin: undefined;
 

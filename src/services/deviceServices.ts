@@ -4,6 +4,7 @@ import type { Files, PdfPrinter, Snapshots } from './files';
 import type { AppState, Network } from './phoneState';
 import type { Photos } from './photos';
 import type { AppSwitcher, Biometrics, Secrets } from './privacy';
+import type { Release } from './release';
 import type { Links, Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 
@@ -14,6 +15,7 @@ export interface DeviceServices {
   locale: string;
   /** From the phone's number format, which can differ from its language. */
   separators: Separators;
+  release: Release;
   crashes: { report(error: unknown): void };
   contacts: Contacts;
   links: Links;

@@ -2,7 +2,7 @@ import type { ShareableFile } from './files';
 
 export interface Links {
   /**
-   * Hands an `https://wa.me/…`, `sms:…?body=…` or `tel:…` link to its app.
+   * Hands an `https:…`, `mailto:…`, `sms:…?body=…` or `tel:…` link to its app.
    * False when the phone has no app for it. Links are written the same way for Android and iOS.
    */
   open(url: string): Promise<boolean>;

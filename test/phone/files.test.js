@@ -48,6 +48,17 @@ test('a photo is kept outside the cache, replaced, found and removed by name', a
   expect(await files.findPhoto('p.jpg')).toBeUndefined();
 });
 
+test('photos are excluded from iOS backups, as the book is', async () => {
+  const mkdir = jest.spyOn(ReactNativeFs, 'mkdir');
+  disk.set('/app/cache/bill.jpg', 'bytes');
+
+  await files.keepPhoto('p.jpg', 'file:///app/cache/bill.jpg');
+
+  expect(mkdir).toHaveBeenLastCalledWith('/app/documents/photos', {
+    NSURLIsExcludedFromBackupKey: true,
+  });
+});
+
 test('a photo that was only half copied is not found', async () => {
   ReactNativeFs.copyFile.mockImplementationOnce(async (_from, to) => {
     disk.set(to, 'ha');

@@ -1,24 +1,51 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openShop } from '../unit/support/books';
 import { renderApp } from './support/app';
-import { pressButton } from './support/screen';
+import { pressButton, typeText } from './support/screen';
 
-test('a build with no Firebase project and no billing says so, and offers nothing to buy', async () => {
-  const { storage } = await openShop();
-  await renderApp(storage);
+const pressText = async text => fireEvent.press(await screen.findByText(text));
 
-  await screen.findByText('Ramesh');
-  expect(screen.queryByText(/Sign in/)).toBeNull();
-  fireEvent.press(await screen.findByText('Settings'));
-  fireEvent.press(await screen.findByText('Cloud account'));
-  expect(
-    await screen.findByText('Your book stays on this phone'),
-  ).toBeOnTheScreen();
+describe('a build with no Firebase project and no billing', () => {
+  beforeEach(async () => {
+    const { storage } = await openShop();
+    await renderApp(storage);
+    await screen.findByText('Ramesh');
+  });
 
-  await pressButton('Back');
-  fireEvent.press(await screen.findByText('Free plan'));
-  expect(
-    await screen.findByText(/^Purchases are not available/),
-  ).toBeOnTheScreen();
-  expect(screen.queryByText(/Get Premium|Restore purchase/)).toBeNull();
+  test('offers no sign-in, and says that the book stays on the phone', async () => {
+    expect(screen.queryByText(/Sign in/)).toBeNull();
+    await pressText('Settings');
+    await pressText('Cloud account');
+
+    expect(
+      await screen.findByText('Your book stays on this phone'),
+    ).toBeOnTheScreen();
+  });
+
+  test('does not name Premium in Settings', async () => {
+    await pressText('Settings');
+    await screen.findByText('Cloud account');
+
+    expect(screen.queryByText(/Premium/)).toBeNull();
+  });
+
+  test('does not offer Excel', async () => {
+    await pressText('Reports');
+    await screen.findByText('CSV');
+
+    expect(screen.queryByText('Excel')).toBeNull();
+  });
+
+  test('refuses an account over the limit without naming Premium', async () => {
+    await pressText('Settings');
+    await pressText('Payment accounts');
+    await pressButton('Add account');
+    await typeText('Account name', 'Paytm');
+    await pressButton('Save');
+
+    expect(
+      await screen.findByText(/has 2 active accounts\. Archive one/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/Premium/)).toBeNull();
+  });
 });

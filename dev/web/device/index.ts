@@ -16,6 +16,7 @@ import { files, pdf, snapshots } from './files';
 import { media } from './media';
 import { photos } from './photos';
 import { appSwitcher, biometrics, secrets } from './privacy';
+import { release } from './release';
 import { links, sharing } from './sharing';
 
 function createStorage(): KeyValueStorage {
@@ -64,6 +65,7 @@ export function createBrowserDevice(): Services {
     storage: createStorage(),
     locale: navigator.language,
     separators: getLocaleSeparators(navigator.language),
+    release,
     crashes: { report: console.warn },
     contacts,
     links,

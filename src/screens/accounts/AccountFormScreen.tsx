@@ -16,6 +16,7 @@ import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useFields } from '../../hooks/useFields';
 import { useAmountFormat } from '../../hooks/useMoney';
 import { usePlan } from '../../hooks/usePlan';
+import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { nameIn } from '../../i18n/bookWords';
 import { dayHeading } from '../../i18n/dayWords';
@@ -37,6 +38,7 @@ function Form({ id, title, opening }: Props): ReactNode {
   const format = useAmountFormat();
   const today = useToday();
   const tier = usePlan();
+  const premiumAvailable = usePremiumAvailable();
   const allows = usePremiumGate();
   const { accounts } = useCatalog();
   const [account] = useState(() => accounts.find(each => each.id === id));
@@ -60,7 +62,13 @@ function Form({ id, title, opening }: Props): ReactNode {
     const amountMinor = optionalAmount('amount', amount, format) ?? 0;
     const needsRoom = !archived && (!account || account.archived);
     const activeAccounts = active(accounts).length;
-    if (needsRoom && !allows({ feature: 'accounts', activeAccounts })) return;
+    // With no Premium to offer, the write refuses an account over the limit.
+    if (
+      premiumAvailable &&
+      needsRoom &&
+      !allows({ feature: 'accounts', activeAccounts })
+    )
+      return;
     await book.write(tx =>
       saveTypedAccount(
         tx,

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
 import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
+import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 
 export function BackupSettingsRow(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const canBackUp = planAllows(usePlan(), { feature: 'backup' });
+  const premiumAvailable = usePremiumAvailable();
+  if (!premiumAvailable) return null;
   return (
     <MenuRow
       icon="backup-restore"

@@ -17,6 +17,7 @@ import { Intro } from '../../components/Intro';
 import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { CheckoutFooter } from './CheckoutFooter';
 import { Comparison } from './Comparison';
+import { LegalLinks } from './LegalLinks';
 import { PlanChoice } from './PlanChoice';
 import { useCheckout } from './useCheckout';
 import { usePrices } from './usePrices';
@@ -92,6 +93,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
             />
           </View>
         )}
+        <LegalLinks />
         {QUESTIONS.map(question => (
           <View key={question} style={styles.question}>
             <Text role="heading" variant="row">

@@ -6,6 +6,7 @@ import { Segments } from '../../components/Segments';
 import { spacing } from '../../constants/layout';
 import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
+import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 import { REPORT_FORMATS, type ReportFormat } from '../../reports';
 
 interface Props {
@@ -16,6 +17,10 @@ interface Props {
 export function FormatChoice({ format, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const tier = usePlan();
+  const premiumAvailable = usePremiumAvailable();
+  const formats = REPORT_FORMATS.filter(
+    each => premiumAvailable || each !== 'xlsx',
+  );
   const needsPremium =
     format === 'xlsx' && !planAllows(tier, { feature: format });
   return (
@@ -29,7 +34,7 @@ export function FormatChoice({ format, onChange }: Props): ReactNode {
       >
         <Segments
           name={t('reports.format')}
-          values={REPORT_FORMATS}
+          values={formats}
           labelOf={each => t(`reports.formats.${each}`)}
           value={format}
           onChange={onChange}

@@ -9,6 +9,7 @@ import { spacing } from '../../constants/layout';
 import { BIN_DAYS } from '../../domain/records/bin';
 import { upiIdOf } from '../../domain/money/upi';
 import { useBusiness } from '../../hooks/useBook';
+import { AboutSettingsRow } from '../about/AboutSettingsRow';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
 import { CloudSettingsRows } from '../cloud/CloudSettingsRows';
 import { LockSettingsRows } from '../lock/LockSettingsRows';
@@ -58,6 +59,8 @@ export function SettingsScreen(): ReactNode {
       <View style={styles.language}>
         <LanguageSwitch />
       </View>
+      <Band title={t('settings.groups.app')} />
+      <AboutSettingsRow />
     </Screen>
   );
 }

@@ -5,11 +5,13 @@ import type { DeviceServices } from '../deviceServices';
 import { STORAGE_NAME } from '../storage';
 import { contacts } from './contacts';
 import { files, snapshots } from './files';
+import { links } from './links';
 import { pdf } from './pdf';
 import { watchAppState, watchNetwork } from './phoneState';
 import { photos } from './photos';
 import { appSwitcher, biometrics, secrets } from './privacy';
-import { links, sharing } from './sharing';
+import { release } from './release';
+import { sharing } from './sharing';
 
 export function createPhoneDevice(
   crashes: DeviceServices['crashes'],
@@ -19,6 +21,7 @@ export function createPhoneDevice(
     storage: createAsyncStorage(STORAGE_NAME),
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
     separators: normalizeSeparators(decimalSeparator, groupingSeparator),
+    release,
     crashes,
     contacts,
     links,

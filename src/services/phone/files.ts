@@ -22,11 +22,12 @@ export async function removeFile(path: string): Promise<void> {
 
 /** Makes room for a file, since iOS neither copies nor moves one over another. */
 export async function vacantPath(
-  folder: string,
+  directory: string,
   name: string,
 ): Promise<string> {
-  const path = `${folder}/${name}`;
-  await mkdir(folder);
+  const path = `${directory}/${name}`;
+  // AsyncStorage excludes the book from iOS backups, and its files are of no use without it.
+  await mkdir(directory, { NSURLIsExcludedFromBackupKey: true });
   await removeFile(path);
   return path;
 }

@@ -56,7 +56,7 @@ export const biometrics: Biometrics = {
   confirm: prompt => passed(getGenericPassword(guardedItem(prompt))),
 };
 
-/** The system takes its picture before JavaScript could draw a cover. See AppSwitcherModule.kt and AppDelegate.swift. */
+/** The system takes its picture before JavaScript could draw a cover. See AppSwitcherModule.kt and SceneDelegate.swift. */
 export const appSwitcher: AppSwitcher = {
   setHidden(hidden) {
     if (Platform.OS === 'android') NativeModules.AppSwitcher.setHidden(hidden);

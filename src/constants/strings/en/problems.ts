@@ -44,7 +44,7 @@ export const problems: Record<ProblemCode, string> = {
   partyTypeFixed: 'Customer or supplier is fixed once there are entries.',
   accountNeeded: 'Choose an account.',
   accountArchived: 'That account is archived. Choose another.',
-  accountLimit: `The free plan has ${FREE_ACCOUNTS} active accounts. Archive one, or get Premium.`,
+  accountLimit: `The free plan has ${FREE_ACCOUNTS} active accounts. Archive one first.`,
   sameAccount: 'Choose two different accounts.',
   mainCashFixed: 'The main cash account always stays, as a cash account.',
   categoryNeeded: 'Choose a category.',

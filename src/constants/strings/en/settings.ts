@@ -4,6 +4,7 @@ export const settings = {
     book: 'Book',
     cloud: 'Cloud and plan',
     privacy: 'Privacy',
+    app: 'App',
   },
   profile: 'Business profile',
   businessName: 'Business name',

@@ -1,3 +1,4 @@
+import { about } from './about';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { backup } from './backup';
@@ -22,6 +23,7 @@ import { sync } from './sync';
 import { upi } from './upi';
 
 export const hi = {
+  about,
   accounts,
   attachments,
   backup,

@@ -39,7 +39,7 @@ export const problems: Record<ProblemCode, string> = {
   partyTypeFixed: 'एंट्री होने के बाद ग्राहक या सप्लायर का प्रकार नहीं बदलता।',
   accountNeeded: 'खाता चुनें।',
   accountArchived: 'यह खाता आर्काइव में है। दूसरा चुनें।',
-  accountLimit: `मुफ़्त प्लान में ${FREE_ACCOUNTS} चालू खाते होते हैं। एक को आर्काइव करें या प्रीमियम लें।`,
+  accountLimit: `मुफ़्त प्लान में ${FREE_ACCOUNTS} चालू खाते होते हैं। पहले एक को आर्काइव करें।`,
   sameAccount: 'दो अलग खाते चुनें।',
   mainCashFixed: 'मुख्य नकद खाता हमेशा नकद खाता ही रहता है।',
   categoryNeeded: 'श्रेणी चुनें।',

@@ -6,6 +6,7 @@ export const settings: typeof english = {
     book: 'बही',
     cloud: 'क्लाउड और प्लान',
     privacy: 'गोपनीयता',
+    app: 'ऐप',
   },
   profile: 'कारोबार की जानकारी',
   businessName: 'कारोबार का नाम',
