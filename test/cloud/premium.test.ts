@@ -146,7 +146,9 @@ describe('no money is taken', () => {
 
   test('when the buyer leaves before the store opens', async () => {
     const phone = await newPhone();
-    expect(await phone.buy('yearly', { signal: AbortSignal.abort() })).toBe(
+    const controller = new AbortController();
+    controller.abort();
+    expect(await phone.buy('yearly', { signal: controller.signal })).toBe(
       'cancelled',
     );
     expect(await phone.plansPaid()).toEqual([]);

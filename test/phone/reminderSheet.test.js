@@ -10,6 +10,9 @@ const KEYBOARD_HEIGHT = 280;
 const CONTENT_HEIGHT = 500;
 const HEIGHT_ABOVE_KEYBOARD = 320;
 
+// In a debug build, Reanimated warns about each dependency list that bottom-sheet passes it.
+jest.spyOn(console, 'warn').mockReturnValue();
+
 function findAncestor(element, predicate) {
   const { parent } = element;
   return predicate(parent.props) ? parent : findAncestor(parent, predicate);
