@@ -22,7 +22,8 @@ async function performRequest(requestId, request) {
   try {
     const response = await nodeFetch(url, {
       method,
-      headers,
+      // While Babel blocks the event loop, an emulator can close an idle connection that Node would then reuse.
+      headers: { ...headers, connection: 'close' },
       body: data.string,
       signal: abortController.signal,
     });
