@@ -35,7 +35,7 @@ export function AboutScreen(): ReactNode {
           <Text variant="headline" tone="primary">
             {t('common.appName')}
           </Text>
-          <Text>{t('onboarding.welcome')}</Text>
+          <Text>{t('about.tagline')}</Text>
           <Text variant="detail" tone="secondary">
             {t('about.version', { version: release.version })}
           </Text>

@@ -1,5 +1,6 @@
 export const about = {
   title: 'About Gallabahi',
+  tagline: 'Your credit book and cashbook, with or without a signal.',
   version: 'Version {{version}}',
   links: {
     support: 'Help and support',

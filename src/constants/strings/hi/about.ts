@@ -2,6 +2,7 @@ import type { about as english } from '../en/about';
 
 export const about: typeof english = {
   title: 'गल्लाबही के बारे में',
+  tagline: 'आपकी उधार बही और रोकड़, नेटवर्क हो या न हो।',
   version: 'वर्ज़न {{version}}',
   links: {
     support: 'मदद और संपर्क',
