@@ -56,12 +56,13 @@ service cloud.firestore {
         && (resource != null || !isAccountClosed(uid))
         && edit.id == id && isId(id) && isId(edit.editId)
         && edit.serverTime == request.time
+        && isBetween(edit.get('minFormat', 1), 1, 2)
         && edit.rev is int && edit.rev == stored.rev + 1
         && isBetween(edit.updatedAt, stored.updatedAt, request.time.toMillis() + 300000);
     }
 
     function hasOnly(record, fields) {
-      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'editId', 'rev', 'serverTime']));
+      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'editId', 'minFormat', 'rev', 'serverTime']));
     }
 
     // A record that goes to the bin instead of being deleted.

@@ -1,22 +1,34 @@
 import {
   type Book,
+  type EntryInput,
   moveToBin,
   requireRecord,
   restoreFromBin,
   saveAccount,
   saveBusiness,
   saveCategory,
+  saveEditedEntry,
   saveEntry,
   saveParty,
   type Transaction,
 } from '../../src/database';
+import { BUSINESS_ID } from '../../src/domain/records';
 import { Refusal, refuse } from '../../src/domain/records/refusal';
 import {
   type AmountFormat,
   parseAmount,
 } from '../../src/domain/money/typedAmount';
 import { getLocaleSeparators } from '../../src/domain/money/separators';
-import type { BookFile, Step } from './bookFile';
+import type { BookFile, Step, StepEntry } from './bookFile';
+
+function parseEntry(
+  { amountText, ...entry }: StepEntry,
+  format: AmountFormat,
+): EntryInput {
+  if (amountText === undefined) return entry;
+  const { amountMinor, problem } = parseAmount(amountText, format);
+  return problem ? refuse('amountMinor', problem) : { ...entry, amountMinor };
+}
 
 async function applyStep(
   tx: Transaction,
@@ -33,15 +45,13 @@ async function applyStep(
     case 'restoreParty':
       return restoreFromBin(tx, 'parties', step.id);
     case 'add':
-    case 'edit': {
-      const { amountText, ...entry } = step.entry;
-      if (step.op === 'edit') await requireRecord(tx, 'entries', entry.id);
-      if (amountText === undefined) return saveEntry(tx, entry);
-      const { amountMinor, problem } = parseAmount(amountText, format);
-      return problem
-        ? refuse('amountMinor', problem)
-        : saveEntry(tx, { ...entry, amountMinor });
-    }
+      return saveEntry(tx, parseEntry(step.entry, format));
+    case 'edit':
+      return saveEditedEntry(
+        tx,
+        await requireRecord(tx, 'entries', step.entry.id),
+        parseEntry(step.entry, format),
+      );
     default:
       throw new Error(`This step has an unknown op: ${JSON.stringify(step)}`);
   }
@@ -49,8 +59,12 @@ async function applyStep(
 
 /** Writes a book file through the app's own commands, and gives the ids of the steps that were refused. */
 export async function applyBook(book: Book, file: BookFile): Promise<string[]> {
-  const { locale = 'en-IN', ...business } = file.business;
-  await book.write(tx => saveBusiness(tx, business));
+  const { locale = 'en-IN', ...profile } = file.business ?? {};
+  const business = await book.write(tx =>
+    file.business
+      ? saveBusiness(tx, profile)
+      : requireRecord(tx, 'business', BUSINESS_ID),
+  );
   for (const account of file.accounts ?? [])
     await book.write(tx => saveAccount(tx, account, 'yearly'));
   for (const category of file.categories ?? [])

@@ -7,13 +7,18 @@ import type {
 } from '../../src/database';
 import type { Day, Period } from '../../src/domain/calendar/days';
 
+export type StepEntry = EntryInput & { amountText?: string };
+
 export type Step =
-  | { op: 'add' | 'edit'; entry: EntryInput & { amountText?: string } }
+  | { op: 'add' | 'edit'; entry: StepEntry }
   | { op: 'delete' | 'restore' | 'deleteParty' | 'restoreParty'; id: string };
 
 /** The format is described in docs/development.md. */
 export interface BookFile {
-  business: BusinessInput & { locale?: string };
+  /** The path of a JSON object of storage keys and values to start from. */
+  store?: string;
+  /** Absent with `store`. */
+  business?: BusinessInput & { locale?: string };
   today: Day;
   accounts?: AccountInput[];
   categories?: CategoryInput[];

@@ -8,12 +8,14 @@ import type { BookFile } from './bookFile';
 import { type Figures, readFigures } from './figures';
 import { runSearches, type Searches } from './searches';
 
+/** `storedValues` is the content of the file that `file.store` names. */
 export async function replay(
   file: BookFile,
+  storedValues: Record<string, string> = {},
 ): Promise<
   Figures & { refused: string[]; searches?: Searches; statementCsv?: string }
 > {
-  const storage = new MemoryStorage();
+  const storage = new MemoryStorage(new Map(Object.entries(storedValues)));
   const nowMs = startOfDayMs(file.today);
   const open = (): Promise<Book> => Book.open(storage, { nowMs: () => nowMs });
   const refused = await applyBook(await open(), file);

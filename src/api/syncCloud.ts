@@ -1,7 +1,8 @@
 import type { User } from 'firebase/auth';
 import type * as Lite from 'firebase/firestore/lite';
+import type { RecordRef } from '../domain/records';
 import type { LoadFirebase } from '../services/cloudServices';
-import type { Cloud, CloudDocument, Place } from '../sync/cloud';
+import type { Cloud, CloudDocument } from '../sync/cloud';
 import type { CloudUser } from './auth';
 import { asCloudError, CloudError } from './cloudError';
 import { request } from './request';
@@ -24,7 +25,7 @@ export function firestoreCloud(
   signal?: AbortSignal,
 ): Cloud {
   const root = `businesses/${uid}`;
-  const pathOf = ({ collection, id }: Place): string =>
+  const pathOf = ({ collection, id }: RecordRef): string =>
     collection === 'business' ? root : `${root}/${collection}/${id}`;
 
   const ask = <Result>(
@@ -53,9 +54,9 @@ export function firestoreCloud(
     nowMs: async () =>
       (await serverTime(load, undefined, { signal, uid })).nowMs,
 
-    get: place =>
+    get: ref =>
       ask(async (sdk, db, user) => {
-        const snapshot = await sdk.getDoc(sdk.doc(db, pathOf(place)));
+        const snapshot = await sdk.getDoc(sdk.doc(db, pathOf(ref)));
         if (snapshot.exists()) return documentOf(snapshot);
         // A deleted account's token works for up to an hour, and must not pass for an empty account's.
         await user.reload();

@@ -1,81 +1,103 @@
-import { chunks } from '../utils/chunks';
-import { BUSINESS_ID, type Collection, COLLECTIONS } from '../domain/records';
+import pLimit from 'p-limit';
+import {
+  BUSINESS_ID,
+  type Collection,
+  COLLECTIONS,
+  FORMAT_VERSION,
+} from '../domain/records';
 import type { KeyValueStorage } from '../services/storage';
-import { derive } from './derived/derive';
-import { DamagedIndex } from './errors';
-import { BookKeys, MAX_KEYS_PER_CALL } from './keys';
-import { readMeta, writeMeta } from './meta';
-import { getListed } from './stored';
+import { chunks } from '../utils/chunks';
+import { INDEX_VERSION } from './derived/types';
+import { DamageError, ignoreDamage } from './errors';
+import { BookKeys, getSuffixes } from './keys';
+import { rebuildIndexes } from './recovery/rebuild';
+import { commitAtomically } from './storage/journal';
+import { readMeta, writeMeta } from './storage/meta';
+import { migrate } from './storage/migrations';
+import {
+  createRemoveSteps,
+  type ProgressListener,
+  ValueStore,
+} from './storage/valueStore';
+import { requireRecord } from './stored';
 import { Transaction } from './transaction';
 
-/** It must not call the book again or wait on anything slow: everything else queues behind it. */
+/** It must not call the book again or wait on anything slow: everything else queues behind it. It runs again after a repair. */
 export type Work<Result> = (tx: Transaction) => Result | Promise<Result>;
 
 export type RefreshScheduler = (refresh: () => void) => void;
 
 export interface BookOptions {
   nowMs?: () => number;
-  /** Told how far a rebuild has come, from 0 to 1, and `undefined` when it ends. */
+  /** Told how far a migration or a rebuild has come, from 0 to 1, and `undefined` when it ends. */
   onRebuild?: (progress: number | undefined) => void;
+  /** Told about each damaged value before it is repaired. */
+  onDamage?: (error: Error) => void;
 }
 
-/** Told, after each change, whether it touched any of some keys. */
-type Listener = (
-  touched: (keys: ReadonlyMap<string, unknown>) => boolean,
-) => void;
+/** Called after each change with the keys that it wrote, or with none if any key may have changed. */
+type Listener = (changedKeys?: readonly string[]) => void;
 
 /** A record changes about ten keys, so this many stay within one call to storage. */
 const RECORDS_PER_WRITE = 50;
 
-/** The book on a key-value store. Reads and writes take turns in one queue, since the store does not order its calls. */
+/** One repair may uncover another, such as a local list after the indexes. More mean a fault in the code. */
+const MAX_REPAIRS = 2;
+
+/** The book on a key-value store. Reads and writes run one at a time, since the store does not order its calls. */
 export class Book {
-  private queue: Promise<unknown> = Promise.resolve();
-  private stale = false;
-  private readonly resident = new Map<string, unknown>();
+  private readonly enqueue = pLimit(1);
   private readonly listeners = new Set<Listener>();
 
   private constructor(
     private readonly storage: KeyValueStorage,
+    private store: ValueStore,
     private keys: BookKeys,
+    private needsRebuild: boolean,
     private readonly options: BookOptions,
   ) {}
 
-  /** Rejects with a StoreError if the store is unreadable or from a newer version. */
+  /** Migrates an older format. Rejects with a StoreError if the store is unreadable or from a newer version. */
   static async open(
     storage: KeyValueStorage,
     options: BookOptions = {},
   ): Promise<Book> {
-    const keys = await readMeta(storage);
-    const book = new Book(storage, keys, options);
-    const tx = book.begin();
-    const businessKey = keys.record('business', BUSINESS_ID);
-    const [[stale, business], hasTotals] = await Promise.all([
-      tx.getMany([keys.stale(), businessKey]),
-      tx.hasStoredValue(keys.totals()),
+    const store = new ValueStore(storage);
+    const meta = await readMeta(store);
+    if (meta.format < FORMAT_VERSION)
+      await migrate(store, meta, options.onRebuild).finally(() =>
+        options.onRebuild?.(undefined),
+      );
+    const keys = new BookKeys(meta.generation);
+    const [indexVersion, journal] = await store.readTexts([
+      keys.indexVersion(),
+      keys.journal(0),
     ]);
-    if (hasTotals && !business) throw tx.damaged(businessKey);
-    book.stale = Boolean(stale || (business && !hasTotals));
-    return book;
+    const needsRebuild =
+      indexVersion !== String(INDEX_VERSION) || journal !== null;
+    return new Book(storage, store, keys, needsRebuild, options);
   }
 
   read<Result>(work: Work<Result>): Promise<Result> {
-    return this.inTurn(async () => work(this.begin(this.resident)));
+    return this.runWithRepair(async () => work(this.begin()));
   }
 
-  /** Stores all that `work` changes or, if it throws or the store fails, none of it. */
-  write<Result>(work: Work<Result>): Promise<Result> {
-    return this.inTurn(async () => {
+  /** Stores all that `work` changes, however much, or none of it if it throws or the store fails. */
+  write<Result>(
+    work: Work<Result>,
+    onCommitProgress?: ProgressListener,
+  ): Promise<Result> {
+    return this.runWithRepair(async () => {
       const tx = this.begin();
       const result = await work(tx);
-      this.stale = (await tx.commit()) === 'stale';
-      const changed = [...tx.changed];
-      for (const key of changed) this.resident.delete(key);
-      this.announce(keys => changed.some(key => keys.has(key)));
+      const changes = await tx.takeChanges();
+      await commitAtomically(this.store, this.keys, changes, onCommitProgress);
+      this.notifyListeners(changes.map(change => change[0]));
       return result;
     });
   }
 
-  /** Writes many records in short transactions, so that an entry can be saved between any two. */
+  /** Writes many records in short transactions, so that an entry can be saved between any two. For all or nothing, use `runJob`. */
   async writeInBatches<Item>(
     items: readonly Item[],
     work: (tx: Transaction, batch: Item[]) => Promise<unknown>,
@@ -92,15 +114,15 @@ export class Book {
     scheduleRefresh: RefreshScheduler = refresh => refresh(),
   ): () => void {
     let keysRead: ReadonlyMap<string, unknown> | undefined;
-    const listener: Listener = touched => {
-      if (!keysRead || !touched(keysRead)) return;
+    const listener: Listener = changedKeys => {
+      if (!keysRead || changedKeys?.every(key => !keysRead?.has(key))) return;
       keysRead = undefined;
       scheduleRefresh(runQuery);
     };
     const runQuery = (): void => {
       if (!this.listeners.has(listener)) return;
       this.read(tx => {
-        keysRead = tx.values;
+        keysRead = tx.loaded;
         return query(tx);
       }).then(
         result => this.listeners.has(listener) && onResult(result),
@@ -113,103 +135,128 @@ export class Book {
   }
 
   /** The id of every record, deleted ones too. It lists the whole store, so it is for rare jobs. */
-  async recordIds(): Promise<Record<Collection, string[]>> {
-    const keys = await this.storage.getAllKeys();
-    const idsUnder = (prefix: string) =>
-      keys
-        .filter(key => key.startsWith(prefix))
-        .map(key => key.slice(prefix.length));
-    return Object.fromEntries(
-      COLLECTIONS.map(name => [name, idsUnder(this.keys.record(name, ''))]),
-    ) as Record<Collection, string[]>;
+  recordIds(): Promise<Record<Collection, string[]>> {
+    return this.runWithRepair(async () => {
+      const keys = await this.store.listKeys();
+      return Object.fromEntries(
+        COLLECTIONS.map(name => [
+          name,
+          getSuffixes(keys, this.keys.record(name, '')),
+        ]),
+      ) as Record<Collection, string[]>;
+    });
   }
 
-  /** Throws the derived keys away and makes them again from the records. */
+  /** Derives every index again from the records. */
   rebuild(): Promise<void> {
-    return this.inTurn(() => this.rederive());
+    return this.enqueue(() => this.runRebuild());
   }
 
-  /** Lets `fill` build another book beside this one, then switches to it in one step. If `fill` fails, this one stays. */
-  async replace(fill: (replacement: Book) => Promise<void>): Promise<void> {
+  /** Runs `query` on the stored indexes and again after a rebuild, with no write between. `before` is undefined if it met damage. */
+  readAroundRebuild<Result>(
+    query: (tx: Transaction) => Promise<Result>,
+  ): Promise<{ before?: Result; after: Result }> {
+    return this.runWithRepair(async () => {
+      this.store.invalidateCache();
+      const before = await ignoreDamage(query(this.begin()));
+      await this.runRebuild();
+      return { before, after: await query(this.begin()) };
+    });
+  }
+
+  /** Returns an empty book beside this one, to fill and then pass to `switchTo`. It takes the place of any earlier replacement. */
+  async createReplacement(): Promise<Book> {
+    await this.discardReplacement();
     const keys = new BookKeys(this.keys.generation + 1);
-    await this.removeKeys(this.keys.isOfAnotherBook);
-    const replacement = new Book(this.storage, keys, this.options);
-    await fill(replacement);
-    await replacement.read(tx =>
-      getListed(tx, [{ collection: 'business', id: BUSINESS_ID }]),
+    // Its rebuilds do not hold up the open book, so they show no progress.
+    const options = { ...this.options, onRebuild: undefined };
+    return new Book(
+      this.storage,
+      new ValueStore(this.storage),
+      keys,
+      true,
+      options,
     );
-    await this.inTurn(async () => {
-      await writeMeta(this.storage, keys);
+  }
+
+  /** Removes the keys of every book but this one. */
+  async discardReplacement(): Promise<void> {
+    const store = new ValueStore(this.storage);
+    await store.write(
+      createRemoveSteps(
+        (await store.listKeys()).filter(this.keys.isOfAnotherBook),
+      ),
+    );
+  }
+
+  /** Makes `replacement` this book's content in one write. `replacement` must not be used afterwards. */
+  async switchTo(replacement: Book): Promise<void> {
+    await replacement.read(tx => requireRecord(tx, 'business', BUSINESS_ID));
+    await this.enqueue(async () => {
+      const { store, keys } = replacement;
+      await writeMeta(store, {
+        format: FORMAT_VERSION,
+        generation: keys.generation,
+      });
+      this.store = store;
       this.keys = keys;
-      this.resident.clear();
-      this.announce(() => true);
+      this.needsRebuild = false;
+      this.notifyListeners();
     });
     // The switch stands even if this fails: the next replacement clears what is left.
-    await this.removeKeys(keys.isOfAnotherBook).catch(() => undefined);
+    await this.discardReplacement().catch(() => undefined);
   }
 
-  private begin(resident?: Map<string, unknown>): Transaction {
-    return new Transaction(
-      this.storage,
-      this.keys,
-      this.options.nowMs?.() ?? Date.now(),
-      resident,
-    );
+  /** Lets `fill` build another book beside this one, then switches to it. If `fill` fails, this one stays. */
+  async replace(fill: (replacement: Book) => Promise<void>): Promise<void> {
+    const replacement = await this.createReplacement();
+    await fill(replacement);
+    await this.switchTo(replacement);
   }
 
-  private announce(touched: Parameters<Listener>[0]): void {
-    for (const listener of [...this.listeners]) listener(touched);
+  private getNowMs(): number {
+    return this.options.nowMs?.() ?? Date.now();
   }
 
-  private inTurn<Result>(job: () => Promise<Result>): Promise<Result> {
-    const result = this.queue.then(async () => {
-      if (this.stale) await this.rederive();
-      try {
-        return await job();
-      } catch (error) {
-        if (!(error instanceof DamagedIndex)) throw error;
-        await this.rederive();
-        return job();
+  private begin(): Transaction {
+    return new Transaction(this.store, this.keys, this.getNowMs());
+  }
+
+  private notifyListeners(changedKeys?: readonly string[]): void {
+    for (const listener of [...this.listeners]) listener(changedKeys);
+  }
+
+  private runWithRepair<Result>(job: () => Promise<Result>): Promise<Result> {
+    return this.enqueue(async () => {
+      for (let repairCount = 0; ; repairCount++) {
+        if (this.needsRebuild) await this.runRebuild();
+        try {
+          return await job();
+        } catch (error) {
+          if (!(error instanceof DamageError) || repairCount === MAX_REPAIRS)
+            throw error;
+          this.options.onDamage?.(error);
+          if (this.keys.isDerived(error.key) || this.keys.isRecord(error.key))
+            this.needsRebuild = true;
+          // Any other key is the root of a local list, which cannot be derived and so starts empty.
+          else await this.store.writeOrDefer(createRemoveSteps([error.key]));
+        }
       }
     });
-    this.queue = result.catch(() => undefined);
-    return result;
   }
 
-  private async rederive(): Promise<void> {
-    this.stale = true;
-    this.resident.clear();
+  private async runRebuild(): Promise<void> {
     try {
-      await this.storage.setMany({ [this.keys.stale()]: 'true' });
-      await this.removeKeys(this.keys.isDerived);
-      const ids = await this.recordIds();
-      const batches = COLLECTIONS.flatMap(collection =>
-        chunks(ids[collection], RECORDS_PER_WRITE).map(batch => ({
-          collection,
-          batch,
-        })),
+      await rebuildIndexes(
+        this.store,
+        this.keys,
+        this.getNowMs(),
+        this.options.onRebuild,
       );
-      for (const [done, { collection, batch }] of batches.entries()) {
-        this.options.onRebuild?.(done / batches.length);
-        const tx = this.begin();
-        for (const stored of await getListed(
-          tx,
-          batch.map(id => ({ collection, id })),
-        ))
-          await derive(tx, collection, undefined, stored);
-        await tx.commit();
-      }
-      await this.storage.setMany({ [this.keys.stale()]: 'false' });
-      this.stale = false;
-      this.announce(() => true);
+      this.needsRebuild = false;
+      this.notifyListeners();
     } finally {
       this.options.onRebuild?.(undefined);
     }
-  }
-
-  private async removeKeys(unwanted: (key: string) => boolean): Promise<void> {
-    const keys = (await this.storage.getAllKeys()).filter(unwanted);
-    for (const batch of chunks(keys, MAX_KEYS_PER_CALL))
-      await this.storage.removeMany(batch);
   }
 }

@@ -1,4 +1,4 @@
-import type { Collection, Records } from '../domain/records';
+import type { Collection, Records, Version } from '../domain/records';
 import { type Page, type PageRequest, SCREENFUL } from './queries/pages';
 import { SortedList } from './sortedList';
 import { getRecord, requireRecord } from './stored';
@@ -13,10 +13,6 @@ export const REPAIRS = [
   'otherCurrency',
 ] as const;
 export type Repair = (typeof REPAIRS)[number];
-
-export type Version = {
-  [C in Collection]: { collection: C; record: Records[C] };
-}[Collection];
 
 /** An entry comes with its party's name. */
 export type NamedVersion = Version & { partyName?: string };
@@ -36,10 +32,25 @@ const lineKey = (tx: Transaction, id: string): string =>
 function orderOf(
   tx: Transaction,
 ): SortedList<readonly [atMs: number, id: string]> {
-  return new SortedList(tx, tx.keys.local('editLog/order'), {
+  return new SortedList(tx, tx.keys.derived('editLog'), {
     keyLength: 2,
     measure: () => [1],
   });
+}
+
+/** Lists the stored lines again, for a rebuild. `allKeys` is every key in the store. */
+export async function rebuildEditLogOrder(
+  tx: Transaction,
+  allKeys: readonly string[],
+): Promise<void> {
+  const prefix = lineKey(tx, '');
+  const lines = await tx.getMany<LogLine>(
+    allKeys.filter(key => key.startsWith(prefix)),
+  );
+  await orderOf(tx).update(
+    [],
+    lines.flatMap(line => (line ? [[line.atMs, line.id] as const] : [])),
+  );
 }
 
 /** Logging the same thing twice leaves one line. */

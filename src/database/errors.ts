@@ -9,5 +9,23 @@ export class StoreError extends Error {
   }
 }
 
-/** A derived key is missing or unreadable. The book mends that by rebuilding from its records. */
-export class DamagedIndex extends Error {}
+/** A stored value is missing, unparsable or inconsistent with another. The Book repairs it and runs the work again. */
+export class DamageError extends Error {
+  readonly key: string;
+
+  constructor(key: string) {
+    super(`The stored value at "${key}" is missing or damaged`);
+    this.name = 'DamageError';
+    this.key = key;
+  }
+}
+
+/** Resolves to undefined if `read` meets damage. */
+export function ignoreDamage<Result>(
+  read: Promise<Result>,
+): Promise<Result | undefined> {
+  return read.catch(error => {
+    if (error instanceof DamageError) return undefined;
+    throw error;
+  });
+}

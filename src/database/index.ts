@@ -1,11 +1,21 @@
-export type { EntryInput, PartyInput, PhotoInput } from '../domain/records';
+export type {
+  AccountInput,
+  Binnable,
+  BusinessInput,
+  CategoryInput,
+  EntryInput,
+  PartyInput,
+  PhotoInput,
+} from '../domain/records';
 export * from './book';
-export * from './cachedStorage';
+export * from './commands/accountOpenings';
 export * from './commands/attachments';
 export * from './commands/bin';
 export * from './commands/business';
 export * from './commands/catalog';
+export * from './commands/drawer';
 export * from './commands/entries';
+export * from './commands/entryDraft';
 export * from './commands/parties';
 export {
   type Queued,
@@ -13,7 +23,10 @@ export {
   queueLength,
   readQueue,
 } from './derived/queues';
+export { getRevisionSum } from './derived/revisionSums';
+export { deferIndexUpdates } from './derived/updateIndexes';
 export { StoreError } from './errors';
+export * from './job';
 export * from './localValues';
 export * from './putRecord';
 export * from './queries/bin';
@@ -27,6 +40,8 @@ export * from './queries/ledger';
 export * from './queries/overview';
 export * from './queries/pages';
 export * from './queries/parties';
+export * from './recovery/checkBook';
+export * from './recovery/lostRecords';
 export * from './stored';
 export type { Transaction } from './transaction';
 export * from './watchPages';

@@ -1,17 +1,42 @@
-import type { Day, Month } from '../domain/calendar/days';
 import type { Collection } from '../domain/records';
 
-export const FORMAT_VERSION = 1;
 export const META_KEY = 'meta';
-export const PARTY_SHARDS = 256;
 
 /** Android's SQLite takes 999 variables in a statement. */
 export const MAX_KEYS_PER_CALL = 800;
 
+const PAGE_SEPARATOR = '#';
+
+
+export function getPageKey(rootKey: string, pageNumber: number): string {
+  return `${rootKey}${PAGE_SEPARATOR}${pageNumber}`;
+}
+
+/** Returns the generation of the book that `key` belongs to, or undefined for a key outside any book. */
+export function getGeneration(key: string): number | undefined {
+  const digits = /^b(\d+)\//.exec(key)?.[1];
+  return digits === undefined ? undefined : Number(digits);
+}
+
+/** Returns the rest of each key that starts with `prefix`. */
+export function getSuffixes(keys: readonly string[], prefix: string): string[] {
+  return keys
+    .filter(key => key.startsWith(prefix))
+    .map(key => key.slice(prefix.length));
+}
+
+/** Hashes `text` to a number below `shardCount`. Changing the hash needs a new INDEX_VERSION. */
+export function getShardNumber(text: string, shardCount: number): number {
+  let shard = 0;
+  for (let index = 0; index < text.length; index++)
+    shard = (shard * 31 + text.charCodeAt(index)) % shardCount;
+  return shard;
+}
+
 /** The keys of one book. A replacement is filled under the next generation, then switched to. */
 export class BookKeys {
   readonly prefix: string;
-  readonly derivedPrefix: string;
+  private readonly derivedPrefix: string;
 
   constructor(readonly generation: number) {
     this.prefix = `b${generation}/`;
@@ -20,23 +45,22 @@ export class BookKeys {
 
   record = (collection: Collection, id: string): string =>
     `${this.prefix}r/${collection}/${id}`;
+  /** Keeps the text of a record that could not be parsed. */
+  quarantine = (collection: Collection, id: string): string =>
+    `${this.prefix}quarantine/${collection}/${id}`;
   versions = (entryId: string): string => `${this.prefix}versions/${entryId}`;
   local = (name: string): string => `${this.prefix}local/${name}`;
-  /** True while the derived keys do not match the records. */
-  stale = (): string => `${this.prefix}stale`;
+  derived = (name: string): string => this.derivedPrefix + name;
+  journal = (chunk: number | string): string =>
+    `${this.prefix}journal/${chunk}`;
+  /** Equals INDEX_VERSION only while the derived keys match the records. */
+  indexVersion = (): string => `${this.prefix}indexVersion`;
 
-  totals = (): string => `${this.derivedPrefix}totals`;
-  catalog = (): string => `${this.derivedPrefix}catalog`;
-  parties = (shard: number): string => `${this.derivedPrefix}parties/${shard}`;
-  ledger = (partyId: string): string =>
-    `${this.derivedPrefix}ledger/${partyId}`;
-  cashbook = (): string => `${this.derivedPrefix}cashbook`;
-  tally = (when: Day | Month): string => `${this.derivedPrefix}tally/${when}`;
-  photos = (entryId: string): string =>
-    `${this.derivedPrefix}photos/${entryId}`;
-  queue = (name: string): string => `${this.derivedPrefix}queue/${name}`;
-
+  isRecord = (key: string): boolean => key.startsWith(`${this.prefix}r/`);
   isDerived = (key: string): boolean => key.startsWith(this.derivedPrefix);
+  /** A derived key that no parent page refers to. */
+  isDerivedRoot = (key: string): boolean =>
+    this.isDerived(key) && !key.includes(PAGE_SEPARATOR);
   isOfAnotherBook = (key: string): boolean =>
-    /^b\d+\//.test(key) && !key.startsWith(this.prefix);
+    !key.startsWith(this.prefix) && getGeneration(key) !== undefined;
 }

@@ -3,11 +3,13 @@ import {
   type Collection,
   type Entry,
   type Records,
-  SCHEMAS,
+  getDefinition,
+  type Patch,
+  splitUnknownFields,
 } from '../domain/records';
-import { checked } from '../domain/records/refusal';
+import { parseOrThrow, refuse } from '../domain/records/refusal';
 import { differingFields } from '../domain/records/versions';
-import { derive } from './derived/derive';
+import { updateIndexes } from './derived/updateIndexes';
 import { getStored, type Stored } from './stored';
 import type { Transaction } from './transaction';
 
@@ -37,25 +39,30 @@ export async function putStored<C extends Collection>(
   stored: Stored<C>,
 ): Promise<void> {
   const before = await getStored(tx, collection, stored.record.id);
-  tx.set(tx.keys.record(collection, stored.record.id), stored);
+  const key = tx.keys.record(collection, stored.record.id);
+  tx.set(key, stored);
   if (before && collection === 'entries')
     await keepVersion(tx, before.record as Entry, stored.record as Entry);
-  await derive(tx, collection, before, stored);
+  await updateIndexes(tx, key, { collection, before, after: stored });
 }
 
-/** Checks a record against its schema, and stores it as an edit made on this phone. Saving what is already there changes nothing. */
-export async function editRecord<C extends Collection>(
+/** Stores `fields` as an edit made on this phone, unless they equal `before`. Fields that the schema lacks are kept unvalidated. */
+async function putEdit<C extends Collection>(
   tx: Transaction,
   collection: C,
-  fields: Omit<Records[C], 'updatedAt' | 'editId'>,
+  before: Stored<C> | undefined,
+  fields: object,
 ): Promise<Records[C]> {
-  const record = checked(SCHEMAS[collection], {
+  const { known, unknown } = splitUnknownFields(collection, {
     ...fields,
     updatedAt: tx.nowMs,
     editId: newId(),
   });
-  const before = await getStored(tx, collection, record.id);
-  if (before && differingFields(before.record, record).length === 0)
+  const record = Object.assign(
+    parseOrThrow(getDefinition(collection).schema, known),
+    unknown,
+  );
+  if (before && differingFields<Records[C]>(before.record, record).length === 0)
     return before.record;
   await putStored(tx, collection, {
     record,
@@ -63,4 +70,36 @@ export async function editRecord<C extends Collection>(
     marks: before?.marks,
   });
   return record;
+}
+
+/** Applies `patch` to the record as it now stands, or creates the record from it. Every other field is kept, known to this version or not. */
+export async function editRecord<C extends Collection>(
+  tx: Transaction,
+  collection: C,
+  patch: Patch<Records[C]>,
+): Promise<Records[C]> {
+  const before = await getStored(tx, collection, patch.id);
+  const { shape } = getDefinition(collection).schema;
+  // The cloud's rules would refuse a field that no version declared.
+  for (const field of Object.keys(patch))
+    if (
+      !Object.hasOwn(shape, field) &&
+      !Object.hasOwn(before?.record ?? {}, field)
+    )
+      refuse(field, 'invalid');
+  return putEdit(tx, collection, before, { ...before?.record, ...patch });
+}
+
+/** Makes another whole version of a record the current one, as an edit made on this phone. */
+export async function replaceRecord<C extends Collection>(
+  tx: Transaction,
+  collection: C,
+  version: Records[C],
+): Promise<Records[C]> {
+  return putEdit(
+    tx,
+    collection,
+    await getStored(tx, collection, version.id),
+    version,
+  );
 }

@@ -1,5 +1,7 @@
-import type { Collection, Records } from '../domain/records';
+import type { Collection, RecordRef, Records } from '../domain/records';
 import { refuse } from '../domain/records/refusal';
+import { assertNeverStored } from './derived/recordIds';
+import { DamageError } from './errors';
 import type { SyncMarks } from './syncMarks';
 import type { Transaction } from './transaction';
 
@@ -13,34 +15,54 @@ export interface Stored<C extends Collection = Collection> {
   marks?: SyncMarks;
 }
 
-export function getStored<C extends Collection>(
+export async function getStored<C extends Collection>(
   tx: Transaction,
   collection: C,
   id: string,
 ): Promise<Stored<C> | undefined> {
-  return tx.get(tx.keys.record(collection, id));
+  const stored = await tx.get<Stored<C>>(tx.keys.record(collection, id));
+  if (!stored) await assertNeverStored(tx, collection, [id]);
+  return stored;
 }
 
-export function getManyStored<C extends Collection>(
+export async function getManyStored<C extends Collection>(
   tx: Transaction,
   collection: C,
   ids: readonly string[],
 ): Promise<(Stored<C> | undefined)[]> {
-  return tx.getMany(ids.map(id => tx.keys.record(collection, id)));
+  const found = await tx.getMany<Stored<C>>(
+    ids.map(id => tx.keys.record(collection, id)),
+  );
+  if (found.includes(undefined))
+    await assertNeverStored(
+      tx,
+      collection,
+      ids.filter((_, index) => !found[index]),
+    );
+  return found;
 }
 
-/** The records that a derived list names, each of which must be there. */
+/** As `getManyStored`, without the absent ones. For ids from an earlier transaction, since a repair may have set a record aside. */
+export async function getExisting<C extends Collection>(
+  tx: Transaction,
+  collection: C,
+  ids: readonly string[],
+): Promise<Stored<C>[]> {
+  return (await getManyStored(tx, collection, ids)).filter(
+    stored => stored !== undefined,
+  );
+}
+
+/** Returns the records that an index listed in this transaction. A missing one is damage. */
 export async function getListed<C extends Collection>(
   tx: Transaction,
-  places: readonly { collection: C; id: string }[],
+  refs: readonly RecordRef<C>[],
 ): Promise<Stored<C>[]> {
-  const keys = places.map(({ collection, id }) =>
-    tx.keys.record(collection, id),
-  );
+  const keys = refs.map(({ collection, id }) => tx.keys.record(collection, id));
   const found = await tx.getMany<Stored<C>>(keys);
   return keys.map((key, index) => {
     const stored = found[index];
-    if (!stored?.record) throw tx.damaged(key);
+    if (!stored) throw new DamageError(key);
     return stored;
   });
 }

@@ -32,8 +32,8 @@ export const bookLink = bookValue<Link>('sync/link');
 export const unlinking = bookValue<boolean>('sync/unlinking');
 /** Everything that the server stored before this time has been pulled. */
 export const cursorsMs = bookValue<ByCollection>('sync/cursors');
-/** The sum of the revisions seen. Revisions only rise, so it equals the cloud's sum just when nothing is missing. */
-export const revisionSums = bookValue<ByCollection>('sync/revisions');
+/** Set by each job until its records, which must reach the cloud together, have been published there. */
+export const unsentJobId = bookValue<string>('sync/unsentJob');
 export const mergeSteps = bookValue<MergeStep[]>('sync/mergeSteps');
 export const currencyInDoubt = bookValue<boolean>('sync/currencyInDoubt');
 /** By the phone's clock. */

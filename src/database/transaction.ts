@@ -1,140 +1,133 @@
-import { chunks } from '../utils/chunks';
-import type { KeyValueStorage } from '../services/storage';
-import { DamagedIndex, StoreError } from './errors';
-import { type BookKeys, MAX_KEYS_PER_CALL } from './keys';
+import { DamageError } from './errors';
+import type { BookKeys } from './keys';
+import { addToManifest, assertNeverWritten } from './storage/manifest';
+import type { CachedValue, KeyText, ValueStore } from './storage/valueStore';
 
-/** One consistent look at the store, with its changes held in memory until `commit`. */
+/** One consistent view of the store, with its changes held in memory until the Book commits them. */
 export class Transaction {
-  /** Every key that was read or set, parsed. */
-  readonly values = new Map<string, unknown>();
-  readonly changed = new Set<string>();
-  private readonly reads = new Map<string, Promise<void>>();
+  /** Every key that was read, with its stored value. */
+  readonly loaded = new Map<string, CachedValue>();
+  private readonly changes = new Map<string, unknown>();
+  /** The changed keys whose values are private copies, which `edit` may hand out. */
+  private readonly copiedKeys = new Set<string>();
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    private readonly store: ValueStore,
     readonly keys: BookKeys,
     readonly nowMs: number,
-    /** Values that outlive this transaction. Only readers share it, since a writer changes values in place. */
-    private readonly resident = new Map<string, unknown>(),
+    /** With 'rebuild', derived keys start empty whatever is stored. */
+    private readonly mode: 'normal' | 'rebuild' = 'normal',
   ) {}
 
+  /** The result is shared through the cache, so it must not be mutated. */
   async get<Value>(key: string): Promise<Value | undefined> {
-    if (!this.values.has(key))
-      await (this.reads.get(key) ?? this.startRead([key], this.values));
-    return this.values.get(key) as Value | undefined;
+    if (!this.isAvailable(key)) await this.load([key]);
+    return this.getAvailable(key) as Value | undefined;
   }
 
   async getMany<Value>(
     keys: readonly string[],
   ): Promise<(Value | undefined)[]> {
-    await this.load(keys, this.values);
-    return keys.map(key => this.values.get(key) as Value | undefined);
-  }
-
-  /** Returns whether `key` has a stored value, without parsing it. */
-  async hasStoredValue(key: string): Promise<boolean> {
-    const texts = await this.storage.getMany([key]);
-    return Boolean(texts[key]);
-  }
-
-  /** As `getMany`, for keys that are read so often that they stay in memory until they change. */
-  async getResident<Value>(
-    keys: readonly string[],
-  ): Promise<(Value | undefined)[]> {
-    const unseen = keys.filter(key => !this.values.has(key));
-    await this.load(unseen, this.resident);
-    for (const key of unseen) this.values.set(key, this.resident.get(key));
-    return keys.map(key => this.values.get(key) as Value | undefined);
+    await this.load(keys);
+    return keys.map(key => this.getAvailable(key) as Value | undefined);
   }
 
   /** Storage cannot set and remove in one step, so `undefined` is stored as `null`. */
   set(key: string, value: unknown): void {
-    this.values.set(key, value);
-    this.changed.add(key);
+    this.changes.set(key, value);
+    this.copiedKeys.delete(key);
   }
 
-  /** The value, to change in place. It is written at `commit`. */
+  /** Returns a copy of the value, or `initial` if there is none, to change in place. It is written at commit. */
   async edit<Value>(key: string, initial: Value): Promise<Value> {
-    await this.get(key);
-    this.set(key, this.values.get(key) ?? initial);
-    return this.values.get(key) as Value;
+    if (!this.isAvailable(key)) await this.load([key]);
+    return this.editAvailable(key, () => initial);
   }
 
-  /** What to throw when a key that must be there is missing or makes no sense. */
-  damaged(key: string): Error {
-    return this.keys.isDerived(key)
-      ? new DamagedIndex(key)
-      : new StoreError('unreadable', key);
-  }
-
-  /**
-   * Stores the change in one call. If it has too many keys for that, the first call holds all that
-   * cannot be derived and marks the rest stale, so that a crash before the last ends in a rebuild.
-   */
-  async commit(): Promise<'whole' | 'stale'> {
-    const texts = (keys: string[]) =>
-      Object.fromEntries(
-        keys.map(key => [key, JSON.stringify(this.values.get(key) ?? null)]),
-      );
-    const changed = [...this.changed];
-    if (changed.length <= MAX_KEYS_PER_CALL) {
-      if (changed.length > 0) await this.storage.setMany(texts(changed));
-      return 'whole';
-    }
-    const stale = this.keys.stale();
-    await this.storage.setMany({
-      ...texts(changed.filter(key => !this.keys.isDerived(key))),
-      [stale]: 'true',
-    });
-    try {
-      for (const keys of chunks(
-        changed.filter(this.keys.isDerived),
-        MAX_KEYS_PER_CALL,
-      ))
-        await this.storage.setMany(texts(keys));
-      await this.storage.setMany({ [stale]: 'false' });
-      return 'whole';
-    } catch {
-      return 'stale';
-    }
-  }
-
-  /** Reads each key once, however many callers ask for it at the same time. */
-  private async load(
+  async editMany<Value>(
     keys: readonly string[],
-    into: Map<string, unknown>,
-  ): Promise<void> {
-    const pendingReads = new Set<Promise<void>>();
-    const unrequestedKeys: string[] = [];
-    for (const key of keys) {
-      if (into.has(key)) continue;
-      const read = this.reads.get(key);
-      if (read) pendingReads.add(read);
-      else unrequestedKeys.push(key);
-    }
-    for (const batch of chunks(unrequestedKeys, MAX_KEYS_PER_CALL))
-      pendingReads.add(this.startRead(batch, into));
-    await Promise.all(pendingReads);
+    createInitial: () => Value,
+  ): Promise<Value[]> {
+    await this.load(keys);
+    return keys.map(key => this.editAvailable(key, createInitial));
   }
 
-  private startRead(keys: string[], into: Map<string, unknown>): Promise<void> {
-    const read = this.fetch(keys, into);
-    for (const key of keys) this.reads.set(key, read);
-    return read;
+  /** Ends the transaction, and returns what it changed. */
+  async takeChanges(): Promise<KeyText[]> {
+    const newRootKeys = [...this.changes.keys()].filter(
+      key => this.keys.isDerivedRoot(key) && !this.loaded.get(key)?.text,
+    );
+    if (newRootKeys.length > 0) await addToManifest(this, newRootKeys);
+    this.loaded.clear();
+    const entries: KeyText[] = [];
+    this.changes.forEach((value, key) => {
+      entries.push([key, JSON.stringify(value ?? null)]);
+      // A large change would otherwise be in memory twice.
+      this.changes.delete(key);
+    });
+    return entries;
   }
 
-  private async fetch(
-    keys: string[],
-    into: Map<string, unknown>,
-  ): Promise<void> {
-    const texts = await this.storage.getMany(keys);
-    for (const key of keys) {
-      try {
-        if (!into.has(key))
-          into.set(key, JSON.parse(texts[key] ?? 'null') ?? undefined);
-      } catch {
-        throw this.damaged(key);
-      }
+  private isAvailable(key: string): boolean {
+    return (
+      this.changes.has(key) ||
+      this.loaded.has(key) ||
+      (this.mode === 'rebuild' && this.keys.isDerived(key))
+    );
+  }
+
+  private getAvailable(key: string): unknown {
+    if (this.changes.has(key)) return this.changes.get(key);
+    const cached = this.loaded.get(key);
+    if (!cached || cached.text === null) return undefined;
+    cached.parsed ??= this.parse(key, cached.text);
+    return cached.parsed;
+  }
+
+  private editAvailable<Value>(key: string, createInitial: () => Value): Value {
+    if (!this.copiedKeys.has(key)) {
+      const text = this.changes.has(key)
+        ? JSON.stringify(this.changes.get(key))
+        : this.loaded.get(key)?.text;
+      this.changes.set(key, this.parse(key, text ?? 'null') ?? createInitial());
+      this.copiedKeys.add(key);
     }
+    return this.changes.get(key) as Value;
+  }
+
+  /** An unparsable value that no figure depends on, such as a draft or a sync cursor, counts as absent. */
+  private parse(key: string, text: string): unknown {
+    try {
+      return JSON.parse(text) ?? undefined;
+    } catch {
+      if (this.keys.isDerived(key) || this.keys.isRecord(key))
+        throw new DamageError(key);
+      return undefined;
+    }
+  }
+
+  private async load(keys: readonly string[]): Promise<void> {
+    const values = new Map<string, CachedValue>();
+    const uncachedKeys: string[] = [];
+    for (const key of keys) {
+      if (this.isAvailable(key)) continue;
+      const cached = this.store.peek(key);
+      if (cached) values.set(key, cached);
+      else uncachedKeys.push(key);
+    }
+    if (uncachedKeys.length > 0) {
+      const stored = await this.store.load(uncachedKeys);
+      for (const key of uncachedKeys)
+        values.set(key, stored.get(key) as CachedValue);
+    }
+
+    const missingRootKeys: string[] = [];
+    values.forEach(({ text }, key) => {
+      if (text === null && this.keys.isDerivedRoot(key))
+        missingRootKeys.push(key);
+    });
+    if (missingRootKeys.length > 0)
+      await assertNeverWritten(this, missingRootKeys);
+    values.forEach((value, key) => this.loaded.set(key, value));
   }
 }

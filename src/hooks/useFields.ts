@@ -9,6 +9,8 @@ type TextField<Values> = {
 
 export interface Fields<Values> {
   values: Values;
+  /** The values that the form opened with. */
+  initialValues: Values;
   changed: boolean;
   /** Changes some fields, and forgets their errors. */
   set(changes: Partial<Values>): void;
@@ -36,6 +38,7 @@ export function useFields<Values extends object>(
   };
   return {
     values,
+    initialValues: start,
     changed: differingFields(start, values).length > 0,
     set,
     errorAt: action.errorAt,

@@ -5,7 +5,7 @@ import { firestoreCloud } from '../api/syncCloud';
 import { type Book, getListed } from '../database';
 import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
 import { chunks } from '../utils/chunks';
-import { type Attachment, SCHEMAS } from '../domain/records';
+import { type Attachment, parseRecord } from '../domain/records';
 import type { CloudDocument } from '../sync/cloud';
 import { locatePhoto, withMediaTimeout } from '../sync/photoTransfers';
 import type { CloudContext } from './context';
@@ -42,7 +42,9 @@ export async function photosInCloud(
     found.push(...page);
     after = page[limit - 1];
   } while (after);
-  return found.map(({ fields }) => SCHEMAS.attachments.parse(fields));
+  return found.flatMap(
+    ({ fields }) => parseRecord('attachments', fields) ?? [],
+  );
 }
 
 /** Downloads each photo that the phone lacks, and gives how many could not be had. */

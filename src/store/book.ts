@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 import {
   Book,
-  CachedStorage,
   type Catalog,
   getBusiness,
   getCatalog,
@@ -47,7 +46,8 @@ export async function openBook(services: Services): Promise<void> {
   useBookStore.setState({ ...useBookStore.getInitialState(), storage }, true);
   setSeparators(services.separators);
   try {
-    const book = await Book.open(new CachedStorage(storage), {
+    const book = await Book.open(storage, {
+      onDamage: crashes.report,
       onRebuild: rebuildProgress => useBookStore.setState({ rebuildProgress }),
     });
     await Promise.all([

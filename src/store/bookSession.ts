@@ -1,4 +1,4 @@
-import type { Book } from '../database';
+import { type Book, keptDraft } from '../database';
 import type { EntryDraft } from '../domain/ledger/entryDraft';
 import type { Services } from '../services';
 import { CoalescingQueue } from '../utils/coalescingQueue';
@@ -7,7 +7,6 @@ import { startDeletionWorker } from './backupAccount';
 import { startAccountLoader, startPlanWorker } from './cloud/upkeep';
 import type { AccountContext, CloudContext, SessionContext } from './context';
 import { getDeviceStore } from './device';
-import { keptDraft } from './entryDraft';
 import { startPhotoWorker } from './photos';
 import { startSyncStatusWorker, startSyncWorker, SyncRunner } from './sync';
 import { BookLinker } from './syncLink';

@@ -1,9 +1,4 @@
-import type { Collection, Records } from '../domain/records';
-
-export interface Place {
-  collection: Collection;
-  id: string;
-}
+import type { Collection, RecordRef, Records } from '../domain/records';
 
 /** A version of a record, with its number in the cloud. */
 export interface Revision<C extends Collection = Collection> {
@@ -34,7 +29,7 @@ export interface Cloud {
   /** How many documents go in a pull's first look, in each later page, and in a push. */
   limits: { newest: number; page: number; push: number };
   nowMs(): Promise<number>;
-  get(place: Place): Promise<CloudDocument | undefined>;
+  get(ref: RecordRef): Promise<CloudDocument | undefined>;
   /** In the order of `serverTime`, then id. */
   list(collection: Collection, request: ListRequest): Promise<CloudDocument[]>;
   revisionSum(collection: Collection): Promise<number>;

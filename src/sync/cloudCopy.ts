@@ -6,12 +6,6 @@ import { BUSINESS, linkToMerge, unlink } from './link';
 import { pull } from './pull';
 import { type OnProgress, startRun } from './run';
 
-const DISCARDED = new Error('The copy was not wanted');
-
-const unlessDiscarded = (error: unknown): void => {
-  if (error !== DISCARDED) throw error;
-};
-
 /** The account's book, fetched beside the phone's own, to compare with it or to take its place. */
 export class CloudCopy {
   private whole = false;
@@ -20,25 +14,11 @@ export class CloudCopy {
     readonly book: Book,
     private readonly phoneBook: Book,
     private readonly cloud: Cloud,
-    private readonly close: (keep: boolean) => Promise<void>,
   ) {}
 
   /** A book can have one copy open at a time. It ends with `replace`, `merge` or `discard`. */
-  static open(phoneBook: Book, cloud: Cloud): Promise<CloudCopy> {
-    return new Promise((opened, failed) => {
-      const replaced: Promise<void> = phoneBook.replace(
-        book =>
-          new Promise((switchToIt, giveUp) => {
-            const close = (keep: boolean): Promise<void> => {
-              if (keep) switchToIt();
-              else giveUp(DISCARDED);
-              return replaced;
-            };
-            opened(new CloudCopy(book, phoneBook, cloud, close));
-          }),
-      );
-      replaced.catch(failed);
-    });
+  static async open(phoneBook: Book, cloud: Cloud): Promise<CloudCopy> {
+    return new CloudCopy(await phoneBook.createReplacement(), phoneBook, cloud);
   }
 
   /** After a failure, another call goes on from where it stopped. */
@@ -55,7 +35,7 @@ export class CloudCopy {
   /** Makes it the phone's book, in one step. */
   async replace(): Promise<void> {
     if (!this.whole) throw new Error('The copy is not whole');
-    await this.close(true);
+    await this.phoneBook.switchTo(this.book);
   }
 
   /** Links the phone's book to the account. The next sync joins the two, and takes the steps before it uploads anything. */
@@ -77,11 +57,7 @@ export class CloudCopy {
     );
   }
 
-  async discard(): Promise<void> {
-    await this.close(false).catch(unlessDiscarded);
-    // A replacement begins by clearing away the one before.
-    await this.phoneBook
-      .replace(() => Promise.reject(DISCARDED))
-      .catch(unlessDiscarded);
+  discard(): Promise<void> {
+    return this.phoneBook.discardReplacement();
   }
 }

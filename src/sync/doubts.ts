@@ -1,19 +1,18 @@
 import {
   getBusiness,
-  getManyStored,
   getStored,
   isCurrencyFixed,
   isPartyTypeFixed,
-  type Stored,
   type Transaction,
 } from '../database';
 import { addPartyDoubt, currencyInDoubt } from '../database/syncValues';
-import type {
-  Business,
-  Collection,
-  Entry,
-  Party,
-  Records,
+import {
+  type Business,
+  type Collection,
+  type Entry,
+  getOwner,
+  type Party,
+  type Records,
 } from '../domain/records';
 
 async function doubtBusiness(
@@ -74,13 +73,15 @@ export async function noteDoubts<C extends Collection>(
   await DOUBTERS[collection]?.(tx, before, after);
 }
 
-/** Reads in one call the parties that `noteDoubts` would read one by one. */
-export async function readPartiesAhead(
+/** Reads in one call the owners, such as entries' parties, that would otherwise be read one by one. */
+export async function prefetchOwners(
   tx: Transaction,
-  versions: readonly Pick<Stored, 'record'>[],
+  versions: readonly { collection: Collection; record: Records[Collection] }[],
 ): Promise<void> {
-  const ids = versions.flatMap(
-    ({ record }) => ('partyId' in record && record.partyId) || [],
+  const owners = versions.flatMap(
+    ({ collection, record }) => getOwner(collection, record) ?? [],
   );
-  await getManyStored(tx, 'parties', [...new Set(ids)]);
+  await Promise.all(
+    owners.map(({ collection, id }) => getStored(tx, collection, id)),
+  );
 }

@@ -1,7 +1,7 @@
 import {
   type Book,
   getCatalog,
-  getListed,
+  getExisting,
   getStored,
   isCurrencyFixed,
   listParties,
@@ -18,19 +18,24 @@ import {
   type Link,
   type MergeStep,
   mergeSteps,
-  revisionSums,
   unlinking,
 } from '../database/syncValues';
 import { isUntouchedBuiltIn } from '../domain/records/builtIns';
-import { BUSINESS_ID, COLLECTIONS } from '../domain/records';
+import {
+  BUSINESS_ID,
+  type Collection,
+  COLLECTIONS,
+  copyCloudFields,
+  type RecordRef,
+} from '../domain/records';
 import { refuse } from '../domain/records/refusal';
-import type { CloudDocument, Place, Revision } from './cloud';
+import type { CloudDocument, Revision } from './cloud';
 import { prepare } from './push';
-import { putRevised, revisionOf } from './receive';
+import { revisionOf } from './receive';
 import { adopted, meaningfulDifferences } from './resolve';
 import type { Run } from './run';
 
-export const BUSINESS: Place = { collection: 'business', id: BUSINESS_ID };
+export const BUSINESS: RecordRef = { collection: 'business', id: BUSINESS_ID };
 
 /** Why sync waits for the user. Nothing is uploaded meanwhile. */
 export type Question =
@@ -70,9 +75,9 @@ export async function linkToMerge(
   const ours = await requireRecord(tx, 'business', BUSINESS_ID);
   if (ours.currency !== theirs.record.currency && (await hasData(tx)))
     refuse('currency', 'currencyFixed');
-  if (meaningfulDifferences(ours, theirs.record).length > 0)
+  if (meaningfulDifferences('business', ours, theirs.record).length > 0)
     await addToEditLog(tx, 'lost', 'business', ours);
-  await putRevised(tx, 'business', adopted(theirs));
+  await putStored<Collection>(tx, 'business', adopted(theirs));
   bookLink.set(tx, account);
   mergeSteps.set(tx, steps);
 }
@@ -99,19 +104,23 @@ export async function link(
   if (!theirs) throw new Error('The cloud has no readable Business record');
 
   return book.write(async tx => {
-    const sending = (await ourBusiness(tx))?.marks?.sending;
-    if (sending?.includes(theirs.record.editId))
-      bookLink.set(tx, cloud.account);
+    const marks = (await ourBusiness(tx))?.marks;
+    const { editId } = theirs.record;
+    // A phone that holds this revision was linked, and has lost only the stored link.
+    const wasLinked = Boolean(marks?.rev) && marks?.stampedId === editId;
+    if (wasLinked || marks?.sending?.includes(editId)) bookLink.set(tx, cloud.account);
     else if (await hasData(tx)) return 'twoBooks';
     else await linkToMerge(tx, cloud.account, theirs);
     return claimed;
   });
 }
 
-function neverSent({ record, marks }: Stored): Stored {
+function markNeverSent(
+  collection: Collection,
+  { record, marks }: Stored,
+): Stored {
   return {
-    record:
-      'remoteKey' in record ? { ...record, remoteKey: undefined } : record,
+    record: copyCloudFields(collection, record, undefined),
     syncState: 'local',
     marks: marks && {
       rev: 0,
@@ -127,9 +136,8 @@ export async function finishUnlinking(book: Book): Promise<void> {
   const ids = await book.recordIds();
   for (const collection of COLLECTIONS)
     await book.writeInBatches(ids[collection], async (tx, batch) => {
-      const places = batch.map(id => ({ collection, id }));
-      for (const stored of await getListed(tx, places))
-        await putStored(tx, collection, neverSent(stored));
+      for (const stored of await getExisting(tx, collection, batch))
+        await putStored(tx, collection, markNeverSent(collection, stored));
     });
   await book.write(tx => unlinking.set(tx, undefined));
 }
@@ -139,13 +147,7 @@ export async function unlink(book: Book): Promise<void> {
   await book.write(async tx => {
     if (!(await bookLink.get(tx))) return;
     unlinking.set(tx, true);
-    for (const value of [
-      bookLink,
-      cursorsMs,
-      revisionSums,
-      mergeSteps,
-      lastSyncAtMs,
-    ])
+    for (const value of [bookLink, cursorsMs, mergeSteps, lastSyncAtMs])
       value.set(tx, undefined);
   });
   await finishUnlinking(book);

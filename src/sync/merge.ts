@@ -17,8 +17,12 @@ import {
   sortParties,
 } from '../domain/ledger/partyList';
 import type { Posting } from '../domain/ledger/postings';
-import type { Account, Category, Collection } from '../domain/records';
-import { getNameKey, searchKey } from '../utils/text';
+import {
+  type Collection,
+  getDefinition,
+  type Records,
+} from '../domain/records';
+import { searchKey } from '../utils/text';
 
 export interface Pair<Item> {
   phone: Item;
@@ -93,19 +97,14 @@ function lookAlikeFinder(
   };
 }
 
-/** Equal for categories with the same name, and for accounts with the same name and kind. */
-function getMatchKey(record: Account | Category): string {
-  const nameKey = getNameKey(record.name);
-  return 'kind' in record ? `${record.kind}/${nameKey}` : nameKey;
-}
-
-async function findCatalogJoins(
+async function findCatalogJoins<C extends CatalogJoin['collection']>(
   books: Pair<Book>,
-  collection: CatalogJoin['collection'],
+  collection: C,
 ): Promise<CatalogJoin[]> {
-  const listRecords = async (
-    tx: Transaction,
-  ): Promise<(Account | Category)[]> => (await getCatalog(tx))[collection];
+  const { getMatchKey } = getDefinition(collection).merge;
+  if (!getMatchKey) return [];
+  const listRecords = async (tx: Transaction): Promise<Records[C][]> =>
+    (await getCatalog(tx))[collection] as Records[C][];
   const sources = await onlyIn(
     books.phone,
     books.cloud,

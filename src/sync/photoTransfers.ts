@@ -2,11 +2,12 @@ import {
   bookValue,
   editRecord,
   getRecord,
+  getRevisionSum,
   queuedIds,
   readQueue,
   type Transaction,
 } from '../database';
-import { bookLink, revisionSums } from '../database/syncValues';
+import { bookLink } from '../database/syncValues';
 import { withTimeout } from '../utils/timeout';
 import type { MediaStore } from '../services/media';
 import { fileNameOf, livePhoto, type PhotoPlaces } from './photoFiles';
@@ -93,8 +94,8 @@ export async function locatePhoto(
 }
 
 /** Rises whenever sync carries a photo's record, and is 0 while it has carried none. */
-export async function photoRevisions(tx: Transaction): Promise<number> {
-  return (await revisionSums.get(tx))?.attachments ?? 0;
+export function photoRevisions(tx: Transaction): Promise<number> {
+  return getRevisionSum(tx, 'attachments');
 }
 
 const fetchedRevisions = bookValue<number>('photos/fetched');

@@ -1,4 +1,5 @@
-import { cursorsMs, revisionSums } from '../database/syncValues';
+import { getRevisionSum } from '../database';
+import { cursorsMs } from '../database/syncValues';
 import { type Collection, COLLECTIONS } from '../domain/records';
 import type { CloudDocument } from './cloud';
 import { receive } from './receive';
@@ -35,8 +36,8 @@ async function pullCollection(
         [collection]: Math.min(toMs, furthestMs),
       });
     });
-  const ourSum = async (): Promise<number> =>
-    (await book.read(revisionSums.get))?.[collection] ?? 0;
+  const ourSum = (): Promise<number> =>
+    book.read(tx => getRevisionSum(tx, collection));
   const pageAfter = (after?: CloudDocument): Promise<CloudDocument[]> => {
     const limit = cloud.limits.page;
     const page = cloud.list(collection, { sinceMs, after, limit });

@@ -1,8 +1,15 @@
-import { getListed, putStored, queueLength, readQueue } from '../database';
+import {
+  getListed,
+  putStored,
+  queueLength,
+  readQueue,
+  type Stored,
+} from '../database';
 import { chunks } from '../utils/chunks';
-import type { Place, Revision } from './cloud';
-import { noteDoubts, readPartiesAhead } from './doubts';
-import { putRevised, receive } from './receive';
+import type { RecordRef } from '../domain/records';
+import type { Revision } from './cloud';
+import { noteDoubts, prefetchOwners } from './doubts';
+import { receive } from './receive';
 import { requireLink, type Run } from './run';
 import { serverNowMs, stamp, type Stamped } from './stamp';
 
@@ -14,14 +21,17 @@ const MAX_SENDING = 10;
 /** Stamps the edits and stores that they are being sent, so that a lost reply can be told from another phone's edit. */
 export function prepare(
   { book, clock }: Run,
-  places: readonly Place[],
+  refs: readonly RecordRef[],
 ): Promise<Revision[]> {
   return book.write(async tx => {
-    const found = await getListed(tx, places);
-    await readPartiesAhead(tx, found);
+    const found = await getListed(tx, refs);
+    await prefetchOwners(
+      tx,
+      refs.map((ref, index) => ({ ...ref, ...(found[index] as Stored) })),
+    );
     const revisions: Revision[] = [];
     for (const [index, stored] of found.entries()) {
-      const { collection } = places[index] as Place;
+      const { collection } = refs[index] as RecordRef;
       const { record, syncState, marks } = stamp(stored, clock, tx.nowMs);
       const sending = new Set(marks.sending).add(record.editId);
       await putStored(tx, collection, {
@@ -56,7 +66,7 @@ function settle(
     for (const [index, { collection, record, rev }] of sent.entries()) {
       const now = found[index] as Stamped;
       const { sending, ...marks } = now.marks;
-      await putRevised(tx, collection, {
+      await putStored(tx, collection, {
         record: now.record,
         syncState: now.record.editId === record.editId ? syncState : 'local',
         marks: rev === marks.rev ? now.marks : { ...marks, rev },
@@ -122,13 +132,13 @@ export async function push(run: Run): Promise<void> {
     if (waiting === 0) return;
     const total = run.counts.sent + waiting;
     // Batches overtake each other, so a round holds one collection: no entry arrives before its party.
-    const places = queued
+    const refs = queued
       .filter(
         ({ collection }) =>
           waiting <= batchSize || collection === queued[0]?.collection,
       )
       .map(({ collection, record }) => ({ collection, id: record.id }));
-    await inParallel(chunks(places, batchSize), async batch => {
+    await inParallel(chunks(refs, batchSize), async batch => {
       await send(run, await prepare(run, batch));
       run.onProgress?.({ direction: 'sending', done: run.counts.sent, total });
     });

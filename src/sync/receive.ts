@@ -5,37 +5,20 @@ import {
   type Transaction,
 } from '../database';
 import { addToEditLog, REPAIRS } from '../database/editLog';
-import { revisionSums } from '../database/syncValues';
-import { type Collection, SCHEMAS } from '../domain/records';
+import { type Collection, parseRecord } from '../domain/records';
 import type { CloudDocument, Revision } from './cloud';
-import { noteDoubts, readPartiesAhead } from './doubts';
+import { noteDoubts, prefetchOwners } from './doubts';
 import { adopted, resolve } from './resolve';
 import { requireLink, type Run } from './run';
-import { stamp, type Stamped } from './stamp';
+import { stamp } from './stamp';
 
 /** Absent if this version of the app does not understand the document. */
 export function revisionOf<C extends Collection>(
   collection: C,
   { fields, rev }: CloudDocument,
 ): Revision<C> | undefined {
-  const record = SCHEMAS[collection].safeParse(fields).data;
+  const record = parseRecord(collection, fields);
   return record && { collection, record, rev };
-}
-
-/** Stores a record whose `rev` has changed. */
-export async function putRevised(
-  tx: Transaction,
-  collection: Collection,
-  stored: Stamped,
-): Promise<void> {
-  const before = await getStored(tx, collection, stored.record.id);
-  const sums = await revisionSums.get(tx);
-  const gain = stored.marks.rev - (before?.marks?.rev ?? 0);
-  revisionSums.set(tx, {
-    ...sums,
-    [collection]: (sums?.[collection] ?? 0) + gain,
-  });
-  await putStored(tx, collection, stored);
 }
 
 /** Gives whether the revision was news. */
@@ -52,7 +35,7 @@ async function receiveOne(
     ours && ours.syncState !== 'synced'
       ? resolve(stamp(ours, clock, tx.nowMs), theirs)
       : { kept: adopted(theirs), loser: undefined };
-  await putRevised(tx, collection, kept);
+  await putStored(tx, collection, kept);
   if (loser) await addToEditLog(tx, 'lost', collection, loser);
   if (kept.syncState === 'synced') {
     await noteDoubts(tx, collection, ours?.record, record);
@@ -80,7 +63,7 @@ export async function receive(
     await Promise.all([
       requireLink(tx, run),
       getManyStored(tx, collection, ids),
-      readPartiesAhead(tx, revisions),
+      prefetchOwners(tx, revisions),
     ]);
     for (const revision of revisions)
       if (await receiveOne(tx, run, revision)) run.counts.received++;

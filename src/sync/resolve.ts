@@ -1,18 +1,29 @@
 import type { Stored } from '../database';
 import { isUntouchedBuiltIn } from '../domain/records/builtIns';
 import { newId } from '../domain/records/ids';
-import type { Attachment } from '../domain/records';
+import {
+  type Attachment,
+  type Collection,
+  getDefinition,
+} from '../domain/records';
 import { differingFields } from '../domain/records/versions';
 import type { Revision } from './cloud';
 import { marksOf, type Stamped } from './stamp';
 
 type AnyRecord = Stored['record'];
 
-/** Fields that nobody types. Versions that differ only in these say the same thing. */
-const INCIDENTAL: readonly string[] = ['createdAt', 'deletedAt', 'remoteKey'];
-
-export function meaningfulDifferences(a: AnyRecord, b: AnyRecord): string[] {
-  return differingFields(a, b).filter(field => !INCIDENTAL.includes(field));
+/** Returns the differing fields, without those that nobody types. Versions that differ only in those say the same thing. */
+export function meaningfulDifferences(
+  collection: Collection,
+  a: AnyRecord,
+  b: AnyRecord,
+): string[] {
+  const ignoredFields: string[] = [
+    'createdAt',
+    'deletedAt',
+    ...getDefinition(collection).merge.cloudFields,
+  ];
+  return differingFields(a, b).filter(field => !ignoredFields.includes(field));
 }
 
 export function adopted({ record, rev }: Revision): Stamped {
@@ -27,10 +38,9 @@ const isLater = (a: AnyRecord, b: AnyRecord): boolean =>
  * Either alone would undo the user's removal, or lose the `remoteKey` needed to delete the file.
  */
 function combineRemovalAndUpload(
-  ours: AnyRecord,
-  theirs: AnyRecord,
+  ours: Attachment,
+  theirs: Attachment,
 ): Attachment | undefined {
-  if (!('entryId' in ours && 'entryId' in theirs)) return undefined;
   const versions = [ours, theirs];
   const removal = versions.find(photo => photo.deleted && !photo.remoteKey);
   const upload = versions.find(photo => photo.remoteKey);
@@ -63,14 +73,24 @@ export function resolve(
   }
   if (sending?.includes(theirs.record.editId)) return { kept: keepOurs };
 
-  const agree = meaningfulDifferences(ours.record, theirs.record).length === 0;
-  const isUploadedPhoto = 'remoteKey' in theirs.record;
-  if (isUntouchedBuiltIn(ours.record) || (agree && isUploadedPhoto))
+  const { conflict, cloudFields } = getDefinition(theirs.collection).merge;
+  const agree =
+    meaningfulDifferences(theirs.collection, ours.record, theirs.record)
+      .length === 0;
+  const hasCloudFields = cloudFields.some(field =>
+    Reflect.get(theirs.record, field),
+  );
+  if (isUntouchedBuiltIn(ours.record) || (agree && hasCloudFields))
     return { kept: takeTheirs };
 
   // With rev 0, as in a merge, a missing remoteKey was cleared by unlinking and says nothing about order.
   const combined =
-    marks.rev > 0 && combineRemovalAndUpload(ours.record, theirs.record);
+    conflict === 'keepRemovalAndUpload' &&
+    marks.rev > 0 &&
+    combineRemovalAndUpload(
+      ours.record as Attachment,
+      theirs.record as Attachment,
+    );
   if (combined)
     return {
       kept: {

@@ -1,22 +1,19 @@
 import {
   type Book,
   checkRoomForAccount,
-  editRecord,
+  findNamesake,
   getRecord,
   isPartyTypeFixed,
   putStored,
   readQueue,
+  replaceRecord,
   requireRecord,
   type Stored,
   type Transaction,
 } from '../database';
-import {
-  addToEditLog,
-  getLogLine,
-  removeLogLine,
-  type Version,
-} from '../database/editLog';
+import { addToEditLog, getLogLine, removeLogLine } from '../database/editLog';
 import type { Tier } from '../domain/plans/limits';
+import { copyCloudFields, type Version } from '../domain/records';
 import { refuse } from '../domain/records/refusal';
 import { meaningfulDifferences } from './resolve';
 
@@ -36,12 +33,12 @@ async function fitted(
       const isFixed = await isPartyTypeFixed(tx, record.id);
       return isFixed ? { ...record, type } : record;
     }
-    case 'attachments': {
-      const { remoteKey } = await requireRecord(tx, collection, record.id);
-      return { ...record, remoteKey };
-    }
     case 'accounts':
-      if (!record.archived && !record.deleted)
+    case 'categories':
+      if (record.deleted) return record;
+      if (await findNamesake(tx, collection, record))
+        refuse('record', 'namesakeInBook');
+      if (collection === 'accounts' && !record.archived)
         await checkRoomForAccount(tx, record.id, tier);
       return record;
     case 'entries':
@@ -62,13 +59,18 @@ export async function putBack(
   const line = (await getLogLine(tx, lineId)) ?? refuse('record', 'notFound');
   const { collection } = line;
   const before = await requireRecord(tx, collection, line.record.id);
-  const version = await fitted(tx, line, tier);
-  const after = await editRecord(tx, collection, {
-    ...version,
-    ...('deleted' in version && version.deleted && { deletedAt: tx.nowMs }),
-  });
+  const version = copyCloudFields(
+    collection,
+    await fitted(tx, line, tier),
+    before,
+  );
+  const after = await replaceRecord(
+    tx,
+    collection,
+    version.deleted ? { ...version, deletedAt: tx.nowMs } : version,
+  );
   await removeLogLine(tx, line);
-  if (meaningfulDifferences(before, after).length > 0)
+  if (meaningfulDifferences(collection, before, after).length > 0)
     await addToEditLog(tx, 'swapped', collection, before);
 }
 

@@ -38,7 +38,7 @@ export function stamp<C extends Collection>(
   );
   const stamped = { ...record, updatedAt };
   // A slow clock must not use up the days in the bin on the other phones.
-  if ('deletedAt' in stamped && stamped.deletedAt === record.updatedAt)
+  if (stamped.deletedAt === record.updatedAt)
     stamped.deletedAt = Math.max(record.updatedAt, updatedAt);
   return {
     record: stamped,

@@ -2,6 +2,7 @@ import { type Book, queueLength } from '../database';
 import { lastSyncAtMs } from '../database/syncValues';
 import type { Cloud } from './cloud';
 import { BUSINESS, finishUnlinking, link, type Question } from './link';
+import { refetchLostRecords } from './lostRecords';
 import { takeMergeSteps } from './mergeSteps';
 import { pull } from './pull';
 import { push } from './push';
@@ -25,6 +26,7 @@ export async function syncBook(
   if (typeof linked === 'string') return { ...run.counts, question: linked };
 
   await pull(run, linked);
+  await refetchLostRecords(run);
   await takeMergeSteps(book);
   await repair(run);
   while (await book.read(tx => queueLength(tx, 'unsent'))) {

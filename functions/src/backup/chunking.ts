@@ -38,7 +38,7 @@ export function chunkOf(content: unknown): Chunk {
 }
 
 const createdAt = (record: Records[Collection]): number =>
-  'createdAt' in record ? record.createdAt : 0;
+  record.createdAt ?? 0;
 
 /**
  * Records go in the order of their creation, so a day's new ones share the last chunk. A record's

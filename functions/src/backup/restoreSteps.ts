@@ -29,8 +29,7 @@ function asNextEdit(
   const nowMs = Date.now();
   return {
     ...record,
-    ...('deleted' in record &&
-      record.deleted && { deletedAt: record.deletedAt ?? nowMs }),
+    ...(record.deleted && { deletedAt: record.deletedAt ?? nowMs }),
     updatedAt: Math.max(nowMs, (stored.get('updatedAt') ?? 0) + 1),
     editId: newId(),
     rev: (stored.get('rev') ?? 0) + 1,

@@ -1,15 +1,13 @@
 import { daysLeftInBin } from '../../domain/records/bin';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import type { Tier } from '../../domain/plans/limits';
-import type { Records } from '../../domain/records';
+import { type Binnable, getOwner, type Records } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
 import { editRecord } from '../putRecord';
 import { isInUse } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
-import { checkRoomForAccount } from './catalog';
-
-export type Binnable = 'entries' | 'parties' | 'accounts' | 'categories';
+import { checkRoomForAccount, findNamesake } from './catalog';
 
 /** An entry that is in the bin with its party moves only with that party. */
 async function requireMovable(
@@ -18,10 +16,8 @@ async function requireMovable(
   id: string,
 ): Promise<Records[Binnable]> {
   const record = await requireRecord(tx, collection, id);
-  if (
-    'partyId' in record &&
-    (await getRecord(tx, 'parties', record.partyId))?.deleted
-  )
+  const owner = getOwner(collection, record);
+  if (owner && (await getRecord(tx, owner.collection, owner.id))?.deleted)
     refuse('record', 'partyInBin');
   return record;
 }
@@ -41,7 +37,7 @@ export async function moveToBin(
     refuse('record', 'inUse');
   if (!record.deleted)
     await editRecord(tx, collection, {
-      ...record,
+      id,
       deleted: true,
       deletedAt: tx.nowMs,
     });
@@ -58,10 +54,15 @@ export async function restoreFromBin(
   if (!record.deleted) return;
   if (daysLeftInBin(record.deletedAt ?? record.updatedAt, tx.nowMs) === 0)
     refuse('record', 'leftBin');
-  if ('isDefaultCash' in record && !record.archived)
-    await checkRoomForAccount(tx, id, tier);
+  if (collection === 'accounts' || collection === 'categories') {
+    const named = await requireRecord(tx, collection, id);
+    if (await findNamesake(tx, collection, named))
+      refuse('record', 'namesakeInBook');
+    if (collection === 'accounts' && !named.archived)
+      await checkRoomForAccount(tx, id, tier);
+  }
   await editRecord(tx, collection, {
-    ...record,
+    id,
     deleted: false,
     deletedAt: undefined,
   });

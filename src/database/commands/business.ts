@@ -3,28 +3,25 @@ import { currencyOf } from '../../domain/money/currencies';
 import {
   type Business,
   BUSINESS_ID,
+  type BusinessInput,
   type Settings,
+  type SettingsInput,
   SETTINGS_ID,
 } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
 import { editRecord, putStored } from '../putRecord';
-import { getBusiness, isCurrencyFixed } from '../queries/business';
+import { getBusiness, getSettings, isCurrencyFixed } from '../queries/business';
 import { listParties } from '../queries/parties';
 import type { Transaction } from '../transaction';
-
-export type BusinessInput = Pick<
-  Business,
-  'name' | 'ownerName' | 'currency' | 'phone' | 'address' | 'upiId'
->;
 
 /** The first save starts the book, with its Cash account and its categories. */
 export async function saveBusiness(
   tx: Transaction,
-  input: BusinessInput,
+  changes: Partial<BusinessInput>,
 ): Promise<Business> {
   const before = await getBusiness(tx);
   const business = await editRecord(tx, 'business', {
-    ...input,
+    ...changes,
     id: BUSINESS_ID,
     createdAt: before?.createdAt ?? tx.nowMs,
   });
@@ -46,9 +43,19 @@ export async function saveBusiness(
   return business;
 }
 
-export function saveSettings(
+const DEFAULT_SETTINGS: SettingsInput = {
+  reminderLanguage: 'en',
+  reminderTone: 'gentle',
+};
+
+export async function saveSettings(
   tx: Transaction,
-  input: Pick<Settings, 'reminderLanguage' | 'reminderTone'>,
+  changes: Partial<SettingsInput>,
 ): Promise<Settings> {
-  return editRecord(tx, 'settings', { ...input, id: SETTINGS_ID });
+  const before = await getSettings(tx);
+  return editRecord(tx, 'settings', {
+    ...(!before && DEFAULT_SETTINGS),
+    ...changes,
+    id: SETTINGS_ID,
+  });
 }

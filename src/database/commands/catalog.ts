@@ -1,17 +1,53 @@
+import { common as englishWords } from '../../constants/strings/en/common';
+import { common as hindiWords } from '../../constants/strings/hi/common';
 import { planAllows, type Tier } from '../../domain/plans/limits';
-import type { Account, Category } from '../../domain/records';
+import type {
+  Account,
+  AccountInput,
+  Category,
+  CategoryInput,
+  Language,
+  Patch,
+} from '../../domain/records';
+import { type BuiltInId, hasBuiltInName } from '../../domain/records/builtIns';
 import { refuse } from '../../domain/records/refusal';
+import { getNameKey } from '../../utils/text';
 import { editRecord } from '../putRecord';
-import { active, getCatalog } from '../queries/catalog';
+import { active, type Catalog, getCatalog } from '../queries/catalog';
 import { getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 
-export type AccountInput = Pick<Account, 'id' | 'name' | 'kind'> & {
-  archived?: boolean;
+const BUILT_IN_NAMES_BY_LANGUAGE: Record<
+  Language,
+  Record<BuiltInId, string>
+> = {
+  en: englishWords.builtIns,
+  hi: hindiWords.builtIns,
 };
-export type CategoryInput = Pick<Category, 'id' | 'name'> & {
-  archived?: boolean;
-};
+
+/** A built-in that was never renamed has a name in each language. */
+function getNameKeys(record: CategoryInput): string[] {
+  return hasBuiltInName(record)
+    ? Object.values(BUILT_IN_NAMES_BY_LANGUAGE).map(names =>
+        getNameKey(names[record.id]),
+      )
+    : [getNameKey(record.name)];
+}
+
+/** Returns another account or category of `list` that shows under the name of `record`, in any language. */
+export async function findNamesake<List extends keyof Catalog>(
+  tx: Transaction,
+  list: List,
+  record: CategoryInput,
+): Promise<Catalog[List][number] | undefined> {
+  const nameKeys = getNameKeys(record);
+  const others: Catalog[List][number][] = (await getCatalog(tx))[list];
+  return others.find(
+    other =>
+      other.id !== record.id &&
+      getNameKeys(other).some(key => nameKeys.includes(key)),
+  );
+}
 
 /** An account that is active already stays usable, whatever the plan. */
 export async function checkRoomForAccount(
@@ -26,38 +62,51 @@ export async function checkRoomForAccount(
   if (!allowed) refuse('record', 'accountLimit');
 }
 
+/** Only a new name is checked, so that two records that arrived under one name can still be edited. */
+async function checkNameIsFree(
+  tx: Transaction,
+  list: keyof Catalog,
+  { id, name }: Patch<CategoryInput>,
+): Promise<void> {
+  const before = await getRecord(tx, list, id);
+  if (
+    name &&
+    name !== before?.name &&
+    (await findNamesake(tx, list, { id, name }))
+  )
+    refuse('name', 'nameTaken');
+}
+
 export async function saveAccount(
   tx: Transaction,
-  { id, name, kind, archived = false }: AccountInput,
+  patch: Patch<AccountInput>,
   tier: Tier,
 ): Promise<Account> {
-  const before = await getRecord(tx, 'accounts', id);
-  const isDefaultCash = before?.isDefaultCash ?? false;
-  if (isDefaultCash && (archived || kind !== 'cash'))
+  const before = await getRecord(tx, 'accounts', patch.id);
+  const archived = patch.archived ?? before?.archived ?? false;
+  await checkNameIsFree(tx, 'accounts', patch);
+  if (before?.isDefaultCash && (archived || (patch.kind ?? 'cash') !== 'cash'))
     refuse('kind', 'mainCashFixed');
-  if (!archived) await checkRoomForAccount(tx, id, tier);
+  if (!archived) await checkRoomForAccount(tx, patch.id, tier);
   return editRecord(tx, 'accounts', {
-    id,
-    name,
-    kind,
+    ...(!before && { isDefaultCash: false, createdAt: tx.nowMs }),
+    ...patch,
     archived,
-    isDefaultCash,
-    createdAt: before?.createdAt ?? tx.nowMs,
     deleted: false,
+    deletedAt: undefined,
   });
 }
 
 export async function saveCategory(
   tx: Transaction,
-  { id, name, archived = false }: CategoryInput,
+  patch: Patch<CategoryInput>,
 ): Promise<Category> {
-  const before = await getRecord(tx, 'categories', id);
+  const before = await getRecord(tx, 'categories', patch.id);
+  await checkNameIsFree(tx, 'categories', patch);
   return editRecord(tx, 'categories', {
-    id,
-    name,
-    archived,
-    builtIn: before?.builtIn ?? false,
-    createdAt: before?.createdAt ?? tx.nowMs,
+    ...(!before && { builtIn: false, archived: false, createdAt: tx.nowMs }),
+    ...patch,
     deleted: false,
+    deletedAt: undefined,
   });
 }

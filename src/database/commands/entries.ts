@@ -1,7 +1,16 @@
 import { dayAt } from '../../domain/calendar/days';
-import { BUSINESS_ID, type Entry, type EntryInput } from '../../domain/records';
+import {
+  BUSINESS_ID,
+  clearFieldsOfOtherKinds,
+  type Entry,
+  type EntryInput,
+  type Patch,
+  pickEntryInput,
+  resolveEntryKind,
+} from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
-import { getTotals } from '../derived/totals';
+import { getChanges } from '../../domain/records/versions';
+import { takeCreationTime } from '../derived/totals';
 import { editRecord } from '../putRecord';
 import { getCatalog } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
@@ -28,36 +37,35 @@ const NAMED = [
   },
 ] as const;
 
-/** Adds the entry or, if its id is known, replaces it whole. So a second try with the same id is harmless. */
+/** Adds an entry or, if its id is known, applies `patch` to it. So a second try with the same id is harmless. */
 export async function saveEntry(
   tx: Transaction,
-  input: EntryInput,
+  patch: Patch<EntryInput>,
 ): Promise<Entry> {
-  const [before, party, business, catalog, totals] = await Promise.all([
-    getRecord(tx, 'entries', input.id),
-    getRecord(tx, 'parties', input.partyId),
+  const [before, chosenParty, business, catalog] = await Promise.all([
+    getRecord(tx, 'entries', patch.id),
+    getRecord(tx, 'parties', patch.partyId),
     requireRecord(tx, 'business', BUSINESS_ID),
     getCatalog(tx),
-    getTotals(tx),
   ]);
+  const previousParty = await getRecord(tx, 'parties', before?.partyId);
   if (before?.deleted) refuse('record', 'entryInBin');
-  if (
-    party?.deleted ||
-    (await getRecord(tx, 'parties', before?.partyId))?.deleted
-  )
+  if (chosenParty?.deleted || previousParty?.deleted)
     refuse('partyId', 'partyInBin');
 
+  const fields = {
+    ...(before && clearFieldsOfOtherKinds(before, patch.kind ?? before.kind)),
+    ...patch,
+  };
+  const party =
+    fields.partyId === before?.partyId ? previousParty : chosenParty;
   const entry = await editRecord(tx, 'entries', {
-    ...input,
-    // Money that goes out under a category is an expense, whichever button it came from.
-    kind:
-      input.kind === 'cash_out' && input.categoryId ? 'expense' : input.kind,
-    note: input.note ?? '',
+    ...fields,
+    kind: fields.kind && resolveEntryKind(fields.kind, fields.categoryId),
+    note: fields.note ?? '',
     currency: business.currency,
     partyType: party?.type,
-    // Entries keep the order in which they were made, even if the clock is set back.
-    createdAt:
-      before?.createdAt ?? Math.max(tx.nowMs, totals.lastCreatedAt + 1),
+    createdAt: before?.createdAt ?? (await takeCreationTime(tx)),
     deleted: false,
   });
 
@@ -72,4 +80,16 @@ export async function saveEntry(
     if (named.archived) refuse(field, archived);
   }
   return entry;
+}
+
+/** Saves the fields in which `edited` differs from `original`, the entry as a form opened it, onto the entry as it now stands. */
+export function saveEditedEntry(
+  tx: Transaction,
+  original: Entry,
+  edited: EntryInput,
+): Promise<Entry> {
+  return saveEntry(tx, {
+    ...getChanges(pickEntryInput(original), edited),
+    id: original.id,
+  });
 }

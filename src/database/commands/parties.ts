@@ -1,4 +1,4 @@
-import type { Party, PartyInput } from '../../domain/records';
+import type { Party, PartyInput, Patch } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
 import { editRecord } from '../putRecord';
 import { isPartyTypeFixed } from '../queries/parties';
@@ -7,21 +7,20 @@ import type { Transaction } from '../transaction';
 
 export async function saveParty(
   tx: Transaction,
-  input: PartyInput,
+  patch: Patch<PartyInput>,
 ): Promise<Party> {
-  const before = await getRecord(tx, 'parties', input.id);
+  const before = await getRecord(tx, 'parties', patch.id);
   if (before?.deleted) refuse('record', 'partyInBin');
   if (
     before &&
-    before.type !== input.type &&
-    (await isPartyTypeFixed(tx, input.id))
+    patch.type &&
+    before.type !== patch.type &&
+    (await isPartyTypeFixed(tx, patch.id))
   )
     refuse('type', 'partyTypeFixed');
   return editRecord(tx, 'parties', {
-    ...input,
-    createdAt: before?.createdAt ?? tx.nowMs,
-    archived: before?.archived ?? false,
-    deleted: false,
+    ...(!before && { createdAt: tx.nowMs, archived: false, deleted: false }),
+    ...patch,
   });
 }
 

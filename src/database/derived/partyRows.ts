@@ -1,8 +1,11 @@
 import type { Dues } from '../../domain/ledger/bills';
 import type { Day } from '../../domain/calendar/days';
 import type { Party, PartyType } from '../../domain/records';
-import { PARTY_SHARDS } from '../keys';
+import { getShardNumber } from '../keys';
 import type { Transaction } from '../transaction';
+import type { Index } from './types';
+
+const SHARD_COUNT = 256;
 
 type Profile = readonly [
   type: PartyType,
@@ -33,14 +36,11 @@ export const [PROFILE, FIGURES, DUE_DAYS, DUE_AMOUNTS, ENTRY_RECORDS] = [
   1, 2, 3, 4, 5,
 ] as const;
 
-function shardKey(tx: Transaction, partyId: string): string {
-  let shard = 0;
-  for (let index = 0; index < partyId.length; index++)
-    shard = (shard * 31 + partyId.charCodeAt(index)) % PARTY_SHARDS;
-  return tx.keys.parties(shard);
+function getShardKey(tx: Transaction, partyId: string): string {
+  return tx.keys.derived(`parties/${getShardNumber(partyId, SHARD_COUNT)}`);
 }
 
-export function profileOf(party: Party): Profile | null {
+function toProfile(party: Party): Profile | null {
   return party.deleted
     ? null
     : [
@@ -57,15 +57,17 @@ export async function getPartyRow(
   tx: Transaction,
   partyId: string,
 ): Promise<PartyRow | undefined> {
-  const [shard] = await tx.getResident<PartyRow[]>([shardKey(tx, partyId)]);
+  const shard = await tx.get<PartyRow[]>(getShardKey(tx, partyId));
   return shard?.find(row => row[0] === partyId);
 }
 
 export function getPartyShards(
   tx: Transaction,
 ): Promise<(PartyRow[] | undefined)[]> {
-  return tx.getResident(
-    Array.from({ length: PARTY_SHARDS }, (_, shard) => tx.keys.parties(shard)),
+  return tx.getMany(
+    Array.from({ length: SHARD_COUNT }, (_, shard) =>
+      tx.keys.derived(`parties/${shard}`),
+    ),
   );
 }
 
@@ -73,10 +75,44 @@ export async function editPartyRow(
   tx: Transaction,
   partyId: string,
 ): Promise<PartyRow> {
-  const shard = await tx.edit<PartyRow[]>(shardKey(tx, partyId), []);
+  const shard = await tx.edit<PartyRow[]>(getShardKey(tx, partyId), []);
   const known = shard.find(row => row[0] === partyId);
   if (known) return known;
   const row: PartyRow = [partyId, null, [0, null, 0, null], [], [], 0];
   shard.push(row);
   return row;
 }
+
+/** Returns the fields of a party that its Home row holds, or undefined if it has no row. A deleted party's row has none. */
+export async function getProfileFields(
+  tx: Transaction,
+  partyId: string,
+): Promise<Partial<Party> | undefined> {
+  const row = await getPartyRow(tx, partyId);
+  if (!row) return undefined;
+  const profile = row[PROFILE];
+  if (!profile) return { deleted: true, deletedAt: tx.nowMs };
+  const [type, name, phone, archived, createdAt, creditLimitMinor] = profile;
+  return {
+    type,
+    name,
+    phone: phone ?? undefined,
+    archived,
+    createdAt,
+    creditLimitMinor: creditLimitMinor ?? undefined,
+  };
+}
+
+export const partyProfiles: Index<
+  'parties',
+  { id: string; profile: Profile | null }
+> = {
+  toRow: ({ record }) => ({ id: record.id, profile: toProfile(record) }),
+  update: (tx, _removed, added) =>
+    Promise.all(
+      added.map(async ({ id, profile }) => {
+        const row = await editPartyRow(tx, id);
+        row[PROFILE] = profile;
+      }),
+    ),
+};

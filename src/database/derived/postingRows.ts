@@ -1,7 +1,7 @@
 import { addDays, type Day, type Period } from '../../domain/calendar/days';
 import type { Posting } from '../../domain/ledger/postings';
 import type { EntryKind, PartyType, Reason } from '../../domain/records';
-import type { Range } from '../sortedList';
+import type { Range, SortKey } from '../sortedList';
 
 /** A posting as the ledgers and the cashbook list it. The first three cells are the book's order. */
 export type PostingRow = readonly [
@@ -60,4 +60,14 @@ export function rangeOf({
   to,
 }: Period): Required<Pick<Range, 'above' | 'below'>> {
   return { above: [from], below: [addDays(to, 1)] };
+}
+
+/** Returns an exclusive lower bound that lets `row` into a range. */
+export function getKeyBefore([date, createdAt]: PostingRow): SortKey {
+  return [date, createdAt];
+}
+
+/** Returns an exclusive upper bound that lets `row` into a range. */
+export function getKeyAfter([date, createdAt]: PostingRow): SortKey {
+  return [date, createdAt + 1];
 }

@@ -1,7 +1,12 @@
-import { type Collection, COLLECTIONS } from '../../domain/records';
+import {
+  type Collection,
+  COLLECTIONS,
+  getDefinition,
+} from '../../domain/records';
 import { type Range, SortedList } from '../sortedList';
 import { getListed, type Stored } from '../stored';
 import type { Transaction } from '../transaction';
+import type { Index } from './types';
 
 export type QueueRow = readonly [
   rank: number,
@@ -10,44 +15,62 @@ export type QueueRow = readonly [
   collection: Collection,
 ];
 
-const bySyncState =
-  (state: Stored['syncState']) =>
-  (collection: Collection, { record, syncState }: Stored): QueueRow | false =>
-    syncState === state && [
-      COLLECTIONS.indexOf(collection),
-      record.updatedAt,
-      record.id,
-      collection,
-    ];
+function queueOf(tx: Transaction, name: string): SortedList<QueueRow> {
+  return new SortedList(tx, tx.keys.derived(`queue/${name}`), {
+    keyLength: 4,
+    measure: () => [1],
+  });
+}
 
-const byUpload =
-  (uploaded: boolean) =>
-  (collection: Collection, { record }: Stored): QueueRow | false =>
-    'entryId' in record &&
-    !record.deleted &&
-    Boolean(record.remoteKey) === uploaded && [
-      0,
-      record.createdAt,
-      record.id,
-      collection,
-    ];
+function createQueue<C extends Collection>(
+  name: string,
+  toRow: Index<C, QueueRow>['toRow'],
+): Index<C, QueueRow> {
+  return {
+    toRow,
+    update: (tx, removed, added) => queueOf(tx, name).update(removed, added),
+  };
+}
 
-/** The lists of records that wait for something. Each says whether a record belongs in it, and where. */
-const QUEUES = {
-  /** Parents come before the records that name them. */
-  unsent: bySyncState('local'),
-  refused: bySyncState('conflict'),
-  bin: (collection: Collection, { record }: Stored): QueueRow | false =>
-    collection !== 'attachments' &&
-    'deleted' in record &&
-    record.deleted && [
-      0,
-      record.deletedAt ?? record.updatedAt,
-      record.id,
-      collection,
-    ],
-  uploads: byUpload(false),
-  uploaded: byUpload(true),
+/** Parents come before the records that refer to them. */
+function createSyncQueue(
+  name: string,
+  state: Stored['syncState'],
+): Index<Collection, QueueRow> {
+  return createQueue(name, ({ record, syncState }, _isLive, collection) =>
+    syncState === state
+      ? [
+          COLLECTIONS.indexOf(collection),
+          record.updatedAt,
+          record.id,
+          collection,
+        ]
+      : undefined,
+  );
+}
+
+function createUploadQueue(
+  name: string,
+  isUploaded: boolean,
+): Index<'attachments', QueueRow> {
+  return createQueue(name, ({ record }, isLive, collection) =>
+    isLive && Boolean(record.remoteKey) === isUploaded
+      ? [0, record.createdAt, record.id, collection]
+      : undefined,
+  );
+}
+
+/** The lists of records that wait for something. */
+export const QUEUES = {
+  unsent: createSyncQueue('unsent', 'local'),
+  refused: createSyncQueue('refused', 'conflict'),
+  bin: createQueue('bin', ({ record }, _isLive, collection) =>
+    record.deleted && getDefinition(collection).bin.policy === 'listed'
+      ? [0, record.deletedAt ?? record.updatedAt, record.id, collection]
+      : undefined,
+  ),
+  uploads: createUploadQueue('uploads', false),
+  uploaded: createUploadQueue('uploaded', true),
 };
 
 export type QueueName = keyof typeof QUEUES;
@@ -56,27 +79,6 @@ export type QueueName = keyof typeof QUEUES;
 export type Queued = {
   [C in Collection]: Stored<C> & { collection: C; place: QueueRow };
 }[Collection];
-
-function queueOf(tx: Transaction, name: string): SortedList<QueueRow> {
-  return new SortedList(tx, tx.keys.queue(name), {
-    keyLength: 4,
-    measure: () => [1],
-  });
-}
-
-export async function requeue(
-  tx: Transaction,
-  collection: Collection,
-  before: Stored | undefined,
-  after: Stored,
-): Promise<void> {
-  for (const [name, placeOf] of Object.entries(QUEUES)) {
-    const from = before && placeOf(collection, before);
-    const to = placeOf(collection, after);
-    if (from) await queueOf(tx, name).remove(from);
-    if (to) await queueOf(tx, name).insert(to);
-  }
-}
 
 export async function queueLength(
   tx: Transaction,

@@ -1,6 +1,7 @@
 import { addToSum, movesOf, type Tally } from '../../domain/cash/cashflow';
-import { type Month, monthOf } from '../../domain/calendar/days';
+import { type Day, type Month, monthOf } from '../../domain/calendar/days';
 import type { Posting } from '../../domain/ledger/postings';
+import { groupBy } from '../../utils/groupBy';
 import type { Transaction } from '../transaction';
 
 type Sums<Name extends string = string> = Partial<Record<Name, number>>;
@@ -14,8 +15,6 @@ export interface Totals {
   uses: { accounts: Sums; categories: Sums };
   /** The entries that are an account's opening balance. */
   openingIds: string[];
-  /** Their entries stay in the cashbook's list, which skips them as it is read. */
-  binnedPartyIds: string[];
   lastCreatedAt: number;
 }
 
@@ -24,39 +23,73 @@ const noTotals = (): Totals => ({
   entries: {},
   uses: { accounts: {}, categories: {} },
   openingIds: [],
-  binnedPartyIds: [],
   lastCreatedAt: 0,
 });
 
 export async function getTotals(tx: Transaction): Promise<Totals> {
-  return (await tx.get<Totals>(tx.keys.totals())) ?? noTotals();
+  return (await tx.get<Totals>(tx.keys.derived('totals'))) ?? noTotals();
 }
 
 export function editTotals(tx: Transaction): Promise<Totals> {
-  return tx.edit(tx.keys.totals(), noTotals());
+  return tx.edit(tx.keys.derived('totals'), noTotals());
 }
 
-/** Puts postings into the figures of their days, months and accounts, or takes them out. */
-export async function countPostings(
+/** Returns a `createdAt` later than every entry's, so that entries keep their order even if the clock is set back. */
+export async function takeCreationTime(tx: Transaction): Promise<number> {
+  const totals = await editTotals(tx);
+  totals.lastCreatedAt = Math.max(tx.nowMs, totals.lastCreatedAt + 1);
+  return totals.lastCreatedAt;
+}
+
+export function getTallyKey(tx: Transaction, period: Day | Month): string {
+  return tx.keys.derived(`tally/${period}`);
+}
+
+async function countDay(
   tx: Transaction,
+  totals: Totals,
+  day: Day,
   postings: readonly Posting[],
   sign: 1 | -1,
 ): Promise<void> {
-  const tallyKeys = ({ date }: Posting): string[] => [
-    tx.keys.tally(date),
-    tx.keys.tally(monthOf(date)),
-  ];
-  await tx.getMany([...new Set(postings.flatMap(tallyKeys))]);
-  const totals = await editTotals(tx);
-  for (const posting of postings) {
-    const month = monthOf(posting.date);
-    addToSum(totals.entries, month, sign);
-    for (const { accountId, flow, amountMinor } of movesOf(posting)) {
-      addToSum((totals.netMinor[accountId] ??= {}), month, sign * amountMinor);
-      for (const key of tallyKeys(posting)) {
-        const tally = await tx.edit<Tally>(key, {});
-        addToSum((tally[accountId] ??= {}), flow, sign * amountMinor);
-      }
-    }
+  const month = monthOf(day);
+  addToSum(totals.entries, month, sign * postings.length);
+  const moves = postings.flatMap(movesOf);
+  if (moves.length === 0) return;
+  const tallies = await tx.editMany<Tally>(
+    [getTallyKey(tx, day), getTallyKey(tx, month)],
+    () => ({}),
+  );
+  for (const { accountId, flow, amountMinor } of moves) {
+    addToSum((totals.netMinor[accountId] ??= {}), month, sign * amountMinor);
+    for (const tally of tallies)
+      addToSum((tally[accountId] ??= {}), flow, sign * amountMinor);
   }
+}
+
+function getOpeningIds(postings: readonly Posting[]): string[] {
+  return postings
+    .filter(({ kind, reason }) => kind === 'cash_in' && reason === 'opening')
+    .map(({ id }) => id);
+}
+
+/** Takes `removed` out of the figures of their days, months and accounts, and puts `added` in. */
+export async function countPostings(
+  tx: Transaction,
+  removed: readonly Posting[],
+  added: readonly Posting[],
+): Promise<void> {
+  const totals = await editTotals(tx);
+  const removedOpeningIds = getOpeningIds(removed);
+  totals.openingIds = totals.openingIds
+    .filter(id => !removedOpeningIds.includes(id))
+    .concat(getOpeningIds(added));
+  const countDays = (
+    postings: readonly Posting[],
+    sign: 1 | -1,
+  ): Promise<void>[] =>
+    [...groupBy(postings, posting => posting.date)].map(([day, dayPostings]) =>
+      countDay(tx, totals, day, dayPostings, sign),
+    );
+  await Promise.all([...countDays(removed, -1), ...countDays(added, 1)]);
 }

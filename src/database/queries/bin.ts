@@ -1,7 +1,6 @@
 import { BIN_DAYS, daysLeftInBin } from '../../domain/records/bin';
 import { DAY_MS } from '../../domain/calendar/days';
-import type { Party } from '../../domain/records';
-import type { Binnable } from '../commands/bin';
+import type { Binnable, Party } from '../../domain/records';
 import { type Queued, readQueue } from '../derived/queues';
 import { getRecord } from '../stored';
 import type { Transaction } from '../transaction';

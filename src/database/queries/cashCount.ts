@@ -1,7 +1,6 @@
 import { movesOf } from '../../domain/cash/cashflow';
 import { cashbookOf } from '../derived/cashbook';
 import { postingOf } from '../derived/postingRows';
-import { getTotals } from '../derived/totals';
 import type { Posting } from '../../domain/ledger/postings';
 import type { Transaction } from '../transaction';
 import { type AccountScope, accountsIn } from './cashFigures';
@@ -16,9 +15,8 @@ export async function countCashLines(
   counts: (posting: Posting) => boolean,
   cursor?: Cursor,
 ): Promise<{ count: number; next?: Cursor }> {
-  const [accountIds, { binnedPartyIds }, rows] = await Promise.all([
+  const [accountIds, rows] = await Promise.all([
     accountsIn(tx, listing.scope),
-    getTotals(tx),
     cashbookOf(tx).range({ ...remainingRange(listing, cursor), limit: STRIDE }),
   ]);
   const counted = rows
@@ -26,7 +24,6 @@ export async function countCashLines(
     .filter(
       posting =>
         counts(posting) &&
-        !binnedPartyIds.includes(posting.partyId ?? '') &&
         movesOf(posting).some(({ accountId }) => accountIds.has(accountId)),
     );
   const last = rows[STRIDE - 1];

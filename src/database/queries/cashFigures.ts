@@ -20,7 +20,7 @@ import {
 import { sumOf } from '../../domain/money/amounts';
 import { cashAccountIds } from '../../domain/ledger/postings';
 import type { Account, Entry } from '../../domain/records';
-import { getTotals } from '../derived/totals';
+import { getTallyKey, getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import { getCatalog } from './catalog';
 import { accountOpenings } from './entries';
@@ -80,9 +80,9 @@ export async function getTallies(
   tx: Transaction,
   stretches: readonly (Day | Month)[],
 ): Promise<Tally[]> {
-  return (await tx.getMany<Tally>(stretches.map(tx.keys.tally))).map(
-    tally => tally ?? {},
-  );
+  return (
+    await tx.getMany<Tally>(stretches.map(period => getTallyKey(tx, period)))
+  ).map(tally => tally ?? {});
 }
 
 /** One tally for each whole month of a period, and one for each day of the months at its ends. */

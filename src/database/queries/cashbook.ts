@@ -16,7 +16,6 @@ import { accountsEffectMinor } from '../../domain/ledger/postings';
 import type { Entry } from '../../domain/records';
 import { cashbookOf } from '../derived/cashbook';
 import { postingOf, rangeOf } from '../derived/postingRows';
-import { getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import {
   type AccountScope,
@@ -68,11 +67,7 @@ async function movementsPage(
   start: Cursor | undefined,
   limit: number,
 ): Promise<Page<Movement & { id: string }>> {
-  const [accountIds, { binnedPartyIds }] = await Promise.all([
-    accountsIn(tx, scope),
-    getTotals(tx),
-  ]);
-  const binned = new Set<string | undefined>(binnedPartyIds);
+  const accountIds = await accountsIn(tx, scope);
   const isWanted = (flow: Flow): boolean =>
     only === 'expenses'
       ? Boolean(categoryOfFlow(flow))
@@ -98,15 +93,13 @@ async function movementsPage(
     for (const row of rows) {
       place = row;
       const posting = postingOf(row);
-      const counts = !binned.has(posting.partyId);
-      const effectMinor = counts ? accountsEffectMinor(posting, accountIds) : 0;
+      const effectMinor = accountsEffectMinor(posting, accountIds);
       const balanceMinor = carriedMinor + (oldestFirst ? effectMinor : 0);
       carriedMinor += oldestFirst ? effectMinor : -effectMinor;
       const shows = movesOf(posting).some(
         ({ accountId, flow }) => accountIds.has(accountId) && isWanted(flow),
       );
-      if (counts && shows)
-        lines.push({ id: posting.id, effectMinor, balanceMinor });
+      if (shows) lines.push({ id: posting.id, effectMinor, balanceMinor });
       else skipped++;
       if (lines.length === limit || skipped === MAX_ROWS_SKIPPED) return true;
     }

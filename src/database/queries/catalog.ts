@@ -1,9 +1,13 @@
-import type { StoredCatalog } from '../derived/derive';
+import type { Account, Category, Records } from '../../domain/records';
+import { getRecordList } from '../derived/recordList';
 import { getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';
 
 /** The accounts and categories, archived ones too, oldest first. */
-export type Catalog = StoredCatalog;
+export interface Catalog {
+  accounts: Account[];
+  categories: Category[];
+}
 
 export function active<Item extends { archived: boolean }>(
   items: readonly Item[],
@@ -23,10 +27,9 @@ export async function isInUse(
 async function standing<List extends keyof Catalog>(
   tx: Transaction,
   list: List,
-): Promise<Catalog[List][number][]> {
-  const kept: Catalog[List][number][] = [];
-  for (const item of (await tx.get<StoredCatalog>(tx.keys.catalog()))?.[list] ??
-    []) {
+): Promise<Records[List][]> {
+  const kept: Records[List][] = [];
+  for (const item of await getRecordList(tx, list)) {
     if (!item.deleted) kept.push(item);
     else if (await isInUse(tx, list, item.id))
       kept.push({ ...item, archived: true });
@@ -35,8 +38,9 @@ async function standing<List extends keyof Catalog>(
 }
 
 export async function getCatalog(tx: Transaction): Promise<Catalog> {
-  return {
-    accounts: await standing(tx, 'accounts'),
-    categories: await standing(tx, 'categories'),
-  };
+  const [accounts, categories] = await Promise.all([
+    standing(tx, 'accounts'),
+    standing(tx, 'categories'),
+  ]);
+  return { accounts, categories };
 }

@@ -1,4 +1,5 @@
 import type { Attachment, Entry, Party } from '../../domain/records';
+import { attachmentIdsByEntry } from '../derived/entryAttachments';
 import { getTotals } from '../derived/totals';
 import { getListed, getManyStored, type SyncState } from '../stored';
 import type { Transaction } from '../transaction';
@@ -20,7 +21,7 @@ export async function entryLines(
       tx,
       ids.map(id => ({ collection: 'entries', id })),
     ),
-    tx.getMany<string[]>(ids.map(tx.keys.photos)),
+    attachmentIdsByEntry.getMany(tx, ids),
   ]);
   const partyIds = [
     ...new Set(stored.flatMap(({ record }) => record.partyId ?? [])),
@@ -44,7 +45,7 @@ export async function listAttachments(
   tx: Transaction,
   entryId: string,
 ): Promise<Attachment[]> {
-  const ids = (await tx.get<string[]>(tx.keys.photos(entryId))) ?? [];
+  const [ids = []] = await attachmentIdsByEntry.getMany(tx, [entryId]);
   const stored = await getListed(
     tx,
     ids.map(id => ({ collection: 'attachments', id })),
@@ -58,7 +59,7 @@ export async function listAttachments(
 export async function earlierVersions(
   tx: Transaction,
   entryId: string,
-): Promise<Entry[]> {
+): Promise<readonly Entry[]> {
   return (await tx.get<Entry[]>(tx.keys.versions(entryId))) ?? [];
 }
 

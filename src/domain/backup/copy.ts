@@ -1,5 +1,4 @@
 import type { BookSummary } from './protocol';
-import { entryCounts } from '../records/bin';
 import { sumOf } from '../money/amounts';
 import {
   accountsEffectMinor,
@@ -13,6 +12,7 @@ import {
   type Collection,
   COLLECTIONS,
   type Entry,
+  getOwner,
   type Records,
 } from '../records';
 
@@ -54,12 +54,19 @@ export function isLive(
   id: string,
 ): boolean {
   const record = copy[collection].get(id);
-  if (!record) return false;
-  if ('entryId' in record)
-    return !record.deleted && isLive(copy, 'entries', record.entryId);
-  if ('amountMinor' in record)
-    return entryCounts(record, copy.parties.get(record.partyId ?? ''));
-  return !('deleted' in record && record.deleted);
+  return record !== undefined && !isHidden(copy, collection, record);
+}
+
+/** An owner that has not reached the cloud yet hides nothing. */
+function isHidden(
+  copy: BookCopy,
+  collection: Collection,
+  record: Records[Collection],
+): boolean {
+  if (record.deleted) return true;
+  const ownerRef = getOwner(collection, record);
+  const owner = ownerRef && copy[ownerRef.collection].get(ownerRef.id);
+  return ownerRef && owner ? isHidden(copy, ownerRef.collection, owner) : false;
 }
 
 export function liveRecords<C extends Collection>(

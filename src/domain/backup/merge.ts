@@ -7,24 +7,31 @@ import {
   putIn,
   recordsOf,
 } from './copy';
-import { type Collection, type Entry, MAX_PHOTOS } from '../records';
+import {
+  type Collection,
+  COLLECTIONS,
+  type Entry,
+  getReferences,
+  MAX_PHOTOS,
+  type RecordRef,
+  type Records,
+} from '../records';
 
-/** The records that an entry makes no sense without. */
-export function namedBy(
-  entry: Entry,
-): ['parties' | 'accounts' | 'categories', string][] {
-  const named: ReturnType<typeof namedBy> = [['accounts', entry.accountId]];
-  if (entry.toAccountId) named.push(['accounts', entry.toAccountId]);
-  if (entry.partyId) named.push(['parties', entry.partyId]);
-  if (entry.categoryId) named.push(['categories', entry.categoryId]);
-  return named;
+/** Decides whether a record may come back. It is called once for each, in the backup's order. */
+type Filter<C extends Collection> = (record: Records[C]) => boolean;
+
+interface Books {
+  now: BookCopy;
+  then: BookCopy;
+  /** Has the outcome for the collections before the one being restored. */
+  result: BookCopy;
 }
 
 const openedBy = ({ partyId, accountId }: Entry): string =>
   partyId ? `parties/${partyId}` : `accounts/${accountId}`;
 
 /** Lets an entry in unless it is a second opening balance, or of another currency or party type than those already there. */
-function gateOf(now: BookCopy, then: BookCopy): (entry: Entry) => boolean {
+function createEntryFilter({ now, then }: Books): Filter<'entries'> {
   const entries = recordsOf(now, 'entries').filter(({ deleted }) => !deleted);
   let currency = entries.length > 0 ? businessOf(now).currency : undefined;
   const types = new Map(entries.map(entry => [entry.partyId, entry.partyType]));
@@ -46,46 +53,62 @@ function gateOf(now: BookCopy, then: BookCopy): (entry: Entry) => boolean {
   };
 }
 
+/** Accepts an attachment while its entry is live and has fewer than MAX_PHOTOS. */
+function createAttachmentFilter({ result }: Books): Filter<'attachments'> {
+  const countsByEntry = new Map<string, number>();
+  const reserveSlot = (entryId: string): boolean => {
+    const count = countsByEntry.get(entryId) ?? 0;
+    countsByEntry.set(entryId, count + 1);
+    return count < MAX_PHOTOS;
+  };
+  for (const { entryId } of liveRecords(result, 'attachments'))
+    reserveSlot(entryId);
+  return ({ id, entryId }) =>
+    isLive(result, 'entries', entryId) &&
+    !isLive(result, 'attachments', id) &&
+    reserveSlot(entryId);
+}
+
+/** A collection with no filter gets all of its records back. */
+const FILTERS: { [C in Collection]?: (books: Books) => Filter<C> } = {
+  entries: createEntryFilter,
+  attachments: createAttachmentFilter,
+};
+
+function restoreRecord(
+  { now, then, result }: Books,
+  { collection, id }: RecordRef,
+): void {
+  const record = now[collection].get(id) ?? then[collection].get(id);
+  if (!record) return;
+  putIn(
+    result,
+    collection,
+    record.deleted
+      ? { ...record, deleted: false, deletedAt: undefined }
+      : record,
+  );
+}
+
+function restoreCollection<C extends Collection>(
+  books: Books,
+  collection: C,
+): void {
+  const { now, then } = books;
+  const isAccepted = FILTERS[collection]?.(books) ?? (() => true);
+  for (const backedUp of liveRecords(then, collection)) {
+    const record = now[collection].get(backedUp.id) ?? backedUp;
+    if (isLive(now, collection, record.id) || !isAccepted(record)) continue;
+    restoreRecord(books, { collection, id: record.id });
+    for (const reference of getReferences(collection, record))
+      restoreRecord(books, reference);
+  }
+}
+
 /** Today's book, with whatever the backup had that has since been deleted or lost. That comes back as it was last edited. */
 export function merged(now: BookCopy, then: BookCopy): BookCopy {
   const result = newCopy(now);
-  const bringBack = (collection: Collection, id: string): void => {
-    const record = now[collection].get(id) ?? then[collection].get(id);
-    if (!record) return;
-    putIn(
-      result,
-      collection,
-      'deleted' in record && record.deleted
-        ? { ...record, deleted: false, deletedAt: undefined }
-        : record,
-    );
-  };
-
-  for (const list of ['settings', 'accounts', 'categories', 'parties'] as const)
-    for (const { id } of liveRecords(then, list)) bringBack(list, id);
-
-  const admit = gateOf(now, then);
-  for (const old of liveRecords(then, 'entries')) {
-    const entry = now.entries.get(old.id) ?? old;
-    if (isLive(now, 'entries', entry.id) || !admit(entry)) continue;
-    bringBack('entries', entry.id);
-    for (const named of namedBy(entry)) bringBack(...named);
-  }
-
-  const photosHeld = new Map<string, number>();
-  const takePlace = (entryId: string): boolean => {
-    const held = photosHeld.get(entryId) ?? 0;
-    photosHeld.set(entryId, held + 1);
-    return held < MAX_PHOTOS;
-  };
-  for (const { entryId } of liveRecords(result, 'attachments'))
-    takePlace(entryId);
-  for (const { id, entryId } of liveRecords(then, 'attachments'))
-    if (
-      isLive(result, 'entries', entryId) &&
-      !isLive(result, 'attachments', id) &&
-      takePlace(entryId)
-    )
-      bringBack('attachments', id);
+  for (const collection of COLLECTIONS)
+    restoreCollection({ now, then, result }, collection);
   return result;
 }

@@ -1,4 +1,13 @@
 import {
+  type Collection,
+  COLLECTIONS,
+  type CollectionsWhere,
+  getDefinition,
+  getReferences,
+  type Records,
+} from '../records';
+import { BUILT_IN_NAMES } from '../records/builtIns';
+import {
   type BookCopy,
   isLive,
   liveRecords,
@@ -6,55 +15,105 @@ import {
   putIn,
   recordsOf,
 } from './copy';
-import { namedBy } from './merge';
-import { BUILT_IN_NAMES } from '../records/builtIns';
-import { type Collection, COLLECTIONS, type Entry } from '../records';
 
-const pathsNamedBy = (entries: readonly Entry[]): Set<string> =>
-  new Set(entries.flatMap(entry => namedBy(entry).map(at => at.join('/'))));
+type LaterPolicy = ReturnType<typeof getDefinition>['restore']['laterRecords'];
+type CollectionWithPolicy<Policy> = CollectionsWhere<{
+  restore: { laterRecords: Policy };
+}>;
+
+function getCollectionsWithPolicy<Policy extends LaterPolicy>(
+  policy: Policy,
+): CollectionWithPolicy<Policy>[] {
+  return COLLECTIONS.filter(
+    (collection): collection is CollectionWithPolicy<Policy> =>
+      getDefinition(collection).restore.laterRecords === policy,
+  );
+}
+
+/** Returns `collection/id` for every record that the listed records refer to. */
+function getReferencedPaths(
+  listRecords: (collection: Collection) => Records[Collection][],
+): Set<string> {
+  const references = COLLECTIONS.flatMap(collection =>
+    listRecords(collection).flatMap(record =>
+      getReferences(collection, record),
+    ),
+  );
+  return new Set(references.map(({ collection, id }) => `${collection}/${id}`));
+}
+
+/** Copies the backup's live records into `result`. A cloud field that was set since, such as an upload's key, is kept. */
+function rollBackCollection<C extends Collection>(
+  result: BookCopy,
+  then: BookCopy,
+  collection: C,
+): void {
+  for (const backedUp of liveRecords(then, collection)) {
+    const current = result[collection].get(backedUp.id);
+    let record = backedUp;
+    for (const field of getDefinition(collection).merge.cloudFields)
+      if (current?.[field]) record = { ...record, [field]: current[field] };
+    putIn(result, collection, record);
+  }
+}
+
+function getLaterRecords<C extends Collection>(
+  result: BookCopy,
+  then: BookCopy,
+  collection: C,
+): Records[C][] {
+  return liveRecords(result, collection).filter(
+    ({ id }) => !isLive(then, collection, id),
+  );
+}
+
+/** Owners come first in COLLECTIONS, so a party takes its entries to the bin and they come back together. */
+function deleteLaterRecords(result: BookCopy, then: BookCopy): void {
+  const neededPaths = getReferencedPaths(collection =>
+    liveRecords(then, collection),
+  );
+  for (const collection of getCollectionsWithPolicy('delete')) {
+    const isNeeded = (id: string): boolean =>
+      neededPaths.has(`${collection}/${id}`);
+    // A backup can hold an entry whose party had not reached the cloud yet.
+    for (const record of recordsOf(result, collection))
+      if (record.deleted && isNeeded(record.id))
+        putIn(result, collection, {
+          ...record,
+          deleted: false,
+          deletedAt: undefined,
+        });
+    for (const record of getLaterRecords(result, then, collection))
+      if (!isNeeded(record.id))
+        putIn(result, collection, { ...record, deleted: true });
+  }
+}
+
+function archiveLaterRecords(result: BookCopy, then: BookCopy): void {
+  const usedPaths = getReferencedPaths(collection =>
+    recordsOf(result, collection),
+  );
+  for (const collection of getCollectionsWithPolicy('archiveIfReferenced'))
+    for (const record of getLaterRecords(result, then, collection)) {
+      const backedUp = then[collection].get(record.id);
+      if (!backedUp && Object.hasOwn(BUILT_IN_NAMES, record.id)) continue;
+      const { deletedAt, ...fields } = backedUp ?? record;
+      putIn(
+        result,
+        collection,
+        usedPaths.has(`${collection}/${record.id}`)
+          ? { ...fields, deleted: false, archived: true }
+          : { ...record, deleted: true },
+      );
+    }
+}
 
 /** The book as the backup has it, with all that came later in the bin. */
 export function replaced(now: BookCopy, then: BookCopy): BookCopy {
   const result = newCopy(now);
   for (const collection of COLLECTIONS)
-    for (const record of liveRecords(then, collection))
-      putIn(result, collection, record);
-
-  // A photo may have been uploaded since.
-  for (const photo of liveRecords(then, 'attachments')) {
-    const remoteKey = now.attachments.get(photo.id)?.remoteKey;
-    if (remoteKey) putIn(result, 'attachments', { ...photo, remoteKey });
-  }
-
-  const later = <C extends Collection>(collection: C) =>
-    liveRecords(result, collection).filter(
-      ({ id }) => !isLive(then, collection, id),
-    );
-
-  // In this order, a party takes its entries to the bin and an entry its photos, so they come back together.
-  const needed = pathsNamedBy(liveRecords(then, 'entries'));
-  for (const collection of ['parties', 'entries', 'attachments'] as const)
-    for (const record of later(collection))
-      if (!needed.has(`${collection}/${record.id}`))
-        putIn(result, collection, { ...record, deleted: true });
-  // A backup can hold an entry whose party had not reached the cloud yet.
-  for (const { deletedAt, ...party } of recordsOf(result, 'parties'))
-    if (party.deleted && needed.has(`parties/${party.id}`))
-      putIn(result, 'parties', { ...party, deleted: false });
-
-  const inUse = pathsNamedBy(recordsOf(result, 'entries'));
-  for (const list of ['accounts', 'categories'] as const)
-    for (const record of later(list)) {
-      const old = then[list].get(record.id);
-      if (!old && Object.hasOwn(BUILT_IN_NAMES, record.id)) continue;
-      const { deletedAt, ...fields } = old ?? record;
-      putIn(
-        result,
-        list,
-        inUse.has(`${list}/${record.id}`)
-          ? { ...fields, deleted: false, archived: true }
-          : { ...record, deleted: true },
-      );
-    }
+    rollBackCollection(result, then, collection);
+  deleteLaterRecords(result, then);
+  archiveLaterRecords(result, then);
   return result;
 }

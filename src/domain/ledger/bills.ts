@@ -50,28 +50,28 @@ export function uncoveredMinor(
   );
 }
 
+/** Returns `dues` with the signed amounts of `changesByDueDate` added. */
 export function addToDues(
   dues: Dues,
-  parts: readonly { dueDate?: Day; leftMinor: number }[],
-  sign: 1 | -1,
+  changesByDueDate: ReadonlyMap<Day, number>,
 ): Dues {
   const days = [...dues.days];
   const amountsMinor = [...dues.amountsMinor];
-  for (const { dueDate, leftMinor } of parts) {
-    if (!dueDate) continue;
+  changesByDueDate.forEach((changeMinor, dueDate) => {
     const dueDay = dayNumber(dueDate);
-    let index = days.indexOf(dueDay);
+    let index = days.lastIndexOf(dueDay);
     if (index < 0) {
-      index = days.filter(day => day < dueDay).length;
+      index = days.length;
+      while ((days[index - 1] ?? -Infinity) > dueDay) index--;
       days.splice(index, 0, dueDay);
       amountsMinor.splice(index, 0, 0);
     }
-    amountsMinor[index] = (amountsMinor[index] ?? 0) + sign * leftMinor;
+    amountsMinor[index] = (amountsMinor[index] ?? 0) + changeMinor;
     if (amountsMinor[index] === 0) {
       days.splice(index, 1);
       amountsMinor.splice(index, 1);
     }
-  }
+  });
   return { days, amountsMinor };
 }
 

@@ -8,7 +8,9 @@ import {
   type EntryKind,
   type PartyType,
   type PhotoInput,
+  pickEntryInput,
   REASONS_BY_KIND,
+  resolveEntryKind,
 } from '../records';
 import {
   type AmountFormat,
@@ -23,17 +25,11 @@ export type NewEntry = Pick<Entry, 'kind'> &
   Partial<Pick<Entry, 'partyId' | 'accountId' | 'categoryId' | 'date'>>;
 
 /** The Entry Form's input. Its ids are made before the first try at saving, so a second try is harmless. */
-export interface EntryDraft extends Pick<
-  Entry,
-  | 'id'
-  | 'kind'
-  | 'reason'
-  | 'partyId'
-  | 'accountId'
-  | 'toAccountId'
-  | 'categoryId'
-  | 'note'
+export interface EntryDraft extends Omit<
+  EntryInput,
+  'amountMinor' | 'date' | 'dueDate'
 > {
+  note: string;
   /** The entry being edited, as it was. */
   original?: Entry;
   amount: string;
@@ -97,34 +93,19 @@ export function draftOf(
   format: AmountFormat,
 ): EntryDraft {
   const {
-    id,
+    amountMinor,
     kind,
-    reason,
-    partyId,
-    accountId,
-    toAccountId,
-    categoryId,
-    note,
-    date,
     dueDate = null,
-  } = original;
+    ...fields
+  } = pickEntryInput(original);
   return {
     // As cash out with a category, an expense can lose its category or change direction.
-    ...newDraft({
-      kind: kind === 'expense' ? 'cash_out' : kind,
-      partyId,
-      accountId,
-      categoryId,
-      date,
-    }),
+    ...newDraft({ kind: kind === 'expense' ? 'cash_out' : kind }),
+    ...fields,
     original,
-    id,
-    reason,
-    toAccountId,
-    note,
     dueDate,
     photos,
-    amount: amountText(original.amountMinor, format),
+    amount: amountText(amountMinor, format),
     originalPhotos: photos,
   };
 }
@@ -202,8 +183,8 @@ export function previewOf(
 export function entriesOf(
   draft: EntryDraft,
   context: DraftContext,
-): EntryInput[] {
-  const { id, kind, reason, partyId, toAccountId, note } = draft;
+): [entry: EntryInput, pair?: EntryInput] {
+  const { kind, partyId } = draft;
   const { date, dueDate, canPayNow, restMinor, movesMoney } = previewOf(
     draft,
     context,
@@ -216,17 +197,15 @@ export function entriesOf(
       : (draft.original?.accountId ?? MAIN_CASH_ID),
   };
   const amountMinor = requireAmount('amount', draft.amount, context.format);
-  const entry = {
+  const categoryId = kind === 'cash_in' ? undefined : draft.categoryId;
+  const entry = pickEntryInput({
+    ...draft,
     ...shared,
-    id,
-    kind,
-    reason,
+    kind: resolveEntryKind(kind, categoryId),
     amountMinor,
     dueDate,
-    toAccountId,
-    note,
-    categoryId: kind === 'cash_in' ? undefined : draft.categoryId,
-  };
+    categoryId,
+  });
 
   const pair = { ...shared, id: draft.pairId, kind: 'payment' } as const;
   const paidMinor =

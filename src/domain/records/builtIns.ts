@@ -18,12 +18,9 @@ export const BUILT_IN_NAMES = { [MAIN_CASH_ID]: 'Cash', ...CATEGORY_NAMES };
 export type BuiltInId = keyof typeof BUILT_IN_NAMES;
 
 /** Time zero: an untouched built-in is the same record on every phone, and loses to any edit. */
-const untouched = {
-  updatedAt: 0,
-  editId: 'built-in',
-  archived: false,
-  deleted: false,
-};
+export const UNTOUCHED_STAMP = { updatedAt: 0, editId: 'built-in' };
+
+const untouched = { ...UNTOUCHED_STAMP, archived: false, deleted: false };
 
 export const MAIN_CASH: Account = {
   ...untouched,

@@ -17,6 +17,7 @@ export const PROBLEM_CODES = [
   'nameEmpty',
   'nameTooLong',
   'nameTaken',
+  'namesakeInBook',
   'noteTooLong',
   'phoneInvalid',
   'upiInvalid',
@@ -66,7 +67,7 @@ export function refuse(field: string, code: ProblemCode): never {
 }
 
 /** The cleaned value, or a Refusal with the first problem of each field. A schema's messages are problem codes. */
-export function checked<Output>(
+export function parseOrThrow<Output>(
   schema: z.ZodType<Output>,
   input: unknown,
 ): Output {

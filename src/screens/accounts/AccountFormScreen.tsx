@@ -6,10 +6,18 @@ import { DaySheet } from '../../components/DaySheet';
 import { ChoiceField, Field } from '../../components/Field';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { active, type Opening, openingOf } from '../../database';
+import {
+  active,
+  type Opening,
+  type OpeningInput,
+  openingOf,
+  saveAccountWithOpening,
+  type AccountInput,
+} from '../../database';
 import { newId } from '../../domain/records/ids';
 import { ACCOUNT_KINDS } from '../../domain/records';
 import { amountText, optionalAmount } from '../../domain/money/typedAmount';
+import { getChanges } from '../../domain/records/versions';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useCatalog } from '../../hooks/useBook';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
@@ -21,7 +29,6 @@ import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { nameIn } from '../../i18n/bookWords';
 import { dayHeading } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
-import { saveTypedAccount } from '../../store/catalog';
 import { useToday } from '../../store/today';
 import { CatalogForm } from './CatalogForm';
 
@@ -45,7 +52,7 @@ function Form({ id, title, opening }: Props): ReactNode {
   const [choosing, setChoosing] = useState<'kind' | 'date'>();
   const close = (): void => setChoosing(undefined);
   const action = useAction();
-  const { values, changed, bind, set, errorAt } = useFields(
+  const { values, initialValues, changed, bind, set, errorAt } = useFields(
     {
       name: nameIn(t, accounts, id),
       kind: account?.kind ?? 'bank',
@@ -57,10 +64,25 @@ function Form({ id, title, opening }: Props): ReactNode {
     action,
   );
 
-  const save = async (archived: boolean): Promise<void> => {
-    const { name, kind, amount, date } = values;
-    const amountMinor = optionalAmount('amount', amount, format) ?? 0;
-    const needsRoom = !archived && (!account || account.archived);
+  const toAccount = ({ name, kind }: typeof values): AccountInput => ({
+    id,
+    name,
+    kind,
+  });
+  const toOpening = ({ amount, date }: typeof values): OpeningInput => ({
+    amountMinor: optionalAmount('amount', amount, format) ?? 0,
+    date,
+  });
+
+  const save = async (changes: { archived?: boolean }): Promise<void> => {
+    const openingChanges = getChanges(
+      toOpening(initialValues),
+      toOpening(values),
+    );
+    const accountChanges = account
+      ? getChanges(toAccount(initialValues), toAccount(values))
+      : toAccount(values);
+    const needsRoom = !account || changes.archived === false;
     const activeAccounts = active(accounts).length;
     // With no Premium to offer, the write refuses an account over the limit.
     if (
@@ -70,10 +92,10 @@ function Form({ id, title, opening }: Props): ReactNode {
     )
       return;
     await book.write(tx =>
-      saveTypedAccount(
+      saveAccountWithOpening(
         tx,
-        { id, name, kind, archived },
-        { amountMinor, date },
+        { ...accountChanges, ...changes, id },
+        openingChanges,
         tier,
       ),
     );

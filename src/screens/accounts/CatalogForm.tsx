@@ -20,8 +20,8 @@ interface Props {
   record?: Account | Category;
   action: Action;
   unsaved: boolean;
-  /** Saves the fields, and leaves. */
-  save(archived: boolean): Promise<void>;
+  /** Saves the edited fields together with `changes`, and leaves. */
+  save(changes: { archived?: boolean }): Promise<void>;
   children: ReactNode;
 }
 
@@ -55,7 +55,7 @@ export function CatalogForm({
           <Button
             label={t('common.save')}
             busy={action.busy}
-            onPress={() => action.run(() => save(archived))}
+            onPress={() => action.run(() => save({}))}
           />
         </>
       }
@@ -68,7 +68,7 @@ export function CatalogForm({
               look="outline"
               icon={archived ? 'archive-arrow-up-outline' : 'archive-outline'}
               label={t(`accounts.${toggle}`)}
-              onPress={() => action.run(() => save(!archived))}
+              onPress={() => action.run(() => save({ archived: !archived }))}
             />
           </Labelled>
           {unused && (

@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/Field';
+import { saveCategory } from '../../database';
 import { newId } from '../../domain/records/ids';
+import { getChanges } from '../../domain/records/versions';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useCatalog } from '../../hooks/useBook';
 import { useFields } from '../../hooks/useFields';
 import { nameIn } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
-import { saveTypedCategory } from '../../store/catalog';
 import { CatalogForm } from './CatalogForm';
 
 export function CategoryFormScreen({
@@ -19,13 +20,19 @@ export function CategoryFormScreen({
   const { categories } = useCatalog();
   const [id] = useState(() => params?.categoryId ?? newId());
   const action = useAction();
-  const { values, changed, bind } = useFields(
+  const { values, initialValues, changed, bind } = useFields(
     { name: nameIn(t, categories, id) },
     action,
   );
 
-  const save = async (archived: boolean): Promise<void> => {
-    await book.write(tx => saveTypedCategory(tx, { ...values, id, archived }));
+  const save = async (changes: { archived?: boolean }): Promise<void> => {
+    await book.write(tx =>
+      saveCategory(tx, {
+        ...getChanges(initialValues, values),
+        ...changes,
+        id,
+      }),
+    );
     navigation.goBack();
   };
 

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
+import { closeDay, type Drawer } from '../../database';
 import type { CashSummary } from '../../domain/cash/cashflow';
 import { countDifferenceMinor, drawerDay } from '../../domain/cash/drawer';
 import { amountSoFar } from '../../domain/ledger/entryDraft';
@@ -21,7 +22,6 @@ import { useFields } from '../../hooks/useFields';
 import { useKeypadInput } from '../../hooks/useKeypadInput';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
 import { differenceWords } from '../../i18n/cashWords';
-import { closeDay, type Drawer } from '../../store/drawer';
 import { useMovementDetails } from './useMovementDetails';
 
 interface Props {

@@ -10,11 +10,11 @@ import { Screen } from '../../components/Screen';
 import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
+import type { Drawer } from '../../database';
 import type { CashSummary } from '../../domain/cash/cashflow';
 import { drawerDay } from '../../domain/cash/drawer';
 import { useMoney } from '../../hooks/useMoney';
 import { differenceWords } from '../../i18n/cashWords';
-import type { Drawer } from '../../store/drawer';
 import { useMovementDetails } from './useMovementDetails';
 import { useShareDay } from './useShareDay';
 

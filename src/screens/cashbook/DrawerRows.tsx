@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { StripColumns } from '../../components/StripColumns';
-import { active } from '../../database';
+import { active, type Drawer } from '../../database';
 import { addDays } from '../../domain/calendar/days';
 import { useCatalog } from '../../hooks/useBook';
 import { nameOf } from '../../i18n/bookWords';
 import { dayHeading, dayName } from '../../i18n/dayWords';
-import type { Drawer } from '../../store/drawer';
 import { useToday } from '../../store/today';
 
 interface Props {

@@ -6,14 +6,13 @@ import {
   type EntryDraft,
   previewOf,
 } from '../../domain/ledger/entryDraft';
-import { getPartyDetail, type PartyDetail } from '../../database';
+import { getPartyDetail, keptDraft, type PartyDetail } from '../../database';
 import { type Action, useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { type Fields, useFields } from '../../hooks/useFields';
 import { type KeypadInput, useKeypadInput } from '../../hooks/useKeypadInput';
 import { useAmountFormat } from '../../hooks/useMoney';
-import { keptDraft } from '../../store/entryDraft';
 import { useToday } from '../../store/today';
 
 type AmountField = 'amount' | 'paidNow';

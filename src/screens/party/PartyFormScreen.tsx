@@ -21,6 +21,7 @@ import {
   partyOf,
 } from '../../domain/ledger/partyDraft';
 import type { Party } from '../../domain/records';
+import { getChanges } from '../../domain/records/versions';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
@@ -51,7 +52,9 @@ function Form({ navigation, draft, isNew, typeFixed }: FormProps): ReactNode {
 
   const store = (): Promise<Party> =>
     book.write(async tx => {
-      const party = await saveParty(tx, partyOf(values, format));
+      const input = partyOf(values, format);
+      const changes = isNew ? input : getChanges(partyOf(draft, format), input);
+      const party = await saveParty(tx, { ...changes, id: input.id });
       const opening = openingOf(values, format, today);
       if (opening) await saveEntry(tx, opening);
       return party;

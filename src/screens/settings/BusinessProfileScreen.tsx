@@ -11,6 +11,7 @@ import {
   saveBusiness,
 } from '../../database';
 import { UPI_CURRENCY } from '../../domain/money/upi';
+import { getChanges } from '../../domain/records/versions';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -24,7 +25,7 @@ export function BusinessProfileScreen({
   const { t } = useTranslation();
   const book = useBook();
   const action = useAction();
-  const { values, changed, bind } = useFields<BusinessInput>(
+  const { values, initialValues, changed, bind } = useFields<BusinessInput>(
     useBusiness(),
     action,
   );
@@ -32,12 +33,8 @@ export function BusinessProfileScreen({
     useBookQuery(tx => isCurrencyFixed(tx), []).data ?? true;
 
   const save = async (): Promise<void> => {
-    await book.write(tx =>
-      saveBusiness(tx, {
-        ...values,
-        upiId: takesUpi ? values.upiId : undefined,
-      }),
-    );
+    const edited = { ...values, upiId: takesUpi ? values.upiId : undefined };
+    await book.write(tx => saveBusiness(tx, getChanges(initialValues, edited)));
     navigation.goBack();
   };
   const takesUpi = values.currency === UPI_CURRENCY;

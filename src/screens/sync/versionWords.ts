@@ -13,10 +13,9 @@ export function versionRow(
   { collection, record, partyName }: NamedVersion,
   catalog: Catalog,
 ): ListRowProps {
-  const deleted = 'deleted' in record && record.deleted;
   const row = (title: string, detail?: string): ListRowProps => ({
     title,
-    details: [detail, deleted && t('sync.facts.deleted')],
+    details: [detail, record.deleted && t('sync.facts.deleted')],
   });
   switch (collection) {
     case 'entries':
@@ -109,9 +108,6 @@ export function versionFacts(
   const standing = t(isArchived ? 'common.archived' : 'sync.facts.inBook');
   return {
     ...ownFacts(t, version, catalog, currency),
-    [t('entry.status')]:
-      'deleted' in record && record.deleted
-        ? t('sync.facts.deleted')
-        : standing,
+    [t('entry.status')]: record.deleted ? t('sync.facts.deleted') : standing,
   };
 }

@@ -5,7 +5,7 @@ import {
   listBackups,
   previewRestore,
 } from '../../../src/api/backup';
-import { SCHEMAS } from '../../../src/domain/records';
+import { getDefinition } from '../../../src/domain/records';
 import { secondPhoneOf } from '../support/emulators';
 import {
   backUp,
@@ -74,7 +74,9 @@ describe('a book with a deleted, an edited, a lost and a later entry', () => {
     const old = await stored(user, 'entries', 'edited');
     await restore(user, backup, 'replace');
     for (const { rev, serverTime, ...record } of await entriesOf(user))
-      expect(SCHEMAS.entries.parse(record)).toStrictEqual(record);
+      expect(getDefinition('entries').schema.parse(record)).toStrictEqual(
+        record,
+      );
     const { deletedAt } = await stored(user, 'entries', 'later');
     expect(deletedAt).toBeGreaterThan(backup.takenAtMs);
 

@@ -1,5 +1,8 @@
 import { writeBatch } from 'firebase/firestore';
-import { BUILT_IN_CATEGORIES, MAIN_CASH } from '../../../src/domain/records/builtIns';
+import {
+  BUILT_IN_CATEGORIES,
+  MAIN_CASH,
+} from '../../../src/domain/records/builtIns';
 import { CURRENCIES } from '../../../src/domain/money/currencies';
 import { addDays } from '../../../src/domain/calendar/days';
 import { newId } from '../../../src/domain/records/ids';
@@ -16,7 +19,7 @@ import {
   MAX_PHOTO_BYTES,
   PARTY_TYPES,
   REASONS_BY_KIND,
-  SCHEMAS,
+  getDefinition,
 } from '../../../src/domain/records';
 import {
   allowed,
@@ -90,7 +93,7 @@ async function disagreements(name, valid, changes) {
   let rev = 1;
   for (const change of [{}, ...changes]) {
     const record = withoutUndefined({ ...valid, ...change });
-    const schema = SCHEMAS[name].safeParse(record);
+    const schema = getDefinition(name).schema.safeParse(record);
     const rules = await allowed(
       put(name, { ...(schema.data ?? record), rev }, valid.id),
     );
@@ -128,7 +131,7 @@ const variantsOf = (name, changes) =>
 
 describe('the rules accept just what the schema does', () => {
   test.each(COLLECTIONS)('in every field of %s', async name => {
-    const changes = Object.keys(SCHEMAS[name].shape)
+    const changes = Object.keys(getDefinition(name).schema.shape)
       .flatMap(field =>
         [...ANY_TYPE, ...(EDGES[field] ?? [])].map(value => ({
           [field]: value,

@@ -2,7 +2,7 @@ import { getManyStored, putStored } from '../../../src/database';
 import { newCopy, putIn } from '../../../src/domain/backup/copy';
 import { editsBetween, restored } from '../../../src/domain/backup/restore';
 import { newId } from '../../../src/domain/records/ids';
-import { SCHEMAS } from '../../../src/domain/records';
+import { getDefinition } from '../../../src/domain/records';
 
 export async function copyOf(book) {
   const copy = newCopy();
@@ -22,7 +22,7 @@ export async function restoreInto({ book }, backup, mode) {
     for (const { collection, record } of edits)
       await putStored(tx, collection, {
         syncState: 'synced',
-        record: SCHEMAS[collection].parse({
+        record: getDefinition(collection).schema.parse({
           ...record,
           ...(record.deleted && { deletedAt: record.deletedAt ?? tx.nowMs }),
           editId: newId(),

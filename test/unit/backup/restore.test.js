@@ -156,7 +156,7 @@ test('a customer turned supplier is a customer again, and a purchase cannot come
 test('the currency of entries in the bin stays, and a limit in another is not restored', async () => {
   await party('ram', 'customer', { creditLimitMinor: 500_000 });
   const backup = await backUp();
-  await party('ram', 'customer');
+  await party('ram', 'customer', { creditLimitMinor: undefined });
   await write(tx =>
     saveBusiness(tx, { name: 'New name', ownerName: 'O', currency: 'JPY' }),
   );

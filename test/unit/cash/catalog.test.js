@@ -1,9 +1,11 @@
-import { getCatalog, getRecord, openingOf } from '../../../src/database';
-import { i18n } from '../../../src/i18n';
 import {
-  saveTypedAccount,
-  saveTypedCategory,
-} from '../../../src/store/catalog';
+  getCatalog,
+  moveToBin,
+  openingOf,
+  restoreFromBin,
+  saveAccountWithOpening,
+  saveCategory,
+} from '../../../src/database';
 import { openShop, refusedFor, TODAY } from '../support/books';
 
 const BANK = { id: 'bank', name: 'bank', kind: 'bank' };
@@ -14,20 +16,18 @@ async function openAccounts() {
     ...shop,
     save: (input, amountMinor = 0, date = TODAY) =>
       shop.book.write(tx =>
-        saveTypedAccount(tx, input, { amountMinor, date }, 'yearly'),
+        saveAccountWithOpening(tx, input, { amountMinor, date }, 'yearly'),
       ),
     opening: () => shop.book.read(tx => openingOf(tx, 'bank')),
   };
 }
-
-afterEach(() => i18n.changeLanguage('en'));
 
 test.each(['rent', ' RÉNT. ', 'Tea  and-snacks', 'किराया', 'तनख्वाह'])(
   'the category name %j is taken',
   async name => {
     const { book } = await openShop();
     await expect(
-      book.write(tx => saveTypedCategory(tx, { id: 'new', name })),
+      book.write(tx => saveCategory(tx, { id: 'new', name })),
     ).rejects.toEqual(refusedFor({ name: 'nameTaken' }));
   },
 );
@@ -43,16 +43,24 @@ test.each(['CASH', 'नकद', 'U.P.I.', 'Bank'])(
   },
 );
 
-test('a built-in saved under its Hindi name still follows the language, and a record may respell its own name', async () => {
+test('a record may respell its own name', async () => {
   const { book } = await openShop();
-  const rename = name =>
-    book.write(async tx => {
-      await saveTypedCategory(tx, { id: 'rent', name });
-      return (await getRecord(tx, 'categories', 'rent')).name;
-    });
-  await i18n.changeLanguage('hi');
-  expect(await rename('किराया')).toBe('Rent');
-  expect(await rename('RENT')).toBe('RENT');
+
+  const category = await book.write(tx =>
+    saveCategory(tx, { id: 'rent', name: 'RENT' }),
+  );
+
+  expect(category.name).toBe('RENT');
+});
+
+test('a category is not restored while another has its name', async () => {
+  const { book } = await openShop();
+  await book.write(tx => moveToBin(tx, 'categories', 'rent'));
+  await book.write(tx => saveCategory(tx, { id: 'new', name: 'किराया' }));
+
+  await expect(
+    book.write(tx => restoreFromBin(tx, 'categories', 'rent')),
+  ).rejects.toEqual(refusedFor({ record: 'namesakeInBook' }));
 });
 
 test('an opening balance is one entry, through a change, a clearing and a new start', async () => {

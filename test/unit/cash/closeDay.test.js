@@ -1,4 +1,5 @@
 import {
+  closeDay,
   accountsBalanceMinor,
   drawerCounts,
   getBusiness,
@@ -7,7 +8,6 @@ import {
 import { addDays } from '../../../src/domain/calendar/days';
 import { i18n } from '../../../src/i18n';
 import { daySummaryText } from '../../../src/i18n/cashWords';
-import { closeDay } from '../../../src/store/drawer';
 import { openShop, TODAY } from '../support/books';
 
 async function drawerHolding(amountMinor, date = TODAY) {

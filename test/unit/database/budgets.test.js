@@ -1,8 +1,17 @@
 import { generateBook, SIZES } from '../../../dev/bench/generate';
 import { bytesIn, MeteredStorage } from '../../../dev/bench/meteredStorage';
 import { OPERATIONS } from '../../../dev/bench/operations';
-import { Book } from '../../../src/database';
-import { dayAt } from '../../../src/domain/calendar/days';
+import {
+  Book,
+  getPartySummary,
+  moveToBin,
+  runJob,
+  saveEntry,
+  saveParty,
+} from '../../../src/database';
+import { addDays, dayAt } from '../../../src/domain/calendar/days';
+import { newId } from '../../../src/domain/records/ids';
+import { entryOf, openShop, saveAll, TODAY } from '../support/books';
 
 test('in a book of 20,000 entries, no screen reads and no save writes more than its budget', async () => {
   const today = dayAt(Date.now());
@@ -23,4 +32,57 @@ test('in a book of 20,000 entries, no screen reads and no save writes more than 
   const { writes } = await meter('save');
   expect(writes).toHaveLength(1);
   expect(bytesIn(writes)).toBeLessThan(64_000);
+});
+
+test('paying off 20,000 open bills makes at most 20 calls to storage', async () => {
+  const shop = await openShop();
+  const bills = Array.from({ length: 20_000 }, (_, index) => {
+    const date = addDays(TODAY, -(index % 1000));
+    return {
+      kind: 'credit',
+      partyId: 'ram',
+      amountMinor: 100,
+      date,
+      dueDate: date,
+    };
+  });
+  await saveAll(shop.book, bills);
+  const storage = new MeteredStorage(shop.storage.values);
+  const book = await Book.open(storage);
+
+  await book.write(tx =>
+    saveEntry(
+      tx,
+      entryOf({ kind: 'payment', partyId: 'ram', amountMinor: 2_000_000 }),
+    ),
+  );
+
+  expect(storage.reads.length + storage.writes.length).toBeLessThanOrEqual(20);
+  expect(await book.read(tx => getPartySummary(tx, 'ram'))).toMatchObject({
+    balanceMinor: 0,
+    dues: { days: [] },
+  });
+});
+
+test('after 10,000 parties were deleted, a save writes at most 64 KB', async () => {
+  const shop = await openShop();
+  const parties = Array.from({ length: 10_000 }, () => ({
+    id: newId(),
+    type: 'customer',
+    name: 'Gone',
+  }));
+  await runJob(shop.book, { itemCount: parties.length }, (tx, job) =>
+    job.forEach('parties', parties, async party => {
+      await saveParty(tx, party);
+      await moveToBin(tx, 'parties', party.id);
+    }),
+  );
+  const storage = new MeteredStorage(shop.storage.values);
+  const book = await Book.open(storage);
+
+  await book.write(tx =>
+    saveEntry(tx, entryOf({ kind: 'payment', partyId: 'ram', amountMinor: 1 })),
+  );
+
+  expect(bytesIn(storage.writes)).toBeLessThan(64_000);
 });

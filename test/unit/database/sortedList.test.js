@@ -76,3 +76,29 @@ test('appended rows fill each leaf before the next one starts', async () => {
   );
   expect(leafSizes).toEqual([3, 3, 1]);
 });
+
+test('batches of removals and insertions give the same list as a sorted array', async () => {
+  const batches = fc.array(
+    fc.uniqueArray(key, { maxLength: 60, size: 'max' }),
+    { maxLength: 8 },
+  );
+  const property = fc.asyncProperty(batches, async toggledKeys => {
+    const book = await Book.open(new MemoryStorage());
+    const toRows = keys => keys.map(each => [each, each]);
+    let keys = [];
+    for (const batch of toggledKeys) {
+      const removed = batch.filter(each => keys.includes(each));
+      const added = batch.filter(each => !keys.includes(each));
+      await book.write(tx => listIn(tx).update(toRows(removed), toRows(added)));
+      keys = [...keys.filter(each => !removed.includes(each)), ...added].sort(
+        (a, b) => a - b,
+      );
+
+      expect(await book.read(tx => listIn(tx).range())).toEqual(toRows(keys));
+      expect((await book.read(tx => listIn(tx).sums()))[0] ?? 0).toBe(
+        total(toRows(keys)),
+      );
+    }
+  });
+  await fc.assert(property, { seed: 7, numRuns: 80 });
+});

@@ -1,6 +1,7 @@
 import { MemoryStorage } from '../../../dev/memoryStorage';
 import {
   Book,
+  runJob,
   saveAccount,
   saveBusiness,
   saveEntry,
@@ -21,6 +22,35 @@ export class FaultyStorage extends MemoryStorage {
   }
 }
 
+/** A store whose process is killed after `callsLeft` more writes or removals. */
+export class KilledStorage extends MemoryStorage {
+  constructor(values, callsLeft) {
+    super(values);
+    this.callsLeft = callsLeft;
+  }
+
+  get wasKilled() {
+    return this.callsLeft < 0;
+  }
+
+  async setMany(entries) {
+    if (this.callsLeft-- <= 0) throw new Error('killed');
+    return super.setMany(entries);
+  }
+
+  async removeMany(keys) {
+    if (this.callsLeft-- <= 0) throw new Error('killed');
+    return super.removeMany(keys);
+  }
+}
+
+/** Ways to damage the stored value at `key`. */
+export const DAMAGES = {
+  missing: (values, key) => values.delete(key),
+  truncated: (values, key) =>
+    values.set(key, values.get(key).slice(0, values.get(key).length / 2)),
+};
+
 export const entryOf = fields => ({
   id: newId(),
   accountId: 'cash',
@@ -34,7 +64,12 @@ export async function openShop({
   storage = new FaultyStorage(),
 } = {}) {
   const clock = { nowMs: startOfDayMs(today) };
-  const reopen = () => Book.open(storage, { nowMs: () => clock.nowMs });
+  const damagedKeys = [];
+  const reopen = () =>
+    Book.open(storage, {
+      nowMs: () => clock.nowMs,
+      onDamage: ({ key }) => damagedKeys.push(key),
+    });
   const book = await reopen();
   await book.write(async tx => {
     await saveBusiness(tx, {
@@ -53,13 +88,14 @@ export async function openShop({
   });
   const add = fields =>
     book.write(tx => saveEntry(tx, entryOf({ date: today, ...fields })));
-  return { book, storage, clock, reopen, add };
+  return { book, storage, clock, reopen, add, damagedKeys };
 }
 
-export function saveAll(book, entries) {
-  return book.writeInBatches(entries, async (tx, batch) => {
-    for (const entry of batch) await saveEntry(tx, entryOf(entry));
-  });
+export function saveAll(book, entries, options) {
+  const inputs = entries.map(entryOf);
+  return runJob(book, { itemCount: inputs.length, ...options }, (tx, job) =>
+    job.forEach('entries', inputs, input => saveEntry(tx, input)),
+  );
 }
 
 /** Every line of a paged query. */

@@ -1,7 +1,7 @@
 import { startOfDayMs } from '../../../src/domain/calendar/days';
 import { newId } from '../../../src/domain/records/ids';
 import { sumOf } from '../../../src/domain/money/amounts';
-import { SCHEMAS } from '../../../src/domain/records';
+import { parseRecord } from '../../../src/domain/records';
 import { TODAY } from './books';
 
 const copyOf = value => value && JSON.parse(JSON.stringify(value));
@@ -56,7 +56,7 @@ export class MemoryServer {
         rev === (stored?.rev ?? 0) + 1 &&
         record.updatedAt >= (stored?.fields.updatedAt ?? 0) &&
         record.updatedAt <= atMs + 300_000 &&
-        SCHEMAS[collection].safeParse(record).success &&
+        parseRecord(collection, record) &&
         !this.forbids(record)
       );
     };

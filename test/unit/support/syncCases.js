@@ -233,11 +233,11 @@ export function syncCases(newServer) {
     await a.save('bad', 7);
     await saveAll(a.book, sales(15));
     const bad = await a.read(getStored, 'entries', 'bad');
-    bad.record.note = 'x'.repeat(500);
-    await a.write(putStored, 'entries', bad);
+    const record = { ...bad.record, note: 'x'.repeat(500) };
+    await a.write(putStored, 'entries', { ...bad, record });
     expect(await a.sync()).toMatchObject({ sent: 30, refused: 1 });
     expect(await a.stateOf('bad')).toBe('conflict');
-    await a.save('bad', 7);
+    await a.save('bad', 7, { note: '' });
     await syncAll(a, b);
     expect((await b.overview()).cashInHandMinor).toBe(3007);
   });

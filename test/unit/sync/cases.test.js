@@ -209,10 +209,10 @@ describe('with a server that the test steers', () => {
     await a.save('plain', 10);
     await a.sync();
     const { fields } = server.documents.get('entries/newer');
-    fields.fromNextVersion = true;
+    fields.minFormat = 3;
     server.pass(HOUR_MS);
     expect(await b.sync()).toMatchObject({ received: 1, unreadable: 1 });
-    delete fields.fromNextVersion;
+    delete fields.minFormat;
     expect(await b.sync()).toMatchObject({ received: 1, unreadable: 0 });
   });
 

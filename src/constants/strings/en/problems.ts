@@ -27,6 +27,7 @@ export const problems: Record<ProblemCode, string> = {
   nameEmpty: 'Enter a name.',
   nameTooLong: `A name can have at most ${MAX_NAME} characters.`,
   nameTaken: 'That name is already in the list.',
+  namesakeInBook: 'Another one now has this name. Rename that one first.',
   noteTooLong: `This can have at most ${MAX_NOTE} characters.`,
   phoneInvalid: 'Enter one phone number, with 4 to 15 digits.',
   upiInvalid: 'A UPI id looks like name@bank.',

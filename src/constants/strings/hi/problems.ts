@@ -24,6 +24,7 @@ export const problems: Record<ProblemCode, string> = {
   nameEmpty: 'नाम लिखें।',
   nameTooLong: `नाम में ज़्यादा से ज़्यादा ${MAX_NAME} अक्षर हो सकते हैं।`,
   nameTaken: 'यह नाम सूची में पहले से है।',
+  namesakeInBook: 'यह नाम अब किसी और का है। पहले उसका नाम बदलें।',
   noteTooLong: `इसमें ज़्यादा से ज़्यादा ${MAX_NOTE} अक्षर हो सकते हैं।`,
   phoneInvalid: 'एक फ़ोन नंबर लिखें, जिसमें 4 से 15 अंक हों।',
   upiInvalid: 'UPI आईडी name@bank जैसी होती है।',

@@ -1,14 +1,12 @@
-import {
-  cashSummary,
-  drawerCounts,
-  moveToBin,
-  saveEntry,
-  type Transaction,
-} from '../database';
-import type { CashSummary } from '../domain/cash/cashflow';
-import type { Day } from '../domain/calendar/days';
-import { countDifferenceMinor, drawerDay } from '../domain/cash/drawer';
-import { newId } from '../domain/records/ids';
+import type { Day } from '../../domain/calendar/days';
+import type { CashSummary } from '../../domain/cash/cashflow';
+import { countDifferenceMinor, drawerDay } from '../../domain/cash/drawer';
+import { newId } from '../../domain/records/ids';
+import { drawerCounts } from '../queries/cashbook';
+import { cashSummary } from '../queries/cashFigures';
+import type { Transaction } from '../transaction';
+import { moveToBin } from './bin';
+import { saveEntry } from './entries';
 
 /** One cash account on one day. */
 export interface Drawer {
@@ -33,7 +31,6 @@ export async function closeDay(
     differenceMinor !== 0 &&
     (await saveEntry(tx, {
       id: earlier[0]?.id ?? newId(),
-      note: earlier[0]?.note,
       kind: differenceMinor > 0 ? 'cash_in' : 'cash_out',
       reason: 'count',
       amountMinor: Math.abs(differenceMinor),

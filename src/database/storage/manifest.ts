@@ -1,0 +1,60 @@
+import { DamageError } from '../errors';
+import { type BookKeys, getShardNumber } from '../keys';
+import type { Transaction } from '../transaction';
+
+// The manifest lists every derived root that was written. It tells a lost key from one that never existed.
+
+const SHARD_COUNT = 32;
+
+/** Names that differ only in their last two characters, such as a month's days, share a shard. */
+function locate(
+  keys: BookKeys,
+  rootKey: string,
+): { name: string; shardKey: string } {
+  const name = rootKey.slice(keys.derived('').length);
+  const shard = getShardNumber(name.slice(0, -2), SHARD_COUNT);
+  return { name, shardKey: keys.derived(`manifest/${shard}`) };
+}
+
+function isManifestKey(keys: BookKeys, key: string): boolean {
+  return key.startsWith(keys.derived('manifest/'));
+}
+
+/** Creates every shard, so that a missing shard is always damage. */
+export function createManifest(tx: Transaction): void {
+  for (let shard = 0; shard < SHARD_COUNT; shard++)
+    tx.set(tx.keys.derived(`manifest/${shard}`), []);
+}
+
+/** Throws a DamageError if one of the derived roots `missingKeys` was ever written. */
+export async function assertNeverWritten(
+  tx: Transaction,
+  missingKeys: readonly string[],
+): Promise<void> {
+  const missingShardKey = missingKeys.find(key => isManifestKey(tx.keys, key));
+  if (missingShardKey) throw new DamageError(missingShardKey);
+  const locations = missingKeys.map(key => locate(tx.keys, key));
+  const shards = await tx.getMany<string[]>(
+    locations.map(({ shardKey }) => shardKey),
+  );
+  const lost = locations.find(({ name }, index) =>
+    shards[index]?.includes(name),
+  );
+  if (lost) throw new DamageError(tx.keys.derived(lost.name));
+}
+
+export async function addToManifest(
+  tx: Transaction,
+  rootKeys: readonly string[],
+): Promise<void> {
+  const locations = rootKeys
+    .filter(key => !isManifestKey(tx.keys, key))
+    .map(key => locate(tx.keys, key));
+  const shards = await tx.editMany<string[]>(
+    locations.map(({ shardKey }) => shardKey),
+    () => [],
+  );
+  locations.forEach(({ name }, index) => {
+    if (!shards[index]?.includes(name)) shards[index]?.push(name);
+  });
+}

@@ -1,0 +1,178 @@
+import QuickLRU from 'quick-lru';
+import type { KeyValueStorage } from '../../services/storage';
+import { chunks } from '../../utils/chunks';
+import { MAX_KEYS_PER_CALL } from '../keys';
+
+const MAX_CACHED_KEYS = 1000;
+
+export interface CachedValue {
+  /** Null if the key does not exist. */
+  readonly text: string | null;
+  /** Set by the first reader and shared with later ones, so it must not be mutated. */
+  parsed?: unknown;
+}
+
+export type KeyText = readonly [key: string, text: string];
+
+/** One atomic call to storage. */
+export type WriteStep =
+  | { type: 'set'; entries: readonly KeyText[] }
+  | { type: 'remove'; keys: string[] };
+
+export type ProgressListener = (fraction: number) => void;
+
+export function createSetSteps(entries: readonly KeyText[]): WriteStep[] {
+  return chunks(entries, MAX_KEYS_PER_CALL).map(batch => ({
+    type: 'set',
+    entries: batch,
+  }));
+}
+
+export function createRemoveSteps(keys: readonly string[]): WriteStep[] {
+  return chunks(keys, MAX_KEYS_PER_CALL).map(batch => ({
+    type: 'remove',
+    keys: batch,
+  }));
+}
+
+const MISSING: CachedValue = { text: null };
+
+function getResultingValues(
+  step: WriteStep,
+): (readonly [string, CachedValue])[] {
+  return step.type === 'set'
+    ? step.entries.map(entry => [entry[0], { text: entry[1] }])
+    : step.keys.map(key => [key, MISSING]);
+}
+
+/**
+ * The Book's only path to storage, where every call is a round trip to native code. It caches recently
+ * used values, joins concurrent reads into one call, and serves deferred writes until they are stored.
+ */
+export class ValueStore {
+  private readonly cache = new QuickLRU<string, CachedValue>({
+    maxSize: MAX_CACHED_KEYS,
+  });
+  private readonly deferredValues = new Map<string, CachedValue>();
+  private deferredSteps: WriteStep[] = [];
+  private nextRead?: {
+    keys: Set<string>;
+    values: Promise<Map<string, CachedValue>>;
+  };
+  private finishedWriteCount = 0;
+
+  constructor(private readonly storage: KeyValueStorage) {}
+
+  /** Returns the value if it is in memory. */
+  peek(key: string): CachedValue | undefined {
+    return this.deferredValues.get(key) ?? this.cache.get(key);
+  }
+
+  /** Reads `keys`, which `peek` lacks, together with those that other callers request in the same tick. */
+  load(keys: readonly string[]): Promise<ReadonlyMap<string, CachedValue>> {
+    if (!this.nextRead) {
+      const requestedKeys = new Set<string>();
+      const values = Promise.resolve().then(() => {
+        this.nextRead = undefined;
+        return this.readIntoCache([...requestedKeys]);
+      });
+      this.nextRead = { keys: requestedKeys, values };
+    }
+    for (const key of keys) this.nextRead.keys.add(key);
+    return this.nextRead.values;
+  }
+
+  /** Reads texts without caching them, for a scan of the whole book. */
+  async readTexts(keys: readonly string[]): Promise<(string | null)[]> {
+    const texts: (string | null)[] = [];
+    for (const batch of chunks(keys, MAX_KEYS_PER_CALL)) {
+      const storedTexts = await this.storage.getMany(batch);
+      for (const key of batch) {
+        const deferred = this.deferredValues.get(key);
+        texts.push(deferred ? deferred.text : (storedTexts[key] ?? null));
+      }
+    }
+    return texts;
+  }
+
+  async listKeys(): Promise<string[]> {
+    const keys = (await this.storage.getAllKeys()).filter(
+      key => !this.deferredValues.has(key),
+    );
+    for (const [key, { text }] of this.deferredValues)
+      if (text !== null) keys.push(key);
+    return keys;
+  }
+
+  /** Stores the deferred steps, then `steps`. Rejects at the first that fails. */
+  async write(steps: readonly WriteStep[]): Promise<void> {
+    await this.flush();
+    for (const step of steps) await this.runStep(step);
+  }
+
+  /** Makes `steps` visible to readers at once, and stores them. Those that fail, as on a full disk, are retried before the next write. */
+  async writeOrDefer(
+    steps: readonly WriteStep[],
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    for (const step of steps)
+      for (const result of getResultingValues(step))
+        this.deferredValues.set(result[0], result[1]);
+    this.deferredSteps = this.deferredSteps.concat(steps);
+    this.invalidateCache();
+    await this.flush(onProgress).catch(() => undefined);
+  }
+
+  private async flush(onProgress?: ProgressListener): Promise<void> {
+    const stepCount = this.deferredSteps.length;
+    while (this.deferredSteps[0]) {
+      await this.sendStep(this.deferredSteps[0]);
+      this.deferredSteps.shift();
+      onProgress?.(1 - this.deferredSteps.length / stepCount);
+    }
+    if (stepCount > 0) this.invalidateCache();
+    this.deferredValues.clear();
+  }
+
+  private async runStep(step: WriteStep): Promise<void> {
+    try {
+      await this.sendStep(step);
+    } catch (error) {
+      // A write that reports failure may still have been applied.
+      this.invalidateCache();
+      throw error;
+    }
+    this.finishedWriteCount++;
+    for (const result of getResultingValues(step))
+      this.cache.set(result[0], result[1]);
+  }
+
+  private sendStep(step: WriteStep): Promise<void> {
+    return step.type === 'set'
+      ? this.storage.setMany(Object.fromEntries(step.entries))
+      : this.storage.removeMany(step.keys);
+  }
+
+  /** Makes later reads go to storage. */
+  invalidateCache(): void {
+    this.finishedWriteCount++;
+    this.cache.clear();
+  }
+
+  private async readIntoCache(
+    keys: readonly string[],
+  ): Promise<Map<string, CachedValue>> {
+    const writeCountBeforeRead = this.finishedWriteCount;
+    const texts = await this.readTexts(keys);
+    // A failed transaction can leave a read in flight while the next one writes.
+    const mayBeStale = this.finishedWriteCount !== writeCountBeforeRead;
+    const values = new Map<string, CachedValue>();
+    keys.forEach((key, index) => {
+      const text = texts[index] ?? null;
+      const value = text === null ? MISSING : { text };
+      values.set(key, value);
+      if (!mayBeStale) this.cache.set(key, value);
+    });
+    return values;
+  }
+}

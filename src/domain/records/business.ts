@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { tidyLine } from '../../utils/text';
+import {
+  because,
+  blankable,
+  currency,
+  edited,
+  name,
+  optionalNote,
+  phone,
+  timeMs,
+  type Undeletable,
+} from './fields';
+
+/** A book holds one Business and one Settings record, under the same ids on every phone. */
+export const BUSINESS_ID = 'business';
+export const SETTINGS_ID = 'book';
+
+export const LANGUAGES = ['en', 'hi'] as const;
+export type Language = (typeof LANGUAGES)[number];
+
+export const businessSchema = z.strictObject({
+  id: z.literal(BUSINESS_ID),
+  createdAt: timeMs,
+  ...edited,
+  name,
+  ownerName: name,
+  phone,
+  address: optionalNote,
+  upiId: blankable(
+    text => tidyLine(text).replace(/ ?@ ?/, '@'),
+    z
+      .string()
+      .regex(
+        /^[\w.-]{2,64}@[A-Za-z][A-Za-z0-9.]{1,34}$/,
+        because('upiInvalid'),
+      ),
+  ),
+  currency,
+});
+
+/** The choices that follow the book from phone to phone. The PIN and the plan are not among them. */
+export const settingsSchema = z.strictObject({
+  id: z.literal(SETTINGS_ID),
+  ...edited,
+  reminderLanguage: z.enum(LANGUAGES),
+  reminderTone: z.enum(['gentle', 'firm']),
+});
+
+export type Business = z.output<typeof businessSchema> & Undeletable;
+export type Settings = z.output<typeof settingsSchema> &
+  Undeletable & { createdAt?: undefined };

@@ -1,0 +1,208 @@
+import type { z } from 'zod';
+import { getNameKey } from '../../utils/text';
+import { type Attachment, attachmentSchema } from './attachment';
+import {
+  type Business,
+  businessSchema,
+  type Settings,
+  settingsSchema,
+} from './business';
+import {
+  type Account,
+  accountSchema,
+  type Category,
+  categorySchema,
+} from './catalog';
+import { type Entry, entrySchema } from './entry';
+import { type Party, partySchema } from './party';
+
+export interface Records {
+  business: Business;
+  settings: Settings;
+  accounts: Account;
+  categories: Category;
+  parties: Party;
+  entries: Entry;
+  attachments: Attachment;
+}
+
+export type Collection = keyof Records;
+
+export interface RecordRef<C extends Collection = Collection> {
+  collection: C;
+  id: string;
+}
+
+/** A record with its collection. Comparing `collection` narrows `record`. */
+export type Version<Names extends Collection = Collection> = {
+  [C in Names]: { collection: C; record: Records[C] };
+}[Names];
+
+type IdField<Fields> = Exclude<Extract<keyof Fields, `${string}Id`>, 'editId'>;
+
+interface CollectionDefinition<Fields> {
+  schema: z.ZodType<Fields> & { shape: z.ZodRawShape };
+  /** The collection that each `…Id` field refers to, or null if the id is not a record's. */
+  references: Record<IdField<Fields>, Collection | null>;
+  /** The indexes in src/database/derived, besides those that every collection has. */
+  indexes: readonly string[];
+  bin: {
+    /** A `listed` record is restored from the Bin screen. An `unlisted` one is deleted by its own feature. */
+    policy: 'undeletable' | 'listed' | 'unlisted';
+    /** Deleting the record that this field refers to hides this one too, without changing it. */
+    ownerField: IdField<Fields> | null;
+  };
+  merge: {
+    /** How two phones' edits of one record are resolved. */
+    conflict: 'latestWins' | 'keepRemovalAndUpload';
+    /** Records with different ids and an equal key become one. With null, they stay apart. */
+    getMatchKey: ((record: Fields) => string) | null;
+    /** Fields that belong to the cloud account: never a conflict, never rolled back, and cleared on leaving the account. */
+    cloudFields: readonly (keyof Fields & string)[];
+  };
+  restore: {
+    /** What replacing the book with a backup does to a record that was added after the backup. */
+    laterRecords: 'keep' | 'delete' | 'archiveIfReferenced';
+  };
+}
+
+type Definitions = { [C in Collection]: CollectionDefinition<Records[C]> };
+
+/** In dependency order: a record refers only to collections before its own. */
+const DEFINITIONS = {
+  business: {
+    schema: businessSchema,
+    references: { upiId: null },
+    indexes: ['recordList'],
+    bin: { policy: 'undeletable', ownerField: null },
+    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    restore: { laterRecords: 'keep' },
+  },
+  settings: {
+    schema: settingsSchema,
+    references: {},
+    indexes: ['recordList'],
+    bin: { policy: 'undeletable', ownerField: null },
+    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    restore: { laterRecords: 'keep' },
+  },
+  accounts: {
+    schema: accountSchema,
+    references: {},
+    indexes: ['recordList'],
+    bin: { policy: 'listed', ownerField: null },
+    merge: {
+      conflict: 'latestWins',
+      getMatchKey: ({ kind, name }) => `${kind}/${getNameKey(name)}`,
+      cloudFields: [],
+    },
+    restore: { laterRecords: 'archiveIfReferenced' },
+  },
+  categories: {
+    schema: categorySchema,
+    references: {},
+    indexes: ['recordList'],
+    bin: { policy: 'listed', ownerField: null },
+    merge: {
+      conflict: 'latestWins',
+      getMatchKey: ({ name }) => getNameKey(name),
+      cloudFields: [],
+    },
+    restore: { laterRecords: 'archiveIfReferenced' },
+  },
+  parties: {
+    schema: partySchema,
+    references: {},
+    indexes: ['partyProfiles'],
+    bin: { policy: 'listed', ownerField: null },
+    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    restore: { laterRecords: 'delete' },
+  },
+  entries: {
+    schema: entrySchema,
+    references: {
+      accountId: 'accounts',
+      toAccountId: 'accounts',
+      partyId: 'parties',
+      categoryId: 'categories',
+    },
+    indexes: ['ledgers', 'cashbook', 'entryUses'],
+    bin: { policy: 'listed', ownerField: 'partyId' },
+    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    restore: { laterRecords: 'delete' },
+  },
+  attachments: {
+    schema: attachmentSchema,
+    references: { entryId: 'entries' },
+    indexes: ['entryAttachments', 'uploads', 'uploaded'],
+    bin: { policy: 'unlisted', ownerField: 'entryId' },
+    merge: {
+      conflict: 'keepRemovalAndUpload',
+      getMatchKey: null,
+      cloudFields: ['remoteKey'],
+    },
+    restore: { laterRecords: 'delete' },
+  },
+} as const satisfies Definitions;
+
+/** The collections whose definition matches `Pattern`. */
+export type CollectionsWhere<Pattern> = {
+  [C in Collection]: (typeof DEFINITIONS)[C] extends Pattern ? C : never;
+}[Collection];
+
+export type Binnable = CollectionsWhere<{ bin: { policy: 'listed' } }>;
+
+export type IndexName<C extends Collection = Collection> =
+  (typeof DEFINITIONS)[C]['indexes'][number];
+
+export const COLLECTIONS = Object.keys(DEFINITIONS) as readonly Collection[];
+
+export function getDefinition<C extends Collection>(
+  collection: C,
+): Definitions[C] {
+  const definitions: Definitions = DEFINITIONS;
+  return definitions[collection];
+}
+
+function getReference(
+  collection: Collection,
+  record: object,
+  field: string,
+): RecordRef | undefined {
+  const references: Record<string, Collection | null> =
+    DEFINITIONS[collection].references;
+  const target = references[field];
+  const id: string | undefined = Reflect.get(record, field);
+  return target && id ? { collection: target, id } : undefined;
+}
+
+/** Returns the records that `record` refers to. */
+export function getReferences<C extends Collection>(
+  collection: C,
+  record: Records[C],
+): RecordRef[] {
+  return Object.keys(DEFINITIONS[collection].references).flatMap(
+    field => getReference(collection, record, field) ?? [],
+  );
+}
+
+/** Returns the record whose deletion hides `record`, if there is one. */
+export function getOwner<C extends Collection>(
+  collection: C,
+  record: Records[C],
+): RecordRef | undefined {
+  const { ownerField } = DEFINITIONS[collection].bin;
+  return ownerField ? getReference(collection, record, ownerField) : undefined;
+}
+
+/** Returns `record` with the cloud fields of `source`, or with none if `source` is undefined. */
+export function copyCloudFields<C extends Collection>(
+  collection: C,
+  record: Records[C],
+  source: Records[C] | undefined,
+): Records[C] {
+  return getDefinition(collection).merge.cloudFields.reduce(
+    (result, field) => ({ ...result, [field]: source?.[field] }),
+    record,
+  );
+}

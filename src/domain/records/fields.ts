@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import { plainFigures, tidyLine } from '../../utils/text';
+import { ALL_TIME } from '../calendar/days';
+import { isCurrency } from '../money/currencies';
+import type { ProblemCode } from './refusal';
+
+/** The version of the stored format: the phone's keys, and the records in every place that holds them. */
+export const FORMAT_VERSION = 2;
+
+export const MAX_NAME = 60;
+export const MAX_NOTE = 200;
+
+export const because = (code: ProblemCode): string => code;
+
+/** A field left blank is a field left out. */
+export const blankable = (
+  clean: (text: string) => string,
+  schema: z.ZodString,
+) =>
+  z
+    .string()
+    .transform(text => clean(text) || undefined)
+    .pipe(schema.optional())
+    .optional();
+
+export const idFor = (code: ProblemCode) =>
+  z.string(code).regex(/^[A-Za-z0-9][\w-]{0,63}$/, code);
+export const id = idFor('invalid');
+export const timeMs = z.int().min(0);
+export const name = z
+  .string(because('nameEmpty'))
+  .overwrite(tidyLine)
+  .min(1, because('nameEmpty'))
+  .max(MAX_NAME, because('nameTooLong'));
+export const note = z.string().trim().max(MAX_NOTE, because('noteTooLong'));
+export const optionalNote = blankable(text => text.trim(), note);
+export const phone = blankable(
+  plainFigures,
+  z
+    .string()
+    .max(30, because('phoneInvalid'))
+    .regex(/^\(?\+?([ ().-]*\d){4,15}$/, because('phoneInvalid')),
+);
+export const currency = z
+  .string()
+  .refine(isCurrency, { error: because('currencyUnknown'), abort: true });
+export const day = z.iso
+  .date(because('dateInvalid'))
+  .refine(
+    text => text >= ALL_TIME.from && text <= ALL_TIME.to,
+    because('dateInvalid'),
+  );
+export const amountMinor = z
+  .int(because('amountNotNumber'))
+  .positive(because('amountNotPositive'));
+
+export const edited = {
+  updatedAt: timeMs,
+  /** Random for each edit. It breaks a tie in `updatedAt`. */
+  editId: id,
+  /** Set by a version whose new fields change a figure, so that older versions reject the record instead of miscounting it. */
+  minFormat: z.int().min(1).max(FORMAT_VERSION).optional(),
+};
+export const kept = {
+  id,
+  createdAt: timeMs,
+  ...edited,
+  deleted: z.boolean(),
+  deletedAt: timeMs.optional(),
+};
+
+/** Lets code read `deleted` on a record of any collection, including those that cannot be deleted. */
+export interface Undeletable {
+  deleted?: undefined;
+  deletedAt?: undefined;
+}

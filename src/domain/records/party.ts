@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import {
+  amountMinor,
+  because,
+  kept,
+  name,
+  optionalNote,
+  phone,
+} from './fields';
+
+export const MAX_CREDIT_DAYS = 365;
+
+export const PARTY_TYPES = ['customer', 'supplier'] as const;
+export type PartyType = (typeof PARTY_TYPES)[number];
+
+export const partySchema = z.strictObject({
+  ...kept,
+  type: z.enum(PARTY_TYPES),
+  name,
+  phone,
+  notes: optionalNote,
+  creditLimitMinor: amountMinor.optional(),
+  creditDays: z
+    .int(because('creditDaysInvalid'))
+    .min(0, because('creditDaysInvalid'))
+    .max(MAX_CREDIT_DAYS, because('creditDaysInvalid'))
+    .optional(),
+  archived: z.boolean(),
+});
+
+export type Party = z.output<typeof partySchema>;
