@@ -7,7 +7,6 @@ export const MAX_KEYS_PER_CALL = 800;
 
 const PAGE_SEPARATOR = '#';
 
-
 export function getPageKey(rootKey: string, pageNumber: number): string {
   return `${rootKey}${PAGE_SEPARATOR}${pageNumber}`;
 }

@@ -12,6 +12,7 @@ import { CashSearchScreen } from '../screens/cashbook/CashSearchScreen';
 import { CloseDayScreen } from '../screens/cashbook/CloseDayScreen';
 import { FlowEntriesScreen } from '../screens/cashbook/FlowEntriesScreen';
 import { MonthChartScreen } from '../screens/cashbook/MonthChartScreen';
+import { CheckBookScreen } from '../screens/check/CheckBookScreen';
 import { CloudAccountScreen } from '../screens/cloud/CloudAccountScreen';
 import { SignInScreen } from '../screens/cloud/SignInScreen';
 import { AgeingScreen } from '../screens/dues/AgeingScreen';
@@ -60,6 +61,7 @@ export const screens: {
   CategoryForm: CategoryFormScreen,
   Bin: BinScreen,
   About: AboutScreen,
+  CheckBook: CheckBookScreen,
   SetPin: SetPinScreen,
   SignIn: SignInScreen,
   CloudAccount: CloudAccountScreen,

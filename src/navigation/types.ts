@@ -46,6 +46,7 @@ export type RootRoutes = {
   CategoryForm: { categoryId: string } | undefined;
   Bin: undefined;
   About: undefined;
+  CheckBook: undefined;
   /** The caller must verify the current PIN with `useConfirmPin` first. */
   SetPin: undefined;
 

@@ -10,7 +10,7 @@ import {
 } from '../sync/photoTransfers';
 import { CoalescingQueue } from '../utils/coalescingQueue';
 import type { SessionContext } from './context';
-import { keptDraft } from './entryDraft';
+import { keptDraft } from '../database';
 import { reportFailure } from './sync';
 import { isLinked, useSyncStatus } from './syncStatus';
 import type { StopWorker } from './workers';

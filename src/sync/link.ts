@@ -108,7 +108,8 @@ export async function link(
     const { editId } = theirs.record;
     // A phone that holds this revision was linked, and has lost only the stored link.
     const wasLinked = Boolean(marks?.rev) && marks?.stampedId === editId;
-    if (wasLinked || marks?.sending?.includes(editId)) bookLink.set(tx, cloud.account);
+    if (wasLinked || marks?.sending?.includes(editId))
+      bookLink.set(tx, cloud.account);
     else if (await hasData(tx)) return 'twoBooks';
     else await linkToMerge(tx, cloud.account, theirs);
     return claimed;

@@ -16,14 +16,14 @@ export const because = (code: ProblemCode): string => code;
 export const blankable = (
   clean: (text: string) => string,
   schema: z.ZodString,
-) =>
+): z.ZodOptional<z.ZodType<string | undefined, string>> =>
   z
     .string()
     .transform(text => clean(text) || undefined)
     .pipe(schema.optional())
     .optional();
 
-export const idFor = (code: ProblemCode) =>
+export const idFor = (code: ProblemCode): z.ZodString =>
   z.string(code).regex(/^[A-Za-z0-9][\w-]{0,63}$/, code);
 export const id = idFor('invalid');
 export const timeMs = z.int().min(0);

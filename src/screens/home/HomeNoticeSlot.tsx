@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Banner, type HomeNotice } from '../../components/Banner';
 import { defineDeviceSetting } from '../../database/deviceStore';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
+import { useDamageNotice } from '../check/useDamageNotice';
 import { useSignedOutNotice, useSignInOffer } from '../cloud/signInNotices';
 import { usePlanNotice } from '../plans/usePlanNotice';
 
@@ -16,6 +17,7 @@ const dismissedVersions = defineDeviceSetting(
 function useHomeNotices(): (HomeNotice | undefined)[] {
   return [
     // The figures or the cloud copy are at risk.
+    useDamageNotice(),
     useSignedOutNotice(),
     // Something is waiting to be done.
     usePlanNotice(),

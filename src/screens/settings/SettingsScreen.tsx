@@ -49,6 +49,12 @@ export function SettingsScreen(): ReactNode {
         detail={t('settings.binDetail', { days: BIN_DAYS })}
         onPress={() => navigate('Bin')}
       />
+      <MenuRow
+        icon="book-check-outline"
+        title={t('check.title')}
+        detail={t('check.settingsDetail')}
+        onPress={() => navigate('CheckBook')}
+      />
       <Band title={t('settings.groups.cloud')} />
       <CloudSettingsRows />
       <SyncSettingsRow />

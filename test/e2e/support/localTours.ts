@@ -62,6 +62,7 @@ export async function tourEmptyScreens(driver: TourDriver) {
   await driver.openTab('Settings');
   await visitScreen(driver, 'settings.bin', 'empty Bin');
   await visitScreen(driver, 'about.title', 'About');
+  await visitScreen(driver, 'check.title', 'CheckBook');
   await visitScreen(driver, 'sync.title', 'signed-out Sync');
   await visitScreen(driver, 'backup.title', 'signed-out Backups');
 }

@@ -281,8 +281,12 @@ describe('parties, accounts and the currency', () => {
     await save({ id: 'bank' });
     await save({ id: 'bank', archived: true });
     await book.write(tx => db.moveToBin(tx, 'accounts', 'upi'));
-    await expect(save({ id: 'bank', archived: false })).rejects.toEqual(overLimit);
-    await expect(save({ id: 'third' })).rejects.toEqual(overLimit);
+    await expect(save({ id: 'bank', archived: false })).rejects.toEqual(
+      overLimit,
+    );
+    await expect(save({ id: 'third', name: 'Third' })).rejects.toEqual(
+      overLimit,
+    );
     await expect(
       book.write(tx => db.restoreFromBin(tx, 'accounts', 'upi', 'free')),
     ).rejects.toEqual(overLimit);

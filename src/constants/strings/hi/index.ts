@@ -4,6 +4,7 @@ import { attachments } from './attachments';
 import { backup } from './backup';
 import { bin } from './bin';
 import { cashbook } from './cashbook';
+import { check } from './check';
 import { cloud } from './cloud';
 import { common } from './common';
 import { dues } from './dues';
@@ -29,6 +30,7 @@ export const hi = {
   backup,
   bin,
   cashbook,
+  check,
   cloud,
   common,
   dues,

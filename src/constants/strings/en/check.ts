@@ -1,0 +1,32 @@
+export const check = {
+  title: 'Check my book',
+  settingsDetail: 'Add up every figure again from your entries',
+  intro: 'Does a figure look wrong?',
+  introHelp:
+    'This adds up every balance and total again from your entries, and corrects any that differ. No entry is changed.',
+  start: 'Check now',
+  again: 'Check again',
+  failed: 'The check could not finish. Try again.',
+  allRight: 'Everything adds up',
+  repaired: 'Your figures were corrected',
+  repairedHelp: 'Some stored totals were damaged. They now match your entries.',
+  checked_one: '{{count}} entry was checked.',
+  checked_other: '{{count}} entries were checked.',
+  corrected: 'Corrected',
+  was: 'Showed {{amount}}',
+  wasMissing: 'Was missing from the list',
+  notice: 'Part of your book could not be read, so figures may be incomplete',
+  see: 'See what',
+  lost: 'Part of your book could not be read',
+  lostHelp:
+    'This phone’s storage was damaged. If you are signed in, sync brings back what the cloud has.',
+  lostList: 'Could not be read',
+  lostEntry: 'An entry',
+  lostDetails: 'Some details',
+  notCounted: 'Not counted. Enter it again.',
+  checkDetails: 'Its latest details were lost. Please check them.',
+  addAgain: 'Add it again.',
+  unlisted:
+    'More may be missing than is listed here. Check your latest entries and imports.',
+  acknowledge: 'I have dealt with these',
+};
