@@ -11,7 +11,7 @@ import { EventLoop } from './eventLoop';
 import { Fabric, ROOT_TAG } from './fabric';
 import { bridgeModule, copyValue, type Host } from './host';
 import { createNetworkModules } from './network';
-import { type Callback, createRealm } from './realm';
+import { type Callback, createRealm, type Realm } from './realm';
 import { createSchedulingGlobals, createSchedulingModules } from './scheduling';
 import { createWorkletModules } from './worklets';
 
@@ -27,6 +27,8 @@ export interface BuildOptions {
 export interface AppProcess {
   loop: EventLoop;
   fabric: Fabric;
+  realm: Realm;
+  evaluatedModuleIds: Set<number>;
 }
 
 const LOG_LEVEL_WARNING = 2;
@@ -39,6 +41,28 @@ function bridgeModules(host: Host, modules: NativeModules): NativeModules {
       bridgeModule(host, standIn),
     ]),
   );
+}
+
+/** Wraps `__d`, with which a Metro bundle defines each module, to collect the ids of those that are evaluated. */
+function trackModules(realm: Realm): Set<number> {
+  const moduleIds = new Set<number>();
+  let defineModule: Callback;
+  function defineTrackedModule(
+    factory: Callback,
+    moduleId: number,
+    dependencies: unknown,
+  ): void {
+    const trackedFactory: Callback = (...args) => {
+      moduleIds.add(moduleId);
+      return factory(...args);
+    };
+    defineModule(trackedFactory, moduleId, dependencies);
+  }
+  Object.defineProperty(realm, '__d', {
+    get: () => defineTrackedModule,
+    set: value => (defineModule = value),
+  });
+  return moduleIds;
 }
 
 /** The global that test/release/entry.js reads. */
@@ -111,5 +135,5 @@ export function startAppProcess(
       fabric: true,
     }),
   );
-  return { loop, fabric };
+  return { loop, fabric, realm, evaluatedModuleIds: trackModules(realm) };
 }

@@ -70,6 +70,14 @@ export function loadBundle(platform: Platform): Script {
   return scripts.get(platform)!;
 }
 
+/** Returns the path of each module's source file, indexed by Metro's module id. */
+export function listModulePaths(platform: Platform): string[] {
+  const sources: string[] = readSourceMap(platform).sources;
+  const paths = sources.map(path => relative(ROOT, path));
+  // The source map lists the polyfills, and then the modules in the order of their ids.
+  return paths.slice(paths.indexOf(ENTRY_FILE));
+}
+
 /** Replaces each bundle location in `text` with its source file and line. */
 export function symbolicateText(text: string, platform: Platform): string {
   let sourceMap: SourceMap | undefined;

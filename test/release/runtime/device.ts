@@ -26,6 +26,8 @@ export interface Device {
   readonly platform: Platform;
   /** File contents by absolute path. */
   readonly files: Map<string, Buffer>;
+  /** The HTTP requests that the app has made, oldest first. */
+  readonly requests: { url: string; body: string }[];
   counters: Counters;
   nowMs: number;
   online: boolean;
@@ -54,6 +56,7 @@ export function createDevice(platform: Platform): Device {
   return {
     platform,
     files: new Map(),
+    requests: [],
     counters: createCounters(),
     nowMs: Date.now(),
     online: true,

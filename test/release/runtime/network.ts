@@ -80,6 +80,7 @@ export function createNetworkModules(
     const emulatorUrl = ports && findEmulatorUrl(url, ports);
     const headers = new Headers(request.headers);
     const body = encodeBody(request.data);
+    device.requests.push({ url, body: Buffer.from(body ?? '').toString() });
     if (!emulatorUrl) rejectRequest(request, 'no emulator serves this address');
     if (isAndroid && body && !headers.has('content-type'))
       rejectRequest(request, 'Android requires a Content-Type with a body');

@@ -4,6 +4,7 @@ import {
   type BuildOptions,
   startAppProcess,
 } from './appProcess';
+import { listModulePaths } from './bundle';
 import {
   type Counters,
   createCounters,
@@ -109,6 +110,19 @@ export class Phone {
   async emitEvent(name: string, payload?: unknown): Promise<void> {
     this.device.emitEvent(name, payload);
     await this.advanceClock();
+  }
+
+  /** Runs `code` in the app's runtime. */
+  async evaluateScript(code: string): Promise<void> {
+    this.app.loop.postTask(() => this.app.realm.eval(code));
+    await this.advanceClock();
+  }
+
+  /** Returns the paths of the modules that have been evaluated since the launch. */
+  listEvaluatedModules(): string[] {
+    return listModulePaths(this.device.platform).filter((_, moduleId) =>
+      this.app.evaluatedModuleIds.has(moduleId),
+    );
   }
 
   /** Returns the work that the app does during `step`. */

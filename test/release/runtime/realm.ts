@@ -43,6 +43,8 @@ export function createRealm(device: Device): Realm {
   return Object.assign(realm, {
     HermesInternal: {
       hasPromise: () => true,
+      // Node tracks the rejections. Without this method, Sentry replaces the global Promise.
+      enablePromiseRejectionTracker() {},
       enqueueJob: createMicrotaskScheduler(realm),
     },
     Date: createDateClass(realm, device),

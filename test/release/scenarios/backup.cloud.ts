@@ -36,7 +36,9 @@ test('check 11: a backup restored on a new phone gives the same parties, balance
   await waitForHeadline(newPhone, 'To receive ₹0');
 
   await openSetting(newPhone, /^Backup and restore/);
-  await newPhone.pressButtons(/Made by you/, /^Replace/, 'Replace my book');
+  await newPhone.pressButtons(/Made by you/, /^Replace/);
+  await newPhone.waitForText(/1 ledger · 1 entry · 1 photo/);
+  await newPhone.pressButton('Replace my book');
   await newPhone.waitForText(/Before a restore/);
 
   await openPartyList(newPhone, 'supplier');
@@ -44,6 +46,8 @@ test('check 11: a backup restored on a new phone gives the same parties, balance
   await openPartyList(newPhone);
   await newPhone.pressButtons(/^Ramesh.*₹500/, /^Sale, Gave, ₹500/);
   assert.equal(await readShownImage(newPhone), GALLERY_PHOTO);
+  await phone.launchApp();
+  await phone.waitForText(/^Ramesh.*₹500/);
 });
 
 test('deleting the cloud account keeps the book on the phone', async () => {

@@ -1,0 +1,29 @@
+import assert from 'node:assert/strict';
+import { createPhone, test } from '../support/scenario';
+import { addEntry, addParty, startBook } from '../support/steps';
+
+/** Each of these takes long to evaluate on a cheap phone, so it is loaded on first use. */
+const LAZY_PACKAGES = [
+  '@firebase',
+  '@sentry',
+  'react-native-gifted-charts',
+  'react-native-paper-dates',
+  'react-native-reanimated',
+  'react-native-vision-camera',
+  'transliteration',
+  'xlsx',
+];
+
+test('the launch and a first entry evaluate no lazily loaded package', async () => {
+  const config = { firebase: { projectId: 'demo-gallabahi' } };
+  const phone = await startBook(createPhone({ config }));
+  await addParty(phone, 'Ramesh');
+  await addEntry(phone, 'Gave', '500', { withPhoto: true });
+
+  const paths = phone.listEvaluatedModules();
+  const isEvaluated = (name: string) =>
+    paths.some(path => path.startsWith(`node_modules/${name}/`));
+
+  assert.equal(isEvaluated('react-native-image-picker'), true);
+  assert.deepEqual(LAZY_PACKAGES.filter(isEvaluated), []);
+});
