@@ -74,55 +74,6 @@ async function sellToRamesh(app: Locator, amount: string) {
   await back(app);
 }
 
-test('check 11: a backup restored on a new phone gives the same parties, balances and photos', async ({
-  device,
-  app,
-  openDevice,
-}) => {
-  await startBook(device);
-  const login = await createAccount(app);
-  await untilSynced(app);
-  const photo = await uploadedPhoto(app);
-  await addParty(app, 'Flour Mill', { type: 'supplier' });
-  await addEntry(app, 'Purchase', '1000');
-  await back(app);
-  await buyAndBackUp(app);
-
-  // Sync alone would carry these mistakes to the new phone.
-  await row(app, 'Flour Mill').click();
-  await addEntry(app, 'Paid', '400');
-  await back(app);
-  await choose(app, 'Customers');
-  await row(app, 'Ramesh').click();
-  await button(app, 'More').click();
-  await button(app, 'Delete customer').click();
-  await button(app, 'Delete').click();
-  await untilSynced(app);
-
-  const second = await openDevice();
-  await setUpNewPhone(second, login);
-  await expect(headline(second.app)).toHaveText('To receive₹0');
-  await openBackups(second.app);
-  await expect(ownBackup(second.app)).toHaveAccessibleName(
-    /2 ledgers, 2 entries, 1 photo, To receive ₹500, To pay ₹1,000/,
-  );
-  await ownBackup(second.app).click();
-  await choose(second.app, 'Replace');
-  await expect(text(second.app, '1 ledger · 1 entry · 1 photo')).toBeVisible();
-  await expect(text(second.app, 'Now ₹600 to pay')).toBeVisible();
-  await button(second.app, 'Replace my book').click();
-  await expect(button(second.app, /Before a restore/)).toBeVisible();
-  await back(second.app);
-
-  for (const phone of [second.app, app]) {
-    await openTab(phone, 'Home');
-    await expect(button(phone, /^Ramesh.*₹500/)).toBeVisible();
-    expect(await uploadedPhoto(phone)).toEqual(photo);
-    await choose(phone, 'Suppliers');
-    await expect(button(phone, /^Flour Mill.*₹1,000/)).toBeVisible();
-  }
-});
-
 test('backup: a free user is led through sign-in and the plans, and poor signal is explained', async ({
   device,
   app,

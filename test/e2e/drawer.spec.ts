@@ -20,7 +20,7 @@ const TODAY = '2027-01-07';
 
 test.beforeEach(({ page }) => startOn(page, TODAY));
 
-test('check 4: cash in 1000 and rent of 250 leave 750 in hand, through the Cashbook', async ({
+test('cashbook: cash out with a category counts in today’s totals and the month chart', async ({
   device,
   app,
   page,

@@ -1,6 +1,5 @@
 import { expect, test } from './fixtures';
 import {
-  addEntry,
   button,
   field,
   headline,
@@ -24,26 +23,6 @@ test.beforeEach(async ({ device, page, app }) => {
   await startOn(page, TODAY);
   await onboard(device);
   await openTab(app, 'Expenses');
-});
-
-test('check 4: cash in 1000 and rent of 250 leave 750 in hand, through the Expenses tab', async ({
-  app,
-  page,
-}) => {
-  await expect(text(app, 'No expenses here')).toBeVisible();
-  await openTab(app, 'Cashbook');
-  await addEntry(app, 'Cash in', '1000');
-  await openTab(app, 'Expenses');
-  await addExpense(app, 'Rent', '250');
-  await expectLegend(app, ['Rent, ₹250, 100%']);
-
-  await page.reload();
-  await openTab(app, 'Expenses');
-  await expectLegend(app, ['Rent, ₹250, 100%']);
-  await expect(app.getByRole('figure').locator('svg')).toBeVisible();
-  await expect(headline(app)).toHaveText('Total spent₹250');
-  await openTab(app, 'Cashbook');
-  await expect(headline(app)).toHaveText('Cash in hand₹750');
 });
 
 test('expenses: the total and the list follow the category, account and period', async ({

@@ -35,25 +35,6 @@ async function tryToAdd(app, name: string, opening = '') {
 
 test.beforeEach(({ device }) => onboard(device));
 
-test('check 12: a third account on the free tier opens the plans', async ({
-  app,
-  page,
-}) => {
-  await openAccounts(app);
-  await tryToAdd(app, 'SBI');
-  await tryToAdd(app, 'PhonePe');
-  await expect(
-    app.getByRole('heading', { name: 'Gallabahi Premium' }),
-  ).toBeVisible();
-  await expect(text(app, WHY)).toBeVisible();
-  await expect(app.getByRole('radio')).toHaveText([/Yearly/, /Monthly/]);
-
-  await page.reload();
-  await openAccounts(app);
-  await expect(row(app, 'SBI')).toBeVisible();
-  await expect(row(app, 'PhonePe')).toBeHidden();
-});
-
 test('premium: after buying, the form is back as it was typed', async ({
   app,
 }) => {

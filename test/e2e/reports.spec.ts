@@ -35,7 +35,7 @@ async function openStatement(app: Locator, party: string) {
   await button(app, 'Statement').click();
 }
 
-test('check 10: a March CSV has a header, the 4 March entries and the closing balance', async ({
+test('reports: a CSV for chosen dates includes both end days and carries the earlier balance', async ({
   device,
   page,
   app,

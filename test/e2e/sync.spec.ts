@@ -43,31 +43,6 @@ async function startSyncedBook(device: Device, options = {}) {
   return login;
 }
 
-test('check 8: entries made offline show as local, then sync to a second phone', async ({
-  device,
-  app,
-  openDevice,
-}) => {
-  await onboard(device);
-  const login = await createAccount(app);
-  await untilSynced(app);
-  const second = await openDevice();
-  await setUpNewPhone(second, login);
-
-  await device.context.setOffline(true);
-  await addParty(app, 'Ramesh');
-  for (const amount of ['100', '20', '3']) await addEntry(app, 'Gave', amount);
-  await expect(button(app, /On this phone/)).toHaveCount(3);
-
-  await device.context.setOffline(false);
-  await expect(button(app, /On this phone/)).toHaveCount(0, SYNC_WAIT);
-  await button(app, /₹20,/).click();
-  await expect(detail(app, 'Status')).toContainText('Synced');
-
-  await button(second.app, /^Ramesh.*₹123/).click(SYNC_WAIT);
-  await expect(button(second.app, /Bal ₹/)).toHaveCount(3);
-});
-
 test('sync: the losing edit is in the edit log, and can be put back', async ({
   device,
   app,

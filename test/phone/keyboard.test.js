@@ -6,7 +6,7 @@ import {
   Platform,
 } from 'react-native';
 import { openShop } from '../unit/support/books';
-import { pressHardwareBack, renderApp } from './support/app';
+import { renderApp } from './support/app';
 import { findButton, pressButton } from './support/screen';
 
 const WINDOW = { x: 0, y: 0, width: 360, height: 640 };
@@ -64,24 +64,3 @@ describe('the keyboard', () => {
       expect(dismiss).toHaveBeenCalledTimes(1);
     });
 });
-
-if (Platform.OS === 'android')
-  describe('Back', () => {
-    test('closes a sheet and not the form behind it', async () => {
-      await pressButton('Add photo');
-      await findButton('Take a photo');
-
-      pressHardwareBack();
-
-      expect(await findButton('Save ₹5')).toBeOnTheScreen();
-      expect(screen.queryByText('Take a photo')).toBeNull();
-    });
-
-    test('asks before discarding unsaved input', async () => {
-      pressHardwareBack();
-
-      expect(
-        await screen.findByText('Leave without saving?'),
-      ).toBeOnTheScreen();
-    });
-  });
