@@ -118,9 +118,12 @@ service cloud.firestore {
     }
 
     function isEntry(entry) {
-      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note']))
+      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'enteredAt']))
         && isCurrency(entry.currency)
         && isBetween(entry.amountMinor, 1, maxAmountMinor(entry.currency))
+        && isNote(entry.get('amountExpression', ''))
+        && entry.get('edited', true) == true
+        && isAtLeast(entry.get('enteredAt', 0), 0)
         && isId(entry.accountId)
         && isDay(entry.date)
         && isNote(entry.note)

@@ -10,6 +10,8 @@ import {
   monthPeriod,
   type Period,
 } from '../domain/calendar/days';
+import { getEnteredAtMs } from '../domain/ledger/entryTime';
+import type { Entry } from '../domain/records';
 
 const monthIn = (names: string, when: Day | Month): string | undefined =>
   names.split(' ')[Number(when.slice(5, 7)) - 1];
@@ -44,6 +46,23 @@ export function periodName(t: TFunction, { from, to }: Period): string {
 /** `7 Jan 2027, 18:05`, by the phone's clock. */
 export function timeName(t: TFunction, timeMs: number): string {
   return `${dayName(t, dayAt(timeMs))}, ${moment(timeMs).format('HH:mm')}`;
+}
+
+/** `6:40 pm`, by the phone's clock. */
+export function formatClockTime(t: TFunction, timeMs: number): string {
+  const time = new Date(timeMs);
+  const hour = time.getHours();
+  const minutes = String(time.getMinutes()).padStart(2, '0');
+  return `${hour % 12 || 12}:${minutes} ${t(hour < 12 ? 'entry.am' : 'entry.pm')}`;
+}
+
+/** The time for an entry's row. Undefined if the entry was saved on a day other than its date. */
+export function formatEntryTime(
+  t: TFunction,
+  entry: Entry,
+): string | undefined {
+  const timeMs = getEnteredAtMs(entry);
+  return dayAt(timeMs) === entry.date ? formatClockTime(t, timeMs) : undefined;
 }
 
 /** `Overdue since 28 Dec`, `Due today` or `Due 15 Jan`. */

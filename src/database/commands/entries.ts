@@ -37,10 +37,22 @@ const NAMED = [
   },
 ] as const;
 
+/** Times are shown to the minute. */
+const TIME_TOLERANCE_MS = 60_000;
+
+async function takeEntryTimes(
+  tx: Transaction,
+): Promise<Pick<Entry, 'createdAt' | 'enteredAt'>> {
+  const createdAt = await takeCreationTime(tx);
+  return createdAt - tx.nowMs > TIME_TOLERANCE_MS
+    ? { createdAt, enteredAt: tx.nowMs }
+    : { createdAt };
+}
+
 /** Adds an entry or, if its id is known, applies `patch` to it. So a second try with the same id is harmless. */
 export async function saveEntry(
   tx: Transaction,
-  patch: Patch<EntryInput>,
+  patch: Patch<EntryInput> & Pick<Entry, 'edited'>,
 ): Promise<Entry> {
   const [before, chosenParty, business, catalog] = await Promise.all([
     getRecord(tx, 'entries', patch.id),
@@ -55,6 +67,10 @@ export async function saveEntry(
 
   const fields = {
     ...(before && clearFieldsOfOtherKinds(before, patch.kind ?? before.kind)),
+    ...(patch.amountMinor &&
+      patch.amountMinor !== before?.amountMinor && {
+        amountExpression: undefined,
+      }),
     ...patch,
   };
   const party =
@@ -65,7 +81,7 @@ export async function saveEntry(
     note: fields.note ?? '',
     currency: business.currency,
     partyType: party?.type,
-    createdAt: before?.createdAt ?? (await takeCreationTime(tx)),
+    ...(before ? { createdAt: before.createdAt } : await takeEntryTimes(tx)),
     deleted: false,
   });
 
@@ -88,8 +104,12 @@ export function saveEditedEntry(
   original: Entry,
   edited: EntryInput,
 ): Promise<Entry> {
+  const changes = getChanges(pickEntryInput(original), edited);
+  // An expression is only true of the amount that it was typed for.
+  if (changes.amountExpression) changes.amountMinor = edited.amountMinor;
   return saveEntry(tx, {
-    ...getChanges(pickEntryInput(original), edited),
+    ...changes,
+    ...(Object.keys(changes).length > 0 && { edited: true }),
     id: original.id,
   });
 }

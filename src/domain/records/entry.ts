@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { maxAmountMinor } from '../money/amounts';
-import { amountMinor, currency, day, idFor, kept, note } from './fields';
+import {
+  amountMinor,
+  currency,
+  day,
+  idFor,
+  kept,
+  note,
+  optionalNote,
+  timeMs,
+} from './fields';
 import { PARTY_TYPES } from './party';
 import type { ProblemCode } from './refusal';
 
@@ -74,6 +83,12 @@ export const entrySchema = z
     kind: z.enum(ENTRY_KINDS),
     reason: z.enum(REASONS).optional(),
     amountMinor,
+    /** The calculation that gave `amountMinor`, as typed. It is for display only. */
+    amountExpression: optionalNote,
+    /** Set once the owner has changed the saved entry. */
+    edited: z.literal(true).optional(),
+    /** The time of the first save, where `createdAt` had to be later to keep the entries in order. */
+    enteredAt: timeMs.optional(),
     /** The currency and the party's type under which the entry was made, so that it means the same on any phone. */
     currency,
     partyType: z.enum(PARTY_TYPES).optional(),

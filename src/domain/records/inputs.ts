@@ -9,8 +9,13 @@ const MANAGED_FIELDS = [
   'deleted',
   'deletedAt',
 ] as const;
-/** An entry copies these from the business and from its party. */
-const COPIED_ENTRY_FIELDS = ['currency', 'partyType'] as const;
+/** The fields that saving an entry sets by itself. */
+const MANAGED_ENTRY_FIELDS = [
+  'currency',
+  'partyType',
+  'edited',
+  'enteredAt',
+] as const;
 
 /** The fields of a record that a user decides. */
 export type RecordInput<C extends Collection> = Omit<
@@ -33,7 +38,7 @@ export type PartyInput = Omit<RecordInput<'parties'>, 'archived'> & {
 };
 export type EntryInput = Omit<
   RecordInput<'entries'>,
-  (typeof COPIED_ENTRY_FIELDS)[number] | 'note'
+  (typeof MANAGED_ENTRY_FIELDS)[number] | 'note'
 > & { note?: string };
 
 /** The fields to set on the record `id`. A field that is left out keeps its value, and `undefined` clears one. */
@@ -68,7 +73,7 @@ export function parseRecord<C extends Collection>(
 /** Returns the input fields that `source`, such as an entry or a form's values, has. */
 export function pickEntryInput(source: EntryInput): EntryInput {
   const { known } = splitUnknownFields('entries', source);
-  for (const field of [...MANAGED_FIELDS, ...COPIED_ENTRY_FIELDS])
+  for (const field of [...MANAGED_FIELDS, ...MANAGED_ENTRY_FIELDS])
     delete known[field];
   return known as EntryInput;
 }

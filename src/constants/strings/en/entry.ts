@@ -32,6 +32,9 @@ export const entry = {
   saved: 'Saved · {{kind}}',
   addAnother: 'Add another',
   balanceNow: 'Balance now',
+  edited: 'edited',
+  am: 'am',
+  pm: 'pm',
   status: 'Status',
   earlierVersion: 'Earlier version',
   keys: {

@@ -34,6 +34,9 @@ export const entry: typeof english = {
   saved: 'सेव हुआ · {{kind}}',
   addAnother: 'एक और जोड़ें',
   balanceNow: 'अब बाकी',
+  edited: 'बदली गई',
+  am: 'am',
+  pm: 'pm',
   status: 'स्थिति',
   earlierVersion: 'पहले ऐसे थी',
   keys: {
