@@ -186,7 +186,8 @@ service cloud.firestore {
     }
 
     function isPhone(value) {
-      return value.size() <= 30 && value.matches('\\(?\\+?([ ().-]*\\d){4,15}');
+      return value.size() <= 50
+        && value.matches('\\(?\\+?([ ()./-]*\\d){4,15}( ?[/,] ?\\(?\\+?([ ()./-]*\\d){4,15})?');
     }
 
     function isPartyType(value) {

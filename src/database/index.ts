@@ -34,6 +34,7 @@ export * from './queries/business';
 export * from './queries/cashbook';
 export * from './queries/cashFigures';
 export * from './queries/catalog';
+export * from './queries/daybook';
 export * from './queries/entries';
 export * from './queries/entryDetail';
 export * from './queries/ledger';

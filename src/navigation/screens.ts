@@ -8,13 +8,16 @@ import { BackupsScreen } from '../screens/backup/BackupsScreen';
 import { DeleteAccountScreen } from '../screens/backup/DeleteAccountScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { BinScreen } from '../screens/bin/BinScreen';
-import { CashSearchScreen } from '../screens/cashbook/CashSearchScreen';
 import { CloseDayScreen } from '../screens/cashbook/CloseDayScreen';
 import { FlowEntriesScreen } from '../screens/cashbook/FlowEntriesScreen';
 import { MonthChartScreen } from '../screens/cashbook/MonthChartScreen';
 import { CheckBookScreen } from '../screens/check/CheckBookScreen';
 import { CloudAccountScreen } from '../screens/cloud/CloudAccountScreen';
 import { SignInScreen } from '../screens/cloud/SignInScreen';
+import { AllEntriesScreen } from '../screens/daybook/AllEntriesScreen';
+import { CashSearchScreen } from '../screens/daybook/CashSearchScreen';
+import { EntriesReportScreen } from '../screens/daybook/EntriesReportScreen';
+import { LedgerSearchScreen } from '../screens/daybook/LedgerSearchScreen';
 import { AgeingScreen } from '../screens/dues/AgeingScreen';
 import { FollowUpsScreen } from '../screens/dues/FollowUpsScreen';
 import { OpenBillsScreen } from '../screens/dues/OpenBillsScreen';
@@ -50,6 +53,9 @@ export const screens: {
   EntryDetail: EntryDetailScreen,
   Receipt: ReceiptScreen,
   Statement: StatementScreen,
+  AllEntries: AllEntriesScreen,
+  EntriesReport: EntriesReportScreen,
+  LedgerSearch: LedgerSearchScreen,
   CashSearch: CashSearchScreen,
   MonthChart: MonthChartScreen,
   FlowEntries: FlowEntriesScreen,

@@ -7,6 +7,7 @@ import type { Month, Period } from '../domain/calendar/days';
 import type { EntryDraft, NewEntry } from '../domain/ledger/entryDraft';
 import type { PaidFeature } from '../domain/plans/limits';
 import type { PartyType } from '../domain/records';
+import type { EntryFilterName } from '../domain/search/entryFilters';
 
 export type TabRoutes = {
   Home: undefined;
@@ -34,6 +35,11 @@ export type RootRoutes = {
   Receipt: { entryId: string };
   Statement: { partyId: string };
 
+  /** `period` defaults to this month. */
+  AllEntries:
+    { period?: Period; filter?: EntryFilterName; search?: string } | undefined;
+  EntriesReport: { period: Period; filter?: EntryFilterName };
+  LedgerSearch: { partyId: string };
   CashSearch: { scope: AccountScope; period: Period };
   MonthChart: { scope: AccountScope; month: Month };
   FlowEntries: { scope: AccountScope; period: Period; flow: Flow };

@@ -7,6 +7,7 @@ import { partOf, type Reading, readTurn, stopIfCancelled } from './job';
 import { MAX_ROWS, type ReportFormat, type ReportRequest } from './request';
 import type { Figure, ReportTable } from './table';
 import { cashbook } from './tables/cashbook';
+import { createEntriesReport } from './tables/entries';
 import { expenses } from './tables/expenses';
 import { partySummary } from './tables/partySummary';
 import type { Report } from './tables/report';
@@ -40,6 +41,8 @@ function reportFor(request: ReportRequest): Report {
       return cashbook(request.scope, request.period);
     case 'expenses':
       return expenses(request.period);
+    case 'entries':
+      return createEntriesReport(request.period, request.filter);
   }
 }
 

@@ -1,5 +1,6 @@
 import type { AccountScope } from '../database';
 import type { Period } from '../domain/calendar/days';
+import type { EntryFilterName } from '../domain/search/entryFilters';
 
 export const REPORT_KINDS = [
   'statement',
@@ -7,6 +8,7 @@ export const REPORT_KINDS = [
   'suppliers',
   'cashbook',
   'expenses',
+  'entries',
 ] as const;
 export const REPORT_FORMATS = ['pdf', 'xlsx', 'csv'] as const;
 
@@ -16,6 +18,7 @@ export type ReportFormat = (typeof REPORT_FORMATS)[number];
 export type ReportRequest = { period: Period } & (
   | { kind: 'statement'; partyId: string }
   | { kind: 'cashbook'; scope: AccountScope }
+  | { kind: 'entries'; filter?: EntryFilterName }
   | { kind: 'customers' | 'suppliers' | 'expenses' }
 );
 

@@ -9,6 +9,7 @@ import {
 import { getListed, getManyStored, type Stored } from '../stored';
 import type { Transaction } from '../transaction';
 import { cashbook } from './cashbook';
+import { daybook } from './daybook';
 import { entryAttachments } from './entryAttachments';
 import { entryUses } from './entryUses';
 import { ledgerOf, ledgers } from './ledgers';
@@ -32,6 +33,7 @@ const NAMED_INDEXES: {
   partyProfiles,
   ledgers,
   cashbook,
+  daybook,
   entryUses,
   entryAttachments,
   uploads: QUEUES.uploads,

@@ -38,7 +38,6 @@ export interface CashListing extends Listing {
   scope: AccountScope;
   /** Just the entries behind one figure of a summary, or behind all its expenses. */
   only?: Flow | 'expenses';
-  matches?: (line: EntryLine) => boolean;
 }
 
 interface Movement {
@@ -55,8 +54,6 @@ export interface CashbookLine extends CashLine {
   openedMinor: number;
 }
 
-/** How many entries a search looks through in a page, once the first screenful has not been enough. */
-const SEARCH_STRIDE = 200;
 /** A page ends after passing over this many rows, so that a save never waits long behind it. */
 const MAX_ROWS_SKIPPED = 500;
 
@@ -125,9 +122,7 @@ export async function cashPage(
   listing: CashListing,
   { cursor, limit = SCREENFUL }: PageRequest = {},
 ): Promise<Page<CashLine>> {
-  const { matches } = listing;
-  const stride = cursor && matches ? Math.max(limit, SEARCH_STRIDE) : limit;
-  const page = await movementsPage(tx, listing, cursor, stride);
+  const page = await movementsPage(tx, listing, cursor, limit);
   const entries = await entryLines(
     tx,
     page.lines.map(({ id }) => id),
@@ -137,7 +132,7 @@ export async function cashPage(
     effectMinor,
     balanceMinor,
   }));
-  return { ...page, lines: matches ? lines.filter(matches) : lines };
+  return { ...page, lines };
 }
 
 /** A month of the cashbook, newest first. */

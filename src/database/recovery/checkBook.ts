@@ -6,6 +6,7 @@ import { sumOf } from '../../domain/money/amounts';
 import type { Account } from '../../domain/records';
 import type { Book } from '../book';
 import { cashbookOf } from '../derived/cashbook';
+import { getDaybookList } from '../derived/daybook';
 import { ledgerOf } from '../derived/ledgers';
 import { type QueueName, queuedIds, QUEUES } from '../derived/queues';
 import { entriesByMonth } from '../queries/business';
@@ -39,7 +40,11 @@ async function readSnapshot(tx: Transaction) {
     tx,
     months.flatMap(({ month }) => [month, ...daysOf(monthPeriod(month))]),
   );
-  const lists = [cashbookOf(tx), ...parties.map(({ id }) => ledgerOf(tx, id))];
+  const lists = [
+    cashbookOf(tx),
+    getDaybookList(tx),
+    ...parties.map(({ id }) => ledgerOf(tx, id)),
+  ];
   return {
     parties,
     accounts,

@@ -26,7 +26,7 @@ export interface PartyDraft extends Pick<Party, 'id' | 'type' | 'name'> {
 
 /** What was searched for goes into the phone if it is a number, and otherwise into the name. */
 export function newPartyDraft(type: PartyType, nameOrPhone = ''): PartyDraft {
-  const isPhone = /^[\d ()+-]{6,}$/.test(plainFigures(nameOrPhone));
+  const isPhone = /^[\d ()+/-]{6,}$/.test(plainFigures(nameOrPhone));
   return {
     id: newId(),
     type,

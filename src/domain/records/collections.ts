@@ -126,7 +126,7 @@ const DEFINITIONS = {
       partyId: 'parties',
       categoryId: 'categories',
     },
-    indexes: ['ledgers', 'cashbook', 'entryUses'],
+    indexes: ['ledgers', 'cashbook', 'daybook', 'entryUses'],
     bin: { policy: 'listed', ownerField: 'partyId' },
     merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
     restore: { laterRecords: 'delete' },

@@ -34,12 +34,16 @@ export const name = z
   .max(MAX_NAME, because('nameTooLong'));
 export const note = z.string().trim().max(MAX_NOTE, because('noteTooLong'));
 export const optionalNote = blankable(text => text.trim(), note);
+/** One number, which may have a slash after its area code, or two with a slash or a comma between them. */
 export const phone = blankable(
   plainFigures,
   z
     .string()
-    .max(30, because('phoneInvalid'))
-    .regex(/^\(?\+?([ ().-]*\d){4,15}$/, because('phoneInvalid')),
+    .max(50, { error: because('phoneInvalid'), abort: true })
+    .regex(
+      /^\(?\+?([ ()./-]*\d){4,15}( ?[/,] ?\(?\+?([ ()./-]*\d){4,15})?$/,
+      because('phoneInvalid'),
+    ),
 );
 export const currency = z
   .string()

@@ -97,6 +97,15 @@ function createWordRanker(word: string, encode?: PhoneticEncoder): Ranker {
   };
 }
 
+/** Returns a predicate for the parties that have `word` in their name, in any script or spelling. */
+export function createNameMatcher(
+  word: string,
+  encode?: PhoneticEncoder,
+): (party: NamedParty) => boolean {
+  const getRank = createWordRanker(word, encode);
+  return party => getRank(party) < RANK.approximate;
+}
+
 /** Every word of `text` must match, in any order, and the loosest match sets the rank. */
 function createRanker(text: string, encode?: PhoneticEncoder): Ranker {
   const key = searchKey(text);

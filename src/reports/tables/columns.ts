@@ -19,6 +19,8 @@ const HOLDS = {
   in: 'money',
   out: 'money',
   amount: 'money',
+  creditSale: 'money',
+  other: 'money',
   balance: 'money',
   toReceive: 'money',
   toPay: 'money',

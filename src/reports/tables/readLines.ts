@@ -18,7 +18,7 @@ export interface LineSource<Line, Kept, Totals> {
   /** Just what the report needs of a line, so that a long one fits in memory. */
   keep(line: Line, names: CatalogNames): Kept;
   totals(tx: Transaction): Promise<Totals>;
-  addsUp(lines: Kept[], totals: Totals): boolean;
+  addsUp(lines: Kept[], totals: Totals, expectedCount: number): boolean;
 }
 
 const MAX_READINGS = 3;
@@ -62,7 +62,7 @@ export async function readLines<Line, Kept, Totals>(
       });
       lines.push(...page.lines.map(line => source.keep(line, names)));
       reading.onProgress?.(lines.length / Math.max(expected, lines.length, 1));
-      if (totals && source.addsUp(lines, totals))
+      if (totals && source.addsUp(lines, totals, expected))
         return { lines, totals, names };
       cursor = page.next;
     } while (cursor);

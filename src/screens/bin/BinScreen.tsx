@@ -1,10 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar, IconDisc } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { RowButton } from '../../components/IconButton';
 import { PagedList } from '../../components/List';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Strip } from '../../components/Strip';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/layout';
 import { type BinLine, binPage } from '../../database';
 import { BIN_DAYS } from '../../domain/records/bin';
 import { useBin } from '../../hooks/useBin';
@@ -26,16 +31,19 @@ export function BinScreen(): ReactNode {
   const describe = (line: BinLine): ListRowProps => {
     if (line.collection === 'parties')
       return {
+        leading: <Avatar name={line.record.name} />,
         title: line.record.name,
         details: [t(`common.party.${line.record.type}`)],
       };
     if (line.collection !== 'entries')
       return {
+        leading: <IconDisc icon="folder-outline" />,
         title: nameOf(t, line.record),
         details: [t(`bin.${line.collection}`)],
       };
     const entry = line.record;
     return {
+      leading: <IconDisc icon="receipt-text-outline" />,
       title: line.party?.name ?? entryName(t, entry, catalog),
       details: [entry.note, dayName(t, entry.date)],
       figure: money(entry.amountMinor),
@@ -64,12 +72,20 @@ export function BinScreen(): ReactNode {
     );
   };
 
+  const help = (
+    <Strip>
+      <Text variant="detail" style={styles.help}>
+        {t('bin.help', { days: BIN_DAYS })}
+      </Text>
+    </Strip>
+  );
   return (
     <Screen title={t('settings.bin')}>
       <PagedList
         pages={pages}
         keyOf={({ collection, record }) => `${collection}/${record.id}`}
         renderLine={renderLine}
+        header={pages.data?.lines.length ? help : undefined}
         empty={
           <EmptyState
             icon="delete-empty-outline"
@@ -81,3 +97,7 @@ export function BinScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  help: { paddingVertical: spacing.medium },
+});

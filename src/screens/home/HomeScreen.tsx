@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton';
 import { PartyTypeSegments } from '../../components/PartyTypeSegments';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -21,7 +23,25 @@ import { HomeSummary } from './HomeSummary';
 import { SortButton } from './SortButton';
 import { useReturnAfterSave } from './useReturnAfterSave';
 
-const actions = <SyncButton />;
+function AllEntriesButton(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <IconButton
+      icon="format-list-text"
+      label={t('daybook.title')}
+      onPress={() => navigate('AllEntries')}
+    />
+  );
+}
+
+// A constant element is not rendered again on each keystroke.
+const actions = (
+  <>
+    <AllEntriesButton />
+    <SyncButton />
+  </>
+);
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +80,7 @@ export function HomeScreen(): ReactNode {
           // Remounted with `autoFocus`, which waits for the native view to be attached. `focus()` does not.
           key={searchResetCount}
           autoFocus={searchResetCount > 0}
-          label={t('common.party.search')}
+          label={t('home.search')}
           value={choice.search}
           onChange={search => changeChoice({ search })}
           onFocus={() => setWasSearchFocused(true)}

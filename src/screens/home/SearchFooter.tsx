@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconDisc } from '../../components/Avatar';
@@ -6,17 +6,23 @@ import { Band } from '../../components/Band';
 import { ListRow } from '../../components/ListRow';
 import { getPartyKeys } from '../../domain/search/partyKeys';
 import { searchKey, tidyLine } from '../../utils/text';
+import { useSettledText } from '../daybook/useEntrySearch';
 import { EmptyList, type EmptyListProps } from './EmptyList';
+import { FoundEntries } from './FoundEntries';
 
 interface Props extends EmptyListProps {
   hasMatches: boolean;
 }
 
-/** Follows the parties that a search found: offers to add the typed name unless a party has it. */
+const MIN_ENTRY_SEARCH_LENGTH = 2;
+
+/** Follows the parties that a search found: an offer to add the typed name, and the matching entries once typing pauses. */
 export function SearchFooter({ hasMatches, ...list }: Props): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { type, search, filter } = list.choice;
+  const settledSearch = useSettledText(search);
+  const isFocused = useIsFocused();
   if (filter !== 'all') return !hasMatches && <EmptyList {...list} />;
 
   const name = tidyLine(search);
@@ -35,6 +41,9 @@ export function SearchFooter({ hasMatches, ...list }: Props): ReactNode {
           onPress={() => navigate('PartyForm', { type, nameOrPhone: name })}
         />
       )}
+      {isFocused &&
+        settledSearch === search &&
+        key.length >= MIN_ENTRY_SEARCH_LENGTH && <FoundEntries text={search} />}
     </>
   );
 }

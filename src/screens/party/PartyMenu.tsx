@@ -43,6 +43,11 @@ export function PartyMenu({ party }: Props): ReactNode {
 
   return (
     <>
+      <IconButton
+        icon="magnify"
+        label={t('daybook.searchLedger')}
+        onPress={() => navigate('LedgerSearch', { partyId: id })}
+      />
       {phone && (
         <IconButton
           icon="phone-outline"

@@ -7,8 +7,6 @@ import { MenuRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
 import { BIN_DAYS } from '../../domain/records/bin';
-import { upiIdOf } from '../../domain/money/upi';
-import { useBusiness } from '../../hooks/useBook';
 import { AboutSettingsRow } from '../about/AboutSettingsRow';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
 import { CloudSettingsRows } from '../cloud/CloudSettingsRows';
@@ -16,20 +14,14 @@ import { LockSettingsRows } from '../lock/LockSettingsRows';
 import { BusinessCardRow } from '../receipt/BusinessCardRow';
 import { SyncSettingsRow } from '../sync/SyncSettingsRow';
 import { LanguageSwitch } from './LanguageSwitch';
+import { ProfileHeader } from './ProfileHeader';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const business = useBusiness();
   return (
     <Screen title={t('common.tabs.Settings')} body="rows">
-      <Band title={t('settings.groups.business')} />
-      <MenuRow
-        icon="storefront-outline"
-        title={t('settings.profile')}
-        detail={[business.name, upiIdOf(business)].filter(Boolean).join(' · ')}
-        onPress={() => navigate('BusinessProfile')}
-      />
+      <ProfileHeader />
       <BusinessCardRow />
       <Band title={t('settings.groups.book')} />
       <MenuRow

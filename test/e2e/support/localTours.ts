@@ -102,6 +102,25 @@ export async function tourLedgerScreens(driver: TourDriver) {
   await visitScreen(driver, 'settings.bin', 'Bin');
 }
 
+export async function tourSearchScreens(driver: TourDriver) {
+  const { app, book, t } = driver;
+  const saleName = t('common.reasons.customer.credit');
+  const saleRows = button(app, new RegExp(`${saleName}, ₹`));
+  await loadBook(driver, book.file);
+  await driver.tap('daybook.title');
+  await driver.inspectScreen('AllEntries', button(app, /, ₹/));
+  await visitScreen(driver, 'daybook.share', 'EntriesReport');
+  await driver.goBack();
+
+  await app.getByRole('searchbox').fill(saleName);
+  await driver.inspectScreen('Home with found entries', saleRows);
+  await app.getByRole('searchbox').fill(book.customerName);
+  await row(app, `${book.customerName},`).first().click();
+  await driver.tap('daybook.searchLedger');
+  await app.getByRole('searchbox').fill(saleName);
+  await driver.inspectScreen('LedgerSearch', saleRows);
+}
+
 export async function tourEntryScreens(driver: TourDriver) {
   const { app, book } = driver;
   await loadBook(driver, book.file);

@@ -5,6 +5,7 @@ import {
   tourEntryScreens,
   tourLedgerScreens,
   tourLockScreens,
+  tourSearchScreens,
   tourSettingsScreens,
 } from './localTours';
 
@@ -12,6 +13,7 @@ import {
 export const TOURS = Object.entries({
   empty: tourEmptyScreens,
   ledger: tourLedgerScreens,
+  search: tourSearchScreens,
   entry: tourEntryScreens,
   cash: tourCashScreens,
   settings: tourSettingsScreens,

@@ -3,6 +3,7 @@ import { getRecipient } from '../../../src/domain/messages/recipient';
 import { callLink, smsLink } from '../../../src/domain/messages/reminders';
 import { splitPhones } from '../../../src/domain/messages/splitPhones';
 import { whatsAppLink } from '../../../src/domain/messages/whatsApp';
+import { phone as phoneSchema } from '../../../src/domain/records/fields';
 
 const LANDLINE_AND_MOBILE = '0522-2345678 / 98765 43210';
 
@@ -18,6 +19,20 @@ test.each([
 ])('the phone %j holds the numbers %j', (phone, expected) => {
   expect(splitPhones(phone)).toEqual(expected);
 });
+
+test.each(['030/1234567', '9876543210/9123400078', LANDLINE_AND_MOBILE])(
+  'the phone %s is accepted as typed',
+  phone => {
+    expect(phoneSchema.parse(phone)).toBe(phone);
+  },
+);
+
+test.each(['9876543210/9123400078/9123400079', '98765432109123400078'])(
+  'the phone %s is refused',
+  phone => {
+    expect(() => phoneSchema.parse(phone)).toThrow('phoneInvalid');
+  },
+);
 
 test('a call goes to the first of two numbers', () => {
   expect(callLink(LANDLINE_AND_MOBILE)).toBe('tel:05222345678');

@@ -34,9 +34,6 @@ export const cashbook = {
   shareToday: 'Share today’s summary',
   search: {
     title: 'Search the cashbook',
-    start: 'Find an entry',
-    startHelp: 'Type part of a note or a name, or an amount.',
-    noneHelp: 'Try fewer words, another period or another account.',
     everywhere: 'Search all time, in all accounts',
   },
   chart: {

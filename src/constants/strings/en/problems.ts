@@ -29,7 +29,8 @@ export const problems: Record<ProblemCode, string> = {
   nameTaken: 'That name is already in the list.',
   namesakeInBook: 'Another one now has this name. Rename that one first.',
   noteTooLong: `This can have at most ${MAX_NOTE} characters.`,
-  phoneInvalid: 'Enter one phone number, with 4 to 15 digits.',
+  phoneInvalid:
+    'Enter a number of 4 to 15 digits, or two with a / between them.',
   upiInvalid: 'A UPI id looks like name@bank.',
   creditDaysInvalid: `Enter a whole number of days, from 0 to ${MAX_CREDIT_DAYS}.`,
   currencyUnknown: 'Choose a currency from the list.',

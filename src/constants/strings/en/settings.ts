@@ -1,6 +1,5 @@
 export const settings = {
   groups: {
-    business: 'Business',
     book: 'Book',
     cloud: 'Cloud and plan',
     privacy: 'Privacy',
@@ -19,5 +18,5 @@ export const settings = {
   accountsDetail: 'Cash, bank and UPI, with opening balances',
   categories: 'Expense categories',
   bin: 'Bin',
-  binDetail: 'Bring back anything deleted in the last {{days}} days',
+  binDetail: 'Undo a delete, for up to {{days}} days',
 };

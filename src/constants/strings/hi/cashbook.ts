@@ -36,9 +36,6 @@ export const cashbook: typeof english = {
   shareToday: 'आज का हिसाब भेजें',
   search: {
     title: 'रोकड़ में खोजें',
-    start: 'कोई एंट्री खोजें',
-    startHelp: 'नोट या नाम का कोई हिस्सा, या रकम लिखें।',
-    noneHelp: 'कम शब्द लिखें, या दूसरी अवधि या खाता चुनें।',
     everywhere: 'शुरू से, सभी खातों में खोजें',
   },
   chart: {

@@ -7,6 +7,7 @@ import { cashbook } from './cashbook';
 import { check } from './check';
 import { cloud } from './cloud';
 import { common } from './common';
+import { daybook } from './daybook';
 import { dues } from './dues';
 import { entry } from './entry';
 import { expenses } from './expenses';
@@ -33,6 +34,7 @@ export const hi = {
   check,
   cloud,
   common,
+  daybook,
   dues,
   entry,
   expenses,

@@ -26,7 +26,7 @@ export const problems: Record<ProblemCode, string> = {
   nameTaken: 'यह नाम सूची में पहले से है।',
   namesakeInBook: 'यह नाम अब किसी और का है। पहले उसका नाम बदलें।',
   noteTooLong: `इसमें ज़्यादा से ज़्यादा ${MAX_NOTE} अक्षर हो सकते हैं।`,
-  phoneInvalid: 'एक फ़ोन नंबर लिखें, जिसमें 4 से 15 अंक हों।',
+  phoneInvalid: '4 से 15 अंकों का नंबर लिखें। दो नंबर हों तो बीच में / लगाएँ।',
   upiInvalid: 'UPI आईडी name@bank जैसी होती है।',
   creditDaysInvalid: `0 से ${MAX_CREDIT_DAYS} तक पूरे दिन लिखें।`,
   currencyUnknown: 'सूची से मुद्रा चुनें।',

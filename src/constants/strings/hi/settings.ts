@@ -2,7 +2,6 @@ import type { settings as english } from '../en/settings';
 
 export const settings: typeof english = {
   groups: {
-    business: 'कारोबार',
     book: 'बही',
     cloud: 'क्लाउड और प्लान',
     privacy: 'गोपनीयता',

@@ -1,0 +1,181 @@
+import {
+  addDays,
+  type Day,
+  daysOf,
+  monthOf,
+  monthPeriod,
+  type Period,
+} from '../../domain/calendar/days';
+import { movesOf } from '../../domain/cash/cashflow';
+import type { Posting } from '../../domain/ledger/postings';
+import {
+  addToEntryTotals,
+  createEntryTotals,
+  ENTRY_FILTERS,
+  type EntryFilterName,
+  type EntryTotals,
+} from '../../domain/search/entryFilters';
+import {
+  type EntrySearch,
+  matchesSearch,
+} from '../../domain/search/entrySearch';
+import type { Book } from '../book';
+import { getDaybookList } from '../derived/daybook';
+import { getDayDigests, mayContainMatch } from '../derived/dayDigests';
+import { postingOf } from '../derived/postingRows';
+import type { Transaction } from '../transaction';
+import { entriesByMonth } from './business';
+import { type AccountScope, accountsIn } from './cashFigures';
+import { type EntryLine, entryLines } from './entries';
+import {
+  type Cursor,
+  type Listing,
+  type Page,
+  type PageRequest,
+  remainingRange,
+  SCREENFUL,
+} from './pages';
+
+/** Entries of every kind. Each optional field narrows the list. */
+export interface DaybookListing extends Listing {
+  filter?: EntryFilterName;
+  search?: EntrySearch;
+  partyId?: string;
+  /** Keeps the entries that moved money in these accounts. */
+  scope?: AccountScope;
+}
+
+export interface DaybookTotals {
+  period: EntryTotals;
+  byDay: Map<Day, EntryTotals>;
+}
+
+// These two bound the work of one page, so that a keystroke or a save never waits long behind it.
+const MAX_ROWS_PER_PAGE = 256;
+const MAX_DIGEST_MONTHS_PER_PAGE = 6;
+
+const contains = ({ from, to }: Period, day: Day): boolean =>
+  day >= from && day <= to;
+
+const getCursorDay = (cursor: Cursor): Day => cursor.place[0] as Day;
+
+/** Returns the periods to read next, in order, and the cursor that follows them. A search gets only the days whose digests may match. */
+async function findPeriodsToRead(
+  tx: Transaction,
+  { period, oldestFirst, search, partyId }: DaybookListing,
+  cursor: Cursor | undefined,
+): Promise<{ periods: Period[]; next?: Cursor }> {
+  if (!search) return { periods: [period] };
+  const putInOrder = <Item>(items: Item[]): Item[] =>
+    oldestFirst ? items : items.reverse();
+  const remaining = cursor
+    ? { ...period, [oldestFirst ? 'from' : 'to']: getCursorDay(cursor) }
+    : period;
+  const monthRange = {
+    from: monthOf(remaining.from),
+    to: monthOf(remaining.to),
+  };
+  const months = putInOrder(await entriesByMonth(tx)).filter(({ month }) =>
+    contains(monthRange, month),
+  );
+  const days = months
+    .slice(0, MAX_DIGEST_MONTHS_PER_PAGE)
+    .flatMap(({ month }) => putInOrder(daysOf(monthPeriod(month))))
+    .filter(day => contains(remaining, day));
+  const digests = await getDayDigests(tx, days);
+  const periods = days
+    .filter((_day, index) => {
+      const digest = digests[index];
+      return digest && mayContainMatch(digest, search, partyId);
+    })
+    .map(day => ({ from: day, to: day }));
+
+  const lastDay = days.at(-1);
+  if (!lastDay || months.length <= MAX_DIGEST_MONTHS_PER_PAGE)
+    return { periods };
+  return {
+    periods,
+    next: { place: [oldestFirst ? addDays(lastDay, 1) : lastDay] },
+  };
+}
+
+async function createPredicate(
+  tx: Transaction,
+  { filter, search, partyId, scope }: DaybookListing,
+): Promise<(posting: Posting, searchText: string) => boolean> {
+  const accountIds = scope && (await accountsIn(tx, scope));
+  return (posting, searchText) =>
+    (!partyId || posting.partyId === partyId) &&
+    (!accountIds ||
+      movesOf(posting).some(move => accountIds.has(move.accountId))) &&
+    (!filter || ENTRY_FILTERS[filter](posting) !== undefined) &&
+    (!search || matchesSearch(search, posting, searchText));
+}
+
+/** Returns a page of the listing's postings, from the index alone. */
+export async function scanDaybook(
+  tx: Transaction,
+  listing: DaybookListing,
+  { cursor, limit = MAX_ROWS_PER_PAGE }: PageRequest = {},
+): Promise<Page<Posting>> {
+  // Cached pages resolve in microtasks, so without this a long scan would never let input through.
+  if (cursor) await new Promise(resolve => setTimeout(resolve, 0));
+  const [{ periods, next }, isListed] = await Promise.all([
+    findPeriodsToRead(tx, listing, cursor),
+    createPredicate(tx, listing),
+  ]);
+  const lines: Posting[] = [];
+  let rowBudget = MAX_ROWS_PER_PAGE;
+  for (const period of periods) {
+    const start =
+      cursor && contains(period, getCursorDay(cursor)) ? cursor : undefined;
+    const rows = await getDaybookList(tx).range({
+      ...remainingRange({ ...listing, period }, start),
+      limit: rowBudget,
+    });
+    for (const row of rows) {
+      const [, , , searchText, postingRow] = row;
+      const posting = postingOf(postingRow);
+      if (isListed(posting, searchText)) lines.push(posting);
+      rowBudget--;
+      if (lines.length === limit || rowBudget === 0)
+        return { lines, next: { place: row } };
+    }
+  }
+  return { lines, next };
+}
+
+export async function getDaybookPage(
+  tx: Transaction,
+  listing: DaybookListing,
+  { cursor, limit = SCREENFUL }: PageRequest = {},
+): Promise<Page<EntryLine>> {
+  const { lines, next } = await scanDaybook(tx, listing, { cursor, limit });
+  const ids = lines.map(posting => posting.id);
+  return { lines: await entryLines(tx, ids), next };
+}
+
+/** Adds up the listing in many short reads. Returns undefined if `signal` is aborted. */
+export async function sumDaybook(
+  book: Book,
+  listing: DaybookListing,
+  signal?: AbortSignal,
+): Promise<DaybookTotals | undefined> {
+  const totals: DaybookTotals = {
+    period: createEntryTotals(),
+    byDay: new Map(),
+  };
+  let cursor: Cursor | undefined;
+  do {
+    const page = await book.read(tx => scanDaybook(tx, listing, { cursor }));
+    if (signal?.aborted) return undefined;
+    for (const posting of page.lines) {
+      const dayTotals = totals.byDay.get(posting.date) ?? createEntryTotals();
+      totals.byDay.set(posting.date, dayTotals);
+      addToEntryTotals(dayTotals, posting, listing.filter);
+      addToEntryTotals(totals.period, posting, listing.filter);
+    }
+    cursor = page.next;
+  } while (cursor);
+  return totals;
+}

@@ -1,0 +1,92 @@
+import { movesOf } from '../cash/cashflow';
+import type { Posting } from '../ledger/postings';
+import { sumOf } from '../money/amounts';
+
+/** Returns what `posting` adds to the filter's total, which may be zero or negative, or undefined to leave the entry out. */
+type EntryFilter = (posting: Posting) => number | undefined;
+
+/** Returns the money that came into the shop, or a negative amount for money that left it. */
+function getMoneyMovedMinor(posting: Posting): number {
+  if (posting.reason === 'opening') return 0;
+  return sumOf(movesOf(posting), move => move.amountMinor);
+}
+
+const keepPositive = (amountMinor: number): number | undefined =>
+  amountMinor > 0 ? amountMinor : undefined;
+
+const selectAmountIf =
+  (predicate: (posting: Posting) => boolean): EntryFilter =>
+  posting =>
+    predicate(posting) ? posting.amountMinor : undefined;
+
+const isBill = ({ kind, reason }: Posting): boolean =>
+  kind === 'credit' && !reason;
+
+/** The filters of All entries. Each is named under `daybook.filters` in the strings. */
+export const ENTRY_FILTERS = {
+  creditSales: selectAmountIf(
+    posting => isBill(posting) && posting.partyType === 'customer',
+  ),
+  supplierBills: selectAmountIf(
+    posting => isBill(posting) && posting.partyType === 'supplier',
+  ),
+  moneyIn: posting => keepPositive(getMoneyMovedMinor(posting)),
+  moneyOut: posting => keepPositive(-getMoneyMovedMinor(posting)),
+  collected: posting =>
+    posting.partyType === 'customer'
+      ? keepPositive(getMoneyMovedMinor(posting))
+      : undefined,
+  reductions: selectAmountIf(
+    ({ reason }) =>
+      reason === 'return' || reason === 'discount' || reason === 'write_off',
+  ),
+  transfers: selectAmountIf(({ kind }) => kind === 'transfer'),
+} satisfies Record<string, EntryFilter>;
+
+export type EntryFilterName = keyof typeof ENTRY_FILTERS;
+
+/** The filters that the screen offers. Any other is reached through the route's `filter`. */
+export const OFFERED_FILTERS: readonly EntryFilterName[] = [
+  'creditSales',
+  'collected',
+  'supplierBills',
+  'moneyIn',
+  'moneyOut',
+  'reductions',
+  'transfers',
+];
+
+/** The totals of a list that has no filter. */
+export const SUMMARY_FILTERS = [
+  'creditSales',
+  'supplierBills',
+  'moneyIn',
+  'moneyOut',
+] as const;
+
+export interface EntryTotals {
+  entryCount: number;
+  amountsMinor: Partial<Record<EntryFilterName, number>>;
+}
+
+export function createEntryTotals(): EntryTotals {
+  return { entryCount: 0, amountsMinor: {} };
+}
+
+/** Returns the filters whose totals a list shows. */
+export function getTotalledFilters(
+  filter: EntryFilterName | undefined,
+): readonly EntryFilterName[] {
+  return filter ? [filter] : SUMMARY_FILTERS;
+}
+
+export function addToEntryTotals(
+  totals: EntryTotals,
+  posting: Posting,
+  filter?: EntryFilterName,
+): void {
+  totals.entryCount++;
+  for (const name of getTotalledFilters(filter))
+    totals.amountsMinor[name] =
+      (totals.amountsMinor[name] ?? 0) + (ENTRY_FILTERS[name](posting) ?? 0);
+}

@@ -1,0 +1,48 @@
+import type { TFunction } from 'i18next';
+import type { Catalog } from '../database';
+import { movesOf } from '../domain/cash/cashflow';
+import type { Posting } from '../domain/ledger/postings';
+import { ENTRY_KINDS, PARTY_TYPES, REASONS_BY_KIND } from '../domain/records';
+import type { RowLabels } from '../domain/search/entrySearch';
+import { kindName, nameOf, reasonName } from './bookWords';
+
+type EntryType = Pick<Posting, 'kind' | 'reason' | 'partyType'>;
+
+const getTypeKey = ({
+  kind,
+  reason,
+  partyType = 'customer',
+}: EntryType): string => `${kind} ${reason} ${partyType}`;
+
+function listEntryTypes(): EntryType[] {
+  return ENTRY_KINDS.flatMap(kind =>
+    [undefined, ...REASONS_BY_KIND[kind]].flatMap(reason =>
+      PARTY_TYPES.map(partyType => ({ kind, reason, partyType })),
+    ),
+  );
+}
+
+/** Translates every kind, reason, account and category once, for a search to match. */
+export function createRowLabels(t: TFunction, catalog: Catalog): RowLabels {
+  const typeNames = new Map(
+    listEntryTypes().map(type => [
+      getTypeKey(type),
+      `${kindName(t, type)} ${reasonName(t, type)}`,
+    ]),
+  );
+  const catalogNames = new Map<string | undefined, string>(
+    [...catalog.accounts, ...catalog.categories].map(record => [
+      record.id,
+      nameOf(t, record),
+    ]),
+  );
+  return {
+    all: [...typeNames.values(), ...catalogNames.values()],
+    getFor: posting =>
+      [
+        typeNames.get(getTypeKey(posting)),
+        catalogNames.get(posting.categoryId),
+        ...movesOf(posting).map(move => catalogNames.get(move.accountId)),
+      ].filter(label => label !== undefined),
+  };
+}

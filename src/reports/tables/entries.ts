@@ -1,0 +1,119 @@
+import { getDaybookPage, scanDaybook, sumDaybook } from '../../database';
+import type { Period } from '../../domain/calendar/days';
+import { movesOf } from '../../domain/cash/cashflow';
+import { sumOf } from '../../domain/money/amounts';
+import type { Entry } from '../../domain/records';
+import {
+  ENTRY_FILTERS,
+  type EntryFilterName,
+  getTotalledFilters,
+  SUMMARY_FILTERS,
+} from '../../domain/search/entryFilters';
+import { ReportStopped } from '../request';
+import type { Row } from '../table';
+import { entryWords } from '../words';
+import { type ColumnKey, columnsOf } from './columns';
+import { readLines } from './readLines';
+import type { Report } from './report';
+
+type AmountColumn = { filter: EntryFilterName; key: ColumnKey };
+type Amounts = Partial<Record<ColumnKey, number>>;
+
+const SUMMARY_COLUMN_KEYS = {
+  creditSales: 'creditSale',
+  supplierBills: 'purchase',
+  moneyIn: 'in',
+  moneyOut: 'out',
+} as const;
+
+function getAmountColumns(filter: EntryFilterName | undefined): AmountColumn[] {
+  if (filter) return [{ filter, key: 'amount' }];
+  return SUMMARY_FILTERS.map(name => ({
+    filter: name,
+    key: SUMMARY_COLUMN_KEYS[name],
+  }));
+}
+
+/** An entry that no column counts, such as a transfer or a return, goes under `other`. */
+function getAmounts(entry: Entry, columns: readonly AmountColumn[]): Amounts {
+  const amounts: Amounts = {};
+  for (const { filter, key } of columns)
+    amounts[key] = ENTRY_FILTERS[filter](entry);
+  const isCounted = columns.some(({ key }) => amounts[key] !== undefined);
+  return isCounted ? amounts : { other: entry.amountMinor };
+}
+
+const sumColumn = (rows: readonly Row<ColumnKey>[], key: ColumnKey): number =>
+  sumOf(rows, row => Number(row[key] ?? 0));
+
+/** The day book: every entry of `period` that passes `filter`. */
+export function createEntriesReport(
+  period: Period,
+  filter?: EntryFilterName,
+): Report {
+  const listing = { period, filter, oldestFirst: true };
+  const amountColumns = getAmountColumns(filter);
+  const amountKeys = amountColumns.map(column => column.key);
+  return {
+    async figures({ book, t, signal }) {
+      const totals = await sumDaybook(book, listing, signal);
+      if (!totals) throw new ReportStopped('cancelled');
+      return getTotalledFilters(filter).map(name => ({
+        label: t(`daybook.filters.${name}`),
+        amountMinor: totals.period.amountsMinor[name] ?? 0,
+      }));
+    },
+
+    async contents(reading) {
+      const { t } = reading;
+      const describeEntry = entryWords(t);
+      const { lines: rows } = await readLines(reading, {
+        async count(tx, cursor) {
+          const { lines, next } = await scanDaybook(tx, listing, { cursor });
+          return { count: lines.length, next };
+        },
+        page: (tx, request) => getDaybookPage(tx, listing, request),
+        keep: ({ entry, party }, names) => ({
+          id: entry.id,
+          date: { day: entry.date },
+          name: party?.name ?? names.category(entry.categoryId),
+          details: [
+            describeEntry(entry),
+            movesOf(entry).length > 0 && names.accountsOf(entry),
+            entry.note,
+          ]
+            .filter(Boolean)
+            .join(' · '),
+          ...getAmounts(entry, amountColumns),
+        }),
+        // The totals are those of the rows, so only an entry that was missed or read twice calls for another reading.
+        totals: async () => ({}),
+        addsUp: (read, _totals, expectedCount) =>
+          read.length === expectedCount &&
+          new Set(read.map(row => row.id)).size === expectedCount,
+      });
+      return {
+        subject: filter && t(`daybook.filters.${filter}`),
+        columns: columnsOf(t, [
+          'date',
+          'name',
+          'details',
+          ...amountKeys,
+          ...(filter ? [] : (['other'] as const)),
+        ]),
+        figures: amountColumns.map(column => ({
+          label: t(`daybook.filters.${column.filter}`),
+          amountMinor: sumColumn(rows, column.key),
+        })),
+        hasEntries: rows.length > 0,
+        rows,
+        closing: {
+          name: t('reports.total'),
+          ...Object.fromEntries(
+            amountKeys.map(key => [key, sumColumn(rows, key)]),
+          ),
+        },
+      };
+    },
+  };
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Band } from '../../components/Band';
+import type { Detail } from '../../components/DetailRow';
+import { PagedList } from '../../components/List';
+import { TotalBar } from '../../components/TotalBar';
+import {
+  type DaybookListing,
+  type EntryLine,
+  getDaybookPage,
+} from '../../database';
+import type { Day } from '../../domain/calendar/days';
+import {
+  getTotalledFilters,
+  SUMMARY_FILTERS,
+} from '../../domain/search/entryFilters';
+import { useBookPages } from '../../hooks/useBookQuery';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useMoney } from '../../hooks/useMoney';
+import { dayHeading } from '../../i18n/dayWords';
+import { useToday } from '../../store/today';
+import { DaybookRow } from './DaybookRow';
+import { useDaybookTotals } from './useDaybookTotals';
+
+interface Props {
+  listing: DaybookListing;
+  empty: ReactNode;
+}
+
+const getLineKey = ({ entry }: EntryLine): string => entry.id;
+
+/** Entries under a band with each day's totals, above a bar with the period's. */
+export function DaybookList({ listing, empty }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const today = useToday();
+  const isKeyboardShown = useKeyboardShown();
+  const pages = useBookPages(
+    (tx, request) => getDaybookPage(tx, listing, request),
+    [listing],
+  );
+  const totals = useDaybookTotals(listing);
+  const { filter } = listing;
+
+  const describeDay = (day: Day): string | undefined => {
+    const amountsMinor = totals?.byDay.get(day)?.amountsMinor;
+    if (!amountsMinor) return undefined;
+    if (filter) return money(amountsMinor[filter] ?? 0);
+    return SUMMARY_FILTERS.flatMap(name => {
+      const amountMinor = amountsMinor[name];
+      return amountMinor
+        ? t(`daybook.dayTotals.${name}`, { amount: money(amountMinor) })
+        : [];
+    }).join(' · ');
+  };
+
+  const periodDetails = getTotalledFilters(filter).map((name): Detail => ({
+    label: t(`daybook.filters.${name}`),
+    value: money(totals?.period.amountsMinor[name] ?? 0),
+  }));
+  const entryCount = totals?.period.entryCount ?? 0;
+  return (
+    <>
+      <PagedList
+        pages={pages}
+        keyOf={getLineKey}
+        empty={empty}
+        renderLine={(line, previous) => {
+          const { date } = line.entry;
+          return (
+            <>
+              {date !== previous?.entry.date && (
+                <Band
+                  title={dayHeading(t, date, today)}
+                  aside={describeDay(date)}
+                />
+              )}
+              <DaybookRow line={line} />
+            </>
+          );
+        }}
+      />
+      {entryCount > 0 && !isKeyboardShown && (
+        <TotalBar
+          label={t('daybook.entryCount', { count: entryCount })}
+          figure={filter && periodDetails[0]?.value}
+          details={periodDetails}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, IconDisc } from '../../components/Avatar';
+import { EntryRow } from '../../components/EntryRow';
+import type { IconName } from '../../components/Icon';
+import type { Tone } from '../../components/Text';
+import type { EntryLine } from '../../database';
+import { movesOf } from '../../domain/cash/cashflow';
+import { moneyDirection } from '../../domain/ledger/postings';
+import type { Entry, EntryKind } from '../../domain/records';
+import { useCatalog } from '../../hooks/useBook';
+import { useMoney } from '../../hooks/useMoney';
+import { entryName, kindName, nameIn } from '../../i18n/bookWords';
+
+interface Props {
+  line: EntryLine;
+  /** The entry's date in words, for a list that has no day bands. */
+  dateLabel?: string;
+}
+
+const KIND_ICONS: Record<EntryKind, IconName> = {
+  credit: 'account-outline',
+  payment: 'account-outline',
+  cash_in: 'cash-plus',
+  cash_out: 'cash-minus',
+  expense: 'tag-outline',
+  transfer: 'swap-horizontal',
+};
+
+/** Only money that came in or went out has a colour. */
+function getFigureTone(entry: Entry): Tone {
+  const direction = moneyDirection(entry);
+  if (
+    direction === 0 ||
+    entry.kind === 'transfer' ||
+    entry.reason === 'opening'
+  )
+    return 'plain';
+  return direction > 0 ? 'in' : 'out';
+}
+
+/** An entry of any kind. `createRowLabels` lists the words that it shows, so that a search finds them. */
+export const DaybookRow = memo(function DaybookRow({
+  line,
+  dateLabel,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const catalog = useCatalog();
+  const { entry, party } = line;
+  const kind = kindName(t, entry);
+  const purpose = entryName(t, entry, catalog);
+  const hasOneAccount = movesOf(entry).length === 1;
+  const note = entry.note || entry.amountExpression;
+  const title = party?.name ?? (note || purpose);
+  return (
+    <EntryRow
+      line={line}
+      leading={
+        party ? (
+          <Avatar name={party.name} />
+        ) : (
+          <IconDisc icon={KIND_ICONS[entry.kind]} />
+        )
+      }
+      title={title}
+      details={[
+        dateLabel,
+        party && note,
+        purpose !== title && purpose !== kind && purpose,
+        hasOneAccount && nameIn(t, catalog.accounts, entry.accountId),
+        entry.edited && t('entry.edited'),
+      ]}
+      figure={money(entry.amountMinor)}
+      figureTone={getFigureTone(entry)}
+      caption={kind === title || entry.reason === 'opening' ? undefined : kind}
+    />
+  );
+});
