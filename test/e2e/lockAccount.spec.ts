@@ -93,8 +93,10 @@ test('lock: Use another account asks for the PIN before it signs out', async ({
   app,
 }) => {
   await page.goto('/');
+  await button(app, 'Start my book').click();
   await pinSwitch(app).click();
   await choosePin(app, '1234');
+  await button(app, 'Back').click();
   await button(app, 'I already have a book').click();
   await submitNewAccount(app);
   await typePin(app, '1234');
