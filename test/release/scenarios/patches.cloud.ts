@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import type { Phone } from '../runtime/phone';
 import {
   createAccount,
   signInOnNewPhone,
@@ -15,7 +16,7 @@ import {
 const FORMS = [
   {
     name: 'party',
-    async open(phone) {
+    async open(phone: Phone) {
       await openPartyList(phone);
       await phone.pressButtons(/^Asha/, 'More', /^Edit/);
     },
@@ -25,7 +26,7 @@ const FORMS = [
   },
   {
     name: 'profile',
-    open: phone => openSetting(phone, /^Business profile/),
+    open: (phone: Phone) => openSetting(phone, /^Business profile/),
     editedField: 'Your name',
     arrivingField: /^UPI id/,
     arrivingValue: 'shop@bank',

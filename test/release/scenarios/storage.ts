@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import type { Phone } from '../runtime/phone';
 import format1Values from '../../cases/format-1.store.json';
 import createAsyncStorage from '../standIns/asyncStorage';
 import { createPhone, test } from '../support/scenario';
@@ -11,7 +12,7 @@ import {
   waitForHeadline,
 } from '../support/steps';
 
-const getDatabases = phone =>
+const getDatabases = (phone: Phone) =>
   phone.getStandIn(createAsyncStorage).RNAsyncStorage.databases;
 
 /** Restarts a book in which Asha owes 5,900, without the first stored value that `isLost` accepts. */
@@ -22,8 +23,8 @@ async function startDamagedBook(
   await addParty(phone, 'Asha');
   await addEntry(phone, 'Gave', '5000');
   await addEntry(phone, 'Gave', '900');
-  const values = getDatabases(phone).gallabahi;
-  values.delete([...values].find(([key, text]) => isLost(key, text))[0]);
+  const values = getDatabases(phone).gallabahi!;
+  values.delete([...values].find(([key, text]) => isLost(key, text))![0]);
   phone.allowFault(/is missing or damaged/);
   await phone.launchApp();
   return phone;
