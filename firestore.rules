@@ -118,9 +118,10 @@ service cloud.firestore {
     }
 
     function isEntry(entry) {
+      let maxMinor = maxAmountMinor(entry.currency);
       return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'enteredAt']))
         && isCurrency(entry.currency)
-        && isBetween(entry.amountMinor, 1, maxAmountMinor(entry.currency))
+        && isBetween(entry.amountMinor, 1, maxMinor)
         && isNote(entry.get('amountExpression', ''))
         && entry.get('edited', true) == true
         && isAtLeast(entry.get('enteredAt', 0), 0)
@@ -128,17 +129,48 @@ service cloud.firestore {
         && isDay(entry.date)
         && isNote(entry.note)
         && (!('reason' in entry) || entry.reason in reasonsOfKind(entry.kind))
-        && (!('dueDate' in entry) || (isDay(entry.dueDate) && entry.dueDate >= entry.date))
+        && (entry.kind != 'credit' || hasValidCreditFields(entry, maxMinor))
+        && (entry.kind != 'payment' || hasValidPaymentFields(entry, maxMinor))
         && (!(entry.kind in ['credit', 'payment']) || (isId(entry.partyId) && isPartyType(entry.partyType)))
         && (entry.kind != 'transfer' || (isId(entry.toAccountId) && entry.toAccountId != entry.accountId))
         && ('categoryId' in entry ? isId(entry.categoryId) : entry.kind != 'expense');
     }
 
+    function hasValidCreditFields(entry, maxMinor) {
+      return (!('dueDate' in entry) || (isDay(entry.dueDate) && entry.dueDate >= entry.date))
+        && (!('paidNowMinor' in entry) || (!('reason' in entry) && isBetween(entry.paidNowMinor, 1, maxMinor)))
+        && (!('billNumber' in entry) || isReference(entry.billNumber))
+        && entry.get('disputed', false) is bool;
+    }
+
+    function hasValidPaymentFields(entry, maxMinor) {
+      return (!('discountMinor' in entry) || (!('reason' in entry) && isBetween(entry.discountMinor, 1, maxMinor)))
+        && (!('reference' in entry) || isReference(entry.reference))
+        && (!('allocations' in entry) || (entry.get('reason', '') != 'opening'
+          && isAllocationList(entry.allocations, entry.amountMinor + entry.get('discountMinor', 0))));
+    }
+
+    // Rules have no loops, and a request may evaluate 1,000 expressions, so only the list's two ends are checked.
+    // A phone checks all of it against the schema before it counts the entry.
+    function isAllocationList(allocations, totalMinor) {
+      return allocations is list && isBetween(allocations.size(), 1, 50)
+        && isAllocation(allocations[0], totalMinor)
+        && isAllocation(allocations[allocations.size() - 1], totalMinor);
+    }
+
+    function isAllocation(allocation, totalMinor) {
+      return allocation.size() == 2 && isId(allocation.billId) && isBetween(allocation.amountMinor, 1, totalMinor);
+    }
+
+    function isReference(value) {
+      return value.matches('.{1,40}');
+    }
+
     // An unknown kind is an error here, and an error denies.
     function fieldsOfKind(kind) {
       return {
-        'credit': ['reason', 'partyId', 'partyType', 'dueDate'],
-        'payment': ['reason', 'partyId', 'partyType'],
+        'credit': ['reason', 'partyId', 'partyType', 'dueDate', 'paidNowMinor', 'billNumber', 'disputed'],
+        'payment': ['reason', 'partyId', 'partyType', 'discountMinor', 'reference', 'allocations'],
         'cash_in': ['reason'],
         'cash_out': ['reason'],
         'expense': ['categoryId'],

@@ -1,7 +1,4 @@
-import type { Posting } from '../domain/ledger/postings';
 import type { Collection } from '../domain/records';
-import { ledgerOf } from './derived/ledgers';
-import { postingOf } from './derived/postingRows';
 import { bookValue } from './localValues';
 import { SortedList } from './sortedList';
 import type { Transaction } from './transaction';
@@ -67,11 +64,4 @@ export async function addPartyDoubt(
     await partyDoubts(tx).insert(doubt);
 }
 
-/** A party's undeleted entries, whether or not the party is in the bin. */
-export async function partyPostings(
-  tx: Transaction,
-  partyId: string,
-  limit?: number,
-): Promise<Posting[]> {
-  return (await ledgerOf(tx, partyId).range({ limit })).map(postingOf);
-}
+export { readPartyPostings as partyPostings } from './derived/ledgerList';

@@ -12,6 +12,8 @@ export interface Column<Key extends string = string> {
   holds: 'day' | 'money' | 'name' | 'note';
   /** A CSV has no opening row, so it carries that balance in a column of its own. */
   csvOnly?: boolean;
+  /** It is there only when a row fills it. A CSV puts it last, so that the other columns never move. */
+  isOptional?: boolean;
 }
 
 export interface Figure {

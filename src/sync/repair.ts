@@ -20,6 +20,7 @@ import { maxAmountMinor } from '../domain/money/amounts';
 import {
   BUSINESS_ID,
   type Collection,
+  convertEntryAmounts,
   type Entry,
   type Party,
   type Records,
@@ -124,9 +125,13 @@ async function repairType(run: Run, partyId: string): Promise<void> {
   });
 }
 
-/** The number that was typed for `entry`, in minor units of `currency`: rounded half up, and clamped to a valid amount. */
-function getFaceValueMinor(entry: Entry, currency: string): number {
-  const scaled = entry.amountMinor * 10 ** currencyOf(currency).decimals;
+/** The number that was typed for `amountMinor` of `entry`, in minor units of `currency`: rounded half up, and clamped to a valid amount. */
+function getFaceValueMinor(
+  amountMinor: number,
+  entry: Entry,
+  currency: string,
+): number {
+  const scaled = amountMinor * 10 ** currencyOf(currency).decimals;
   const divisor = 10 ** currencyOf(entry.currency).decimals;
   const rounded = Math.floor((2 * scaled + divisor) / (2 * divisor));
   return Math.min(Math.max(rounded, 1), maxAmountMinor(currency));
@@ -168,7 +173,9 @@ async function repairCurrency(run: Run): Promise<void> {
       if (entry.record.deleted || entry.record.currency === kept) continue;
       const changes = {
         currency: kept,
-        amountMinor: getFaceValueMinor(entry.record, kept),
+        ...convertEntryAmounts(entry.record, amountMinor =>
+          getFaceValueMinor(amountMinor, entry.record, kept),
+        ),
       };
       await amend(tx, run, 'entries', entry, changes, 'otherCurrency');
     }

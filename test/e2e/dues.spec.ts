@@ -123,12 +123,11 @@ test('daily use: payments clear the oldest bill first, in open bills and in agei
   await row(app, 'Ageing of dues').click();
   for (const name of [
     'Not yet due, ₹0',
-    '1–30 days late, ₹1,250',
-    '31–60 days late, ₹100',
-    'No due date, ₹70',
+    'Up to 30 days, ₹1,320',
+    '31–60 days, ₹100',
   ])
     await choose(app, name);
-  await expect(button(app, 'Sharma & Sons, ₹70')).toBeVisible();
+  await expect(button(app, 'Sharma & Sons, ₹100')).toBeVisible();
 });
 
 test('daily use: suppliers get a list of what to pay, and only a customer who owes is reminded', async ({

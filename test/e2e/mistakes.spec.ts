@@ -81,7 +81,7 @@ test('daily use: a party comes back from the bin without the entry that was dele
   await button(app, 'More').click();
   await button(app, 'Delete customer').click();
   await expect(app.getByRole('dialog')).toContainText(
-    /Their 2 entries go to the bin.*Cash in hand will fall by ₹200/,
+    /Their 2 entries go to the bin.*Cash will fall by ₹200/,
   );
   await button(app, 'Delete').click();
   await expect(headline(app)).toHaveText('To receive₹0');

@@ -4,6 +4,7 @@ import {
   clearFieldsOfOtherKinds,
   type Entry,
   type EntryInput,
+  fitAllocations,
   type Patch,
   pickEntryInput,
   resolveEntryKind,
@@ -49,6 +50,31 @@ async function takeEntryTimes(
     : { createdAt };
 }
 
+/** Returns the changes that an edit makes necessary in fields that `patch` leaves alone. `edited` is the entry with `patch` applied. */
+function getDependentChanges(
+  edited: Patch<EntryInput>,
+  patch: Patch<EntryInput>,
+): Partial<EntryInput> {
+  const {
+    allocations,
+    amountMinor = 0,
+    discountMinor = 0,
+    reason,
+    date,
+    dueDate,
+  } = edited;
+  const changes: Partial<EntryInput> = {};
+  if (allocations && !patch.allocations)
+    changes.allocations = fitAllocations(
+      allocations,
+      amountMinor + discountMinor,
+    );
+  // An opening balance that is already overdue is dated on its due date.
+  if (reason === 'opening' && !patch.date && date && dueDate && dueDate < date)
+    changes.date = dueDate;
+  return changes;
+}
+
 /** Adds an entry or, if its id is known, applies `patch` to it. So a second try with the same id is harmless. */
 export async function saveEntry(
   tx: Transaction,
@@ -77,6 +103,7 @@ export async function saveEntry(
     fields.partyId === before?.partyId ? previousParty : chosenParty;
   const entry = await editRecord(tx, 'entries', {
     ...fields,
+    ...getDependentChanges(fields, patch),
     kind: fields.kind && resolveEntryKind(fields.kind, fields.categoryId),
     note: fields.note ?? '',
     currency: business.currency,
@@ -112,4 +139,14 @@ export function saveEditedEntry(
     ...(Object.keys(changes).length > 0 && { edited: true }),
     id: original.id,
   });
+}
+
+/** A disputed bill stays in the balance, and is never called late. */
+export async function setBillsDisputed(
+  tx: Transaction,
+  billIds: readonly string[],
+  isDisputed: boolean,
+): Promise<void> {
+  for (const id of billIds)
+    await saveEntry(tx, { id, disputed: isDisputed || undefined });
 }

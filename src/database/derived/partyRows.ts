@@ -30,11 +30,17 @@ export type PartyRow = [
   dueDays: Dues['days'],
   dueAmountsMinor: Dues['amountsMinor'],
   entryRecords: number,
+  disputedMinor?: number,
 ];
 
-export const [PROFILE, FIGURES, DUE_DAYS, DUE_AMOUNTS, ENTRY_RECORDS] = [
-  1, 2, 3, 4, 5,
-] as const;
+export const [
+  PROFILE,
+  FIGURES,
+  DUE_DAYS,
+  DUE_AMOUNTS,
+  ENTRY_RECORDS,
+  DISPUTED,
+] = [1, 2, 3, 4, 5, 6] as const;
 
 function getShardKey(tx: Transaction, partyId: string): string {
   return tx.keys.derived(`parties/${getShardNumber(partyId, SHARD_COUNT)}`);

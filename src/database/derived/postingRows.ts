@@ -1,9 +1,9 @@
 import { addDays, type Day, type Period } from '../../domain/calendar/days';
 import type { Posting } from '../../domain/ledger/postings';
 import type { EntryKind, PartyType, Reason } from '../../domain/records';
-import type { Range, SortKey } from '../sortedList';
+import type { Range } from '../sortedList';
 
-/** A posting as the ledgers and the cashbook list it. The first three cells are the book's order. */
+/** A posting as the cashbook lists it. The first three cells are the book's order. */
 export type PostingRow = readonly [
   date: Day,
   createdAt: number,
@@ -17,9 +17,15 @@ export type PostingRow = readonly [
   dueDate: Day | null,
   categoryId: string | null,
   toAccountId: string | null,
+  linkedMinor: number,
 ];
 
 export const POSTING_KEY_LENGTH = 3;
+
+/** Returns a credit's Paid now or a payment's discount, or 0. */
+export function getLinkedMinor(posting: Posting): number {
+  return posting.paidNowMinor ?? posting.discountMinor ?? 0;
+}
 
 export function rowOf(posting: Posting): PostingRow {
   return [
@@ -35,6 +41,7 @@ export function rowOf(posting: Posting): PostingRow {
     posting.dueDate ?? null,
     posting.categoryId ?? null,
     posting.toAccountId ?? null,
+    getLinkedMinor(posting),
   ];
 }
 
@@ -52,6 +59,8 @@ export function postingOf(row: PostingRow): Posting {
     dueDate: row[9] ?? undefined,
     categoryId: row[10] ?? undefined,
     toAccountId: row[11] ?? undefined,
+    paidNowMinor: (row[3] === 'credit' && row[12]) || undefined,
+    discountMinor: (row[3] === 'payment' && row[12]) || undefined,
   };
 }
 
@@ -60,14 +69,4 @@ export function rangeOf({
   to,
 }: Period): Required<Pick<Range, 'above' | 'below'>> {
   return { above: [from], below: [addDays(to, 1)] };
-}
-
-/** Returns an exclusive lower bound that lets `row` into a range. */
-export function getKeyBefore([date, createdAt]: PostingRow): SortKey {
-  return [date, createdAt];
-}
-
-/** Returns an exclusive upper bound that lets `row` into a range. */
-export function getKeyAfter([date, createdAt]: PostingRow): SortKey {
-  return [date, createdAt + 1];
 }

@@ -46,6 +46,19 @@ export async function assertNeverStored(
   if (lostId) throw new DamageError(tx.keys.record(collection, lostId));
 }
 
+/** Returns the id of every record in `collection`, deleted ones too. It reads the ids of the whole book. */
+export async function listRecordIds(
+  tx: Transaction,
+  collection: Collection,
+): Promise<string[]> {
+  const shards = await tx.getMany<Shard>(
+    Array.from({ length: SHARD_COUNT }, (_, shard) =>
+      tx.keys.derived(`ids/${shard}`),
+    ),
+  );
+  return shards.flatMap(shard => shard?.[collection] ?? []);
+}
+
 /** Returns the records that the undamaged shards list. */
 export async function listIndexedRefs(
   tx: Transaction,

@@ -8,13 +8,14 @@ import {
 } from '../../domain/records';
 import { getListed, getManyStored, type Stored } from '../stored';
 import type { Transaction } from '../transaction';
+import { billNumbers } from './billNumbers';
 import { cashbook } from './cashbook';
 import { daybook } from './daybook';
 import { entryAttachments } from './entryAttachments';
 import { entryUses } from './entryUses';
-import { ledgerOf, ledgers } from './ledgers';
+import { readPartyPostings } from './ledgerList';
+import { ledgers } from './ledgers';
 import { partyProfiles } from './partyRows';
-import { postingOf } from './postingRows';
 import { QUEUES } from './queues';
 import { recordIds } from './recordIds';
 import { recordList } from './recordList';
@@ -32,6 +33,7 @@ const NAMED_INDEXES: {
   recordList,
   partyProfiles,
   ledgers,
+  billNumbers,
   cashbook,
   daybook,
   entryUses,
@@ -132,12 +134,12 @@ async function touchEntriesOfParties(
       collection === 'entries' ? [after.record.id] : [],
     ),
   );
-  const ledgerRows = await Promise.all(
-    partyIds.map(id => ledgerOf(tx, id).range()),
+  const postings = await Promise.all(
+    partyIds.map(id => readPartyPostings(tx, id)),
   );
-  const refs = ledgerRows
+  const refs = postings
     .flat()
-    .map(row => ({ collection: 'entries' as const, id: postingOf(row).id }))
+    .map(({ id }) => ({ collection: 'entries' as const, id }))
     .filter(({ id }) => !changedIds.has(id));
   return (await getListed(tx, refs)).map(stored => ({
     collection: 'entries',

@@ -1,84 +1,92 @@
+import { ALL_TIME, type Period } from '../../domain/calendar/days';
 import { uncoveredMinor } from '../../domain/ledger/bills';
-import type { Period } from '../../domain/calendar/days';
-import { sumOf } from '../../domain/money/amounts';
 import {
   accountsEffectMinor,
-  cashAccountIds,
+  type LedgerAmounts,
   partyEffectMinor,
 } from '../../domain/ledger/postings';
+import { sumOf } from '../../domain/money/amounts';
+import type { Account, Entry } from '../../domain/records';
 import {
-  creditsOn,
+  getBalanceMinor,
+  getKeyAfter,
+  getPeriodBounds,
   ledgerOf,
-  type LedgerSums,
-  ledgerSums,
-} from '../derived/ledgers';
-import { postingOf, rangeOf, rowOf } from '../derived/postingRows';
+  readLedgerSums,
+  readOpenings,
+  readPartyPostings,
+} from '../derived/ledgerList';
+import {
+  getRowDate,
+  getUnallocatedCreditMinor,
+  type LedgerRow,
+  toLedgerRow,
+} from '../derived/ledgerRows';
 import { requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
+import { type BillLine, listAllocatedBills, readDatedLines } from './bills';
 import { getCatalog } from './catalog';
-import { type EntryLine, entryLines } from './entries';
-import {
-  type Listing,
-  type Page,
-  type PageRequest,
-  remainingRange,
-  SCREENFUL,
-} from './pages';
+import { type Listing, type Page, type PageRequest, SCREENFUL } from './pages';
 import { getPartyDetail, type PartyDetail } from './parties';
-
-export interface BillLine extends EntryLine {
-  /** How much of a credit no payment covers. 0 for a payment. */
-  leftMinor: number;
-}
 
 export interface LedgerLine extends BillLine {
   /** The party's balance after this entry. */
   balanceMinor: number;
+  /** The bills that a payment was chosen for. */
+  allocatedBills: Entry[];
 }
 
-export interface LedgerTotals extends LedgerSums {
+/** Always adds up: opening + openingAdded + credit − paid − adjusted = closing. */
+export interface LedgerTotals extends LedgerAmounts {
+  /** The balance as the period began. */
   openingMinor: number;
   closingMinor: number;
+  entries: number;
 }
 
 export async function ledgerPage(
   tx: Transaction,
   partyId: string,
-  listing: Listing,
+  { period, oldestFirst }: Listing,
   { cursor, limit = SCREENFUL }: PageRequest = {},
 ): Promise<Page<LedgerLine>> {
   const ledger = ledgerOf(tx, partyId);
+  const bounds = getPeriodBounds(period, await readOpenings(ledger));
+  if (cursor) bounds[oldestFirst ? 'above' : 'below'] = cursor.place;
   const rows = await ledger.range({
-    ...remainingRange(listing, cursor),
+    ...bounds,
+    descending: !oldestFirst,
     limit,
   });
-  const last = rows[limit - 1];
-  if (!listing.oldestFirst) rows.reverse();
+  const lastRow = rows[limit - 1];
+  if (!oldestFirst) rows.reverse();
   if (!rows[0]) return { lines: [] };
 
-  const { paymentMinor: allPaymentsMinor } = await ledgerSums(ledger);
-  const before = await ledgerSums(ledger, rows[0]);
-  let creditsMinor = before.creditMinor;
-  let balanceMinor = before.creditMinor - before.paymentMinor;
-  const lines = (
-    await entryLines(
-      tx,
-      rows.map(row => row[2]),
-    )
-  ).map(line => {
-    const effectMinor = partyEffectMinor(line.entry);
-    const creditMinor = Math.max(0, effectMinor);
-    balanceMinor += effectMinor;
+  const [{ unallocatedPayments }, before, datedLines] = await Promise.all([
+    readLedgerSums(ledger),
+    readLedgerSums(ledger, rows[0]),
+    readDatedLines(tx, ledger, rows),
+  ]);
+  const billsByLine = await Promise.all(
+    datedLines.map(({ entry }) => listAllocatedBills(tx, entry)),
+  );
+  const lines: LedgerLine[] = [];
+  let creditsMinor = before.unallocatedCredits;
+  let balanceMinor = getBalanceMinor(before);
+  for (const [index, line] of datedLines.entries()) {
+    const creditMinor = getUnallocatedCreditMinor(rows[index] as LedgerRow);
+    balanceMinor += partyEffectMinor(line.entry);
     creditsMinor += creditMinor;
-    return {
+    lines.push({
       ...line,
       balanceMinor,
-      leftMinor: uncoveredMinor(creditMinor, creditsMinor, allPaymentsMinor),
-    };
-  });
+      leftMinor: uncoveredMinor(creditMinor, creditsMinor, unallocatedPayments),
+      allocatedBills: billsByLine[index] ?? [],
+    });
+  }
   return {
-    lines: listing.oldestFirst ? lines : lines.reverse(),
-    next: last && { place: last },
+    lines: oldestFirst ? lines : lines.reverse(),
+    next: lastRow && { place: lastRow },
   };
 }
 
@@ -88,17 +96,28 @@ export async function ledgerTotals(
   period: Period,
 ): Promise<LedgerTotals> {
   const ledger = ledgerOf(tx, partyId);
-  const { above, below } = rangeOf(period);
+  const openings = await readOpenings(ledger);
+  const { above, below } = getPeriodBounds(period, openings);
+  const lastOpening = openings
+    .filter(
+      row => getRowDate(row) >= period.from && getRowDate(row) <= period.to,
+    )
+    .at(-1);
   const [start, end] = await Promise.all([
-    ledgerSums(ledger, above),
-    ledgerSums(ledger, below),
+    readLedgerSums(ledger, above),
+    readLedgerSums(ledger, below),
   ]);
+  const afterOpenings = lastOpening
+    ? await readLedgerSums(ledger, getKeyAfter(lastOpening))
+    : start;
   return {
-    openingMinor: start.creditMinor - start.paymentMinor,
-    creditMinor: end.creditMinor - start.creditMinor,
-    paymentMinor: end.paymentMinor - start.paymentMinor,
-    closingMinor: end.creditMinor - end.paymentMinor,
-    entries: end.entries - start.entries,
+    openingMinor: getBalanceMinor(start),
+    openingAddedMinor: getBalanceMinor(afterOpenings) - getBalanceMinor(start),
+    creditMinor: end.credits - afterOpenings.credits,
+    paidMinor: end.paid - afterOpenings.paid,
+    adjustedMinor: end.adjusted - afterOpenings.adjusted,
+    closingMinor: getBalanceMinor(end),
+    entries: end.rowCount - start.rowCount,
   };
 }
 
@@ -109,48 +128,42 @@ export async function balanceAfterMinor(
 ): Promise<number | undefined> {
   const entry = await requireRecord(tx, 'entries', entryId);
   if (!entry.partyId) return undefined;
-  const before = await ledgerSums(ledgerOf(tx, entry.partyId), rowOf(entry));
-  return before.creditMinor - before.paymentMinor + partyEffectMinor(entry);
+  const before = await readLedgerSums(
+    ledgerOf(tx, entry.partyId),
+    toLedgerRow(entry),
+  );
+  return getBalanceMinor(before) + partyEffectMinor(entry);
 }
 
-/** The credits that payments have not wholly covered, oldest first. */
-export async function openBillsPage(
-  tx: Transaction,
-  partyId: string,
-  { cursor, limit = SCREENFUL }: PageRequest = {},
-): Promise<Page<BillLine>> {
-  const ledger = ledgerOf(tx, partyId);
-  const { creditMinor, paymentMinor } = await ledgerSums(ledger);
-  const startMinor = cursor?.carriedMinor ?? paymentMinor;
-  const bills = await creditsOn(ledger, startMinor, creditMinor, limit);
-  const lines = await entryLines(
-    tx,
-    bills.map(({ id }) => id),
-  );
-  const endMinor = startMinor + sumOf(bills, bill => bill.leftMinor);
-  return {
-    lines: lines.map((line, index) => ({
-      ...line,
-      leftMinor: bills[index]?.leftMinor ?? 0,
-    })),
-    next:
-      endMinor < creditMinor
-        ? { place: [], carriedMinor: endMinor }
-        : undefined,
-  };
+export interface PartyDeletionEffect {
+  entries: number;
+  /** The accounts whose balance would change. */
+  accountChanges: { account: Account; changeMinor: number }[];
 }
 
 /** What deleting a party would take with it. It reads the party's whole ledger. */
 export async function partyDeletionEffect(
   tx: Transaction,
   partyId: string,
-): Promise<{ entries: number; cashChangeMinor: number }> {
-  const cash = cashAccountIds((await getCatalog(tx)).accounts);
-  const rows = await ledgerOf(tx, partyId).range();
+): Promise<PartyDeletionEffect> {
+  const [{ accounts }, postings] = await Promise.all([
+    getCatalog(tx),
+    readPartyPostings(tx, partyId),
+  ]);
+  const accountChanges = accounts.map(account => {
+    const accountIds = new Set([account.id]);
+    return {
+      account,
+      changeMinor: -sumOf(postings, posting =>
+        accountsEffectMinor(posting, accountIds),
+      ),
+    };
+  });
   return {
-    entries: rows.length,
-    cashChangeMinor:
-      0 - sumOf(rows, row => accountsEffectMinor(postingOf(row), cash)),
+    entries: postings.length,
+    accountChanges: accountChanges.filter(
+      ({ changeMinor }) => changeMinor !== 0,
+    ),
   };
 }
 
@@ -158,10 +171,10 @@ export async function partyDeletionEffect(
 export async function ledgerFigures(
   tx: Transaction,
   partyId: string,
-): Promise<{ party: PartyDetail; totals: LedgerSums } | undefined> {
+): Promise<{ party: PartyDetail; totals: LedgerTotals } | undefined> {
   const [party, totals] = await Promise.all([
     getPartyDetail(tx, partyId),
-    ledgerSums(ledgerOf(tx, partyId)),
+    ledgerTotals(tx, partyId, ALL_TIME),
   ]);
   return party && { party, totals };
 }

@@ -1,6 +1,7 @@
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Party } from '../../domain/records';
 import {
+  DISPUTED,
   DUE_AMOUNTS,
   DUE_DAYS,
   ENTRY_RECORDS,
@@ -33,6 +34,7 @@ function summariesOf(rows: readonly PartyRow[]): PartySummary[] {
       lastEntryDate: figures[1] ?? undefined,
       activeAt: Math.max(profile[4], figures[2]),
       unpaidSince: figures[3] ?? undefined,
+      disputedMinor: row[DISPUTED] ?? 0,
       dues: { days: row[DUE_DAYS], amountsMinor: row[DUE_AMOUNTS] },
     });
   }

@@ -5,9 +5,12 @@ import type { PartySummary } from '../../domain/ledger/partyList';
 import { sumOf } from '../../domain/money/amounts';
 import type { Account } from '../../domain/records';
 import type { Book } from '../book';
+import { getAllocationList } from '../derived/allocations';
+import { getBillNumberList } from '../derived/billNumbers';
 import { cashbookOf } from '../derived/cashbook';
 import { getDaybookList } from '../derived/daybook';
-import { ledgerOf } from '../derived/ledgers';
+import { ledgerOf } from '../derived/ledgerList';
+import { undatedDuesByParty } from '../derived/ledgers';
 import { type QueueName, queuedIds, QUEUES } from '../derived/queues';
 import { entriesByMonth } from '../queries/business';
 import { accountBalances, getTallies } from '../queries/cashFigures';
@@ -40,13 +43,16 @@ async function readSnapshot(tx: Transaction) {
     tx,
     months.flatMap(({ month }) => [month, ...daysOf(monthPeriod(month))]),
   );
+  const partyIds = parties.map(({ id }) => id);
   const lists = [
     cashbookOf(tx),
     getDaybookList(tx),
-    ...parties.map(({ id }) => ledgerOf(tx, id)),
+    getBillNumberList(tx),
+    ...partyIds.flatMap(id => [ledgerOf(tx, id), getAllocationList(tx, id)]),
   ];
   return {
     parties,
+    undatedDues: await undatedDuesByParty.getMany(tx, partyIds),
     accounts,
     months,
     summaries: accounts.map(({ id }) =>

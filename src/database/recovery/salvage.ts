@@ -12,7 +12,7 @@ import {
   UNTOUCHED_STAMP,
 } from '../../domain/records/builtIns';
 import { cashbookOf } from '../derived/cashbook';
-import { ledgerOf } from '../derived/ledgers';
+import { readPartyPostings } from '../derived/ledgerList';
 import { getProfileFields } from '../derived/partyRows';
 import { postingOf } from '../derived/postingRows';
 import { queuedIds } from '../derived/queues';
@@ -92,14 +92,14 @@ async function readPostingsById(
   oldIndexes: Transaction,
 ): Promise<Map<string, Posting>> {
   const parties = (await ignoreDamage(listParties(oldIndexes))) ?? [];
-  const lists = [
-    cashbookOf(oldIndexes),
-    ...parties.map(({ id }) => ledgerOf(oldIndexes, id)),
+  const reads = [
+    cashbookOf(oldIndexes)
+      .range()
+      .then(rows => rows.map(postingOf)),
+    ...parties.map(({ id }) => readPartyPostings(oldIndexes, id)),
   ];
-  const rowsByList = await Promise.all(
-    lists.map(list => ignoreDamage(list.range())),
-  );
-  const postings = rowsByList.flatMap(rows => (rows ?? []).map(postingOf));
+  const lists = await Promise.all(reads.map(ignoreDamage));
+  const postings = lists.flatMap(list => list ?? []);
   return new Map(postings.map(posting => [posting.id, posting]));
 }
 

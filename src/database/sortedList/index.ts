@@ -58,6 +58,22 @@ export class SortedList<Row extends ListRow> {
     return this.pages.compare(a, b);
   }
 
+  /** Returns the row whose key is `key`, if there is one. */
+  async find(key: SortKey): Promise<Row | undefined> {
+    const { pages } = this;
+    let page = await pages.readRoot();
+    while (page.children)
+      page = await pages.readChild(
+        page.children[pages.findChildIndex(page.children, key)],
+      );
+    return page.rows?.find(row => pages.compare(row, key) === 0);
+  }
+
+  async isEmpty(): Promise<boolean> {
+    const { rows = [], children = [] } = await this.pages.readRoot();
+    return rows.length + children.length === 0;
+  }
+
   /** The sums of the rows before a key, or of all rows. With no such row it is empty. */
   async sums(below?: SortKey): Promise<number[]> {
     const { pages } = this;

@@ -1,4 +1,8 @@
-import { moneyDirection, type Posting } from '../ledger/postings';
+import {
+  getMovedMinor,
+  moneyDirection,
+  type Posting,
+} from '../ledger/postings';
 import { totalOf } from './shares';
 
 /** Where money came from or went, other than a category. Each goes one way only. */
@@ -84,7 +88,8 @@ export function movesOf(
 ): { accountId: string; flow: Flow; amountMinor: number }[] {
   const direction = moneyDirection(posting);
   if (direction === 0) return [];
-  const { accountId, toAccountId, amountMinor } = posting;
+  const { accountId, toAccountId } = posting;
+  const amountMinor = getMovedMinor(posting);
   const own = {
     accountId,
     flow: flowOf(posting),

@@ -4,31 +4,27 @@ import {
   dayNumber,
   daysBetween,
 } from '../calendar/days';
+import { sumOf } from '../money/amounts';
+import type { Entry } from '../records';
 
-/** The unpaid amount for each due date (a `dayNumber`), earliest first. Parallel arrays parse faster than pairs. */
+/** The unpaid amount for each day (a `dayNumber`), earliest first. Parallel arrays parse faster than pairs. */
 export interface Dues {
   days: readonly number[];
   amountsMinor: readonly number[];
 }
 
+export const NO_DUES: Dues = { days: [], amountsMinor: [] };
+
 /** Where a party stands. */
 export interface Standing {
   balanceMinor: number;
+  /** By due date, without disputed bills. */
   dues: Dues;
+  /** What is left of its disputed bills. */
+  disputedMinor?: number;
   /** While it owes: the later of its last payment and its oldest open bill. */
   unpaidSince?: Day;
 }
-
-export const AGEING_BANDS = [
-  'notDue',
-  'upTo30',
-  'upTo60',
-  'upTo90',
-  'over90',
-  'noDueDate',
-] as const;
-export type AgeingBand = (typeof AGEING_BANDS)[number];
-export type Ageing = Record<AgeingBand, number>;
 
 export const FOLLOW_UPS = ['late', 'dueToday', 'quiet'] as const;
 export type FollowUp = (typeof FOLLOW_UPS)[number];
@@ -36,8 +32,8 @@ export type FollowUp = (typeof FOLLOW_UPS)[number];
 export const QUIET_DAYS = 30;
 
 /**
- * Payments cover credits oldest first. So a credit is open by as much as the credits
- * up to and including it exceed all that was ever paid.
+ * Unallocated payments cover bills oldest first. So a bill is open by as much as the bills up to and
+ * including it exceed all of those payments. All three amounts are net of allocations.
  */
 export function uncoveredMinor(
   amountMinor: number,
@@ -50,14 +46,14 @@ export function uncoveredMinor(
   );
 }
 
-/** Returns `dues` with the signed amounts of `changesByDueDate` added. */
+/** Returns `dues` with the signed amounts of `changesByDay` added. */
 export function addToDues(
   dues: Dues,
-  changesByDueDate: ReadonlyMap<Day, number>,
+  changesByDay: ReadonlyMap<Day, number>,
 ): Dues {
   const days = [...dues.days];
   const amountsMinor = [...dues.amountsMinor];
-  changesByDueDate.forEach((changeMinor, dueDate) => {
+  changesByDay.forEach((changeMinor, dueDate) => {
     const dueDay = dayNumber(dueDate);
     let index = days.lastIndexOf(dueDay);
     if (index < 0) {
@@ -85,63 +81,20 @@ export function daysLate(dueDate: Day | undefined, today: Day): number {
   return dueDate && today > dueDate ? daysBetween(dueDate, today) : 0;
 }
 
+/** Returns how late an open bill is. One that is disputed or has no due date is never late. */
+export function getBillDaysLate(
+  { dueDate, disputed }: Pick<Entry, 'dueDate' | 'disputed'>,
+  today: Day,
+): number {
+  return disputed ? 0 : daysLate(dueDate, today);
+}
+
 export function overdueMinor({ dues }: Standing, today: Day): number {
   const todayNumber = dayNumber(today);
   let totalMinor = 0;
   for (let index = 0; (dues.days[index] ?? Infinity) < todayNumber; index++)
     totalMinor += dues.amountsMinor[index] ?? 0;
   return totalMinor;
-}
-
-function bandOf(days: number): AgeingBand {
-  if (days <= 0) return 'notDue';
-  if (days <= 30) return 'upTo30';
-  if (days <= 60) return 'upTo60';
-  return days <= 90 ? 'upTo90' : 'over90';
-}
-
-export function isLateBand(band: AgeingBand): boolean {
-  return band !== 'notDue' && band !== 'noDueDate';
-}
-
-/** The bands add up to what the parties owe. */
-export function ageing(parties: readonly Standing[], today: Day): Ageing {
-  const bands: Ageing = {
-    notDue: 0,
-    upTo30: 0,
-    upTo60: 0,
-    upTo90: 0,
-    over90: 0,
-    noDueDate: 0,
-  };
-  const todayNumber = dayNumber(today);
-  for (const { balanceMinor, dues } of parties) {
-    bands.noDueDate += Math.max(0, balanceMinor);
-    dues.days.forEach((dueDay, index) => {
-      const leftMinor = dues.amountsMinor[index] ?? 0;
-      bands[bandOf(todayNumber - dueDay)] += leftMinor;
-      bands.noDueDate -= leftMinor;
-    });
-  }
-  return bands;
-}
-
-/** The band to look at first: the latest that holds anything, or else any that does. */
-export function worstBand(bands: Ageing): AgeingBand | undefined {
-  const held = AGEING_BANDS.filter(band => bands[band] > 0);
-  return held.filter(isLateBand).at(-1) ?? held[0];
-}
-
-/** The parties behind one band's figure, largest first. */
-export function partiesInBand<Party extends Standing>(
-  parties: readonly Party[],
-  band: AgeingBand,
-  today: Day,
-): { party: Party; amountMinor: number }[] {
-  return parties
-    .map(party => ({ party, amountMinor: ageing([party], today)[band] }))
-    .filter(({ amountMinor }) => amountMinor > 0)
-    .sort((a, b) => b.amountMinor - a.amountMinor);
 }
 
 /** Why a party needs attention today, and for how much. */
@@ -154,7 +107,10 @@ export function followUp(
   if (lateMinor > 0) return { why: 'late', amountMinor: lateMinor };
   if (party.dues.days[0] === dayNumber(today))
     return { why: 'dueToday', amountMinor: party.dues.amountsMinor[0] ?? 0 };
-  const amountMinor = ageing([party], today).noDueDate;
+  const amountMinor =
+    party.balanceMinor -
+    sumOf(party.dues.amountsMinor, Number) -
+    (party.disputedMinor ?? 0);
   const quiet =
     party.unpaidSince && daysBetween(party.unpaidSince, today) >= QUIET_DAYS;
   return quiet && amountMinor > 0 ? { why: 'quiet', amountMinor } : undefined;

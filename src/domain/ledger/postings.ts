@@ -15,15 +15,69 @@ export type Posting = Pick<
   | 'partyId'
   | 'partyType'
   | 'dueDate'
+  | 'paidNowMinor'
+  | 'discountMinor'
 >;
 
-/** What an entry adds to its party's balance. */
+type PartyAmounts = Pick<
+  Posting,
+  'kind' | 'amountMinor' | 'paidNowMinor' | 'discountMinor'
+>;
+
+/** What an entry adds to its party's balance, its second half included. */
 export function partyEffectMinor({
   kind,
   amountMinor,
-}: Pick<Posting, 'kind' | 'amountMinor'>): number {
-  if (kind === 'credit') return amountMinor;
-  return kind === 'payment' ? -amountMinor : 0;
+  paidNowMinor = 0,
+  discountMinor = 0,
+}: PartyAmounts): number {
+  if (kind === 'credit') return amountMinor - paidNowMinor;
+  return kind === 'payment' ? -(amountMinor + discountMinor) : 0;
+}
+
+/** The parts of a change in a party's balance: openingAdded + credit − paid − adjusted. */
+export interface LedgerAmounts {
+  /** Opening balances. Negative for an advance. */
+  openingAddedMinor: number;
+  /** Sales or purchases, loans and refunds. */
+  creditMinor: number;
+  /** Money: payments, and Paid now. */
+  paidMinor: number;
+  /** Returns, discounts and write-offs. */
+  adjustedMinor: number;
+}
+
+/** Splits a credit or a payment into the figures that it counts toward. */
+export function getLedgerAmounts(
+  posting: PartyAmounts & Pick<Posting, 'reason'>,
+): LedgerAmounts {
+  const {
+    kind,
+    reason,
+    amountMinor,
+    paidNowMinor = 0,
+    discountMinor = 0,
+  } = posting;
+  const zero = {
+    openingAddedMinor: 0,
+    creditMinor: 0,
+    paidMinor: 0,
+    adjustedMinor: 0,
+  };
+  if (reason === 'opening')
+    return { ...zero, openingAddedMinor: partyEffectMinor(posting) };
+  if (kind === 'credit')
+    return { ...zero, creditMinor: amountMinor, paidMinor: paidNowMinor };
+  if (reason) return { ...zero, adjustedMinor: amountMinor };
+  return { ...zero, paidMinor: amountMinor, adjustedMinor: discountMinor };
+}
+
+/** Returns how much money an entry moves, if `moneyDirection` says that it moves any. */
+export function getMovedMinor({
+  amountMinor,
+  paidNowMinor,
+}: Pick<Posting, 'amountMinor' | 'paidNowMinor'>): number {
+  return paidNowMinor ?? amountMinor;
 }
 
 /** Whether money comes into the entry's own account (1), leaves it (−1), or does not move (0). */
@@ -31,9 +85,12 @@ export function moneyDirection({
   kind,
   reason,
   partyType,
-}: Pick<Posting, 'kind' | 'reason' | 'partyType'>): 1 | 0 | -1 {
+  paidNowMinor,
+}: Pick<Posting, 'kind' | 'reason' | 'partyType' | 'paidNowMinor'>):
+  1 | 0 | -1 {
   switch (kind) {
     case 'credit':
+      if (paidNowMinor && !reason) return partyType === 'customer' ? 1 : -1;
       if (reason !== 'loan' && reason !== 'refund') return 0;
       return partyType === 'customer' ? -1 : 1;
     case 'payment':
@@ -54,7 +111,7 @@ export function accountsEffectMinor(
   const own = accountIds.has(posting.accountId) ? moneyDirection(posting) : 0;
   const received =
     posting.toAccountId && accountIds.has(posting.toAccountId) ? 1 : 0;
-  return (own + received) * posting.amountMinor;
+  return (own + received) * getMovedMinor(posting);
 }
 
 /** The accounts whose sum is cash in hand. */

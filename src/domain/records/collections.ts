@@ -126,7 +126,7 @@ const DEFINITIONS = {
       partyId: 'parties',
       categoryId: 'categories',
     },
-    indexes: ['ledgers', 'cashbook', 'daybook', 'entryUses'],
+    indexes: ['ledgers', 'billNumbers', 'cashbook', 'daybook', 'entryUses'],
     bin: { policy: 'listed', ownerField: 'partyId' },
     merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
     restore: { laterRecords: 'delete' },
@@ -184,6 +184,16 @@ export function getReferences<C extends Collection>(
   return Object.keys(DEFINITIONS[collection].references).flatMap(
     field => getReference(collection, record, field) ?? [],
   );
+}
+
+/** Returns the fields of `collection` that refer to a record in `target`. */
+export function listReferenceFields(
+  collection: Collection,
+  target: Collection,
+): string[] {
+  const references: Record<string, Collection | null> =
+    DEFINITIONS[collection].references;
+  return Object.keys(references).filter(field => references[field] === target);
 }
 
 /** Returns the record whose deletion hides `record`, if there is one. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { maxAmountMinor } from '../money/amounts';
+import { maxAmountMinor, sumOf } from '../money/amounts';
+import { allocationsSchema, fitAllocations } from './allocations';
 import {
   amountMinor,
   currency,
@@ -8,6 +9,7 @@ import {
   kept,
   note,
   optionalNote,
+  reference,
   timeMs,
 } from './fields';
 import { PARTY_TYPES } from './party';
@@ -49,9 +51,18 @@ const KINDS_BY_FIELD = Object.entries<readonly EntryKind[]>({
   partyId: ['credit', 'payment'],
   partyType: ['credit', 'payment'],
   dueDate: ['credit'],
+  paidNowMinor: ['credit'],
+  billNumber: ['credit'],
+  disputed: ['credit'],
+  discountMinor: ['payment'],
+  reference: ['payment'],
+  allocations: ['payment'],
   toAccountId: ['transfer'],
   categoryId: ['expense'],
 });
+
+/** The second halves: amounts that are saved, moved and deleted with their entry. */
+const LINKED_AMOUNT_FIELDS = ['paidNowMinor', 'discountMinor'] as const;
 
 /** Returns `entry` as `kind`, without the fields and the reason that `kind` cannot have. */
 export function clearFieldsOfOtherKinds(entry: Entry, kind: EntryKind): Entry {
@@ -98,6 +109,14 @@ export const entrySchema = z
     categoryId: idFor('categoryNeeded').optional(),
     date: day,
     dueDate: day.optional(),
+    /** The money paid with a sale or purchase, through `accountId`. It covers its own bill first. */
+    paidNowMinor: amountMinor.optional(),
+    billNumber: reference,
+    disputed: z.boolean().optional(),
+    /** The discount given with a payment, on top of `amountMinor`. */
+    discountMinor: amountMinor.optional(),
+    reference,
+    allocations: allocationsSchema,
     note,
   })
   .superRefine((entry, context) => {
@@ -106,11 +125,23 @@ export const entrySchema = z
         context.addIssue({ code: 'custom', path: [field], message: code });
     };
     const { kind } = entry;
-    demand(
-      entry.amountMinor <= maxAmountMinor(entry.currency),
-      'amountMinor',
-      'amountTooLarge',
-    );
+    const maxMinor = maxAmountMinor(entry.currency);
+    demand(entry.amountMinor <= maxMinor, 'amountMinor', 'amountTooLarge');
+    for (const field of LINKED_AMOUNT_FIELDS) {
+      const linkedMinor = entry[field];
+      if (linkedMinor === undefined) continue;
+      demand(linkedMinor <= maxMinor, field, 'amountTooLarge');
+      demand(!entry.reason, field, 'invalid');
+    }
+    if (entry.allocations) {
+      demand(entry.reason !== 'opening', 'allocations', 'invalid');
+      demand(
+        sumOf(entry.allocations, allocation => allocation.amountMinor) <=
+          entry.amountMinor + (entry.discountMinor ?? 0),
+        'allocations',
+        'allocationsTooLarge',
+      );
+    }
     demand(
       !entry.reason || REASONS_BY_KIND[kind].includes(entry.reason),
       'reason',
@@ -136,3 +167,27 @@ export const entrySchema = z
   });
 
 export type Entry = z.output<typeof entrySchema>;
+
+type EntryAmounts = Pick<
+  Entry,
+  'amountMinor' | 'paidNowMinor' | 'discountMinor' | 'allocations'
+>;
+
+/** Returns every amount of `entry` after `convert`, with the allocations cut down if rounding makes them exceed the payment. */
+export function convertEntryAmounts(
+  entry: EntryAmounts,
+  convert: (amountMinor: number) => number,
+): EntryAmounts {
+  const amounts: EntryAmounts = { amountMinor: convert(entry.amountMinor) };
+  for (const field of LINKED_AMOUNT_FIELDS)
+    if (entry[field]) amounts[field] = convert(entry[field]);
+  if (entry.allocations)
+    amounts.allocations = fitAllocations(
+      entry.allocations.map(allocation => ({
+        billId: allocation.billId,
+        amountMinor: convert(allocation.amountMinor),
+      })),
+      amounts.amountMinor + (amounts.discountMinor ?? 0),
+    );
+  return amounts;
+}

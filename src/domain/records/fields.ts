@@ -9,6 +9,7 @@ export const FORMAT_VERSION = 2;
 
 export const MAX_NAME = 60;
 export const MAX_NOTE = 200;
+export const MAX_REFERENCE = 40;
 
 export const because = (code: ProblemCode): string => code;
 
@@ -34,6 +35,11 @@ export const name = z
   .max(MAX_NAME, because('nameTooLong'));
 export const note = z.string().trim().max(MAX_NOTE, because('noteTooLong'));
 export const optionalNote = blankable(text => text.trim(), note);
+/** A bill number, or a cheque or UPI number. */
+export const reference = blankable(
+  tidyLine,
+  z.string().max(MAX_REFERENCE, because('referenceTooLong')),
+);
 /** One number, which may have a slash after its area code, or two with a slash or a comma between them. */
 export const phone = blankable(
   plainFigures,

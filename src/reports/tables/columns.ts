@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Column, Figure } from '../table';
+import type { Column, Figure, Row } from '../table';
 
 const HOLDS = {
   date: 'day',
@@ -10,8 +10,12 @@ const HOLDS = {
   category: 'name',
   name: 'note',
   note: 'note',
+  billNumber: 'name',
+  reference: 'name',
   previous: 'money',
   opening: 'money',
+  openingAdded: 'money',
+  adjusted: 'money',
   gave: 'money',
   got: 'money',
   purchase: 'money',
@@ -36,25 +40,43 @@ export const PARTY_COLUMNS = {
   supplier: { credit: 'purchase', payment: 'paid', owed: 'toPay' },
 } as const;
 
+const OPTIONAL_KEYS: readonly ColumnKey[] = [
+  'billNumber',
+  'reference',
+  'openingAdded',
+  'adjusted',
+];
+
+/** Leaves out each optional column that none of `rows` fills. */
 export function columnsOf(
   t: TFunction,
   keys: readonly ColumnKey[],
+  rows: readonly Row<ColumnKey>[] = [],
+  csvOnlyKeys: readonly ColumnKey[] = ['previous'],
 ): Column<ColumnKey>[] {
-  return keys.map(key => ({
-    key,
-    title: t(`reports.columns.${key}`),
-    holds: HOLDS[key],
-    csvOnly: key === 'previous',
-  }));
+  return keys
+    .map(key => ({
+      key,
+      title: t(`reports.columns.${key}`),
+      holds: HOLDS[key],
+      csvOnly: csvOnlyKeys.includes(key),
+      isOptional: OPTIONAL_KEYS.includes(key),
+    }))
+    .filter(({ key, isOptional }) => !isOptional || rows.some(row => row[key]));
 }
 
-/** Totals that go by their columns' names, in the order given. */
+/** Totals that go by their columns' names, in the order given. An optional one that is 0 is left out. */
 export function figuresOf(
   t: TFunction,
   amounts: Partial<Record<ColumnKey, number>>,
 ): Figure[] {
-  return Object.entries(amounts).map(([key, amountMinor]) => ({
-    label: t(`reports.columns.${key as ColumnKey}`),
-    amountMinor,
-  }));
+  return Object.entries(amounts)
+    .filter(
+      ([key, amountMinor]) =>
+        amountMinor !== 0 || !OPTIONAL_KEYS.includes(key as ColumnKey),
+    )
+    .map(([key, amountMinor]) => ({
+      label: t(`reports.columns.${key as ColumnKey}`),
+      amountMinor,
+    }));
 }

@@ -47,8 +47,10 @@ function amountsOf(type: PartyType, parties: PartyTotals[]) {
   const { credit, payment, owed } = PARTY_COLUMNS[type];
   return {
     opening: sumOf(parties, party => party.openingMinor),
+    openingAdded: sumOf(parties, party => party.openingAddedMinor),
     [credit]: sumOf(parties, party => party.creditMinor),
-    [payment]: sumOf(parties, party => party.paymentMinor),
+    [payment]: sumOf(parties, party => party.paidMinor),
+    adjusted: sumOf(parties, party => party.adjustedMinor),
     advance: sumOf(parties, party => Math.max(0, -party.closingMinor)),
     [owed]: sumOf(parties, party => Math.max(0, party.closingMinor)),
   };
@@ -65,25 +67,32 @@ export function partySummary(type: PartyType, period: Period): Report {
       const { t } = reading;
       const { credit, payment, owed } = PARTY_COLUMNS[type];
       const parties = await readParties(reading, type, period);
+      const rows = parties
+        .filter(party => party.entries > 0 || party.openingMinor !== 0)
+        .map(party => ({
+          name: party.name,
+          phone: party.phone,
+          ...amountsOf(type, [party]),
+        }));
       return {
-        columns: columnsOf(t, [
-          'name',
-          'phone',
-          'opening',
-          credit,
-          payment,
-          'advance',
-          owed,
-        ]),
+        columns: columnsOf(
+          t,
+          [
+            'name',
+            'phone',
+            'opening',
+            'openingAdded',
+            credit,
+            payment,
+            'adjusted',
+            'advance',
+            owed,
+          ],
+          rows,
+        ),
         figures: figures(t, parties),
         hasEntries: parties.some(({ entries }) => entries > 0),
-        rows: parties
-          .filter(party => party.entries > 0 || party.openingMinor !== 0)
-          .map(party => ({
-            name: party.name,
-            phone: party.phone,
-            ...amountsOf(type, [party]),
-          })),
+        rows,
         closing: { name: t('reports.total'), ...amountsOf(type, parties) },
       };
     },

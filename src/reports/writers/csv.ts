@@ -15,7 +15,11 @@ function textField(text: string): string {
 
 /** A header, the rows and the closing row, and nothing else, so that any program can import it. */
 export async function writeCsv(table: ReportTable, job: Job): Promise<string> {
-  const { columns, business } = table;
+  const { business } = table;
+  const columns = [
+    ...table.columns.filter(({ isOptional }) => !isOptional),
+    ...table.columns.filter(({ isOptional }) => isOptional),
+  ];
   const field = (cell: Cell = ''): string => {
     if (typeof cell === 'number') return plainAmount(cell, business.currency);
     return typeof cell === 'string' ? textField(cell) : cell.day;

@@ -9,8 +9,7 @@ import {
   type Ageing,
   AGEING_BANDS,
   type AgeingBand,
-  isLateBand,
-} from '../../domain/ledger/bills';
+} from '../../domain/ledger/ageing';
 import { useMoney } from '../../hooks/useMoney';
 
 interface Props {
@@ -44,7 +43,6 @@ export function AgeingBars({ bands, chosen, onChoose }: Props): ReactNode {
             <View
               style={[
                 styles.bar,
-                isLateBand(band) && styles.late,
                 { width: `${(100 * bands[band]) / largestMinor}%` },
               ]}
             />
@@ -78,5 +76,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primary,
   },
   track: { backgroundColor: colors.rule },
-  late: { backgroundColor: colors.moneyOut },
 });

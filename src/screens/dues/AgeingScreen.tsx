@@ -8,13 +8,13 @@ import { PartyTypeSegments } from '../../components/PartyTypeSegments';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
-import { listParties } from '../../database';
+import { listAgedParties } from '../../database';
 import {
-  ageing,
   type AgeingBand,
-  partiesInBand,
-  worstBand,
-} from '../../domain/ledger/bills';
+  findOldestBand,
+  getAgeing,
+  listPartiesInBand,
+} from '../../domain/ledger/ageing';
 import { outstanding } from '../../domain/ledger/postings';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -34,7 +34,7 @@ export function AgeingScreen({
     type: PartyType;
     chosen?: AgeingBand;
   }>(route.params);
-  const query = useBookQuery(tx => listParties(tx), []);
+  const query = useBookQuery(tx => listAgedParties(tx), []);
   if (!query.data)
     return (
       <Screen title={t('dues.ageing')}>
@@ -43,12 +43,12 @@ export function AgeingScreen({
     );
 
   const parties = query.data.filter(party => party.type === type);
-  const bands = ageing(parties, today);
-  const band = chosen ?? worstBand(bands);
+  const bands = getAgeing(parties, today);
+  const band = chosen ?? findOldestBand(bands);
   return (
     <Screen title={t('dues.ageing')}>
       <List
-        data={band ? partiesInBand(parties, band, today) : []}
+        data={band ? listPartiesInBand(parties, band, today) : []}
         keyExtractor={({ party }) => party.id}
         renderItem={({ item: { party, amountMinor } }) => (
           <ListRow

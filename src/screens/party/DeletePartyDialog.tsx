@@ -13,6 +13,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBin } from '../../hooks/useBin';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { nameOf, standingOf } from '../../i18n/bookWords';
 
 interface Props {
   party: PartyDetail;
@@ -38,12 +39,14 @@ export function DeletePartyDialog({
       navigation.dispatch(StackActions.popToTop());
     else onClose();
   };
-  const cashChange = (changeMinor: number): string =>
-    changeMinor === 0
-      ? t('party.cashSame')
-      : t(changeMinor > 0 ? 'party.cashRises' : 'party.cashFalls', {
-          amount: money(Math.abs(changeMinor)),
-        });
+  const standing = standingOf(party.type, party.balanceMinor);
+  const accountChanges = (effect?.accountChanges ?? []).map(
+    ({ account, changeMinor }) =>
+      t(changeMinor > 0 ? 'party.accountRises' : 'party.accountFalls', {
+        account: nameOf(t, account),
+        amount: money(Math.abs(changeMinor)),
+      }),
+  );
 
   return (
     <Dialog
@@ -57,9 +60,19 @@ export function DeletePartyDialog({
             {t('party.deleteEffect', { count: effect.entries, days: BIN_DAYS })}
           </Text>
           <Notice
-            kind={effect.cashChangeMinor === 0 ? 'info' : 'warning'}
-            message={effect.entries > 0 && cashChange(effect.cashChangeMinor)}
+            kind="warning"
+            message={
+              standing !== 'settled' &&
+              t(`party.deleteBalance.${standing}`, {
+                amount: money(Math.abs(party.balanceMinor)),
+              })
+            }
           />
+          {accountChanges.length > 0 ? (
+            <Notice kind="warning" message={accountChanges.join('\n')} />
+          ) : (
+            <Notice message={effect.entries > 0 && t('party.accountsSame')} />
+          )}
           {effect.entries > 0 && !party.archived && (
             <Button
               icon="archive-outline"

@@ -49,7 +49,7 @@ export function PartyLedgerScreen({
   } as const;
   const payments = {
     label: t(`common.kinds.${party.type}.payment`),
-    value: money(totals.paymentMinor),
+    value: money(totals.paidMinor),
     tone: 'in',
   } as const;
   const balance = {

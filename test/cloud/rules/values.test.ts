@@ -13,10 +13,12 @@ import {
   ENTRY_KINDS,
   isPartyKind,
   LANGUAGES,
+  MAX_ALLOCATIONS,
   MAX_CREDIT_DAYS,
   MAX_NAME,
   MAX_NOTE,
   MAX_PHOTO_BYTES,
+  MAX_REFERENCE,
   PARTY_TYPES,
   REASONS_BY_KIND,
   getDefinition,
@@ -38,6 +40,7 @@ const aroundLength = limit =>
   ]);
 const names = ['', '  ', ...aroundLength(MAX_NAME)];
 const notes = ['', 'two\nlines', ...aroundLength(MAX_NOTE)];
+const references = ['', 'INV/7 A', ...aroundLength(MAX_REFERENCE)];
 const ids = ['', 'a/b', '-a', 'a'.repeat(64), 'a'.repeat(65)];
 const days = [
   '1999-12-31',
@@ -132,6 +135,12 @@ async function passInBatches(name, records) {
   return true;
 }
 
+const createAllocations = count =>
+  Array.from({ length: count }, (_, index) => ({
+    billId: `bill-${index}`,
+    amountMinor: 1,
+  }));
+
 const variantsOf = (name, changes) =>
   changes.map(change => ({ ...RECORDS[name], id: newId(), ...change }));
 
@@ -158,8 +167,66 @@ describe('the rules accept just what the schema does', () => {
       { partyType: undefined },
       { partyType: 'supplier' },
       { dueDate: '2026-04-01' },
+      { paidNowMinor: 1 },
+      { billNumber: '7' },
+      { disputed: true },
+      { discountMinor: 1 },
+      { reference: '7' },
+      { allocations: createAllocations(1) },
     ];
     expect(await disagreements('entries', entryOf(kind), changes)).toEqual([]);
+  });
+
+  test.each([
+    ['paidNowMinor', 'credit'],
+    ['discountMinor', 'payment'],
+  ])('in the %s of a %s', async (field, kind) => {
+    const maxMinor = maxAmountMinor('INR');
+    const changes = [
+      ...[...ANY_TYPE, maxMinor, maxMinor + 1].map(value => ({
+        [field]: value,
+      })),
+      ...REASONS_BY_KIND[kind].map(reason => ({ [field]: 1, reason })),
+    ];
+    expect(await disagreements('entries', entryOf(kind), changes)).toEqual([]);
+  });
+
+  test.each([
+    ['billNumber', 'credit'],
+    ['reference', 'payment'],
+  ])('in the %s of a %s', async (field, kind) => {
+    const changes = [...ANY_TYPE, ...references].map(value => ({
+      [field]: value,
+    }));
+    expect(await disagreements('entries', entryOf(kind), changes)).toEqual([]);
+  });
+
+  test('in the allocations of a payment', async () => {
+    const payment = {
+      ...entryOf('payment'),
+      amountMinor: 90,
+      discountMinor: 10,
+    };
+    const [allocation] = createAllocations(1);
+    const lists = [
+      ...ANY_TYPE,
+      ...[0, MAX_ALLOCATIONS, MAX_ALLOCATIONS + 1].map(createAllocations),
+      ...[7, ...ids].map(billId => [{ ...allocation, billId }]),
+      ...[0, 1.5, 100, 101].map(amountMinor => [
+        { ...allocation, amountMinor },
+      ]),
+      [{ ...allocation, extra: 1 }],
+      [allocation, { billId: 'last' }],
+    ];
+    const changes = [
+      ...lists.map(allocations => ({ allocations })),
+      ...REASONS_BY_KIND.payment.map(reason => ({
+        reason,
+        discountMinor: undefined,
+        allocations: [allocation],
+      })),
+    ];
+    expect(await disagreements('entries', payment, changes)).toEqual([]);
   });
 
   test('at the largest amount of every currency', async () => {
@@ -209,6 +276,34 @@ test.each([
           note: '😀'.repeat(MAX_NOTE),
         }),
       ),
+    ),
+  ],
+  [
+    'the fullest sales',
+    'entries',
+    variantsOf(
+      'entries',
+      Array(BATCH).fill({
+        reason: undefined,
+        paidNowMinor: 1,
+        billNumber: '7'.repeat(MAX_REFERENCE),
+        disputed: true,
+      }),
+    ),
+  ],
+  [
+    'the fullest payments',
+    'entries',
+    variantsOf(
+      'entries',
+      Array(BATCH).fill({
+        kind: 'payment',
+        reason: undefined,
+        dueDate: undefined,
+        discountMinor: 1,
+        reference: '7'.repeat(MAX_REFERENCE),
+        allocations: createAllocations(MAX_ALLOCATIONS),
+      }),
     ),
   ],
 ])('batches pass with %s', async (_, name, records) => {

@@ -45,7 +45,7 @@ test('the ageing puts an overdue bill in its band', async () => {
 
   await phone.pressButton(/^Ageing of dues/);
 
-  await phone.waitForText('1–30 days late, ₹1,250');
+  await phone.waitForText('Up to 30 days, ₹1,250');
 });
 
 test('the follow-ups list an overdue customer', async () => {

@@ -11,6 +11,7 @@ import {
 } from '../../../src/database';
 import { addDays, dayAt } from '../../../src/domain/calendar/days';
 import { newId } from '../../../src/domain/records/ids';
+import { chunks } from '../../../src/utils/chunks';
 import { entryOf, openShop, saveAll, TODAY } from '../support/books';
 
 test('in a book of 20,000 entries, no screen reads and no save writes more than its budget', async () => {
@@ -82,6 +83,34 @@ test('after 10,000 parties were deleted, a save writes at most 64 KB', async () 
 
   await book.write(tx =>
     saveEntry(tx, entryOf({ kind: 'payment', partyId: 'ram', amountMinor: 1 })),
+  );
+
+  expect(bytesIn(storage.writes)).toBeLessThan(64_000);
+});
+
+test('in a ledger of 5,000 chosen bills, a payment for 30 more writes at most 64 KB', async () => {
+  const shop = await openShop();
+  const billIds = Array.from({ length: 5030 }, () => newId());
+  const createPayment = ids => ({
+    kind: 'payment',
+    partyId: 'ram',
+    amountMinor: 100_000 * ids.length,
+    allocations: ids.map(billId => ({ billId, amountMinor: 100_000 })),
+  });
+  await saveAll(shop.book, [
+    ...billIds.map(id => ({
+      id,
+      kind: 'credit',
+      partyId: 'ram',
+      amountMinor: 100_000,
+    })),
+    ...chunks(billIds.slice(0, 5000), 10).map(createPayment),
+  ]);
+  const storage = new MeteredStorage(shop.storage.values);
+  const book = await Book.open(storage);
+
+  await book.write(tx =>
+    saveEntry(tx, entryOf(createPayment(billIds.slice(5000)))),
   );
 
   expect(bytesIn(storage.writes)).toBeLessThan(64_000);

@@ -2,8 +2,10 @@ import fc from 'fast-check';
 import {
   cashPage,
   cashSummary,
+  getEntryCover,
   getRecord,
   ledgerPage,
+  listAgedParties,
   listParties,
   moveToBin,
   openBillsPage,
@@ -13,6 +15,7 @@ import {
   saveEntry,
   saveParty,
 } from '../../../src/database';
+import { getAgeing } from '../../../src/domain/ledger/ageing';
 import { nextDue, overdueMinor } from '../../../src/domain/ledger/bills';
 import { addDays, ALL_TIME } from '../../../src/domain/calendar/days';
 import { allLines, openShop, TODAY } from '../support/books';
@@ -41,6 +44,8 @@ const details = fc.oneof(
       partyId,
       reason: pick(undefined, undefined, 'opening', 'loan', 'refund'),
       dueIn: pick(undefined, 0, 7, 45),
+      paidNowMinor: pick(undefined, undefined, 1200, 5000),
+      disputed: pick(undefined, undefined, undefined, true),
     }),
   },
   {
@@ -57,6 +62,8 @@ const details = fc.oneof(
         'return',
         'write_off',
       ),
+      discountMinor: pick(undefined, undefined, 300),
+      billIndexes: fc.array(fc.nat(30), { maxLength: 3 }),
     }),
   },
   fc.record({
@@ -86,6 +93,7 @@ const entry = fc
     return {
       ...common,
       ...rest,
+      ...(rest.reason && { paidNowMinor: undefined, discountMinor: undefined }),
       date,
       dueDate: dueIn === undefined ? undefined : addDays(date, dueIn),
     };
@@ -108,6 +116,55 @@ const mishap = pick(
   'restart',
   'check',
 );
+
+/** Turns a step's `billIndexes` into allocations: mostly to the party's own bills, deleted ones too, and sometimes to any id. */
+function resolveAllocations(model, next) {
+  if (!next.entry) return next;
+  const { billIndexes = [], ...input } = next.entry;
+  const bills = model.entries.filter(
+    each => each.kind === 'credit' && each.partyId === input.partyId,
+  );
+  const billIds = new Set(
+    billIndexes.map(
+      index => (index % 5 && bills[index % bills.length]?.id) || `e${index}`,
+    ),
+  );
+  const amountMinor = Math.floor(
+    (input.amountMinor + (input.discountMinor ?? 0)) / billIds.size,
+  );
+  if (billIds.size > 0 && amountMinor > 0 && input.reason !== 'opening')
+    input.allocations = [...billIds].map(billId => ({ billId, amountMinor }));
+  return { ...next, entry: input };
+}
+
+/** Each bill's payments are the payments that list that bill, and they add up to what is covered of it. */
+async function expectSymmetricCover(book, ledger) {
+  const covers = await book.read(tx =>
+    Promise.all(ledger.map(line => getEntryCover(tx, line.id))),
+  );
+  const listPairs = (side, format) =>
+    ledger
+      .flatMap((line, index) =>
+        covers[index][side].map(
+          other => `${format(line.id, other.entry.id)} ${other.amountMinor}`,
+        ),
+      )
+      .sort();
+  expect(listPairs('paidBy', (bill, payment) => `${bill} ${payment}`)).toEqual(
+    listPairs('paidFor', (payment, bill) => `${bill} ${payment}`),
+  );
+  expect(
+    covers.map(({ leftMinor, paidBy }) => [
+      leftMinor,
+      paidBy.reduce((total, line) => total + line.amountMinor, leftMinor),
+    ]),
+  ).toEqual(
+    ledger.map(({ kind, left, amountMinor, paidNowMinor = 0 }) => [
+      left,
+      kind === 'credit' ? Math.max(0, amountMinor - paidNowMinor) : 0,
+    ]),
+  );
+}
 
 async function apply(tx, { op, id: target, entry: input }) {
   if (op === 'save') {
@@ -153,6 +210,13 @@ async function expectSame(book, model) {
     expect(bills.map(line => [line.entry.id, line.leftMinor])).toEqual(
       ledger.filter(line => line.left).map(line => [line.id, line.left]),
     );
+    const agedParties = await book.read(listAgedParties);
+    expect(
+      getAgeing(
+        agedParties.filter(each => each.id === party.id),
+        TODAY,
+      ),
+    ).toEqual(model.ageing(party.id, TODAY));
   }
   for (const [scope, accounts] of SCOPES) {
     for (const period of PERIODS) {
@@ -192,7 +256,8 @@ test('the database agrees with a naive book through edits, deletes, failed write
     );
     const model = new NaiveBook(PARTIES);
 
-    for (const [next, trouble] of run) {
+    for (const [generated, trouble] of run) {
+      const next = resolveAllocations(model, generated);
       storage.writesLeft = trouble === 'full disk' ? 0 : Infinity;
       const change = model.plan(next);
       const outcome = await book
@@ -209,6 +274,7 @@ test('the database agrees with a naive book through edits, deletes, failed write
       if (trouble === 'check') await expectSame(book, model);
     }
     await expectSame(book, model);
+    await expectSymmetricCover(book, model.ledger('ram'));
     // A repair would hide a fault in the indexes.
     expect(damagedKeys).toEqual([]);
     storage.writesLeft = Infinity;

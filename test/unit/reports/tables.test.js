@@ -57,10 +57,10 @@ describe('a mixed month', () => {
 
   test('a summary keeps advances apart from debts, and lists old debts but no idle or binned party', async () => {
     expect(await linesOf(book, CUSTOMERS)).toEqual([
-      'Asha||0.00|0.00|300.00|300.00|0.00',
-      'Ramesh||0.00|500.00|20.00|0.00|480.00',
-      'Zoya||90.00|0.00|0.00|0.00|90.00',
-      'Total||90.00|500.00|320.00|300.00|570.00',
+      'Asha||0.00|0.00|300.00|300.00|0.00|0.00',
+      'Ramesh||0.00|500.00|0.00|0.00|480.00|20.00',
+      'Zoya||90.00|0.00|0.00|0.00|90.00|0.00',
+      'Total||90.00|500.00|300.00|300.00|570.00|20.00',
     ]);
     expect(
       (await csvOf(book, { kind: 'suppliers', period: MARCH })).at(-1),

@@ -46,8 +46,9 @@ export class NaiveBook {
       .sort((a, b) => a.date.localeCompare(b.date));
   }
 
-  moved({ kind, reason, partyId, amountMinor }) {
+  moved({ kind, reason, partyId, amountMinor, paidNowMinor }) {
     const side = this.partyTypes[partyId] === 'customer' ? 1 : -1;
+    if (paidNowMinor) return side * paidNowMinor;
     if (kind === 'credit')
       return ['loan', 'refund'].includes(reason) ? -side * amountMinor : 0;
     if (kind === 'payment') return reason ? 0 : side * amountMinor;
@@ -55,36 +56,89 @@ export class NaiveBook {
   }
 
   ledger(partyId) {
-    const entries = this.live().filter(entry => entry.partyId === partyId);
-    let unspent = sum(
-      entries
-        .filter(({ kind }) => kind === 'payment')
-        .map(entry => entry.amountMinor),
-    );
+    const isOwn = entry => entry.partyId === partyId && !entry.gone;
+    const isOpening = ({ reason }) => reason === 'opening';
+    const entries = [
+      ...this.entries.filter(isOwn).filter(isOpening),
+      ...this.live().filter(entry => isOwn(entry) && !isOpening(entry)),
+    ];
+    const getCredit = entry =>
+      entry.kind === 'credit' ? entry.amountMinor : 0;
+    const getPaid = ({
+      kind,
+      amountMinor,
+      paidNowMinor = 0,
+      discountMinor = 0,
+    }) => (kind === 'credit' ? paidNowMinor : amountMinor + discountMinor);
+    const allocations = entries.flatMap(entry => [
+      { billId: entry.id, amountMinor: entry.paidNowMinor ?? 0 },
+      ...(entry.allocations ?? []),
+    ]);
+    const getAllocated = entry =>
+      Math.min(
+        getCredit(entry),
+        sum(
+          allocations
+            .filter(({ billId }) => billId === entry.id)
+            .map(({ amountMinor }) => amountMinor),
+        ),
+      );
+
+    let unspent = sum(entries.map(getPaid)) - sum(entries.map(getAllocated));
     let balance = 0;
-    return entries.map(entry => {
-      const credit = entry.kind === 'credit' ? entry.amountMinor : 0;
-      const covered = Math.min(unspent, credit);
+    return entries.map((entry, index) => {
+      const unallocated = getCredit(entry) - getAllocated(entry);
+      const covered = Math.min(unspent, unallocated);
       unspent -= covered;
-      balance += credit || -entry.amountMinor;
-      return { ...entry, balance, left: credit - covered };
+      balance += getCredit(entry) - getPaid(entry);
+      const date = isOpening(entry)
+        ? entries
+            .slice(index)
+            .map(each => each.date)
+            .sort()[0]
+        : entry.date;
+      return { ...entry, date, balance, left: unallocated - covered };
     });
   }
 
   standing(partyId, today) {
     const ledger = this.ledger(partyId);
     const open = ledger.filter(({ left }) => left > 0);
+    const undisputed = open.filter(({ disputed }) => !disputed);
     const paid = ledger.findLast(
-      ({ kind, reason }) => kind === 'payment' && !reason,
+      ({ kind, reason, amountMinor, paidNowMinor }) =>
+        (kind === 'payment' && !reason) || paidNowMinor > amountMinor,
     );
     return {
       balance: ledger.at(-1)?.balance ?? 0,
       overdue: sum(
-        open.filter(({ dueDate }) => dueDate < today).map(({ left }) => left),
+        undisputed
+          .filter(({ dueDate }) => dueDate < today)
+          .map(({ left }) => left),
       ),
-      nextDue: open.map(({ dueDate }) => dueDate).sort()[0],
+      nextDue: undisputed.map(({ dueDate }) => dueDate).sort()[0],
       unpaidSince: open[0] && [open[0].date, paid?.date ?? ''].sort()[1],
     };
+  }
+
+  ageing(partyId, today) {
+    const bands = {
+      notDue: 0,
+      upTo30: 0,
+      upTo60: 0,
+      upTo90: 0,
+      over90: 0,
+      disputed: 0,
+    };
+    for (const { date, dueDate, disputed, left } of this.ledger(partyId)) {
+      const days =
+        (Date.parse(today) - Date.parse(dueDate ?? date)) / 86_400_000;
+      const limit = [30, 60, 90].find(each => days <= each);
+      if (disputed) bands.disputed += left;
+      else if (dueDate >= today) bands.notDue += left;
+      else bands[limit ? `upTo${limit}` : 'over90'] += left;
+    }
+    return bands;
   }
 
   cashbook(accounts) {

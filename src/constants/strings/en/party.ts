@@ -54,7 +54,12 @@ export const party = {
     'Their {{count}} entry goes to the bin with them, for {{days}} days.',
   deleteEffect_other:
     'Their {{count}} entries go to the bin with them, for {{days}} days.',
-  cashSame: 'Cash in hand will not change.',
-  cashRises: 'Cash in hand will rise by {{amount}}.',
-  cashFalls: 'Cash in hand will fall by {{amount}}.',
+  deleteBalance: {
+    customer: 'They owe you {{amount}}. It will no longer be counted.',
+    supplier: 'You owe them {{amount}}. It will no longer be counted.',
+    advance: 'There is an advance of {{amount}}. It will no longer be counted.',
+  },
+  accountsSame: 'None of your accounts will change.',
+  accountRises: '{{account}} will rise by {{amount}}.',
+  accountFalls: '{{account}} will fall by {{amount}}.',
 };

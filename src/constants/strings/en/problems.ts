@@ -1,10 +1,12 @@
 import { BIN_DAYS } from '../../../domain/records/bin';
 import { FREE_ACCOUNTS } from '../../../domain/plans/limits';
 import {
+  MAX_ALLOCATIONS,
   MAX_CREDIT_DAYS,
   MAX_NAME,
   MAX_NOTE,
   MAX_PHOTOS,
+  MAX_REFERENCE,
 } from '../../../domain/records';
 import type { ProblemCode } from '../../../domain/records/refusal';
 
@@ -41,6 +43,11 @@ export const problems: Record<ProblemCode, string> = {
     'Choose a date from the year 2000 on, and check the phone’s own date.',
   dateInFuture: 'The date cannot be after today.',
   dueBeforeDate: 'The due date cannot be before the entry date.',
+  referenceTooLong: `This number can have at most ${MAX_REFERENCE} characters.`,
+  tooManyBills: `One payment can be for at most ${MAX_ALLOCATIONS} chosen bills.`,
+  allocationsTooLarge: 'The chosen bills add up to more than this payment.',
+  mergeTypesDiffer:
+    'A customer and a supplier cannot be merged: their money goes opposite ways.',
   partyNeeded: 'Choose a customer or supplier.',
   partyInBin: 'That customer or supplier is in the bin. Restore them first.',
   partyTypeFixed: 'Customer or supplier is fixed once there are entries.',

@@ -2,6 +2,7 @@ import { about } from './about';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { backup } from './backup';
+import { bills } from './bills';
 import { bin } from './bin';
 import { cashbook } from './cashbook';
 import { check } from './check';
@@ -29,6 +30,7 @@ export const hi = {
   accounts,
   attachments,
   backup,
+  bills,
   bin,
   cashbook,
   check,

@@ -50,7 +50,12 @@ export const party: typeof english = {
     'इनकी कोई एंट्री नहीं है। {{days}} दिन तक रद्दी से वापस ला सकते हैं।',
   deleteEffect_one: 'इनकी {{count}} एंट्री भी {{days}} दिन के लिए रद्दी में जाएगी।',
   deleteEffect_other: 'इनकी {{count}} एंट्री भी {{days}} दिन के लिए रद्दी में जाएँगी।',
-  cashSame: 'गल्ले का नकद नहीं बदलेगा।',
-  cashRises: 'गल्ले का नकद {{amount}} बढ़ जाएगा।',
-  cashFalls: 'गल्ले का नकद {{amount}} घट जाएगा।',
+  deleteBalance: {
+    customer: 'इनसे {{amount}} लेने हैं। यह रकम अब जोड़ में नहीं रहेगी।',
+    supplier: 'इन्हें {{amount}} देने हैं। यह रकम अब जोड़ में नहीं रहेगी।',
+    advance: '{{amount}} का एडवांस है। यह रकम अब जोड़ में नहीं रहेगी।',
+  },
+  accountsSame: 'आपके किसी खाते की रकम नहीं बदलेगी।',
+  accountRises: '{{account}} में {{amount}} बढ़ जाएँगे।',
+  accountFalls: '{{account}} में {{amount}} घट जाएँगे।',
 };

@@ -1,10 +1,12 @@
 import { BIN_DAYS } from '../../../domain/records/bin';
 import { FREE_ACCOUNTS } from '../../../domain/plans/limits';
 import {
+  MAX_ALLOCATIONS,
   MAX_CREDIT_DAYS,
   MAX_NAME,
   MAX_NOTE,
   MAX_PHOTOS,
+  MAX_REFERENCE,
 } from '../../../domain/records';
 import type { ProblemCode } from '../../../domain/records/refusal';
 
@@ -35,6 +37,11 @@ export const problems: Record<ProblemCode, string> = {
   dateInvalid: 'साल 2000 या उसके बाद की तारीख चुनें, और फ़ोन की तारीख जाँचें।',
   dateInFuture: 'तारीख आज के बाद की नहीं हो सकती।',
   dueBeforeDate: 'भुगतान की तारीख एंट्री की तारीख से पहले नहीं हो सकती।',
+  referenceTooLong: `इस नंबर में ज़्यादा से ज़्यादा ${MAX_REFERENCE} अक्षर हो सकते हैं।`,
+  tooManyBills: `एक भुगतान के लिए ज़्यादा से ज़्यादा ${MAX_ALLOCATIONS} बिल चुन सकते हैं।`,
+  allocationsTooLarge: 'चुने हुए बिलों का जोड़ इस भुगतान से ज़्यादा है।',
+  mergeTypesDiffer:
+    'ग्राहक और सप्लायर के खाते एक नहीं हो सकते: उनका पैसा उलटी दिशा में चलता है।',
   partyNeeded: 'ग्राहक या सप्लायर चुनें।',
   partyInBin: 'यह ग्राहक या सप्लायर रद्दी में है। पहले उन्हें वापस लाएँ।',
   partyTypeFixed: 'एंट्री होने के बाद ग्राहक या सप्लायर का प्रकार नहीं बदलता।',

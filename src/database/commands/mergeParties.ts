@@ -1,0 +1,127 @@
+import {
+  MAX_NOTE,
+  listReferenceFields,
+  type Party,
+  type RecordRef,
+} from '../../domain/records';
+import { refuse } from '../../domain/records/refusal';
+import { differingFields, getChanges } from '../../domain/records/versions';
+import { groupBy } from '../../utils/groupBy';
+import type { Book } from '../book';
+import { type Job, type JobOptions, runJob } from '../job';
+import { editRecord, replaceRecord } from '../putRecord';
+import { findPartyRecords } from '../queries/partyRecords';
+import { getRecord, requireRecord } from '../stored';
+import type { Transaction } from '../transaction';
+import { moveToBin, restoreFromBin } from './bin';
+
+export interface MergePair {
+  /** The party whose ledger is emptied, and which then goes to the bin. */
+  sourceId: string;
+  targetId: string;
+}
+
+/** What a merge changed, for `undoPartyMerge`. */
+export interface PartyMerge extends MergePair {
+  movedRefs: RecordRef[];
+  targetBefore: Party;
+  targetAfter: Party;
+}
+
+type MergeOptions = Omit<JobOptions, 'itemCount'>;
+
+/** Points each of `refs` that refers to `sourceId` at `targetId`. */
+async function reassignRecords(
+  tx: Transaction,
+  job: Job,
+  refs: readonly RecordRef[],
+  { sourceId, targetId }: MergePair,
+): Promise<void> {
+  for (const [collection, items] of groupBy(refs, ref => ref.collection)) {
+    const fields = listReferenceFields(collection, 'parties');
+    // Each edit adds to the entry's earlier versions, which would otherwise be read one call at a time.
+    if (collection === 'entries')
+      await tx.getMany(items.map(({ id }) => tx.keys.versions(id)));
+    await job.forEach(collection, items, async ({ id }) => {
+      const record = await getRecord(tx, collection, id);
+      const changes = fields
+        .filter(field => record && Reflect.get(record, field) === sourceId)
+        .map(field => [field, targetId]);
+      if (changes.length > 0)
+        await editRecord(tx, collection, {
+          ...Object.fromEntries(changes),
+          id,
+        });
+    });
+  }
+}
+
+/** Returns `target` with the details that only `source` has. Notes that do not fit together stay with `source`, in the bin. */
+function combineParties(source: Party, target: Party): Party {
+  const notes = [...new Set([target.notes, source.notes])]
+    .filter(Boolean)
+    .join('\n');
+  return {
+    ...source,
+    ...target,
+    phone: target.phone ?? source.phone,
+    creditLimitMinor: target.creditLimitMinor ?? source.creditLimitMinor,
+    creditDays: target.creditDays ?? source.creditDays,
+    notes: notes.length <= MAX_NOTE ? notes : (target.notes ?? source.notes),
+    archived: source.archived && target.archived,
+  };
+}
+
+/** Moves all that refers to one party to another, deleted records too, as part of a job. */
+export async function mergePartiesInJob(
+  tx: Transaction,
+  job: Job,
+  { sourceId, targetId }: MergePair,
+): Promise<PartyMerge> {
+  const source = await requireRecord(tx, 'parties', sourceId);
+  const targetBefore = await requireRecord(tx, 'parties', targetId);
+  if (sourceId === targetId) refuse('record', 'invalid');
+  if (source.deleted || targetBefore.deleted) refuse('record', 'partyInBin');
+  if (source.type !== targetBefore.type) refuse('record', 'mergeTypesDiffer');
+
+  const movedRefs = await findPartyRecords(tx, sourceId);
+  await reassignRecords(tx, job, movedRefs, { sourceId, targetId });
+  const targetAfter = await replaceRecord(
+    tx,
+    'parties',
+    combineParties(source, targetBefore),
+  );
+  await moveToBin(tx, 'parties', sourceId);
+  return { sourceId, targetId, movedRefs, targetBefore, targetAfter };
+}
+
+/** Merges two ledgers of one person, as one job. */
+export async function mergeParties(
+  book: Book,
+  pair: MergePair,
+  options?: MergeOptions,
+): Promise<PartyMerge> {
+  const refs = await book.read(tx => findPartyRecords(tx, pair.sourceId));
+  return runJob(book, { ...options, itemCount: refs.length }, (tx, job) =>
+    mergePartiesInJob(tx, job, pair),
+  );
+}
+
+/** Separates the two ledgers again. What was added or edited since the merge is kept. */
+export function undoPartyMerge(
+  book: Book,
+  { sourceId, targetId, movedRefs, targetBefore, targetAfter }: PartyMerge,
+): Promise<void> {
+  return runJob(book, { itemCount: movedRefs.length }, async (tx, job) => {
+    await restoreFromBin(tx, 'parties', sourceId);
+    await reassignRecords(tx, job, movedRefs, {
+      sourceId: targetId,
+      targetId: sourceId,
+    });
+    const target = await requireRecord(tx, 'parties', targetId);
+    const reverted = getChanges(targetAfter, targetBefore);
+    for (const field of differingFields(targetAfter, target))
+      delete reverted[field];
+    await editRecord(tx, 'parties', { ...reverted, id: targetId });
+  });
+}

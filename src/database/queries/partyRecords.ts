@@ -1,0 +1,64 @@
+import {
+  type Collection,
+  COLLECTIONS,
+  getReferences,
+  listReferenceFields,
+  type RecordRef,
+} from '../../domain/records';
+import { readPartyPostings } from '../derived/ledgerList';
+import { ENTRY_RECORDS, getPartyRow } from '../derived/partyRows';
+import { readQueue } from '../derived/queues';
+import { listRecordIds } from '../derived/recordIds';
+import { getExisting } from '../stored';
+import type { Transaction } from '../transaction';
+
+/** Entries are too many to scan, so they come from the party's ledger and from the bin. */
+async function findEntryIds(
+  tx: Transaction,
+  partyId: string,
+): Promise<string[]> {
+  const [postings, partyRow] = await Promise.all([
+    readPartyPostings(tx, partyId),
+    getPartyRow(tx, partyId),
+  ]);
+  const hasDeletedEntries = (partyRow?.[ENTRY_RECORDS] ?? 0) > postings.length;
+  const binned = hasDeletedEntries ? await readQueue(tx, 'bin', {}) : [];
+  const deletedIds = binned.flatMap(({ collection, record }) =>
+    collection === 'entries' && record.partyId === partyId ? [record.id] : [],
+  );
+  return postings.map(({ id }) => id).concat(deletedIds);
+}
+
+async function findIds(
+  tx: Transaction,
+  collection: Collection,
+  partyId: string,
+): Promise<string[]> {
+  if (collection === 'entries') return findEntryIds(tx, partyId);
+  if (listReferenceFields(collection, 'parties').length === 0) return [];
+  const stored = await getExisting(
+    tx,
+    collection,
+    await listRecordIds(tx, collection),
+  );
+  return stored
+    .filter(({ record }) =>
+      getReferences<Collection>(collection, record).some(
+        ref => ref.collection === 'parties' && ref.id === partyId,
+      ),
+    )
+    .map(({ record }) => record.id);
+}
+
+/** Returns every record, deleted ones too, that refers to a party through a declared reference. */
+export async function findPartyRecords(
+  tx: Transaction,
+  partyId: string,
+): Promise<RecordRef[]> {
+  const refs = await Promise.all(
+    COLLECTIONS.map(async collection =>
+      (await findIds(tx, collection, partyId)).map(id => ({ collection, id })),
+    ),
+  );
+  return refs.flat();
+}

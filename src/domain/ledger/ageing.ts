@@ -1,0 +1,73 @@
+import { type Day, dayNumber } from '../calendar/days';
+import type { Dues, Standing } from './bills';
+
+export interface AgedStanding extends Standing {
+  /** The undisputed bills that have no due date, by the bill's date. */
+  undatedDues: Dues;
+}
+
+export const AGEING_BANDS = [
+  'notDue',
+  'upTo30',
+  'upTo60',
+  'upTo90',
+  'over90',
+  'disputed',
+] as const;
+export type AgeingBand = (typeof AGEING_BANDS)[number];
+export type Ageing = Record<AgeingBand, number>;
+
+function getAgeBand(ageDays: number): AgeingBand {
+  if (ageDays <= 30) return 'upTo30';
+  if (ageDays <= 60) return 'upTo60';
+  return ageDays <= 90 ? 'upTo90' : 'over90';
+}
+
+/** Counts each open bill from its due date or, if it has none, from its own date. The bands add up to what the parties owe. */
+export function getAgeing(
+  parties: readonly AgedStanding[],
+  today: Day,
+): Ageing {
+  const bands: Ageing = {
+    notDue: 0,
+    upTo30: 0,
+    upTo60: 0,
+    upTo90: 0,
+    over90: 0,
+    disputed: 0,
+  };
+  const todayNumber = dayNumber(today);
+  for (const { dues, undatedDues, disputedMinor = 0 } of parties) {
+    dues.days.forEach((dueDay, index) => {
+      const band =
+        dueDay >= todayNumber ? 'notDue' : getAgeBand(todayNumber - dueDay);
+      bands[band] += dues.amountsMinor[index] ?? 0;
+    });
+    undatedDues.days.forEach((billDay, index) => {
+      bands[getAgeBand(todayNumber - billDay)] +=
+        undatedDues.amountsMinor[index] ?? 0;
+    });
+    bands.disputed += disputedMinor;
+  }
+  return bands;
+}
+
+/** Returns the band to look at first: the oldest that holds anything, or else the disputed bills. */
+export function findOldestBand(bands: Ageing): AgeingBand | undefined {
+  const filledBands = AGEING_BANDS.filter(band => bands[band] > 0);
+  return (
+    filledBands.filter(band => band !== 'disputed').at(-1) ?? filledBands[0]
+  );
+}
+
+/** Returns the parties behind one band's figure, largest first. */
+export function listPartiesInBand<Party extends AgedStanding>(
+  parties: readonly Party[],
+  band: AgeingBand,
+  today: Day,
+): { party: Party; amountMinor: number }[] {
+  return parties
+    .map(party => ({ party, amountMinor: getAgeing([party], today)[band] }))
+    .filter(({ amountMinor }) => amountMinor > 0)
+    .sort((a, b) => b.amountMinor - a.amountMinor);
+}

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { amountMinor, because, id } from './fields';
+
+export const MAX_ALLOCATIONS = 50;
+
+const allocationSchema = z.strictObject({ billId: id, amountMinor });
+
+/** The part of a payment that is for one chosen bill. */
+export type Allocation = z.output<typeof allocationSchema>;
+
+/** An empty list is stored as no list. */
+export const allocationsSchema = z
+  .array(allocationSchema)
+  .max(MAX_ALLOCATIONS, because('tooManyBills'))
+  .refine(
+    list => new Set(list.map(({ billId }) => billId)).size === list.length,
+  )
+  .transform(list => (list.length > 0 ? list : undefined))
+  .optional();
+
+/** Returns `allocations` cut down to add up to at most `totalMinor`. Earlier ones are filled first. */
+export function fitAllocations(
+  allocations: readonly Allocation[],
+  totalMinor: number,
+): Allocation[] {
+  const fitted: Allocation[] = [];
+  let remainingMinor = totalMinor;
+  for (const allocation of allocations) {
+    const partMinor = Math.min(allocation.amountMinor, remainingMinor);
+    if (partMinor > 0)
+      fitted.push({ billId: allocation.billId, amountMinor: partMinor });
+    remainingMinor -= partMinor;
+  }
+  return fitted;
+}
