@@ -16,6 +16,8 @@ type Look = keyof typeof looks;
 
 interface Props {
   label: string;
+  /** For a screen reader, where `label` is abbreviated. */
+  spokenLabel?: string;
   onPress(): void;
   look?: Look;
   icon?: IconName;
@@ -35,6 +37,7 @@ const TONES: Record<Look, Tone> = {
 
 export function Button({
   label,
+  spokenLabel = label,
   onPress,
   look = 'primary',
   icon,
@@ -45,7 +48,7 @@ export function Button({
   const tone = TONES[look];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={spokenLabel}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}

@@ -40,6 +40,7 @@ export * from './queries/daybook';
 export * from './queries/entries';
 export * from './queries/entryCover';
 export * from './queries/entryDetail';
+export * from './queries/entrySuggestions';
 export * from './queries/ledger';
 export * from './queries/overview';
 export * from './queries/pages';

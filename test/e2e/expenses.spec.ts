@@ -94,8 +94,8 @@ test('expenses: a category is added once, archived when in use, and deleted when
   await button(app, 'Back').click();
   await expectLegend(app, ['Packing, ₹60, 100%']);
   await button(app, 'Add expense').click();
-  await button(app, 'Category').click();
-  await expect(app.getByRole('radio', { name: /Re|Packing/ })).toHaveText([
-    /Rent/,
-  ]);
+  await row(app, 'Category').click();
+  await expect(
+    app.getByRole('dialog').getByRole('radio', { name: /Re|Packing/ }),
+  ).toHaveText([/Rent/]);
 });

@@ -4,7 +4,6 @@ import {
   addParty,
   button,
   choose,
-  detail,
   field,
   headline,
   onboard,
@@ -41,7 +40,7 @@ test('daily use: editing a note moves no row, and a delete is undone with one ta
   await button(app, 'Edit').click();
   await field(app, 'Note').fill('Rice');
   await row(app, 'Save').click();
-  await expect(detail(app, 'Note')).toContainText('Rice');
+  await expect(app.getByTestId('entrySummary')).toContainText('Rice');
   await button(app, 'Back').click();
   await rows.toEqual(ledger);
 
@@ -60,7 +59,7 @@ test('daily use: an edit moves an entry to another party and turns it round, and
   await addEntry(app, 'Gave', '50');
   await row(app, 'Sale').click();
   await button(app, 'Edit').click();
-  await button(app, 'Customer: Bilal').click();
+  await button(app, 'Open the ledger').click();
   await row(app, 'Asha').click();
   await choose(app, 'Got');
   await expect(text(app, 'Balance ₹400 → ₹350')).toBeVisible();

@@ -67,7 +67,6 @@ test('premium: expiry with four accounts keeps them all usable, and stops only n
 
   await addParty(app, 'Ramesh');
   await addEntry(app, 'Got', '50', async () => {
-    await row(app, 'Account').click();
     await choose(app, 'Post office');
   });
   await button(app, 'Back').click();

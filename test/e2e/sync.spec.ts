@@ -5,7 +5,6 @@ import {
   addParty,
   button,
   choose,
-  detail,
   field,
   headline,
   onboard,
@@ -60,7 +59,7 @@ test('sync: the losing edit is in the edit log, and can be put back', async ({
     await button(phone.app, 'Edit').click();
     await field(phone.app, 'Note').fill(note);
     await row(phone.app, 'Save').click();
-    await expect(detail(phone.app, 'Note')).toContainText(note);
+    await expect(phone.app.getByTestId('entrySummary')).toContainText(note);
     await back(phone.app);
     await back(phone.app);
   }

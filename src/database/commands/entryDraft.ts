@@ -3,14 +3,44 @@ import {
   entriesOf,
   type EntryDraft,
 } from '../../domain/ledger/entryDraft';
+import {
+  isUpiAccountOffered,
+  OFFERED_UPI_ACCOUNT,
+} from '../../domain/money/upi';
+import type { EntryInput } from '../../domain/records';
 import type { Book } from '../book';
 import { bookValue } from '../localValues';
+import { getCatalog } from '../queries/catalog';
 import { type EntryDetail, getEntryDetail } from '../queries/entryDetail';
+import { getRecord } from '../stored';
+import type { Transaction } from '../transaction';
 import { savePhotos } from './attachments';
+import { saveAccount } from './catalog';
 import { saveEditedEntry, saveEntry } from './entries';
+import { saveParty } from './parties';
 
 /** The half-typed entry, kept so that it outlives the app being killed. */
 export const keptDraft = bookValue<EntryDraft>('entryDraft');
+
+async function createOfferedAccount(
+  tx: Transaction,
+  { accountId, toAccountId }: EntryInput,
+  currency: string,
+): Promise<void> {
+  if (![accountId, toAccountId].includes(OFFERED_UPI_ACCOUNT.id)) return;
+  // Every plan has room for a second account.
+  if (isUpiAccountOffered((await getCatalog(tx)).accounts, currency))
+    await saveAccount(tx, OFFERED_UPI_ACCOUNT, 'free');
+}
+
+/** A party that gets a new bill returns to Home. */
+async function unarchiveParty(
+  tx: Transaction,
+  partyId: string | undefined,
+): Promise<void> {
+  const party = await getRecord(tx, 'parties', partyId);
+  if (party?.archived) await saveParty(tx, { id: party.id, archived: false });
+}
 
 /** Atomically saves the entry, its pair and its photos, and clears the stored draft. Returns the saved entry's detail. */
 export function saveDraft(
@@ -20,9 +50,12 @@ export function saveDraft(
 ): Promise<EntryDetail | undefined> {
   return book.write(async tx => {
     const [entry, pair] = entriesOf(draft, context);
+    await createOfferedAccount(tx, entry, context.format.currency);
     if (draft.original) await saveEditedEntry(tx, draft.original, entry);
     else await saveEntry(tx, entry);
     if (pair) await saveEntry(tx, pair);
+    if (entry.kind === 'credit' && entry.partyId !== draft.original?.partyId)
+      await unarchiveParty(tx, entry.partyId);
     if (draft.photos.length + draft.originalPhotos.length > 0)
       await savePhotos(tx, draft.id, draft.originalPhotos, draft.photos);
     keptDraft.set(tx, undefined);

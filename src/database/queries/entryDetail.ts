@@ -1,7 +1,8 @@
 import { entryCounts } from '../../domain/records/bin';
-import type { Entry } from '../../domain/records';
+import type { Entry, Language } from '../../domain/records';
 import { getRecord, getStored, type SyncState } from '../stored';
 import type { Transaction } from '../transaction';
+import { getSettings } from './business';
 import { earlierVersions } from './entries';
 import { getPartyDetail, type PartyDetail } from './parties';
 
@@ -16,6 +17,8 @@ export interface EntryDetail {
   party?: PartyDetail;
   /** The payment or discount that was saved in the same transaction as `entry`. */
   pair?: Entry;
+  /** The language of the last message to a customer. */
+  messageLanguage?: Language;
   /** Oldest first. */
   versions: EntryVersion[];
 }
@@ -26,10 +29,11 @@ export async function getEntryDetail(
   entryId: string,
   pairId?: string,
 ): Promise<EntryDetail | undefined> {
-  const [stored, earlier, pair] = await Promise.all([
+  const [stored, earlier, pair, settings] = await Promise.all([
     getStored(tx, 'entries', entryId),
     earlierVersions(tx, entryId),
     getRecord(tx, 'entries', pairId),
+    getSettings(tx),
   ]);
   if (!stored) return undefined;
   const { record, syncState } = stored;
@@ -45,6 +49,7 @@ export async function getEntryDetail(
     syncState,
     party,
     pair,
+    messageLanguage: settings?.reminderLanguage,
     versions: await Promise.all(versions),
   };
 }

@@ -1,28 +1,38 @@
 import { MAIN_CASH_ID } from '../records/builtIns';
-import { addDays, type Day } from '../calendar/days';
+import { addDays, type Day, daysBetween } from '../calendar/days';
+import type { ProblemCode } from '../records/refusal';
 import { newId } from '../records/ids';
 import { moneyDirection, partyEffectMinor } from './postings';
 import {
   type Entry,
   type EntryInput,
-  type EntryKind,
   type PartyType,
   type PhotoInput,
   pickEntryInput,
-  REASONS_BY_KIND,
   resolveEntryKind,
 } from '../records';
 import {
   type AmountFormat,
   amountText,
+  isCalculation,
   optionalAmount,
   parseAmount,
   requireAmount,
 } from '../money/typedAmount';
 
+/** The due-date shortcuts, in days after the entry's date. */
+export const CREDIT_TERMS_DAYS = [7, 15, 30];
+/** A remainder is offered as a discount up to this share of what was owed. */
+const MAX_OFFERED_DISCOUNT_PERCENT = 10;
+
 /** What a new entry starts with. */
 export type NewEntry = Pick<Entry, 'kind'> &
-  Partial<Pick<Entry, 'partyId' | 'accountId' | 'categoryId' | 'date'>>;
+  Partial<
+    Pick<
+      Entry,
+      'reason' | 'partyId' | 'accountId' | 'toAccountId' | 'categoryId' | 'date'
+    >
+  >;
 
 /** The Entry Form's input. Its ids are made before the first try at saving, so a second try is harmless. */
 export interface EntryDraft extends Omit<
@@ -35,8 +45,10 @@ export interface EntryDraft extends Omit<
   amount: string;
   /** Left out, it is whichever day is today. */
   date?: Day;
-  /** Left out, the party's credit days decide; `null` is no due date. */
+  /** A fixed due date, or `null` for none. Left out, it is counted from `date`. */
   dueDate?: Day | null;
+  /** The days to count. Left out, they are the party's credit days. */
+  dueInDays?: number;
   /** The id for the payment that `paidNow` makes, or the discount that `settles` makes. */
   pairId: string;
   paidNow?: string;
@@ -59,6 +71,7 @@ export interface DraftContext {
 /** What a draft comes to so far. An amount that cannot be read yet counts as 0. */
 export interface DraftPreview {
   amountMinor: number;
+  amountProblem?: ProblemCode;
   date: Day;
   dueDate?: Day;
   /** The party's balance without this entry, and with it and its pair. */
@@ -66,9 +79,13 @@ export interface DraftPreview {
   afterMinor: number;
   overLimitMinor: number;
   canPayNow: boolean;
-  /** What is left after this payment, which a discount could settle. */
-  restMinor: number;
+  /** The discount that `settles` gives, or 0 if none is offered. */
+  discountOfferMinor: number;
   movesMoney: boolean;
+  /** What the entry adds to its account. */
+  accountEffectMinor: number;
+  /** The edit moves the entry between a customer and a supplier, so its money goes the other way. */
+  reversesMoney: boolean;
 }
 
 export function newDraft({
@@ -87,35 +104,61 @@ export function newDraft({
   };
 }
 
+/** The start of "Add another". Someone who is copying in an earlier day's entries stays on that day. */
+export function getNextEntry(entry: Entry, today: Day): NewEntry {
+  const { kind, reason, partyId, accountId, toAccountId, date } = entry;
+  return {
+    kind,
+    reason: reason === 'opening' ? undefined : reason,
+    partyId,
+    accountId,
+    toAccountId,
+    date: date === today ? undefined : date,
+  };
+}
+
+/** Returns the text for an entry's amount field: its typed calculation, if this phone reads that as the same amount. */
+export function getAmountInput(
+  { amountMinor, amountExpression = '' }: Entry,
+  format: AmountFormat,
+): string {
+  return parseAmount(amountExpression, format).amountMinor === amountMinor
+    ? amountExpression
+    : amountText(amountMinor, format);
+}
+
+/** A saved due date that matches the party's credit days, or a shortcut, is recounted by an edit. */
+function getDueFields(
+  { date, dueDate, reason }: Entry,
+  creditDays: number | undefined,
+): Pick<EntryDraft, 'dueDate' | 'dueInDays'> {
+  if (!dueDate) return { dueDate: null };
+  const dueInDays = daysBetween(date, dueDate);
+  if (dueInDays === creditDays && reason !== 'refund')
+    return { dueDate: undefined };
+  return CREDIT_TERMS_DAYS.includes(dueInDays)
+    ? { dueDate: undefined, dueInDays }
+    : { dueDate };
+}
+
+/** `creditDays` are those of the entry's party. */
 export function draftOf(
   original: Entry,
   photos: readonly PhotoInput[],
   format: AmountFormat,
+  creditDays?: number,
 ): EntryDraft {
-  const {
-    amountMinor,
-    kind,
-    dueDate = null,
-    ...fields
-  } = pickEntryInput(original);
+  const { amountMinor, kind, ...fields } = pickEntryInput(original);
   return {
     // As cash out with a category, an expense can lose its category or change direction.
     ...newDraft({ kind: kind === 'expense' ? 'cash_out' : kind }),
     ...fields,
+    ...getDueFields(original, creditDays),
     original,
-    dueDate,
     photos,
-    amount: amountText(amountMinor, format),
+    amount: getAmountInput(original, format),
     originalPhotos: photos,
   };
-}
-
-/** The changes that turn a draft the other way. A reason that both ways have is kept. */
-export function turnedTo(
-  kind: EntryKind,
-  { reason }: EntryDraft,
-): Partial<EntryDraft> {
-  return { kind, reason: REASONS_BY_KIND[kind].find(each => each === reason) };
 }
 
 /** While a sum is being typed, the sign at its end is not yet a mistake. */
@@ -129,53 +172,85 @@ export function amountSoFar(
     : whole;
 }
 
+function getDueDate(
+  draft: EntryDraft,
+  date: Day,
+  creditDays: number | undefined,
+): Day | undefined {
+  if (draft.kind !== 'credit' || draft.dueDate === null) return undefined;
+  const dayCount =
+    draft.dueInDays ?? (draft.reason === 'refund' ? undefined : creditDays);
+  return (
+    draft.dueDate ??
+    (dayCount === undefined ? undefined : addDays(date, dayCount))
+  );
+}
+
+function getDiscountOfferMinor(
+  draft: EntryDraft,
+  amountMinor: number,
+  owedMinor: number,
+): number {
+  if (draft.original || draft.kind !== 'payment' || draft.reason) return 0;
+  const restMinor = Math.max(0, owedMinor - amountMinor);
+  const isSmall = restMinor * 100 <= owedMinor * MAX_OFFERED_DISCOUNT_PERCENT;
+  return isSmall || draft.settles ? restMinor : 0;
+}
+
 export function previewOf(
   draft: EntryDraft,
   { today, format, party }: DraftContext,
 ): DraftPreview {
   const { original, kind, reason } = draft;
-  const soFar = (typed = ''): number =>
-    amountSoFar(typed, format).amountMinor ?? 0;
-  const amountMinor = soFar(draft.amount);
-  const date = draft.date ?? today;
-  const usualDue =
-    party?.creditDays === undefined || reason === 'refund'
-      ? undefined
-      : addDays(date, party.creditDays);
+  const { amountMinor = 0, problem } = amountSoFar(draft.amount, format);
+  const chosenDate = draft.date ?? today;
+  const dueDate = getDueDate(draft, chosenDate, party?.creditDays);
 
   const beforeMinor =
     (party?.balanceMinor ?? 0) -
     (original && original.partyId === draft.partyId
       ? partyEffectMinor(original)
       : 0);
-  const isPlainAndNew = !original && !reason;
-  const canPayNow = isPlainAndNew && kind === 'credit';
-  const restMinor =
-    isPlainAndNew && kind === 'payment' && amountMinor > 0
-      ? Math.max(0, beforeMinor - amountMinor)
-      : 0;
-  const pairMinor =
-    (canPayNow ? soFar(draft.paidNow) : 0) + (draft.settles ? restMinor : 0);
+  const canPayNow = !original && !reason && kind === 'credit';
+  const paidNowMinor = canPayNow
+    ? (amountSoFar(draft.paidNow ?? '', format).amountMinor ?? 0)
+    : 0;
+  const discountOfferMinor = getDiscountOfferMinor(
+    draft,
+    amountMinor,
+    beforeMinor,
+  );
+  const discountMinor = draft.settles ? discountOfferMinor : 0;
   const afterMinor =
-    beforeMinor + partyEffectMinor({ kind, amountMinor }) - pairMinor;
+    beforeMinor +
+    partyEffectMinor({ kind, amountMinor }) -
+    paidNowMinor -
+    discountMinor;
+  const direction = moneyDirection({ kind, reason, partyType: party?.type });
 
   return {
     amountMinor,
-    date,
+    amountProblem: problem,
+    // An opening balance that is already overdue is dated on its due date.
+    date:
+      reason === 'opening' && dueDate && dueDate < chosenDate
+        ? dueDate
+        : chosenDate,
+    dueDate,
     beforeMinor,
     afterMinor,
     canPayNow,
-    restMinor,
-    dueDate:
-      kind !== 'credit' || draft.dueDate === null
-        ? undefined
-        : (draft.dueDate ?? usualDue),
+    discountOfferMinor,
     overLimitMinor:
       kind === 'credit' && party?.creditLimitMinor
         ? Math.max(0, afterMinor - party.creditLimitMinor)
         : 0,
-    movesMoney:
-      moneyDirection(draft) !== 0 || (canPayNow && draft.paidNow !== undefined),
+    movesMoney: direction !== 0 || (canPayNow && draft.paidNow !== undefined),
+    accountEffectMinor: direction * amountMinor,
+    reversesMoney:
+      original !== undefined &&
+      original.partyType !== party?.type &&
+      moneyDirection(original) * direction < 0,
   };
 }
 
@@ -185,10 +260,8 @@ export function entriesOf(
   context: DraftContext,
 ): [entry: EntryInput, pair?: EntryInput] {
   const { kind, partyId } = draft;
-  const { date, dueDate, canPayNow, restMinor, movesMoney } = previewOf(
-    draft,
-    context,
-  );
+  const { date, dueDate, canPayNow, discountOfferMinor, movesMoney } =
+    previewOf(draft, context);
   const shared = {
     date,
     partyId,
@@ -203,6 +276,9 @@ export function entriesOf(
     ...shared,
     kind: resolveEntryKind(kind, categoryId),
     amountMinor,
+    amountExpression: isCalculation(draft.amount, context.format)
+      ? draft.amount
+      : undefined,
     dueDate,
     categoryId,
   });
@@ -211,7 +287,7 @@ export function entriesOf(
   const paidMinor =
     canPayNow && optionalAmount('paidNow', draft.paidNow ?? '', context.format);
   if (paidMinor) return [entry, { ...pair, amountMinor: paidMinor }];
-  return draft.settles && restMinor > 0
-    ? [entry, { ...pair, reason: 'discount', amountMinor: restMinor }]
+  return draft.settles && discountOfferMinor > 0
+    ? [entry, { ...pair, reason: 'discount', amountMinor: discountOfferMinor }]
     : [entry];
 }

@@ -1,7 +1,22 @@
 import { plainAmount } from './amounts';
-import type { Business } from '../records';
+import type { Account, AccountInput, Business } from '../records';
 
 export const UPI_CURRENCY = 'INR';
+
+/** The account that the first entry to choose it creates. Its id is fixed, so two phones create one account. */
+export const OFFERED_UPI_ACCOUNT: AccountInput = {
+  id: 'upi',
+  name: 'UPI',
+  kind: 'upi',
+};
+
+/** A rupee book is offered UPI as its second account. */
+export function isUpiAccountOffered(
+  accounts: readonly Account[],
+  currency: string,
+): boolean {
+  return currency === UPI_CURRENCY && accounts.length === 1;
+}
 
 export function upiIdOf({ currency, upiId }: Business): string | undefined {
   return currency === UPI_CURRENCY ? upiId : undefined;

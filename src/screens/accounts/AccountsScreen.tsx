@@ -1,27 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ACCOUNT_ICONS } from '../../components/accountIcons';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { accountBalances, active } from '../../database';
-import type { AccountKind } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
 import { CatalogRows } from './CatalogRows';
-
-const KIND_ICONS: Record<AccountKind, IconName> = {
-  cash: 'cash',
-  bank: 'bank-outline',
-  upi: 'qrcode',
-  card: 'credit-card-outline',
-  other: 'wallet-outline',
-};
 
 export function AccountsScreen({
   navigation: { navigate },
@@ -64,7 +55,7 @@ export function AccountsScreen({
           <CatalogRows
             items={query.data.accounts}
             rowOf={({ id, kind, balanceMinor }) => ({
-              icon: KIND_ICONS[kind],
+              icon: ACCOUNT_ICONS[kind],
               details: [t(`accounts.kinds.${kind}`)],
               figure: money(balanceMinor),
               figureTone: balanceMinor < 0 ? 'out' : 'plain',

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip } from '../../components/Chip';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
@@ -10,10 +10,9 @@ import { spacing } from '../../constants/layout';
 import { MAX_PHOTOS } from '../../domain/records';
 import { useServices } from '../../hooks/useServices';
 import { CameraView } from './CameraView';
-import { Thumbnails } from './Thumbnails';
 import { type PhotoList, useAddPhotos } from './useAddPhotos';
 
-/** Its parts take their places in the Entry Form's wrapping row of chips. */
+/** The paperclip in the Entry Form's note, with the sheet and the camera that it opens. */
 export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
@@ -36,17 +35,13 @@ export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
   return (
     <>
       {hasRoom && (
-        <Chip
-          look="accent"
-          icon={busy ? 'timer-sand' : 'paperclip'}
+        <IconButton
+          tone="primary"
+          icon="paperclip"
           label={t(busy ? 'attachments.adding' : 'attachments.add')}
           onPress={() => busy || setStep('source')}
         />
       )}
-      <Thumbnails
-        photos={photos}
-        onRemove={id => onChange(photos.filter(photo => photo.id !== id))}
-      />
       {/* The sheet holds the messages, which the keypad would hide, and covers Save until the photos are in. */}
       {sheetOpen && (
         <Sheet title={t('attachments.add')} onClose={close}>

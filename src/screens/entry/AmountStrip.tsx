@@ -1,82 +1,85 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, StyleSheet, TextInput, View } from 'react-native';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 import { FieldError } from '../../components/Field';
-import { Segments } from '../../components/Segments';
 import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { typography } from '../../constants/typography';
-import { amountSoFar, turnedTo } from '../../domain/ledger/entryDraft';
-import type { EntryKind } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
-import { balanceFigure, kindName } from '../../i18n/bookWords';
+import { balanceFigure } from '../../i18n/bookWords';
+import { DirectionSegments } from './DirectionSegments';
 import { kindTone } from './kindTone';
 import type { EntryForm } from './useEntryForm';
 
 interface Props {
   form: EntryForm;
+  inputProps: TextInputProps;
   children?: ReactNode;
 }
 
-const DIRECTIONS: EntryKind[][] = [
-  ['credit', 'payment'],
-  ['cash_out', 'cash_in'],
-];
-
 /** The direction, the sum as typed, what it comes to, and what it does to the balance. */
 export function AmountStrip({
-  form: { fields, context, preview, inputs, setKeypadTarget },
+  form: { draft, update, context, preview, action },
+  inputProps,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { money, currency } = useMoney();
-  const draft = fields.values;
+  const input = useRef<TextInput>(null);
   const { party } = context;
-  const directions = DIRECTIONS.find(pair => pair.includes(draft.kind));
-  const error = fields.errorAt('amount');
-  const { problem } = amountSoFar(draft.amount, context.format);
+  const { amountMinor, amountProblem } = preview;
+  const refusal = action.errorAt('amount');
 
-  const backToKeypad = (): void => {
+  // Taking the focus scrolls the refused field into view.
+  useEffect(() => {
+    if (refusal) input.current?.focus();
+  }, [refusal]);
+
+  const returnToKeypad = (): void => {
     Keyboard.dismiss();
-    setKeypadTarget('amount');
+    input.current?.focus();
   };
 
   return (
     <Strip>
       {children}
-      {directions && (
-        <Segments
-          name={t('entry.direction')}
-          values={directions}
-          labelOf={kind => kindName(t, { kind, partyType: party?.type })}
-          value={draft.kind}
-          onChange={kind => fields.set(turnedTo(kind, draft))}
-          style={styles.directions}
-        />
-      )}
-      {/* A real field, so that an amount can be pasted, or typed on a hardware keyboard. */}
+      <DirectionSegments
+        kind={draft.kind}
+        partyType={party?.type}
+        update={update}
+      />
+      {/* A real field, so that an amount can be selected, pasted, or typed on a hardware keyboard. */}
       <TextInput
-        {...inputs.amount.inputProps}
+        {...inputProps}
+        ref={input}
         aria-label={t('entry.amount')}
         placeholder={t('entry.amount')}
         placeholderTextColor={colors.secondaryText}
         autoFocus
-        onFocus={() => setKeypadTarget('amount')}
-        style={styles.sum}
+        style={styles.expression}
       />
-      <Pressable tabIndex={-1} onPress={backToKeypad}>
+      <Pressable tabIndex={-1} onPress={returnToKeypad}>
         <Text
           variant="amount"
-          tone={preview.amountMinor > 0 ? kindTone(draft.kind) : 'secondary'}
+          tone={amountMinor > 0 ? kindTone(draft.kind) : 'secondary'}
           centered
         >
-          {problem ? '–' : money(preview.amountMinor)}
+          {amountProblem ? '–' : money(amountMinor)}
         </Text>
       </Pressable>
       <View style={styles.outcome}>
-        <FieldError message={error ?? (problem && t(`problems.${problem}`))} />
+        <FieldError
+          message={refusal ?? (amountProblem && t(`problems.${amountProblem}`))}
+        />
         {party && (
           <Text variant="detail" tone="secondary" centered>
             {t('entry.balanceChange', {
@@ -99,11 +102,10 @@ export function AmountStrip({
 }
 
 const styles = StyleSheet.create({
-  directions: { marginTop: spacing.small },
-  sum: {
+  expression: {
     ...typography.body,
-    minHeight: 28,
-    paddingTop: 6,
+    minHeight: 24,
+    paddingTop: spacing.tiny,
     paddingBottom: 0,
     textAlign: 'center',
     color: colors.secondaryText,

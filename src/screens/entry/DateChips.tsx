@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { DaySheet } from '../../components/DaySheet';
 import { addDays, type Day } from '../../domain/calendar/days';
+import { CREDIT_TERMS_DAYS } from '../../domain/ledger/entryDraft';
 import { dayHeading, dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 
@@ -17,9 +18,9 @@ interface DueProps {
   dueDate: Day | undefined;
   refused?: boolean;
   onChange(dueDate: Day | null): void;
+  /** Replaces `onChange` for a shortcut such as 15 days, where the caller recounts the due date. */
+  onChooseDays?: (dayCount: number) => void;
 }
-
-const CREDIT_DAYS = [7, 15, 30];
 
 export function DateChip({ date, onChange }: DateProps): ReactNode {
   const { t } = useTranslation();
@@ -55,6 +56,7 @@ export function DueDateChip({
   dueDate,
   refused,
   onChange,
+  onChooseDays = dayCount => onChange(addDays(date, dayCount)),
 }: DueProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -76,9 +78,9 @@ export function DueDateChip({
           title={t('entry.dueDate')}
           value={dueDate ?? date}
           shortcuts={[
-            ...CREDIT_DAYS.map(days => ({
+            ...CREDIT_TERMS_DAYS.map(days => ({
               label: t('entry.inDays', { days }),
-              onPress: () => onChange(addDays(date, days)),
+              onPress: () => onChooseDays(days),
             })),
             { label: t('dues.bands.noDueDate'), onPress: () => onChange(null) },
           ]}

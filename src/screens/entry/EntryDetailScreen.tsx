@@ -4,35 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DetailRow } from '../../components/DetailRow';
-import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { MenuRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { Strip, StripRow } from '../../components/Strip';
-import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { getEntryDetail } from '../../database';
+import { getNextEntry } from '../../domain/ledger/entryDraft';
 import { useBin } from '../../hooks/useBin';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
-import { useMoney } from '../../hooks/useMoney';
-import { balanceWords, kindName, reasonName } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
+import { languageFor } from '../../store/language';
 import { useToday } from '../../store/today';
 import { EntryPhotos } from '../attachments/EntryPhotos';
-import { ShareReceiptButton } from '../receipt/ShareReceiptButton';
+import { getOutcomeRows, getRecordRows } from './detailRows';
 import { EarlierVersions } from './EarlierVersions';
-import { entryFacts } from './entryFacts';
+import { EntrySummary } from './EntrySummary';
+import { TellCustomerCard } from './TellCustomerCard';
 
 export function EntryDetailScreen({
   route,
   navigation,
 }: ScreenProps<'EntryDetail'>): ReactNode {
   const { entryId, savedDetail } = route.params;
-  const saved = savedDetail !== undefined;
+  const isJustSaved = savedDetail !== undefined;
   const pairId = savedDetail?.pair?.id;
-  const { t } = useTranslation();
-  const { money, currency } = useMoney();
+  const { t, i18n } = useTranslation();
   const today = useToday();
   const catalog = useCatalog();
   const bin = useBin();
@@ -47,24 +45,18 @@ export function EntryDetailScreen({
         <QueryState query={query} />
       </Screen>
     );
-  const { entry, party, pair, syncState, versions } = detail;
+  const { entry, party, messageLanguage, versions } = detail;
 
   const remove = async (): Promise<void> => {
     if ((await bin.remove('entries', entryId)) && navigation.isFocused())
       navigation.goBack();
   };
-  // Someone who is copying in an earlier day's entries stays on that day.
   const addAnother = (): void =>
-    navigation.replace('EntryForm', {
-      kind: entry.kind,
-      partyId: entry.partyId,
-      accountId: entry.accountId,
-      date: entry.date === today ? undefined : entry.date,
-    });
+    navigation.replace('EntryForm', getNextEntry(entry, today));
 
   return (
     <Screen
-      title={t('entry.title')}
+      title={party?.name ?? t('entry.title')}
       body="rows"
       actions={
         <>
@@ -81,64 +73,48 @@ export function EntryDetailScreen({
         </>
       }
       footer={
-        <>
-          <ShareReceiptButton entryId={entryId} />
-          {saved && (
-            <ButtonRow>
-              <Button
-                look="outline"
-                label={t('entry.addAnother')}
-                onPress={addAnother}
-              />
-              <Button label={t('common.done')} onPress={navigation.goBack} />
-            </ButtonRow>
-          )}
-        </>
+        isJustSaved && (
+          <ButtonRow>
+            <Button
+              look="outline"
+              label={t('entry.addAnother')}
+              onPress={addAnother}
+            />
+            <Button label={t('common.done')} onPress={navigation.goBack} />
+          </ButtonRow>
+        )
       }
     >
-      {party && (
-        <Strip>
-          <StripRow
-            icon="account-outline"
-            name={t(`common.party.${party.type}`)}
-            value={party.name}
-            trailingIcon="chevron-right"
-            onPress={() =>
-              navigation.popTo('PartyLedger', { partyId: party.id })
-            }
-          />
-        </Strip>
-      )}
-      <View accessible style={styles.amount}>
-        {saved && <Icon name="check-circle" size={40} tone="in" />}
-        <Text variant="detail" tone="secondary">
-          {saved
-            ? t('entry.saved', { kind: kindName(t, entry) })
-            : kindName(t, entry)}
-        </Text>
-        <Text variant="amount">{money(entry.amountMinor)}</Text>
-      </View>
-      {pair && (
-        <DetailRow
-          label={pair.reason ? reasonName(t, pair) : t('entry.paidNow')}
-          value={money(pair.amountMinor)}
-          tone="in"
-        />
-      )}
-      {party && (
-        <DetailRow
-          label={t('entry.balanceNow')}
-          value={balanceWords(t, party.type, party.balanceMinor, currency)}
-        />
-      )}
-      {entryFacts(t, entry, catalog).map(fact => (
-        <DetailRow key={fact.label} {...fact} />
+      <EntrySummary entry={entry} isJustSaved={isJustSaved} />
+      {getOutcomeRows(t, detail, catalog).map(row => (
+        <DetailRow key={row.label} {...row} />
       ))}
-      <DetailRow
-        label={t('entry.status')}
-        value={t(`common.syncState.${syncState}`)}
-        tone={syncState === 'conflict' ? 'out' : 'plain'}
-      />
+      {party?.type === 'customer' ? (
+        <TellCustomerCard
+          entry={entry}
+          party={party}
+          language={messageLanguage ?? languageFor(i18n.language)}
+        />
+      ) : (
+        <View style={styles.receipt}>
+          <Button
+            look="outline"
+            icon="share-variant"
+            label={t('receipt.open')}
+            onPress={() => navigation.navigate('Receipt', { entryId })}
+          />
+        </View>
+      )}
+      {getRecordRows(t, detail, today).map(row => (
+        <DetailRow key={row.label} {...row} />
+      ))}
+      {party && (
+        <MenuRow
+          icon="book-open-outline"
+          title={t('entry.openLedger')}
+          onPress={() => navigation.popTo('PartyLedger', { partyId: party.id })}
+        />
+      )}
       <EntryPhotos entryId={entryId} />
       <EarlierVersions versions={versions} />
     </Screen>
@@ -146,5 +122,5 @@ export function EntryDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  amount: { alignItems: 'center', paddingVertical: spacing.gutter },
+  receipt: { margin: spacing.gutter, marginBottom: spacing.tiny },
 });

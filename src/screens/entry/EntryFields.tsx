@@ -2,80 +2,142 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chip';
-import { Field } from '../../components/Field';
 import { PartySheet } from '../../components/PartySheet';
 import { StripRow } from '../../components/Strip';
 import { spacing } from '../../constants/layout';
-import { PhotoField } from '../attachments/PhotoField';
+import { overdueMinor } from '../../domain/ledger/bills';
+import { findLastEntry } from '../../domain/ledger/entrySuggestions';
+import { AccountPicker } from './AccountPicker';
+import { PaymentChips, SaleChips } from './AmountChips';
 import { AmountStrip } from './AmountStrip';
-import { CatalogChip, ReasonChip } from './ChoiceChips';
-import { DateChip, DueDateChip } from './DateChips';
-import { PaidNowField, PayChips } from './PairControls';
+import { CategoryPicker } from './CategoryPicker';
+import { DraftDateChips } from './DraftDateChips';
+import { NoteField } from './NoteField';
+import { OptionalField } from './OptionalField';
+import type { FormStart } from './readFormStart';
+import { ReasonChip } from './ReasonChip';
+import type { AmountInputs } from './useAmountInputs';
 import type { EntryForm } from './useEntryForm';
 
 interface Props {
   form: EntryForm;
+  start: FormStart;
+  inputs: AmountInputs;
 }
 
-export function EntryFields({ form }: Props): ReactNode {
+/** The form's body. Its parts are memoized and take no prop that a keypad press changes. */
+export function EntryFields({ form, start, inputs }: Props): ReactNode {
   const { t } = useTranslation();
-  const [moving, setMoving] = useState(false);
-  const { fields, preview, context } = form;
-  const { kind, original, photos } = fields.values;
+  const [isMoving, setIsMoving] = useState(false);
+  const { draft, update, preview, action } = form;
+  const { party, today } = form.context;
+  const { kind, reason, categoryId, original } = draft;
+  const isTransfer = kind === 'transfer';
+  const canPayBalance = !original && (!reason || reason === 'write_off');
+  const reasonChip = (party || original?.reason) && (
+    <ReasonChip
+      kind={kind}
+      reason={reason}
+      partyType={party?.type}
+      update={update}
+    />
+  );
+
   return (
     <>
-      <AmountStrip form={form}>
-        {original && context.party && (
+      <AmountStrip form={form} inputProps={inputs.amount}>
+        {original && party && (
           <StripRow
             icon="account-outline"
-            name={t(`common.party.${context.party.type}`)}
-            value={context.party.name}
-            onPress={() => setMoving(true)}
+            name={t(`common.party.${party.type}`)}
+            value={party.name}
+            onPress={() => setIsMoving(true)}
           />
         )}
       </AmountStrip>
       <View style={styles.details}>
-        <PaidNowField form={form} />
-        <Field
-          compact
-          enterKeyHint="done"
-          label={t('entry.notePrompt')}
-          {...fields.bind('note')}
+        {/* A reason changes what the amount means, so it goes where it is always in view. */}
+        {reason && <Chips>{reasonChip}</Chips>}
+        {preview.canPayNow && draft.paidNow !== undefined && (
+          <OptionalField
+            {...inputs.paidNow}
+            label={t('entry.paidNow')}
+            labelTone="in"
+            error={action.errorAt('paidNow')}
+            removeLabel={t('entry.nothingPaidNow')}
+            onRemove={() => update({ paidNow: undefined })}
+          />
+        )}
+        {(kind === 'cash_out' || kind === 'expense') && (
+          <CategoryPicker
+            idsByUse={start.categoryIdsByUse}
+            selectedId={categoryId}
+            originalId={original?.categoryId}
+            isOptional={kind === 'cash_out'}
+            update={update}
+          />
+        )}
+        {preview.movesMoney && (
+          <AccountPicker
+            transferEnd={isTransfer ? 'from' : undefined}
+            selectedId={draft.accountId}
+            originalId={original?.accountId}
+            update={update}
+          />
+        )}
+        {isTransfer && (
+          <AccountPicker
+            transferEnd="to"
+            selectedId={draft.toAccountId}
+            originalId={original?.toAccountId}
+            update={update}
+          />
+        )}
+        {kind === 'payment' ? (
+          <PaymentChips
+            balanceMinor={canPayBalance ? preview.beforeMinor : 0}
+            overdueMinor={party ? overdueMinor(party, today) : 0}
+            discountOfferMinor={preview.discountOfferMinor}
+            isDiscounted={Boolean(draft.settles)}
+            update={update}
+          />
+        ) : (
+          <SaleChips
+            canAddPaidNow={preview.canPayNow && draft.paidNow === undefined}
+            lastEntry={
+              draft.amount
+                ? undefined
+                : findLastEntry(start.recentEntries, draft)
+            }
+            typedNote={draft.note}
+            update={update}
+          />
+        )}
+        <NoteField
+          note={draft.note}
+          photos={draft.photos}
+          kind={kind}
+          reason={reason}
+          categoryId={categoryId}
+          error={action.errorAt('note')}
+          recentEntries={start.recentEntries}
+          update={update}
         />
         <Chips>
-          <DateChip
+          <DraftDateChips
             date={preview.date}
-            onChange={date =>
-              fields.set({ date, dueDate: fields.values.dueDate })
-            }
+            dueDate={preview.dueDate}
+            isBill={kind === 'credit'}
+            isDueDateRefused={Boolean(action.errorAt('dueDate'))}
+            update={update}
           />
-          {kind === 'credit' && (
-            <DueDateChip
-              date={preview.date}
-              dueDate={preview.dueDate}
-              refused={Boolean(fields.errorAt('dueDate'))}
-              onChange={dueDate => fields.set({ dueDate })}
-            />
-          )}
-          {preview.movesMoney && <CatalogChip form={form} field="accountId" />}
-          {kind === 'transfer' && (
-            <CatalogChip form={form} field="toAccountId" />
-          )}
-          {(kind === 'cash_out' || kind === 'expense') && (
-            <CatalogChip form={form} field="categoryId" />
-          )}
-          {(context.party || original?.reason) && <ReasonChip form={form} />}
-          <PayChips form={form} />
-          <PhotoField
-            photos={photos}
-            onChange={changed => fields.set({ photos: changed })}
-          />
+          {!reason && reasonChip}
         </Chips>
       </View>
-      {moving && (
+      {isMoving && (
         <PartySheet
-          onChoose={({ id }) => fields.set({ partyId: id })}
-          onClose={() => setMoving(false)}
+          onChoose={({ id }) => update({ partyId: id })}
+          onClose={() => setIsMoving(false)}
         />
       )}
     </>

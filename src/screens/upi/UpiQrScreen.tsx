@@ -11,7 +11,11 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { active, getPartySummary } from '../../database';
 import type { PartySummary } from '../../domain/ledger/partyList';
-import { upiIdOf } from '../../domain/money/upi';
+import {
+  isUpiAccountOffered,
+  OFFERED_UPI_ACCOUNT,
+  upiIdOf,
+} from '../../domain/money/upi';
 import { useAction } from '../../hooks/useAction';
 import { useBusiness, useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -34,7 +38,7 @@ function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
   const { money } = useMoney();
   const { snapshots, sharing } = useServices();
   const business = useBusiness();
-  const accounts = active(useCatalog().accounts);
+  const { accounts } = useCatalog();
   const action = useAction(t('common.shareFailed'));
   const card = useRef<View>(null);
   const owedMinor = party.balanceMinor > 0 ? party.balanceMinor : undefined;
@@ -48,9 +52,10 @@ function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
   };
 
   // Money paid by UPI is not in the drawer, so with no other account the owner is sent to add one.
-  const account =
-    accounts.find(({ kind }) => kind === 'upi') ??
-    accounts.find(({ kind }) => kind !== 'cash');
+  const account = isUpiAccountOffered(accounts, business.currency)
+    ? OFFERED_UPI_ACCOUNT
+    : (active(accounts).find(({ kind }) => kind === 'upi') ??
+      active(accounts).find(({ kind }) => kind !== 'cash'));
   const recordPayment = (): void =>
     account
       ? navigation.replace('EntryForm', {

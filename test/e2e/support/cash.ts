@@ -3,10 +3,17 @@ import { expect } from '../fixtures';
 import { addEntry, button, field } from './book';
 import { labelsInOrder } from './counter';
 
-/** Opens a chip or a filter such as Account, and picks the choice whose label starts with the text. */
+/** Picks the choice whose label starts with `choice`: in the Entry Form's row `name`, or in the sheet that the control `name` opens. */
 export async function pick(app: Locator, name: string, choice: string) {
-  await button(app, new RegExp(`^${name}(:|$)`)).click();
-  await app.getByRole('radio', { name: new RegExp(`^${choice}(,|$)`) }).click();
+  const option = { name: new RegExp(`^${choice}(,|$)`) };
+  const opener = button(app, new RegExp(`^${name}(:|$)`));
+  const inlineOption = app
+    .getByRole('radiogroup', { name, exact: true })
+    .getByRole('radio', option);
+  await inlineOption.or(opener).first().waitFor();
+  if (await inlineOption.isVisible()) return inlineOption.click();
+  await opener.click();
+  await app.getByRole('dialog').getByRole('radio', option).click();
 }
 
 /** From a screen with Add account. */

@@ -147,7 +147,7 @@ export async function tourEntryScreens(driver: TourDriver) {
   await driver.inspectScreen('EntryDetail', driver.getButton('common.done'));
   await visitScreen(driver, 'receipt.open', 'Receipt');
   await driver.tap('common.edit');
-  await driver.fillField('entry.notePrompt', 'Atta 10 kg');
+  await driver.fillField('entry.note', 'Atta 10 kg');
   await driver.inspectScreen('EntryForm for an edit');
   await visitSheet(driver, 'common.party.customer', 'party sheet');
   await button(app, /₹/).last().click();

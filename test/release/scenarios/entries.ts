@@ -4,6 +4,7 @@ import { platform, test } from '../support/scenario';
 import {
   addParty,
   fillEntry,
+  pressLinkButton,
   pressShareButton,
   readShownImage,
   startBook,
@@ -49,6 +50,27 @@ test('a receipt is shared as a picture', async () => {
 
   assert.equal(mime, 'image/png');
   assert.match(String(content), /^view \d+$/);
+});
+
+test('WhatsApp opens with the entry and the new balance', async () => {
+  const phone = await openLedger();
+  await fillEntry(phone, 'Gave', '900');
+  await phone.pressButtons('Divide', '3', 'Save ₹300');
+
+  const url = await pressLinkButton(phone, 'WhatsApp');
+
+  assert.match(decodeURIComponent(url), /₹300 added .* balance is ₹300/);
+});
+
+test('an account added in the middle of an entry is selected', async () => {
+  const phone = await openLedger();
+  await fillEntry(phone, 'Got', '50');
+
+  await phone.pressButton('Add account');
+  await phone.typeText('Account name', 'State Bank');
+  await phone.pressButtons('Save', 'Save ₹50');
+
+  await phone.waitForText('Account State Bank');
 });
 
 if (platform === 'android') {

@@ -1,0 +1,38 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Segments } from '../../components/Segments';
+import type { Entry, EntryKind } from '../../domain/records';
+import { kindName } from '../../i18n/bookWords';
+import type { UpdateDraft } from './useEntryForm';
+
+interface Props extends Pick<Entry, 'kind' | 'partyType'> {
+  update: UpdateDraft;
+}
+
+const DIRECTIONS: EntryKind[][] = [
+  ['credit', 'payment'],
+  ['cash_out', 'cash_in'],
+];
+
+export const DirectionSegments = memo(function DirectionSegments({
+  kind,
+  partyType,
+  update,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const directions = DIRECTIONS.find(pair => pair.includes(kind));
+  if (!directions) return null;
+  return (
+    <Segments
+      name={t('entry.direction')}
+      values={directions}
+      labelOf={each => kindName(t, { kind: each, partyType })}
+      value={kind}
+      onChange={chosen => update({ kind: chosen })}
+      style={styles.segments}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ segments: { marginTop: 6 } });

@@ -1,0 +1,50 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { type EntryDetail, saveDraft } from '../../database';
+import { useBook } from '../../hooks/useBook';
+import { useMoney } from '../../hooks/useMoney';
+import { ReversalDialog } from './ReversalDialog';
+import type { EntryForm } from './useEntryForm';
+
+interface Props {
+  form: EntryForm;
+  onSaved(detail: EntryDetail | undefined): void;
+}
+
+/** Saves the draft, after asking whatever must be confirmed first. */
+export function SaveButton({ form, onSaved }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { money } = useMoney();
+  const book = useBook();
+  const [isConfirmingReversal, setIsConfirmingReversal] = useState(false);
+  const { draft, context, preview, action } = form;
+
+  const save = (): Promise<boolean> =>
+    action.run(async () => onSaved(await saveDraft(book, draft, context)));
+
+  return (
+    <>
+      <Button
+        label={
+          preview.amountMinor > 0
+            ? t('entry.saveAmount', { amount: money(preview.amountMinor) })
+            : t('common.save')
+        }
+        busy={action.busy}
+        onPress={() =>
+          preview.reversesMoney ? setIsConfirmingReversal(true) : save()
+        }
+      />
+      {isConfirmingReversal && context.party && (
+        <ReversalDialog
+          accountId={draft.accountId}
+          party={context.party}
+          accountEffectMinor={preview.accountEffectMinor}
+          onConfirm={save}
+          onClose={() => setIsConfirmingReversal(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  active,
+  getCatalog,
+  getPartyDetail,
+  getRecord,
+  listAttachments,
+  listCategoryIdsByUse,
+  listRecentEntries,
+  type PartyDetail,
+  requireRecord,
+  type Transaction,
+} from '../../database';
+import {
+  draftOf,
+  type EntryDraft,
+  newDraft,
+} from '../../domain/ledger/entryDraft';
+import { type AmountFormat, amountText } from '../../domain/money/typedAmount';
+import type { Entry } from '../../domain/records';
+import type { RootRoutes } from '../../navigation/types';
+
+type Params = RootRoutes['EntryForm'];
+
+/** Everything that the form's first render needs, so that no control moves after it. */
+export interface FormStart {
+  draft: EntryDraft;
+  party?: PartyDetail;
+  /** The draft was typed before the app was last closed. */
+  isResumed: boolean;
+  /** Newest first. Empty for an edit. */
+  recentEntries: readonly Entry[];
+  categoryIdsByUse: readonly string[];
+}
+
+/** Returns the only active account other than `sourceAccountId`, or undefined if there are several. */
+async function findDefaultDestinationId(
+  tx: Transaction,
+  sourceAccountId: string,
+): Promise<string | undefined> {
+  const { accounts } = await getCatalog(tx);
+  const candidates = active(accounts).filter(
+    ({ id }) => id !== sourceAccountId,
+  );
+  return candidates.length === 1 ? candidates[0]?.id : undefined;
+}
+
+/** Returns the form's initial values: a resumed draft, an existing entry, or a new entry's defaults. */
+async function readInitialDraft(
+  tx: Transaction,
+  params: Params,
+  format: AmountFormat,
+): Promise<EntryDraft> {
+  if ('draft' in params) return params.draft;
+  if ('entryId' in params) {
+    const entry = await requireRecord(tx, 'entries', params.entryId);
+    const [photos, party] = await Promise.all([
+      listAttachments(tx, entry.id),
+      getRecord(tx, 'parties', entry.partyId),
+    ]);
+    return draftOf(entry, photos, format, party?.creditDays);
+  }
+
+  const { amountMinor, ...start } = params;
+  const draft = newDraft(start);
+  if (amountMinor) draft.amount = amountText(amountMinor, format);
+  if (draft.kind === 'transfer')
+    draft.toAccountId ??= await findDefaultDestinationId(tx, draft.accountId);
+  return draft;
+}
+
+export async function readFormStart(
+  tx: Transaction,
+  params: Params,
+  format: AmountFormat,
+): Promise<FormStart> {
+  const draft = await readInitialDraft(tx, params, format);
+  const { original, partyId } = draft;
+  const [party, recentEntries, categoryIdsByUse] = await Promise.all([
+    getPartyDetail(tx, partyId),
+    original ? [] : listRecentEntries(tx, partyId),
+    partyId ? [] : listCategoryIdsByUse(tx),
+  ]);
+  const isResumed = 'draft' in params;
+  return { draft, party, isResumed, recentEntries, categoryIdsByUse };
+}

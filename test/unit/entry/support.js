@@ -1,0 +1,28 @@
+import { getPartyDetail, saveDraft } from '../../../src/database';
+import { applyDraftChanges } from '../../../src/domain/ledger/draftChanges';
+import { previewOf } from '../../../src/domain/ledger/entryDraft';
+import { readFormStart } from '../../../src/screens/entry/readFormStart';
+import { TODAY } from '../support/books';
+
+export const RUPEES = { currency: 'INR', decimalSign: '.' };
+
+/** The Entry Form without its views. `params` are its route's. */
+export async function openForm(book, params, format = RUPEES) {
+  const start = await book.read(tx => readFormStart(tx, params, format));
+  const getContext = async () => ({
+    today: TODAY,
+    format,
+    party: await book.read(tx => getPartyDetail(tx, form.draft.partyId)),
+  });
+  const form = {
+    ...start,
+    update(...changeList) {
+      form.draft = changeList.reduce(applyDraftChanges, form.draft);
+      return form;
+    },
+    getPreview: async () => previewOf(form.draft, await getContext()),
+    save: async options =>
+      (await saveDraft(book, form.draft, await getContext(), options)).entry,
+  };
+  return form;
+}
