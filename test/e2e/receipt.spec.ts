@@ -15,7 +15,7 @@ for (const { note, date, lines } of [
     note: 'Rice',
     date: '2026-03-10',
     lines:
-      'Sale on credit|₹500|Sharma & Sons|Date|10 Mar 2026|Due date|17 Mar 2026|Note|Rice|Balance after this|₹500 due|Balance on 10 Apr 2026|₹300 due',
+      'Sale on credit|₹500|Sharma & Sons|Date|10 Mar 2026|Due date|17 Mar 2026|Note|Rice|Balance after this|₹500 due',
   },
   {
     note: 'Part',

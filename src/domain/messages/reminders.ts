@@ -1,7 +1,8 @@
 import type { CountryCode } from 'libphonenumber-js';
 import { nextDue, overdueMinor, type Standing } from '../ledger/bills';
 import type { Day } from '../calendar/days';
-import type { PartyType } from '../records';
+import { sumOf } from '../money/amounts';
+import type { Entry, PartyType } from '../records';
 import { getRecipient } from './recipient';
 import { splitPhones } from './splitPhones';
 
@@ -37,6 +38,29 @@ export function pressingPart(
     state: lateMinor > firstMinor ? 'lateOnSeveral' : 'late',
     amountMinor: lateMinor,
     dueDate,
+  };
+}
+
+export interface OpenBill {
+  entry: Entry;
+  leftMinor: number;
+}
+
+/** How many of a party's oldest open bills to pass to `selectNamedBills`. */
+export const REMINDER_BILL_COUNT = 50;
+const MAX_NAMED_BILLS = 8;
+
+/** Returns the first few of `openBills` that have a number, and the rest of the balance. */
+export function selectNamedBills(
+  { balanceMinor }: Standing,
+  openBills: readonly OpenBill[],
+): { namedBills: OpenBill[]; otherMinor: number } {
+  const namedBills = openBills
+    .filter(({ entry }) => entry.billNumber)
+    .slice(0, MAX_NAMED_BILLS);
+  return {
+    namedBills,
+    otherMinor: balanceMinor - sumOf(namedBills, bill => bill.leftMinor),
   };
 }
 

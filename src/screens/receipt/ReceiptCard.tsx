@@ -5,42 +5,18 @@ import { DetailRow } from '../../components/DetailRow';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { moneyDirection } from '../../domain/ledger/postings';
-import { isPartyKind } from '../../domain/records';
 import { useBusiness, useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
-import { entryName, nameIn, standingOf } from '../../i18n/bookWords';
-import { dayName } from '../../i18n/dayWords';
-import { useToday } from '../../store/today';
 import type { Receipt } from './readReceipt';
+import { formatReceiptHeading, listReceiptDetails } from './receiptWords';
 
-/** Worded for whoever receives it, who would misread Gave and Got. */
-export function ReceiptCard({
-  entry,
-  party,
-  balanceAfterMinor = 0,
-}: Receipt): ReactNode {
+export function ReceiptCard(receipt: Receipt): ReactNode {
   const { t } = useTranslation();
   const business = useBusiness();
   const catalog = useCatalog();
-  const today = useToday();
   const { money } = useMoney();
-
-  const heading =
-    party && isPartyKind(entry.kind) && !entry.reason
-      ? t(`receipt.headings.${party.type}.${entry.kind}`)
-      : entryName(t, entry, catalog);
+  const { entry, party } = receipt;
   const contact = [business.address, business.phone].filter(Boolean).join('\n');
-  const standing = (balanceMinor: number): string | undefined =>
-    party &&
-    t(`receipt.standing.${standingOf(party.type, balanceMinor)}`, {
-      amount: money(Math.abs(balanceMinor)),
-    });
-  const movedSince = party && party.balanceMinor !== balanceAfterMinor;
-  const detail = (
-    label: string,
-    value: string | false | undefined,
-  ): ReactNode => (value ? <DetailRow label={label} value={value} /> : null);
 
   return (
     <View style={styles.card}>
@@ -56,7 +32,7 @@ export function ReceiptCard({
       </View>
       <View style={[styles.block, styles.amount]}>
         <Text variant="label" tone="secondary" centered>
-          {heading}
+          {formatReceiptHeading(t, receipt, catalog)}
         </Text>
         <Text variant="headline" centered maxFontSizeMultiplier={1}>
           {money(entry.amountMinor)}
@@ -67,22 +43,9 @@ export function ReceiptCard({
           </Text>
         )}
       </View>
-      {detail(t('receipt.date'), dayName(t, entry.date))}
-      {detail(t('receipt.dueDate'), entry.dueDate && dayName(t, entry.dueDate))}
-      {detail(
-        t('receipt.account'),
-        moneyDirection(entry) !== 0 &&
-          nameIn(t, catalog.accounts, entry.accountId),
-      )}
-      {detail(t('receipt.note'), entry.note)}
-      {detail(
-        t(movedSince ? 'receipt.balanceAfter' : 'receipt.balance'),
-        standing(balanceAfterMinor),
-      )}
-      {detail(
-        t('receipt.balanceOn', { day: dayName(t, today) }),
-        movedSince && standing(party.balanceMinor),
-      )}
+      {listReceiptDetails(t, receipt, catalog).map(detail => (
+        <DetailRow key={detail.label} {...detail} />
+      ))}
       <Text variant="detail" tone="secondary" centered style={styles.block}>
         {party ? t('receipt.thanks') : t('common.appName')}
       </Text>

@@ -2,6 +2,7 @@ import {
   balanceAfterMinor,
   getPartySummary,
   getRecord,
+  listAllocatedBills,
   type Transaction,
 } from '../../database';
 import type { PartySummary } from '../../domain/ledger/partyList';
@@ -11,6 +12,8 @@ export interface Receipt {
   entry: Entry;
   party?: PartySummary;
   balanceAfterMinor?: number;
+  /** The bills that a payment was chosen for. */
+  allocatedBills: Entry[];
 }
 
 /** An entry that is in the bin, alone or with its party, has no receipt. */
@@ -25,5 +28,6 @@ export async function readReceipt(
     entry,
     party,
     balanceAfterMinor: await balanceAfterMinor(tx, entryId),
+    allocatedBills: await listAllocatedBills(tx, entry),
   };
 }

@@ -10,7 +10,7 @@ import { Segments } from '../../components/Segments';
 import { saveSettings } from '../../database';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import { LANGUAGES } from '../../domain/records';
-import { smsLink } from '../../domain/messages/reminders';
+import { type OpenBill, smsLink } from '../../domain/messages/reminders';
 import { homeCountry, whatsAppLink } from '../../domain/messages/whatsApp';
 import { useAction } from '../../hooks/useAction';
 import { useBusiness } from '../../hooks/useBook';
@@ -23,6 +23,7 @@ import { reminderMessage, type Wording } from './reminderWords';
 
 interface Props {
   party: PartySummary;
+  openBills: readonly OpenBill[];
   /** How the last reminder was worded. */
   usual: Wording;
   /** Outlives this form, which the next party's replaces under the finger. */
@@ -32,6 +33,7 @@ interface Props {
 
 export function ReminderForm({
   party,
+  openBills,
   usual,
   guardTap,
   onOpened,
@@ -47,7 +49,8 @@ export function ReminderForm({
   const [edits, setEdits] = useState<Partial<Record<string, string>>>({});
   const version = wording.reminderLanguage + wording.reminderTone;
   const message =
-    edits[version] ?? reminderMessage(party, business, wording, today);
+    edits[version] ??
+    reminderMessage(party, openBills, business, wording, today);
   const blank = message.trim() === '';
 
   const country = homeCountry(business, locale);

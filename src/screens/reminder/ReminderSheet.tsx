@@ -10,8 +10,8 @@ import { SheetTitle } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { getPartySummary, getSettings } from '../../database';
-import { owesUs } from '../../domain/messages/reminders';
+import { getPartySummary, getSettings, openBillsPage } from '../../database';
+import { owesUs, REMINDER_BILL_COUNT } from '../../domain/messages/reminders';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
@@ -38,18 +38,19 @@ export default function ReminderSheet({
   const partyId = partyIds[position] ?? '';
   const query = useBookQuery(
     async tx => {
-      const [party, settings, atMs] = await Promise.all([
+      const [party, settings, atMs, bills] = await Promise.all([
         getPartySummary(tx, partyId),
         getSettings(tx),
         remindedAtMs(partyId).get(tx),
+        openBillsPage(tx, partyId, { limit: REMINDER_BILL_COUNT }),
       ]);
-      return party && { party, settings, atMs };
+      return party && { party, settings, atMs, openBills: bills.lines };
     },
     [partyId],
   );
   if (query.status === 'loading') return null;
 
-  const { party, settings, atMs } = query.data ?? {};
+  const { party, settings, atMs, openBills = [] } = query.data ?? {};
   const inTurn = partyIds.length > 1;
   const next = (): void =>
     position + 1 < partyIds.length ? setPosition(position + 1) : onClose();
@@ -96,6 +97,7 @@ export default function ReminderSheet({
                 <ReminderForm
                   key={party.id}
                   party={party}
+                  openBills={openBills}
                   usual={
                     settings ?? {
                       reminderLanguage: languageFor(i18n.language),

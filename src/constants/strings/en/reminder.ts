@@ -31,5 +31,8 @@ export const reminder = {
     lateOnSeveral:
       '{{amount}} is overdue, and the oldest bill was due on {{day}}.',
   },
+  bill: 'Bill {{number}} of {{day}}: {{amount}}',
+  otherBills: 'Other bills: {{amount}}',
+  disputed: '{{amount}} of the balance is under discussion.',
   upi: 'Pay by UPI: {{upiId}}',
 };

@@ -32,5 +32,8 @@ export const reminder: typeof english = {
     lateOnSeveral:
       '{{amount}} की तारीख निकल चुकी है, सबसे पुराना बिल {{day}} तक चुकाना था।',
   },
+  bill: '{{day}} का बिल {{number}}: {{amount}}',
+  otherBills: 'दूसरे बिल: {{amount}}',
+  disputed: 'बाकी रकम में से {{amount}} पर बात चल रही है।',
   upi: 'UPI से भुगतान: {{upiId}}',
 };
