@@ -28,6 +28,10 @@ service cloud.firestore {
         allow read: if isOwner(uid);
         allow create, update: if isNextEdit(uid, id) && isParty(request.resource.data);
       }
+      match /counts/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isCount(request.resource.data);
+      }
       match /entries/{id} {
         allow read: if isOwner(uid);
         allow create, update: if isNextEdit(uid, id) && isEntry(request.resource.data);
@@ -117,6 +121,14 @@ service cloud.firestore {
         && party.archived is bool;
     }
 
+    function isCount(count) {
+      return isKept(count, ['accountId', 'date', 'countedMinor', 'differenceMinor'])
+        && isId(count.accountId)
+        && isDay(count.date)
+        && isAtLeast(count.countedMinor, 0)
+        && isAtLeast(count.differenceMinor, -9007199254740991);
+    }
+
     function isEntry(entry) {
       let maxMinor = maxAmountMinor(entry.currency);
       return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'enteredAt']))
@@ -183,7 +195,7 @@ service cloud.firestore {
         'credit': ['opening', 'loan', 'refund'],
         'payment': ['opening', 'discount', 'return', 'write_off'],
         'cash_in': ['opening', 'count'],
-        'cash_out': ['count']
+        'cash_out': ['opening', 'count']
       }[kind];
     }
 

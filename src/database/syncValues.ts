@@ -1,3 +1,4 @@
+import type { Day } from '../domain/calendar/days';
 import type { Collection } from '../domain/records';
 import { bookValue } from './localValues';
 import { SortedList } from './sortedList';
@@ -18,6 +19,7 @@ export interface CatalogJoin {
 /** What to do with a duplicate when merging two books. */
 export type MergeStep =
   | CatalogJoin
+  | { openingAccountId: string; amountMinor: number; date: Day }
   | { bin: 'parties' | 'entries'; id: string }
   | { joinPartyId: string; intoPartyId: string };
 
@@ -32,6 +34,11 @@ export const cursorsMs = bookValue<ByCollection>('sync/cursors');
 /** Set by each job until its records, which must reach the cloud together, have been published there. */
 export const unsentJobId = bookValue<string>('sync/unsentJob');
 export const mergeSteps = bookValue<MergeStep[]>('sync/mergeSteps');
+/** By count id, the counts to reconcile after a pull. `unseenMinor` holds only for the count that was taken at `createdAt`. */
+export const countChecks =
+  bookValue<Record<string, { createdAt: number; unseenMinor: number }>>(
+    'sync/countChecks',
+  );
 export const currencyInDoubt = bookValue<boolean>('sync/currencyInDoubt');
 /** By the phone's clock. */
 export const lastSyncAtMs = bookValue<number>('sync/lastAt');

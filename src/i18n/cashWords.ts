@@ -78,6 +78,9 @@ export function daySummaryText(
     `${scopeName(t, accounts, scope)} · ${dayName(t, day)}`,
     '',
     line(t('cashbook.figures.opening'), summary.openingMinor),
+    ...(summary.addedMinor === 0
+      ? []
+      : [line(t('cashbook.figures.added'), summary.addedMinor)]),
     line(t('cashbook.figures.in'), summary.inMinor),
     ...parts(summary.sources, transfers.inMinor),
     line(t('cashbook.figures.out'), summary.outMinor),

@@ -1,8 +1,8 @@
 import {
-  accountOpenings,
   type Book,
   getCatalog,
   getManyStored,
+  listAccountOpenings,
   listParties,
   type Transaction,
 } from '../database';
@@ -11,6 +11,7 @@ import {
   type MergeStep,
   partyPostings,
 } from '../database/syncValues';
+import { getSignedMinor } from '../domain/cash/balanceEntries';
 import {
   lookAlikes,
   type PartySummary,
@@ -134,6 +135,30 @@ async function findCatalogJoins<C extends CatalogJoin['collection']>(
   return joins;
 }
 
+/** Two books that began apart give an account's opening balance the same id, so `createdAt` tells them apart. */
+async function listUnsharedOpenings(books: Pair<Book>): Promise<Posting[]> {
+  const openings = await books.phone.read(listAccountOpenings);
+  const ids = openings.map(({ id }) => id);
+  const known = await books.cloud.read(tx => getManyStored(tx, 'entries', ids));
+  return openings.filter(
+    ({ createdAt }, index) => known[index]?.record.createdAt !== createdAt,
+  );
+}
+
+/** Two opening balances with one id become one entry, which this step sets to the choice. */
+function createOpeningStep(
+  { phone, cloud }: Pair<Posting>,
+  keep: Keep,
+): MergeStep {
+  const kept = keep === 'phone' ? phone : cloud;
+  return {
+    openingAccountId: kept.accountId,
+    amountMinor:
+      getSignedMinor(kept) + (keep === 'both' ? getSignedMinor(phone) : 0),
+    date: kept.date,
+  };
+}
+
 export async function findDoubles(books: Pair<Book>): Promise<Doubles> {
   const lookAlikeOf = lookAlikeFinder(await books.cloud.read(listParties));
   const ours = await onlyIn(books.phone, books.cloud, 'parties', listParties);
@@ -149,10 +174,8 @@ export async function findDoubles(books: Pair<Book>): Promise<Doubles> {
 
   const accountJoins = await findCatalogJoins(books, 'accounts');
   const categoryJoins = await findCatalogJoins(books, 'categories');
-  const theirOpenings = await books.cloud.read(accountOpenings);
-  const openings = (
-    await onlyIn(books.phone, books.cloud, 'entries', accountOpenings)
-  ).flatMap(phone => {
+  const theirOpenings = await books.cloud.read(listAccountOpenings);
+  const openings = (await listUnsharedOpenings(books)).flatMap(phone => {
     const join = accountJoins.find(
       ({ sourceId }) => sourceId === phone.accountId,
     );
@@ -193,7 +216,14 @@ export function stepsFor(doubles: Doubles, choices: Choices): MergeStep[] {
   };
   return [
     ...doubles.parties.flatMap(pair => stepsOf('parties', pair)),
-    ...doubles.openings.flatMap(pair => stepsOf('entries', pair)),
+    ...doubles.openings.flatMap(pair =>
+      pair.phone.id === pair.cloud.id
+        ? createOpeningStep(
+            pair,
+            choices[pair.phone.id] ?? USUAL_CHOICE.entries,
+          )
+        : stepsOf('entries', pair),
+    ),
     ...doubles.catalogJoins,
   ];
 }

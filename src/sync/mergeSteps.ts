@@ -4,6 +4,7 @@ import {
   editRecord,
   getListed,
   getRecord,
+  setAccountOpening,
   type Transaction,
 } from '../database';
 import {
@@ -119,6 +120,11 @@ export async function takeMergeSteps(book: Book): Promise<void> {
   // Binning comes first, so that no entry is moved to a party that is on its way to the bin.
   for (const step of steps)
     if ('bin' in step) await book.write(tx => bin(tx, step.bin, step.id));
+  for (const step of steps)
+    if ('openingAccountId' in step)
+      await book.write(tx =>
+        setAccountOpening(tx, step.openingAccountId, step),
+      );
   for (const step of steps) {
     if (!('joinPartyId' in step)) continue;
     const { joinPartyId, intoPartyId } = step;

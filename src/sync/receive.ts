@@ -5,9 +5,14 @@ import {
   type Transaction,
 } from '../database';
 import { addToEditLog, REPAIRS } from '../database/editLog';
-import { type Collection, parseRecord } from '../domain/records';
+import { type Collection, type Count, parseRecord } from '../domain/records';
 import type { CloudDocument, Revision } from './cloud';
 import { noteDoubts, prefetchOwners } from './doubts';
+import {
+  isDifferenceOfCount,
+  listOwnCounts,
+  queueCountChecks,
+} from './drawerCounts';
 import { adopted, resolve } from './resolve';
 import { requireLink, type Run } from './run';
 import { stamp } from './stamp';
@@ -24,8 +29,9 @@ export function revisionOf<C extends Collection>(
 /** Gives whether the revision was news. */
 async function receiveOne(
   tx: Transaction,
-  { clock }: Run,
+  run: Run,
   theirs: Revision,
+  ownCounts: readonly Count[],
 ): Promise<boolean> {
   const { collection, record, rev } = theirs;
   const ours = await getStored(tx, collection, record.id);
@@ -33,12 +39,14 @@ async function receiveOne(
 
   const { kept, loser } =
     ours && ours.syncState !== 'synced'
-      ? resolve(stamp(ours, clock, tx.nowMs), theirs)
+      ? resolve(stamp(ours, run.clock, tx.nowMs), theirs)
       : { kept: adopted(theirs), loser: undefined };
   await putStored(tx, collection, kept);
-  if (loser) await addToEditLog(tx, 'lost', collection, loser);
+  if (loser && !(await isDifferenceOfCount(tx, loser)))
+    await addToEditLog(tx, 'lost', collection, loser);
   if (kept.syncState === 'synced') {
     await noteDoubts(tx, collection, ours?.record, record);
+    await queueCountChecks(tx, run, ownCounts, ours?.record, theirs);
     const repair = REPAIRS.find(kind => record.editId.startsWith(`${kind}-`));
     if (repair) await addToEditLog(tx, repair, collection, record);
   }
@@ -65,8 +73,9 @@ export async function receive(
       getManyStored(tx, collection, ids),
       prefetchOwners(tx, revisions),
     ]);
+    const ownCounts = collection === 'entries' ? await listOwnCounts(tx) : [];
     for (const revision of revisions)
-      if (await receiveOne(tx, run, revision)) run.counts.received++;
+      if (await receiveOne(tx, run, revision, ownCounts)) run.counts.received++;
   });
   return unreadable;
 }

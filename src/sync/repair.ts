@@ -1,13 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import {
-  getListed,
-  getStored,
-  putStored,
-  type Stored,
-  type Transaction,
-} from '../database';
-import { addToEditLog, type Repair } from '../database/editLog';
+import { getListed, getStored, type Transaction } from '../database';
 import {
   currencyInDoubt,
   type PartyDoubt,
@@ -19,44 +10,15 @@ import { currencyOf } from '../domain/money/currencies';
 import { maxAmountMinor } from '../domain/money/amounts';
 import {
   BUSINESS_ID,
-  type Collection,
   convertEntryAmounts,
   type Entry,
   type Party,
-  type Records,
 } from '../domain/records';
+import { amend, idFrom } from './amend';
+import { reconcileCounts } from './drawerCounts';
 import type { Run } from './run';
-import { marksOf, stamp } from './stamp';
 
 const OUT_OF_BIN = { deleted: false, deletedAt: undefined };
-
-/** The same on every phone, so that two phones making the same repair make it once. */
-const idFrom = (...parts: unknown[]): string =>
-  bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts)))).slice(0, 24);
-
-/** A repair is dated just after the version that it mends, so it never beats what a person typed later. Its `editId` names it to the other phones. */
-async function amend<C extends Collection>(
-  tx: Transaction,
-  { clock }: Run,
-  collection: C,
-  stored: Stored<C>,
-  changes: Partial<Records[C]>,
-  repair?: Repair,
-): Promise<void> {
-  const { record: base, marks } = stamp(stored, clock, tx.nowMs);
-  const record = {
-    ...base,
-    ...changes,
-    updatedAt: base.updatedAt + 1,
-    editId: `${repair ?? 'moved'}-${idFrom(base.editId, changes)}`,
-  };
-  await putStored(tx, collection, {
-    record,
-    syncState: 'local',
-    marks: { ...marks, ...marksOf(record, marks.rev) },
-  });
-  if (repair) await addToEditLog(tx, repair, collection, record);
-}
 
 /** Whether this phone wrote an entry that was not yet in the cloud when the party was deleted. */
 async function hasLaterEntry(tx: Transaction, party: Party): Promise<boolean> {
@@ -198,4 +160,5 @@ export async function repair(run: Run): Promise<void> {
     await book.write(tx => partyDoubts(tx).remove(doubt));
   }
   if (await book.read(currencyInDoubt.get)) await repairCurrency(run);
+  await reconcileCounts(run);
 }

@@ -1,6 +1,7 @@
 import {
   type Book,
   checkRoomForAccount,
+  closeDay,
   findNamesake,
   getRecord,
   isPartyTypeFixed,
@@ -41,6 +42,10 @@ async function fitted(
       if (collection === 'accounts' && !record.archived)
         await checkRoomForAccount(tx, record.id, tier);
       return record;
+    case 'counts':
+      return record.deleted
+        ? record
+        : closeDay(tx, record, record.countedMinor);
     case 'entries':
       if ((await getRecord(tx, 'parties', record.partyId))?.deleted)
         refuse('record', 'partyInBin');

@@ -1,39 +1,64 @@
-import type { Day } from '../../domain/calendar/days';
+import { ALL_TIME, type Day, dayAt } from '../../domain/calendar/days';
+import { explainsDifference } from '../../domain/cash/balanceEntries';
 import type { Tier } from '../../domain/plans/limits';
 import type { AccountInput, Patch } from '../../domain/records';
-import { newId } from '../../domain/records/ids';
-import { openingOf } from '../queries/cashFigures';
+import { refuse } from '../../domain/records/refusal';
+import { editRecord } from '../putRecord';
+import { getAccountOpening } from '../queries/accountOpenings';
+import { findNextCount } from '../queries/drawer';
 import type { Transaction } from '../transaction';
-import { moveToBin } from './bin';
+import { planBalanceEntry } from './balanceEntries';
 import { saveAccount } from './catalog';
-import { saveEntry } from './entries';
+import { includeInCount } from './drawer';
+import { takeEntryTimes } from './entries';
 
 export interface OpeningInput {
-  /** 0 for none. */
+  /** Negative for an overdraft or a card, and 0 for none. */
   amountMinor: number;
   date: Day;
 }
 
-/** Merged books can hold several opening entries for one account. A change leaves just one. */
-async function saveOpening(
+/** Sets an account's opening balance and nothing else. A change leaves at most one entry. Returns the change in the amount. */
+export async function setAccountOpening(
+  tx: Transaction,
+  accountId: string,
+  changes: Partial<OpeningInput>,
+): Promise<number> {
+  const before = await getAccountOpening(tx, accountId);
+  const { amountMinor = before.amountMinor, date = before.date } = changes;
+  if (amountMinor === before.amountMinor && date === before.date) return 0;
+  if (date !== before.date && date > dayAt(tx.nowMs))
+    refuse('date', 'dateInFuture');
+
+  const { createdAt, enteredAt } =
+    before.entries[0] ?? (await takeEntryTimes(tx));
+  const patches = await planBalanceEntry(
+    tx,
+    {
+      reason: 'opening',
+      accountId,
+      date,
+      signedMinor: amountMinor,
+      createdAt,
+      enteredAt,
+    },
+    before.entries,
+  );
+  for (const patch of patches) await editRecord(tx, 'entries', patch);
+  return amountMinor - before.amountMinor;
+}
+
+/** Saves the opening balance that the owner states. Money that the first count already found as a difference is not added twice. */
+export async function saveAccountOpening(
   tx: Transaction,
   accountId: string,
   changes: Partial<OpeningInput>,
 ): Promise<void> {
-  const { entries, amountMinor, date } = await openingOf(tx, accountId);
-  const opening = { amountMinor, date, ...changes };
-  if (opening.amountMinor === amountMinor && opening.date === date) return;
-  const hasOpening = opening.amountMinor > 0;
-  if (hasOpening)
-    await saveEntry(tx, {
-      ...opening,
-      id: entries[0]?.id ?? newId(),
-      kind: 'cash_in',
-      reason: 'opening',
-      accountId,
-    });
-  for (const { id } of entries.slice(hasOpening ? 1 : 0))
-    await moveToBin(tx, 'entries', id);
+  const changeMinor = await setAccountOpening(tx, accountId, changes);
+  if (changeMinor === 0) return;
+  const firstCount = await findNextCount(tx, accountId, ALL_TIME.from);
+  if (firstCount && explainsDifference(changeMinor, firstCount.differenceMinor))
+    await includeInCount(tx, firstCount, changeMinor);
 }
 
 export async function saveAccountWithOpening(
@@ -42,8 +67,6 @@ export async function saveAccountWithOpening(
   openingChanges: Partial<OpeningInput>,
   tier: Tier,
 ): Promise<void> {
-  // An opening balance is an entry, so it goes in while the account is active.
-  if (patch.archived) await saveOpening(tx, patch.id, openingChanges);
   await saveAccount(tx, patch, tier);
-  if (!patch.archived) await saveOpening(tx, patch.id, openingChanges);
+  await saveAccountOpening(tx, patch.id, openingChanges);
 }

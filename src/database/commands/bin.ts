@@ -8,6 +8,7 @@ import { isInUse } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { checkRoomForAccount, findNamesake } from './catalog';
+import { updateCountForEntry } from './differenceEdits';
 
 /** An entry that is in the bin with its party moves only with that party. */
 async function requireMovable(
@@ -20,6 +21,22 @@ async function requireMovable(
   if (owner && (await getRecord(tx, owner.collection, owner.id))?.deleted)
     refuse('record', 'partyInBin');
   return record;
+}
+
+async function setDeleted(
+  tx: Transaction,
+  collection: Binnable,
+  id: string,
+  deleted: boolean,
+): Promise<unknown> {
+  const patch = { id, deleted, deletedAt: deleted ? tx.nowMs : undefined };
+  if (collection !== 'entries') return editRecord(tx, collection, patch);
+  const before = await getRecord(tx, collection, id);
+  return updateCountForEntry(
+    tx,
+    before,
+    await editRecord(tx, collection, patch),
+  );
 }
 
 export async function moveToBin(
@@ -35,12 +52,7 @@ export async function moveToBin(
     (await isInUse(tx, collection, id))
   )
     refuse('record', 'inUse');
-  if (!record.deleted)
-    await editRecord(tx, collection, {
-      id,
-      deleted: true,
-      deletedAt: tx.nowMs,
-    });
+  if (!record.deleted) await setDeleted(tx, collection, id, true);
 }
 
 /** `tier` matters for an account, which needs room in the plan to come back. */
@@ -61,9 +73,5 @@ export async function restoreFromBin(
     if (collection === 'accounts' && !named.archived)
       await checkRoomForAccount(tx, id, tier);
   }
-  await editRecord(tx, collection, {
-    id,
-    deleted: false,
-    deletedAt: undefined,
-  });
+  await setDeleted(tx, collection, id, false);
 }

@@ -16,6 +16,7 @@ import { editRecord } from '../putRecord';
 import { getCatalog } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
+import { updateCountForEntry } from './differenceEdits';
 
 const NAMED = [
   {
@@ -41,7 +42,7 @@ const NAMED = [
 /** Times are shown to the minute. */
 const TIME_TOLERANCE_MS = 60_000;
 
-async function takeEntryTimes(
+export async function takeEntryTimes(
   tx: Transaction,
 ): Promise<Pick<Entry, 'createdAt' | 'enteredAt'>> {
   const createdAt = await takeCreationTime(tx);
@@ -122,6 +123,7 @@ export async function saveEntry(
       refuse(field, missing);
     if (named.archived) refuse(field, archived);
   }
+  await updateCountForEntry(tx, before, entry);
   return entry;
 }
 

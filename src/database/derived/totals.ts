@@ -3,6 +3,7 @@ import { type Day, type Month, monthOf } from '../../domain/calendar/days';
 import type { Posting } from '../../domain/ledger/postings';
 import { groupBy } from '../../utils/groupBy';
 import type { Transaction } from '../transaction';
+import type { PostingRow } from './postingRows';
 
 type Sums<Name extends string = string> = Partial<Record<Name, number>>;
 
@@ -13,8 +14,10 @@ export interface Totals {
   entries: Sums<Month>;
   /** The entries that name each account and category, deleted ones too, since those can come back. */
   uses: { accounts: Sums; categories: Sums };
-  /** The entries that are an account's opening balance. */
-  openingIds: string[];
+  /** Accounts' opening balances, under their own dates. */
+  openingRows: PostingRow[];
+  /** By account, the first day on which money moved, opening balances aside. */
+  firstDays: Partial<Record<string, Day>>;
   lastCreatedAt: number;
 }
 
@@ -22,7 +25,8 @@ const noTotals = (): Totals => ({
   netMinor: {},
   entries: {},
   uses: { accounts: {}, categories: {} },
-  openingIds: [],
+  openingRows: [],
+  firstDays: {},
   lastCreatedAt: 0,
 });
 
@@ -67,12 +71,6 @@ async function countDay(
   }
 }
 
-function getOpeningIds(postings: readonly Posting[]): string[] {
-  return postings
-    .filter(({ kind, reason }) => kind === 'cash_in' && reason === 'opening')
-    .map(({ id }) => id);
-}
-
 /** Takes `removed` out of the figures of their days, months and accounts, and puts `added` in. */
 export async function countPostings(
   tx: Transaction,
@@ -80,10 +78,6 @@ export async function countPostings(
   added: readonly Posting[],
 ): Promise<void> {
   const totals = await editTotals(tx);
-  const removedOpeningIds = getOpeningIds(removed);
-  totals.openingIds = totals.openingIds
-    .filter(id => !removedOpeningIds.includes(id))
-    .concat(getOpeningIds(added));
   const countDays = (
     postings: readonly Posting[],
     sign: 1 | -1,

@@ -10,6 +10,7 @@ import { getListed, getManyStored, type Stored } from '../stored';
 import type { Transaction } from '../transaction';
 import { billNumbers } from './billNumbers';
 import { cashbook } from './cashbook';
+import { countList } from './counts';
 import { daybook } from './daybook';
 import { entryAttachments } from './entryAttachments';
 import { entryUses } from './entryUses';
@@ -35,6 +36,7 @@ const NAMED_INDEXES: {
   ledgers,
   billNumbers,
   cashbook,
+  countList,
   daybook,
   entryUses,
   entryAttachments,

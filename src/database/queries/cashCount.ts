@@ -4,7 +4,12 @@ import { postingOf } from '../derived/postingRows';
 import type { Posting } from '../../domain/ledger/postings';
 import type { Transaction } from '../transaction';
 import { type AccountScope, accountsIn } from './cashFigures';
-import { type Cursor, type Listing, remainingRange } from './pages';
+import {
+  type Cursor,
+  getCountedPeriod,
+  type Listing,
+  remainingRange,
+} from './pages';
 
 const STRIDE = 1000;
 
@@ -15,9 +20,13 @@ export async function countCashLines(
   counts: (posting: Posting) => boolean,
   cursor?: Cursor,
 ): Promise<{ count: number; next?: Cursor }> {
+  const period = getCountedPeriod(tx, listing.period);
   const [accountIds, rows] = await Promise.all([
     accountsIn(tx, listing.scope),
-    cashbookOf(tx).range({ ...remainingRange(listing, cursor), limit: STRIDE }),
+    cashbookOf(tx).range({
+      ...remainingRange({ ...listing, period }, cursor),
+      limit: STRIDE,
+    }),
   ]);
   const counted = rows
     .map(postingOf)

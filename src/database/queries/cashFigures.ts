@@ -1,16 +1,12 @@
 import {
   type CashSummary,
-  flowsIn,
   summarise,
   type Tally,
 } from '../../domain/cash/cashflow';
 import { chunks } from '../../utils/chunks';
 import {
-  addDays,
   addMonths,
-  ALL_TIME,
   type Day,
-  dayAt,
   daysOf,
   type Month,
   monthOf,
@@ -19,12 +15,11 @@ import {
 } from '../../domain/calendar/days';
 import { sumOf } from '../../domain/money/amounts';
 import { cashAccountIds } from '../../domain/ledger/postings';
-import type { Account, Entry } from '../../domain/records';
+import type { Account } from '../../domain/records';
 import { getTallyKey, getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import { getCatalog } from './catalog';
-import { accountOpenings } from './entries';
-import type { Listing } from './pages';
+import { getCountedPeriod, type Listing } from './pages';
 
 /** Every account of kind cash, every account, or one. */
 export type AccountScope = 'cash' | 'all' | { accountId: string };
@@ -146,7 +141,7 @@ export async function cashSummary(
   return summarise(
     ...(await Promise.all([
       broughtForwardMinor(tx, scope, period.from),
-      talliesOf(tx, period),
+      talliesOf(tx, getCountedPeriod(tx, period)),
       accountsIn(tx, scope),
     ])),
   );
@@ -190,34 +185,5 @@ export async function accountBalances(
       })),
     ),
     totalMinor: await accountsBalanceMinor(tx, 'all'),
-  };
-}
-
-export interface Opening {
-  entries: Entry[];
-  amountMinor: number;
-  /** With no entry yet, where one belongs: before the first money that moved in the account. */
-  date: Day;
-}
-
-export async function openingOf(
-  tx: Transaction,
-  accountId: string,
-): Promise<Opening> {
-  const entries = (await accountOpenings(tx)).filter(
-    entry => entry.accountId === accountId,
-  );
-  const amountMinor = sumOf(entries, entry => entry.amountMinor);
-  if (entries[0]) return { entries, amountMinor, date: entries[0].date };
-  const today = dayAt(tx.nowMs);
-  const firstDay = await findDay(
-    tx,
-    { period: { from: ALL_TIME.from, to: today }, oldestFirst: true },
-    tally => flowsIn(tally, [accountId]).length > 0,
-  );
-  return {
-    entries,
-    amountMinor,
-    date: firstDay ? addDays(firstDay, -1) : today,
   };
 }

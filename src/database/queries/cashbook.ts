@@ -3,7 +3,6 @@ import {
   type Flow,
   flowsIn,
   movesOf,
-  netMinor,
   summarise,
 } from '../../domain/cash/cashflow';
 import {
@@ -12,10 +11,12 @@ import {
   type Month,
   monthPeriod,
 } from '../../domain/calendar/days';
-import { accountsEffectMinor } from '../../domain/ledger/postings';
-import type { Entry } from '../../domain/records';
+import {
+  accountsEffectMinor,
+  type Posting,
+} from '../../domain/ledger/postings';
 import { cashbookOf } from '../derived/cashbook';
-import { postingOf, rangeOf } from '../derived/postingRows';
+import { postingOf } from '../derived/postingRows';
 import type { Transaction } from '../transaction';
 import {
   type AccountScope,
@@ -27,6 +28,7 @@ import {
 import { type EntryLine, entryLines } from './entries';
 import {
   type Cursor,
+  getCountedPeriod,
   type Listing,
   type Page,
   type PageRequest,
@@ -41,6 +43,8 @@ export interface CashListing extends Listing {
 }
 
 interface Movement {
+  /** The day from which the entry counts. For an opening balance it may be before the entry's date. */
+  date: Day;
   /** What the entry added to the accounts in scope. 0 for a transfer between two of them. */
   effectMinor: number;
   /** What those accounts held after it. */
@@ -57,63 +61,96 @@ export interface CashbookLine extends CashLine {
 /** A page ends after passing over this many rows, so that a save never waits long behind it. */
 const MAX_ROWS_SKIPPED = 500;
 
-/** Walks the list only on days whose tallies have something to show, so that a quiet account or a rare category stays cheap. */
-async function movementsPage(
-  tx: Transaction,
-  { scope, period, oldestFirst, only }: CashListing,
-  start: Cursor | undefined,
-  limit: number,
-): Promise<Page<Movement & { id: string }>> {
-  const accountIds = await accountsIn(tx, scope);
-  const isWanted = (flow: Flow): boolean =>
-    only === 'expenses'
-      ? Boolean(categoryOfFlow(flow))
-      : !only || flow === only;
-  const lines: (Movement & { id: string })[] = [];
-  let { place, carriedMinor } = start ?? {};
-  let skipped = 0;
+/** Collects one page of a listing, a day at a time. */
+class MovementScan {
+  readonly lines: (Movement & { id: string })[] = [];
+  /** The last row that was passed, and the balance on its far side. */
+  cursor: Cursor | undefined;
+  private skippedCount = 0;
 
-  const fillsPage = async (day: Day): Promise<boolean> => {
-    const resumed = place?.[0] === day ? { place } : undefined;
+  constructor(
+    private readonly tx: Transaction,
+    private readonly listing: CashListing,
+    private readonly accountIds: ReadonlySet<string>,
+    private readonly limit: number,
+    start: Cursor | undefined,
+  ) {
+    this.cursor = start;
+  }
+
+  isListed(flow: Flow): boolean {
+    const { only } = this.listing;
+    if (only === 'expenses') return categoryOfFlow(flow) !== undefined;
+    return !only || flow === only;
+  }
+
+  /** Returns true once the page is full. */
+  async readDay(day: Day): Promise<boolean> {
+    const { tx, limit } = this;
+    const { scope, oldestFirst, only } = this.listing;
+    const resumed = this.cursor?.place[0] === day ? this.cursor : undefined;
     // Under `only`, other money may have moved on the days passed over.
-    if (carriedMinor === undefined || (only && !resumed))
-      carriedMinor = await broughtForwardMinor(
+    const previous = only ? resumed : this.cursor;
+    let carriedMinor =
+      previous?.carriedMinor ??
+      (await broughtForwardMinor(
         tx,
         scope,
         oldestFirst ? day : addDays(day, 1),
-      );
-    const listing = { period: { from: day, to: day }, oldestFirst };
+      ));
     const rows = await cashbookOf(tx).range({
-      ...remainingRange(listing, resumed),
+      ...remainingRange(
+        { period: { from: day, to: day }, oldestFirst },
+        resumed,
+      ),
       limit,
     });
     for (const row of rows) {
-      place = row;
-      const posting = postingOf(row);
-      const effectMinor = accountsEffectMinor(posting, accountIds);
-      const balanceMinor = carriedMinor + (oldestFirst ? effectMinor : 0);
-      carriedMinor += oldestFirst ? effectMinor : -effectMinor;
-      const shows = movesOf(posting).some(
-        ({ accountId, flow }) => accountIds.has(accountId) && isWanted(flow),
-      );
-      if (shows) lines.push({ id: posting.id, effectMinor, balanceMinor });
-      else skipped++;
-      if (lines.length === limit || skipped === MAX_ROWS_SKIPPED) return true;
+      carriedMinor = this.addPosting(postingOf(row), carriedMinor);
+      this.cursor = { place: row, carriedMinor };
+      if (this.lines.length === limit || this.skippedCount === MAX_ROWS_SKIPPED)
+        return true;
     }
-    return rows.length === limit && fillsPage(day);
-  };
+    return rows.length === limit && this.readDay(day);
+  }
 
-  const remaining = {
-    ...period,
-    ...(place && { [oldestFirst ? 'from' : 'to']: place[0] }),
+  /** Returns the balance to carry to the next row. */
+  private addPosting(posting: Posting, carriedMinor: number): number {
+    const { accountIds } = this;
+    const { oldestFirst } = this.listing;
+    const effectMinor = accountsEffectMinor(posting, accountIds);
+    const balanceMinor = carriedMinor + (oldestFirst ? effectMinor : 0);
+    const isListed = movesOf(posting).some(
+      ({ accountId, flow }) => accountIds.has(accountId) && this.isListed(flow),
+    );
+    const { id, date } = posting;
+    if (isListed) this.lines.push({ id, date, effectMinor, balanceMinor });
+    else this.skippedCount++;
+    return oldestFirst ? balanceMinor : balanceMinor - effectMinor;
+  }
+}
+
+/** Walks the list only on days whose tallies have something to show, so that a quiet account or a rare category stays cheap. */
+async function movementsPage(
+  tx: Transaction,
+  listing: CashListing,
+  start: Cursor | undefined,
+  limit: number,
+): Promise<Page<Movement & { id: string }>> {
+  const { oldestFirst } = listing;
+  const accountIds = await accountsIn(tx, listing.scope);
+  const scan = new MovementScan(tx, listing, accountIds, limit, start);
+  const period = {
+    ...getCountedPeriod(tx, listing.period),
+    ...(start && { [oldestFirst ? 'from' : 'to']: start.place[0] }),
   };
-  const filled = await findDay(
+  const lastDay = await findDay(
     tx,
-    { period: remaining, oldestFirst },
-    tally => flowsIn(tally, accountIds).some(isWanted),
-    fillsPage,
+    { period, oldestFirst },
+    tally => flowsIn(tally, accountIds).some(flow => scan.isListed(flow)),
+    day => scan.readDay(day),
   );
-  return { lines, next: filled && place ? { place, carriedMinor } : undefined };
+  return { lines: scan.lines, next: lastDay ? scan.cursor : undefined };
 }
 
 /** The entries that moved money in some accounts. */
@@ -127,11 +164,14 @@ export async function cashPage(
     tx,
     page.lines.map(({ id }) => id),
   );
-  const lines = page.lines.map(({ effectMinor, balanceMinor }, index) => ({
-    ...(entries[index] as EntryLine),
-    effectMinor,
-    balanceMinor,
-  }));
+  const lines = page.lines.map(
+    ({ date, effectMinor, balanceMinor }, index) => ({
+      ...(entries[index] as EntryLine),
+      date,
+      effectMinor,
+      balanceMinor,
+    }),
+  );
   return { ...page, lines };
 }
 
@@ -146,27 +186,13 @@ export async function cashbookPage(
     cashPage(tx, { scope, period: monthPeriod(month) }, request),
     accountsIn(tx, scope),
   ]);
-  const days = [...new Set(page.lines.map(({ entry }) => entry.date))];
-  const nets = (await getTallies(tx, days)).map(tally =>
-    netMinor(summarise(0, [tally], accountIds)),
+  const days = [...new Set(page.lines.map(line => line.date))];
+  const nets = (await getTallies(tx, days)).map(
+    tally => summarise(0, [tally], accountIds).closingMinor,
   );
   const lines = page.lines.map(line => ({
     ...line,
-    openedMinor: line.balanceMinor - (nets[days.indexOf(line.entry.date)] ?? 0),
+    openedMinor: line.balanceMinor - (nets[days.indexOf(line.date)] ?? 0),
   }));
   return { ...page, lines };
-}
-
-/** The entries that booked a day's count of one account as over or short, oldest first. */
-export async function drawerCounts(
-  tx: Transaction,
-  accountId: string,
-  day: Day,
-): Promise<Entry[]> {
-  const rows = await cashbookOf(tx).range(rangeOf({ from: day, to: day }));
-  const ids = rows
-    .map(postingOf)
-    .filter(each => each.reason === 'count' && each.accountId === accountId)
-    .map(({ id }) => id);
-  return (await entryLines(tx, ids)).map(({ entry }) => entry);
 }

@@ -29,6 +29,7 @@ import { type AccountScope, accountsIn } from './cashFigures';
 import { type EntryLine, entryLines } from './entries';
 import {
   type Cursor,
+  getCountedPeriod,
   type Listing,
   type Page,
   type PageRequest,
@@ -62,9 +63,10 @@ const getCursorDay = (cursor: Cursor): Day => cursor.place[0] as Day;
 /** Returns the periods to read next, in order, and the cursor that follows them. A search gets only the days whose digests may match. */
 async function findPeriodsToRead(
   tx: Transaction,
-  { period, oldestFirst, search, partyId }: DaybookListing,
+  { oldestFirst, search, partyId, ...listing }: DaybookListing,
   cursor: Cursor | undefined,
 ): Promise<{ periods: Period[]; next?: Cursor }> {
+  const period = getCountedPeriod(tx, listing.period);
   if (!search) return { periods: [period] };
   const putInOrder = <Item>(items: Item[]): Item[] =>
     oldestFirst ? items : items.reverse();

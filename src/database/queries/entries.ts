@@ -1,6 +1,5 @@
 import type { Attachment, Entry, Party } from '../../domain/records';
 import { attachmentIdsByEntry } from '../derived/entryAttachments';
-import { getTotals } from '../derived/totals';
 import { getListed, getManyStored, type SyncState } from '../stored';
 import type { Transaction } from '../transaction';
 
@@ -61,12 +60,4 @@ export async function earlierVersions(
   entryId: string,
 ): Promise<readonly Entry[]> {
   return (await tx.get<Entry[]>(tx.keys.versions(entryId))) ?? [];
-}
-
-/** The entries that are accounts' opening balances, oldest first. */
-export async function accountOpenings(tx: Transaction): Promise<Entry[]> {
-  const lines = await entryLines(tx, (await getTotals(tx)).openingIds);
-  return lines
-    .map(({ entry }) => entry)
-    .sort((a, b) => a.createdAt - b.createdAt);
 }

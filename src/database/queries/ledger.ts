@@ -26,7 +26,13 @@ import { requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { type BillLine, listAllocatedBills, readDatedLines } from './bills';
 import { getCatalog } from './catalog';
-import { type Listing, type Page, type PageRequest, SCREENFUL } from './pages';
+import {
+  getCountedPeriod,
+  type Listing,
+  type Page,
+  type PageRequest,
+  SCREENFUL,
+} from './pages';
 import { getPartyDetail, type PartyDetail } from './parties';
 
 export interface LedgerLine extends BillLine {
@@ -51,7 +57,10 @@ export async function ledgerPage(
   { cursor, limit = SCREENFUL }: PageRequest = {},
 ): Promise<Page<LedgerLine>> {
   const ledger = ledgerOf(tx, partyId);
-  const bounds = getPeriodBounds(period, await readOpenings(ledger));
+  const bounds = getPeriodBounds(
+    getCountedPeriod(tx, period),
+    await readOpenings(ledger),
+  );
   if (cursor) bounds[oldestFirst ? 'above' : 'below'] = cursor.place;
   const rows = await ledger.range({
     ...bounds,
@@ -93,8 +102,9 @@ export async function ledgerPage(
 export async function ledgerTotals(
   tx: Transaction,
   partyId: string,
-  period: Period,
+  chosenPeriod: Period,
 ): Promise<LedgerTotals> {
+  const period = getCountedPeriod(tx, chosenPeriod);
   const ledger = ledgerOf(tx, partyId);
   const openings = await readOpenings(ledger);
   const { above, below } = getPeriodBounds(period, openings);

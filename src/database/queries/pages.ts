@@ -1,6 +1,7 @@
-import type { Period } from '../../domain/calendar/days';
+import { ALL_TIME, dayAt, type Period } from '../../domain/calendar/days';
 import { rangeOf } from '../derived/postingRows';
 import type { Range, SortKey } from '../sortedList';
+import type { Transaction } from '../transaction';
 
 /** A little more than the tallest phone shows. */
 export const SCREENFUL = 20;
@@ -26,6 +27,13 @@ export interface Listing {
   period: Period;
   /** Screens list newest first, and reports oldest first. */
   oldestFirst?: boolean;
+}
+
+/** An entry dated after today counts as today's, so a period that includes today takes in every later day. */
+export function getCountedPeriod(tx: Transaction, period: Period): Period {
+  const today = dayAt(tx.nowMs);
+  const includesToday = period.from <= today && today <= period.to;
+  return includesToday ? { from: period.from, to: ALL_TIME.to } : period;
 }
 
 /** The part of a period that comes after a cursor. */

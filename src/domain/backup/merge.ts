@@ -7,6 +7,7 @@ import {
   putIn,
   recordsOf,
 } from './copy';
+import { getCountId } from '../cash/balanceEntries';
 import {
   type Collection,
   COLLECTIONS,
@@ -27,27 +28,30 @@ interface Books {
   result: BookCopy;
 }
 
-const openedBy = ({ partyId, accountId }: Entry): string =>
-  partyId ? `parties/${partyId}` : `accounts/${accountId}`;
+/** Returns a key for the balance that an entry states, or undefined for an ordinary entry. */
+function getStatedBalanceKey(entry: Entry): string | undefined {
+  const { reason, partyId, accountId } = entry;
+  if (reason === 'count') return getCountId(entry);
+  if (reason !== 'opening') return undefined;
+  return partyId ? `parties/${partyId}` : `accounts/${accountId}`;
+}
 
-/** Lets an entry in unless it is a second opening balance, or of another currency or party type than those already there. */
+/** Lets an entry in unless it is an opening balance or a difference that was stated again, or of another currency or party type than those already there. */
 function createEntryFilter({ now, then }: Books): Filter<'entries'> {
   const entries = recordsOf(now, 'entries').filter(({ deleted }) => !deleted);
   let currency = entries.length > 0 ? businessOf(now).currency : undefined;
   const types = new Map(entries.map(entry => [entry.partyId, entry.partyType]));
-  const reopened = new Set(
-    entries
-      .filter(
-        ({ id, reason }) =>
-          reason === 'opening' && !isLive(then, 'entries', id),
-      )
-      .map(openedBy),
-  );
+  const restatedKeys = new Set<string | undefined>([
+    ...liveRecords(now, 'counts').map(getCountId),
+    ...entries
+      .filter(({ id, reason }) => reason && !isLive(then, 'entries', id))
+      .flatMap(entry => getStatedBalanceKey(entry) ?? []),
+  ]);
   return entry => {
     const fits =
       entry.currency === (currency ??= entry.currency) &&
       entry.partyType === (types.get(entry.partyId) ?? entry.partyType) &&
-      !(entry.reason === 'opening' && reopened.has(openedBy(entry)));
+      !restatedKeys.has(getStatedBalanceKey(entry));
     if (fits) types.set(entry.partyId, entry.partyType);
     return fits;
   };

@@ -18,9 +18,16 @@ export type Source =
   | 'drawerOver'
   | 'drawerShort';
 
+/** Each sign has its own flow, so that two opening balances never cancel out of a tally. */
+type OpeningFlow = 'opening' | 'negativeOpening';
+
 /** A source, an expense category, an opening balance, or one side of a transfer. */
 export type Flow =
-  Source | `expense:${string}` | 'opening' | `to:${string}` | `from:${string}`;
+  | Source
+  | `expense:${string}`
+  | OpeningFlow
+  | `to:${string}`
+  | `from:${string}`;
 
 /** Signed minor units, by account and flow, for some stretch of time. */
 export type Tally = Record<string, Partial<Record<Flow, number>>>;
@@ -31,9 +38,12 @@ export interface FlowTotal {
   amountMinor: number;
 }
 
-/** Always adds up: opening + in − out = closing. */
+/** Always adds up: opening + added + in − out = closing. */
 export interface CashSummary {
+  /** What the day before the period closed with. */
   openingMinor: number;
+  /** The opening balances that count from a day of the period. It may be negative. */
+  addedMinor: number;
   inMinor: number;
   outMinor: number;
   closingMinor: number;
@@ -50,6 +60,10 @@ export function categoryOfFlow(flow: Flow): string | undefined {
   return /^expense:(.+)/.exec(flow)?.[1];
 }
 
+export function isOpeningFlow(flow: Flow): flow is OpeningFlow {
+  return flow === 'opening' || flow === 'negativeOpening';
+}
+
 /** The flow of an entry that moves money, seen from its own account. */
 export function flowOf(posting: Posting): Flow {
   if (posting.categoryId) return expenseFlow(posting.categoryId);
@@ -57,7 +71,7 @@ export function flowOf(posting: Posting): Flow {
   const comesIn = moneyDirection(posting) > 0;
   switch (posting.reason) {
     case 'opening':
-      return 'opening';
+      return comesIn ? 'opening' : 'negativeOpening';
     case 'loan':
       return comesIn ? 'loansTaken' : 'loansGiven';
     case 'refund':
@@ -123,6 +137,7 @@ export function summarise(
 
   const summary: CashSummary = {
     openingMinor: broughtForwardMinor,
+    addedMinor: 0,
     inMinor: 0,
     outMinor: 0,
     closingMinor: broughtForwardMinor,
@@ -135,8 +150,8 @@ export function summarise(
     const otherAccountId = /^(?:to|from):(.+)/.exec(flow)?.[1];
     if (otherAccountId && accountIds.has(otherAccountId)) continue;
     summary.closingMinor += signedMinor;
-    if (flow === 'opening') {
-      summary.openingMinor += signedMinor;
+    if (isOpeningFlow(flow)) {
+      summary.addedMinor += signedMinor;
       continue;
     }
     const amountMinor = Math.abs(signedMinor);

@@ -1,24 +1,22 @@
-import { type CashSummary, flowMinor } from './cashflow';
+import type { CashSummary } from './cashflow';
 
 /** A drawer's day as it would stand had it not been counted. */
-export interface DrawerDay {
-  openingMinor: number;
-  inMinor: number;
-  outMinor: number;
+export interface DrawerDay extends Pick<
+  CashSummary,
+  'openingMinor' | 'addedMinor' | 'inMinor' | 'outMinor'
+> {
   expectedMinor: number;
-  /** What an earlier count of this day booked: over if positive, short if negative. */
+  /** The difference that an earlier count of this day recorded: over if positive, short if negative. */
   bookedMinor: number;
 }
 
-/** A day has one difference. A second count takes the first one's place, so that a miscount leaves no trace in the figures. */
-export function drawerDay(day: CashSummary): DrawerDay {
-  const overMinor = flowMinor(day, 'drawerOver');
-  const shortMinor = flowMinor(day, 'drawerShort');
-  const bookedMinor = overMinor - shortMinor;
+/** A day has one difference. A second count replaces the first, so that a miscount leaves no trace in the figures. */
+export function toDrawerDay(day: CashSummary, bookedMinor: number): DrawerDay {
   return {
     openingMinor: day.openingMinor,
-    inMinor: day.inMinor - overMinor,
-    outMinor: day.outMinor - shortMinor,
+    addedMinor: day.addedMinor,
+    inMinor: day.inMinor - Math.max(0, bookedMinor),
+    outMinor: day.outMinor - Math.max(0, -bookedMinor),
     expectedMinor: day.closingMinor - bookedMinor,
     bookedMinor,
   };

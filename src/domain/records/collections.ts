@@ -13,6 +13,7 @@ import {
   type Category,
   categorySchema,
 } from './catalog';
+import { type Count, countSchema } from './count';
 import { type Entry, entrySchema } from './entry';
 import { type Party, partySchema } from './party';
 
@@ -22,6 +23,7 @@ export interface Records {
   accounts: Account;
   categories: Category;
   parties: Party;
+  counts: Count;
   entries: Entry;
   attachments: Attachment;
 }
@@ -115,6 +117,14 @@ const DEFINITIONS = {
     references: {},
     indexes: ['partyProfiles'],
     bin: { policy: 'listed', ownerField: null },
+    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    restore: { laterRecords: 'delete' },
+  },
+  counts: {
+    schema: countSchema,
+    references: { accountId: 'accounts' },
+    indexes: ['countList'],
+    bin: { policy: 'unlisted', ownerField: null },
     merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
     restore: { laterRecords: 'delete' },
   },

@@ -41,7 +41,7 @@ export const REASONS_BY_KIND: Record<EntryKind, readonly Reason[]> = {
   credit: ['opening', 'loan', 'refund'],
   payment: ['opening', 'discount', 'return', 'write_off'],
   cash_in: ['opening', 'count'],
-  cash_out: ['count'],
+  cash_out: ['opening', 'count'],
   expense: [],
   transfer: [],
 };

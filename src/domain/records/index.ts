@@ -3,6 +3,7 @@ export * from './attachment';
 export * from './business';
 export * from './catalog';
 export * from './collections';
+export * from './count';
 export * from './entry';
 export { FORMAT_VERSION, MAX_NAME, MAX_NOTE, MAX_REFERENCE } from './fields';
 export * from './inputs';

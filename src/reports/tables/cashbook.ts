@@ -4,24 +4,32 @@ import { countCashLines } from '../../database/queries/cashCount';
 import type { CashSummary } from '../../domain/cash/cashflow';
 import type { Period } from '../../domain/calendar/days';
 import { formatMoney } from '../../i18n/money';
-import type { Posting } from '../../domain/ledger/postings';
+import { sumOf } from '../../domain/money/amounts';
 import { readTurn } from '../job';
 import { entryWords } from '../words';
 import { columnsOf, figuresOf } from './columns';
-import { addUpTo, withBalances } from './movements';
+import { type Movement, withBalances } from './movements';
 import { readLines } from './readLines';
 import type { Report } from './report';
-
-/** An account's opening balance counts toward the period's opening, so it is no row. */
-const isMovement = ({ reason }: Posting): boolean => reason !== 'opening';
 
 const cashFigures = (t: TFunction, summary: CashSummary) =>
   figuresOf(t, {
     opening: summary.openingMinor,
+    openingAdded: summary.addedMinor,
     in: summary.inMinor,
     out: summary.outMinor,
     closing: summary.closingMinor,
   });
+
+function matchesSummary(lines: Movement[], summary: CashSummary): boolean {
+  const sumColumn = (key: 'openingAdded' | 'in' | 'out'): number =>
+    sumOf(lines, ({ row }) => Number(row[key] ?? 0));
+  return (
+    sumColumn('openingAdded') === summary.addedMinor &&
+    sumColumn('in') === summary.inMinor &&
+    sumColumn('out') === summary.outMinor
+  );
+}
 
 export function cashbook(scope: AccountScope, period: Period): Report {
   const listing = { scope, period, oldestFirst: true };
@@ -35,53 +43,60 @@ export function cashbook(scope: AccountScope, period: Period): Report {
       const { t } = reading;
       const wordsFor = entryWords(t);
       const { lines, totals, names } = await readLines(reading, {
-        count: (tx, cursor) => countCashLines(tx, listing, isMovement, cursor),
-        async page(tx, request) {
-          const { lines: all, next } = await cashPage(tx, listing, request);
-          return { lines: all.filter(({ entry }) => isMovement(entry)), next };
-        },
-        keep({ entry, party, effectMinor }, names) {
-          // A transfer between two of the report's accounts is neither in nor out, so its amount goes here.
+        count: (tx, cursor) => countCashLines(tx, listing, () => true, cursor),
+        page: (tx, request) => cashPage(tx, listing, request),
+        keep({ entry, party, date, effectMinor }, names): Movement {
+          const isOpening = entry.reason === 'opening';
+          const movedMinor = isOpening ? 0 : effectMinor;
+          // An opening balance, or a transfer between two of the report's accounts, is neither in nor out.
           const about =
-            effectMinor === 0
-              ? formatMoney(entry.amountMinor, entry.currency)
+            movedMinor === 0
+              ? formatMoney(effectMinor || entry.amountMinor, entry.currency)
               : (party?.name ?? names.category(entry.categoryId));
           const row = {
-            date: { day: entry.date },
+            date: { day: date },
             details: about ? `${wordsFor(entry)}: ${about}` : wordsFor(entry),
             note: entry.note,
             account: names.accountsOf(entry),
-            in: effectMinor > 0 ? effectMinor : undefined,
-            out: effectMinor < 0 ? -effectMinor : undefined,
+            openingAdded: isOpening ? effectMinor : undefined,
+            in: movedMinor > 0 ? movedMinor : undefined,
+            out: movedMinor < 0 ? -movedMinor : undefined,
           };
           return { row, effectMinor };
         },
         totals: tx => cashSummary(tx, scope, period),
-        addsUp: (read, { inMinor, outMinor }) =>
-          addUpTo(read, inMinor, outMinor),
+        addsUp: matchesSummary,
       });
+      const rows = withBalances(lines, totals.openingMinor);
       return {
         subject: names.scope(scope),
-        columns: columnsOf(t, [
-          'date',
-          'details',
-          'note',
-          'account',
-          'previous',
-          'in',
-          'out',
-          'balance',
-        ]),
+        columns: columnsOf(
+          t,
+          [
+            'date',
+            'details',
+            'note',
+            'account',
+            'previous',
+            'openingAdded',
+            'in',
+            'out',
+            'balance',
+          ],
+          rows,
+          ['previous', 'openingAdded'],
+        ),
         figures: cashFigures(t, totals),
         hasEntries: lines.length > 0,
         opening: {
           details: t('reports.columns.opening'),
           balance: totals.openingMinor,
         },
-        rows: withBalances(lines, totals.openingMinor),
+        rows,
         closing: {
           details: t('reports.columns.closing'),
           previous: totals.openingMinor,
+          openingAdded: totals.addedMinor,
           in: totals.inMinor,
           out: totals.outMinor,
           balance: totals.closingMinor,

@@ -1,4 +1,3 @@
-import { sumOf } from '../../domain/money/amounts';
 import type { Row } from '../table';
 import type { ColumnKey } from './columns';
 
@@ -6,17 +5,6 @@ import type { ColumnKey } from './columns';
 export interface Movement {
   row: Row<ColumnKey>;
   effectMinor: number;
-}
-
-export function addUpTo(
-  movements: Movement[],
-  upMinor: number,
-  downMinor: number,
-): boolean {
-  return (
-    sumOf(movements, each => Math.max(0, each.effectMinor)) === upMinor &&
-    sumOf(movements, each => each.effectMinor) === upMinor - downMinor
-  );
 }
 
 /** Fills in the balances last, since the opening may have changed while the rows were read. */

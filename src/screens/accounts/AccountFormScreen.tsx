@@ -8,9 +8,9 @@ import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import {
   active,
-  type Opening,
+  type AccountOpening,
   type OpeningInput,
-  openingOf,
+  getAccountOpening,
   saveAccountWithOpening,
   type AccountInput,
 } from '../../database';
@@ -35,7 +35,7 @@ import { CatalogForm } from './CatalogForm';
 interface Props {
   id: string;
   title: string;
-  opening: Opening;
+  opening: AccountOpening;
 }
 
 function Form({ id, title, opening }: Props): ReactNode {
@@ -175,7 +175,7 @@ export function AccountFormScreen({
 }: ScreenProps<'AccountForm'>): ReactNode {
   const { t } = useTranslation();
   const [id] = useState(() => params?.accountId ?? newId());
-  const opening = useBookSnapshot(tx => openingOf(tx, id));
+  const opening = useBookSnapshot(tx => getAccountOpening(tx, id));
   const title = t(params ? 'accounts.edit' : 'accounts.add');
   if (opening.data)
     return <Form id={id} title={title} opening={opening.data} />;

@@ -24,18 +24,15 @@ function DayBand({ newest }: { newest: Line }): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
   const today = useToday();
-  const { entry, openedMinor, balanceMinor } = newest;
+  const { date, openedMinor, balanceMinor } = newest;
   const carried: string[] = [];
   if (openedMinor !== undefined) {
     carried.push(t('cashbook.opened', { amount: money(openedMinor) }));
-    if (entry.date !== today)
+    if (date !== today)
       carried.push(t('cashbook.closed', { amount: money(balanceMinor) }));
   }
   return (
-    <Band
-      title={dayHeading(t, entry.date, today)}
-      aside={carried.join(' · ')}
-    />
+    <Band title={dayHeading(t, date, today)} aside={carried.join(' · ')} />
   );
 }
 
@@ -47,9 +44,7 @@ export function CashList({ scope, ...list }: Props): ReactNode {
       keyOf={keyOf}
       renderLine={(line, previous) => (
         <>
-          {line.entry.date !== previous?.entry.date && (
-            <DayBand newest={line} />
-          )}
+          {line.date !== previous?.date && <DayBand newest={line} />}
           <CashRow
             line={line}
             scope={scope}

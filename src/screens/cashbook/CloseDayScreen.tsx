@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { cashSummary, type Drawer } from '../../database';
+import { type Drawer, getDrawerDay } from '../../database';
 import type { CashSummary } from '../../domain/cash/cashflow';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import type { ScreenProps } from '../../navigation/types';
@@ -20,7 +20,7 @@ export function CloseDayScreen({
   const [closed, setClosed] = useState<CashSummary>();
   const { accountId, date } = drawer;
   const query = useBookQuery(
-    tx => cashSummary(tx, { accountId }, { from: date, to: date }),
+    tx => getDrawerDay(tx, { accountId, date }),
     [accountId, date],
   );
   const count = (next: Drawer): void => {
@@ -41,7 +41,7 @@ export function CloseDayScreen({
     );
   if (query.data)
     return (
-      <CountForm drawer={drawer} summary={query.data} onClosed={setClosed}>
+      <CountForm drawer={drawer} day={query.data} onClosed={setClosed}>
         {rows}
       </CountForm>
     );

@@ -11,9 +11,9 @@ import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
-import { closeDay, type Drawer } from '../../database';
+import { cashSummary, closeDay, type Drawer } from '../../database';
 import type { CashSummary } from '../../domain/cash/cashflow';
-import { countDifferenceMinor, drawerDay } from '../../domain/cash/drawer';
+import { countDifferenceMinor, type DrawerDay } from '../../domain/cash/drawer';
 import { amountSoFar } from '../../domain/ledger/entryDraft';
 import { requireAmount } from '../../domain/money/typedAmount';
 import { useAction } from '../../hooks/useAction';
@@ -26,7 +26,7 @@ import { useMovementDetails } from './useMovementDetails';
 
 interface Props {
   drawer: Drawer;
-  summary: CashSummary;
+  day: DrawerDay;
   onClosed(summary: CashSummary): void;
   /** Rows for the strip. */
   children: ReactNode;
@@ -34,7 +34,7 @@ interface Props {
 
 export function CountForm({
   drawer,
-  summary,
+  day,
   onClosed,
   children,
 }: Props): ReactNode {
@@ -47,7 +47,6 @@ export function CountForm({
   const { inputProps, pressKey } = useKeypadInput(values.counted, counted =>
     set({ counted }),
   );
-  const day = drawerDay(summary);
   const movements = useMovementDetails(day);
 
   const { amountMinor = 0, problem } = amountSoFar(values.counted, format);
@@ -57,7 +56,9 @@ export function CountForm({
 
   const close = async (): Promise<void> => {
     const countedMinor = requireAmount('counted', values.counted, format, 0);
-    onClosed(await book.write(tx => closeDay(tx, drawer, countedMinor)));
+    await book.write(tx => closeDay(tx, drawer, countedMinor));
+    const period = { from: drawer.date, to: drawer.date };
+    onClosed(await book.read(tx => cashSummary(tx, drawer, period)));
   };
 
   return (

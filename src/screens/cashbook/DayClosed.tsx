@@ -11,8 +11,7 @@ import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import type { Drawer } from '../../database';
-import type { CashSummary } from '../../domain/cash/cashflow';
-import { drawerDay } from '../../domain/cash/drawer';
+import { type CashSummary, flowMinor } from '../../domain/cash/cashflow';
 import { useMoney } from '../../hooks/useMoney';
 import { differenceWords } from '../../i18n/cashWords';
 import { useMovementDetails } from './useMovementDetails';
@@ -37,7 +36,8 @@ export function DayClosed({
   const { money, currency } = useMoney();
   const shareDay = useShareDay();
   const movements = useMovementDetails(summary);
-  const { bookedMinor } = drawerDay(summary);
+  const bookedMinor =
+    flowMinor(summary, 'drawerOver') - flowMinor(summary, 'drawerShort');
   const difference = differenceWords(t, bookedMinor, currency);
   return (
     <Screen

@@ -33,7 +33,8 @@ function getTitle(
     case 'categories':
       return t(`bin.${collection}`);
     case 'attachments':
-      return t('sync.records.attachments');
+    case 'counts':
+      return t(`sync.records.${collection}`);
     default:
       return t('check.lostDetails');
   }

@@ -4,11 +4,13 @@ import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { saveBusiness, saveEntry, type Transaction } from '../../database';
+import {
+  saveAccountOpening,
+  saveBusiness,
+  type Transaction,
+} from '../../database';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { DEFAULT_CURRENCY } from '../../domain/money/currencies';
-import { dayAt } from '../../domain/calendar/days';
-import { newId } from '../../domain/records/ids';
 import { optionalAmount } from '../../domain/money/typedAmount';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
@@ -37,15 +39,7 @@ export function OnboardingScreen({
       currency,
       decimalSign,
     });
-    if (amountMinor)
-      await saveEntry(tx, {
-        id: newId(),
-        kind: 'cash_in',
-        reason: 'opening',
-        accountId: MAIN_CASH_ID,
-        amountMinor,
-        date: dayAt(tx.nowMs),
-      });
+    await saveAccountOpening(tx, MAIN_CASH_ID, { amountMinor });
   };
 
   const finish = async (): Promise<void> => {

@@ -3,7 +3,7 @@ import type { ListRowProps } from '../../components/ListRow';
 import type { Catalog } from '../../database';
 import type { NamedVersion } from '../../database/editLog';
 import { formatMoney } from '../../i18n/money';
-import { entryName, kindName, nameOf } from '../../i18n/bookWords';
+import { entryName, kindName, nameIn, nameOf } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
 import { entryFacts } from '../entry/entryFacts';
 
@@ -27,6 +27,8 @@ export function versionRow(
         figure: formatMoney(record.amountMinor, record.currency),
         caption: kindName(t, record),
       };
+    case 'counts':
+      return row(t('sync.records.counts'), dayName(t, record.date));
     case 'parties':
       return row(record.name, t(`common.party.${record.type}`));
     case 'business':
@@ -91,6 +93,15 @@ function ownFacts(
       };
     case 'categories':
       return { [t('party.name')]: nameOf(t, record) };
+    case 'counts':
+      return {
+        [t('accounts.account')]: nameIn(t, catalog.accounts, record.accountId),
+        [t('cashbook.close.day')]: dayName(t, record.date),
+        [t('cashbook.close.counted')]: formatMoney(
+          record.countedMinor,
+          currency,
+        ),
+      };
     case 'attachments':
       return {};
   }

@@ -102,6 +102,13 @@ export const RECORDS = {
     creditDays: 7,
     archived: false,
   },
+  counts: {
+    ...kept,
+    accountId: 'cash',
+    date: '2026-03-10',
+    countedMinor: 90000,
+    differenceMinor: -10000,
+  },
   entries: {
     ...kept,
     kind: 'credit',

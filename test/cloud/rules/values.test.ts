@@ -90,6 +90,8 @@ const EDGES = {
   reminderTone: ['firm'],
   creditDays: [MAX_CREDIT_DAYS, MAX_CREDIT_DAYS + 1],
   creditLimitMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],
+  countedMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],
+  differenceMinor: [Number.MIN_SAFE_INTEGER, -(2 ** 53)],
   mime: ['image/png'],
   sizeBytes: [MAX_PHOTO_BYTES, MAX_PHOTO_BYTES + 1],
   remoteKey: ['', ...aroundLength(500)],

@@ -1,111 +1,164 @@
 import {
-  closeDay,
-  accountsBalanceMinor,
-  drawerCounts,
-  getBusiness,
-  getCatalog,
+  getCount,
+  getDrawerDay,
+  getRecord,
+  listDifferenceEntries,
+  moveToBin,
+  saveAccountOpening,
+  saveEditedEntry,
 } from '../../../src/database';
 import { addDays } from '../../../src/domain/calendar/days';
-import { i18n } from '../../../src/i18n';
-import { daySummaryText } from '../../../src/i18n/cashWords';
-import { openShop, TODAY } from '../support/books';
+import { pickEntryInput } from '../../../src/domain/records';
+import { copyOf, restoreInto } from '../backup/copies';
+import { refusedFor, TODAY } from '../support/books';
+import { daysAgo, expense, openDrawer, YESTERDAY } from './support';
 
-async function drawerHolding(amountMinor, date = TODAY) {
-  const shop = await openShop();
-  const { book } = shop;
-  await shop.add({ kind: 'cash_in', reason: 'opening', amountMinor, date });
-  return {
-    ...shop,
-    count: (countedMinor, drawer) =>
-      book.write(tx =>
-        closeDay(tx, { accountId: 'cash', date, ...drawer }, countedMinor),
-      ),
-    booked: async (accountId = 'cash') =>
-      (await book.read(tx => drawerCounts(tx, accountId, date))).map(
-        entry => `${entry.kind} ${entry.amountMinor}`,
-      ),
-    inHand: () => book.read(tx => accountsBalanceMinor(tx, 'cash')),
-  };
-}
+const DRAWER = { accountId: 'cash', date: TODAY };
+const FORMAT_1_SHORTAGE = {
+  kind: 'cash_out',
+  reason: 'count',
+  amountMinor: 50,
+};
 
-test('each count of a day takes the place of the one before', async () => {
-  const { count, booked, inHand } = await drawerHolding(1000);
-  for (const [counted, entries] of [
+test('each count of a day replaces the one before', async () => {
+  const { count, listDifferences, getCashInHand } = await openDrawer(1000);
+  for (const [countedMinor, expected] of [
     [1000, []],
-    [950, ['cash_out 50']],
-    [950, ['cash_out 50']],
-    [1020, ['cash_in 20']],
+    [950, [-50]],
+    [950, [-50]],
+    [1020, [20]],
     [1000, []],
-    [0, ['cash_out 1000']],
+    [0, [-1000]],
   ]) {
-    await count(counted);
-    expect([await inHand(), await booked()]).toEqual([counted, entries]);
+    await count(countedMinor);
+    expect(await getCashInHand()).toBe(countedMinor);
+    expect(await listDifferences()).toEqual(expected);
   }
 });
 
-test('a shortage goes once the forgotten expense is entered and the drawer is counted again', async () => {
-  const { add, count, booked, inHand } = await drawerHolding(1000);
-  await count(950);
-  await add({ kind: 'expense', categoryId: 'transport', amountMinor: 50 });
-  await count(950);
-  expect([await inHand(), await booked()]).toEqual([950, []]);
+test('a count that matches the book is stored', async () => {
+  const { count, read } = await openDrawer(1000);
+  await count(1000);
+  expect(await read(getCount, DRAWER)).toMatchObject({ countedMinor: 1000 });
+});
+
+test('tomorrow cannot be counted', async () => {
+  const { count } = await openDrawer(1000);
+  await expect(count(900, addDays(TODAY, 1))).rejects.toEqual(
+    refusedFor({ date: 'dateInFuture' }),
+  );
 });
 
 test('two cash accounts are counted apart', async () => {
-  const { add, count, booked, inHand } = await drawerHolding(1000);
+  const { add, count, listDifferences } = await openDrawer(1000);
   await add({ kind: 'transfer', toAccountId: 'safe', amountMinor: 600 });
   await count(390);
-  await count(605, { accountId: 'safe' });
-  expect([await booked(), await booked('safe'), await inHand()]).toEqual([
-    ['cash_out 10'],
-    ['cash_in 5'],
-    995,
-  ]);
+  await count(605, TODAY, 'safe');
+  expect(await listDifferences()).toEqual([-10]);
+  expect(await listDifferences(TODAY, 'safe')).toEqual([5]);
 });
 
 test('closing yesterday leaves today’s money out of the count', async () => {
-  const shop = await drawerHolding(1000, addDays(TODAY, -1));
-  await shop.add({ kind: 'cash_in', amountMinor: 300 });
-  await shop.count(990);
-  expect([await shop.booked(), await shop.inHand()]).toEqual([
-    ['cash_out 10'],
-    1290,
-  ]);
+  const { add, count, getCashInHand } = await openDrawer(1000, YESTERDAY);
+  await add({ kind: 'cash_in', amountMinor: 300 });
+  await count(990, YESTERDAY);
+  expect(await getCashInHand()).toBe(1290);
 });
 
-test('a difference that two phones both booked becomes one at the next count', async () => {
-  const { add, count, booked } = await drawerHolding(1000);
-  const short = { kind: 'cash_out', reason: 'count', amountMinor: 50 };
-  await Promise.all([add(short), add(short)]);
+test('an opening balance of today is expected in yesterday’s drawer', async () => {
+  const { read } = await openDrawer(5000);
+  const day = await read(getDrawerDay, { ...DRAWER, date: YESTERDAY });
+  expect(day.expectedMinor).toBe(5000);
+});
+
+test('closing yesterday at the opening balance does not double it', async () => {
+  const { count, getCashInHand, listDifferences } = await openDrawer(5000);
+  await count(5000, YESTERDAY);
+  expect(await getCashInHand()).toBe(5000);
+  expect(await listDifferences(YESTERDAY)).toEqual([]);
+});
+
+test('counting yesterday leaves today’s count true', async () => {
+  const shop = await openDrawer(6000, daysAgo(5));
+  await shop.count(5960);
+  await shop.count(5960, YESTERDAY);
+  expect(await shop.getCashInHand()).toBe(5960);
+  expect(await shop.listDifferences()).toEqual([]);
+});
+
+test('counting yesterday leaves a format 1 difference of today true', async () => {
+  const shop = await openDrawer(1000, daysAgo(5));
+  await shop.add(FORMAT_1_SHORTAGE);
+  await shop.count(970, YESTERDAY);
+  expect(await shop.getCashInHand()).toBe(950);
+});
+
+test('a day’s format 1 differences become one at the next count', async () => {
+  const { add, count, listDifferences } = await openDrawer(1000);
+  await Promise.all([add(FORMAT_1_SHORTAGE), add(FORMAT_1_SHORTAGE)]);
   await count(950);
-  expect(await booked()).toEqual(['cash_out 50']);
+  expect(await listDifferences()).toEqual([-50]);
 });
 
-test('the day’s summary adds up, transfers included, and names no party', async () => {
-  const { book, add, count } = await drawerHolding(800_000);
-  await add({ kind: 'cash_in', amountMinor: 632_000 });
-  await add({ kind: 'payment', partyId: 'ram', amountMinor: 80_000 });
-  await add({ kind: 'expense', categoryId: 'utilities', amountMinor: 78_000 });
-  await add({ kind: 'transfer', toAccountId: 'bank', amountMinor: 500_000 });
-  const summary = await count(930_050);
-  const text = daySummaryText(
-    i18n.t,
-    await book.read(getBusiness),
-    await book.read(getCatalog),
-    { scope: { accountId: 'cash' }, day: TODAY, summary },
-  );
-  expect(text.split('\n')).toEqual([
-    'Sample Stores',
-    'Cash · 7 Jan 2027',
-    '',
-    'Opening: ₹8,000',
-    'In: ₹7,120',
-    '• Cash in: ₹6,320',
-    '• Customer payments: ₹800',
-    'Out: ₹5,819.50',
-    '• Utilities: ₹780',
-    '• Drawer short: ₹39.50',
-    '• Transfers: ₹5,000',
-    'Closing: ₹9,300.50',
-  ]);
+test('an opening balance that a count already found is not added twice', async () => {
+  const { count, write, getCashInHand } = await openDrawer(0);
+  await count(5000);
+  await write(saveAccountOpening, 'cash', { amountMinor: 5000 });
+  expect(await getCashInHand()).toBe(5000);
+});
+
+describe('a shortage that is given a category', () => {
+  let shop;
+  let entry;
+  beforeEach(async () => {
+    shop = await openDrawer(1000);
+    await shop.count(960);
+    const [shortage] = await shop.read(listDifferenceEntries, DRAWER);
+    entry = await shop.write(saveEditedEntry, shortage, {
+      ...pickEntryInput(shortage),
+      ...expense(40),
+    });
+  });
+
+  test('becomes an expense', async () => {
+    expect([entry.kind, entry.reason]).toEqual(['expense', undefined]);
+    expect(await shop.read(getCount, DRAWER)).toMatchObject({
+      differenceMinor: 0,
+    });
+  });
+
+  test('is left alone by the next count', async () => {
+    await shop.count(950);
+    expect(await shop.read(getRecord, 'entries', entry.id)).toEqual(entry);
+    expect(await shop.listDifferences()).toEqual([-10]);
+  });
+});
+
+test.each([
+  [[950], [-50]],
+  [[1000], []],
+  [[1000, 950], [-50]],
+])(
+  'after recounts of %j, restoring a backup by merge keeps the last one',
+  async (recounts, expected) => {
+    const shop = await openDrawer(1000);
+    await shop.count(900);
+    const backup = await copyOf(shop.book);
+    for (const countedMinor of recounts) await shop.count(countedMinor);
+
+    await restoreInto(shop, backup, 'merge');
+
+    expect(await shop.listDifferences()).toEqual(expected);
+  },
+);
+
+test('a merge brings back a deleted format 1 difference of a day that has no count', async () => {
+  const shop = await openDrawer(1000);
+  const { id } = await shop.add(FORMAT_1_SHORTAGE);
+  const backup = await copyOf(shop.book);
+  await shop.write(moveToBin, 'entries', id);
+
+  await restoreInto(shop, backup, 'merge');
+
+  expect(await shop.listDifferences()).toEqual([-50]);
 });

@@ -99,6 +99,7 @@ describe('entries', () => {
     expect(await book.read(tx => db.cashSummary(tx, 'cash', ALL_TIME))).toEqual(
       {
         openingMinor: 0,
+        addedMinor: 0,
         inMinor: 0,
         outMinor: 20_000,
         closingMinor: -20_000,

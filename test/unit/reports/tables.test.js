@@ -71,14 +71,15 @@ describe('a mixed month', () => {
     });
   });
 
-  test('the cashbook counts opening cash in its opening, and only money that left or entered its accounts', async () => {
+  test('the cashbook gives an opening balance its own row, and counts only money that left or entered its accounts', async () => {
     expect(await linesOf(book, CASHBOOK)).toEqual([
-      '2026-03-04|Payment: Asha||Cash|1050.00|300.00||1350.00',
-      '2026-03-06|Payment: Flour Mill||Cash|1350.00||400.00|950.00',
-      '2026-03-07|Expense: Rent||Cash|950.00||250.00|700.00',
-      '2026-03-09|Transfer||Cash → bank|700.00||100.00|600.00',
-      '2026-03-10|Transfer: ₹70||Cash → safe|600.00|||600.00',
-      '|Closing balance|||1050.00|300.00|750.00|600.00',
+      '2026-03-01|Opening balance: ₹50||safe|1000.00|||1050.00|50.00',
+      '2026-03-04|Payment: Asha||Cash|1050.00|300.00||1350.00|',
+      '2026-03-06|Payment: Flour Mill||Cash|1350.00||400.00|950.00|',
+      '2026-03-07|Expense: Rent||Cash|950.00||250.00|700.00|',
+      '2026-03-09|Transfer||Cash → bank|700.00||100.00|600.00|',
+      '2026-03-10|Transfer: ₹70||Cash → safe|600.00|||600.00|',
+      '|Closing balance|||1000.00|300.00|750.00|600.00|50.00',
     ]);
     const bank = await csvOf(book, {
       ...CASHBOOK,

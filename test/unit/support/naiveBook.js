@@ -1,8 +1,11 @@
+import { countDrawer, setOpening } from './naiveBalances';
+
 const sum = numbers => numbers.reduce((a, b) => a + b, 0);
 
 /** The bookkeeping rules over a plain array. It shares no code with the app. */
 export class NaiveBook {
   entries = [];
+  counts = [];
 
   constructor(partyTypes) {
     this.partyTypes = partyTypes;
@@ -14,7 +17,9 @@ export class NaiveBook {
   }
 
   /** Gives the change to make, or nothing if the step is refused. */
-  plan({ op, id, entry }) {
+  plan({ op, id, entry, balance }) {
+    if (op === 'count') return () => countDrawer(this, balance);
+    if (op === 'opening') return () => setOpening(this, balance);
     const old = this.find(id ?? entry.id);
     const of = partyId => this.entries.filter(each => each.partyId === partyId);
     if (op === 'deleteParty') {
@@ -141,9 +146,27 @@ export class NaiveBook {
     return bands;
   }
 
+  getOpeningDate({ accountId, date }) {
+    const movements = this.entries.filter(
+      entry =>
+        !entry.gone &&
+        entry.reason !== 'opening' &&
+        this.moved(entry) &&
+        [entry.accountId, entry.toAccountId].includes(accountId),
+    );
+    return [date, ...movements.map(entry => entry.date)].sort()[0];
+  }
+
   cashbook(accounts) {
+    const isOpening = ({ reason, partyId }) => reason === 'opening' && !partyId;
+    const entries = [
+      ...this.entries
+        .filter(entry => !entry.gone && isOpening(entry))
+        .map(entry => ({ ...entry, date: this.getOpeningDate(entry) })),
+      ...this.live().filter(entry => !isOpening(entry)),
+    ].sort((a, b) => a.date.localeCompare(b.date));
     let balance = 0;
-    return this.live().flatMap(entry => {
+    return entries.flatMap(entry => {
       const [own, other] = [
         accounts.includes(entry.accountId),
         accounts.includes(entry.toAccountId),
@@ -158,12 +181,16 @@ export class NaiveBook {
 
   summary(accounts, { from, to }) {
     const lines = this.cashbook(accounts).filter(({ date }) => date <= to);
-    const opens = ({ date, reason }) => date < from || reason === 'opening';
-    const effects = lines
-      .filter(line => !opens(line))
-      .map(({ effect }) => effect);
+    const listEffects = predicate =>
+      lines.filter(predicate).map(({ effect }) => effect);
+    const effects = listEffects(
+      ({ date, reason }) => date >= from && reason !== 'opening',
+    );
     return {
-      openingMinor: sum(lines.filter(opens).map(({ effect }) => effect)),
+      openingMinor: sum(listEffects(({ date }) => date < from)),
+      addedMinor: sum(
+        listEffects(({ date, reason }) => date >= from && reason === 'opening'),
+      ),
       inMinor: sum(effects.filter(effect => effect > 0)),
       outMinor: sum(effects.filter(effect => effect < 0).map(Math.abs)),
       closingMinor: lines.at(-1)?.balance ?? 0,

@@ -13,7 +13,13 @@ export const cashbook = {
   opened: 'Opened {{amount}}',
   closed: 'Closed {{amount}}',
   net: '{{month}} net',
-  figures: { opening: 'Opening', in: 'In', out: 'Out', closing: 'Closing' },
+  figures: {
+    opening: 'Opening',
+    added: 'Opening balance added',
+    in: 'In',
+    out: 'Out',
+    closing: 'Closing',
+  },
   empty: 'No money moved in {{month}}',
   emptyHelp:
     'Tap Cash in or Cash out. Payments from your ledgers, and expenses, show here too.',

@@ -50,6 +50,7 @@ export const sync = {
   records: {
     settings: 'Reminder style',
     attachments: 'Photo',
+    counts: 'Drawer count',
   },
   facts: {
     phone: 'Phone',

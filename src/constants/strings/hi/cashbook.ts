@@ -15,7 +15,13 @@ export const cashbook: typeof english = {
   opened: 'शुरू में {{amount}}',
   closed: 'आख़िर में {{amount}}',
   net: '{{month}} की घट-बढ़',
-  figures: { opening: 'शुरू में', in: 'आया', out: 'गया', closing: 'आख़िर में' },
+  figures: {
+    opening: 'शुरू में',
+    added: 'जोड़ा गया शुरुआती बाकी',
+    in: 'आया',
+    out: 'गया',
+    closing: 'आख़िर में',
+  },
   empty: '{{month}} में कोई लेन-देन नहीं',
   emptyHelp:
     '“पैसा आया” या “पैसा गया” दबाएँ। ग्राहक-सप्लायर के भुगतान और खर्च भी यहीं दिखते हैं।',

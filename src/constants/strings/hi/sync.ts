@@ -49,6 +49,7 @@ export const sync: typeof english = {
   records: {
     settings: 'रिमाइंडर का ढंग',
     attachments: 'फ़ोटो',
+    counts: 'गल्ले की गिनती',
   },
   facts: {
     phone: 'फ़ोन',

@@ -1,0 +1,36 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { putStored, type Stored, type Transaction } from '../database';
+import { addToEditLog, type Repair } from '../database/editLog';
+import type { Collection, Records } from '../domain/records';
+import type { Run } from './run';
+import { marksOf, stamp } from './stamp';
+
+/** The same on every phone, so that two phones making the same repair make it once. */
+export const idFrom = (...parts: unknown[]): string =>
+  bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts)))).slice(0, 24);
+
+/** A repair is dated just after the version that it mends, so it never beats what a person typed later. Its `editId` names it to the other phones. */
+export async function amend<C extends Collection>(
+  tx: Transaction,
+  { clock }: Run,
+  collection: C,
+  stored: Stored<C>,
+  changes: Partial<Records[C]>,
+  repair?: Repair,
+): Promise<Records[C]> {
+  const { record: base, marks } = stamp(stored, clock, tx.nowMs);
+  const record = {
+    ...base,
+    ...changes,
+    updatedAt: base.updatedAt + 1,
+    editId: `${repair ?? 'moved'}-${idFrom(base.editId, changes)}`,
+  };
+  await putStored(tx, collection, {
+    record,
+    syncState: 'local',
+    marks: { ...marks, ...marksOf(record, marks.rev) },
+  });
+  if (repair) await addToEditLog(tx, repair, collection, record);
+  return record;
+}

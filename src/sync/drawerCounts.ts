@@ -1,0 +1,199 @@
+import {
+  damageReport,
+  getCatalog,
+  getCount,
+  getListed,
+  getRecord,
+  getStored,
+  listCounts,
+  listDifferenceEntries,
+  type Stored,
+  type Transaction,
+} from '../database';
+import { planBalanceEntry } from '../database/commands/balanceEntries';
+import { countChecks, mergeSteps } from '../database/syncValues';
+import { ALL_TIME } from '../domain/calendar/days';
+import { getSignedMinor } from '../domain/cash/balanceEntries';
+import { accountsEffectMinor } from '../domain/ledger/postings';
+import { sumOf } from '../domain/money/amounts';
+import type { Count, Entry } from '../domain/records';
+import { entryCounts } from '../domain/records/bin';
+import { amend } from './amend';
+import type { Revision } from './cloud';
+import type { Run } from './run';
+import { marksOf, stamp } from './stamp';
+
+/** How many of an account's latest counts take in changes that arrive late. */
+const RECENT_COUNT_LIMIT = 31;
+
+/** Only the phone that last wrote a count knows which entries the count was compared with. */
+function wasWrittenHere({ syncState, marks }: Stored<'counts'>): boolean {
+  return syncState !== 'synced' || marks?.sentAtMs !== undefined;
+}
+
+/** Returns the recent counts that this phone keeps true. A merged book or a refetched record is not a late change, so then there are none. */
+export async function listOwnCounts(tx: Transaction): Promise<Count[]> {
+  if ((await mergeSteps.get(tx)) || (await damageReport.get(tx))) return [];
+  const { accounts } = await getCatalog(tx);
+  const options = { limit: RECENT_COUNT_LIMIT, descending: true };
+  const lines = await Promise.all(
+    accounts.map(({ id }) => listCounts(tx, id, ALL_TIME, options)),
+  );
+  const counts = await getListed(
+    tx,
+    lines.flat().map(({ id }) => ({ collection: 'counts' as const, id })),
+  );
+  return counts.filter(wasWrittenHere).map(({ record }) => record);
+}
+
+/** Queues `count` for `reconcileCounts`. `unseenMinor` is money that moved before it without being in the book. */
+async function queueCountCheck(
+  tx: Transaction,
+  { id, createdAt }: Count,
+  unseenMinor = 0,
+): Promise<void> {
+  const checks = await countChecks.get(tx);
+  const earlier = checks?.[id];
+  const earlierMinor =
+    earlier?.createdAt === createdAt ? earlier.unseenMinor : 0;
+  countChecks.set(tx, {
+    ...checks,
+    [id]: { createdAt, unseenMinor: earlierMinor + unseenMinor },
+  });
+}
+
+/** Returns what `entry` adds to the balance that `count` is compared with. */
+async function getEffectMinor(
+  tx: Transaction,
+  entry: Entry | undefined,
+  count: Count,
+): Promise<number> {
+  if (!entry || entry.date > count.date) return 0;
+  if (entry.reason === 'count' && entry.date === count.date) return 0;
+  const party = await getRecord(tx, 'parties', entry.partyId);
+  return entryCounts(entry, party)
+    ? accountsEffectMinor(entry, new Set([count.accountId]))
+    : 0;
+}
+
+async function queueUnseenChange(
+  tx: Transaction,
+  counts: readonly Count[],
+  before: Entry | undefined,
+  after: Entry,
+): Promise<void> {
+  for (const count of counts) {
+    const changeMinor =
+      (await getEffectMinor(tx, after, count)) -
+      (await getEffectMinor(tx, before, count));
+    if (changeMinor !== 0) await queueCountCheck(tx, count, changeMinor);
+  }
+}
+
+/** Queues the counts that an entry from another phone affects: its own, and those of `ownCounts` that were taken after it was saved. */
+async function queueCountsOfEntry(
+  tx: Transaction,
+  { clock }: Run,
+  ownCounts: readonly Count[],
+  before: Entry | undefined,
+  after: Entry,
+): Promise<void> {
+  for (const entry of [before, after]) {
+    const count = entry?.reason === 'count' && (await getCount(tx, entry));
+    if (count) await queueCountCheck(tx, count);
+  }
+  const savedAtPhoneMs = after.updatedAt - clock.serverMs + clock.phoneMs;
+  const laterCounts = ownCounts.filter(
+    count => count.createdAt > savedAtPhoneMs,
+  );
+  await queueUnseenChange(tx, laterCounts, before, after);
+}
+
+/** Queues the counts that a received revision affects. `before` is the version that it replaced. */
+export async function queueCountChecks(
+  tx: Transaction,
+  run: Run,
+  ownCounts: readonly Count[],
+  before: Stored['record'] | undefined,
+  { collection, record }: Revision,
+): Promise<void> {
+  if (collection === 'counts' && before)
+    await queueCountCheck(tx, record as Count);
+  if (collection === 'entries')
+    await queueCountsOfEntry(
+      tx,
+      run,
+      ownCounts,
+      before as Entry | undefined,
+      record as Entry,
+    );
+}
+
+/** Such an entry follows its count, so only the count needs a line in the edit log. */
+export async function isDifferenceOfCount(
+  tx: Transaction,
+  record: Stored['record'],
+): Promise<boolean> {
+  return (
+    'reason' in record &&
+    record.reason === 'count' &&
+    (await getCount(tx, record)) !== undefined
+  );
+}
+
+/** Makes the day's difference entry agree with `count`, whose `updatedAt` is by the server's clock. */
+async function alignDifference(
+  tx: Transaction,
+  run: Run,
+  count: Count,
+): Promise<void> {
+  const { accountId, date, createdAt, updatedAt, editId } = count;
+  const signedMinor = count.differenceMinor;
+  const existing = await listDifferenceEntries(tx, count);
+  if (sumOf(existing, getSignedMinor) === signedMinor) return;
+
+  const ownCounts = await listOwnCounts(tx);
+  const patches = await planBalanceEntry(
+    tx,
+    { reason: 'count', accountId, date, createdAt, signedMinor },
+    existing,
+  );
+  for (const patch of patches) {
+    const stored = await getStored(tx, 'entries', patch.id);
+    // The patch for a new entry has every other field.
+    const record = { ...patch, updatedAt, editId } as Entry;
+    const base = stored ?? {
+      record,
+      syncState: 'local',
+      marks: marksOf(record, 0),
+    };
+    const after = await amend(tx, run, 'entries', base, patch);
+    await queueUnseenChange(tx, ownCounts, stored?.record, after);
+  }
+}
+
+/** Returns false if no check is queued. */
+async function reconcileNextCount(tx: Transaction, run: Run): Promise<boolean> {
+  const checks = (await countChecks.get(tx)) ?? {};
+  // Ids sort by day, and a day's difference affects only later counts.
+  const [id] = Object.keys(checks).sort();
+  if (!id) return false;
+  const { [id]: check, ...others } = checks;
+  countChecks.set(tx, Object.keys(others).length > 0 ? others : undefined);
+
+  const stored = await getStored(tx, 'counts', id);
+  if (!stored || stored.record.deleted) return true;
+  let count = stamp(stored, run.clock, tx.nowMs).record;
+  const isSameCount = check?.createdAt === count.createdAt;
+  if (isSameCount && check.unseenMinor !== 0 && wasWrittenHere(stored))
+    count = await amend(tx, run, 'counts', stored, {
+      differenceMinor: count.differenceMinor - check.unseenMinor,
+    });
+  await alignDifference(tx, run, count);
+  return true;
+}
+
+/** After a whole pull, gives each queued count its one difference entry, corrected for the entries that it had not seen. */
+export async function reconcileCounts(run: Run): Promise<void> {
+  while (await run.book.write(tx => reconcileNextCount(tx, run)));
+}

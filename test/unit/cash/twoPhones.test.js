@@ -1,0 +1,152 @@
+import {
+  closeDay,
+  listDifferenceEntries,
+  moveToBin,
+  saveAccountOpening,
+} from '../../../src/database';
+import { putBack } from '../../../src/sync/secondTries';
+import { TODAY } from '../support/books';
+import { MemoryServer } from '../support/memoryCloud';
+import {
+  LONG_AGO,
+  MINUTE_MS,
+  Phone,
+  syncAll,
+  twoPhones,
+} from '../support/phones';
+import { YESTERDAY } from './support';
+
+const DRAWER = { accountId: 'cash', date: TODAY };
+
+async function count(phone, countedMinor, date = TODAY) {
+  await phone.write(closeDay, { ...DRAWER, date }, countedMinor);
+  phone.server.pass(MINUTE_MS);
+}
+
+async function payOut(phone, amountMinor) {
+  await phone.save('tea', amountMinor, { kind: 'cash_out', date: TODAY });
+  phone.server.pass(MINUTE_MS);
+}
+
+async function setOpening(phone, amountMinor) {
+  await phone.write(saveAccountOpening, 'cash', {
+    amountMinor,
+    date: LONG_AGO,
+  });
+  phone.server.pass(MINUTE_MS);
+}
+
+const getCashInHand = async phone => (await phone.overview()).cashInHandMinor;
+
+describe.each(['A', 'B'])(
+  'with a book of 1,000 and %s syncing first',
+  first => {
+    let a;
+    let b;
+    const sync = () => (first === 'A' ? syncAll(a, b) : syncAll(b, a));
+    beforeEach(async () => {
+      [a, b] = await twoPhones(new MemoryServer());
+      await setOpening(a, 1000);
+      await syncAll(a, b);
+    });
+
+    test.each([
+      [900, 900],
+      [900, 1000],
+      [1000, 900],
+      [900, 1050],
+    ])(
+      'offline counts of %d and then %d leave the later',
+      async (earlier, later) => {
+        await count(a, earlier);
+        await count(b, later);
+        await sync();
+        expect(await getCashInHand(a)).toBe(later);
+      },
+    );
+
+    test.each([
+      ['earlier', () => [a, b]],
+      ['later', () => [b, a]],
+    ])(
+      'two counts of 900 leave 900 when only the %s matched its book',
+      async (_name, listPhones) => {
+        await payOut(a, 100);
+        for (const phone of listPhones()) await count(phone, 900);
+        await sync();
+        expect(await getCashInHand(a)).toBe(900);
+        expect(await a.read(listDifferenceEntries, DRAWER)).toEqual([]);
+      },
+    );
+
+    test('an entry made before a count does not change the counted balance by arriving late', async () => {
+      await payOut(a, 40);
+      await count(b, 950);
+      await sync();
+      expect(await getCashInHand(a)).toBe(950);
+    });
+
+    test('an entry made after a count changes the balance', async () => {
+      await count(b, 950);
+      await payOut(a, 40);
+      await sync();
+      expect(await getCashInHand(a)).toBe(910);
+    });
+
+    test('one shortage that is found on two days counts once', async () => {
+      await count(a, 900, YESTERDAY);
+      await count(b, 900);
+      await sync();
+      expect(await getCashInHand(a)).toBe(900);
+    });
+
+    test('a deleted difference stays deleted', async () => {
+      await count(a, 900);
+      await sync();
+      const [{ id }] = await b.read(listDifferenceEntries, DRAWER);
+      await b.write(moveToBin, 'entries', id);
+      await sync();
+      expect(await getCashInHand(a)).toBe(1000);
+    });
+
+    test('a count that lost can be put back with its difference', async () => {
+      await count(a, 900);
+      await count(b, 950);
+      await sync();
+      const phone = first === 'A' ? b : a;
+      const [line] = await phone.log();
+      await phone.write(putBack, line.id, 'free');
+      await sync();
+      expect(await getCashInHand(a)).toBe(900);
+    });
+  },
+);
+
+test('an opening balance that both phones set counts once', async () => {
+  const [a, b] = await twoPhones(new MemoryServer());
+  await setOpening(a, 5000);
+  await setOpening(b, 5000);
+  await syncAll(a, b);
+  expect(await getCashInHand(a)).toBe(5000);
+});
+
+test.each([
+  [undefined, 1000],
+  ['phone', 3000],
+  ['both', 4000],
+])(
+  'merging two books applies the choice %s to their opening cash',
+  async (choice, expectedMinor) => {
+    const server = new MemoryServer();
+    const oldPhone = await Phone.withBook(server);
+    await setOpening(oldPhone, 1000);
+    await oldPhone.sync();
+    const newPhone = await Phone.withBook(server);
+    await setOpening(newPhone, 3000);
+
+    await newPhone.merge(() => ({ 'opening-cash': choice }));
+    await syncAll(newPhone, oldPhone);
+
+    expect(await getCashInHand(oldPhone)).toBe(expectedMinor);
+  },
+);
