@@ -1,6 +1,7 @@
 import type { Entry } from '../../domain/records';
 import { cashbookOf } from '../derived/cashbook';
-import { ledgerOf } from '../derived/ledgers';
+import { ledgerOf } from '../derived/ledgerList';
+import { CELL } from '../derived/ledgerRows';
 import { postingOf } from '../derived/postingRows';
 import { getTotals } from '../derived/totals';
 import { getManyStored } from '../stored';
@@ -14,12 +15,10 @@ export async function listRecentEntries(
   tx: Transaction,
   partyId: string | undefined,
 ): Promise<Entry[]> {
-  const list = partyId ? ledgerOf(tx, partyId) : cashbookOf(tx);
-  const rows = await list.range({
-    descending: true,
-    limit: RECENT_ENTRY_COUNT,
-  });
-  const ids = rows.map(row => postingOf(row).id);
+  const range = { descending: true, limit: RECENT_ENTRY_COUNT };
+  const ids = partyId
+    ? (await ledgerOf(tx, partyId).range(range)).map(row => row[CELL.id])
+    : (await cashbookOf(tx).range(range)).map(row => postingOf(row).id);
   const stored = await getManyStored(tx, 'entries', ids);
   return stored.flatMap(each => each?.record ?? []);
 }
