@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 import {
-  getPartyKeys,
+  getNameKeys,
   getPartyPhoneticKeys,
+  getPhoneKeys,
   type NamedParty,
 } from '../domain/search/partyKeys';
 import {
@@ -22,7 +23,7 @@ export function usePhoneticEncoder(
   const { crashes } = useServices();
   const [encoder, setEncoder] = useState<PhoneticEncoder>();
 
-  useEffect(() => parties && forEachInSlices(parties, getPartyKeys), [parties]);
+  useEffect(() => parties && forEachInSlices(parties, getNameKeys), [parties]);
 
   useEffect(() => {
     if (!parties || !isNeeded) return undefined;
@@ -30,7 +31,10 @@ export function usePhoneticEncoder(
       encode =>
         forEachInSlices(
           parties,
-          party => getPartyPhoneticKeys(party, encode),
+          party => {
+            getPhoneKeys(party);
+            getPartyPhoneticKeys(party, encode);
+          },
           () => setEncoder((current?: PhoneticEncoder) => current ?? encode),
         ),
       crashes.report,

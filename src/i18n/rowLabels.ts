@@ -4,6 +4,7 @@ import { movesOf } from '../domain/cash/cashflow';
 import type { Posting } from '../domain/ledger/postings';
 import { ENTRY_KINDS, PARTY_TYPES, REASONS_BY_KIND } from '../domain/records';
 import type { RowLabels } from '../domain/search/entrySearch';
+import { searchKey } from '../utils/text';
 import { kindName, nameOf, reasonName } from './bookWords';
 
 type EntryType = Pick<Posting, 'kind' | 'reason' | 'partyType'>;
@@ -36,11 +37,19 @@ export function createRowLabels(t: TFunction, catalog: Catalog): RowLabels {
       nameOf(t, record),
     ]),
   );
+  const paidNow = t('entry.paidNow');
+  const discount = t('common.reasons.customer.discount');
   return {
-    all: [...typeNames.values(), ...catalogNames.values()],
+    all: [...typeNames.values(), ...catalogNames.values(), paidNow, discount],
+    numberPrefixKeys: [
+      t('bills.numbered', { number: '' }),
+      t('bills.referenced', { number: '' }),
+    ].map(searchKey),
     getFor: posting =>
       [
         typeNames.get(getTypeKey(posting)),
+        posting.paidNowMinor ? paidNow : undefined,
+        posting.discountMinor ? discount : undefined,
         catalogNames.get(posting.categoryId),
         ...movesOf(posting).map(move => catalogNames.get(move.accountId)),
       ].filter(label => label !== undefined),

@@ -3,10 +3,9 @@ import type { Posting } from '../../domain/ledger/postings';
 import {
   type EntrySearch,
   getSearchAmounts,
-  matchesAmount,
   type SearchTerm,
-  WORD_SEPARATOR,
 } from '../../domain/search/entrySearch';
+import { WORD_SEPARATOR } from '../../domain/search/partyKeys';
 import { groupBy } from '../../utils/groupBy';
 import type { Transaction } from '../transaction';
 
@@ -16,8 +15,8 @@ import type { Transaction } from '../transaction';
  */
 export interface DayDigest {
   words: string;
-  amountsMinor: number[];
-  /** Joined with spaces, which is quicker to parse than an array. */
+  /** This and `partyIds` have a space around each item. A string is quicker to parse and to search than an array. */
+  amountBuckets: string;
   partyIds: string;
   /** Set, with the other fields emptied, once the day outgrows MAX_DIGEST_LENGTH. Such a day is always read. */
   isFull?: true;
@@ -31,15 +30,24 @@ interface DigestInput {
 
 /** In characters. It bounds what a save writes, and holds about 200 ordinary entries. */
 const MAX_DIGEST_LENGTH = 5000;
-const TYPICAL_AMOUNT_LENGTH = 7;
+const AMOUNT_BUCKET_MINOR = 100;
+
+const getAmountBucket = (amountMinor: number): number =>
+  Math.floor(amountMinor / AMOUNT_BUCKET_MINOR);
+
+const hasItem = (list: string, item: string | number): boolean =>
+  list.includes(` ${item} `);
+
+const addItem = (list: string, item: string | number): string =>
+  hasItem(list, item) ? list : `${list}${item} `;
 
 const getDigestKey = (tx: Transaction, day: Day): string =>
   tx.keys.derived(`digest/${day}`);
 
 const createDigest = (): DayDigest => ({
   words: '',
-  amountsMinor: [],
-  partyIds: '',
+  amountBuckets: ' ',
+  partyIds: ' ',
 });
 
 function addToDigest(digest: DayDigest, { text, posting }: DigestInput): void {
@@ -48,15 +56,15 @@ function addToDigest(digest: DayDigest, { text, posting }: DigestInput): void {
     for (const word of text.split(WORD_SEPARATOR))
       if (!digest.words.includes(word)) digest.words += WORD_SEPARATOR + word;
   for (const amountMinor of getSearchAmounts(posting))
-    if (!digest.amountsMinor.includes(amountMinor))
-      digest.amountsMinor.push(amountMinor);
-  if (posting.partyId && !digest.partyIds.includes(` ${posting.partyId} `))
-    digest.partyIds = `${digest.partyIds || ' '}${posting.partyId} `;
+    digest.amountBuckets = addItem(
+      digest.amountBuckets,
+      getAmountBucket(amountMinor),
+    );
+  if (posting.partyId)
+    digest.partyIds = addItem(digest.partyIds, posting.partyId);
 
   const length =
-    digest.words.length +
-    digest.partyIds.length +
-    digest.amountsMinor.length * TYPICAL_AMOUNT_LENGTH;
+    digest.words.length + digest.partyIds.length + digest.amountBuckets.length;
   if (length > MAX_DIGEST_LENGTH)
     Object.assign(digest, createDigest(), { isFull: true });
 }
@@ -81,6 +89,21 @@ export function getDayDigests(
   return tx.getMany(days.map(day => getDigestKey(tx, day)));
 }
 
+function mayContainAmount(
+  { amountBuckets }: DayDigest,
+  { amounts }: SearchTerm,
+): boolean {
+  if (!amounts) return false;
+  const lastBucket = getAmountBucket(amounts.toMinor);
+  for (
+    let bucket = getAmountBucket(amounts.fromMinor);
+    bucket <= lastBucket;
+    bucket++
+  )
+    if (hasItem(amountBuckets, bucket)) return true;
+  return false;
+}
+
 /** Returns false only if no entry of the day can match `search` and belong to `partyId`. */
 export function mayContainMatch(
   digest: DayDigest,
@@ -88,11 +111,11 @@ export function mayContainMatch(
   partyId?: string,
 ): boolean {
   if (digest.isFull) return true;
-  if (partyId && !digest.partyIds.includes(` ${partyId} `)) return false;
+  if (partyId && !hasItem(digest.partyIds, partyId)) return false;
   const mayMatchTerm = (term: SearchTerm): boolean =>
     term.labels.size > 0 ||
     digest.words.includes(term.key) ||
-    matchesAmount(term, digest.amountsMinor) ||
+    mayContainAmount(digest, term) ||
     (term.partyIds.size > 0 &&
       digest.partyIds.split(' ').some(id => term.partyIds.has(id)));
   return search.alternatives.some(terms => terms.every(mayMatchTerm));

@@ -53,7 +53,7 @@ export interface DaybookTotals {
 
 // These two bound the work of one page, so that a keystroke or a save never waits long behind it.
 const MAX_ROWS_PER_PAGE = 256;
-const MAX_DIGEST_MONTHS_PER_PAGE = 6;
+const MAX_DIGEST_MONTHS_PER_PAGE = 12;
 
 const contains = ({ from, to }: Period, day: Day): boolean =>
   day >= from && day <= to;

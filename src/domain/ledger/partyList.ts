@@ -1,7 +1,12 @@
 import { overdueMinor, type Standing } from './bills';
 import type { Day } from '../calendar/days';
 import type { Party } from '../records';
-import { getPartyKeys, isSamePhone } from '../search/partyKeys';
+import {
+  getNameKeys,
+  getNameSortKey,
+  getPhoneKeys,
+  isSamePhone,
+} from '../search/partyKeys';
 
 export interface PartySummary
   extends
@@ -43,8 +48,7 @@ const ORDERS: Record<PartySort, (a: PartySummary, b: PartySummary) => number> =
   {
     recent: (a, b) => b.activeAt - a.activeAt,
     amount: (a, b) => b.balanceMinor - a.balanceMinor,
-    name: (a, b) =>
-      compareText(getPartyKeys(a).sortKey, getPartyKeys(b).sortKey),
+    name: (a, b) => compareText(getNameSortKey(a), getNameSortKey(b)),
     due: (a, b) =>
       (a.dues.days[0] ?? NEVER) - (b.dues.days[0] ?? NEVER) ||
       b.balanceMinor - a.balanceMinor,
@@ -64,15 +68,16 @@ export function lookAlikes<Other extends Pick<Party, 'id' | 'name' | 'phone'>>(
   others: readonly Other[],
   party: Pick<Party, 'id' | 'name' | 'phone'>,
 ): { sameName?: Other; samePhone?: Other } {
-  const { name, phones } = getPartyKeys(party);
+  const { name } = getNameKeys(party);
+  const phones = getPhoneKeys(party);
   const candidates = others.filter(other => other.id !== party.id);
   return {
     sameName: name
-      ? candidates.find(other => getPartyKeys(other).name === name)
+      ? candidates.find(other => getNameKeys(other).name === name)
       : undefined,
     samePhone: candidates.find(other =>
       phones.some(phone =>
-        getPartyKeys(other).phones.some(each => isSamePhone(each, phone)),
+        getPhoneKeys(other).some(each => isSamePhone(each, phone)),
       ),
     ),
   };

@@ -1,5 +1,5 @@
 import { movesOf } from '../cash/cashflow';
-import type { Posting } from '../ledger/postings';
+import { getLedgerAmounts, type Posting } from '../ledger/postings';
 import { sumOf } from '../money/amounts';
 
 /** Returns what `posting` adds to the filter's total, which may be zero or negative, or undefined to leave the entry out. */
@@ -36,10 +36,10 @@ export const ENTRY_FILTERS = {
     posting.partyType === 'customer'
       ? keepPositive(getMoneyMovedMinor(posting))
       : undefined,
-  reductions: selectAmountIf(
-    ({ reason }) =>
-      reason === 'return' || reason === 'discount' || reason === 'write_off',
-  ),
+  reductions: posting =>
+    posting.kind === 'payment'
+      ? keepPositive(getLedgerAmounts(posting).adjustedMinor)
+      : undefined,
   transfers: selectAmountIf(({ kind }) => kind === 'transfer'),
 } satisfies Record<string, EntryFilter>;
 

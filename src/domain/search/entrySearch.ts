@@ -3,6 +3,7 @@ import type { Posting } from '../ledger/postings';
 import { currencyOf } from '../money/currencies';
 import { type AmountFormat, parseAmount } from '../money/typedAmount';
 import type { Entry, Party } from '../records';
+import { WORD_SEPARATOR } from './partyKeys';
 import { createNameMatcher } from './partySearch';
 import type { PhoneticEncoder } from './phonetics';
 
@@ -20,6 +21,8 @@ export interface SearchTerm {
 /** The words that rows show besides their own text and party: kinds, accounts and categories. */
 export interface RowLabels {
   all: readonly string[];
+  /** The `searchKey` of each word that a row puts before a bill number or a reference. */
+  numberPrefixKeys: readonly string[];
   getFor(posting: Posting): readonly string[];
 }
 
@@ -38,17 +41,27 @@ interface SearchContext {
   encode?: PhoneticEncoder;
 }
 
-export const WORD_SEPARATOR = '|';
-
 /** Returns the `searchKey` of each word that the owner typed on `entry`. It is indexed, so a change needs a new INDEX_VERSION. */
-export function getSearchText({ note, amountExpression }: Entry): string {
-  const text = [note, amountExpression].filter(Boolean).join(' ');
+export function getSearchText({
+  note,
+  amountExpression,
+  billNumber,
+  reference,
+}: Entry): string {
+  const text = [note, amountExpression, billNumber, reference]
+    .filter(Boolean)
+    .join(' ');
   return text && searchKey(text.replace(/\s+/g, WORD_SEPARATOR));
 }
 
 /** Returns the amounts that the row of `posting` shows. They are indexed too. */
-export function getSearchAmounts({ amountMinor }: Posting): number[] {
-  return [amountMinor];
+export function getSearchAmounts({
+  amountMinor,
+  paidNowMinor,
+  discountMinor,
+}: Posting): number[] {
+  const secondMinor = paidNowMinor ?? discountMinor;
+  return secondMinor ? [amountMinor, secondMinor] : [amountMinor];
 }
 
 function parseAmountRange(
@@ -90,14 +103,23 @@ export function parseEntrySearch(
   // A comma between digits groups an amount. Any other separates words.
   const words = typed.split(/\s+|,(?!\p{Nd})/u).filter(searchKey);
   if (words.length === 0) return undefined;
-  const alternatives = [words.map(word => createTerm(word, context))];
+  const terms = words.map(word => createTerm(word, context));
+  // `Bill 1102` finds the bill numbered 1102, whose own text lacks the word.
+  const unprefixedTerms = terms.filter(
+    (term, index) =>
+      !(
+        context.labels.numberPrefixKeys.includes(term.key) &&
+        /\d/.test(terms[index + 1]?.key ?? '')
+      ),
+  );
+  const alternatives = [unprefixedTerms];
   // An amount can have spaces in it: `Rs. 500`, `125 000,50`.
   if (words.length > 1 && parseAmountRange(typed, context.format))
     alternatives.push([createTerm(typed, context)]);
   return { alternatives, labels: context.labels };
 }
 
-export function matchesAmount(
+function matchesAmount(
   { amounts }: SearchTerm,
   amountsMinor: readonly number[],
 ): boolean {

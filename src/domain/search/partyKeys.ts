@@ -5,15 +5,11 @@ import type { PhoneticEncoder, PhoneticKeys } from './phonetics';
 
 export type NamedParty = Pick<Party, 'name' | 'phone'>;
 
-interface PartyKeys {
+interface NameKeys {
   /** The `searchKey` of the whole name. */
   name: string;
-  /** The `searchKey` of each word, with a space before and after it. */
+  /** The `searchKey` of each word, with WORD_SEPARATOR before and after it. */
   words: string;
-  /** As `name`, with numbers padded so that they sort by value. */
-  sortKey: string;
-  /** The digits of each of the party's numbers. */
-  phones: string[];
 }
 
 /** `spelling` and `crossScript` hold the name from each word onward (" ramlal lal"), and `skeleton` its separate words. */
@@ -21,16 +17,32 @@ interface PartyPhoneticKeys extends PhoneticKeys {
   scripts: number[];
 }
 
+/** Marks the ends of words in a key. `searchKey` keeps it. */
+export const WORD_SEPARATOR = '|';
+
+const WORD_BREAK = /[\s.,()-]+/g;
 const NUMBER_WIDTH = 12;
 const MIN_PHONE_DIGITS = 7;
 const LATIN_SCRIPT = 0;
 const NON_LATIN_LETTER = /[\u0370-\u1dff]|[\u3040-\ud7af]/;
 
-const keyCache = new WeakMap<NamedParty, PartyKeys>();
-const phoneticKeyCache = new WeakMap<NamedParty, PartyPhoneticKeys>();
+/** Summaries are immutable and outlive a render, so their keys are computed once. */
+function cacheByParty<Keys>(
+  computeKeys: (party: NamedParty) => Keys,
+): (party: NamedParty) => Keys {
+  const cache = new WeakMap<NamedParty, Keys>();
+  return party => {
+    let keys = cache.get(party);
+    if (keys === undefined) {
+      keys = computeKeys(party);
+      cache.set(party, keys);
+    }
+    return keys;
+  };
+}
 
 export function splitWords(text: string): string[] {
-  return text.split(/[\s.,()-]+/).filter(Boolean);
+  return text.split(WORD_BREAK).filter(Boolean);
 }
 
 /** Returns a number that differs between scripts: the 128-character Unicode block of the first non-Latin letter. */
@@ -53,23 +65,25 @@ export function isSamePhone(a: string, b: string): boolean {
     : a !== '' && a === b;
 }
 
-export function getPartyKeys(party: NamedParty): PartyKeys {
-  let keys = keyCache.get(party);
-  if (!keys) {
-    const words = splitWords(party.name).map(searchKey);
-    keys = {
-      name: words.join(''),
-      words: ` ${words.join(' ')} `,
-      sortKey: words
-        .join(' ')
-        .replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'))
-        .replace(/ /g, ''),
-      phones: splitPhones(party.phone).map(getPhoneKey),
-    };
-    keyCache.set(party, keys);
-  }
-  return keys;
-}
+export const getNameKeys = cacheByParty((party): NameKeys => {
+  const words = searchKey(
+    ` ${party.name} `.replace(WORD_BREAK, WORD_SEPARATOR),
+  );
+  return { words, name: words.replaceAll(WORD_SEPARATOR, '') };
+});
+
+/** Returns the name's key with its numbers padded, so that they sort by value. */
+export const getNameSortKey = cacheByParty(party =>
+  getNameKeys(party)
+    .words.replace(/\d+/g, digits => digits.padStart(NUMBER_WIDTH, '0'))
+    .replaceAll(WORD_SEPARATOR, ''),
+);
+
+export const getPhoneKeys = cacheByParty(party =>
+  splitPhones(party.phone).map(getPhoneKey),
+);
+
+const phoneticKeyCache = new WeakMap<NamedParty, PartyPhoneticKeys>();
 
 export function getPartyPhoneticKeys(
   party: NamedParty,

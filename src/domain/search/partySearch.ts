@@ -9,13 +9,15 @@ import {
 } from '../ledger/partyList';
 import type { PartyType } from '../records';
 import {
-  getPartyKeys,
+  getNameKeys,
   getPartyPhoneticKeys,
   getPhoneKey,
+  getPhoneKeys,
   getScript,
   isSamePhone,
   type NamedParty,
   splitWords,
+  WORD_SEPARATOR,
 } from './partyKeys';
 import type { PhoneticEncoder } from './phonetics';
 
@@ -86,11 +88,11 @@ function createPhoneticRanker(word: string, encode: PhoneticEncoder): Ranker {
 
 function createWordRanker(word: string, encode?: PhoneticEncoder): Ranker {
   const key = searchKey(word);
-  const wordStart = ` ${key}`;
-  const wholeWord = ` ${key} `;
+  const wordStart = WORD_SEPARATOR + key;
+  const wholeWord = wordStart + WORD_SEPARATOR;
   const rankPhonetically = encode && createPhoneticRanker(word, encode);
   return party => {
-    const { name, words } = getPartyKeys(party);
+    const { name, words } = getNameKeys(party);
     if (!name.includes(key)) return rankPhonetically?.(party) ?? RANK.none;
     if (words.includes(wholeWord)) return RANK.wholeWord;
     return words.includes(wordStart) ? RANK.wordStart : RANK.substring;
@@ -116,11 +118,10 @@ function createRanker(text: string, encode?: PhoneticEncoder): Ranker {
   const matchesPhone = (phone: string): boolean =>
     phone.includes(digits) || isSamePhone(phone, digits);
   return party => {
-    const { name, phones } = getPartyKeys(party);
-    if (name === key) return RANK.wholeName;
+    if (getNameKeys(party).name === key) return RANK.wholeName;
     let rank = RANK.wholeWord;
     for (const rankWord of wordRankers) rank = Math.max(rank, rankWord(party));
-    return digits && phones.some(matchesPhone)
+    return digits && getPhoneKeys(party).some(matchesPhone)
       ? Math.min(rank, RANK.substring)
       : rank;
   };

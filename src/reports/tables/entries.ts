@@ -9,6 +9,7 @@ import {
   getTotalledFilters,
   SUMMARY_FILTERS,
 } from '../../domain/search/entryFilters';
+import { formatEntryNumber } from '../../i18n/billWords';
 import { ReportStopped } from '../request';
 import type { Row } from '../table';
 import { entryWords } from '../words';
@@ -34,13 +35,16 @@ function getAmountColumns(filter: EntryFilterName | undefined): AmountColumn[] {
   }));
 }
 
-/** An entry that no column counts, such as a transfer or a return, goes under `other`. */
+/** An amount that no column counts, such as a transfer or a discount, goes under `other`. */
 function getAmounts(entry: Entry, columns: readonly AmountColumn[]): Amounts {
   const amounts: Amounts = {};
   for (const { filter, key } of columns)
     amounts[key] = ENTRY_FILTERS[filter](entry);
   const isCounted = columns.some(({ key }) => amounts[key] !== undefined);
-  return isCounted ? amounts : { other: entry.amountMinor };
+  return {
+    ...amounts,
+    other: isCounted ? entry.discountMinor : entry.amountMinor,
+  };
 }
 
 const sumColumn = (rows: readonly Row<ColumnKey>[], key: ColumnKey): number =>
@@ -79,6 +83,7 @@ export function createEntriesReport(
           name: party?.name ?? names.category(entry.categoryId),
           details: [
             describeEntry(entry),
+            formatEntryNumber(t, entry),
             movesOf(entry).length > 0 && names.accountsOf(entry),
             entry.note,
           ]

@@ -10,6 +10,7 @@ import { moneyDirection } from '../../domain/ledger/postings';
 import type { Entry, EntryKind } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { formatEntryNumber } from '../../i18n/billWords';
 import { entryName, kindName, nameIn } from '../../i18n/bookWords';
 
 interface Props {
@@ -27,11 +28,12 @@ const KIND_ICONS: Record<EntryKind, IconName> = {
   transfer: 'swap-horizontal',
 };
 
-/** Only money that came in or went out has a colour. */
+/** Only a figure that is money in or out has a colour. */
 function getFigureTone(entry: Entry): Tone {
   const direction = moneyDirection(entry);
   if (
     direction === 0 ||
+    entry.paidNowMinor ||
     entry.kind === 'transfer' ||
     entry.reason === 'opening'
   )
@@ -49,7 +51,9 @@ export const DaybookRow = memo(function DaybookRow({
   const catalog = useCatalog();
   const { entry, party } = line;
   const kind = kindName(t, entry);
-  const purpose = entryName(t, entry, catalog);
+  const purpose =
+    (!entry.reason && formatEntryNumber(t, entry)) ||
+    entryName(t, entry, catalog);
   const hasOneAccount = movesOf(entry).length === 1;
   const note = entry.note || entry.amountExpression;
   const title = party?.name ?? (note || purpose);
@@ -68,7 +72,12 @@ export const DaybookRow = memo(function DaybookRow({
         dateLabel,
         party && note,
         purpose !== title && purpose !== kind && purpose,
+        entry.reason && formatEntryNumber(t, entry),
+        entry.paidNowMinor !== undefined &&
+          `${t('entry.paidNow')} ${money(entry.paidNowMinor)}`,
         hasOneAccount && nameIn(t, catalog.accounts, entry.accountId),
+        entry.discountMinor !== undefined &&
+          `${t('common.reasons.customer.discount')} ${money(entry.discountMinor)}`,
         entry.edited && t('entry.edited'),
       ]}
       figure={money(entry.amountMinor)}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconDisc } from '../../components/Avatar';
 import { Band } from '../../components/Band';
 import { ListRow } from '../../components/ListRow';
-import { getPartyKeys } from '../../domain/search/partyKeys';
+import { getNameKeys } from '../../domain/search/partyKeys';
 import { searchKey, tidyLine } from '../../utils/text';
 import { useSettledText } from '../daybook/useEntrySearch';
 import { EmptyList, type EmptyListProps } from './EmptyList';
@@ -28,7 +28,7 @@ export function SearchFooter({ hasMatches, ...list }: Props): ReactNode {
   const name = tidyLine(search);
   const key = searchKey(name);
   const isKnown = list.parties.some(
-    party => party.type === type && getPartyKeys(party).name === key,
+    party => party.type === type && getNameKeys(party).name === key,
   );
   return (
     <>

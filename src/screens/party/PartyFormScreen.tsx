@@ -86,10 +86,7 @@ function Form({ navigation, draft, isNew, typeFixed }: FormProps): ReactNode {
               t('party.added', { name: lastAdded })
             }
           />
-          <Notice
-            kind="error"
-            message={action.error ?? action.errorAt('date')}
-          />
+          <Notice kind="error" message={action.error} />
           <ButtonRow>
             {isNew && (
               <Button

@@ -84,6 +84,36 @@ test("a day's totals leave out opening balances, returns and transfers", async (
   });
 });
 
+test.each([
+  ['creditSales', 500],
+  ['moneyIn', 480],
+  ['reductions', 20],
+])(
+  '%s counts its own half of an entry that has two',
+  async (filter, expectedMinor) => {
+    const shop = await openShop();
+    await shop.add({
+      kind: 'credit',
+      partyId: 'ram',
+      amountMinor: 500,
+      paidNowMinor: 200,
+    });
+    await shop.add({
+      kind: 'payment',
+      partyId: 'ram',
+      amountMinor: 280,
+      discountMinor: 20,
+    });
+
+    const { period } = await sumDaybook(shop.book, {
+      period: ALL_TIME,
+      filter,
+    });
+
+    expect(period.amountsMinor[filter]).toBe(expectedMinor);
+  },
+);
+
 describe('the report', () => {
   const request = { kind: 'entries', period: ALL_TIME };
   const t = i18n.getFixedT('en');

@@ -128,6 +128,42 @@ describe('in a small book', () => {
   });
 });
 
+describe('a bill with Paid now, and a payment with a discount', () => {
+  let book;
+  beforeAll(async () => {
+    ({ book } = await openShop());
+    const common = { partyId: 'ram', amountMinor: 50_000 };
+    await saveAll(book, [
+      {
+        ...common,
+        id: 'bill',
+        kind: 'credit',
+        billNumber: 'A/1102',
+        paidNowMinor: 20_000,
+        accountId: 'upi',
+      },
+      {
+        ...common,
+        id: 'cheque',
+        kind: 'payment',
+        reference: '447766',
+        discountMinor: 3000,
+      },
+    ]);
+  });
+
+  test.each([
+    ['1102', 'bill'],
+    ['Bill a/1102', 'bill'],
+    ['200', 'bill'],
+    ['upi', 'bill'],
+    ['Ref 447766', 'cheque'],
+    ['discount 30', 'cheque'],
+  ])('a search for %j finds the %s', async (typed, expectedId) => {
+    expect(await findIds(book, typed)).toEqual([expectedId]);
+  });
+});
+
 const cashIn = fields => ({ kind: 'cash_in', amountMinor: 100, ...fields });
 
 test('an edited entry is found by its new note only', async () => {
