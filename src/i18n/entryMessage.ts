@@ -3,6 +3,7 @@ import { upiIdOf } from '../domain/money/upi';
 import type { Business, Entry, Language, Reason } from '../domain/records';
 import { tidyLine } from '../utils/text';
 import { i18n } from '.';
+import { formatEntryNumber } from './billWords';
 import { dayName } from './dayWords';
 import { formatMoney } from './money';
 
@@ -41,7 +42,9 @@ export function composeEntryMessage({
   const t = i18n.getFixedT(language);
   const money = (minor: number): string =>
     formatMoney(minor, business.currency);
-  const details = [tidyLine(entry.note)].filter(Boolean).join(', ');
+  const details = [formatEntryNumber(t, entry), tidyLine(entry.note)]
+    .filter(Boolean)
+    .join(', ');
   const upiId = balanceMinor > 0 && upiIdOf(business);
   const sentences = [
     `${business.name}:`,
@@ -50,6 +53,10 @@ export function composeEntryMessage({
       day: dayName(t, entry.date, today),
       details: details && ` (${details})`,
     }),
+    entry.paidNowMinor &&
+      t('entry.message.paidNow', { amount: money(entry.paidNowMinor) }),
+    entry.discountMinor &&
+      t('entry.message.discount', { amount: money(entry.discountMinor) }),
     t(`entry.message.${getBalanceKey(balanceMinor)}`, {
       amount: money(Math.abs(balanceMinor)),
     }),

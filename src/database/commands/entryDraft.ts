@@ -1,8 +1,5 @@
-import {
-  type DraftContext,
-  entriesOf,
-  type EntryDraft,
-} from '../../domain/ledger/entryDraft';
+import { toEntryInput } from '../../domain/ledger/draftPreview';
+import type { DraftContext, EntryDraft } from '../../domain/ledger/entryDraft';
 import {
   isUpiAccountOffered,
   OFFERED_UPI_ACCOUNT,
@@ -42,23 +39,22 @@ async function unarchiveParty(
   if (party?.archived) await saveParty(tx, { id: party.id, archived: false });
 }
 
-/** Atomically saves the entry, its pair and its photos, and clears the stored draft. Returns the saved entry's detail. */
+/** Atomically saves the entry and its photos, and clears the stored draft. Returns the saved entry's detail. */
 export function saveDraft(
   book: Book,
   draft: EntryDraft,
   context: DraftContext,
 ): Promise<EntryDetail | undefined> {
   return book.write(async tx => {
-    const [entry, pair] = entriesOf(draft, context);
+    const entry = toEntryInput(draft, context);
     await createOfferedAccount(tx, entry, context.format.currency);
     if (draft.original) await saveEditedEntry(tx, draft.original, entry);
     else await saveEntry(tx, entry);
-    if (pair) await saveEntry(tx, pair);
     if (entry.kind === 'credit' && entry.partyId !== draft.original?.partyId)
       await unarchiveParty(tx, entry.partyId);
     if (draft.photos.length + draft.originalPhotos.length > 0)
       await savePhotos(tx, draft.id, draft.originalPhotos, draft.photos);
     keptDraft.set(tx, undefined);
-    return getEntryDetail(tx, draft.id, pair?.id);
+    return getEntryDetail(tx, draft.id);
   });
 }

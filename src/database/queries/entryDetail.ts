@@ -4,6 +4,7 @@ import { getRecord, getStored, type SyncState } from '../stored';
 import type { Transaction } from '../transaction';
 import { getSettings } from './business';
 import { earlierVersions } from './entries';
+import { type EntryCover, getEntryCover } from './entryCover';
 import { getPartyDetail, type PartyDetail } from './parties';
 
 export interface EntryVersion {
@@ -15,8 +16,8 @@ export interface EntryDetail {
   entry: Entry;
   syncState: SyncState;
   party?: PartyDetail;
-  /** The payment or discount that was saved in the same transaction as `entry`. */
-  pair?: Entry;
+  /** Absent for an entry with no party. */
+  cover?: EntryCover;
   /** The language of the last message to a customer. */
   messageLanguage?: Language;
   /** Oldest first. */
@@ -27,12 +28,11 @@ export interface EntryDetail {
 export async function getEntryDetail(
   tx: Transaction,
   entryId: string,
-  pairId?: string,
 ): Promise<EntryDetail | undefined> {
-  const [stored, earlier, pair, settings] = await Promise.all([
+  const [stored, earlier, cover, settings] = await Promise.all([
     getStored(tx, 'entries', entryId),
     earlierVersions(tx, entryId),
-    getRecord(tx, 'entries', pairId),
+    getEntryCover(tx, entryId),
     getSettings(tx),
   ]);
   if (!stored) return undefined;
@@ -48,7 +48,7 @@ export async function getEntryDetail(
     entry: record,
     syncState,
     party,
-    pair,
+    cover,
     messageLanguage: settings?.reminderLanguage,
     versions: await Promise.all(versions),
   };

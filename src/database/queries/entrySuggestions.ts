@@ -1,12 +1,14 @@
+import { getAllocatedMinor } from '../../domain/ledger/billChoices';
 import type { Entry } from '../../domain/records';
 import { cashbookOf } from '../derived/cashbook';
 import { ledgerOf } from '../derived/ledgerList';
 import { CELL } from '../derived/ledgerRows';
 import { postingOf } from '../derived/postingRows';
 import { getTotals } from '../derived/totals';
-import { getManyStored } from '../stored';
+import { getManyStored, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { active, getCatalog } from './catalog';
+import { getLeftMinor } from './entryCover';
 
 const RECENT_ENTRY_COUNT = 16;
 
@@ -33,4 +35,24 @@ export async function listCategoryIdsByUse(tx: Transaction): Promise<string[]> {
   return active(categories)
     .map(({ id }) => id)
     .sort((a, b) => getUseCount(b) - getUseCount(a));
+}
+
+/**
+ * Returns the most that each chosen bill may get when a payment is edited. If all of the payment is
+ * allocated, an increase goes to its last bill instead of the oldest.
+ */
+export async function getAllocationLimits(
+  tx: Transaction,
+  { allocations, amountMinor, discountMinor = 0 }: Entry,
+): Promise<Entry['allocations']> {
+  const last = allocations?.at(-1);
+  if (!last || getAllocatedMinor(allocations) < amountMinor + discountMinor)
+    return allocations;
+  const bill = await getRecord(tx, 'entries', last.billId);
+  const leftMinor = bill ? await getLeftMinor(tx, bill) : 0;
+  return allocations?.map(each =>
+    each === last
+      ? { ...last, amountMinor: last.amountMinor + leftMinor }
+      : each,
+  );
 }

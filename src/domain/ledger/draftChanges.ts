@@ -1,5 +1,7 @@
+import { type AmountFormat, amountText } from '../money/typedAmount';
 import { REASONS_BY_KIND, resolveEntryKind } from '../records';
-import type { EntryDraft } from './entryDraft';
+import { getAllocatedMinor } from './billChoices';
+import { amountSoFar, type EntryDraft } from './entryDraft';
 
 /** A reason goes with a kind that cannot have it. So a category turns Drawer short into an expense. */
 function dropInvalidReason(draft: EntryDraft): Partial<EntryDraft> {
@@ -24,22 +26,45 @@ function untickStaleDiscount(
   before: EntryDraft,
   after: EntryDraft,
 ): Partial<EntryDraft> | undefined {
-  const isStale = (['amount', 'kind', 'reason', 'partyId'] as const).some(
-    field => after[field] !== before[field],
-  );
-  return isStale ? { settles: undefined } : undefined;
+  if (after.discountMinor && after.settles) return undefined;
+  const isStale = (
+    ['amount', 'kind', 'reason', 'partyId', 'allocations'] as const
+  ).some(field => after[field] !== before[field]);
+  return isStale ? { settles: undefined, discountMinor: undefined } : undefined;
+}
+
+/** The amount follows the chosen bills, unless the user has typed another. */
+function fillAmountFromBills(
+  before: EntryDraft,
+  after: EntryDraft,
+  format: AmountFormat,
+): Partial<EntryDraft> | undefined {
+  if (
+    after.original ||
+    !after.allocations ||
+    after.allocations === before.allocations
+  )
+    return undefined;
+  const { amountMinor } = amountSoFar(after.amount, format);
+  const isUntouched =
+    amountMinor === 0 || amountMinor === getAllocatedMinor(before.allocations);
+  return isUntouched
+    ? { amount: amountText(getAllocatedMinor(after.allocations), format) }
+    : undefined;
 }
 
 /** Applies the user's `changes` to `draft`, with the changes to other fields that follow from them. */
 export function applyDraftChanges(
   draft: EntryDraft,
   changes: Partial<EntryDraft>,
+  format: AmountFormat,
 ): EntryDraft {
   const changed = { ...draft, ...changes };
   return {
     ...changed,
     ...dropInvalidReason(changed),
     ...swapTransferAccounts(draft, changed),
+    ...fillAmountFromBills(draft, changed, format),
     ...untickStaleDiscount(draft, changed),
   };
 }

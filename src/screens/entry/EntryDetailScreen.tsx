@@ -8,16 +8,19 @@ import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
+import { SwitchRow } from '../../components/SwitchRow';
 import { spacing } from '../../constants/layout';
-import { getEntryDetail } from '../../database';
+import { getEntryDetail, setBillsDisputed } from '../../database';
 import { getNextEntry } from '../../domain/ledger/entryDraft';
 import { useBin } from '../../hooks/useBin';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useQuickWrite } from '../../hooks/useQuickWrite';
 import type { ScreenProps } from '../../navigation/types';
 import { languageFor } from '../../store/language';
 import { useToday } from '../../store/today';
 import { EntryPhotos } from '../attachments/EntryPhotos';
+import { CoverSection } from './CoverSection';
 import { getOutcomeRows, getRecordRows } from './detailRows';
 import { EarlierVersions } from './EarlierVersions';
 import { EntrySummary } from './EntrySummary';
@@ -29,15 +32,12 @@ export function EntryDetailScreen({
 }: ScreenProps<'EntryDetail'>): ReactNode {
   const { entryId, savedDetail } = route.params;
   const isJustSaved = savedDetail !== undefined;
-  const pairId = savedDetail?.pair?.id;
   const { t, i18n } = useTranslation();
   const today = useToday();
   const catalog = useCatalog();
   const bin = useBin();
-  const query = useBookQuery(
-    tx => getEntryDetail(tx, entryId, pairId),
-    [entryId, pairId],
-  );
+  const write = useQuickWrite();
+  const query = useBookQuery(tx => getEntryDetail(tx, entryId), [entryId]);
   const detail = query.status === 'loading' ? savedDetail : query.data;
   if (!detail)
     return (
@@ -45,7 +45,9 @@ export function EntryDetailScreen({
         <QueryState query={query} />
       </Screen>
     );
-  const { entry, party, messageLanguage, versions } = detail;
+  const { entry, party, cover, messageLanguage, versions } = detail;
+  const canDispute =
+    !isJustSaved && Boolean(cover?.leftMinor || entry.disputed);
 
   const remove = async (): Promise<void> => {
     if ((await bin.remove('entries', entryId)) && navigation.isFocused())
@@ -86,7 +88,7 @@ export function EntryDetailScreen({
       }
     >
       <EntrySummary entry={entry} isJustSaved={isJustSaved} />
-      {getOutcomeRows(t, detail, catalog).map(row => (
+      {getOutcomeRows(t, detail, catalog, today).map(row => (
         <DetailRow key={row.label} {...row} />
       ))}
       {party?.type === 'customer' ? (
@@ -105,9 +107,26 @@ export function EntryDetailScreen({
           />
         </View>
       )}
+      {cover && (
+        <CoverSection
+          cover={cover}
+          onOpenEntry={id => navigation.push('EntryDetail', { entryId: id })}
+        />
+      )}
       {getRecordRows(t, detail, today).map(row => (
         <DetailRow key={row.label} {...row} />
       ))}
+      {canDispute && (
+        <SwitchRow
+          icon="flag-outline"
+          title={t('entry.disputed')}
+          detail={t('entry.disputedHelp')}
+          value={Boolean(entry.disputed)}
+          onChange={isDisputed =>
+            write(tx => setBillsDisputed(tx, [entryId], isDisputed))
+          }
+        />
+      )}
       {party && (
         <MenuRow
           icon="book-open-outline"
@@ -122,5 +141,5 @@ export function EntryDetailScreen({
 }
 
 const styles = StyleSheet.create({
-  receipt: { margin: spacing.gutter, marginBottom: spacing.tiny },
+  receipt: { marginHorizontal: spacing.gutter, marginVertical: spacing.medium },
 });

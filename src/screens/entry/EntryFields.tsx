@@ -10,9 +10,11 @@ import { findLastEntry } from '../../domain/ledger/entrySuggestions';
 import { AccountPicker } from './AccountPicker';
 import { PaymentChips, SaleChips } from './AmountChips';
 import { AmountStrip } from './AmountStrip';
+import { BillsChip } from './BillsChip';
 import { CategoryPicker } from './CategoryPicker';
 import { DraftDateChips } from './DraftDateChips';
 import { NoteField } from './NoteField';
+import { NumberChip, NumberField } from './NumberControls';
 import { OptionalField } from './OptionalField';
 import type { FormStart } from './readFormStart';
 import { ReasonChip } from './ReasonChip';
@@ -34,6 +36,11 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
   const { kind, reason, categoryId, original } = draft;
   const isTransfer = kind === 'transfer';
   const canPayBalance = !original && (!reason || reason === 'write_off');
+  const numberField = kind === 'credit' ? 'billNumber' : 'reference';
+  const number = draft[numberField];
+  const offersBills =
+    preview.canChooseBills &&
+    Boolean(start.hasSeveralOpenBills || draft.allocations || original);
   const reasonChip = (party || original?.reason) && (
     <ReasonChip
       kind={kind}
@@ -63,20 +70,22 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
             {...inputs.paidNow}
             label={t('entry.paidNow')}
             labelTone="in"
+            autoFocus={draft.paidNow === ''}
             error={action.errorAt('paidNow')}
             removeLabel={t('entry.nothingPaidNow')}
             onRemove={() => update({ paidNow: undefined })}
           />
         )}
-        {(kind === 'cash_out' || kind === 'expense') && (
-          <CategoryPicker
-            idsByUse={start.categoryIdsByUse}
-            selectedId={categoryId}
-            originalId={original?.categoryId}
-            isOptional={kind === 'cash_out'}
-            update={update}
-          />
-        )}
+        {(kind === 'cash_out' || kind === 'expense') &&
+          reason !== 'opening' && (
+            <CategoryPicker
+              idsByUse={start.categoryIdsByUse}
+              selectedId={categoryId}
+              originalId={original?.categoryId}
+              isOptional={kind === 'cash_out'}
+              update={update}
+            />
+          )}
         {preview.movesMoney && (
           <AccountPicker
             transferEnd={isTransfer ? 'from' : undefined}
@@ -113,6 +122,15 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
             update={update}
           />
         )}
+        {number !== undefined && (
+          <NumberField
+            field={numberField}
+            value={number}
+            error={action.errorAt(numberField)}
+            autoFocus={number === '' && start.draft[numberField] === undefined}
+            update={update}
+          />
+        )}
         <NoteField
           note={draft.note}
           photos={draft.photos}
@@ -132,6 +150,17 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
             update={update}
           />
           {!reason && reasonChip}
+          {party && offersBills && (
+            <BillsChip
+              partyId={party.id}
+              paymentId={draft.id}
+              allocations={draft.allocations}
+              update={update}
+            />
+          )}
+          {party && number === undefined && (
+            <NumberChip field={numberField} update={update} />
+          )}
         </Chips>
       </View>
       {isMoving && (

@@ -12,6 +12,7 @@ import { useAmountFormat } from '../../hooks/useMoney';
 import { kindName } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { EntryFields } from './EntryFields';
+import { RepeatedBillWarning } from './NumberControls';
 import { type FormStart, readFormStart } from './readFormStart';
 import { SaveButton } from './SaveButton';
 import { useAmountInputs } from './useAmountInputs';
@@ -44,6 +45,15 @@ function Form({
       body="rows"
       bar={
         <>
+          {context.party?.type === 'supplier' &&
+          draft.kind === 'credit' &&
+          draft.billNumber ? (
+            <RepeatedBillWarning
+              supplierId={context.party.id}
+              billNumber={draft.billNumber}
+              entryId={draft.id}
+            />
+          ) : null}
           <Notice inset kind="error" message={action.error} />
           {!isKeyboardShown && <Keypad onKey={inputs.pressKey} />}
         </>

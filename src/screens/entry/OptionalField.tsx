@@ -13,7 +13,7 @@ interface Props extends TextInputProps {
   onRemove(): void;
 }
 
-/** A field that a chip adds to the form. It takes the focus if it is empty. */
+/** A field that a chip adds to the form. */
 export function OptionalField({
   labelTone,
   removeLabel,
@@ -28,7 +28,7 @@ export function OptionalField({
         </Text>
       </View>
       <View style={styles.field}>
-        <Field compact placeholder="" autoFocus={!field.value} {...field} />
+        <Field compact placeholder="" {...field} />
       </View>
       <IconButton
         icon="close"

@@ -129,8 +129,7 @@ export function TellCustomerCard({ entry, party, language }: Props): ReactNode {
 const styles = StyleSheet.create({
   card: {
     marginHorizontal: spacing.gutter,
-    marginTop: spacing.medium,
-    marginBottom: spacing.tiny,
+    marginVertical: spacing.medium,
     padding: spacing.medium,
     paddingTop: 0,
     borderWidth: 1,

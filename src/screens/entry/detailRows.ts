@@ -3,26 +3,36 @@ import type { Detail } from '../../components/DetailRow';
 import type { Catalog, EntryDetail } from '../../database';
 import { type Day, dayAt } from '../../domain/calendar/days';
 import { getEnteredAtMs } from '../../domain/ledger/entryTime';
-import { balanceWords, nameIn, reasonName } from '../../i18n/bookWords';
+import { balanceWords } from '../../i18n/bookWords';
 import { dayHeading, dayName, formatClockTime } from '../../i18n/dayWords';
 import { formatMoney } from '../../i18n/money';
-import { getAccountFacts, omitEmptyFacts } from './entryFacts';
+import { getBillStatus, getPostingFacts, omitEmptyFacts } from './entryFacts';
+
+/** Undefined for a bill that is wholly open and has no status, since that adds nothing to its amount. */
+function describeRemainder(
+  t: TFunction,
+  { entry, cover }: EntryDetail,
+  today: Day,
+): string | undefined {
+  if (entry.kind !== 'credit' || !cover) return undefined;
+  if (cover.leftMinor === 0) return t('entry.billStatus.cleared');
+  const left = formatMoney(cover.leftMinor, entry.currency);
+  const status = getBillStatus(t, entry, today);
+  if (status) return `${left}, ${status}`;
+  return cover.leftMinor < entry.amountMinor ? left : undefined;
+}
 
 /** The rows that say what the entry did. */
 export function getOutcomeRows(
   t: TFunction,
-  { entry, party, pair }: EntryDetail,
+  detail: EntryDetail,
   catalog: Catalog,
+  today: Day,
 ): Detail[] {
-  const money = (minor: number): string => formatMoney(minor, entry.currency);
-  const account = nameIn(t, catalog.accounts, entry.accountId);
+  const { entry, party } = detail;
   return omitEmptyFacts([
-    ...getAccountFacts(t, entry, catalog),
-    [
-      pair?.reason ? reasonName(t, pair) : t('entry.paidNowBy', { account }),
-      pair && money(pair.amountMinor),
-    ],
-    [t('entry.dueDate'), entry.dueDate && dayName(t, entry.dueDate)],
+    ...getPostingFacts(t, entry, catalog),
+    [t('entry.leftOnBill'), describeRemainder(t, detail, today)],
     [
       t('entry.balanceNow'),
       party && balanceWords(t, party.type, party.balanceMinor, entry.currency),
@@ -39,7 +49,10 @@ export function getRecordRows(
   const timeMs = getEnteredAtMs(entry);
   const time = `${dayHeading(t, dayAt(timeMs), today)} ${formatClockTime(t, timeMs)}`;
   return [
-    { label: t('entry.date'), value: dayName(t, entry.date) },
+    ...omitEmptyFacts([
+      [t('entry.date'), dayName(t, entry.date)],
+      [t('entry.dueDate'), entry.dueDate && dayName(t, entry.dueDate)],
+    ]),
     {
       label: t('entry.entered'),
       value: entry.edited ? `${time} · ${t('entry.edited')}` : time,

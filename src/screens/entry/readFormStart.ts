@@ -1,15 +1,18 @@
 import {
   active,
+  getAllocationLimits,
   getCatalog,
   getPartyDetail,
   getRecord,
   listAttachments,
   listCategoryIdsByUse,
   listRecentEntries,
+  openBillsPage,
   type PartyDetail,
   requireRecord,
   type Transaction,
 } from '../../database';
+import { findLastEntry } from '../../domain/ledger/entrySuggestions';
 import {
   draftOf,
   type EntryDraft,
@@ -30,6 +33,7 @@ export interface FormStart {
   /** Newest first. Empty for an edit. */
   recentEntries: readonly Entry[];
   categoryIdsByUse: readonly string[];
+  hasSeveralOpenBills: boolean;
 }
 
 /** Returns the only active account other than `sourceAccountId`, or undefined if there are several. */
@@ -53,11 +57,15 @@ async function readInitialDraft(
   if ('draft' in params) return params.draft;
   if ('entryId' in params) {
     const entry = await requireRecord(tx, 'entries', params.entryId);
-    const [photos, party] = await Promise.all([
+    const [photos, party, allocations] = await Promise.all([
       listAttachments(tx, entry.id),
       getRecord(tx, 'parties', entry.partyId),
+      getAllocationLimits(tx, entry),
     ]);
-    return draftOf(entry, photos, format, party?.creditDays);
+    return {
+      ...draftOf(entry, photos, format, party?.creditDays),
+      allocations,
+    };
   }
 
   const { amountMinor, ...start } = params;
@@ -75,11 +83,24 @@ export async function readFormStart(
 ): Promise<FormStart> {
   const draft = await readInitialDraft(tx, params, format);
   const { original, partyId } = draft;
-  const [party, recentEntries, categoryIdsByUse] = await Promise.all([
-    getPartyDetail(tx, partyId),
-    original ? [] : listRecentEntries(tx, partyId),
-    partyId ? [] : listCategoryIdsByUse(tx),
-  ]);
+  const [party, recentEntries, categoryIdsByUse, openBills] = await Promise.all(
+    [
+      getPartyDetail(tx, partyId),
+      original ? [] : listRecentEntries(tx, partyId),
+      partyId ? [] : listCategoryIdsByUse(tx),
+      partyId ? openBillsPage(tx, partyId, { limit: 1 }) : undefined,
+    ],
+  );
   const isResumed = 'draft' in params;
-  return { draft, party, isResumed, recentEntries, categoryIdsByUse };
+  // A party whose last bill had a number gets the field at once.
+  const isNumbered =
+    !isResumed && findLastEntry(recentEntries, { kind: 'credit' })?.billNumber;
+  return {
+    draft: isNumbered ? { ...draft, billNumber: '' } : draft,
+    party,
+    isResumed,
+    recentEntries,
+    categoryIdsByUse,
+    hasSeveralOpenBills: openBills?.next !== undefined,
+  };
 }

@@ -8,11 +8,10 @@ import {
 import { getPartyDetail, keptDraft, type PartyDetail } from '../../database';
 import { applyDraftChanges } from '../../domain/ledger/draftChanges';
 import {
-  type DraftContext,
   type DraftPreview,
-  type EntryDraft,
-  previewOf,
-} from '../../domain/ledger/entryDraft';
+  previewDraft,
+} from '../../domain/ledger/draftPreview';
+import type { DraftContext, EntryDraft } from '../../domain/ledger/entryDraft';
 import { differingFields } from '../../domain/records/versions';
 import { type Action, useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
@@ -35,8 +34,17 @@ export interface EntryForm {
 }
 
 function hasInput(draft: EntryDraft): boolean {
-  const { original, amount, note, paidNow, photos } = draft;
-  return Boolean(original || amount || note || paidNow || photos.length);
+  const { original, amount, note, paidNow, billNumber, reference, photos } =
+    draft;
+  return Boolean(
+    original ||
+    amount ||
+    note ||
+    paidNow ||
+    billNumber ||
+    reference ||
+    photos.length,
+  );
 }
 
 export function useEntryForm(start: FormStart): EntryForm {
@@ -47,17 +55,21 @@ export function useEntryForm(start: FormStart): EntryForm {
   const party =
     useBookQuery(tx => getPartyDetail(tx, partyId), [partyId]).data ??
     start.party;
-  const context = { today: useToday(), format: useAmountFormat(), party };
+  const format = useAmountFormat();
+  const context = { today: useToday(), format, party };
   const isUnsaved =
     hasInput(draft) &&
     (start.isResumed || differingFields(start.draft, draft).length > 0);
 
   const latestAction = useRef(action);
   useLayoutEffect(() => void (latestAction.current = action));
-  const update = useCallback<UpdateDraft>(changes => {
-    setDraft(before => applyDraftChanges(before, changes));
-    latestAction.current.clear();
-  }, []);
+  const update = useCallback<UpdateDraft>(
+    changes => {
+      setDraft(before => applyDraftChanges(before, changes, format));
+      latestAction.current.clear();
+    },
+    [format],
+  );
 
   // If this fails the form still has its input, and Save will say what is wrong.
   const storeDraft = useCallback(
@@ -76,7 +88,7 @@ export function useEntryForm(start: FormStart): EntryForm {
     draft,
     update,
     context,
-    preview: previewOf(draft, context),
+    preview: previewDraft(draft, context),
     action,
     isUnsaved,
     discard: () => storeDraft(),

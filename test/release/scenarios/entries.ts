@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { GALLERY_PHOTO } from '../standIns/imagePicker';
 import { platform, test } from '../support/scenario';
 import {
+  addEntry,
   addParty,
   fillEntry,
   pressLinkButton,
@@ -71,6 +72,17 @@ test('an account added in the middle of an entry is selected', async () => {
   await phone.pressButtons('Save', 'Save ₹50');
 
   await phone.waitForText('Account State Bank');
+});
+
+test('a payment goes to the bill that is chosen in the form', async () => {
+  const phone = await openLedger();
+  await addEntry(phone, 'Gave', '184');
+  await addEntry(phone, 'Gave', '225');
+
+  await phone.pressButtons('Got', /^Bills/, /^Sale, .*₹225$/, /^Choose 1 bill/);
+  await phone.pressButton('Save ₹225');
+
+  await phone.waitForText(/^Sale, .*, chosen, ₹225$/);
 });
 
 if (platform === 'android') {

@@ -21,9 +21,15 @@ test('a sale names its note, the balance and the UPI id', () => {
   );
 });
 
+test('a sale names its bill number and what was paid with it', () => {
+  expect(
+    composeMessage({ billNumber: '1102', paidNowMinor: 20_000 }, 101_000),
+  ).toContain('(Bill 1102). ₹200 paid. Your balance is ₹1,010.');
+});
+
 test('a payment that settles the account asks for nothing', () => {
   expect(composeMessage({ kind: 'payment' }, 0)).toBe(
-    'Sample Stores: ₹1,210 received on 9 Jan. Thank you. Nothing is left to pay.',
+    'Sample Stores: ₹1,210 received on 9 Jan. Nothing is left to pay.',
   );
 });
 

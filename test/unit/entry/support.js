@@ -1,6 +1,6 @@
 import { getPartyDetail, saveDraft } from '../../../src/database';
 import { applyDraftChanges } from '../../../src/domain/ledger/draftChanges';
-import { previewOf } from '../../../src/domain/ledger/entryDraft';
+import { previewDraft } from '../../../src/domain/ledger/draftPreview';
 import { readFormStart } from '../../../src/screens/entry/readFormStart';
 import { TODAY } from '../support/books';
 
@@ -17,10 +17,11 @@ export async function openForm(book, params, format = RUPEES) {
   const form = {
     ...start,
     update(...changeList) {
-      form.draft = changeList.reduce(applyDraftChanges, form.draft);
+      for (const changes of changeList)
+        form.draft = applyDraftChanges(form.draft, changes, format);
       return form;
     },
-    getPreview: async () => previewOf(form.draft, await getContext()),
+    getPreview: async () => previewDraft(form.draft, await getContext()),
     save: async options =>
       (await saveDraft(book, form.draft, await getContext(), options)).entry,
   };
