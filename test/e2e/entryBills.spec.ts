@@ -5,6 +5,8 @@ import {
   detail,
   field,
   headline,
+  onboard,
+  openTab,
   row,
   text,
   typeOnKeypad,
@@ -97,4 +99,23 @@ test('bills: moving a customer’s payment to a supplier warns that the money re
   await button(app, 'Move anyway').click();
   await button(app, 'Open the ledger').click();
   await expect(headline(app)).toHaveText('Advance₹500');
+});
+
+test('bills: rent paid before the drawer’s opening balance asks, and Yes leaves the drawer as it was', async ({
+  device,
+  app,
+}) => {
+  await onboard(device, { openingCash: '5000' });
+  await openTab(app, 'Cashbook');
+  await button(app, 'Cash out').click();
+  await typeOnKeypad(app, '4000');
+  await choose(app, 'Rent');
+  await row(app, 'Date').click();
+  await button(app, 'Yesterday').click();
+  await button(app, 'Save ₹4,000').click();
+
+  await button(app, 'Yes, keep today’s balance').click();
+
+  await button(app, 'Done').click();
+  await expect(headline(app)).toHaveText('Cash in hand₹5,000');
 });

@@ -9,11 +9,13 @@ import type { Book } from '../book';
 import { bookValue } from '../localValues';
 import { getCatalog } from '../queries/catalog';
 import { type EntryDetail, getEntryDetail } from '../queries/entryDetail';
+import type { InclusionQuestion } from '../queries/inclusion';
 import { getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { savePhotos } from './attachments';
 import { saveAccount } from './catalog';
 import { saveEditedEntry, saveEntry } from './entries';
+import { includeInFigure } from './inclusion';
 import { saveParty } from './parties';
 
 /** The half-typed entry, kept so that it outlives the app being killed. */
@@ -39,17 +41,22 @@ async function unarchiveParty(
   if (party?.archived) await saveParty(tx, { id: party.id, archived: false });
 }
 
-/** Atomically saves the entry and its photos, and clears the stored draft. Returns the saved entry's detail. */
+/**
+ * Atomically saves the entry and its photos, and clears the stored draft. Returns the saved entry's detail.
+ * `inclusions` are the stated balances that already include the entry.
+ */
 export function saveDraft(
   book: Book,
   draft: EntryDraft,
   context: DraftContext,
+  inclusions: readonly InclusionQuestion[] = [],
 ): Promise<EntryDetail | undefined> {
   return book.write(async tx => {
     const entry = toEntryInput(draft, context);
     await createOfferedAccount(tx, entry, context.format.currency);
     if (draft.original) await saveEditedEntry(tx, draft.original, entry);
     else await saveEntry(tx, entry);
+    for (const inclusion of inclusions) await includeInFigure(tx, inclusion);
     if (entry.kind === 'credit' && entry.partyId !== draft.original?.partyId)
       await unarchiveParty(tx, entry.partyId);
     if (draft.photos.length + draft.originalPhotos.length > 0)

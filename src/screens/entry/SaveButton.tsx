@@ -1,9 +1,16 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { type EntryDetail, saveDraft } from '../../database';
+import {
+  type EntryDetail,
+  findInclusionQuestions,
+  type InclusionQuestion,
+  saveDraft,
+} from '../../database';
+import { toEntryInput } from '../../domain/ledger/draftPreview';
 import { useBook } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { InclusionDialog } from './InclusionDialog';
 import { ReversalDialog } from './ReversalDialog';
 import type { EntryForm } from './useEntryForm';
 
@@ -18,10 +25,18 @@ export function SaveButton({ form, onSaved }: Props): ReactNode {
   const { money } = useMoney();
   const book = useBook();
   const [isConfirmingReversal, setIsConfirmingReversal] = useState(false);
+  const [questions, setQuestions] = useState<InclusionQuestion[]>();
   const { draft, context, preview, action } = form;
 
+  const saveWith = async (inclusions: InclusionQuestion[]): Promise<void> =>
+    onSaved(await saveDraft(book, draft, context, inclusions));
   const save = (): Promise<boolean> =>
-    action.run(async () => onSaved(await saveDraft(book, draft, context)));
+    action.run(async () => {
+      const input = toEntryInput(draft, context);
+      const found = await book.read(tx => findInclusionQuestions(tx, input));
+      if (found.length > 0) setQuestions(found);
+      else await saveWith([]);
+    });
 
   return (
     <>
@@ -43,6 +58,14 @@ export function SaveButton({ form, onSaved }: Props): ReactNode {
           accountEffectMinor={preview.accountEffectMinor}
           onConfirm={save}
           onClose={() => setIsConfirmingReversal(false)}
+        />
+      )}
+      {questions && (
+        <InclusionDialog
+          questions={questions}
+          partyName={context.party?.name}
+          onAnswered={inclusions => action.run(() => saveWith(inclusions))}
+          onClose={() => setQuestions(undefined)}
         />
       )}
     </>

@@ -53,10 +53,7 @@ export function OnboardingScreen({
       body="form"
       footer={
         <>
-          <Notice
-            kind="error"
-            message={action.error ?? action.errorAt('date')}
-          />
+          <Notice kind="error" message={action.error} />
           <Button
             label={t('onboarding.finish')}
             busy={action.busy}

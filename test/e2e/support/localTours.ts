@@ -150,6 +150,13 @@ export async function tourEntryScreens(driver: TourDriver) {
   await driver.fillField('entry.note', 'Atta 10 kg');
   await driver.inspectScreen('EntryForm for an edit');
   await visitSheet(driver, 'common.party.customer', 'party sheet');
+  await driver.chooseOption('common.kinds.customer.payment');
+  await driver.tap('entry.reference.label');
+  await driver.inspectScreen('EntryForm for a payment');
+  await driver.tap('entry.bills.name');
+  await app.getByRole('dialog').getByRole('checkbox').first().click();
+  await driver.inspectScreen('bill sheet');
+  await driver.closeSheet();
   await button(app, /₹/).last().click();
   await driver.inspectScreen(
     'EntryDetail with a version',

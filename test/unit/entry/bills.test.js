@@ -1,4 +1,7 @@
 import {
+  accountBalances,
+  closeDay,
+  findInclusionQuestions,
   getPartySummary,
   openBillsPage,
   setBillsDisputed,
@@ -156,6 +159,22 @@ test('an edit keeps a dispute that was marked while the form was open', async ()
   const form = await openEdit({ ...SALE, id: 'bill', amountMinor: 100 });
   await book.write(tx => setBillsDisputed(tx, ['bill'], true));
   expect((await form.update({ note: 'Rice' }).save()).disputed).toBe(true);
+});
+
+test('forgotten tea that a count already includes removes the shortage', async () => {
+  await add({ kind: 'cash_in', amountMinor: 600_000 });
+  const drawer = { accountId: 'cash', date: TODAY };
+  await book.write(tx => closeDay(tx, drawer, 596_000));
+  const tea = { ...drawer, kind: 'cash_out', amountMinor: 4000 };
+  const form = await openForm(book, tea);
+
+  await form.save(
+    await book.read(tx =>
+      findInclusionQuestions(tx, { ...tea, id: form.draft.id }),
+    ),
+  );
+
+  expect((await book.read(accountBalances)).totalMinor).toBe(596_000);
 });
 
 describe('a draft stored by format 1', () => {

@@ -22,8 +22,8 @@ export async function openForm(book, params, format = RUPEES) {
       return form;
     },
     getPreview: async () => previewDraft(form.draft, await getContext()),
-    save: async options =>
-      (await saveDraft(book, form.draft, await getContext(), options)).entry,
+    save: async inclusions =>
+      (await saveDraft(book, form.draft, await getContext(), inclusions)).entry,
   };
   return form;
 }

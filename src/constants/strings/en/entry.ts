@@ -77,6 +77,22 @@ export const entry = {
     others: 'Later entries',
     advance: 'Kept as advance',
   },
+  inclusion: {
+    opening: {
+      title: 'Does the opening balance already include this {{amount}}?',
+      message:
+        '{{name}} started at {{stated}} on {{day}}, and this entry is from before that.',
+      yes: 'Yes, keep today’s balance',
+      no: 'No, change today’s balance',
+    },
+    difference: {
+      title: 'Does the count already include this {{amount}}?',
+      message:
+        '{{name}} was {{stated}} when you counted for {{day}}. This entry could be why.',
+      yes: 'Yes, it explains the difference',
+      no: 'No, change today’s balance',
+    },
+  },
   reversal: {
     customer: '{{name}} is a customer',
     supplier: '{{name}} is a supplier',

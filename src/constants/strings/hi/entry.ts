@@ -74,6 +74,22 @@ export const entry: typeof english = {
     others: 'बाद की एंट्री',
     advance: 'एडवांस में रखा',
   },
+  inclusion: {
+    opening: {
+      title: 'क्या ये {{amount}} शुरुआती बाकी में पहले से गिने हुए हैं?',
+      message:
+        '{{name}} का हिसाब {{day}} को {{stated}} से शुरू हुआ, और यह एंट्री उससे पहले की है।',
+      yes: 'हाँ, आज की बाकी वही रखें',
+      no: 'नहीं, आज की बाकी बदलें',
+    },
+    difference: {
+      title: 'क्या ये {{amount}} गिनती में पहले से शामिल हैं?',
+      message:
+        '{{day}} की गिनती में {{name}} {{stated}} था। वजह यह एंट्री हो सकती है।',
+      yes: 'हाँ, फ़र्क इसी का है',
+      no: 'नहीं, आज की बाकी बदलें',
+    },
+  },
   reversal: {
     customer: '{{name}} ग्राहक हैं',
     supplier: '{{name}} सप्लायर हैं',
