@@ -40,6 +40,14 @@ service cloud.firestore {
         allow read: if isOwner(uid);
         allow create, update: if isNextEdit(uid, id) && isAttachment(request.resource.data);
       }
+      match /repeats/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isRepeat(request.resource.data);
+      }
+      match /skips/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isSkip(request.resource.data);
+      }
     }
 
     function isOwner(uid) {
@@ -131,11 +139,12 @@ service cloud.firestore {
 
     function isEntry(entry) {
       let maxMinor = maxAmountMinor(entry.currency);
-      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'enteredAt']))
+      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'enteredAt', 'recording']))
         && isCurrency(entry.currency)
         && isBetween(entry.amountMinor, 1, maxMinor)
         && isNote(entry.get('amountExpression', ''))
         && entry.get('edited', true) == true
+        && entry.get('recording', 'usual').matches('usual|adjusted|undone')
         && isAtLeast(entry.get('enteredAt', 0), 0)
         && isId(entry.accountId)
         && isDay(entry.date)
@@ -205,6 +214,45 @@ service cloud.firestore {
         && attachment.mime == 'image/jpeg'
         && isBetween(attachment.sizeBytes, 1, 2000000)
         && (!('remoteKey' in attachment) || attachment.remoteKey.matches('(?s).{1,500}'));
+    }
+
+    function isRepeat(repeat) {
+      return isKept(repeat, repeatFieldsOfKind(repeat.kind).concat(['kind', 'priceMinor', 'quantityMilli', 'currency', 'accountId', 'note', 'from', 'until', 'weekdays', 'everyMonths']))
+        && repeat.id.size() <= 46
+        && isCurrency(repeat.currency)
+        && isBetween(repeat.priceMinor, 1, maxAmountMinor(repeat.currency))
+        && isBetween(repeat.quantityMilli, 1, 9999000)
+        && isId(repeat.accountId)
+        && isNote(repeat.note)
+        && isDay(repeat['from'])
+        && (!('until' in repeat) || isDay(repeat.until))
+        && ('weekdays' in repeat
+          ? isWeekdayList(repeat.weekdays) && !('everyMonths' in repeat)
+          : isBetween(repeat.everyMonths, 1, 120))
+        && (repeat.kind != 'credit'
+          || (isId(repeat.partyId) && isPartyType(repeat.partyType) && repeat.get('paidNow', true) == true))
+        && (repeat.kind != 'expense' || isId(repeat.categoryId));
+    }
+
+    function repeatFieldsOfKind(kind) {
+      return {
+        'credit': ['partyId', 'partyType', 'paidNow'],
+        'cash_in': [],
+        'cash_out': [],
+        'expense': ['categoryId']
+      }[kind];
+    }
+
+    function isWeekdayList(weekdays) {
+      return weekdays is list && isBetween(weekdays.size(), 1, 7) && weekdays.hasOnly([1, 2, 3, 4, 5, 6, 7]);
+    }
+
+    function isSkip(skip) {
+      return hasOnly(skip, ['createdAt', 'repeatId', 'from', 'dayCount'])
+        && isAtLeast(skip.createdAt, 0)
+        && isId(skip.repeatId)
+        && isDay(skip['from'])
+        && isBetween(skip.dayCount, 0, 36525);
     }
 
     function isBetween(value, lowest, highest) {

@@ -20,6 +20,7 @@ import {
 } from '../../src/domain/money/typedAmount';
 import { getLocaleSeparators } from '../../src/domain/money/separators';
 import type { BookFile, Step, StepEntry } from './bookFile';
+import { recordRepeats, saveFileRepeat } from './repeats';
 
 function parseEntry(
   { amountText, ...entry }: StepEntry,
@@ -76,8 +77,18 @@ export async function applyBook(book: Book, file: BookFile): Promise<string[]> {
     currency: business.currency,
     decimalSign: getLocaleSeparators(locale).decimalSign,
   };
+  for (const repeat of file.repeats ?? []) {
+    const entry = { ...repeat.entry, id: repeat.id, date: repeat.from };
+    await book.write(tx =>
+      saveFileRepeat(tx, repeat, parseEntry(entry, format)),
+    );
+  }
   const refused: string[] = [];
   for (const step of file.steps) {
+    if (step.op === 'recordRepeats') {
+      await recordRepeats(book, step.through);
+      continue;
+    }
     try {
       await book.write(tx => applyStep(tx, step, format));
     } catch (error) {

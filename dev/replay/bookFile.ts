@@ -6,10 +6,18 @@ import type {
   PartyInput,
 } from '../../src/database';
 import type { Day, Period } from '../../src/domain/calendar/days';
+import type { Schedule } from '../../src/domain/repeats/schedule';
 
 export type StepEntry = EntryInput & { amountText?: string };
 
+export interface FileRepeat extends Schedule {
+  id: string;
+  quantityMilli?: number;
+  entry: Omit<StepEntry, 'id' | 'date'>;
+}
+
 export type Step =
+  | { op: 'recordRepeats'; through: Day }
   | { op: 'add' | 'edit'; entry: StepEntry }
   | { op: 'delete' | 'restore' | 'deleteParty' | 'restoreParty'; id: string };
 
@@ -23,6 +31,7 @@ export interface BookFile {
   accounts?: AccountInput[];
   categories?: CategoryInput[];
   parties?: PartyInput[];
+  repeats?: FileRepeat[];
   steps: Step[];
   searches?: string[];
   statement?: Period & { partyId: string };

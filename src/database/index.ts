@@ -20,6 +20,8 @@ export * from './commands/entryDraft';
 export * from './commands/inclusion';
 export * from './commands/mergeParties';
 export * from './commands/parties';
+export * from './commands/repeats';
+export * from './commands/round';
 export {
   type Queued,
   queuedIds,
@@ -52,6 +54,8 @@ export * from './queries/overview';
 export * from './queries/pages';
 export * from './queries/parties';
 export * from './queries/partyRecords';
+export * from './queries/repeats';
+export * from './queries/waitingDays';
 export * from './recovery/checkBook';
 export * from './recovery/lostRecords';
 export * from './stored';

@@ -9,12 +9,21 @@ import {
 } from '../domain/records';
 import { parseOrThrow, refuse } from '../domain/records/refusal';
 import { differingFields } from '../domain/records/versions';
+import { isUndone } from '../domain/repeats/occurrences';
 import { updateIndexes } from './derived/updateIndexes';
 import { getStored, type Stored } from './stored';
 import type { Transaction } from './transaction';
 
 /** The first version and the latest ones are kept. */
 const MAX_VERSIONS = 50;
+/** A change to only these fields makes no new version. */
+const UNVERSIONED_FIELDS = [
+  'deleted',
+  'deletedAt',
+  'createdAt',
+  'enteredAt',
+  'recording',
+];
 
 async function keepVersion(
   tx: Transaction,
@@ -22,8 +31,9 @@ async function keepVersion(
   after: Entry,
 ): Promise<void> {
   if (
-    differingFields(before, after).every(
-      field => field === 'deleted' || field === 'deletedAt',
+    isUndone(before) ||
+    differingFields(before, after).every(field =>
+      UNVERSIONED_FIELDS.includes(field),
     )
   )
     return;

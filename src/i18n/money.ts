@@ -1,6 +1,7 @@
 import { type DisplayFormat, formatAmount } from '../domain/money/amounts';
 import {
   DEFAULT_SEPARATORS,
+  type DecimalSign,
   type Separators,
 } from '../domain/money/separators';
 
@@ -9,6 +10,10 @@ let phoneSeparators = DEFAULT_SEPARATORS;
 /** Sets the separators of every displayed amount. Like the language, they are set before the first screen renders. */
 export function setSeparators(separators: Separators): void {
   phoneSeparators = separators;
+}
+
+export function getDecimalSign(): DecimalSign {
+  return phoneSeparators.decimalSign;
 }
 
 /** Formats an amount with the phone's separators: `₹1,25,000.50`, `€1.250,50`. */

@@ -5,6 +5,7 @@ import {
   type Attachment,
   type Collection,
   getDefinition,
+  getPrecedence,
 } from '../domain/records';
 import { differingFields } from '../domain/records/versions';
 import type { Revision } from './cloud';
@@ -20,6 +21,7 @@ export function meaningfulDifferences(
 ): string[] {
   const ignoredFields: string[] = [
     'createdAt',
+    'enteredAt',
     'deletedAt',
     ...getDefinition(collection).merge.cloudFields,
   ];
@@ -99,6 +101,20 @@ export function resolve(
         marks: marksOf(combined, theirs.rev),
       },
     };
+
+  const precedence =
+    getPrecedence(theirs.collection, ours.record) -
+    getPrecedence(theirs.collection, theirs.record);
+  if (precedence < 0) return { kept: takeTheirs, loser: ours.record };
+  if (precedence > 0 && !isLater(ours.record, theirs.record)) {
+    // The rules refuse an edit that is dated before the version that it replaces.
+    keepOurs.record = {
+      ...ours.record,
+      updatedAt: theirs.record.updatedAt + 1,
+    };
+    keepOurs.marks.stampMs = keepOurs.record.updatedAt;
+    return { kept: keepOurs, loser: theirs.record };
+  }
 
   const [kept, loser] = isLater(ours.record, theirs.record)
     ? [keepOurs, theirs.record]

@@ -1,7 +1,7 @@
 import { replay } from '../../dev/replay/replay';
 import { sampleShop } from '../../dev/sampleShop';
 
-test.each(['shop', 'typed', 'bills', 'names'])(
+test.each(['shop', 'typed', 'bills', 'names', 'repeats'])(
   'the %s book replays to its figures',
   async name => {
     expect(await replay(require(`../cases/${name}.book.json`))).toEqual(

@@ -9,6 +9,7 @@ import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { checkRoomForAccount, findNamesake } from './catalog';
 import { updateCountForEntry } from './differenceEdits';
+import { skipStoppedDays } from './repeats';
 
 /** An entry that is in the bin with its party moves only with that party. */
 async function requireMovable(
@@ -52,7 +53,11 @@ export async function moveToBin(
     (await isInUse(tx, collection, id))
   )
     refuse('record', 'inUse');
-  if (!record.deleted) await setDeleted(tx, collection, id, true);
+  if (record.deleted) return;
+  // Unlike an undone entry of a repeat, one that is deleted by hand is not offered again.
+  if ('recording' in record && record.recording)
+    await editRecord(tx, 'entries', { id, recording: 'adjusted' });
+  await setDeleted(tx, collection, id, true);
 }
 
 /** `tier` matters for an account, which needs room in the plan to come back. */
@@ -74,4 +79,5 @@ export async function restoreFromBin(
       await checkRoomForAccount(tx, id, tier);
   }
   await setDeleted(tx, collection, id, false);
+  await skipStoppedDays(tx, { collection, id }, record.updatedAt);
 }

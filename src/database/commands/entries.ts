@@ -79,7 +79,7 @@ function getDependentChanges(
 /** Adds an entry or, if its id is known, applies `patch` to it. So a second try with the same id is harmless. */
 export async function saveEntry(
   tx: Transaction,
-  patch: Patch<EntryInput> & Pick<Entry, 'edited'>,
+  patch: Patch<EntryInput> & Pick<Entry, 'edited' | 'recording'>,
 ): Promise<Entry> {
   const [before, chosenParty, business, catalog] = await Promise.all([
     getRecord(tx, 'entries', patch.id),

@@ -4,6 +4,7 @@ import { editRecord } from '../putRecord';
 import { isPartyTypeFixed } from '../queries/parties';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
+import { skipStoppedDays } from './repeats';
 
 export async function saveParty(
   tx: Transaction,
@@ -29,8 +30,8 @@ export async function archiveParty(
   id: string,
   archived: boolean,
 ): Promise<Party> {
-  return editRecord(tx, 'parties', {
-    ...(await requireRecord(tx, 'parties', id)),
-    archived,
-  });
+  const party = await requireRecord(tx, 'parties', id);
+  if (party.archived && !archived)
+    await skipStoppedDays(tx, { collection: 'parties', id }, party.updatedAt);
+  return editRecord(tx, 'parties', { id, archived });
 }

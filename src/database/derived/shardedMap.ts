@@ -20,6 +20,16 @@ export class ShardedMap<Value> {
     return ids.map((id, index) => getOwnValue(shards[index] ?? {}, id));
   }
 
+  /** Returns every value, in no order. */
+  async getAll(tx: Transaction): Promise<Value[]> {
+    const shards = await tx.getMany<Shard<Value>>(
+      Array.from({ length: this.shardCount }, (_, shardNumber) =>
+        tx.keys.derived(`${this.name}/${shardNumber}`),
+      ),
+    );
+    return shards.flatMap(shard => Object.values(shard ?? {}));
+  }
+
   /** Replaces the value of each item's id with what `change` returns, in order. `undefined` removes the id. */
   async update<Item>(
     tx: Transaction,

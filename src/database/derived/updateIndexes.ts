@@ -20,7 +20,9 @@ import { partyProfiles } from './partyRows';
 import { QUEUES } from './queues';
 import { recordIds } from './recordIds';
 import { recordList } from './recordList';
+import { repeatDays } from './repeatDays';
 import { revisionSums } from './revisionSums';
+import { skipList } from './skipList';
 import type { Index } from './types';
 
 type CollectionsWithIndex<Name> = {
@@ -40,6 +42,8 @@ const NAMED_INDEXES: {
   daybook,
   entryUses,
   entryAttachments,
+  repeatDays,
+  skipList,
   uploads: QUEUES.uploads,
   uploaded: QUEUES.uploaded,
 };

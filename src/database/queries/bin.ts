@@ -8,7 +8,7 @@ import { type Page, type PageRequest, SCREENFUL } from './pages';
 
 export type BinLine = Extract<Queued, { collection: Binnable }> & {
   daysLeft: number;
-  /** An entry's party. */
+  /** An entry's or a repeat's party. */
   party?: Party;
 };
 
@@ -27,7 +27,7 @@ export async function binPage(
     ...item,
     daysLeft: daysLeftInBin(item.place[1], tx.nowMs),
     party:
-      item.collection === 'entries'
+      item.collection === 'entries' || item.collection === 'repeats'
         ? await getRecord(tx, 'parties', item.record.partyId)
         : undefined,
   }));

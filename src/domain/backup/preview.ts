@@ -65,6 +65,7 @@ export function describeRestore(
       parties: movesOf('parties'),
       entries: movesOf('entries'),
       attachments: movesOf('attachments'),
+      repeats: movesOf('repeats'),
       accounts: movesOf('accounts'),
       categories: movesOf('categories'),
     },

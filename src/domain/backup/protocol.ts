@@ -77,6 +77,7 @@ const previewSchema = z.object({
     parties: movesSchema,
     entries: movesSchema,
     attachments: movesSchema,
+    repeats: movesSchema,
     accounts: movesSchema,
     categories: movesSchema,
   }),

@@ -7,6 +7,7 @@ import {
   type Records,
 } from '../records';
 import { BUILT_IN_NAMES } from '../records/builtIns';
+import { isUndone } from '../repeats/occurrences';
 import {
   type BookCopy,
   isLive,
@@ -108,12 +109,27 @@ function archiveLaterRecords(result: BookCopy, then: BookCopy): void {
     }
 }
 
+/** A round that was recorded after the backup waits again, as it did then. Its entries are in the bin. */
+function reopenLaterRounds(
+  result: BookCopy,
+  now: BookCopy,
+  then: BookCopy,
+): void {
+  for (const { id, recording } of liveRecords(now, 'entries')) {
+    const backedUp = then.entries.get(id);
+    const entry = result.entries.get(id);
+    if (recording && entry?.deleted && (!backedUp || isUndone(backedUp)))
+      putIn(result, 'entries', { ...entry, recording: 'undone' });
+  }
+}
+
 /** The book as the backup has it, with all that came later in the bin. */
 export function replaced(now: BookCopy, then: BookCopy): BookCopy {
   const result = newCopy(now);
   for (const collection of COLLECTIONS)
     rollBackCollection(result, then, collection);
   deleteLaterRecords(result, then);
+  reopenLaterRounds(result, now, then);
   archiveLaterRecords(result, then);
   return result;
 }

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { getNameKey } from '../../utils/text';
+import { getEntryPrecedence } from '../repeats/occurrences';
 import { type Attachment, attachmentSchema } from './attachment';
 import {
   type Business,
@@ -16,6 +17,7 @@ import {
 import { type Count, countSchema } from './count';
 import { type Entry, entrySchema } from './entry';
 import { type Party, partySchema } from './party';
+import { type Repeat, repeatSchema, type Skip, skipSchema } from './repeat';
 
 export interface Records {
   business: Business;
@@ -26,6 +28,8 @@ export interface Records {
   counts: Count;
   entries: Entry;
   attachments: Attachment;
+  repeats: Repeat;
+  skips: Skip;
 }
 
 export type Collection = keyof Records;
@@ -57,6 +61,8 @@ interface CollectionDefinition<Fields> {
   merge: {
     /** How two phones' edits of one record are resolved. */
     conflict: 'latestWins' | 'keepRemovalAndUpload';
+    /** Of two phones' versions, the one that ranks higher wins, however late the other is. */
+    getPrecedence?: (record: Fields) => number;
     /** Records with different ids and an equal key become one. With null, they stay apart. */
     getMatchKey: ((record: Fields) => string) | null;
     /** Fields that belong to the cloud account: never a conflict, never rolled back, and cleared on leaving the account. */
@@ -136,9 +142,21 @@ const DEFINITIONS = {
       partyId: 'parties',
       categoryId: 'categories',
     },
-    indexes: ['ledgers', 'billNumbers', 'cashbook', 'daybook', 'entryUses'],
+    indexes: [
+      'ledgers',
+      'billNumbers',
+      'cashbook',
+      'daybook',
+      'entryUses',
+      'repeatDays',
+    ],
     bin: { policy: 'listed', ownerField: 'partyId' },
-    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    merge: {
+      conflict: 'latestWins',
+      getPrecedence: getEntryPrecedence,
+      getMatchKey: null,
+      cloudFields: [],
+    },
     restore: { laterRecords: 'delete' },
   },
   attachments: {
@@ -152,6 +170,26 @@ const DEFINITIONS = {
       cloudFields: ['remoteKey'],
     },
     restore: { laterRecords: 'delete' },
+  },
+  repeats: {
+    schema: repeatSchema,
+    references: {
+      partyId: 'parties',
+      accountId: 'accounts',
+      categoryId: 'categories',
+    },
+    indexes: ['repeatDays'],
+    bin: { policy: 'listed', ownerField: 'partyId' },
+    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    restore: { laterRecords: 'delete' },
+  },
+  skips: {
+    schema: skipSchema,
+    references: { repeatId: 'repeats' },
+    indexes: ['repeatDays', 'skipList'],
+    bin: { policy: 'undeletable', ownerField: 'repeatId' },
+    merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+    restore: { laterRecords: 'keep' },
   },
 } as const satisfies Definitions;
 
@@ -172,6 +210,14 @@ export function getDefinition<C extends Collection>(
 ): Definitions[C] {
   const definitions: Definitions = DEFINITIONS;
   return definitions[collection];
+}
+
+/** Returns the rank of a version in a conflict. Equal ranks are decided by time. */
+export function getPrecedence<C extends Collection>(
+  collection: C,
+  record: Records[C],
+): number {
+  return getDefinition(collection).merge.getPrecedence?.(record) ?? 0;
 }
 
 function getReference(

@@ -8,3 +8,4 @@ export * from './entry';
 export { FORMAT_VERSION, MAX_NAME, MAX_NOTE, MAX_REFERENCE } from './fields';
 export * from './inputs';
 export * from './party';
+export * from './repeat';

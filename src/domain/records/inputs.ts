@@ -15,6 +15,7 @@ const MANAGED_ENTRY_FIELDS = [
   'partyType',
   'edited',
   'enteredAt',
+  'recording',
 ] as const;
 
 /** The fields of a record that a user decides. */
@@ -40,6 +41,10 @@ export type EntryInput = Omit<
   RecordInput<'entries'>,
   (typeof MANAGED_ENTRY_FIELDS)[number] | 'note'
 > & { note?: string };
+export type RepeatInput = Omit<
+  RecordInput<'repeats'>,
+  'currency' | 'partyType'
+>;
 
 /** The fields to set on the record `id`. A field that is left out keeps its value, and `undefined` clears one. */
 export type Patch<Input> = Partial<Input> & { id: string };

@@ -19,6 +19,7 @@ import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useMoney } from '../../hooks/useMoney';
 import { entryName, kindName, nameOf } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
+import { describeSchedule, getRepeatName } from '../../i18n/repeatWords';
 
 export function BinScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +35,12 @@ export function BinScreen(): ReactNode {
         leading: <Avatar name={line.record.name} />,
         title: line.record.name,
         details: [t(`common.party.${line.record.type}`)],
+      };
+    if (line.collection === 'repeats')
+      return {
+        leading: <IconDisc icon="repeat" />,
+        title: getRepeatName(t, line.record, catalog),
+        details: [line.party?.name, describeSchedule(t, line.record)],
       };
     if (line.collection !== 'entries')
       return {

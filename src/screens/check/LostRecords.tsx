@@ -32,6 +32,10 @@ function getTitle(
     case 'accounts':
     case 'categories':
       return t(`bin.${collection}`);
+    case 'repeats':
+      return t('repeats.one');
+    case 'skips':
+      return t('sync.records.skips');
     case 'attachments':
     case 'counts':
       return t(`sync.records.${collection}`);

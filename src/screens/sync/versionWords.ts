@@ -2,9 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ListRowProps } from '../../components/ListRow';
 import type { Catalog } from '../../database';
 import type { NamedVersion } from '../../database/editLog';
+import { getSkipPeriod } from '../../domain/repeats/schedule';
 import { formatMoney } from '../../i18n/money';
 import { entryName, kindName, nameIn, nameOf } from '../../i18n/bookWords';
-import { dayName } from '../../i18n/dayWords';
+import { dayName, periodName } from '../../i18n/dayWords';
+import { getRepeatFacts, getRepeatName } from '../../i18n/repeatWords';
 import { entryFacts } from '../entry/entryFacts';
 
 /** Any record as a row of a list. */
@@ -29,6 +31,11 @@ export function versionRow(
       };
     case 'counts':
       return row(t('sync.records.counts'), dayName(t, record.date));
+    case 'repeats':
+      return row(
+        partyName ?? getRepeatName(t, record, catalog),
+        t('repeats.one'),
+      );
     case 'parties':
       return row(record.name, t(`common.party.${record.type}`));
     case 'business':
@@ -102,6 +109,16 @@ function ownFacts(
           currency,
         ),
       };
+    case 'repeats':
+      return {
+        [t('party.name')]: partyName,
+        [t('entry.note')]: record.note,
+        ...getRepeatFacts(t, record, catalog),
+      };
+    case 'skips': {
+      const period = getSkipPeriod(record);
+      return { [t('repeats.round.skipped')]: period && periodName(t, period) };
+    }
     case 'attachments':
       return {};
   }

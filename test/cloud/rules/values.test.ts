@@ -15,9 +15,12 @@ import {
   LANGUAGES,
   MAX_ALLOCATIONS,
   MAX_CREDIT_DAYS,
+  MAX_EVERY_MONTHS,
   MAX_NAME,
   MAX_NOTE,
   MAX_PHOTO_BYTES,
+  MAX_QUANTITY_MILLI,
+  MAX_SKIPPED_DAYS,
   MAX_REFERENCE,
   PARTY_TYPES,
   REASONS_BY_KIND,
@@ -93,6 +96,16 @@ const EDGES = {
   countedMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],
   differenceMinor: [Number.MIN_SAFE_INTEGER, -(2 ** 53)],
   mime: ['image/png'],
+  recording: ['usual', 'adjusted', 'undone', 'usual2'],
+  from: days,
+  until: days,
+  repeatId: ids,
+  priceMinor: [maxAmountMinor('INR'), maxAmountMinor('INR') + 1],
+  quantityMilli: [MAX_QUANTITY_MILLI, MAX_QUANTITY_MILLI + 1],
+  paidNow: [false],
+  weekdays: [[], [0], [7], [8], [1.5], Array(8).fill(1)],
+  everyMonths: [1],
+  dayCount: [MAX_SKIPPED_DAYS, MAX_SKIPPED_DAYS + 1],
   sizeBytes: [MAX_PHOTO_BYTES, MAX_PHOTO_BYTES + 1],
   remoteKey: ['', ...aroundLength(500)],
 };
@@ -229,6 +242,30 @@ describe('the rules accept just what the schema does', () => {
       })),
     ];
     expect(await disagreements('entries', payment, changes)).toEqual([]);
+  });
+
+  test('in a monthly repeat of an expense', async () => {
+    const { partyId, partyType, paidNow, weekdays, ...common } =
+      RECORDS.repeats;
+    const rent = {
+      ...common,
+      kind: 'expense',
+      categoryId: 'rent',
+      everyMonths: 1,
+    };
+    const changes = [
+      ...[undefined, 0, 1.5, MAX_EVERY_MONTHS, MAX_EVERY_MONTHS + 1].map(
+        everyMonths => ({ everyMonths }),
+      ),
+      ...ENTRY_KINDS.flatMap(kind => [
+        { kind },
+        { kind, categoryId: undefined },
+      ]),
+      { partyId },
+      { paidNow },
+      { weekdays },
+    ];
+    expect(await disagreements('repeats', rent, changes)).toEqual([]);
   });
 
   test('at the largest amount of every currency', async () => {

@@ -12,7 +12,7 @@ import {
 } from '../../../src/database';
 import { editLogPage } from '../../../src/database/editLog';
 import { bookLink, partyDoubts } from '../../../src/database/syncValues';
-import { COLLECTIONS, getDefinition } from '../../../src/domain/records';
+import { getDefinition } from '../../../src/domain/records';
 import storedValues from '../../cases/format-1.store.json';
 import { today } from '../../cases/shop.book.json';
 import shopFigures from '../../cases/shop.figures.json';
@@ -21,6 +21,16 @@ import { KilledStorage } from '../support/books';
 // The store is shop.book.json after a sync, an edit of one entry's note, a photo and a draft.
 const EDITED_ENTRY_ID = 'e235';
 const { refused, statementCsv, ...expectedFigures } = shopFigures;
+
+const FORMAT_1_COLLECTIONS = [
+  'business',
+  'settings',
+  'accounts',
+  'categories',
+  'parties',
+  'entries',
+  'attachments',
+];
 
 describe('a store written in format 1', () => {
   let book;
@@ -42,7 +52,7 @@ describe('a store written in format 1', () => {
     expect(await readBookFigures()).toEqual(expectedFigures);
   });
 
-  test.each(COLLECTIONS)(
+  test.each(FORMAT_1_COLLECTIONS)(
     'has %s records that pass the current schema',
     async collection => {
       const ids = (await book.recordIds())[collection];

@@ -35,6 +35,8 @@ export const backup = {
     entries_other: '{{count, number}} entries',
     attachments_one: '{{count, number}} photo',
     attachments_other: '{{count, number}} photos',
+    repeats_one: '{{count, number}} repeat',
+    repeats_other: '{{count, number}} repeats',
     accounts_one: '{{count, number}} account',
     accounts_other: '{{count, number}} accounts',
     categories_one: '{{count, number}} category',

@@ -20,6 +20,7 @@ import { plans } from './plans';
 import { problems } from './problems';
 import { receipt } from './receipt';
 import { reminder } from './reminder';
+import { repeats } from './repeats';
 import { reports } from './reports';
 import { settings } from './settings';
 import { sync } from './sync';
@@ -48,6 +49,7 @@ export const en = {
   problems,
   receipt,
   reminder,
+  repeats,
   reports,
   settings,
   sync,

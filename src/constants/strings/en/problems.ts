@@ -9,6 +9,7 @@ import {
   MAX_REFERENCE,
 } from '../../../domain/records';
 import type { ProblemCode } from '../../../domain/records/refusal';
+import { MAX_ROUND_ENTRIES } from '../../../domain/repeats/round';
 
 export const problems: Record<ProblemCode, string> = {
   invalid: 'This is not something the book can hold. Check it and try again.',
@@ -58,6 +59,10 @@ export const problems: Record<ProblemCode, string> = {
   mainCashFixed: 'The main cash account always stays, as a cash account.',
   categoryNeeded: 'Choose a category.',
   categoryArchived: 'That category is archived. Choose another.',
+  quantityInvalid: 'Enter a quantity such as 2 or 1.5, up to 9,999.',
+  weekdayNeeded: 'Choose at least one day of the week.',
+  endBeforeStart: 'The last day cannot be before the first.',
+  roundTooLarge: `At most ${MAX_ROUND_ENTRIES} entries can be recorded at once. Tick fewer days.`,
   inUse: 'This has entries, so it can be archived but not deleted.',
   tooManyPhotos: `An entry can have at most ${MAX_PHOTOS} photos.`,
   photoTooLarge: 'That photo is over 2 MB even when shrunk. Take it again.',

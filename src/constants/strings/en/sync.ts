@@ -51,6 +51,7 @@ export const sync = {
     settings: 'Reminder style',
     attachments: 'Photo',
     counts: 'Drawer count',
+    skips: 'Skipped days of a repeat',
   },
   facts: {
     phone: 'Phone',

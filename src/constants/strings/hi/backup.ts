@@ -36,6 +36,8 @@ export const backup: typeof english = {
     entries_other: '{{count, number}} एंट्री',
     attachments_one: '{{count, number}} फ़ोटो',
     attachments_other: '{{count, number}} फ़ोटो',
+    repeats_one: '{{count, number}} बंधी',
+    repeats_other: '{{count, number}} बंधी',
     accounts_one: '{{count, number}} भुगतान खाता',
     accounts_other: '{{count, number}} भुगतान खाते',
     categories_one: '{{count, number}} श्रेणी',

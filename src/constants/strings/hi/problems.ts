@@ -9,6 +9,7 @@ import {
   MAX_REFERENCE,
 } from '../../../domain/records';
 import type { ProblemCode } from '../../../domain/records/refusal';
+import { MAX_ROUND_ENTRIES } from '../../../domain/repeats/round';
 
 export const problems: Record<ProblemCode, string> = {
   invalid: 'यह बही में नहीं लिखा जा सकता। जाँचकर फिर कोशिश करें।',
@@ -52,6 +53,10 @@ export const problems: Record<ProblemCode, string> = {
   mainCashFixed: 'मुख्य नकद खाता हमेशा नकद खाता ही रहता है।',
   categoryNeeded: 'श्रेणी चुनें।',
   categoryArchived: 'यह श्रेणी आर्काइव में है। दूसरी चुनें।',
+  quantityInvalid: 'मात्रा लिखें, जैसे 2 या 1.5, ज़्यादा से ज़्यादा 9,999।',
+  weekdayNeeded: 'हफ़्ते का कम से कम एक दिन चुनें।',
+  endBeforeStart: 'आख़िरी दिन पहले दिन से पहले नहीं हो सकता।',
+  roundTooLarge: `एक बार में ${MAX_ROUND_ENTRIES} एंट्री तक दर्ज हो सकती हैं। कम दिनों पर टिक करें।`,
   inUse: 'इसमें एंट्री हैं, इसलिए इसे आर्काइव कर सकते हैं, हटा नहीं सकते।',
   tooManyPhotos: `एक एंट्री में ज़्यादा से ज़्यादा ${MAX_PHOTOS} फ़ोटो हो सकती हैं।`,
   photoTooLarge: 'छोटी करने पर भी यह फ़ोटो 2 MB से बड़ी है। दोबारा खींचें।',

@@ -50,6 +50,7 @@ export const sync: typeof english = {
     settings: 'रिमाइंडर का ढंग',
     attachments: 'फ़ोटो',
     counts: 'गल्ले की गिनती',
+    skips: 'बंधी के नागा दिन',
   },
   facts: {
     phone: 'फ़ोन',
