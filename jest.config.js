@@ -1,4 +1,11 @@
-const esmPackages = ['nanoid', '@noble', 'quick-lru', 'p-limit', 'yocto-queue'];
+const esmPackages = [
+  '@exodus',
+  'nanoid',
+  '@noble',
+  'quick-lru',
+  'p-limit',
+  'yocto-queue',
+];
 const phonePackages = [
   '(jest-)?react-native',
   '@react-native',

@@ -23,6 +23,7 @@ import { FollowUpsScreen } from '../screens/dues/FollowUpsScreen';
 import { OpenBillsScreen } from '../screens/dues/OpenBillsScreen';
 import { EntryDetailScreen } from '../screens/entry/EntryDetailScreen';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
+import { ImportScreen } from '../screens/import/ImportScreen';
 import { SetPinScreen } from '../screens/lock/SetPinScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { PartyFormScreen } from '../screens/party/PartyFormScreen';
@@ -66,6 +67,7 @@ export const screens: {
   Categories: CategoriesScreen,
   CategoryForm: CategoryFormScreen,
   Bin: BinScreen,
+  Import: ImportScreen,
   About: AboutScreen,
   CheckBook: CheckBookScreen,
   SetPin: SetPinScreen,

@@ -19,7 +19,8 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Onboarding: undefined;
+  /** `next` opens once the book exists. */
+  Onboarding: { next: 'Import' } | undefined;
   PartyForm: { partyId: string } | { type: PartyType; nameOrPhone?: string };
   PartyLedger: { partyId: string };
   OpenBills: { partyId: string };
@@ -51,6 +52,7 @@ export type RootRoutes = {
   Categories: undefined;
   CategoryForm: { categoryId: string } | undefined;
   Bin: undefined;
+  Import: undefined;
   About: undefined;
   CheckBook: undefined;
   /** The caller must verify the current PIN with `useConfirmPin` first. */

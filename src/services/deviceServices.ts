@@ -1,5 +1,6 @@
 import type { Separators } from '../domain/money/separators';
 import type { Contacts } from './contacts';
+import type { Documents } from './documents';
 import type { Files, PdfPrinter, Snapshots } from './files';
 import type { AppState, Network } from './phoneState';
 import type { Photos } from './photos';
@@ -21,6 +22,7 @@ export interface DeviceServices {
   links: Links;
   sharing: Sharing;
   files: Files;
+  documents: Documents;
   pdf: PdfPrinter;
   snapshots: Snapshots;
   photos: Photos;

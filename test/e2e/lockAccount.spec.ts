@@ -98,6 +98,7 @@ test('lock: Use another account asks for the PIN before it signs out', async ({
   await choosePin(app, '1234');
   await button(app, 'Back').click();
   await button(app, 'I already have a book').click();
+  await button(app, /^Get it from my account/).click();
   await submitNewAccount(app);
   await typePin(app, '1234');
 

@@ -201,6 +201,7 @@ test('sync: a new phone gets past an empty account and a lost connection', async
   const { page, app } = await openDevice();
   await page.goto('/');
   await button(app, 'I already have a book').click();
+  await button(app, /^Get it from my account/).click();
   await submitNewAccount(app);
   await expect(text(app, 'This account has no book yet')).toBeVisible(
     SYNC_WAIT,

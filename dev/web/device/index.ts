@@ -12,6 +12,7 @@ import {
   useDeviceActivity,
   useDeviceSettings,
 } from './controls';
+import { documents } from './documents';
 import { files, pdf, snapshots } from './files';
 import { media } from './media';
 import { photos } from './photos';
@@ -71,6 +72,7 @@ export function createBrowserDevice(): Services {
     links,
     sharing,
     files,
+    documents,
     pdf,
     snapshots,
     photos,

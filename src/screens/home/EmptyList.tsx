@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { ListChoice } from '../../domain/search/partySearch';
+import { ImportButton } from '../import/ImportLinks';
 
 export interface EmptyListProps {
   parties: readonly PartySummary[];
@@ -19,11 +20,14 @@ export function EmptyList({
   const { t } = useTranslation();
   if (!parties.some(party => party.type === type))
     return (
-      <EmptyState
-        icon="notebook-outline"
-        title={t(`home.${type}.first`)}
-        help={t(`home.${type}.firstHelp`)}
-      />
+      <>
+        <EmptyState
+          icon="notebook-outline"
+          title={t(`home.${type}.first`)}
+          help={t(`home.${type}.firstHelp`)}
+        />
+        <ImportButton />
+      </>
     );
   const otherFilter = filter === 'all' ? 'archived' : 'all';
   return (

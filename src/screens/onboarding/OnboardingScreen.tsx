@@ -22,6 +22,7 @@ import { CurrencyField } from '../settings/CurrencyField';
 
 export function OnboardingScreen({
   navigation,
+  route,
 }: ScreenProps<'Onboarding'>): ReactNode {
   const { t } = useTranslation();
   const book = useBook();
@@ -45,6 +46,7 @@ export function OnboardingScreen({
   const finish = async (): Promise<void> => {
     await book.write(start);
     navigation.popTo('Tabs');
+    if (route.params) navigation.navigate(route.params.next);
   };
 
   return (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { lazy, type ReactNode, Suspense } from 'react';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,7 +10,7 @@ import { ToastBar } from '../../components/ToastBar';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { LanguageSwitch } from '../settings/LanguageSwitch';
-import { ExistingBookButton } from '../sync/ExistingBookButton';
+import { ExistingBookSheet } from './ExistingBookSheet';
 
 const Logo = lazy(() => import('./Logo'));
 
@@ -25,6 +25,7 @@ export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const insets = useSafeAreaInsets();
+  const [isSheetOpen, setSheetOpen] = useState(false);
   return (
     <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <View style={[styles.statusBar, { height: insets.top }]} />
@@ -67,8 +68,13 @@ export function WelcomeScreen(): ReactNode {
           label={t('onboarding.start')}
           onPress={() => navigate('Onboarding')}
         />
-        <ExistingBookButton />
+        <Button
+          look="outline"
+          label={t('sync.link.open')}
+          onPress={() => setSheetOpen(true)}
+        />
       </View>
+      {isSheetOpen && <ExistingBookSheet onClose={() => setSheetOpen(false)} />}
     </View>
   );
 }

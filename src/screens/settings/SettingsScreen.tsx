@@ -10,6 +10,7 @@ import { BIN_DAYS } from '../../domain/records/bin';
 import { AboutSettingsRow } from '../about/AboutSettingsRow';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
 import { CloudSettingsRows } from '../cloud/CloudSettingsRows';
+import { ImportRow } from '../import/ImportLinks';
 import { LockSettingsRows } from '../lock/LockSettingsRows';
 import { BusinessCardRow } from '../receipt/BusinessCardRow';
 import { SyncSettingsRow } from '../sync/SyncSettingsRow';
@@ -35,6 +36,7 @@ export function SettingsScreen(): ReactNode {
         title={t('settings.categories')}
         onPress={() => navigate('Categories')}
       />
+      <ImportRow onPress={() => navigate('Import')} />
       <MenuRow
         icon="delete-outline"
         title={t('settings.bin')}

@@ -4,6 +4,7 @@ import { normalizeSeparators } from '../../domain/money/separators';
 import type { DeviceServices } from '../deviceServices';
 import { STORAGE_NAME } from '../storage';
 import { contacts } from './contacts';
+import { documents } from './documents';
 import { files, snapshots } from './files';
 import { links } from './links';
 import { pdf } from './pdf';
@@ -27,6 +28,7 @@ export function createPhoneDevice(
     links,
     sharing,
     files,
+    documents,
     pdf,
     snapshots,
     photos,

@@ -31,7 +31,8 @@ export async function completeOnboarding(driver: TourDriver) {
 export async function tourEmptyScreens(driver: TourDriver) {
   await driver.page.goto('/');
   await driver.inspectScreen('Welcome', driver.getButton('onboarding.start'));
-  await visitScreen(driver, 'sync.link.open', 'SignIn from Welcome');
+  await driver.tap('sync.link.open');
+  await visitScreen(driver, 'onboarding.fromCloud', 'SignIn from Welcome');
   await driver.page.reload();
   await driver.tap('onboarding.start');
   await driver.inspectScreen('Onboarding');

@@ -27,6 +27,7 @@ export async function syncByHand(app: Locator) {
 export async function setUpNewPhone({ page, app }: Device, login: Credentials) {
   await page.goto('/');
   await button(app, 'I already have a book').click();
+  await button(app, /^Get it from my account/).click();
   await submitSignIn(app, login);
   await untilSynced(app);
 }

@@ -1,4 +1,5 @@
 import { tourCloudScreens } from './cloudTour';
+import { tourImportScreens } from './importTour';
 import {
   tourCashScreens,
   tourEmptyScreens,
@@ -17,6 +18,7 @@ export const TOURS = Object.entries({
   entry: tourEntryScreens,
   cash: tourCashScreens,
   settings: tourSettingsScreens,
+  import: tourImportScreens,
   lock: tourLockScreens,
   cloud: tourCloudScreens,
 });

@@ -6,6 +6,8 @@ import { addEntry, addParty, startBook } from '../support/steps';
 const LAZY_PACKAGES = [
   '@firebase',
   '@sentry',
+  'chardet',
+  'papaparse',
   'react-native-gifted-charts',
   'react-native-paper-dates',
   'react-native-reanimated',

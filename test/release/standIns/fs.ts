@@ -35,6 +35,7 @@ export default function createFs(device: Device) {
       mkdir: async (path: string) => void directories.add(path),
       readFile: async (path: string) =>
         readFile(device, path).toString('base64'),
+      stat: async (path: string) => ({ size: readFile(device, path).length }),
       writeFile: async (path: string, base64: string) =>
         writeFile(path, Buffer.from(base64, 'base64')),
       copyFile: async (sourcePath: string, targetPath: string) =>

@@ -38,7 +38,7 @@ export async function submitSignIn(phone: Phone, login: Login): Promise<void> {
 export async function signInOnNewPhone(login: Login): Promise<Phone> {
   const phone = createCloudPhone();
   await phone.launchApp();
-  await phone.pressButton('I already have a book');
+  await phone.pressButtons('I already have a book', /^Get it from my account/);
   await submitSignIn(phone, login);
   await waitUntilSynced(phone);
   return phone;

@@ -13,6 +13,7 @@ import { dues } from './dues';
 import { entry } from './entry';
 import { expenses } from './expenses';
 import { home } from './home';
+import { importBook } from './importBook';
 import { lock } from './lock';
 import { onboarding } from './onboarding';
 import { party } from './party';
@@ -42,6 +43,7 @@ export const en = {
   entry,
   expenses,
   home,
+  importBook,
   lock,
   onboarding,
   party,

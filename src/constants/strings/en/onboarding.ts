@@ -18,5 +18,7 @@ export const onboarding = {
   nameHint: 'Customers see it on reminders and receipts.',
   openingCash: 'Cash in the drawer now (optional)',
   start: 'Start my book',
+  fromCloud: 'Get it from my account',
+  fromCloudDetail: 'Sign in to Gallabahi',
   finish: 'Open my book',
 };

@@ -14,5 +14,7 @@ export const onboarding: typeof english = {
   nameHint: 'ग्राहक इसे संदेशों और रसीदों पर देखेंगे।',
   openingCash: 'अभी गल्ले में नकद (वैकल्पिक)',
   start: 'मेरी बही शुरू करें',
+  fromCloud: 'मेरे अकाउंट से लाएँ',
+  fromCloudDetail: 'गल्लाबही में साइन इन करें',
   finish: 'मेरी बही खोलें',
 };

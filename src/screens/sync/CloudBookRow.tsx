@@ -1,16 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { MenuRow } from '../../components/ListRow';
 import { useSyncState } from './useSyncState';
 
-export function ExistingBookButton(): ReactNode {
+export function CloudBookRow({ onPress }: { onPress(): void }): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { state } = useSyncState();
   const open = (): void => {
+    onPress();
     navigate('LinkBook');
     if (state === 'signedOut') navigate('SignIn');
   };
-  return <Button look="outline" label={t('sync.link.open')} onPress={open} />;
+  return (
+    <MenuRow
+      icon="cloud-download-outline"
+      title={t('onboarding.fromCloud')}
+      detail={t('onboarding.fromCloudDetail')}
+      onPress={open}
+    />
+  );
 }

@@ -1,0 +1,26 @@
+import type { Documents } from '../../../src/services/documents';
+import { fetchBlob } from './files';
+
+export const documents: Documents = {
+  async pick({ maxBytes }) {
+    const file = await new Promise<File | undefined>(resolve => {
+      const input = document.createElement('input');
+      input.type = 'file';
+      input.onchange = input.oncancel = () => resolve(input.files?.[0]);
+      input.click();
+    });
+    if (!file) return { status: 'cancelled' };
+    if (file.size > maxBytes) return { status: 'tooLarge' };
+    return {
+      status: 'picked',
+      document: {
+        uri: URL.createObjectURL(file),
+        name: file.name,
+        sizeBytes: file.size,
+      },
+    };
+  },
+  readBytes: async ({ uri }) =>
+    new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
+  discard: async ({ uri }) => URL.revokeObjectURL(uri),
+};

@@ -1,0 +1,70 @@
+import { findAccountKind } from '../cells/actions';
+import { type Reading, recordCheck } from '../reading';
+import type { Row } from '../rows/parseRow';
+import { reportProblem } from '../rows/readRows';
+import type { Layout } from '../tables/layouts';
+
+/** Returns a function that gives the part of a row's bill that was paid with it, or undefined if the row cannot tell. */
+export function createPaidReader(
+  reading: Reading,
+  layout: Layout,
+  rows: readonly Row[],
+): (row: Row) => number | undefined {
+  const { questions } = reading;
+  const { roles, key } = layout;
+  // Where payments have rows of their own, a bill's unpaid part or status already reflects them.
+  const hasPaymentRows = rows.some(
+    ({ action }) =>
+      action === 'payment' || action === 'paymentIn' || action === 'paymentOut',
+  );
+
+  return row => {
+    const billMinor = Math.abs(row.amounts.amount ?? 0);
+    const paidMinor = Math.abs(row.amounts.paid ?? 0);
+    const unpaidMinor = Math.abs(row.amounts.unpaid ?? 0);
+    if (billMinor === 0 || hasPaymentRows) return paidMinor;
+
+    if (roles.includes('paid')) {
+      if (row.amounts.unpaid === undefined) return paidMinor;
+      const computedMinor = Math.abs(billMinor - paidMinor);
+      const trustsUnpaid =
+        unpaidMinor < billMinor - paidMinor &&
+        questions.ask({
+          kind: 'paidOrUnpaid',
+          key,
+          count: row.number,
+          options: ['restWasPaid', 'restIsOwed'],
+          suggested: 'restWasPaid',
+        }) === 'restWasPaid';
+      if (trustsUnpaid) return billMinor - unpaidMinor;
+      recordCheck(reading, {
+        sheetName: row.table.sheet.name,
+        rowNumber: row.number,
+        statedMinor: unpaidMinor,
+        computedMinor,
+      });
+      return paidMinor;
+    }
+    if (roles.includes('unpaid'))
+      return Math.max(
+        0,
+        billMinor -
+          Math.sign(row.amounts.amount ?? 0) * (row.amounts.unpaid ?? 0),
+      );
+    if (row.status === 'partial') {
+      reportProblem(reading, layout, row, 'paidUnknown');
+      return undefined;
+    }
+    if (roles.includes('status')) return row.status === 'paid' ? billMinor : 0;
+    const isPaidByMode =
+      findAccountKind(row.account) &&
+      questions.ask({
+        kind: 'modeMeansPaid',
+        key,
+        subject: row.account,
+        options: ['paidInFull', 'stillOwed'],
+        suggested: 'paidInFull',
+      }) === 'paidInFull';
+    return isPaidByMode ? billMinor : 0;
+  };
+}

@@ -1,0 +1,212 @@
+import { type Column, getShare } from './columns';
+import {
+  estimateMagnitude,
+  type Evidence,
+  hasNamesInDetails,
+  hasTerm,
+  type Shape,
+} from './shapes';
+import type { Term } from './terms';
+import { type Role, ROLES_BY_SHAPE } from './roles';
+
+/** Several columns may have one of these roles. Their amounts are added, and their texts joined. */
+const REPEATABLE_ROLES: readonly Role[] = [
+  'unused',
+  'note',
+  'type',
+  'status',
+  'partyType',
+  'billNumber',
+  'discount',
+  'paid',
+  'debit',
+  'credit',
+  'moneyIn',
+  'moneyOut',
+  'expense',
+];
+
+type RoleByTerm = Partial<Record<Term, Role>>;
+
+const COMMON_ROLES: RoleByTerm = {
+  date: 'date',
+  dueDate: 'dueDate',
+  name: 'name',
+  phone: 'phone',
+  partyType: 'partyType',
+  details: 'note',
+  note: 'note',
+  item: 'note',
+  billNumber: 'billNumber',
+  type: 'type',
+  status: 'status',
+  category: 'category',
+  account: 'account',
+  mode: 'account',
+  currency: 'currency',
+  amount: 'amount',
+  debit: 'debit',
+  credit: 'credit',
+  opening: 'opening',
+  balance: 'balance',
+  due: 'balance',
+  receivable: 'receivable',
+  payable: 'payable',
+};
+
+function mapCashTerms({ columns }: Evidence): RoleByTerm {
+  const hasDirections = hasTerm(
+    columns,
+    'in',
+    'out',
+    'received',
+    'paid',
+    'debit',
+    'credit',
+    'expense',
+    'sale',
+  );
+  const isExpenseBill =
+    hasTerm(columns, 'amount') && hasTerm(columns, 'payment', 'paid', 'due');
+  return {
+    name: 'note',
+    billNumber: 'note',
+    due: 'unused',
+    in: 'moneyIn',
+    received: 'moneyIn',
+    got: 'moneyIn',
+    sale: 'moneyIn',
+    out: 'moneyOut',
+    paid: 'moneyOut',
+    payment: 'moneyOut',
+    gave: 'moneyOut',
+    purchase: 'moneyOut',
+    expense: 'expense',
+    debit: hasTerm(columns, 'received') ? 'moneyOut' : 'debit',
+    amount: hasDirections || hasTerm(columns, 'payment') ? 'unused' : 'amount',
+    balance: isExpenseBill ? 'unused' : 'balance',
+  };
+}
+
+/** Whether the column holds what is left of each row's own bill, as opposed to a running balance. */
+function holdsUnpaidParts(
+  { columns, sampleRows }: Evidence,
+  term: Term,
+): boolean {
+  const findIndex = (...terms: Term[]): number =>
+    columns.findIndex(column => column.term && terms.includes(column.term));
+  const [balanceIndex, paidIndex] = [
+    findIndex(term),
+    findIndex('received', 'paid', 'payment'),
+  ];
+  const billIndexes = columns
+    .filter(column => column.term === 'amount')
+    .map(({ index }) => index);
+  const rows = sampleRows.filter(
+    row =>
+      row[balanceIndex] &&
+      (row[paidIndex] || billIndexes.some(index => row[index])),
+  );
+  return (
+    getShare(rows, row =>
+      billIndexes.some(
+        index =>
+          estimateMagnitude(row[balanceIndex]) <= estimateMagnitude(row[index]),
+      ),
+    ) > 0.95 &&
+    (paidIndex >= 0 || hasTerm(columns, 'name'))
+  );
+}
+
+function mapPartyTerms(evidence: Evidence, shape: Shape): RoleByTerm {
+  const { columns, partyType } = evidence;
+  const has = (...terms: Term[]): boolean => hasTerm(columns, ...terms);
+  const [raises, lowers]: [Role, Role] =
+    partyType === 'supplier' ? ['credit', 'debit'] : ['debit', 'credit'];
+  const paidRole = has('received', 'got') ? 'debit' : lowers;
+  const detailsAreNames =
+    shape === 'entries' ? hasNamesInDetails(evidence) : !has('name');
+  const roles: RoleByTerm = {
+    gave: 'debit',
+    sale: 'debit',
+    out: 'debit',
+    got: 'credit',
+    purchase: 'credit',
+    received: 'credit',
+    in: 'credit',
+    paid: paidRole,
+    payment: paidRole,
+    openingCredit: 'credit',
+    // Opposite Payment, Credit is goods given on credit. Opposite Debit, it is the accountant's credit.
+    credit:
+      !has('debit', 'gave') && has('payment', 'paid', 'received', 'got')
+        ? raises
+        : 'credit',
+    advance: partyType === 'supplier' ? 'receivable' : 'payable',
+    details: detailsAreNames && !has('account') ? 'name' : 'note',
+    account: detailsAreNames ? 'name' : has('debit') ? 'note' : 'account',
+  };
+  if (shape !== 'entries') {
+    const hasBalance = has('balance', 'due', 'receivable', 'payable');
+    const isBillTotal = hasBalance || has('received', 'paid', 'payment', 'got');
+    // Beside an amount and a balance, Advance is the part already paid.
+    return {
+      ...roles,
+      discount: lowers,
+      amount: isBillTotal ? raises : 'balance',
+      ...(has('amount') && hasBalance && { advance: lowers }),
+    };
+  }
+  if (
+    !has('amount') ||
+    (has('debit', 'gave') && has('credit', 'got', 'received'))
+  )
+    return {
+      ...roles,
+      discount: 'discount',
+      amount: 'unused',
+      advance: has('due', 'receivable') ? roles.advance : lowers,
+    };
+  return {
+    ...roles,
+    received: 'paid',
+    paid: 'paid',
+    payment: 'paid',
+    got: 'paid',
+    in: 'paid',
+    out: 'paid',
+    advance: 'paid',
+    sale: 'unused',
+    purchase: 'unused',
+    debit: 'unused',
+    credit: 'unused',
+    gave: 'unpaid',
+    balance: holdsUnpaidParts(evidence, 'balance') ? 'unpaid' : 'balance',
+    due: holdsUnpaidParts(evidence, 'due') ? 'unpaid' : 'balance',
+  };
+}
+
+/** Returns the suggested role of each column. */
+export function suggestRoles(evidence: Evidence, shape: Shape): Role[] {
+  const roleByTerm = {
+    ...COMMON_ROLES,
+    ...(shape === 'cash'
+      ? mapCashTerms(evidence)
+      : mapPartyTerms(evidence, shape)),
+  };
+  const getRole = ({ term }: Column): Role => {
+    const role = term && roleByTerm[term];
+    return role && ROLES_BY_SHAPE[shape].includes(role) ? role : 'unused';
+  };
+  const isEmpty = (column: Column): number =>
+    Number(column.samples.length === 0);
+  const byPreference = [...evidence.columns].sort(
+    (a, b) => isEmpty(a) - isEmpty(b) || a.rank - b.rank,
+  );
+  return evidence.columns.map(column => {
+    const role = getRole(column);
+    const isPreferred =
+      byPreference.find(other => getRole(other) === role) === column;
+    return isPreferred || REPEATABLE_ROLES.includes(role) ? role : 'unused';
+  });
+}

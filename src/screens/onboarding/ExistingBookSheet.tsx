@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Sheet } from '../../components/Sheet';
+import { ImportRow } from '../import/ImportLinks';
+import { CloudBookRow } from '../sync/CloudBookRow';
+
+/** The places where an owner's existing book may be. */
+export function ExistingBookSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const startImport = (): void => {
+    onClose();
+    navigate('Onboarding', { next: 'Import' });
+  };
+  return (
+    <Sheet title={t('sync.link.open')} onClose={onClose}>
+      <CloudBookRow onPress={onClose} />
+      <ImportRow onPress={startImport} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,131 @@
+import { countChanges } from '../../../src/database/commands/imports';
+import { i18n } from '../../../src/i18n';
+import { readTable, writeCsv } from '../../../src/reports';
+import { writeXlsx } from '../../../src/reports/writers/xlsx';
+import { openShop, saveAll } from '../support/books';
+import {
+  importContent,
+  openEmptyBook,
+  planContent,
+  readRupees,
+} from './support';
+
+const period = { from: '2026-12-01', to: '2026-12-31' };
+
+const ENTRIES = [
+  ['11-01', 1000, { kind: 'cash_in' }],
+  ['11-02', 100, { kind: 'credit', partyId: 'ram' }],
+  ['12-02', 900, { kind: 'credit', reason: 'opening', partyId: 'mill' }],
+  [
+    '12-01',
+    500,
+    { kind: 'credit', partyId: 'ram', paidNowMinor: 5000, note: '=Rice, 5 kg' },
+  ],
+  [
+    '12-02',
+    200,
+    { kind: 'payment', partyId: 'ram', accountId: 'upi', discountMinor: 500 },
+  ],
+  ['12-03', 10, { kind: 'payment', reason: 'discount', partyId: 'ram' }],
+  ['12-04', 30, { kind: 'payment', reason: 'return', partyId: 'ram' }],
+  ['12-05', 70, { kind: 'credit', reason: 'loan', partyId: 'ram' }],
+  ['12-06', 400, { kind: 'credit', partyId: 'mill' }],
+  ['12-07', 300, { kind: 'payment', partyId: 'mill' }],
+  ['12-08', 20, { kind: 'payment', reason: 'write_off', partyId: 'mill' }],
+  ['12-09', 60, { kind: 'expense', categoryId: 'rent' }],
+  ['12-10', 15, { kind: 'expense', categoryId: 'transport' }],
+  ['12-11', 80, { kind: 'transfer', toAccountId: 'upi' }],
+].map(([day, rupees, fields]) => ({
+  ...fields,
+  date: `2026-${day}`,
+  amountMinor: rupees * 100,
+}));
+
+const REPORTS = [
+  [
+    'a customer’s statement',
+    { kind: 'statement', partyId: 'ram' },
+    { owed: { Ramesh: 375 }, moneyIn: 250, moneyOut: 70 },
+  ],
+  [
+    'a supplier’s statement',
+    { kind: 'statement', partyId: 'mill' },
+    { owed: { 'Flour Mill': -980 }, moneyOut: 300 },
+  ],
+  ['the customer summary', { kind: 'customers' }, { owed: { Ramesh: 375 } }],
+  [
+    'the supplier summary',
+    { kind: 'suppliers' },
+    { owed: { 'Flour Mill': -980 } },
+  ],
+  [
+    'the cashbook',
+    { kind: 'cashbook', scope: 'all' },
+    { moneyIn: 250, moneyOut: 445, opening: 1000 },
+  ],
+  ['the expenses', { kind: 'expenses' }, { moneyOut: 75 }],
+];
+
+let shop;
+beforeAll(async () => {
+  shop = (await openShop()).book;
+  await saveAll(shop, ENTRIES);
+});
+
+describe.each([
+  ['en', 'csv'],
+  ['en', 'xlsx'],
+  ['hi', 'csv'],
+  ['hi', 'xlsx'],
+])('in %s as %s', (language, format) => {
+  async function exportReport(request) {
+    const job = { book: shop, t: i18n.getFixedT(language) };
+    const table = await readTable({ ...request, period }, job);
+    const bytes =
+      format === 'csv'
+        ? Buffer.from(await writeCsv(table, job))
+        : Buffer.from(await writeXlsx(table, job), 'base64');
+    const fileName = `${[table.title, table.subject, period.from, period.to].filter(Boolean).join('_').replace(/ /g, '-')}.${format}`;
+    return [bytes, { fileName }];
+  }
+
+  test.each(REPORTS)(
+    '%s gives an empty book its figures',
+    async (_, request, expected) => {
+      const book = await openEmptyBook();
+      const { plan } = await importContent(
+        book,
+        ...(await exportReport(request)),
+      );
+      expect(await readRupees(book)).toEqual({
+        owed: {},
+        moneyIn: 0,
+        moneyOut: 0,
+        opening: 0,
+        ...expected,
+      });
+      expect([
+        ...plan.problems,
+        ...plan.mismatches,
+        ...plan.questions.filter(
+          ({ kind }) => kind === 'shape' || kind === 'column',
+        ),
+      ]).toEqual([]);
+    },
+  );
+
+  test.each(REPORTS)(
+    '%s adds nothing to the book that it came from',
+    async (_, request) => {
+      const { changes } = await planContent(
+        shop,
+        ...(await exportReport(request)),
+      );
+      expect([
+        countChanges(changes),
+        changes.entries,
+        changes.openings,
+      ]).toEqual([0, [], []]);
+    },
+  );
+});
