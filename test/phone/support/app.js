@@ -1,5 +1,5 @@
 import { renderAsync } from '@testing-library/react-native';
-import { AppState, BackHandler, DeviceEventEmitter } from 'react-native';
+import { AppState } from 'react-native';
 import App from '../../../App';
 import { createPhoneCloud } from '../../../src/services/phone/cloud';
 import { createPhoneDevice } from '../../../src/services/phone/device';
@@ -19,12 +19,4 @@ export async function renderApp(storage, serviceOverrides) {
 export function emitAppState(state) {
   for (const [event, listener] of AppState.addEventListener.mock.calls)
     if (event === 'change') listener(state);
-}
-
-/** Emits Android's Back event. Returns false if no handler consumed it. */
-export function pressHardwareBack() {
-  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockReturnValue();
-  exitApp.mockClear();
-  DeviceEventEmitter.emit('hardwareBackPress');
-  return exitApp.mock.calls.length === 0;
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
-import { test } from '../support/scenario';
+import createSmsComposer from '../standIns/smsComposer';
+import { platform, test } from '../support/scenario';
 import {
   addEntry,
   addParty,
@@ -29,6 +30,22 @@ test('check 6: an overdue reminder has the amount and the due date, and opens Wh
   assert.match(message, /₹1,250 is overdue: it was due on 10 Mar 2027/);
   assert.equal(url.host + url.pathname, 'wa.me/919876543210');
   assert.equal(url.searchParams.get('text'), message);
+});
+
+test('an SMS reminder keeps the text after an ampersand', async () => {
+  const phone = await openOverdueLedger();
+  await phone.pressButton('Remind');
+  const body = await phone.readField('Message');
+  assert.match(body, /&.*₹1,250/s);
+
+  if (platform === 'android') {
+    await phone.pressButton('SMS');
+    const [draft] = phone.getStandIn(createSmsComposer).SmsComposer.drafts;
+    assert.equal(draft?.body, body);
+  } else {
+    const url = await pressLinkButton(phone, 'SMS');
+    assert.equal(new URLSearchParams(url).get('body'), body);
+  }
 });
 
 test('the open bills show how late a bill is', async () => {
