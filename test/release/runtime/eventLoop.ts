@@ -1,4 +1,3 @@
-import { setImmediate as yieldToNode } from 'node:timers/promises';
 import type { Device } from './device';
 import { drainMicrotasks, type Realm } from './realm';
 
@@ -87,8 +86,6 @@ export class EventLoop {
       this.runTask(task);
     }
     this.device.nowMs = Math.max(this.device.nowMs, endMs);
-    // Node reports unhandled rejections only between its own tasks.
-    await yieldToNode();
   }
 
   /** Moves the clock to the earliest timer, if that is due by `endMs`. */

@@ -1,3 +1,4 @@
+import { setImmediate as yieldToNode } from 'node:timers/promises';
 import { inspect } from 'node:util';
 import {
   type AppProcess,
@@ -94,6 +95,8 @@ export class Phone {
     await this.app.loop
       .advanceClock(durationMs, () => this.faults.size > 0)
       .catch(error => this.reportFault(`Uncaught ${inspect(error)}`));
+    // Node reports unhandled rejections only between its own tasks.
+    await yieldToNode();
     process.off('unhandledRejection', reportRejection);
     if (this.faults.size > 0) throw new Error([...this.faults].join('\n'));
     recordRoutes(this.app.fabric.root, this.routes);
