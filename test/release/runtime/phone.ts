@@ -33,6 +33,8 @@ import { isSwitch, isTextInput, type ShadowNode } from './shadowTree';
 /** The virtual time between two actions of the user. It is longer than a double tap. */
 const ACTION_INTERVAL_MS = 600;
 const WAIT_TIMEOUT_MS = 20_000;
+/** A render error carries a component stack of about 100 lines. */
+const MAX_FAULT_LENGTH = 800;
 
 /**
  * A phone with the release bundle installed, operated through accessibility labels.
@@ -84,7 +86,7 @@ export class Phone {
 
   private reportFault(message: string): void {
     if (!this.allowedFaults.some(pattern => pattern.test(message)))
-      this.faults.add(message);
+      this.faults.add(message.slice(0, MAX_FAULT_LENGTH));
   }
 
   /** Runs the app for `durationMs`. */

@@ -24,6 +24,7 @@ interface EntryOptions {
 export const BUSINESS_NAME = 'Sharma & Sons';
 export const PIN = '1234';
 
+const MAX_STACK_DEPTH = 10;
 const PARTY_LISTS = { customer: 'Customers', supplier: 'Suppliers' };
 
 /** Launches a fresh install and completes onboarding. Ends on Home. */
@@ -39,7 +40,10 @@ export async function startBook(phone = createPhone()): Promise<Phone> {
 
 /** From any screen that has no unsaved input. */
 export async function openTab(phone: Phone, tabName: string): Promise<void> {
-  while (phone.listButtons('Back').length > 0) await phone.pressButton('Back');
+  for (let depth = 0; phone.listButtons('Back').length > 0; depth++) {
+    assert.ok(depth < MAX_STACK_DEPTH, 'Back does not lead to the tabs.');
+    await phone.pressButton('Back');
+  }
   await phone.pressButton(tabName);
 }
 
