@@ -17,7 +17,9 @@ export interface ColumnRowProps {
   details?: readonly (string | false | undefined)[];
   /** Ends the second line in green, such as "Paid". */
   status?: string | false;
-  /** A third line in red, such as "₹920 left, 7 days late". */
+  /** A further line in grey, such as "Ref 447102". */
+  footnote?: string | false;
+  /** A further line in red, such as "₹920 left, 7 days late". */
   alert?: string | false;
   /** The column titles, which a screen reader says before each figure. */
   titles: Columns;
@@ -35,6 +37,7 @@ export function ColumnRow({
   marks = [],
   details = [],
   status,
+  footnote,
   alert,
   titles,
   figures,
@@ -49,6 +52,7 @@ export function ColumnRow({
     figures.in && (neutral ? figures.in : `${titles.in} ${figures.in}`),
     ...details,
     status,
+    footnote,
     alert,
     ...marks.map(mark => mark.label),
   ]
@@ -75,6 +79,11 @@ export function ColumnRow({
                 {status}
               </Text>
             ) : null}
+          </Text>
+        ) : null}
+        {footnote ? (
+          <Text variant="detail" tone="secondary">
+            {footnote}
           </Text>
         ) : null}
         {alert ? (

@@ -12,6 +12,8 @@ export interface ListRowProps {
   /** Shown under the title, with rules between them. Blanks are left out. */
   details?: readonly (string | false | undefined)[];
   detailTone?: Tone;
+  /** A third line. */
+  footnote?: string | false;
   /** Small icons after the details, each with the words that a screen reader says for it. */
   marks?: readonly Mark[];
   figure?: string;
@@ -34,6 +36,7 @@ export function ListRow({
   title,
   details = [],
   detailTone = 'secondary',
+  footnote,
   marks = [],
   figure,
   figureTone,
@@ -64,6 +67,11 @@ export function ListRow({
               {renderMarks(marks)}
             </Text>
           )}
+          {footnote ? (
+            <Text variant="detail" tone="secondary">
+              {footnote}
+            </Text>
+          ) : null}
         </View>
         {caption ? (
           <View style={styles.figures}>
@@ -82,6 +90,7 @@ export function ListRow({
   const label = [
     title,
     ...shown,
+    footnote,
     ...(figureLabel ? [figureLabel] : [figure, caption]),
     ...marks.map(mark => mark.label),
   ]

@@ -10,11 +10,18 @@ import { QueryState } from './QueryState';
 import { SearchSheet } from './SearchSheet';
 
 interface Props {
+  title?: string;
+  /** Leaves out the parties for which it returns false. */
+  isListed?: (party: PartySummary) => boolean;
   onChoose(party: PartySummary): void;
   onClose(): void;
 }
 
-export function PartySheet(props: Props): ReactNode {
+export function PartySheet({
+  title,
+  isListed = () => true,
+  ...props
+}: Props): ReactNode {
   const { t } = useTranslation();
   const parties = useBookQuery(
     async tx => sortParties(await listParties(tx), 'name'),
@@ -24,9 +31,11 @@ export function PartySheet(props: Props): ReactNode {
   return (
     <SearchSheet
       {...props}
-      title={t('common.party.choose')}
+      title={title ?? t('common.party.choose')}
       searchLabel={t('common.party.search')}
-      search={text => searchParties(parties.data ?? [], text, encode)}
+      search={text =>
+        searchParties(parties.data ?? [], text, encode).filter(isListed)
+      }
       rowOf={party => ({
         title: party.name,
         leading: <Avatar name={party.name} />,

@@ -38,8 +38,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minWidth: '22%',
     alignItems: 'center',
-    gap: 2,
     paddingHorizontal: spacing.tiny,
-    paddingVertical: spacing.small,
+    paddingVertical: 6,
   },
 });

@@ -5,14 +5,15 @@ import { showToast } from '../store/toast';
 import { useBook } from './useBook';
 import { useServices } from './useServices';
 
-/** For a change with no form around it: writes, says whether that worked, and shows a failure as a toast. */
-export function useQuickWrite(): (work: Work<unknown>) => Promise<boolean> {
+/** For a change with no form around it: runs `change`, says whether that worked, and shows a failure as a toast. */
+export function useQuickChange(): (
+  change: () => Promise<unknown>,
+) => Promise<boolean> {
   const { t } = useTranslation();
   const { crashes } = useServices();
-  const book = useBook();
-  return async work => {
+  return async change => {
     try {
-      await book.write(work);
+      await change();
       return true;
     } catch (error) {
       const [code] =
@@ -24,4 +25,11 @@ export function useQuickWrite(): (work: Work<unknown>) => Promise<boolean> {
       return false;
     }
   };
+}
+
+/** `useQuickChange` for one transaction. */
+export function useQuickWrite(): (work: Work<unknown>) => Promise<boolean> {
+  const book = useBook();
+  const runChange = useQuickChange();
+  return work => runChange(() => book.write(work));
 }

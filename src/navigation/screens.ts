@@ -26,6 +26,7 @@ import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { SetPinScreen } from '../screens/lock/SetPinScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { MergeLedgersScreen } from '../screens/party/MergeLedgersScreen';
 import { PartyFormScreen } from '../screens/party/PartyFormScreen';
 import { PartyLedgerScreen } from '../screens/party/PartyLedgerScreen';
 import { UpiQrScreen } from '../screens/upi/UpiQrScreen';
@@ -46,6 +47,7 @@ export const screens: {
   Onboarding: OnboardingScreen,
   PartyForm: PartyFormScreen,
   PartyLedger: PartyLedgerScreen,
+  MergeLedgers: MergeLedgersScreen,
   OpenBills: OpenBillsScreen,
   UpiQr: UpiQrScreen,
   FollowUps: FollowUpsScreen,

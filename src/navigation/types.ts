@@ -23,6 +23,7 @@ export type RootRoutes = {
   Onboarding: { next: 'Import' } | undefined;
   PartyForm: { partyId: string } | { type: PartyType; nameOrPhone?: string };
   PartyLedger: { partyId: string };
+  MergeLedgers: { partyId: string; otherPartyId: string };
   OpenBills: { partyId: string };
   UpiQr: { partyId: string };
   FollowUps: { type: PartyType };

@@ -50,7 +50,7 @@ async function startBook(device: Device) {
 /** From Home, and back. */
 async function uploadedPhoto(app: Locator) {
   await row(app, 'Ramesh').click();
-  await row(app, 'Sale, Gave, ₹500').click();
+  await row(app, 'Sale, Gave ₹500').click();
   await expect(thumbnails(app)).toHaveAccessibleName(/Uploaded/);
   const { mime, ...file } = await fileShownIn(thumbnails(app));
   await back(app);
@@ -104,7 +104,7 @@ test('backup: after Premium ends a merge still works, and the PIN guards undoing
   await createAccount(app);
   await buyAndBackUp(app);
   await row(app, 'Ramesh').click();
-  await row(app, 'Sale, Gave, ₹500').click();
+  await row(app, 'Sale, Gave ₹500').click();
   await button(app, 'Delete').click();
   await back(app);
   await sellToRamesh(app, '70');

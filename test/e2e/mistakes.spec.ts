@@ -32,11 +32,11 @@ test('daily use: editing a note moves no row, and a delete is undone with one ta
 }) => {
   const rows = expect.poll(() => labelsInOrder(button(app, /Bal /)));
   const ledger = [
-    'Sale, Gave, ₹100, Bal ₹400',
-    'Payment, Got, Cash, ₹200, Bal ₹300',
-    'Rice, Gave, ₹500, Bal ₹500',
-  ];
-  await row(app, 'Sale, Gave, ₹500').click();
+    /^Sale, Gave ₹100, Today .*, Bal ₹400$/,
+    /^Cash, Got ₹200, Today .*, Bal ₹300$/,
+    /^Rice, edited, Gave ₹500, Today .*, Bal ₹500, ₹300 left$/,
+  ].map(pattern => expect.stringMatching(pattern));
+  await row(app, 'Sale, Gave ₹500').click();
   await button(app, 'Edit').click();
   await field(app, 'Note').fill('Rice');
   await row(app, 'Save').click();
@@ -44,7 +44,7 @@ test('daily use: editing a note moves no row, and a delete is undone with one ta
   await button(app, 'Back').click();
   await rows.toEqual(ledger);
 
-  await row(app, 'Payment').click();
+  await row(app, 'Cash, Got').click();
   await button(app, 'Delete').click();
   await expect(headline(app)).toHaveText('To receive₹600');
   expect(await countTaps(page, () => button(app, 'Undo').click())).toBe(1);
@@ -75,12 +75,12 @@ test('daily use: an edit moves an entry to another party and turns it round, and
 test('daily use: a party comes back from the bin without the entry that was deleted before it', async ({
   app,
 }) => {
-  await row(app, 'Sale, Gave, ₹100').click();
+  await row(app, 'Sale, Gave ₹100').click();
   await button(app, 'Delete').click();
   await button(app, 'More').click();
   await button(app, 'Delete customer').click();
   await expect(app.getByRole('dialog')).toContainText(
-    /Their 2 entries go to the bin.*Cash will fall by ₹200/,
+    /Their 2 entries go to the bin.*They owe you ₹300.*Cash will fall by ₹200/,
   );
   await button(app, 'Delete').click();
   await expect(headline(app)).toHaveText('To receive₹0');

@@ -1,7 +1,9 @@
+import { lookAlikes } from '../../domain/ledger/partyList';
 import {
-  MAX_NOTE,
   listReferenceFields,
+  MAX_NOTE,
   type Party,
+  partySchema,
   type RecordRef,
 } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
@@ -56,7 +58,14 @@ async function reassignRecords(
   }
 }
 
-/** Returns `target` with the details that only `source` has. Notes that do not fit together stay with `source`, in the bin. */
+function combinePhones(source: Party, target: Party): string | undefined {
+  if (!source.phone || !target.phone) return target.phone ?? source.phone;
+  if (lookAlikes([source], target).samePhone) return target.phone;
+  const bothPhones = `${target.phone}, ${source.phone}`;
+  return partySchema.shape.phone.safeParse(bothPhones).data ?? target.phone;
+}
+
+/** Returns `target` with the details that only `source` has. Phones and notes that do not fit together stay with `source`, in the bin. */
 function combineParties(source: Party, target: Party): Party {
   const notes = [...new Set([target.notes, source.notes])]
     .filter(Boolean)
@@ -64,7 +73,7 @@ function combineParties(source: Party, target: Party): Party {
   return {
     ...source,
     ...target,
-    phone: target.phone ?? source.phone,
+    phone: combinePhones(source, target),
     creditLimitMinor: target.creditLimitMinor ?? source.creditLimitMinor,
     creditDays: target.creditDays ?? source.creditDays,
     notes: notes.length <= MAX_NOTE ? notes : (target.notes ?? source.notes),

@@ -177,14 +177,49 @@ export async function partyDeletionEffect(
   };
 }
 
+export interface LedgerFigures {
+  party: PartyDetail;
+  totals: LedgerTotals;
+}
+
 /** What a ledger shows above and below its rows. Absent while the party is in the bin. */
 export async function ledgerFigures(
   tx: Transaction,
   partyId: string,
-): Promise<{ party: PartyDetail; totals: LedgerTotals } | undefined> {
+): Promise<LedgerFigures | undefined> {
   const [party, totals] = await Promise.all([
     getPartyDetail(tx, partyId),
     ledgerTotals(tx, partyId, ALL_TIME),
   ]);
   return party && { party, totals };
+}
+
+export interface MergePreview {
+  ledgers: [LedgerFigures, LedgerFigures];
+  balanceMinor: number;
+  entryCount: number;
+  /** Both ledgers have an opening balance, which may be one debt entered twice. */
+  hasTwoOpenings: boolean;
+}
+
+/** Returns what merging two ledgers would give. Undefined while either party is in the bin. */
+export async function getMergePreview(
+  tx: Transaction,
+  partyId: string,
+  otherPartyId: string,
+): Promise<MergePreview | undefined> {
+  const [first, second] = await Promise.all([
+    ledgerFigures(tx, partyId),
+    ledgerFigures(tx, otherPartyId),
+  ]);
+  if (!first || !second) return undefined;
+  const ledgers: MergePreview['ledgers'] = [first, second];
+  return {
+    ledgers,
+    balanceMinor: sumOf(ledgers, ({ party }) => party.balanceMinor),
+    entryCount: sumOf(ledgers, ({ totals }) => totals.entries),
+    hasTwoOpenings: ledgers.every(
+      ({ totals }) => totals.openingAddedMinor !== 0,
+    ),
+  };
 }

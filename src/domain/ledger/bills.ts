@@ -5,7 +5,7 @@ import {
   daysBetween,
 } from '../calendar/days';
 import { sumOf } from '../money/amounts';
-import type { Entry } from '../records';
+import type { Allocation, Entry } from '../records';
 
 /** The unpaid amount for each day (a `dayNumber`), earliest first. Parallel arrays parse faster than pairs. */
 export interface Dues {
@@ -114,4 +114,17 @@ export function followUp(
   const quiet =
     party.unpaidSince && daysBetween(party.unpaidSince, today) >= QUIET_DAYS;
   return quiet && amountMinor > 0 ? { why: 'quiet', amountMinor } : undefined;
+}
+
+/** Returns the amount and the allocations of a payment that clears exactly `bills`. */
+export function createPaymentForBills(
+  bills: readonly { entry: Pick<Entry, 'id'>; leftMinor: number }[],
+): { amountMinor: number; allocations: Allocation[] } {
+  return {
+    amountMinor: sumOf(bills, bill => bill.leftMinor),
+    allocations: bills.map(({ entry, leftMinor }) => ({
+      billId: entry.id,
+      amountMinor: leftMinor,
+    })),
+  };
 }

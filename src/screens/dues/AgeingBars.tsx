@@ -18,13 +18,23 @@ interface Props {
   onChoose(band: AgeingBand): void;
 }
 
+const BAR_COLORS: Record<AgeingBand, string> = {
+  notDue: colors.moneyIn,
+  upTo30: colors.primary,
+  upTo60: colors.accent,
+  upTo90: colors.moneyOut,
+  over90: colors.moneyOut,
+  disputed: colors.secondaryText,
+};
+
+/** A bar for each band that holds anything. */
 export function AgeingBars({ bands, chosen, onChoose }: Props): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
   const largestMinor = Math.max(1, ...Object.values(bands));
   return (
     <View role="radiogroup" aria-label={t('dues.ageing')}>
-      {AGEING_BANDS.map(band => (
+      {AGEING_BANDS.filter(band => bands[band] > 0).map(band => (
         <Touchable
           key={band}
           role="radio"
@@ -35,15 +45,16 @@ export function AgeingBars({ bands, chosen, onChoose }: Props): ReactNode {
         >
           <View style={styles.words}>
             <Text>{t(`dues.bands.${band}`)}</Text>
-            <Text variant="row" tone={bands[band] > 0 ? 'plain' : 'secondary'}>
-              {money(bands[band])}
-            </Text>
+            <Text variant="row">{money(bands[band])}</Text>
           </View>
           <View style={[styles.bar, styles.track]}>
             <View
               style={[
                 styles.bar,
-                { width: `${(100 * bands[band]) / largestMinor}%` },
+                {
+                  backgroundColor: BAR_COLORS[band],
+                  width: `${(100 * bands[band]) / largestMinor}%`,
+                },
               ]}
             />
           </View>
@@ -71,9 +82,9 @@ const styles = StyleSheet.create({
     columnGap: spacing.small,
   },
   bar: {
-    height: spacing.tiny,
+    height: 6,
+    minWidth: 6,
     borderRadius: radii.control,
-    backgroundColor: colors.primary,
   },
   track: { backgroundColor: colors.rule },
 });

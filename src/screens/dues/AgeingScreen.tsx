@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '../../components/Avatar';
 import { Band } from '../../components/Band';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
@@ -8,6 +10,8 @@ import { PartyTypeSegments } from '../../components/PartyTypeSegments';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
+import { Text } from '../../components/Text';
+import { spacing } from '../../constants/layout';
 import { listAgedParties } from '../../database';
 import {
   type AgeingBand,
@@ -15,6 +19,7 @@ import {
   getAgeing,
   listPartiesInBand,
 } from '../../domain/ledger/ageing';
+import { summariseFollowUps } from '../../domain/ledger/followUps';
 import { outstanding } from '../../domain/ledger/postings';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -44,7 +49,8 @@ export function AgeingScreen({
 
   const parties = query.data.filter(party => party.type === type);
   const bands = getAgeing(parties, today);
-  const band = chosen ?? findOldestBand(bands);
+  const band = chosen && bands[chosen] > 0 ? chosen : findOldestBand(bands);
+  const { lateMinor } = summariseFollowUps(parties, type, today);
   return (
     <Screen title={t('dues.ageing')}>
       <List
@@ -52,8 +58,14 @@ export function AgeingScreen({
         keyExtractor={({ party }) => party.id}
         renderItem={({ item: { party, amountMinor } }) => (
           <ListRow
+            leading={<Avatar name={party.name} />}
             title={party.name}
             figure={money(amountMinor)}
+            caption={
+              amountMinor < party.balanceMinor
+                ? t('dues.ofBill', { amount: money(party.balanceMinor) })
+                : undefined
+            }
             trailingIcon="chevron-right"
             onPress={() =>
               navigation.navigate('OpenBills', { partyId: party.id })
@@ -63,7 +75,8 @@ export function AgeingScreen({
         ListEmptyComponent={
           <EmptyState
             icon="check-all"
-            title={t(band ? 'home.nobody' : 'dues.nothingOwed')}
+            title={t('dues.nothingOwed')}
+            help={t('dues.ageingEmptyHelp')}
           />
         }
         ListHeaderComponent={
@@ -76,19 +89,37 @@ export function AgeingScreen({
               <StripFigure
                 label={t(`common.standingTitle.${type}`)}
                 figure={money(outstanding(parties, type).owedMinor)}
-              />
+              >
+                {lateMinor > 0 && (
+                  <Text variant="label" tone="out">
+                    {t('dues.amountOverdue', { amount: money(lateMinor) })}
+                  </Text>
+                )}
+              </StripFigure>
             </Strip>
             {band && (
-              <AgeingBars
-                bands={bands}
-                chosen={band}
-                onChoose={each => setView({ type, chosen: each })}
-              />
+              <>
+                <AgeingBars
+                  bands={bands}
+                  chosen={band}
+                  onChoose={each => setView({ type, chosen: each })}
+                />
+                <Text variant="detail" tone="secondary" style={styles.help}>
+                  {t('dues.ageingHelp')}
+                </Text>
+                <Band
+                  title={t(`dues.bands.${band}`)}
+                  aside={money(bands[band])}
+                />
+              </>
             )}
-            {band && <Band title={t(`dues.bands.${band}`)} />}
           </>
         }
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  help: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.small },
+});

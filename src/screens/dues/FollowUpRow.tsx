@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar';
 import { RowButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { daysLate, nextDue } from '../../domain/ledger/bills';
@@ -34,6 +35,7 @@ export function FollowUpRow({
   ).data;
   return (
     <ListRow
+      leading={<Avatar name={name} />}
       title={name}
       details={[
         why === 'late' &&
@@ -41,15 +43,19 @@ export function FollowUpRow({
         why === 'quiet' &&
           party.unpaidSince &&
           t('dues.unpaidSince', { day: dayName(t, party.unpaidSince, today) }),
-        isCustomer &&
-          reminded?.partyId === partyId &&
-          remindedWords(t, reminded.atMs, today),
       ]}
+      detailTone={why === 'late' ? 'out' : 'secondary'}
+      footnote={
+        isCustomer &&
+        reminded?.partyId === partyId &&
+        remindedWords(t, reminded.atMs, today)
+      }
       figure={money(amountMinor)}
-      figureTone={why === 'late' ? 'out' : 'plain'}
-      caption={t('common.runningBalance', {
-        amount: money(party.balanceMinor),
-      })}
+      caption={
+        amountMinor < party.balanceMinor
+          ? t('dues.ofBill', { amount: money(party.balanceMinor) })
+          : undefined
+      }
       onPress={() => navigate('PartyLedger', { partyId })}
       trailing={
         isCustomer ? (

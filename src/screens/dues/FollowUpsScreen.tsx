@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -23,6 +24,7 @@ import { FollowUpRow } from './FollowUpRow';
 /** Who is late, due today or long silent: customers to chase, or suppliers to pay. */
 export function FollowUpsScreen({
   route,
+  navigation,
 }: ScreenProps<'FollowUps'>): ReactNode {
   const { type } = route.params;
   const { t } = useTranslation();
@@ -45,6 +47,13 @@ export function FollowUpsScreen({
   return (
     <Screen
       title={title}
+      actions={
+        <IconButton
+          icon="chart-bar"
+          label={t('dues.ageing')}
+          onPress={() => navigation.navigate('Ageing', { type })}
+        />
+      }
       footer={
         type === 'customer' &&
         lines.length > 1 && (
@@ -82,7 +91,11 @@ export function FollowUpsScreen({
           </Strip>
         }
         ListEmptyComponent={
-          <EmptyState icon="check-all" title={t('dues.nothingDue')} />
+          <EmptyState
+            icon="check-all"
+            title={t('dues.nothingDue')}
+            help={t('dues.nothingDueHelp')}
+          />
         }
       />
       {reminding && (

@@ -1,20 +1,21 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Band } from '../../components/Band';
 import { EmptyState } from '../../components/EmptyState';
-import { EntryRow } from '../../components/EntryRow';
 import { PagedList } from '../../components/List';
 import { Screen } from '../../components/Screen';
+import { SelectableRow } from '../../components/SelectableRow';
 import { Strip, StripRow } from '../../components/Strip';
+import { Text } from '../../components/Text';
 import { type BillLine, getPartyDetail, openBillsPage } from '../../database';
-import { daysLate } from '../../domain/ledger/bills';
+import { MAX_ALLOCATIONS } from '../../domain/records';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
-import { useMoney } from '../../hooks/useMoney';
-import { reasonName } from '../../i18n/bookWords';
-import { dayName, dueWords } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
-import { useToday } from '../../store/today';
+import { showToast } from '../../store/toast';
 import { BalanceFigure } from '../party/LedgerHeader';
+import { BillActions } from './BillActions';
+import { OpenBillRow } from './OpenBillRow';
+
+const getBillId = ({ entry }: BillLine): string => entry.id;
 
 export function OpenBillsScreen({
   route,
@@ -22,59 +23,92 @@ export function OpenBillsScreen({
 }: ScreenProps<'OpenBills'>): ReactNode {
   const { partyId } = route.params;
   const { t } = useTranslation();
-  const { money } = useMoney();
-  const today = useToday();
   const party = useBookQuery(tx => getPartyDetail(tx, partyId), [partyId]).data;
   const pages = useBookPages(
-    (tx, page) => openBillsPage(tx, partyId, page),
+    (tx, page) =>
+      openBillsPage(tx, partyId, { ...page, limit: MAX_ALLOCATIONS }),
     [partyId],
   );
+  const [tickedIds, setTickedIds] = useState<readonly string[]>([]);
 
-  const renderBill = (line: BillLine): ReactElement => {
-    const { entry, leftMinor } = line;
-    const late = daysLate(entry.dueDate, today);
-    const due = entry.dueDate
-      ? dueWords(t, entry.dueDate, today)
-      : t('dues.bands.noDueDate');
-    return (
-      <EntryRow
-        line={line}
-        title={entry.note || reasonName(t, entry)}
-        details={[
-          dayName(t, entry.date, today),
-          late > 0 ? t('dues.daysLate', { count: late }) : due,
-        ]}
-        detailTone={late > 0 ? 'out' : 'secondary'}
-        figure={t('dues.left', { amount: money(leftMinor) })}
-        caption={t('dues.ofBill', { amount: money(entry.amountMinor) })}
-      />
+  const bills = pages.data?.lines ?? [];
+  const isSelected = (bill: BillLine): boolean =>
+    tickedIds.includes(getBillId(bill));
+  // A ticked bill that has since been paid is no longer listed, and so drops out.
+  const selectedBills = bills.filter(isSelected);
+  const oldestBills = bills.slice(0, MAX_ALLOCATIONS);
+  const areOldestSelected = oldestBills.every(isSelected);
+  const canSelectAll = pages.data?.complete && bills.length <= MAX_ALLOCATIONS;
+
+  const toggleBill = (bill: BillLine): void => {
+    const otherBills = selectedBills.filter(
+      other => getBillId(other) !== getBillId(bill),
     );
+    if (isSelected(bill)) setTickedIds(otherBills.map(getBillId));
+    else if (otherBills.length < MAX_ALLOCATIONS)
+      setTickedIds([...otherBills, bill].map(getBillId));
+    else showToast({ message: t('problems.tooManyBills') });
   };
 
+  const header = party && (
+    <>
+      <Strip>
+        <BalanceFigure party={party} />
+        <StripRow
+          icon="account-outline"
+          name={t(`common.party.${party.type}`)}
+          value={party.name}
+          trailingIcon="chevron-right"
+          onPress={() => navigation.popTo('PartyLedger', { partyId })}
+        />
+      </Strip>
+      {bills.length > 1 && (
+        <SelectableRow
+          role="checkbox"
+          isSelected={areOldestSelected}
+          title={t(canSelectAll ? 'bills.selectAll' : 'bills.selectOldest', {
+            billCount: oldestBills.length,
+          })}
+          onPress={() =>
+            setTickedIds(areOldestSelected ? [] : oldestBills.map(getBillId))
+          }
+        />
+      )}
+    </>
+  );
+  const footer =
+    party && selectedBills.length > 0 ? (
+      <BillActions
+        party={party}
+        bills={selectedBills}
+        onMarked={() => setTickedIds([])}
+      />
+    ) : (
+      <Text variant="detail" tone="secondary" centered>
+        {t('bills.help')}
+      </Text>
+    );
+
   return (
-    <Screen title={t('dues.openBills')}>
+    <Screen title={t('dues.openBills')} footer={bills.length > 0 && footer}>
       <PagedList
         pages={pages}
-        keyOf={({ entry }) => entry.id}
-        renderLine={renderBill}
-        empty={<EmptyState icon="check-all" title={t('dues.nothingOwed')} />}
-        header={
-          party && (
-            <>
-              <Strip>
-                <BalanceFigure party={party} />
-                <StripRow
-                  icon="account-outline"
-                  name={t(`common.party.${party.type}`)}
-                  value={party.name}
-                  trailingIcon="chevron-right"
-                  onPress={() => navigation.popTo('PartyLedger', { partyId })}
-                />
-              </Strip>
-              <Band title={t('dues.oldestFirst')} />
-            </>
-          )
+        keyOf={getBillId}
+        renderLine={bill => (
+          <OpenBillRow
+            line={bill}
+            isSelected={isSelected(bill)}
+            onToggle={() => toggleBill(bill)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon="check-all"
+            title={t('dues.nothingOwed')}
+            help={t('bills.noneOpenHelp')}
+          />
         }
+        header={header}
       />
     </Screen>
   );

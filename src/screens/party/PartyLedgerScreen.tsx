@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -6,21 +6,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { TotalBar } from '../../components/TotalBar';
 import { ledgerFigures, type LedgerLine, ledgerPage } from '../../database';
 import { ALL_TIME } from '../../domain/calendar/days';
+import { useCatalog } from '../../hooks/useBook';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
-import { balanceWords } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
+import { useToday } from '../../store/today';
 import { LedgerHeader } from './LedgerHeader';
 import { LedgerRow } from './LedgerRow';
+import { getColumnTitles } from './ledgerRowWords';
+import { LedgerTotalBar } from './LedgerTotalBar';
 import { PartyMenu } from './PartyMenu';
 
 const keyOf = ({ entry }: LedgerLine): string => entry.id;
-const renderLine = (line: LedgerLine, previous?: LedgerLine): ReactElement => (
-  <LedgerRow line={line} startsDay={line.entry.date !== previous?.entry.date} />
-);
 
 export function PartyLedgerScreen({
   route,
@@ -28,7 +27,13 @@ export function PartyLedgerScreen({
 }: ScreenProps<'PartyLedger'>): ReactNode {
   const { partyId } = route.params;
   const { t } = useTranslation();
-  const { money, currency } = useMoney();
+  const { money } = useMoney();
+  const { accounts } = useCatalog();
+  const today = useToday();
+  const rowContext = useMemo(
+    () => ({ t, today, accounts, money }),
+    [t, today, accounts, money],
+  );
   const pages = useBookPages(
     (tx, page) => ledgerPage(tx, partyId, { period: ALL_TIME }, page),
     [partyId],
@@ -42,46 +47,28 @@ export function PartyLedgerScreen({
     );
 
   const { party, totals } = query.data;
-  const credits = {
-    label: t(`common.kinds.${party.type}.credit`),
-    value: money(totals.creditMinor),
-    tone: 'out',
-  } as const;
-  const payments = {
-    label: t(`common.kinds.${party.type}.payment`),
-    value: money(totals.paidMinor),
-    tone: 'in',
-  } as const;
-  const balance = {
-    label: t('entry.balanceNow'),
-    value: balanceWords(t, party.type, party.balanceMinor, currency),
-  };
+  const titles = getColumnTitles(t, party.type);
   return (
     <Screen
       title={party.name}
       actions={<PartyMenu party={party} />}
       bar={
         totals.entries > 0 && (
-          <TotalBar
-            label={[credits, payments]
-              .map(({ label, value }) => `${label} ${value}`)
-              .join(' · ')}
-            details={[credits, payments, balance]}
-          />
+          <LedgerTotalBar type={party.type} totals={totals} />
         )
       }
       footer={
         <ButtonRow>
           <Button
             look="out"
-            label={credits.label}
+            label={titles.out}
             onPress={() =>
               navigation.navigate('EntryForm', { kind: 'credit', partyId })
             }
           />
           <Button
             look="in"
-            label={payments.label}
+            label={titles.in}
             onPress={() =>
               navigation.navigate('EntryForm', { kind: 'payment', partyId })
             }
@@ -92,7 +79,13 @@ export function PartyLedgerScreen({
       <PagedList
         pages={pages}
         keyOf={keyOf}
-        renderLine={renderLine}
+        renderLine={(line, previous) => (
+          <LedgerRow
+            line={line}
+            previousDate={previous?.date}
+            context={rowContext}
+          />
+        )}
         header={<LedgerHeader party={party} />}
         empty={
           <EmptyState

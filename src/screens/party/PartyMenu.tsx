@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { PartySheet } from '../../components/PartySheet';
 import { Sheet } from '../../components/Sheet';
 import { archiveParty, type PartyDetail } from '../../database';
 import { callLink } from '../../domain/messages/reminders';
@@ -15,13 +16,13 @@ interface Props {
   party: PartyDetail;
 }
 
-/** The ledger's header buttons: call, and the menu to edit, archive or delete. */
+/** The ledger's header buttons: call, and the menu to edit, merge, archive or delete. */
 export function PartyMenu({ party }: Props): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { links } = useServices();
   const write = useQuickWrite();
-  const [open, setOpen] = useState<'menu' | 'delete'>();
+  const [open, setOpen] = useState<'menu' | 'merge' | 'delete'>();
   const close = (): void => setOpen(undefined);
   const { id, type, phone, archived } = party;
 
@@ -68,6 +69,12 @@ export function PartyMenu({ party }: Props): ReactNode {
             onPress={edit}
           />
           <ListRow
+            icon="call-merge"
+            title={t('merge.open')}
+            details={[t('merge.openHelp')]}
+            onPress={() => setOpen('merge')}
+          />
+          <ListRow
             icon="archive-outline"
             title={t(archived ? 'party.unarchive' : 'party.archive')}
             details={[!archived && t('party.archiveHelp')]}
@@ -79,6 +86,16 @@ export function PartyMenu({ party }: Props): ReactNode {
             onPress={() => setOpen('delete')}
           />
         </Sheet>
+      )}
+      {open === 'merge' && (
+        <PartySheet
+          title={t(`merge.choose.${type}`)}
+          isListed={other => other.type === type && other.id !== id}
+          onChoose={other =>
+            navigate('MergeLedgers', { partyId: id, otherPartyId: other.id })
+          }
+          onClose={close}
+        />
       )}
       {open === 'delete' && (
         <DeletePartyDialog

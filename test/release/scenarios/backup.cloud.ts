@@ -44,7 +44,7 @@ test('check 11: a backup restored on a new phone gives the same parties, balance
   await openPartyList(newPhone, 'supplier');
   await newPhone.waitForText(/^Flour Mill.*₹1,000/);
   await openPartyList(newPhone);
-  await newPhone.pressButtons(/^Ramesh.*₹500/, /^Sale, Gave, ₹500/);
+  await newPhone.pressButtons(/^Ramesh.*₹500/, /^Sale, Gave ₹500/);
   assert.equal(await readShownImage(newPhone), GALLERY_PHOTO);
   await phone.launchApp();
   await phone.waitForText(/^Ramesh.*₹500/);

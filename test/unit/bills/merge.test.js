@@ -42,6 +42,16 @@ test('the kept party gains a phone that only the other had', async () => {
   });
 });
 
+test('the kept party has both phones when they differ', async () => {
+  await shop.write(db.saveParty, { id: 'ram', phone: '9000000001' });
+
+  await mergeSitaIntoRam();
+
+  expect(await shop.read(db.getPartyDetail, 'ram')).toMatchObject({
+    phone: '9000000001, 9876543210',
+  });
+});
+
 test('Undo brings back both parties as they were', async () => {
   const before = await shop.read(db.listParties);
 

@@ -21,9 +21,11 @@ export const dues = {
     disputed: 'Disputed',
     noDueDate: 'No due date',
   },
-  ageing: 'Ageing of dues',
+  ageing: 'Unpaid for how long',
+  ageingHelp:
+    'Days count from the due date, or from the bill’s date if it has none.',
+  ageingEmptyHelp: 'Unpaid bills will show here, by how long they have waited.',
   openBills: 'Open bills',
-  oldestFirst: 'Payments clear the oldest bill first',
   dueOn: 'Due {{day}}',
   overdueSince: 'Overdue since {{day}}',
   amountOverdue: '{{amount}} overdue',
@@ -37,4 +39,6 @@ export const dues = {
   remindEach: 'Remind one by one',
   nothingOwed: 'Nothing is owed',
   nothingDue: 'Nothing is late or due today',
+  nothingDueHelp:
+    'A name shows here when a bill falls due, or after 30 days with no payment.',
 };

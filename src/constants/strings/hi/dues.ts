@@ -23,9 +23,10 @@ export const dues: typeof english = {
     disputed: 'विवाद में',
     noDueDate: 'कोई तारीख नहीं',
   },
-  ageing: 'बकाया कितना पुराना',
+  ageing: 'कब से बाकी है',
+  ageingHelp: 'दिन भुगतान की तारीख से गिने हैं, और वह न हो तो बिल की तारीख से।',
+  ageingEmptyHelp: 'बाकी बिल यहाँ दिखेंगे, इस हिसाब से कि वे कितने पुराने हैं।',
   openBills: 'बाकी बिल',
-  oldestFirst: 'भुगतान सबसे पुराने बिल से कटता है',
   dueOn: '{{day}} तक',
   overdueSince: '{{day}} से लेट',
   amountOverdue: '{{amount}} लेट',
@@ -39,4 +40,6 @@ export const dues: typeof english = {
   remindEach: 'एक-एक करके याद दिलाएँ',
   nothingOwed: 'कुछ बाकी नहीं',
   nothingDue: 'आज कुछ लेट या देय नहीं',
+  nothingDueHelp:
+    'बिल की तारीख आने पर, या 30 दिन भुगतान न होने पर, नाम यहाँ दिखेगा।',
 };

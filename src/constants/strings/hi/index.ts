@@ -15,6 +15,7 @@ import { expenses } from './expenses';
 import { home } from './home';
 import { importBook } from './importBook';
 import { lock } from './lock';
+import { merge } from './merge';
 import { onboarding } from './onboarding';
 import { party } from './party';
 import { plans } from './plans';
@@ -45,6 +46,7 @@ export const hi = {
   home,
   importBook,
   lock,
+  merge,
   onboarding,
   party,
   plans,
