@@ -27,6 +27,8 @@ export interface ColumnRowProps {
   figures: Partial<Columns>;
   /** Shows the figures in black, for a row that is neither money in nor out. */
   neutral?: boolean;
+  /** A little lower, for a list with a band over each day. */
+  dense?: boolean;
   onPress(): void;
 }
 
@@ -42,6 +44,7 @@ export function ColumnRow({
   titles,
   figures,
   neutral,
+  dense,
   onPress,
 }: ColumnRowProps): ReactNode {
   const detail = details.filter(Boolean).join(' · ');
@@ -59,7 +62,11 @@ export function ColumnRow({
     .filter(Boolean)
     .join(', ');
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.row}>
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={[styles.row, dense && styles.dense]}
+    >
       <OutColumnTint />
       <View style={styles.texts}>
         <Text variant="row">
@@ -114,6 +121,7 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.rule,
   },
+  dense: { minHeight: sizes.button },
   texts: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', paddingRight: 4 },
   titleNote: { fontWeight: '400' },
 });

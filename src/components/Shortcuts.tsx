@@ -9,6 +9,8 @@ interface Props {
   icon: IconName;
   label: string;
   onPress(): void;
+  /** Puts the label beside the icon, for a row of two. */
+  inline?: boolean;
 }
 
 /** The row of icon actions under a strip. */
@@ -16,12 +18,12 @@ export function Shortcuts({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.row}>{children}</View>;
 }
 
-export function Shortcut({ icon, label, onPress }: Props): ReactNode {
+export function Shortcut({ icon, label, onPress, inline }: Props): ReactNode {
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={styles.shortcut}
+      style={[styles.shortcut, inline && styles.inline]}
     >
       <Icon name={icon} size={22} tone="primary" />
       <Text variant="label" tone="primary" centered>
@@ -33,6 +35,11 @@ export function Shortcut({ icon, label, onPress }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap' },
+  inline: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.small,
+  },
   shortcut: {
     flexGrow: 1,
     flexShrink: 1,

@@ -17,15 +17,15 @@ interface FigureProps {
   figure: string;
   tone?: Tone;
   /** Makes the figure a button that opens its breakdown. */
-  link?: { label: string; onPress(): void };
+  link?: { label: string; icon?: IconName; onPress(): void };
   /** Shown to the right, or below when there is no room. */
   children?: ReactNode;
 }
 
 interface RowProps {
   icon: IconName;
-  /** What the row chooses, for a screen reader: Period, Account. */
-  name: string;
+  /** What the row chooses, for a screen reader: Period, Account. A row that is an action has none. */
+  name?: string;
   value: string;
   onPress(): void;
   trailingIcon?: IconName;
@@ -66,7 +66,7 @@ export function StripFigure({
         >
           {headline}
           <View style={styles.chevron}>
-            <Icon name="chevron-right" tone="primary" />
+            <Icon name={link.icon ?? 'chevron-right'} tone="primary" />
           </View>
         </Touchable>
       ) : (
@@ -86,7 +86,7 @@ export function StripRow({
 }: RowProps): ReactNode {
   return (
     <Touchable
-      aria-label={`${name}: ${value}`}
+      aria-label={name ? `${name}: ${value}` : value}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -25,7 +25,7 @@ export function TotalBar({ label, figure, details }: Props): ReactNode {
         style={styles.bar}
       >
         <View style={styles.words}>
-          <Text variant="label" tone="inverse" style={styles.label}>
+          <Text variant="row" tone="inverse">
             {label}
           </Text>
           <Text variant="row" tone="inverse">
@@ -58,5 +58,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.small,
   },
-  label: { textTransform: 'uppercase' },
 });

@@ -21,15 +21,14 @@ export const colors = {
   shadow: 'rgba(14, 23, 43, 0.28)',
 } as const;
 
-/** For a chart's slices, in order. The last is for the grouped tail. */
-export const chartColors = [
-  colors.primary,
-  '#e0a91b',
-  '#2a8f8f',
-  '#d2603a',
-  '#6f94e8',
-  '#8a949b',
-] as const;
+/** For a chart's parts, in order. Neighbours differ in lightness as well as hue. */
+export const chartColors = {
+  categories: [colors.primary, '#e69f00', '#00896a', '#f08fb5', '#7a3b12'],
+  in: [colors.moneyIn, '#56b4e9', colors.primary, '#a6c93f', '#00a3a3'],
+  out: [colors.moneyOut, '#f0b323', '#6a3d9a', '#f08fb5', '#4d2c10'],
+  /** For every part beyond a list's length. */
+  rest: '#8a949b',
+} as const;
 
 /** Fill and text colours for initials. Each pair has a contrast of at least 4.5. */
 export const avatarColors = [

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { AccountScope, Catalog } from '../database';
+import type { AccountScope, Catalog, DaySummary, EntryLine } from '../database';
 import {
   type CashSummary,
   categoryOfFlow,
@@ -8,17 +8,11 @@ import {
   type Source,
   transfersOf,
 } from '../domain/cash/cashflow';
-import type { Day } from '../domain/calendar/days';
+import type { CreditChange } from '../domain/cash/dayCredit';
 import { formatMoney } from './money';
 import type { Account, Business, Category } from '../domain/records';
-import { nameIn } from './bookWords';
+import { entryName, kindName, nameIn, nameOf } from './bookWords';
 import { dayName } from './dayWords';
-
-export interface CashDay {
-  scope: AccountScope;
-  day: Day;
-  summary: CashSummary;
-}
 
 export function scopeName(
   t: TFunction,
@@ -54,37 +48,128 @@ export function differenceWords(
   });
 }
 
+export function getCashColumnTitles(t: TFunction): { out: string; in: string } {
+  return { out: t('cashbook.figures.out'), in: t('cashbook.figures.in') };
+}
+
+/** The words of a row for an entry that moved money. Where a name or a note is the title, plain money in or out needs no more. */
+export function describeMovement(
+  t: TFunction,
+  { entry, party }: EntryLine,
+  catalog: Catalog,
+  showsAccount: boolean,
+): { title: string; details: string[] } {
+  const isTransfer = entry.kind === 'transfer';
+  const note = entry.note || entry.amountExpression;
+  const hasPurpose = isTransfer || entry.reason || entry.categoryId;
+  const [title = '', ...details] = [
+    party?.name,
+    note,
+    (hasPurpose || !(party || note)) && entryName(t, entry, catalog),
+    isTransfer && !note && kindName(t, entry),
+    showsAccount && !isTransfer && nameIn(t, catalog.accounts, entry.accountId),
+  ].flatMap(text => text || []);
+  return { title, details };
+}
+
+export interface SummaryFigure {
+  label: string;
+  amountMinor: number;
+  direction?: 'in' | 'out';
+  /** A part of the last figure before it that is not one. */
+  isPart?: boolean;
+}
+
+/** Opening, opening balances added, in, out and closing, with the parts of in and out. */
+export function listCashFigures(
+  t: TFunction,
+  categories: readonly Category[],
+  summary: CashSummary,
+): SummaryFigure[] {
+  const listUnlessZero = (
+    label: string,
+    amountMinor: number,
+  ): SummaryFigure[] => (amountMinor === 0 ? [] : [{ label, amountMinor }]);
+  const listParts = (
+    totals: FlowTotal[],
+    transfersMinor: number,
+  ): SummaryFigure[] =>
+    [
+      ...totals.map(({ flow, amountMinor }) => ({
+        label: flowName(t, categories, flow),
+        amountMinor,
+      })),
+      ...listUnlessZero(t('cashbook.transfers'), transfersMinor),
+    ].map(figure => ({ ...figure, isPart: true }));
+  const transfers = transfersOf(summary);
+  const titles = getCashColumnTitles(t);
+  return [
+    { label: t('cashbook.figures.opening'), amountMinor: summary.openingMinor },
+    ...listUnlessZero(t('cashbook.figures.added'), summary.addedMinor),
+    { label: titles.in, amountMinor: summary.inMinor, direction: 'in' },
+    ...listParts(summary.sources, transfers.inMinor),
+    { label: titles.out, amountMinor: summary.outMinor, direction: 'out' },
+    ...listParts(summary.spending, transfers.outMinor),
+    { label: t('cashbook.figures.closing'), amountMinor: summary.closingMinor },
+  ];
+}
+
+export function listCreditFigures(
+  t: TFunction,
+  { givenMinor, collectedMinor }: CreditChange,
+): SummaryFigure[] {
+  return [
+    { label: t('cashbook.summary.creditGiven'), amountMinor: givenMinor },
+    {
+      label: t('cashbook.summary.creditCollected'),
+      amountMinor: collectedMinor,
+    },
+  ];
+}
+
+/** `In ₹800` and `Out ₹780`, each if there was any. */
+export function formatInAndOut(
+  t: TFunction,
+  summary: CashSummary,
+  currency: string,
+): string[] {
+  return (['in', 'out'] as const)
+    .filter(direction => summary[`${direction}Minor`] > 0)
+    .map(
+      direction =>
+        `${t(`cashbook.figures.${direction}`)} ${formatMoney(summary[`${direction}Minor`], currency)}`,
+    );
+}
+
 /** A day's figures as a message. It names no customer or supplier. */
 export function daySummaryText(
   t: TFunction,
-  business: Business,
+  { name, currency }: Business,
   { accounts, categories }: Catalog,
-  { scope, day, summary }: CashDay,
+  day: DaySummary,
 ): string {
-  const line = (label: string, amountMinor: number): string =>
-    `${label}: ${formatMoney(amountMinor, business.currency)}`;
-  const parts = (totals: FlowTotal[], transfersMinor: number): string[] =>
+  const formatFigure = ({
+    label,
+    amountMinor,
+    isPart,
+  }: SummaryFigure): string =>
+    `${isPart ? '• ' : ''}${label}: ${formatMoney(amountMinor, currency)}`;
+  const otherAccountLines = day.otherAccounts.map(({ account, summary }) =>
     [
-      ...totals.map(({ flow, amountMinor }) =>
-        line(flowName(t, categories, flow), amountMinor),
-      ),
-      ...(transfersMinor
-        ? [line(t('cashbook.transfers'), transfersMinor)]
-        : []),
-    ].map(part => `• ${part}`);
-  const transfers = transfersOf(summary);
+      formatFigure({
+        label: nameOf(t, account),
+        amountMinor: summary.closingMinor,
+      }),
+      ...formatInAndOut(t, summary, currency),
+    ].join(' · '),
+  );
   return [
-    business.name,
-    `${scopeName(t, accounts, scope)} · ${dayName(t, day)}`,
-    '',
-    line(t('cashbook.figures.opening'), summary.openingMinor),
-    ...(summary.addedMinor === 0
-      ? []
-      : [line(t('cashbook.figures.added'), summary.addedMinor)]),
-    line(t('cashbook.figures.in'), summary.inMinor),
-    ...parts(summary.sources, transfers.inMinor),
-    line(t('cashbook.figures.out'), summary.outMinor),
-    ...parts(summary.spending, transfers.outMinor),
-    line(t('cashbook.figures.closing'), summary.closingMinor),
-  ].join('\n');
+    [name, `${scopeName(t, accounts, day.scope)} · ${dayName(t, day.date)}`],
+    listCashFigures(t, categories, day.summary).map(formatFigure),
+    otherAccountLines,
+    listCreditFigures(t, day.credit).map(formatFigure),
+  ]
+    .filter(lines => lines.length > 0)
+    .map(lines => lines.join('\n'))
+    .join('\n\n');
 }

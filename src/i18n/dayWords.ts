@@ -33,6 +33,11 @@ export function monthName(t: TFunction, month: Month): string {
   return `${monthIn(t('common.months'), month)} ${month.slice(0, 4)}`;
 }
 
+/** `Jan 2027`. */
+export function formatShortMonth(t: TFunction, month: Month): string {
+  return `${monthIn(t('common.shortMonths'), month)} ${month.slice(0, 4)}`;
+}
+
 export function periodName(t: TFunction, { from, to }: Period): string {
   const month = monthPeriod(monthOf(from));
   if (from === to) return dayName(t, from);

@@ -9,6 +9,7 @@ import { DeleteAccountScreen } from '../screens/backup/DeleteAccountScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { BinScreen } from '../screens/bin/BinScreen';
 import { CloseDayScreen } from '../screens/cashbook/CloseDayScreen';
+import { DaySummaryScreen } from '../screens/cashbook/DaySummaryScreen';
 import { FlowEntriesScreen } from '../screens/cashbook/FlowEntriesScreen';
 import { MonthChartScreen } from '../screens/cashbook/MonthChartScreen';
 import { CheckBookScreen } from '../screens/check/CheckBookScreen';
@@ -24,6 +25,7 @@ import { OpenBillsScreen } from '../screens/dues/OpenBillsScreen';
 import { EntryDetailScreen } from '../screens/entry/EntryDetailScreen';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { FutureEntriesScreen } from '../screens/futureEntries/FutureEntriesScreen';
 import { SetPinScreen } from '../screens/lock/SetPinScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { MergeLedgersScreen } from '../screens/party/MergeLedgersScreen';
@@ -63,6 +65,8 @@ export const screens: {
   MonthChart: MonthChartScreen,
   FlowEntries: FlowEntriesScreen,
   CloseDay: CloseDayScreen,
+  DaySummary: DaySummaryScreen,
+  FutureEntries: FutureEntriesScreen,
   BusinessProfile: BusinessProfileScreen,
   Accounts: AccountsScreen,
   AccountForm: AccountFormScreen,

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AccountScope, EntryDetail } from '../database';
+import type { AccountScope, Drawer, EntryDetail } from '../database';
 import type { Backup } from '../domain/backup/protocol';
 import type { Flow } from '../domain/cash/cashflow';
 import type { Month, Period } from '../domain/calendar/days';
@@ -45,7 +45,9 @@ export type RootRoutes = {
   CashSearch: { scope: AccountScope; period: Period };
   MonthChart: { scope: AccountScope; month: Month };
   FlowEntries: { scope: AccountScope; period: Period; flow: Flow };
-  CloseDay: { accountId: string };
+  CloseDay: Drawer | { accountId: string };
+  DaySummary: Drawer;
+  FutureEntries: undefined;
 
   BusinessProfile: undefined;
   Accounts: undefined;

@@ -54,7 +54,8 @@ test('daily use: an account with its opening balance takes 2 taps, and that is n
   await expect(headline(app)).toHaveText('Balance in SBI₹75,000');
   await button(app, 'January 2027 net ₹0').click();
   await expect(detail(app, '')).toHaveText([
-    'Opening₹75,000',
+    'Opening₹0',
+    'Opening balance added₹75,000',
     'In₹0',
     'Out₹0',
     'Closing₹75,000',
@@ -80,7 +81,7 @@ test('daily use: cash in to UPI stays out of the drawer, and a transfer to the b
   expect(taps).toBe(3);
   await expect(headline(app)).toHaveText('Cash in hand₹5,000');
   await pick(app, 'Account', 'Bank');
-  await expectEntries(app, ['Cash to Bank, Transfer, + ₹20,000, Bal ₹20,000']);
+  await expectEntries(app, ['Cash to Bank, In ₹20,000, Transfer, Bal ₹20,000']);
 
   await pick(app, 'Account', 'Cash accounts');
   await button(app, 'Month chart').click();
@@ -90,6 +91,15 @@ test('daily use: cash in to UPI stays out of the drawer, and a transfer to the b
   await button(app, 'Back').click();
   await openTab(app, 'Expenses');
   await expect(headline(app)).toHaveText('Total spent₹0');
+});
+
+test('bills: a card opens below zero', async ({ app }) => {
+  await addAccount(app, 'Visa', { kind: 'Card', opening: '2500' });
+
+  await button(app, 'Visa, Card, −₹2,500').click();
+
+  await expect(field(app, 'Opening balance')).toHaveValue('2500');
+  await expect(app.getByRole('radio', { name: 'You owed it' })).toBeChecked();
 });
 
 test('accounts: un-archiving a third asks for Premium, until an unused one is deleted', async ({

@@ -38,11 +38,11 @@ test('expenses: the total and the list follow the category, account and period',
 
   await button(app, 'Rent, ₹600, 75%').click();
   await expect(text(app, '75% of ₹800')).toBeVisible();
-  await expectEntries(app, ['Rent, Expense, SBI, − ₹600']);
+  await expectEntries(app, ['Rent, SBI, − ₹600']);
   await pick(app, 'Period', 'All time');
   await expect(headline(app)).toHaveText('Spent on Rent₹1,500');
   await pick(app, 'Account', 'Cash');
-  await expectEntries(app, ['Rent, Expense, − ₹900']);
+  await expectEntries(app, ['Rent, − ₹900']);
   await pick(app, 'Category', 'All categories');
   await expectLegend(app, ['Rent, ₹900, 82%', 'Transport, ₹200, 18%']);
 });
@@ -98,4 +98,19 @@ test('expenses: a category is added once, archived when in use, and deleted when
   await expect(
     app.getByRole('dialog').getByRole('radio', { name: /Re|Packing/ }),
   ).toHaveText([/Rent/]);
+});
+
+test('bills: a category whose only entry is in the bin says why it has no Delete', async ({
+  app,
+}) => {
+  await addExpense(app, 'Rent', '60');
+  await button(app, /^Rent, .*− ₹60/).click();
+  await button(app, 'Delete').click();
+
+  await button(app, 'Categories').click();
+  await button(app, 'Rent').click();
+
+  await expect(
+    text(app, 'Entries that you deleted still use it'),
+  ).toBeVisible();
 });

@@ -26,7 +26,7 @@ const SHORT_TOTAL = 9;
 const coloured = (items: readonly LegendItem[]) =>
   items.map((item, index) => ({
     ...item,
-    color: chartColors[index] ?? chartColors.at(-1),
+    color: chartColors.categories[index] ?? chartColors.rest,
   }));
 
 /** A ring around its total, with a legend. The smallest parts share a slice, whose row opens to list them. */
@@ -37,7 +37,7 @@ export function DonutChart({ label, items }: Props): ReactNode {
   const total = useMoney().money(totalOf(items));
   const isLong = total.length > SHORT_TOTAL;
   const legendWidth = LEGEND_WIDTH[isLong ? 'long' : 'short'] * fontScale;
-  const { head, tail } = groupTail(items, chartColors.length);
+  const { head, tail } = groupTail(items, chartColors.categories.length + 1);
   const grouped = tail
     ? [
         ...head,
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.gutter,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.medium,
+    paddingVertical: spacing.medium,
   },
   ring: { width: SIZE, height: SIZE },
   centre: { alignItems: 'center', justifyContent: 'center' },

@@ -147,27 +147,6 @@ export async function cashSummary(
   );
 }
 
-export interface CashbookFigures {
-  balanceMinor: number;
-  today: CashSummary;
-  month: CashSummary;
-}
-
-/** All that the cashbook shows around its list. */
-export async function cashbookFigures(
-  tx: Transaction,
-  scope: AccountScope,
-  shownMonth: Month,
-  day: Day,
-): Promise<CashbookFigures> {
-  const [balanceMinor, today, month] = await Promise.all([
-    accountsBalanceMinor(tx, scope),
-    cashSummary(tx, scope, { from: day, to: day }),
-    cashSummary(tx, scope, monthPeriod(shownMonth)),
-  ]);
-  return { balanceMinor, today, month };
-}
-
 export interface AccountBalances {
   accounts: (Account & { balanceMinor: number })[];
   totalMinor: number;

@@ -3,14 +3,8 @@ import {
   type Flow,
   flowsIn,
   movesOf,
-  summarise,
 } from '../../domain/cash/cashflow';
-import {
-  addDays,
-  type Day,
-  type Month,
-  monthPeriod,
-} from '../../domain/calendar/days';
+import { addDays, type Day } from '../../domain/calendar/days';
 import {
   accountsEffectMinor,
   type Posting,
@@ -23,7 +17,6 @@ import {
   accountsIn,
   broughtForwardMinor,
   findDay,
-  getTallies,
 } from './cashFigures';
 import { type EntryLine, entryLines } from './entries';
 import {
@@ -52,11 +45,6 @@ interface Movement {
 }
 
 export interface CashLine extends EntryLine, Movement {}
-
-export interface CashbookLine extends CashLine {
-  /** What the day opened with. It is true of a day's newest line, whose balance is what the day closed with. */
-  openedMinor: number;
-}
 
 /** A page ends after passing over this many rows, so that a save never waits long behind it. */
 const MAX_ROWS_SKIPPED = 500;
@@ -172,27 +160,5 @@ export async function cashPage(
       balanceMinor,
     }),
   );
-  return { ...page, lines };
-}
-
-/** A month of the cashbook, newest first. */
-export async function cashbookPage(
-  tx: Transaction,
-  scope: AccountScope,
-  month: Month,
-  request?: PageRequest,
-): Promise<Page<CashbookLine>> {
-  const [page, accountIds] = await Promise.all([
-    cashPage(tx, { scope, period: monthPeriod(month) }, request),
-    accountsIn(tx, scope),
-  ]);
-  const days = [...new Set(page.lines.map(line => line.date))];
-  const nets = (await getTallies(tx, days)).map(
-    tally => summarise(0, [tally], accountIds).closingMinor,
-  );
-  const lines = page.lines.map(line => ({
-    ...line,
-    openedMinor: line.balanceMinor - (nets[days.indexOf(line.date)] ?? 0),
-  }));
   return { ...page, lines };
 }

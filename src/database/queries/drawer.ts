@@ -10,7 +10,7 @@ import {
   getSignedMinor,
 } from '../../domain/cash/balanceEntries';
 import { flowsIn, type Tally } from '../../domain/cash/cashflow';
-import { type DrawerDay, toDrawerDay } from '../../domain/cash/drawer';
+import type { DrawerDay } from '../../domain/cash/drawer';
 import type { Posting } from '../../domain/ledger/postings';
 import { sumOf } from '../../domain/money/amounts';
 import type { Count, Entry } from '../../domain/records';
@@ -132,7 +132,8 @@ export async function getDrawerDay(
     listLaterOpenings(tx, { accountId, date: period.to }),
   ]);
   const laterMinor = sumOf(laterOpenings, getSignedMinor);
-  summary.addedMinor += laterMinor;
-  summary.closingMinor += laterMinor;
-  return toDrawerDay(summary, bookedMinor);
+  return {
+    expectedMinor: summary.closingMinor + laterMinor - bookedMinor,
+    bookedMinor,
+  };
 }

@@ -179,6 +179,11 @@ export function netMinor({ inMinor, outMinor }: CashSummary): number {
   return inMinor - outMinor;
 }
 
+/** In less out, without transfers. */
+export function getSurplusMinor({ sources, spending }: CashSummary): number {
+  return totalOf(sources) - totalOf(spending);
+}
+
 /** The part of a summary's in and out that only moved between the owner's accounts. */
 export function transfersOf(
   summary: CashSummary,

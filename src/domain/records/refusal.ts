@@ -14,6 +14,7 @@ export const PROBLEM_CODES = [
   'amountNotPositive',
   'amountTooLarge',
   'amountTooLong',
+  'noteCountInvalid',
   'nameEmpty',
   'nameTooLong',
   'nameTaken',

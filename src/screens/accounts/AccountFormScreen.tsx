@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceSheet } from '../../components/ChoiceSheet';
-import { DaySheet } from '../../components/DaySheet';
-import { ChoiceField, Field } from '../../components/Field';
+import { ACCOUNT_ICONS } from '../../components/accountIcons';
+import { Field, Labelled } from '../../components/Field';
+import { Notice } from '../../components/Notice';
+import { OptionChips } from '../../components/OptionChips';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import {
@@ -15,8 +16,11 @@ import {
   type AccountInput,
 } from '../../database';
 import { newId } from '../../domain/records/ids';
-import { ACCOUNT_KINDS } from '../../domain/records';
-import { amountText, optionalAmount } from '../../domain/money/typedAmount';
+import { ACCOUNT_KINDS, type AccountKind } from '../../domain/records';
+import {
+  parseOpeningMinor,
+  toOpeningDraft,
+} from '../../domain/cash/openingDraft';
 import { getChanges } from '../../domain/records/versions';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useCatalog } from '../../hooks/useBook';
@@ -27,10 +31,9 @@ import { usePlan } from '../../hooks/usePlan';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { nameIn } from '../../i18n/bookWords';
-import { dayHeading } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
-import { useToday } from '../../store/today';
 import { CatalogForm } from './CatalogForm';
+import { OpeningFields } from './OpeningFields';
 
 interface Props {
   id: string;
@@ -43,22 +46,17 @@ function Form({ id, title, opening }: Props): ReactNode {
   const navigation = useNavigation();
   const book = useBook();
   const format = useAmountFormat();
-  const today = useToday();
   const tier = usePlan();
   const premiumAvailable = usePremiumAvailable();
   const allows = usePremiumGate();
   const { accounts } = useCatalog();
   const [account] = useState(() => accounts.find(each => each.id === id));
-  const [choosing, setChoosing] = useState<'kind' | 'date'>();
-  const close = (): void => setChoosing(undefined);
   const action = useAction();
   const { values, initialValues, changed, bind, set, errorAt } = useFields(
     {
       name: nameIn(t, accounts, id),
       kind: account?.kind ?? 'bank',
-      amount: opening.amountMinor
-        ? amountText(opening.amountMinor, format)
-        : '',
+      ...toOpeningDraft(opening.amountMinor, format),
       date: opening.date,
     },
     action,
@@ -69,10 +67,17 @@ function Form({ id, title, opening }: Props): ReactNode {
     name,
     kind,
   });
-  const toOpening = ({ amount, date }: typeof values): OpeningInput => ({
-    amountMinor: optionalAmount('amount', amount, format) ?? 0,
-    date,
+  const toOpening = (draft: typeof values): OpeningInput => ({
+    amountMinor: parseOpeningMinor(draft, format),
+    date: draft.date,
   });
+  // A card's balance is usually owed. A typed amount keeps its sign.
+  const selectKind = (kind: AccountKind): void =>
+    set(
+      values.amount
+        ? { kind }
+        : { kind, sign: kind === 'card' ? 'owed' : 'held' },
+    );
 
   const save = async (changes: { archived?: boolean }): Promise<void> => {
     const openingChanges = getChanges(
@@ -118,53 +123,24 @@ function Form({ id, title, opening }: Props): ReactNode {
         autoFocus={!account}
         {...bind('name')}
       />
-      <ChoiceField
-        label={t('accounts.kind')}
-        hint={t(
-          account?.isDefaultCash
-            ? 'problems.mainCashFixed'
-            : 'accounts.kindHint',
-        )}
-        value={t(`accounts.kinds.${values.kind}`)}
-        disabled={account?.isDefaultCash}
-        onPress={() => setChoosing('kind')}
-      />
+      {account?.isDefaultCash ? (
+        <Notice message={t('problems.mainCashFixed')} />
+      ) : (
+        <Labelled label={t('accounts.kind')} hint={t('accounts.kindHint')}>
+          <OptionChips
+            name={t('accounts.kind')}
+            options={ACCOUNT_KINDS.map(kind => ({
+              id: kind,
+              label: t(`accounts.kinds.${kind}`),
+              icon: ACCOUNT_ICONS[kind],
+            }))}
+            selectedId={values.kind}
+            onSelect={kind => selectKind(kind as AccountKind)}
+          />
+        </Labelled>
+      )}
       {!account?.archived && (
-        <Field
-          label={t('accounts.opening')}
-          hint={t('accounts.openingHint')}
-          inputMode="decimal"
-          {...bind('amount')}
-        />
-      )}
-      {!account?.archived && values.amount !== '' && (
-        <ChoiceField
-          label={t('accounts.openingDate')}
-          value={dayHeading(t, values.date, today)}
-          error={errorAt('date')}
-          onPress={() => setChoosing('date')}
-        />
-      )}
-      {choosing === 'kind' && (
-        <ChoiceSheet
-          title={t('accounts.kind')}
-          choices={ACCOUNT_KINDS.map(value => ({
-            value,
-            label: t(`accounts.kinds.${value}`),
-          }))}
-          value={values.kind}
-          onChoose={kind => set({ kind })}
-          onClose={close}
-        />
-      )}
-      {choosing === 'date' && (
-        <DaySheet
-          title={t('accounts.openingDate')}
-          value={values.date}
-          within={{ to: today }}
-          onChoose={date => set({ date })}
-          onClose={close}
-        />
+        <OpeningFields values={values} set={set} errorAt={errorAt} />
       )}
     </CatalogForm>
   );

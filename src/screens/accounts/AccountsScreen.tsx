@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ACCOUNT_ICONS } from '../../components/accountIcons';
+import { IconDisc } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
@@ -55,7 +56,7 @@ export function AccountsScreen({
           <CatalogRows
             items={query.data.accounts}
             rowOf={({ id, kind, balanceMinor }) => ({
-              icon: ACCOUNT_ICONS[kind],
+              leading: <IconDisc icon={ACCOUNT_ICONS[kind]} />,
               details: [t(`accounts.kinds.${kind}`)],
               figure: money(balanceMinor),
               figureTone: balanceMinor < 0 ? 'out' : 'plain',

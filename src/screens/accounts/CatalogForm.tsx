@@ -6,7 +6,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { Labelled } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { type Catalog, isInUse } from '../../database';
+import { type Catalog, getCatalogUse } from '../../database';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import type { Account, Category } from '../../domain/records';
 import type { Action } from '../../hooks/useAction';
@@ -39,8 +39,8 @@ export function CatalogForm({
   const navigation = useNavigation();
   const bin = useBin();
   const { id, archived = false } = record ?? {};
-  const unused = useBookQuery(
-    async tx => id !== undefined && !(await isInUse(tx, list, id)),
+  const use = useBookQuery(
+    async tx => id !== undefined && getCatalogUse(tx, list, id),
     [list, id],
   ).data;
   const toggle = archived ? 'unarchive' : 'archive';
@@ -71,7 +71,10 @@ export function CatalogForm({
               onPress={() => action.run(() => save({ archived: !archived }))}
             />
           </Labelled>
-          {unused && (
+          {use && use !== 'none' && (
+            <Notice message={t(`accounts.noDelete.${use}`)} />
+          )}
+          {use === 'none' && (
             <Labelled hint={t('accounts.deleteHelp')}>
               <Button
                 look="outline"

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { IconDisc } from '../../components/Avatar';
 import { Button } from '../../components/Button';
+import { getCategoryIcon } from '../../components/categoryIcons';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { active } from '../../database';
@@ -35,7 +37,7 @@ export function CategoriesScreen({
       <CatalogRows
         items={categories}
         rowOf={({ id }) => ({
-          icon: 'tag-outline',
+          leading: <IconDisc icon={getCategoryIcon(id)} />,
           onPress: () => navigate('CategoryForm', { categoryId: id }),
         })}
       />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { AccountScope } from '../../database';
+import { cashAccountIds } from '../../domain/ledger/postings';
 import type { Account } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
 
@@ -17,4 +18,11 @@ export function useAccountScope(initial: AccountScope): ChosenScope {
   if (typeof scope === 'string') return { scope, setScope };
   const account = accounts.find(({ id }) => id === scope.accountId);
   return { scope: account ? scope : initial, setScope, account };
+}
+
+/** Whether `scope` covers more than one account, so that rows must name theirs. */
+export function useHasSeveralAccounts(scope: AccountScope): boolean {
+  const { accounts } = useCatalog();
+  if (scope === 'cash') return cashAccountIds(accounts).size > 1;
+  return scope === 'all' && accounts.length > 1;
 }

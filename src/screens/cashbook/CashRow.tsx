@@ -1,59 +1,54 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EntryRow } from '../../components/EntryRow';
-import type { AccountScope, CashLine } from '../../database';
-import { cashAccountIds } from '../../domain/ledger/postings';
+import { EntryColumnRow } from '../../components/EntryRow';
+import type { CashLine } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
-import { entryName, kindName, nameIn } from '../../i18n/bookWords';
+import { describeMovement, getCashColumnTitles } from '../../i18n/cashWords';
+import { formatEntryTime } from '../../i18n/dayWords';
 
 interface Props {
   line: CashLine;
-  scope: AccountScope;
-  /** For a list that leaves nothing out, where one balance leads to the next. */
-  withBalance?: boolean;
+  /** For a list that covers several accounts. */
+  showsAccount: boolean;
 }
 
-/** An entry that moved money. It names its account only where the list has several. */
+/** An entry of the cashbook. The time shows where no other detail needs its room. */
 export const CashRow = memo(function CashRow({
   line,
-  scope,
-  withBalance,
+  showsAccount,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { money, signedMoney } = useMoney();
-  const catalog = useCatalog();
-  const { accounts } = catalog;
-  const { entry, party, effectMinor, balanceMinor } = line;
-  const isTransfer = entry.kind === 'transfer';
-  const hasSeveral =
-    (scope === 'all' && accounts.length > 1) ||
-    (scope === 'cash' && cashAccountIds(accounts).size > 1);
-  const what =
-    party && entry.kind === 'payment'
-      ? t(`cashbook.payments.${party.type}`)
-      : entryName(t, entry, catalog);
-  const [title = '', ...details] = [
-    party?.name,
-    !party && entry.note,
-    what,
-    (isTransfer || entry.categoryId) && !entry.note && kindName(t, entry),
-    party && entry.note,
-    hasSeveral && !isTransfer && nameIn(t, accounts, entry.accountId),
-  ].flatMap(words => words || []);
-  const tone = effectMinor > 0 ? 'in' : 'out';
+  const { money } = useMoney();
+  const { entry, effectMinor, balanceMinor } = line;
+  const { title, details } = describeMovement(
+    t,
+    line,
+    useCatalog(),
+    showsAccount,
+  );
+  const isOpening = entry.reason === 'opening';
+  // A transfer between two accounts in view has no effect, and shows in both columns.
+  const movedMinor = Math.abs(effectMinor) || entry.amountMinor;
+  const figure = money(isOpening ? effectMinor : movedMinor);
   return (
-    <EntryRow
+    <EntryColumnRow
+      dense
       line={line}
       title={title}
-      details={details}
-      figure={effectMinor ? signedMoney(effectMinor) : money(entry.amountMinor)}
-      figureTone={isTransfer || entry.reason === 'opening' ? 'plain' : tone}
-      caption={
-        withBalance
-          ? t('common.runningBalance', { amount: money(balanceMinor) })
-          : undefined
-      }
+      titleNote={entry.edited && t('entry.edited')}
+      details={[
+        ...(details.length > 0 || isOpening
+          ? details
+          : [formatEntryTime(t, entry)]),
+        t('common.runningBalance', { amount: money(balanceMinor) }),
+      ]}
+      titles={getCashColumnTitles(t)}
+      figures={{
+        out: effectMinor <= 0 ? figure : undefined,
+        in: effectMinor >= 0 ? figure : undefined,
+      }}
+      neutral={isOpening || effectMinor === 0}
     />
   );
 });

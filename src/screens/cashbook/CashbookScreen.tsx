@@ -5,19 +5,32 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { cashbookFigures, cashbookPage } from '../../database';
+import {
+  cashbookFigures,
+  type CashbookLine,
+  cashbookPage,
+} from '../../database';
 import { type Month, monthOf, monthPeriod } from '../../domain/calendar/days';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
+import { useReturnAfterSave } from '../../hooks/useReturnAfterSave';
 import { monthName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
-import { useAccountScope } from '../accounts/useAccountScope';
+import {
+  useAccountScope,
+  useHasSeveralAccounts,
+} from '../accounts/useAccountScope';
 import { CashbookHeader } from './CashbookHeader';
-import { CashList } from './CashList';
+import { CashRow } from './CashRow';
+import { DayBand } from './DayBand';
 import { MonthBar } from './MonthBar';
 import { useShareDay } from './useShareDay';
+
+const getKey = ({ movement, date }: CashbookLine): string =>
+  movement?.entry.id ?? date;
 
 export function CashbookScreen(): ReactNode {
   const { t } = useTranslation();
@@ -26,11 +39,13 @@ export function CashbookScreen(): ReactNode {
   const shareDay = useShareDay();
   const chosen = useAccountScope('cash');
   const { scope, account } = chosen;
+  const showsAccount = useHasSeveralAccounts(scope);
   // Left on this month, the cashbook moves on with the calendar.
   const [otherMonth, setOtherMonth] = useState<Month>();
   const month = otherMonth ?? monthOf(today);
   const setMonth = (picked: Month): void =>
     setOtherMonth(picked === monthOf(today) ? undefined : picked);
+  useReturnAfterSave((_isDirect, entry) => setMonth(monthOf(entry.date)));
 
   const query = useBookQuery(
     tx => cashbookFigures(tx, scope, month, today),
@@ -42,7 +57,7 @@ export function CashbookScreen(): ReactNode {
   );
   const figures = query.data;
 
-  const entryButton = (direction: 'in' | 'out'): ReactNode => (
+  const renderEntryButton = (direction: 'in' | 'out'): ReactNode => (
     <Button
       look={direction}
       label={t(`common.kinds.cash_${direction}`)}
@@ -67,15 +82,16 @@ export function CashbookScreen(): ReactNode {
               navigate('CashSearch', { scope, period: monthPeriod(month) })
             }
           />
-          {figures && (
-            <IconButton
-              icon="share-variant"
-              label={t('cashbook.shareToday')}
-              onPress={() =>
-                shareDay({ scope, day: today, summary: figures.today })
-              }
-            />
-          )}
+          <IconButton
+            icon="chart-bar"
+            label={t('cashbook.chart.title')}
+            onPress={() => navigate('MonthChart', { scope, month })}
+          />
+          <IconButton
+            icon="share-variant"
+            label={t('cashbook.shareToday')}
+            onPress={() => shareDay(scope, today)}
+          />
         </>
       }
       bar={
@@ -90,15 +106,29 @@ export function CashbookScreen(): ReactNode {
           <Notice message={t('cashbook.archivedAccount')} />
         ) : (
           <ButtonRow>
-            {entryButton('out')}
-            {entryButton('in')}
+            {renderEntryButton('out')}
+            {renderEntryButton('in')}
           </ButtonRow>
         )
       }
     >
-      <CashList
+      <PagedList
         pages={pages}
-        scope={scope}
+        keyOf={getKey}
+        renderLine={(line, previous) => (
+          <>
+            {line.date !== previous?.date && (
+              <DayBand
+                line={line}
+                isFirst={!previous}
+                showsAccount={showsAccount}
+              />
+            )}
+            {line.movement && (
+              <CashRow line={line.movement} showsAccount={showsAccount} />
+            )}
+          </>
+        )}
         header={
           <CashbookHeader
             {...chosen}

@@ -1,53 +1,53 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { type Drawer, getDrawerDay } from '../../database';
-import type { CashSummary } from '../../domain/cash/cashflow';
+import { type Drawer, getCount, getDrawerDay } from '../../database';
+import { defineDeviceSetting } from '../../database/deviceStore';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
-import { CountForm } from './CountForm';
-import { DayClosed } from './DayClosed';
-import { DrawerRows } from './DrawerRows';
+import { COUNT_MODES, CountForm } from './CountForm';
+import { DrawerStrip } from './DrawerStrip';
+
+const lastCountMode = defineDeviceSetting('countMode', z.enum(COUNT_MODES));
 
 /** Counts one cash account at a time. The day stays as chosen, even if midnight passes during the count. */
 export function CloseDayScreen({
   route: { params },
+  navigation,
 }: ScreenProps<'CloseDay'>): ReactNode {
   const { t } = useTranslation();
-  const [drawer, setDrawer] = useState<Drawer>({ ...params, date: useToday() });
-  const [closed, setClosed] = useState<CashSummary>();
-  const { accountId, date } = drawer;
+  const [drawer, setDrawer] = useState<Drawer>({ date: useToday(), ...params });
+  const modeSetting = useDeviceSetting(lastCountMode);
   const query = useBookQuery(
-    tx => getDrawerDay(tx, { accountId, date }),
-    [accountId, date],
+    tx => Promise.all([getDrawerDay(tx, drawer), getCount(tx, drawer)]),
+    [drawer],
   );
-  const count = (next: Drawer): void => {
-    setDrawer(next);
-    setClosed(undefined);
-  };
-  const rows = <DrawerRows drawer={drawer} onChange={count} />;
+  if (!query.data || !modeSetting.isLoaded)
+    return (
+      <Screen title={t('cashbook.close.title')}>
+        <QueryState query={query} />
+      </Screen>
+    );
 
-  if (closed)
-    return (
-      <DayClosed
-        drawer={drawer}
-        summary={closed}
-        onCountAgain={() => count(drawer)}
-      >
-        {rows}
-      </DayClosed>
-    );
-  if (query.data)
-    return (
-      <CountForm drawer={drawer} day={query.data} onClosed={setClosed}>
-        {rows}
-      </CountForm>
-    );
+  const [day, earlierCount] = query.data;
   return (
-    <Screen title={t('cashbook.close.title')}>
-      <QueryState query={query} />
-    </Screen>
+    <CountForm
+      drawer={drawer}
+      day={day}
+      initialMode={modeSetting.value ?? 'total'}
+      onChangeMode={modeSetting.save}
+      onClosed={() => navigation.replace('DaySummary', drawer)}
+    >
+      <DrawerStrip
+        drawer={drawer}
+        onChange={setDrawer}
+        expectedMinor={day.expectedMinor}
+        earlierCount={earlierCount}
+      />
+    </CountForm>
   );
 }

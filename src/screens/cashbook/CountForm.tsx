@@ -1,40 +1,54 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { DetailRow } from '../../components/DetailRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
 import { Keypad } from '../../components/Keypad';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Strip, StripFigure } from '../../components/Strip';
+import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
+import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
-import { cashSummary, closeDay, type Drawer } from '../../database';
-import type { CashSummary } from '../../domain/cash/cashflow';
+import { typography } from '../../constants/typography';
+import { closeDay, type Drawer } from '../../database';
 import { countDifferenceMinor, type DrawerDay } from '../../domain/cash/drawer';
+import {
+  listNotesMinor,
+  type NoteTexts,
+  sumNotes,
+} from '../../domain/cash/noteCount';
 import { amountSoFar } from '../../domain/ledger/entryDraft';
-import { requireAmount } from '../../domain/money/typedAmount';
+import { parseAmount, type ParsedAmount } from '../../domain/money/typedAmount';
+import { refuse } from '../../domain/records/refusal';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
-import { useFields } from '../../hooks/useFields';
 import { useKeypadInput } from '../../hooks/useKeypadInput';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
 import { differenceWords } from '../../i18n/cashWords';
-import { useMovementDetails } from './useMovementDetails';
+import { NoteFields } from './NoteFields';
+
+export const COUNT_MODES = ['total', 'notes'] as const;
+type CountMode = (typeof COUNT_MODES)[number];
+
+const TOTAL_KEY = 'total';
 
 interface Props {
   drawer: Drawer;
   day: DrawerDay;
-  onClosed(summary: CashSummary): void;
-  /** Rows for the strip. */
+  initialMode: CountMode;
+  onChangeMode(mode: CountMode): void;
+  onClosed(): void;
+  /** The strip. */
   children: ReactNode;
 }
 
 export function CountForm({
   drawer,
   day,
+  initialMode,
+  onChangeMode,
   onClosed,
   children,
 }: Props): ReactNode {
@@ -43,103 +57,136 @@ export function CountForm({
   const format = useAmountFormat();
   const book = useBook();
   const action = useAction();
-  const { values, changed, errorAt, set } = useFields({ counted: '' }, action);
-  const { inputProps, pressKey } = useKeypadInput(values.counted, counted =>
-    set({ counted }),
-  );
-  const movements = useMovementDetails(day);
+  const [mode, setMode] = useState(initialMode);
+  const [texts, setTexts] = useState<NoteTexts>({});
+  const [noteKey, setNoteKey] = useState(String(listNotesMinor(currency)[0]));
+  const activeKey = mode === 'total' ? TOTAL_KEY : noteKey;
 
-  const { amountMinor = 0, problem } = amountSoFar(values.counted, format);
-  const hasCount = changed && !problem;
-  const differenceMinor = countDifferenceMinor(day, amountMinor);
+  const setText = (key: string, text: string): void => {
+    setTexts(before => ({ ...before, [key]: text }));
+    action.clear();
+  };
+  const { inputProps, pressKey } = useKeypadInput(
+    texts[activeKey] ?? '',
+    text => setText(activeKey, text),
+  );
+  const getNoteInputProps = (key: string): TextInputProps => ({
+    value: texts[key] ?? '',
+    onChangeText: text => setText(key, text),
+    onFocus: () => setNoteKey(key),
+    showSoftInputOnFocus: false,
+    ...(key === activeKey && inputProps),
+  });
+  const changeMode = (next: CountMode): void => {
+    setMode(next);
+    action.clear();
+    onChangeMode(next);
+  };
+
+  const parseCount = (
+    parseText: (text: string) => ParsedAmount,
+  ): ParsedAmount => {
+    if (mode === 'notes') return sumNotes(texts, currency, parseText);
+    const text = texts[TOTAL_KEY]?.trim();
+    return text ? parseText(text) : { problem: 'amountEmpty' };
+  };
+  const countedMinor = parseCount(text =>
+    amountSoFar(text, format),
+  ).amountMinor;
+  const differenceMinor =
+    countedMinor === undefined ? 0 : countDifferenceMinor(day, countedMinor);
   const difference = differenceWords(t, differenceMinor, currency);
 
-  const close = async (): Promise<void> => {
-    const countedMinor = requireAmount('counted', values.counted, format, 0);
-    await book.write(tx => closeDay(tx, drawer, countedMinor));
-    const period = { from: drawer.date, to: drawer.date };
-    onClosed(await book.read(tx => cashSummary(tx, drawer, period)));
+  const saveCount = async (): Promise<void> => {
+    const { amountMinor, problem } = parseCount(text =>
+      parseAmount(text, format, 0),
+    );
+    if (problem) return refuse('counted', problem);
+    await book.write(tx => closeDay(tx, drawer, amountMinor));
+    onClosed();
   };
 
   return (
     <Screen
       title={t('cashbook.close.title')}
       body="rows"
-      bar={<Keypad onKey={pressKey} />}
+      bar={
+        <>
+          <View role="status" aria-live="polite" style={styles.outcome}>
+            <Text variant="title">
+              {t('cashbook.close.total', {
+                amount: countedMinor === undefined ? '–' : money(countedMinor),
+              })}
+            </Text>
+            {countedMinor !== undefined && (
+              <Text variant="row" tone={differenceMinor < 0 ? 'out' : 'in'}>
+                {difference}
+              </Text>
+            )}
+          </View>
+          <Keypad onKey={pressKey} />
+        </>
+      }
       footer={
         <>
-          <Notice
-            kind="error"
-            message={
-              action.error ??
-              ['amountMinor', 'accountId', 'date']
-                .map(action.errorAt)
-                .find(Boolean)
-            }
-          />
+          <Notice kind="error" message={action.error} />
           <Button
             label={
-              hasCount && differenceMinor !== 0
-                ? t('cashbook.close.book', { difference })
-                : t('cashbook.close.confirm')
+              differenceMinor === 0
+                ? t('cashbook.close.confirm')
+                : t('cashbook.close.confirmDifference', { difference })
             }
             busy={action.busy}
-            onPress={() => action.run(close)}
+            onPress={() => action.run(saveCount)}
           />
         </>
       }
     >
-      <Strip>
-        <StripFigure
-          label={t('cashbook.close.expected')}
-          figure={money(day.expectedMinor)}
+      {children}
+      <View style={styles.fields}>
+        <Segments
+          name={t('cashbook.close.mode')}
+          values={COUNT_MODES}
+          labelOf={value => t(`cashbook.close.modes.${value}`)}
+          value={mode}
+          onChange={changeMode}
         />
-        {children}
-      </Strip>
-      <View style={styles.count}>
-        <Field
-          label={t('cashbook.close.counted')}
-          hint={hasCount ? undefined : t('cashbook.close.countedHint')}
-          autoFocus
-          error={errorAt('counted')}
-          {...inputProps}
-        />
-        {hasCount && (
-          <View role="status" aria-live="polite" style={styles.outcome}>
-            <Text variant="title">{money(amountMinor)}</Text>
-            <Text variant="title" tone={differenceMinor < 0 ? 'out' : 'in'}>
-              {difference}
-            </Text>
-          </View>
+        {mode === 'notes' ? (
+          <NoteFields activeKey={activeKey} getInputProps={getNoteInputProps} />
+        ) : (
+          <Field
+            label={t('cashbook.close.counted')}
+            hint={t('cashbook.close.countedHint')}
+            autoFocus
+            style={typography.key}
+            error={action.errorAt('counted')}
+            {...inputProps}
+          />
         )}
-        <Notice
-          message={
-            day.bookedMinor !== 0 &&
-            t('cashbook.close.replaces', {
-              difference: differenceWords(t, day.bookedMinor, currency),
-            })
-          }
-        />
       </View>
-      {movements.map(detail => (
-        <DetailRow key={detail.label} {...detail} />
-      ))}
-      <DiscardGuard unsaved={changed} action={action} />
+      <DiscardGuard
+        unsaved={Object.values(texts).some(Boolean)}
+        action={action}
+      />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  count: {
+  fields: {
     gap: spacing.small,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.medium,
-    paddingBottom: spacing.tiny,
+    paddingVertical: spacing.small,
   },
   outcome: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.small,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.small,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
   },
 });

@@ -11,7 +11,7 @@ import { useMoney } from '../../hooks/useMoney';
 import { flowName, scopeName } from '../../i18n/cashWords';
 import { periodName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
-import { CashList } from './CashList';
+import { FlowList } from './FlowList';
 
 /** The entries behind one figure of the month chart. */
 export function FlowEntriesScreen({
@@ -32,7 +32,7 @@ export function FlowEntriesScreen({
   );
   return (
     <Screen title={flowName(t, categories, flow)}>
-      <CashList
+      <FlowList
         pages={pages}
         scope={scope}
         header={

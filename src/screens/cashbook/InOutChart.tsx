@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import { LegendRow } from '../../components/charts/LegendRow';
 import { Text } from '../../components/Text';
-import { colors } from '../../constants/colors';
+import { chartColors, colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import type { CashSummary, Flow } from '../../domain/cash/cashflow';
 import { totalOf, withPercents } from '../../domain/cash/shares';
@@ -22,11 +22,9 @@ const StackedBars = lazy(() => import('../../components/charts/StackedBars'));
 const COLUMN_WIDTH = 140;
 const BARS_HEIGHT = 130;
 const SIDES = [
-  { direction: 'in', list: 'sources', color: colors.moneyIn },
-  { direction: 'out', list: 'spending', color: colors.moneyOut },
+  { direction: 'in', list: 'sources' },
+  { direction: 'out', list: 'spending' },
 ] as const;
-/** Opacities in hex: each part of a bar is paler than the larger one under it. */
-const SHADES = ['ff', 'bf', '8c', '61', '40', '26'];
 
 /** In against out as two bars, and each one's parts as rows. */
 export function InOutChart({ summary, onOpen }: Props): ReactNode {
@@ -39,7 +37,7 @@ export function InOutChart({ summary, onOpen }: Props): ReactNode {
     parts: withPercents(summary[side.list]).map((part, index) => ({
       ...part,
       name: flowName(t, categories, part.flow),
-      color: side.color + (SHADES[index] ?? SHADES.at(-1)),
+      color: chartColors[side.direction][index] ?? chartColors.rest,
       onPress: () => onOpen(part.flow),
     })),
   }));

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { TotalBar } from '../../components/TotalBar';
 import { type CashSummary, netMinor } from '../../domain/cash/cashflow';
 import type { Month } from '../../domain/calendar/days';
+import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { listCashFigures } from '../../i18n/cashWords';
 import { monthName } from '../../i18n/dayWords';
-import { useMovementDetails } from './useMovementDetails';
 
 interface Props {
   month: Month;
@@ -15,16 +16,18 @@ interface Props {
 export function MonthBar({ month, summary }: Props): ReactNode {
   const { t } = useTranslation();
   const { money, signedMoney } = useMoney();
-  const movements = useMovementDetails(summary);
-  const closing = {
-    label: t('cashbook.figures.closing'),
-    value: money(summary.closingMinor),
-  };
+  const details = listCashFigures(t, useCatalog().categories, summary)
+    .filter(figure => !figure.isPart)
+    .map(({ label, amountMinor, direction }) => ({
+      label,
+      value: money(amountMinor),
+      tone: direction,
+    }));
   return (
     <TotalBar
       label={t('cashbook.net', { month: monthName(t, month) })}
       figure={signedMoney(netMinor(summary))}
-      details={[...movements, closing]}
+      details={details}
     />
   );
 }

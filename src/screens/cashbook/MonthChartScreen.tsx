@@ -5,22 +5,29 @@ import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip } from '../../components/Strip';
+import { Text } from '../../components/Text';
 import { cashSummary } from '../../database';
-import type { Flow } from '../../domain/cash/cashflow';
+import { type Flow, getSurplusMinor } from '../../domain/cash/cashflow';
 import { monthPeriod } from '../../domain/calendar/days';
+import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useMoney } from '../../hooks/useMoney';
+import { scopeName } from '../../i18n/cashWords';
 import type { ScreenProps } from '../../navigation/types';
-import { ScopeRow } from '../accounts/ScopeRow';
 import { useAccountScope } from '../accounts/useAccountScope';
+import { CashFilters } from './CashFilters';
 import { InOutChart } from './InOutChart';
-import { MonthRow } from './MonthRow';
+import { ScopeFigure } from './ScopeFigure';
 
 export function MonthChartScreen({
   route: { params },
   navigation,
 }: ScreenProps<'MonthChart'>): ReactNode {
   const { t } = useTranslation();
-  const { scope, setScope } = useAccountScope(params.scope);
+  const { signedMoney } = useMoney();
+  const { accounts } = useCatalog();
+  const chosen = useAccountScope(params.scope);
+  const { scope, setScope } = chosen;
   const [month, setMonth] = useState(params.month);
   const query = useBookQuery(
     tx => cashSummary(tx, scope, monthPeriod(month)),
@@ -37,8 +44,17 @@ export function MonthChartScreen({
   return (
     <Screen title={t('cashbook.chart.title')} body="rows">
       <Strip>
-        <MonthRow month={month} onChange={setMonth} />
-        <ScopeRow scope={scope} onChange={setScope} />
+        <ScopeFigure
+          scope={scope}
+          onChange={setScope}
+          label={t('cashbook.chart.surplus')}
+          figure={summary ? signedMoney(getSurplusMinor(summary)) : '–'}
+        >
+          <Text variant="detail" tone="secondary">
+            {scopeName(t, accounts, scope)}
+          </Text>
+        </ScopeFigure>
+        <CashFilters {...chosen} month={month} setMonth={setMonth} />
       </Strip>
       <QueryState query={query} />
       {summary && (

@@ -1,20 +1,28 @@
 import { useTranslation } from 'react-i18next';
+import { type AccountScope, getDaySummary } from '../../database';
+import type { Day } from '../../domain/calendar/days';
 import { useAction } from '../../hooks/useAction';
-import { useBusiness, useCatalog } from '../../hooks/useBook';
+import { useBook, useBusiness, useCatalog } from '../../hooks/useBook';
 import { useServices } from '../../hooks/useServices';
-import { type CashDay, daySummaryText } from '../../i18n/cashWords';
+import { daySummaryText } from '../../i18n/cashWords';
 import { showToast } from '../../store/toast';
 
-export function useShareDay(): (day: CashDay) => void {
+/** Returns a function that shares a day's summary as a message. */
+export function useShareDay(): (scope: AccountScope, date: Day) => void {
   const { t } = useTranslation();
   const { sharing } = useServices();
+  const book = useBook();
   const business = useBusiness();
   const catalog = useCatalog();
   const action = useAction();
-  return day =>
+  const shareDay = async (scope: AccountScope, date: Day): Promise<void> => {
+    const day = await book.read(tx => getDaySummary(tx, scope, date));
+    await sharing.shareText(daySummaryText(t, business, catalog, day));
+  };
+  return (scope, date) =>
     action.run(() =>
-      sharing
-        .shareText(daySummaryText(t, business, catalog, day))
-        .catch(() => showToast({ message: t('common.shareFailed') })),
+      shareDay(scope, date).catch(() =>
+        showToast({ message: t('common.shareFailed') }),
+      ),
     );
 }

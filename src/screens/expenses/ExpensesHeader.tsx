@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DonutChart } from '../../components/charts/DonutChart';
@@ -30,7 +29,6 @@ export function ExpensesHeader({
   setCategoryId,
 }: ExpenseFilters): ReactNode {
   const { t } = useTranslation();
-  const { navigate } = useNavigation();
   const { money } = useMoney();
   const { categories } = useCatalog();
   const query = useBookQuery(
@@ -81,25 +79,16 @@ export function ExpensesHeader({
           <ScopeRow scope={scope} onChange={setScope} />
         </StripColumns>
       </Strip>
-      <Shortcuts>
-        {category && (
+      {category && (
+        <Shortcuts>
           <Shortcut
+            inline
             icon="chart-donut"
             label={t('expenses.showAll')}
             onPress={() => setCategoryId(undefined)}
           />
-        )}
-        <Shortcut
-          icon="tag-edit-outline"
-          label={t('expenses.categories')}
-          onPress={() => navigate('Categories')}
-        />
-        <Shortcut
-          icon="bank-outline"
-          label={t('expenses.accounts')}
-          onPress={() => navigate('Accounts')}
-        />
-      </Shortcuts>
+        </Shortcuts>
+      )}
       {query.status === 'failed' && <QueryState query={query} />}
       {!category && shares.length > 0 && (
         <DonutChart

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { cashPage } from '../../database';
 import { expenseFlow } from '../../domain/cash/cashflow';
 import type { Account, Category } from '../../domain/records';
 import { useBookPages } from '../../hooks/useBookQuery';
-import { CashList } from '../cashbook/CashList';
+import { FlowList } from '../cashbook/FlowList';
 import { ExpensesHeader } from './ExpensesHeader';
 import { useExpenseFilters } from './useExpenseFilters';
 
@@ -28,6 +29,20 @@ export function ExpensesScreen(): ReactNode {
   return (
     <Screen
       title={t('common.tabs.Expenses')}
+      actions={
+        <>
+          <IconButton
+            icon="tag-edit-outline"
+            label={t('expenses.categories')}
+            onPress={() => navigate('Categories')}
+          />
+          <IconButton
+            icon="bank-outline"
+            label={t('expenses.accounts')}
+            onPress={() => navigate('Accounts')}
+          />
+        </>
+      }
       footer={
         <Button
           icon="plus"
@@ -42,7 +57,7 @@ export function ExpensesScreen(): ReactNode {
         />
       }
     >
-      <CashList
+      <FlowList
         pages={pages}
         scope={scope}
         header={<ExpensesHeader {...filters} />}

@@ -5,6 +5,7 @@ import { defineDeviceSetting } from '../../database/deviceStore';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { useDamageNotice } from '../check/useDamageNotice';
 import { useSignedOutNotice, useSignInOffer } from '../cloud/signInNotices';
+import { useFutureEntriesNotice } from '../futureEntries/useFutureEntriesNotice';
 import { usePlanNotice } from '../plans/usePlanNotice';
 
 /** The last dismissed version of each topic. */
@@ -18,6 +19,7 @@ function useHomeNotices(): (HomeNotice | undefined)[] {
   return [
     // The figures or the cloud copy are at risk.
     useDamageNotice(),
+    useFutureEntriesNotice(),
     useSignedOutNotice(),
     // Something is waiting to be done.
     usePlanNotice(),

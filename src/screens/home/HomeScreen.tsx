@@ -21,7 +21,7 @@ import { HomeList } from './HomeList';
 import { HomeNoticeSlot } from './HomeNoticeSlot';
 import { HomeSummary } from './HomeSummary';
 import { SortButton } from './SortButton';
-import { useReturnAfterSave } from './useReturnAfterSave';
+import { useReturnAfterSave } from '../../hooks/useReturnAfterSave';
 
 function AllEntriesButton(): ReactNode {
   const { t } = useTranslation();

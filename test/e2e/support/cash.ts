@@ -40,9 +40,15 @@ export const addExpense = (
     await more?.();
   });
 
-/** The entries on screen, from the top. */
+/** The cashbook's or the expenses' entries, from the top, without their times. */
 export const expectEntries = (app: Locator, labels: string[]) =>
-  expect.poll(() => labelsInOrder(button(app, /, [+−] ₹/))).toEqual(labels);
+  expect
+    .poll(async () =>
+      (await labelsInOrder(button(app, /, ([+−] ₹|Bal )/))).map(label =>
+        label?.replace(/, \d+:\d\d [ap]m/, ''),
+      ),
+    )
+    .toEqual(labels);
 
 /** A chart's legend, from the top. */
 export const expectLegend = (app: Locator, labels: string[]) =>

@@ -1,3 +1,4 @@
+import { addDays } from '../../../src/domain/calendar/days';
 import { button, row, typeOnKeypad } from './book';
 import { loadBook } from './loadBook';
 import type { TourDriver } from './tourDriver';
@@ -202,12 +203,13 @@ export async function tourCashScreens(driver: TourDriver) {
   await driver.tap('cashbook.close.title');
   await driver.fillField('cashbook.close.counted', '0');
   await driver.inspectScreen('CloseDay');
+  await driver.chooseOption('cashbook.close.modes.notes');
+  await typeOnKeypad(app, '0');
+  await driver.inspectScreen('CloseDay note by note');
   await button(app, /₹/).click();
-  await driver.inspectScreen(
-    'CloseDay result',
-    driver.getButton('common.done'),
-  );
+  await driver.inspectScreen('DaySummary', driver.getButton('common.done'));
   await driver.tap('common.done');
+  await driver.inspectScreen('Cashbook with a closed day');
 
   await driver.openTab('Expenses');
   await driver.tap('common.period.title');
@@ -230,6 +232,11 @@ export async function tourSettingsScreens(driver: TourDriver) {
   await driver.tap('settings.categories');
   await driver.inspectScreen('Categories');
   await visitScreen(driver, 'common.builtIns.repairs', 'CategoryForm');
+
+  const dayBefore = addDays(driver.book.file.today, -1);
+  await driver.page.clock.setSystemTime(`${dayBefore}T06:00:00Z`);
+  await driver.page.reload();
+  await visitScreen(driver, 'cashbook.future.notice', 'FutureEntries');
 }
 
 export async function tourLockScreens(driver: TourDriver) {

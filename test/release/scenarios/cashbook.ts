@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { DAY_MS } from '../../../src/domain/calendar/days';
 import { test } from '../support/scenario';
 import {
   addEntry,
@@ -44,13 +45,46 @@ test('a search finds an entry by its amount', async () => {
   assert.equal(phone.hasText(/₹1,000/), false);
 });
 
-test('closing the day books a short drawer and shares the summary', async () => {
+test('closing the day records a short drawer and shares the summary', async () => {
   const phone = await openCashbookWithRent();
   await phone.pressButton('Close the day');
   await phone.typeText('Cash you counted', '700');
 
-  await phone.pressButton('Book ₹50 short');
+  await phone.pressButton('Confirm ₹50 short');
   const { message } = await pressShareButton(phone, 'Share the day’s summary');
 
   assert.match(String(message), /₹700/);
+});
+
+test('a day counted note by note is marked, and opens its summary', async () => {
+  const phone = await openCashbookWithRent();
+  await phone.pressButtons('Close the day', 'Note by note', '1');
+  await phone.typeText('Notes of ₹50', '5');
+  await phone.pressButtons('Confirm the count', 'Done');
+
+  await phone.pressButton(/^Day closed, counted ₹750/);
+
+  await waitForHeadline(phone, 'Day closed with ₹750');
+});
+
+test('today’s summary is shared from the cashbook', async () => {
+  const phone = await openCashbookWithRent();
+
+  const { message } = await pressShareButton(phone, 'Share today’s summary');
+
+  assert.match(String(message), /Rent: ₹250\nClosing: ₹750/);
+});
+
+test('entries that a fast clock dated are moved to today', async () => {
+  const phone = await openCashbookWithRent();
+  await openTab(phone, 'Home');
+  await phone.suspendApp(-10 * DAY_MS);
+
+  await phone.pressButtons(
+    /^Some entries are dated after today/,
+    'Move 2 entries from 20 Mar 2027',
+    'Today, 10 Mar 2027',
+  );
+
+  await phone.waitForText('No entry is dated after today');
 });

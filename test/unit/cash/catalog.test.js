@@ -1,6 +1,7 @@
 import {
   getAccountOpening,
   getCatalog,
+  getCatalogUse,
   moveToBin,
   restoreFromBin,
   saveAccountWithOpening,
@@ -116,4 +117,22 @@ test('an account and its opening balance are saved together or not at all', asyn
   expect((await book.read(getCatalog)).accounts).toHaveLength(4);
   await save({ ...BANK, archived: true }, 500);
   expect((await opening()).amountMinor).toBe(500);
+});
+
+test.each([
+  ['accounts', 'bank'],
+  ['categories', 'rent'],
+])('the use of %s tells live entries from deleted ones', async (list, id) => {
+  const { book, add } = await openShop();
+  const getUse = () => book.read(tx => getCatalogUse(tx, list, id));
+  expect(await getUse()).toBe('none');
+  const entry = await add({
+    kind: 'expense',
+    accountId: 'bank',
+    categoryId: 'rent',
+    amountMinor: 5,
+  });
+  expect(await getUse()).toBe('entries');
+  await book.write(tx => moveToBin(tx, 'entries', entry.id));
+  expect(await getUse()).toBe('deletedEntries');
 });

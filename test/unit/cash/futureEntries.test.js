@@ -71,7 +71,7 @@ test.each([70_000, 65_000])('counting %d leaves that much', async counted => {
 });
 
 test('they are listed until their dates are corrected', async () => {
-  const listIds = () => shop.read(listFutureEntryIds, TODAY, 10);
+  const listIds = () => shop.read(listFutureEntryIds, 10);
   expect(await listIds()).toEqual(['sale', 'takings']);
   await shop.write(correctEntryDates, await listIds(), TODAY);
   expect(await listIds()).toEqual([]);

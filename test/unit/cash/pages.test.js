@@ -97,15 +97,13 @@ describe.each(SCOPES)('for %j', (scope, accounts) => {
       7,
     );
     const newestOfDays = lines.filter(
-      ({ entry }, index) => entry.date !== lines[index - 1]?.entry.date,
+      ({ date }, index) => date !== lines[index - 1]?.date,
     );
     expect(newestOfDays).not.toEqual([]);
-    for (const { entry, openedMinor, balanceMinor } of newestOfDays)
-      expect(
-        model.summary(accounts, { from: entry.date, to: entry.date }),
-      ).toMatchObject({
+    for (const { date, openedMinor, movement } of newestOfDays)
+      expect(model.summary(accounts, { from: date, to: date })).toMatchObject({
         openingMinor: openedMinor,
-        closingMinor: balanceMinor,
+        closingMinor: movement.balanceMinor,
       });
   });
 

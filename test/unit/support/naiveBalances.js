@@ -76,7 +76,7 @@ export function setOpening(model, { accountId, date, amountMinor }) {
     signedMinor: amountMinor,
   };
   const index = existing[0]
-    ? model.entries.indexOf(existing[0])
+    ? model.entries.indexOf(existing[0]) + 1
     : model.entries.length;
   replaceEntries(model, existing, fields, index);
   const firstDate = findCountedDayAfter(model, accountId, '');

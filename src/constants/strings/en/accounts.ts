@@ -13,8 +13,11 @@ export const accounts = {
     other: 'Other',
   },
   opening: 'Opening balance (optional)',
-  openingHint: 'What it held before your first entry here.',
-  openingDate: 'Held on',
+  openingHint: 'Its balance before your first entry here.',
+  sign: 'Held or owed',
+  signs: { held: 'You had it', owed: 'You owed it' },
+  owedHint: 'An overdraft or a card bill. The account starts below zero.',
+  openingDate: 'Balance on',
   total: 'In all accounts',
   onlyOne:
     'Add your bank or UPI account, so that money paid there stays out of the drawer.',
@@ -29,6 +32,11 @@ export const accounts = {
   unarchive: 'Unarchive',
   unarchiveHelp: 'Use it for new entries again.',
   deleteHelp: 'It has no entries.',
+  noDelete: {
+    entries: 'It has entries, so it cannot be deleted.',
+    deletedEntries:
+      'Entries that you deleted still use it, so it cannot be deleted. Archiving puts it out of the way.',
+  },
   account: 'Account',
   scopes: { cash: 'Cash accounts', all: 'All accounts' },
 };

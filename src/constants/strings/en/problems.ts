@@ -27,6 +27,7 @@ export const problems: Record<ProblemCode, string> = {
   amountNotPositive: 'The amount must be more than 0.',
   amountTooLarge: 'The amount can be at most 99,999,999.99.',
   amountTooLong: 'That sum is too long. Split it into two entries.',
+  noteCountInvalid: 'Enter how many of each note, as a whole number.',
   nameEmpty: 'Enter a name.',
   nameTooLong: `A name can have at most ${MAX_NAME} characters.`,
   nameTaken: 'That name is already in the list.',

@@ -24,6 +24,7 @@ export const problems: Record<ProblemCode, string> = {
   amountNotPositive: 'रकम 0 से ज़्यादा होनी चाहिए।',
   amountTooLarge: 'रकम ज़्यादा से ज़्यादा 9,99,99,999.99 हो सकती है।',
   amountTooLong: 'यह हिसाब बहुत लंबा है। इसे दो एंट्री में बाँटें।',
+  noteCountInvalid: 'हर नोट की गिनती पूरी संख्या में लिखें।',
   nameEmpty: 'नाम लिखें।',
   nameTooLong: `नाम में ज़्यादा से ज़्यादा ${MAX_NAME} अक्षर हो सकते हैं।`,
   nameTaken: 'यह नाम सूची में पहले से है।',

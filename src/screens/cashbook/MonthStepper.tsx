@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { Icon } from '../../components/Icon';
 import { QueryState } from '../../components/QueryState';
-import { StripRow } from '../../components/Strip';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
-import { spacing } from '../../constants/layout';
+import { radii } from '../../constants/layout';
 import { entriesByMonth } from '../../database';
 import {
   addMonths,
@@ -16,7 +16,7 @@ import {
   monthOf,
 } from '../../domain/calendar/days';
 import { useBookQuery } from '../../hooks/useBookQuery';
-import { monthName } from '../../i18n/dayWords';
+import { formatShortMonth, monthName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 
 interface Props {
@@ -31,9 +31,11 @@ function MonthSheet({
 }: Props & { onClose(): void }): ReactNode {
   const { t } = useTranslation();
   const thisMonth = useToday(monthOf);
-  const used = useBookQuery(tx => entriesByMonth(tx), []);
-  const usedMonths = used.data?.map(each => each.month) ?? [];
-  const months = [...new Set([thisMonth, month, ...usedMonths])].sort();
+  const query = useBookQuery(tx => entriesByMonth(tx), []);
+  const earlierMonths = (query.data ?? [])
+    .map(each => each.month)
+    .filter(each => each < thisMonth);
+  const months = [...new Set([thisMonth, month, ...earlierMonths])].sort();
   return (
     <ChoiceSheet
       title={t('cashbook.month')}
@@ -44,57 +46,56 @@ function MonthSheet({
       onChoose={onChange}
       onClose={onClose}
     >
-      <QueryState query={used} />
+      <QueryState query={query} />
     </ChoiceSheet>
   );
 }
 
-/** A row of a Strip that picks a month from a list, or steps to the one before or after. */
-export function MonthRow(props: Props): ReactNode {
+/** Steps to the month before or after, or picks one from a list. */
+export function MonthStepper(props: Props): ReactNode {
   const { month, onChange } = props;
   const { t } = useTranslation();
   const thisMonth = useToday(monthOf);
-  const [open, setOpen] = useState(false);
-  const step = (months: 1 | -1, disabled: boolean): ReactNode => (
+  const [isOpen, setOpen] = useState(false);
+  const renderStep = (months: 1 | -1, disabled: boolean): ReactNode => (
     <Touchable
       aria-label={t(
         months > 0 ? 'cashbook.laterMonth' : 'cashbook.earlierMonth',
       )}
       disabled={disabled}
       onPress={() => onChange(addMonths(month, months))}
-      style={[styles.step, disabled && styles.disabled]}
+      style={[styles.part, disabled && styles.disabled]}
     >
-      <Icon name={months > 0 ? 'arrow-right' : 'arrow-left'} tone="primary" />
+      <Icon
+        name={months > 0 ? 'chevron-right' : 'chevron-left'}
+        tone="primary"
+      />
     </Touchable>
   );
   return (
-    <View style={styles.row}>
-      <View style={styles.month}>
-        <StripRow
-          icon="calendar"
-          name={t('cashbook.month')}
-          value={monthName(t, month)}
-          onPress={() => setOpen(true)}
-        />
-      </View>
-      <View style={styles.steps}>
-        {step(-1, month <= monthOf(ALL_TIME.from))}
-        {step(1, month >= thisMonth)}
-      </View>
-      {open && <MonthSheet {...props} onClose={() => setOpen(false)} />}
+    <View style={styles.stepper}>
+      {renderStep(-1, month <= monthOf(ALL_TIME.from))}
+      <Touchable
+        aria-label={`${t('cashbook.month')}: ${monthName(t, month)}`}
+        onPress={() => setOpen(true)}
+        style={[styles.part, styles.month]}
+      >
+        <Text variant="label">{formatShortMonth(t, month)}</Text>
+      </Touchable>
+      {renderStep(1, month >= thisMonth)}
+      {isOpen && <MonthSheet {...props} onClose={() => setOpen(false)} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-  month: { flex: 1 },
-  steps: {
+  stepper: {
+    flexGrow: 1,
     flexDirection: 'row',
-    paddingLeft: spacing.gutter,
-    borderTopWidth: 1,
-    borderColor: colors.stripRule,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
   },
-  step: { alignItems: 'flex-end', justifyContent: 'center' },
+  part: { alignItems: 'center', justifyContent: 'center' },
+  month: { flexGrow: 1 },
   disabled: { opacity: 0.3 },
 });

@@ -1,0 +1,104 @@
+import {
+  type Day,
+  type Month,
+  monthPeriod,
+  type Period,
+} from '../../domain/calendar/days';
+import {
+  type CashSummary,
+  flowsIn,
+  summarise,
+} from '../../domain/cash/cashflow';
+import type { Transaction } from '../transaction';
+import { type CashLine, cashPage } from './cashbook';
+import {
+  type AccountBalances,
+  accountBalances,
+  type AccountScope,
+  accountsBalanceMinor,
+  accountsIn,
+  cashSummary,
+  getTallies,
+} from './cashFigures';
+import { type CountLine, listCounts } from './drawer';
+import type { Cursor, Page, PageRequest } from './pages';
+
+export interface CashbookFigures extends AccountBalances {
+  balanceMinor: number;
+  today: CashSummary;
+  month: CashSummary;
+}
+
+/** All that the cashbook shows around its list. */
+export async function cashbookFigures(
+  tx: Transaction,
+  scope: AccountScope,
+  shownMonth: Month,
+  day: Day,
+): Promise<CashbookFigures> {
+  const [balances, balanceMinor, today, month] = await Promise.all([
+    accountBalances(tx),
+    accountsBalanceMinor(tx, scope),
+    cashSummary(tx, scope, { from: day, to: day }),
+    cashSummary(tx, scope, monthPeriod(shownMonth)),
+  ]);
+  return { ...balances, balanceMinor, today, month };
+}
+
+export interface CashbookLine {
+  date: Day;
+  /** The day's counts of the accounts in scope. */
+  counts: CountLine[];
+  /** Absent for a day that was counted and moved no money. */
+  movement?: CashLine;
+  /** What the day opened with. It is true of a day's newest line. */
+  openedMinor?: number;
+}
+
+/** Returns the days of `month` from the cursor that ends a page to the one that starts it. */
+function getPagePeriod(month: Month, start?: Cursor, end?: Cursor): Period {
+  const { from, to } = monthPeriod(month);
+  return {
+    from: end ? (end.place[0] as Day) : from,
+    to: start ? (start.place[0] as Day) : to,
+  };
+}
+
+/** A month of the cashbook, newest first. */
+export async function cashbookPage(
+  tx: Transaction,
+  scope: AccountScope,
+  month: Month,
+  request?: PageRequest,
+): Promise<Page<CashbookLine>> {
+  const [page, accountIds] = await Promise.all([
+    cashPage(tx, { scope, period: monthPeriod(month) }, request),
+    accountsIn(tx, scope),
+  ]);
+  const period = getPagePeriod(month, request?.cursor, page.next);
+  const pageCounts = (
+    await Promise.all([...accountIds].map(id => listCounts(tx, id, period)))
+  ).flat();
+  const days = [
+    ...new Set([...page.lines, ...pageCounts].map(({ date }) => date)),
+  ]
+    .sort()
+    .reverse();
+  const tallies = await getTallies(tx, days);
+
+  const lines = days.flatMap((date, index): CashbookLine[] => {
+    const tally = tallies[index] ?? {};
+    const counts = pageCounts.filter(count => count.date === date);
+    if (flowsIn(tally, accountIds).length === 0) return [{ date, counts }];
+    const changeMinor = summarise(0, [tally], accountIds).closingMinor;
+    return page.lines
+      .filter(movement => movement.date === date)
+      .map(movement => ({
+        date,
+        counts,
+        movement,
+        openedMinor: movement.balanceMinor - changeMinor,
+      }));
+  });
+  return { lines, next: page.next };
+}
