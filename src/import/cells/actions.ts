@@ -95,7 +95,7 @@ export const findAction = createLookup<Action>([
   [
     'paymentIn',
     matchWords(
-      'payment in|customer payment|receipts?|rcpt|received|recd|got|jama|mila|जमा|मिला|मिले|प्राप्त',
+      'payment in|customer payment|receipts?|rcpt|received|recd|rcvd|got|taken|liya|लिया|jama|mila|जमा|मिला|मिले|प्राप्त',
     ),
   ],
   ['payment', matchWords('payments?|paid|भुगतान|चुकाया')],

@@ -47,7 +47,9 @@ export function getDayFromSerial(serial: number): Day | undefined {
 
 function splitTokens(text: string): string[] {
   const tokens =
-    normalizeWords(text.replace(TIME, ' ')).match(/\d+|[^\d ]+/g) ?? [];
+    normalizeWords(
+      text.replace(TIME, ' ').replace(/(\d) ?\(.*\)$/, '$1'),
+    ).match(/\d+|[^\d ]+/g) ?? [];
   return tokens.filter(token => !FILLER.test(token));
 }
 

@@ -19,7 +19,9 @@ function findDelimiter(lines: string[]): string | undefined {
       skipEmptyLines: 'greedy',
     }).data;
     const header = rows.find(row => isHeaderRow(row.map(cleanCell)));
-    const splitShare = rows.filter(row => row.length > 1).length / rows.length;
+    const isSplit = (row: string[]): boolean =>
+      header ? row.length === header.length : row.length > 1;
+    const splitShare = rows.filter(isSplit).length / rows.length;
     return { delimiter, score: (header?.length ?? 0) + splitShare };
   });
   const best = candidates.reduce((a, b) => (b.score > a.score ? b : a));

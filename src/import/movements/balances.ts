@@ -3,7 +3,7 @@ import type { PartyType } from '../../domain/records';
 import { ACTIONS } from '../cells/actions';
 import { parseAmountCell } from '../cells/amounts';
 import { type Reading, recordCheck } from '../reading';
-import type { Row } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 import { reportProblem } from '../rows/readRows';
 import type { Layout } from '../tables/layouts';
 import { hasTerm } from '../tables/shapes';

@@ -3,7 +3,7 @@ import { groupBy } from '../../utils/groupBy';
 import { ACTIONS, findAccountKind, findAction } from '../cells/actions';
 import { parseAmountCell } from '../cells/amounts';
 import type { Reading } from '../reading';
-import type { Row } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 import { forEachInSteps } from '../steps';
 import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
@@ -28,10 +28,13 @@ function findTableAccount(table: Table): string {
         text.split(' ').length <= MAX_ACCOUNT_TITLE_WORDS &&
         findAccountKind(text) === 'bank',
     );
-  return (
-    title?.replace(/ (?:book|statement)$/i, '') ??
-    (findAccountKind(table.sheet.name) ? table.sheet.name : '')
-  );
+  if (title) return title.replace(/ (?:book|statement)$/i, '');
+  if (findAccountKind(table.sheet.name)) return table.sheet.name;
+  return table.headings.some(heading =>
+    /withdrawal|value d(?:ate|t)/i.test(heading),
+  )
+    ? 'Bank'
+    : '';
 }
 
 /** The part of a row that is marked as debit or credit, with debit positive. */
@@ -164,7 +167,7 @@ function createLineReader(
     );
   }
 
-  return row => {
+  function readLine(row: Row): LedgerLine {
     const { moneyIn = 0, moneyOut = 0, expense = 0 } = row.amounts;
     const otherMinor = debitSign * getDebitMinor(row) + readPlainAmount(row);
     const netMinor = moneyIn - moneyOut - expense + otherMinor;
@@ -200,6 +203,21 @@ function createLineReader(
     if (expense !== 0)
       movements.push({ ...base, signedMinor: -expense, action: 'expense' });
     return { row, netMinor, movements };
+  }
+
+  return row => {
+    if (!row.accountAmounts) return readLine(row);
+    const amounts = { ...row.amounts };
+    const parts = row.accountAmounts.map(({ account, role, amountMinor }) => {
+      amounts[role] = (amounts[role] ?? 0) - amountMinor;
+      return { ...row, account, amounts: { [role]: amountMinor } };
+    });
+    const lines = [{ ...row, amounts }, ...parts].map(readLine);
+    return {
+      row,
+      netMinor: sumOf(lines, line => line.netMinor),
+      movements: lines.flatMap(line => line.movements),
+    };
   };
 }
 
@@ -253,13 +271,27 @@ export function reconcileCashbooks(
             });
       return openings
         .filter(({ signedMinor }) => signedMinor !== 0)
-        .map((opening): Movement => ({
-          ...opening,
-          action: 'opening',
-          states: 'opening',
-          account:
-            (opening.row.label && opening.row.account) || chooseAccount(),
-        }))
+        .flatMap(({ row, date, signedMinor }): Movement[] => {
+          const byColumn =
+            row.label &&
+            row.accountAmounts &&
+            lines.find(line => line.row === row)?.movements;
+          const parts = byColumn?.length
+            ? byColumn
+            : [
+                {
+                  row,
+                  signedMinor,
+                  account: (row.label && row.account) || chooseAccount(),
+                },
+              ];
+          return parts.map(part => ({
+            ...part,
+            date,
+            action: 'opening',
+            states: 'opening',
+          }));
+        })
         .concat(movements);
     },
   );

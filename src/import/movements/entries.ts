@@ -1,136 +1,20 @@
 import { sumOf } from '../../domain/money/amounts';
 import { groupBy } from '../../utils/groupBy';
-import {
-  type Action,
-  ACTIONS,
-  findAccountKind,
-  findAction,
-} from '../cells/actions';
+import { ACTIONS } from '../cells/actions';
 import { getCellKey } from '../cells/words';
 import type { Reading } from '../reading';
-import type { Row } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 import { forEachInSteps } from '../steps';
 import type { Layout } from '../tables/layouts';
-import { hasTerm } from '../tables/shapes';
-import {
-  askType,
-  createAmountReader,
-  getColumnSide,
-  type Movement,
-} from './movement';
+import { createAmountReader, type Movement } from './movement';
 import { createPaidReader } from './paidPart';
 import { type LedgerLine, reconcileLedger } from './runningBalance';
 import { assignNames, findPartyTypes } from './entryParties';
-
-const TYPE_OPTIONS: readonly Action[] = [
-  'sale',
-  'paymentIn',
-  'purchase',
-  'paymentOut',
-  'saleReturn',
-  'purchaseReturn',
-  'discount',
-  'expense',
-];
-const MAX_TYPE_WORDS = 3;
-
-/** Reads short details such as `Discount` or `Payment (UPI)` as a type, unless the row's column contradicts it. */
-function findActionInDetails(row: Row): Action | undefined {
-  const text = row.details.replace(/ ?[(:].*/, '');
-  const action =
-    text.split(' ').length <= MAX_TYPE_WORDS + Number(/माफ/.test(text))
-      ? findAction(text)
-      : undefined;
-  if (
-    !action ||
-    ['expense', 'moneyIn', 'moneyOut', 'debit', 'credit'].includes(action)
-  )
-    return undefined;
-  const { side, reason } = ACTIONS[action];
-  if (!side)
-    return reason === 'loan' || reason === 'refund' ? action : undefined;
-  const hasBothColumns = row.amounts.debit && row.amounts.credit;
-  return side === 'settles' || hasBothColumns || side !== -getColumnSide(row)
-    ? action
-    : undefined;
-}
-
-function assignActions(reading: Reading, rows: Row[]): Row[] {
-  // Opposite a type such as Payment, and with no Debit, Credit is goods given on credit.
-  const isCreditGiven =
-    !rows.some(row => row.side === 1) &&
-    rows.some(row => !row.side && row.action);
-  // Opposite a type such as Received, Paid is money that the shop paid.
-  const hasReceipts = rows.some(({ action }) => action === 'paymentIn');
-  return rows.filter(row => {
-    if (hasReceipts && row.action === 'payment') row.action = 'paymentOut';
-    if (isCreditGiven && row.side && !row.action)
-      Object.assign(row, { side: undefined, action: 'bill' });
-    if (row.label) return true;
-    const hasDirection = getColumnSide(row) !== 0 || !row.amounts.amount;
-    const needsDirection =
-      !hasDirection &&
-      (row.action === 'adjustment' || row.action === 'transfer');
-    if (row.typeText && (!row.action || needsDirection))
-      row.action = askType(reading, row, TYPE_OPTIONS, hasDirection);
-    row.action ??= findActionInDetails(row);
-    const isSkipped =
-      row.action === 'skip' ||
-      (row.action === 'transfer' && findAccountKind(row.name) !== undefined);
-    if (isSkipped) reading.skippedCount++;
-    return !isSkipped;
-  });
-}
-
-/** Returns −1 if the owner says that the Credit column is goods given on credit. */
-function chooseColumnSign(
-  { questions }: Reading,
-  layout: Layout,
-  rows: Row[],
-): number {
-  const column = layout.columns.find(
-    ({ term, index, isGuess }) =>
-      term === 'credit' && layout.roles[index] === 'credit' && !isGuess,
-  );
-  const isAmbiguous = column
-    ? hasTerm(layout.columns, 'debit')
-    : rows.some(row => row.side);
-  if (
-    !isAmbiguous ||
-    rows.some(
-      row =>
-        row.sidedRoles ||
-        typeof ACTIONS[row.action ?? 'skip'].side === 'number',
-    )
-  )
-    return 1;
-  const answer = questions.ask({
-    kind: 'creditDirection',
-    key: layout.key,
-    subject: column?.heading ?? 'Credit',
-    options: ['got', 'gave'],
-    suggested: 'got',
-  });
-  return answer === 'got' ? 1 : -1;
-}
-
-function findRowAccount({ account, details, action }: Row): string {
-  const bracketed = /\((.+)\)$/.exec(details)?.[1];
-  const isAccountName =
-    details.split(' ').length <= MAX_TYPE_WORDS &&
-    /(?:bank|a\/c|^upi|^online)$/i.test(details) &&
-    findAccountKind(details);
-  return (
-    account ||
-    (action &&
-    bracketed &&
-    (ACTIONS[action].movesMoney || findAccountKind(bracketed))
-      ? bracketed
-      : isAccountName
-        ? details.replace(/^(?:to|by) /i, '')
-        : '')
-  );
-}
+import {
+  assignActions,
+  chooseColumnSign,
+  findRowAccount,
+} from './entryActions';
 
 function createLineReader(
   reading: Reading,

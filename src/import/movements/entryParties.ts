@@ -5,7 +5,7 @@ import { type Action, ACTIONS, findAccountKind } from '../cells/actions';
 import { getCellKey } from '../cells/words';
 import { joinExamples } from '../questions';
 import type { Reading } from '../reading';
-import type { Row } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 import { reportProblem } from '../rows/readRows';
 import type { Layout } from '../tables/layouts';
 import { hasTerm } from '../tables/shapes';

@@ -1,6 +1,7 @@
 import { MAX_NAME } from '../../domain/records';
 import type { Reading } from '../reading';
-import { getRowId, type Row } from '../rows/parseRow';
+import { getRowId } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
 import { findLedgerName } from '../tables/titles';

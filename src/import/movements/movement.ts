@@ -2,7 +2,7 @@ import type { Day } from '../../domain/calendar/days';
 import type { PartyType } from '../../domain/records';
 import type { Action } from '../cells/actions';
 import type { Reading } from '../reading';
-import type { Row } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 
 /** One change to a party's or an account's balance. A row may hold several. */
 export interface Movement {

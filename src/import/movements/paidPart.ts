@@ -1,6 +1,6 @@
 import { findAccountKind } from '../cells/actions';
 import { type Reading, recordCheck } from '../reading';
-import type { Row } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 import { reportProblem } from '../rows/readRows';
 import type { Layout } from '../tables/layouts';
 
@@ -22,6 +22,14 @@ export function createPaidReader(
     const billMinor = Math.abs(row.amounts.amount ?? 0);
     const paidMinor = Math.abs(row.amounts.paid ?? 0);
     const unpaidMinor = Math.abs(row.amounts.unpaid ?? 0);
+    if (
+      row.amounts.amount === undefined &&
+      unpaidMinor > 0 &&
+      (row.action === 'sale' || row.action === 'purchase')
+    ) {
+      reportProblem(reading, layout, row, 'amountMissing');
+      return undefined;
+    }
     if (billMinor === 0 || hasPaymentRows) return paidMinor;
 
     if (roles.includes('paid')) {

@@ -2,7 +2,7 @@ import type { Day } from '../../domain/calendar/days';
 import { groupBy } from '../../utils/groupBy';
 import { parseAmountCell } from '../cells/amounts';
 import { type Reading, recordCheck } from '../reading';
-import type { Row } from '../rows/parseRow';
+import type { Row } from '../rows/row';
 import { listTitleFigures } from '../tables/titles';
 import type { Movement } from './movement';
 
@@ -59,9 +59,14 @@ function scoreFit(lines: LedgerLine[], sign: number): Fit {
 const findFirstDate = (lines: readonly LedgerLine[]): Day | undefined =>
   lines.find(({ row }) => row.date)?.row.date;
 
-/** Finds the order and sign under which the balance column follows the rows. Dates and `defaultSign` break ties. */
-export function fitBalances(lines: LedgerLine[], defaultSign: number): Fit {
+/** Finds the order and sign under which the balance column follows the rows. Dates and `usualSign` break ties. */
+export function fitBalances(lines: LedgerLine[], usualSign: number): Fit {
   const reversed = [...lines].reverse();
+  // A ledger that starts from nothing shows its sign in its first row.
+  const startsOpposite =
+    lines[0]?.netMinor &&
+    getStatedBalance(lines[0].row) === -usualSign * lines[0].netMinor;
+  const defaultSign = startsOpposite ? -usualSign : usualSign;
   const isNewestFirst =
     (findFirstDate(lines) ?? '') > (findFirstDate(reversed) ?? '');
   return (isNewestFirst ? [reversed, lines] : [lines, reversed])
@@ -135,6 +140,15 @@ export interface Opening {
   signedMinor: number;
 }
 
+/** Clears a Balance column that only gives each row's own difference. */
+function dropRowNets(lines: readonly LedgerLine[]): void {
+  const entries = lines.filter(({ row }) => !row.label);
+  const isOwnNet = ({ row, netMinor }: LedgerLine): boolean =>
+    Math.abs(row.amounts.balance ?? 0) === Math.abs(netMinor);
+  if (entries.length > 1 && entries.every(isOwnNet))
+    for (const { row } of entries) row.amounts.balance = undefined;
+}
+
 /** Splits a ledger into its tables, oldest first. Tables that stand side by side are one. */
 function fitTables(lines: LedgerLine[], defaultSign: number): Fit[] {
   const parts = groupBy(lines, ({ row: { table } }) =>
@@ -165,6 +179,7 @@ export function reconcileLedger(
   lines: LedgerLine[],
   defaultSign: number,
 ): { openings: Opening[]; movements: Movement[] } {
+  dropRowNets(lines);
   const fits = fitTables(lines, defaultSign);
   const ordered = fits.flatMap(fit => fit.lines);
   const firstDate = ordered.reduce(

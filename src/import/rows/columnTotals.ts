@@ -1,7 +1,7 @@
 import { type Reading, recordCheck } from '../reading';
 import type { Layout } from '../tables/layouts';
 import { MONEY_ROLES, type MoneyRole } from '../tables/roles';
-import type { Row } from './parseRow';
+import type { Row } from './row';
 
 /** Programs differ on whether a total counts opening, closing and cancelled rows, so each has its own sum. */
 type Sums = Record<'entry' | 'opening' | 'closing' | 'skipped', number>;

@@ -1,7 +1,8 @@
 import { type Reading } from '../reading';
 import { getShare } from '../tables/columns';
 import type { Layout } from '../tables/layouts';
-import { hasAmounts, type Row } from './parseRow';
+import { hasAmounts } from './parseRow';
+import type { Row } from './row';
 
 /** Drops the undated rows that break a voucher down. They lack the type or number that every dated row has. */
 export function dropDetailRows(rows: Row[]): Row[] {
@@ -10,7 +11,14 @@ export function dropDetailRows(rows: Row[]): Row[] {
   );
   const isVoucher = (row: Row): boolean =>
     Boolean(row.typeText || row.billNumber);
-  if (getShare(datedRows, isVoucher) < 1) return rows;
+  // The first row may be an opening balance under a label that is not known.
+  if (
+    Math.max(
+      getShare(datedRows, isVoucher),
+      getShare(datedRows.slice(1), isVoucher),
+    ) < 0.95
+  )
+    return rows;
   return rows.filter(
     row =>
       row.date ||

@@ -1,14 +1,13 @@
 import type { Day } from '../../domain/calendar/days';
 import { maxAmountMinor } from '../../domain/money/amounts';
-import { MAX_NAME, type PartyType } from '../../domain/records';
+import { MAX_NAME } from '../../domain/records';
 import {
-  type Action,
   findAction,
   findRowLabel,
   findStatus,
   type RowLabel,
 } from '../cells/actions';
-import { findSide, parseAmountCell, type Side } from '../cells/amounts';
+import { findSide, parseAmountCell } from '../cells/amounts';
 import { findDateDefaults, lacksYear, parseDateCell } from '../cells/dates';
 import { parsePhoneCell } from '../cells/phones';
 import { memoizeByText } from '../cells/words';
@@ -17,33 +16,7 @@ import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
 import { isMoneyRole, type MoneyRole, type Role } from '../tables/roles';
 import { findPartyType, listTitles } from '../tables/titles';
-
-export interface Row {
-  table: Table;
-  number: number;
-  label?: RowLabel;
-  date?: Day;
-  dueDate?: Day;
-  name: string;
-  phone?: string;
-  partyType?: PartyType;
-  /** The first note cell, which often names the type or the account. */
-  details: string;
-  note: string;
-  billNumber: string;
-  category: string;
-  account: string;
-  typeText: string;
-  action?: Action;
-  /** From a Dr/Cr column. */
-  side?: Side;
-  status?: ReturnType<typeof findStatus>;
-  /** By role. A figure marked Cr is negative. */
-  amounts: Partial<Record<MoneyRole, number>>;
-  /** The roles whose figure was marked Dr or Cr. */
-  sidedRoles?: MoneyRole[];
-  fault?: { cause: RowProblemCause; cell: string };
-}
+import { type Row } from './row';
 
 const SIGNED_ROLES: readonly Role[] = [
   'amount',
@@ -53,6 +26,8 @@ const SIGNED_ROLES: readonly Role[] = [
   'payable',
 ];
 const NOT_APPLICABLE = /^(?:n\W?a\W?|[-–—]+)$/i;
+const ACCOUNT_IN_HEADING =
+  /\b(?:bank|upi|online|card|paytm|phonepe|gpay)\b|बैंक|ऑनलाइन/i;
 const DITTO = /^(?:["”〃]+|''|,,|-?do-?|ditto)$/i;
 
 export const getRowId = (
@@ -158,7 +133,9 @@ export class RowParser {
     if (
       row.fault?.cause === 'amountInvalid' &&
       NOT_APPLICABLE.test(row.fault.cell) &&
-      Object.keys(row.amounts).some(role => role !== 'balance')
+      Object.entries(row.amounts).some(
+        ([role, amountMinor]) => role !== 'balance' && amountMinor !== 0,
+      )
     )
       row.fault = undefined;
     // Beside a name in a list, words such as `Old balance` are a note.
@@ -219,6 +196,15 @@ export class RowParser {
     const valueMinor = side
       ? Math.abs(amount.valueMinor) * (role === 'payable' ? -side : side)
       : amount.valueMinor * (this.columnSigns[index] ?? 1);
+    const account =
+      shape === 'cash' &&
+      ACCOUNT_IN_HEADING.exec(this.table.headings[index] ?? '')?.[0];
+    if (account)
+      (row.accountAmounts ??= []).push({
+        account,
+        role,
+        amountMinor: valueMinor,
+      });
     if (side) (row.sidedRoles ??= []).push(role);
     row.amounts[role] = (row.amounts[role] ?? 0) + valueMinor;
     return !isRunningBalance &&

@@ -11,7 +11,8 @@ import {
   listTitleFigures,
 } from '../tables/titles';
 import { ColumnTotals } from './columnTotals';
-import { getRowId, hasAmounts, type Row, RowParser } from './parseRow';
+import { getRowId, hasAmounts, RowParser } from './parseRow';
+import type { Row } from './row';
 import { dropDetailRows, dropRepeatedBills } from './detailRows';
 
 const getCells = (

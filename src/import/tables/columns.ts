@@ -59,7 +59,14 @@ function refineTerm(column: Column): Term | undefined {
   const { term, samples, heading } = column;
   const mostlyHolds = (matches: (cell: string) => unknown): boolean =>
     getShare(samples, matches) > 0.7;
-  if (mostlyHolds(cell => /^(?:to|by)$/i.test(cell))) return 'unused';
+  if (
+    mostlyHolds(cell =>
+      /^(?:to|by|(?:sun|mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?)(?:day)?)$/i.test(
+        cell,
+      ),
+    )
+  )
+    return 'unused';
   // Beside Particulars, Dr and Cr describe the other account of the voucher.
   if (mostlyHolds(findSide) && !samples.some(findStatus))
     return term === 'details'
@@ -96,6 +103,12 @@ function refineTerm(column: Column): Term | undefined {
   if (term === 'due' && mostlyHolds(looksLikeDate)) return 'dueDate';
   if (term === 'name' && heading === 'नाम' && mostlyHolds(looksLikeAmount))
     return 'debit';
+  if (
+    term === 'dueDate' &&
+    samples.length > 0 &&
+    samples.every(cell => /^\d{1,3}$/.test(cell))
+  )
+    return 'unused';
   if (term) return term;
   if (mostlyHolds(looksLikeDate)) return 'date';
   return mostlyHolds(looksLikePhone) ? 'phone' : undefined;
@@ -114,13 +127,14 @@ function guessMissingTerms(columns: Column[]): void {
   const listUnknown = (): Column[] => columns.filter(({ term }) => !term);
 
   for (const column of listUnknown().filter(holdsText)) {
-    const left = columns[column.index - 1];
-    if (
-      !column.heading &&
-      left?.term === 'unused' &&
-      matchHeading(left.heading)?.term === 'details'
-    )
-      column.term = 'details';
+    // A Particulars heading often spans two columns, one of which holds only To or By.
+    const sharesDetailsHeading = columns.some(
+      ({ index, term, heading }) =>
+        Math.abs(index - column.index) === 1 &&
+        term === 'unused' &&
+        matchHeading(heading)?.term === 'details',
+    );
+    if (!column.heading && sharesDetailsHeading) column.term = 'details';
     else if (!hasTerm('type') && getShare(column.samples, findAction) > 0.9)
       Object.assign(column, { term: 'type', isGuess: true });
     else if (

@@ -22,7 +22,8 @@ import {
 /** Tables with the same headings, such as a sheet for each month. They are read alike. */
 export interface TableGroup extends Evidence {
   key: string;
-  headingKey: string;
+  /** Equal for groups whose known columns differ only in order or wording. */
+  termsKey: string;
   tables: Table[];
   sheetNames: string[];
   rowCount: number;
@@ -61,7 +62,10 @@ function describeGroup(
   return {
     ...evidence,
     key,
-    headingKey: getLayoutKey(first.headings),
+    termsKey: columns
+      .flatMap(({ term }) => term ?? [])
+      .sort()
+      .join(),
     tables,
     sheetNames: [...new Set(tables.map(({ sheet }) => sheet.name))],
     rowCount: tables.reduce((count, { rows }) => count + rows.length, 0),
@@ -141,7 +145,7 @@ export function selectGroups(
   return groups.filter(group => {
     if (
       group === main ||
-      (group.headingKey === main.headingKey && !isSecondary(group))
+      (group.termsKey === main.termsKey && !isSecondary(group))
     )
       return true;
     if (listsItems(group) && repeatsBillsOf(group, main)) return false;

@@ -5,6 +5,7 @@ import { type Question } from '../questions';
 import type { Reading } from '../reading';
 import { holdsAmounts } from './columns';
 import { isMoneyRole, type Role, ROLES_BY_SHAPE } from './roles';
+import { isMoneyTerm } from './terms';
 import { suggestRoles } from './suggestRoles';
 import { type Shape, SHAPES } from './shapes';
 import { type TableGroup, findGroups, selectGroups } from './groups';
@@ -132,7 +133,19 @@ export function askAboutColumns(
     const setting = columnSettings[column.index];
     if (!setting) continue;
     const spec = { ...setting, suggested: setting.answer };
-    if (column.isGuess) questions.ask(spec);
+    // Two columns with equally good headings compete for one role.
+    const hasRival =
+      isMoneyTerm(column.term) &&
+      column.term !== 'opening' &&
+      setting.answer === 'unused' &&
+      columns.some(
+        ({ rank, index, samples }) =>
+          rank === column.rank &&
+          columnSettings[index]?.answer !== 'unused' &&
+          samples.join() !== column.samples.join(),
+      );
+    if (column.isGuess || (hasRival && holdsAmounts(column)))
+      questions.ask(spec);
     else if (
       (!column.term ||
         (column.term === 'discount' && setting.answer === 'unused')) &&

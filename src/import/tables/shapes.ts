@@ -1,4 +1,5 @@
 import type { PartyType } from '../../domain/records';
+import { plainFigures } from '../../utils/text';
 import {
   type Action,
   findAccountKind,
@@ -37,7 +38,7 @@ function listSamples(columns: readonly Column[], ...terms: Term[]): string[] {
 
 /** An approximate magnitude, for comparing columns before the file's decimal sign is known. */
 export function estimateMagnitude(cell = ''): number {
-  const figure = /\d[\d., ]*/.exec(cell)?.[0] ?? '0';
+  const figure = /\d[\d., ]*/.exec(plainFigures(cell))?.[0] ?? '0';
   return parseFloat(
     figure.replace(/[., ](?=\d{3}(?!\d)|\d\d,)/g, '').replace(',', '.'),
   );
@@ -129,7 +130,7 @@ export function guessShape(evidence: Evidence): ShapeGuess {
   const hasMovements =
     hasCashColumns ||
     hasPayments ||
-    has('debit', 'credit', 'gave', 'got', 'sale', 'purchase');
+    has('debit', 'credit', 'gave', 'got', 'sale', 'creditSale', 'purchase');
   const hasBalances = has('receivable', 'payable', 'due', 'balance', 'advance');
 
   if (
@@ -148,14 +149,16 @@ export function guessShape(evidence: Evidence): ShapeGuess {
   )
     return {
       shape: 'cash',
-      isGuess: topic === 'ledger' || (!hasCashColumns && has('due')),
+      isGuess:
+        topic === 'ledger' ||
+        (!hasCashColumns && (has('due') || hasLedgerName)),
     };
 
   const hasEntryDates = columns.some(
     ({ term, heading }) =>
       term === 'date' && !/last|as o[nf]|opening|since|आखिरी/i.test(heading),
   );
-  if (!hasEntryDates && has('billNumber'))
+  if (!hasEntryDates && has('billNumber') && !(has('opening') && hasPayments))
     return { shape: has('amount') && hasPayments ? 'entries' : 'bills' };
   if (!hasEntryDates)
     return {

@@ -1,3 +1,4 @@
+import { sumOf } from '../../domain/money/amounts';
 import { type Column, getShare } from './columns';
 import {
   estimateMagnitude,
@@ -7,7 +8,7 @@ import {
   type Shape,
 } from './shapes';
 import type { Term } from './terms';
-import { type Role, ROLES_BY_SHAPE } from './roles';
+import { isMoneyRole, type Role, ROLES_BY_SHAPE } from './roles';
 
 /** Several columns may have one of these roles. Their amounts are added, and their texts joined. */
 const REPEATABLE_ROLES: readonly Role[] = [
@@ -129,6 +130,7 @@ function mapPartyTerms(evidence: Evidence, shape: Shape): RoleByTerm {
   const roles: RoleByTerm = {
     gave: 'debit',
     sale: 'debit',
+    creditSale: 'debit',
     out: 'debit',
     got: 'credit',
     purchase: 'credit',
@@ -186,6 +188,25 @@ function mapPartyTerms(evidence: Evidence, shape: Shape): RoleByTerm {
   };
 }
 
+/** Of the columns that share a role, returns either the parts or their Total column, so that nothing is added twice. */
+function selectAddends(
+  { columns, sampleRows }: Evidence,
+  candidates: Column[],
+): Column[] {
+  const total = candidates.find(({ heading }) =>
+    /total|cumulative|कुल/i.test(heading),
+  );
+  const parts = candidates.filter(column => column !== total);
+  const row =
+    total &&
+    sampleRows.find(cells => estimateMagnitude(cells[total.index]) > 0);
+  if (!total || !row || parts.length === 0) return candidates;
+  const gap =
+    estimateMagnitude(row[total.index]) -
+    sumOf(parts, ({ index }) => estimateMagnitude(row[index]));
+  return gap < 0.005 || hasTerm(columns, 'creditSale') ? parts : [total];
+}
+
 /** Returns the suggested role of each column. */
 export function suggestRoles(evidence: Evidence, shape: Shape): Role[] {
   const roleByTerm = {
@@ -205,6 +226,13 @@ export function suggestRoles(evidence: Evidence, shape: Shape): Role[] {
   );
   return evidence.columns.map(column => {
     const role = getRole(column);
+    if (isMoneyRole(role) && REPEATABLE_ROLES.includes(role))
+      return selectAddends(
+        evidence,
+        evidence.columns.filter(other => getRole(other) === role),
+      ).includes(column)
+        ? role
+        : 'unused';
     const isPreferred =
       byPreference.find(other => getRole(other) === role) === column;
     return isPreferred || REPEATABLE_ROLES.includes(role) ? role : 'unused';

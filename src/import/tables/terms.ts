@@ -13,6 +13,7 @@ const MONEY_TERMS = [
   'gave',
   'got',
   'sale',
+  'creditSale',
   'purchase',
   'received',
   'paid',
@@ -74,7 +75,7 @@ const HEADINGS: Vocabulary<Term> = [
   [
     'unused',
     matchWords(
-      'e ?mail|gstin|[csi]?gst|pan|tax|taxable|tds|tcs|vat|cess|hsn|limit|days|terms|period|rate|price|round|pin ?code',
+      'e ?mail|gstin|[csi]?gst|pan|tax|taxable|tds|tcs|vat|cess|hsn|limit|not (?:yet )?due|days|terms|period|rate|price|round|pin ?code',
       `(?:entry|entered|created|added|updated|received|paid) by|modified|sales ?(?:person|man)|(?:order|po|way bill) (?:date|${NUMBER})`,
       `(?:${PARTY}|account|a c) (?:id|code)|(?:account|a c) ${NUMBER}|(?:contact|invoice|bill) id|shipping|fax|state|country|qty|quantity|unit|मात्रा|दर|भाव`,
     ),
@@ -175,7 +176,7 @@ const HEADINGS: Vocabulary<Term> = [
   [
     'due',
     matchWords(
-      'dues?|overdue|out ?standing|o s|pending|unpaid|remaining|owed|owes|bakaya|बकाया',
+      'dues?|out ?standing|o s|pending|unpaid|remaining|owed|owes|bakaya|बकाया',
     ),
   ],
   ['balance', matchWhole('balance|bal')],
@@ -199,6 +200,7 @@ const HEADINGS: Vocabulary<Term> = [
       'expenses?|expences?|exp|expenditure|spent|cost|kharcha?|खर्च|खर्चा|व्यय',
     ),
   ],
+  ['creditSale', matchWords('(?:credit|udhaa?r) sales?|उधार बिक्री')],
   [
     'gave',
     matchWords('gave|given|udhaa?ri?|diya|diye|दिया|दिए|दिये|उधार|उधारी'),

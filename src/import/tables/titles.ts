@@ -31,7 +31,7 @@ const REPORT_WORD = matchWhole(
   'ledgers?|accounts?|a c|statements?|reports?|summary|list|register|book|sheet ?\\d*|table ?\\d*|page|data|export(?:ed)?|copy|untitled',
   'party|parties|customers?|clients?|suppliers?|vendors?|sundry|debtors?|creditors?|receivables?|payables?|sales?|purchases?',
   'bills?|invoices?|amount|outstandings?|balances?|transactions?|entries|vouchers?|details?|history|group|ag(?:e)?ing|wise|khata|hisaa?b|udhaa?ri?|dues?|pending',
-  'name|pay|give|receive|collect|get|[ld]en[ae]|hai|नाम|लेना|लेने|देना|देने|हैं?',
+  'expenses?|cash(?:book)?|day|खर्च|रोकड|name|pay|give|receive|collect|get|[ld]en[ae]|hai|नाम|लेना|लेने|देना|देने|हैं?',
   'all|my|of|for|from|to|as|on|at|the|and|period|date|fy|csv|xlsx?|txt|[\\d ]*',
   'स्टेटमेंट|उधार|बकाया|खाता|हिसाब|बही|सूची|सभी|का|की|ग्राहक|ग्राहकों|सप्लायर|सप्लायरों|बिक्री|खरीद',
   ...MONTH_NAMES,
@@ -77,7 +77,7 @@ export const findTopic = createLookup<Topic>([
   [
     'cash',
     matchWords(
-      'cash ?(?:book|flow|in hand|account|a c|register)|petty cash|^(?:ledger |account )?cash$|bank (?:book|statement|account$|a c$)|^(?!.*(?:near|opp|behind|road)).*bank$|pass ?book|ifsc|rokad|galla|रोकड|गल्ला',
+      'cash ?(?:book|flow|in hand|account|a c|register)|petty cash|^(?:ledger |account )?cash$|bank (?:book|statement|account$|a c$)|^(?!.*(?:near|opp|behind|road)).*bank$|pass ?book|ifsc|^(?:account|a c) (?:no|number)|rokad|galla|रोकड|गल्ला',
     ),
   ],
   ['expenses', matchWords('expenses?|expenditure|kharcha?|खर्च|खर्चा')],

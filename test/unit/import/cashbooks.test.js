@@ -1,3 +1,5 @@
+import { cashSummary } from '../../../src/database';
+import { ALL_TIME } from '../../../src/domain/calendar/days';
 import {
   importContent,
   listEntries,
@@ -188,3 +190,68 @@ testSample(
   `Date,In,Out\n${'13/12/2026,1,\n'.repeat(400)}14/12/2026,,7`,
   { moneyIn: 400, moneyOut: 7 },
 );
+
+testSample(
+  'a cumulative Total column is not added to its part',
+  `
+    Date,Income,Total Income,Expense,Total Expense,Profit
+    13/12/2026,1000,1000,300,300,700
+    14/12/2026,500,1500,100,400,400`,
+  { moneyIn: 1500, moneyOut: 400, questions: ['column', 'column', 'column'] },
+);
+
+testSample(
+  'credit sales are not money in',
+  `
+    Date,Total Sale,Cash Sale,Credit Sale,Expenses
+    13/12/2026,1000,700,300,50`,
+  { moneyIn: 700, moneyOut: 50, questions: ['column'] },
+);
+
+testSample(
+  'a Balance of each day alone is not a running balance',
+  `
+    Date,Cash In,Cash Out,Balance
+    01 Dec 2026,500,100,400
+    02 Dec 2026,200,300,-100
+    03 Dec 2026,50,0,50`,
+  { moneyIn: 750, moneyOut: 400 },
+);
+
+testSample(
+  'a bank statement makes no party of the account holder',
+  `
+    Account Name,:,Mr. RAMESH KUMAR
+    Address,:,Mill Road
+    Account Number,:,_00000012345
+    Balance as on 1 Dec 2026,:,"10,000.00"
+    Txn Date,Value Date,Description,Ref No./Cheque No.,Debit,Credit,Balance
+    1 Dec 2026,1 Dec 2026,BY TRANSFER-UPI/CR/1,TRANSFER FROM 1, ,500.00,"10,500.00"
+    2 Dec 2026,2 Dec 2026,TO TRANSFER-UPI/DR/2,TRANSFER TO 2,200.00, ,"10,300.00"
+    **This is a computer generated statement`,
+  {
+    moneyIn: 500,
+    moneyOut: 200,
+    opening: 10000,
+    totals: 'agree',
+    questions: ['shape'],
+  },
+);
+
+test('Cash and Bank columns go to their own accounts', async () => {
+  const book = await openEmptyBook();
+  await importContent(
+    book,
+    `
+    Date,Particulars,Receipts,,Payments,
+    ,,Cash,Bank,Cash,Bank
+    01/12/2026,Opening Balance,1000,5000,,
+    13/12/2026,Sales,500,200,,
+    14/12/2026,Rent,,,,3000`,
+  );
+  const readClosing = async scope =>
+    (await book.read(tx => cashSummary(tx, scope, ALL_TIME))).closingMinor;
+  expect([await readClosing('cash'), await readClosing('all')]).toEqual([
+    150000, 370000,
+  ]);
+});

@@ -38,6 +38,8 @@ describe('one list is read alike as', () => {
     'cells pasted from a spreadsheet': 'Name\tDue\nCafé, Nord\t1,250.50',
     'fields with a space after each comma':
       'Name, Due\n"Café, Nord", "1,250.50"',
+    'fields with a space after some commas':
+      'Name, Due\n"Café, Nord","1,250.50"',
     XLS: buildWorkbook(sheets, 'biff8'),
     'an HTML table':
       '<html><table><tr><td>Name</td><td>Due</td></tr><tr><td>Café, Nord</td><td>1,250.50</td></tr></table></html>',
