@@ -74,7 +74,7 @@ test('daily use: bought 500 and paid 200 now, and 1,020 settled for 1,000, are o
   );
   expect(taps).toBe(4);
   await expect(headline(app)).toHaveText('Settled₹0');
-  await expect(button(app, /discount/i)).toHaveAccessibleName(/Bal ₹0/);
+  await expect(button(app, /With ₹20 discount/)).toHaveAccessibleName(/Bal ₹0/);
   await button(app, 'Back').click();
   await openTab(app, 'Cashbook');
   await expect(headline(app)).toHaveText('Cash in hand₹1,200');

@@ -47,7 +47,7 @@ test('bills: a bill marked disputed is not called late', async ({
 }) => {
   await loadBook(device, ledgerBook('Asha', BILLS));
   await row(app, 'Asha').click();
-  await button(app, /A-1101/).click();
+  await button(app, /21 days late/).click();
   await expect(detail(app, 'Left on this bill')).toContainText('21 days late');
 
   await app.getByRole('switch', { name: 'Disputed' }).click();

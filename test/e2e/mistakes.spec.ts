@@ -59,7 +59,7 @@ test('daily use: an edit moves an entry to another party and turns it round, and
   await addEntry(app, 'Gave', '50');
   await row(app, 'Sale').click();
   await button(app, 'Edit').click();
-  await button(app, 'Open the ledger').click();
+  await button(app, 'Customer: Bilal').click();
   await row(app, 'Asha').click();
   await choose(app, 'Got');
   await expect(text(app, 'Balance ₹400 → ₹350')).toBeVisible();

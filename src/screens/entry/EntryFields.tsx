@@ -43,6 +43,7 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
     Boolean(start.hasSeveralOpenBills || draft.allocations || original);
   const reasonChip = (party || original?.reason) && (
     <ReasonChip
+      savedReason={original?.reason}
       kind={kind}
       reason={reason}
       partyType={party?.type}
@@ -86,7 +87,7 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
               update={update}
             />
           )}
-        {preview.movesMoney && (
+        {preview.movesMoney && reason !== 'opening' && (
           <AccountPicker
             transferEnd={isTransfer ? 'from' : undefined}
             selectedId={draft.accountId}

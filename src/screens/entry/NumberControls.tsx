@@ -51,7 +51,6 @@ export const NumberField = memo(function NumberField({
     <OptionalField
       {...input}
       label={t(`entry.${field}.label`)}
-      placeholder={field === 'reference' ? t('entry.reference.hint') : ''}
       autoCapitalize="characters"
       autoCorrect={false}
       enterKeyHint="done"

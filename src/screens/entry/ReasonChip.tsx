@@ -13,6 +13,8 @@ import { reasonName } from '../../i18n/bookWords';
 import type { UpdateDraft } from './useEntryForm';
 
 interface Props extends Pick<Entry, 'kind' | 'reason' | 'partyType'> {
+  /** The reason of the entry being edited. */
+  savedReason: Reason | undefined;
   update: UpdateDraft;
 }
 
@@ -26,6 +28,7 @@ const MONEY_WORDS = {
 const SORT_ORDER: Partial<Record<Reason, number>> = { return: -1, opening: 1 };
 
 export const ReasonChip = memo(function ReasonChip({
+  savedReason,
   update,
   ...entry
 }: Props): ReactNode {
@@ -33,9 +36,12 @@ export const ReasonChip = memo(function ReasonChip({
   const [isOpen, setIsOpen] = useState(false);
   const { kind } = entry;
   const currentName = reasonName(t, entry);
-  const reasons = [...REASONS_BY_KIND[kind]].sort(
-    (a, b) => (SORT_ORDER[a] ?? 0) - (SORT_ORDER[b] ?? 0),
-  );
+  // An account's opening balance and a count's difference are made on their own screens.
+  const reasons = isPartyKind(kind)
+    ? [...REASONS_BY_KIND[kind]].sort(
+        (a, b) => (SORT_ORDER[a] ?? 0) - (SORT_ORDER[b] ?? 0),
+      )
+    : REASONS_BY_KIND[kind].filter(reason => reason === savedReason);
   // On a plain sale or payment the chip names what it leads to, so that returns can be found.
   const labels =
     isPartyKind(kind) && !entry.reason

@@ -73,9 +73,6 @@ function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
       footer={
         <>
           <Notice kind="error" message={action.error} />
-          <Text variant="detail" tone="secondary" centered>
-            {t('upi.checkArrived')}
-          </Text>
           <ButtonRow>
             <Button
               look="outline"
@@ -120,6 +117,9 @@ function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
           />
         )}
       </View>
+      <Text variant="detail" tone="secondary" centered style={styles.advice}>
+        {t('upi.checkArrived')}
+      </Text>
       {isTyping && (
         <AmountSheet
           onSubmit={setAmountMinor}
@@ -159,6 +159,7 @@ export function UpiQrScreen({ route, navigation }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  advice: { margin: spacing.gutter },
   choices: {
     flexDirection: 'row',
     flexWrap: 'wrap',

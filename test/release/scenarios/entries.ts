@@ -71,7 +71,8 @@ test('an account added in the middle of an entry is selected', async () => {
   await phone.typeText('Account name', 'State Bank');
   await phone.pressButtons('Save', 'Save ₹50');
 
-  await phone.waitForText('Account State Bank');
+  await phone.waitForText('Saved · Got');
+  assert.ok(phone.hasText('State Bank'));
 });
 
 test('a payment goes to the bill that is chosen in the form', async () => {
@@ -83,6 +84,16 @@ test('a payment goes to the bill that is chosen in the form', async () => {
   await phone.pressButton('Save ₹225');
 
   await phone.waitForText(/^Sale, .*, chosen, ₹225$/);
+});
+
+test('a keypad press creates no view, and reads no storage', async () => {
+  const phone = await openLedger();
+  await fillEntry(phone, 'Gave', '5');
+
+  const counters = await phone.measureStep(() => phone.pressButton('0'));
+
+  assert.equal(counters.viewsCreated, 0);
+  assert.equal(counters.storageReads, 0);
 });
 
 if (platform === 'android') {

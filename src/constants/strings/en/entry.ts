@@ -50,7 +50,6 @@ export const entry = {
   },
   reference: {
     label: 'Reference',
-    hint: 'Cheque, UPI no.',
     remove: 'No reference',
   },
   leftOnBill: 'Left on this bill',

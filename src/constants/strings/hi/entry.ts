@@ -49,7 +49,7 @@ export const entry: typeof english = {
     remove: 'बिल नंबर हटाएँ',
     repeated: 'बिल {{number}} इस खाते में पहले से है: {{day}} को {{amount}}।',
   },
-  reference: { label: 'रेफ़रेंस', hint: 'चेक, UPI नंबर', remove: 'रेफ़रेंस हटाएँ' },
+  reference: { label: 'रेफ़रेंस', remove: 'रेफ़रेंस हटाएँ' },
   leftOnBill: 'इस बिल पर बाकी',
   billStatus: { cleared: 'कुछ नहीं', disputed: 'विवाद में', due: '{{day}} तक' },
   disputed: 'विवाद में',
