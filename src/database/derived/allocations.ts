@@ -15,6 +15,7 @@ import {
 
 /** `appliedMinor` is how much of `amountMinor` covers the bill: less if the bill is overpaid, and 0 while it is not in the ledger. */
 export type AllocationRow = readonly [
+  billCreatedAt: number,
   billId: string,
   paymentCreatedAt: number,
   paymentId: string,
@@ -34,10 +35,11 @@ export interface RowChanges<Row = LedgerRow> {
   added: Row[];
 }
 
-/** Bill ids are random, so each chosen bill rewrites a page of its own. */
-const PAGE_SIZE = 12;
+/** The `billCreatedAt` of an allocation whose bill is not in the ledger. */
+const ABSENT_BILL_CREATED_AT = -1;
+const PAGE_SIZE = 16;
 
-/** The allocations of one party's undeleted payments: by bill, then in order of creation. */
+/** The allocations of one party's undeleted payments. Bills are in order of creation, so those that are paid together share pages. */
 export function getAllocationList(
   tx: Transaction,
   partyId: string,
@@ -45,16 +47,30 @@ export function getAllocationList(
   return new SortedList<AllocationRow>(
     tx,
     tx.keys.derived(`allocations/${partyId}`),
-    { keyLength: 3, measure: () => [] },
+    { keyLength: 4, measure: () => [] },
     PAGE_SIZE,
   );
 }
 
 export function readBillAllocations(
   list: SortedList<AllocationRow>,
+  billCreatedAt: number,
   billId: string,
 ): Promise<AllocationRow[]> {
-  return list.range({ above: [billId], below: [billId, Infinity] });
+  const prefix = [billCreatedAt, billId];
+  return list.range({ above: prefix, below: [...prefix, Infinity] });
+}
+
+function findBill(
+  rowsById: ReadonlyMap<string, LedgerRow>,
+  id: string,
+): LedgerRow | undefined {
+  const row = rowsById.get(id);
+  return row?.[CELL.kind] === 'credit' ? row : undefined;
+}
+
+function getBillCreatedAt(bill: LedgerRow | undefined): number {
+  return bill ? bill[CELL.createdAt] : ABSENT_BILL_CREATED_AT;
 }
 
 function toAllocationRows({
@@ -62,6 +78,7 @@ function toAllocationRows({
   allocations = [],
 }: LedgerItem): AllocationRow[] {
   return allocations.map(({ billId, amountMinor }) => [
+    ABSENT_BILL_CREATED_AT,
     billId,
     row[CELL.createdAt],
     row[CELL.id],
@@ -70,16 +87,31 @@ function toAllocationRows({
   ]);
 }
 
-/** Returns one bill's sorted allocations, applied in turn until they reach `payableMinor`. */
-function applyUpTo(
+function compareByPayment(
+  [, , aCreatedAt, aId]: AllocationRow,
+  [, , bCreatedAt, bId]: AllocationRow,
+): number {
+  return aCreatedAt - bCreatedAt || (aId < bId ? -1 : 1);
+}
+
+/** Returns one bill's allocations, applied in their payments' order of creation until nothing is left of `bill`. */
+function applyToBill(
   rows: readonly AllocationRow[],
-  payableMinor: number,
+  bill: LedgerRow | undefined,
 ): AllocationRow[] {
   const applied: AllocationRow[] = [];
-  let remainingMinor = payableMinor;
-  for (const [billId, createdAt, paymentId, amountMinor] of rows) {
+  let remainingMinor = bill ? getPayableMinor(bill) : 0;
+  for (const row of [...rows].sort(compareByPayment)) {
+    const [, billId, paymentCreatedAt, paymentId, amountMinor] = row;
     const appliedMinor = Math.min(amountMinor, remainingMinor);
-    applied.push([billId, createdAt, paymentId, amountMinor, appliedMinor]);
+    applied.push([
+      getBillCreatedAt(bill),
+      billId,
+      paymentCreatedAt,
+      paymentId,
+      amountMinor,
+      appliedMinor,
+    ]);
     remainingMinor -= appliedMinor;
   }
   return applied;
@@ -120,7 +152,7 @@ class AllocationUpdate {
     await this.list.update(removed, added);
     const changesById = new Map<string, number>();
     const countRows = (rows: AllocationRow[], sign: 1 | -1): void => {
-      for (const [billId, , paymentId, , appliedMinor] of rows)
+      for (const [, billId, , paymentId, , appliedMinor] of rows)
         for (const id of [billId, paymentId])
           changesById.set(id, (changesById.get(id) ?? 0) + sign * appliedMinor);
     };
@@ -139,24 +171,28 @@ class AllocationUpdate {
           : allocations.map(({ billId }) => billId),
       ),
     );
+    const unchangedById = mapById(
+      await this.readUnchangedRows([...affectedBillIds]),
+    );
+    const readOldRows = (id: string): Promise<AllocationRow[]> => {
+      const bill =
+        findBill(this.removedById, id) ?? findBill(unchangedById, id);
+      return readBillAllocations(list, getBillCreatedAt(bill), id);
+    };
     const idsToRead = (await list.isEmpty()) ? [] : [...affectedBillIds];
-    const oldRows = (
-      await Promise.all(idsToRead.map(id => readBillAllocations(list, id)))
-    ).flat();
+    const oldRows = (await Promise.all(idsToRead.map(readOldRows))).flat();
     const rowsByBill = groupBy(
       oldRows
-        .filter(([, , paymentId]) => !this.removedById.has(paymentId))
-        .concat(items.added.flatMap(toAllocationRows))
-        .sort((a, b) => list.compare(a, b)),
-      ([billId]) => billId,
+        .filter(([, , , paymentId]) => !this.removedById.has(paymentId))
+        .concat(items.added.flatMap(toAllocationRows)),
+      ([, billId]) => billId,
     );
-    const unchangedBills = mapById(
-      await this.readUnchangedRows([...rowsByBill.keys()]),
+    const newRows = [...rowsByBill].flatMap(([id, rows]) =>
+      applyToBill(
+        rows,
+        findBill(this.addedById, id) ?? findBill(unchangedById, id),
+      ),
     );
-    const newRows = [...rowsByBill].flatMap(([billId, rows]) => {
-      const bill = this.addedById.get(billId) ?? unchangedBills.get(billId);
-      return applyUpTo(rows, bill ? getPayableMinor(bill) : 0);
-    });
     return {
       removed: subtractRows(oldRows, newRows),
       added: subtractRows(newRows, oldRows),

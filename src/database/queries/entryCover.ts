@@ -11,7 +11,7 @@ import {
   SUM,
   toLedgerRow,
 } from '../derived/ledgerRows';
-import { getListed, getRecord } from '../stored';
+import { getExisting, getListed, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 
 /** The other entry, and how much of the bill the payment covers. */
@@ -96,15 +96,22 @@ async function readAllocatedParts(
   { id, kind, createdAt, allocations = [] }: Entry,
 ): Promise<CoverPart[]> {
   const list = getAllocationList(tx, partyId);
+  const bills = await getExisting(
+    tx,
+    'entries',
+    allocations.map(({ billId }) => billId),
+  );
   const rows =
     kind === 'credit'
-      ? await readBillAllocations(list, id)
+      ? await readBillAllocations(list, createdAt, id)
       : await Promise.all(
-          allocations.map(({ billId }) => list.find([billId, createdAt, id])),
+          bills.map(({ record }) =>
+            list.find([record.createdAt, record.id, createdAt, id]),
+          ),
         );
   return rows
     .filter(row => row !== undefined)
-    .map(([billId, , paymentId, , appliedMinor]) => ({
+    .map(([, billId, , paymentId, , appliedMinor]) => ({
       id: kind === 'credit' ? paymentId : billId,
       amountMinor: appliedMinor,
       isAllocated: true,
