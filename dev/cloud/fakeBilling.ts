@@ -2,6 +2,7 @@ import type { BillingService, Plan } from '../../src/services/billing';
 import type { FakeStore } from './fakeStore';
 
 const SLOW_MS = 4000;
+const TRIAL_DAYS = 14;
 
 const PLANS: Plan[] = [
   { id: 'monthly', priceMinor: 9900, currency: 'INR' },
@@ -11,6 +12,7 @@ const PLANS: Plan[] = [
 /** Each finishes the sentence "The store…". */
 export const BEHAVIOURS = {
   working: 'takes payments',
+  trial: 'offers a free trial',
   slow: 'is slow',
   failing: 'fails payments',
   cancelled: 'is closed by the buyer',
@@ -39,8 +41,20 @@ export function createFakeBilling(
     return settings;
   }
 
+  /** A store account gets one trial. */
+  async function getTrialDays(): Promise<number | undefined> {
+    const { shopper, behaviour } = getSettings();
+    const isEligible =
+      behaviour === 'trial' && (await store.receipts(shopper)).length === 0;
+    return isEligible ? TRIAL_DAYS : undefined;
+  }
+
   return {
-    getPlans: () => reachStore().then(() => PLANS),
+    async getPlans() {
+      await reachStore();
+      const trialDays = await getTrialDays();
+      return PLANS.map(plan => ({ ...plan, trialDays }));
+    },
     async purchase(planId) {
       const { shopper, behaviour } = await reachStore();
       switch (behaviour) {
@@ -52,7 +66,10 @@ export function createFakeBilling(
           await store.awaitPayment(shopper, planId);
           return { status: 'pending' };
         default:
-          return { status: 'paid', receipt: await store.sell(shopper, planId) };
+          return {
+            status: 'paid',
+            receipt: await store.sell(shopper, planId, await getTrialDays()),
+          };
       }
     },
     restore: async () => store.receipts((await reachStore()).shopper),

@@ -27,9 +27,15 @@ function isSubscribed({ subscriptions }: Purchases): boolean {
   return tierAt(subscriptions.at(-1) ?? null, Date.now()) !== 'free';
 }
 
-function subscribe(purchases: Purchases, plan: PlanId): void {
+function subscribe(
+  purchases: Purchases,
+  plan: PlanId,
+  trialDays?: number,
+): void {
   if (isSubscribed(purchases)) purchases.subscriptions.pop();
-  purchases.subscriptions.push(termFrom(Date.now(), plan));
+  const term = termFrom(Date.now(), plan);
+  if (trialDays) term.expiresAtMs = Date.now() + trialDays * DAY_MS;
+  purchases.subscriptions.push(term);
 }
 
 function takePending(purchases: Purchases): PlanId {
@@ -95,8 +101,14 @@ export class FakeStore implements ReceiptVerifier {
   }
 
   /** Takes the payment and gives its receipt. */
-  async sell(shopper: string, plan: PlanId): Promise<string> {
-    const purchases = await this.change(shopper, all => subscribe(all, plan));
+  async sell(
+    shopper: string,
+    plan: PlanId,
+    trialDays?: number,
+  ): Promise<string> {
+    const purchases = await this.change(shopper, all =>
+      subscribe(all, plan, trialDays),
+    );
     return latestReceipt(shopper, purchases);
   }
 

@@ -43,6 +43,8 @@ export const tones = StyleSheet.create({
   in: { color: colors.moneyIn },
   out: { color: colors.moneyOut },
   inverse: { color: colors.surface },
+  /** Only on navy. */
+  accent: { color: colors.accent },
 });
 
 const variants = StyleSheet.create(typography);

@@ -1,8 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { type Binnable, moveToBin, restoreFromBin } from '../database';
+import {
+  type Binnable,
+  moveToBin,
+  restoreFromBin,
+  undoMoveToBin,
+  type Work,
+} from '../database';
 import { showToast } from '../store/toast';
-import { usePlan } from './usePlan';
-import { useQuickWrite } from './useQuickWrite';
+import { useBook } from './useBook';
+import { useAccountGate } from './usePremiumGate';
+import { useQuickChange } from './useQuickWrite';
 
 export interface Bin {
   /** Moves a record to the bin, and offers to undo that. Says whether it worked. */
@@ -12,24 +19,36 @@ export interface Bin {
 
 export function useBin(): Bin {
   const { t } = useTranslation();
-  const write = useQuickWrite();
-  const tier = usePlan();
+  const book = useBook();
+  const runChange = useQuickChange();
+  const runWithinLimit = useAccountGate();
 
-  const restore: Bin['restore'] = async (collection, id) => {
-    if (await write(tx => restoreFromBin(tx, collection, id, tier)))
-      showToast({ message: t('bin.restored') });
+  const writeRestore = async (work: Work<void>): Promise<void> => {
+    await book.write(work);
+    showToast({ message: t('bin.restored') });
   };
 
   return {
-    restore,
+    async restore(collection, id) {
+      await runChange(() =>
+        runWithinLimit(tier =>
+          writeRestore(tx => restoreFromBin(tx, collection, id, tier)),
+        ),
+      );
+    },
     async remove(collection, id) {
-      const moved = await write(tx => moveToBin(tx, collection, id));
+      const moved = await runChange(() =>
+        book.write(tx => moveToBin(tx, collection, id)),
+      );
       if (moved)
         showToast({
           message: t('bin.moved'),
           action: {
             label: t('common.undo'),
-            onPress: () => restore(collection, id),
+            onPress: () =>
+              runChange(() =>
+                writeRestore(tx => undoMoveToBin(tx, collection, id)),
+              ),
           },
         });
       return moved;

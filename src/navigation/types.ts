@@ -66,7 +66,7 @@ export type RootRoutes = {
   CloudAccount: undefined;
   DeleteAccount: undefined;
   /** With `reason`, pops itself once the user has Premium. */
-  Plans: { reason?: PaidFeature } | undefined;
+  Plans: { reason?: PaidFeature; accountName?: string } | undefined;
   Sync: undefined;
   /** Prompts for upload, merge or replace, and pops itself once the book is linked. */
   LinkBook: undefined;

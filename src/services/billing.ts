@@ -5,6 +5,8 @@ export interface Plan {
   priceMinor: number;
   /** The store's currency, which need not be the book's. */
   currency: string;
+  /** The free days before the first charge. Set only if this store account is eligible. */
+  trialDays?: number;
 }
 
 type Paid = { status: 'paid'; receipt: string };

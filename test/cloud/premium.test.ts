@@ -162,6 +162,18 @@ describe('no money is taken', () => {
     expect(currentTier()).toBe('monthly');
   });
 
+  test.each(['monthly', 'yearly'])(
+    'for a %s plan, while a cancelled one from another store account is still paid for',
+    async planId => {
+      const first = await subscribedPhone();
+      await fakeStore.cause(first.store.shopper, 'Turn renewal off');
+      const second = await newPhone({ login: first.login });
+
+      expect(await second.buy(planId, { changing: true })).toBe('alreadyPaid');
+      expect(await second.plansPaid()).toEqual([]);
+    },
+  );
+
   test("for a change to another account's subscription", async () => {
     const phone = await subscribedPhone();
     await phone.signInAs(newLogin(), createAccount);
@@ -180,7 +192,7 @@ test('a declined change of plan keeps the old one, and says so', async () => {
   await refreshPlan(phone);
   expect(useCloudStore.getState()).toMatchObject({
     tier: 'monthly',
-    lateFailure: 'paymentFailed',
+    account: { lateFailure: { problem: 'paymentFailed' } },
   });
   expect(openPurchase()).toBeUndefined();
 });

@@ -7,7 +7,7 @@ import { editRecord } from '../putRecord';
 import { isInUse } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
-import { checkRoomForAccount, findNamesake } from './catalog';
+import { findNamesake, hasRoomForAccount } from './catalog';
 import { updateCountForEntry } from './differenceEdits';
 import { skipStoppedDays } from './repeats';
 
@@ -60,12 +60,11 @@ export async function moveToBin(
   await setDeleted(tx, collection, id, true);
 }
 
-/** `tier` matters for an account, which needs room in the plan to come back. */
-export async function restoreFromBin(
+/** Puts the book back as it was before `moveToBin`, whatever the plan. */
+export async function undoMoveToBin(
   tx: Transaction,
   collection: Binnable,
   id: string,
-  tier: Tier = 'free',
 ): Promise<void> {
   const record = await requireMovable(tx, collection, id);
   if (!record.deleted) return;
@@ -75,9 +74,22 @@ export async function restoreFromBin(
     const named = await requireRecord(tx, collection, id);
     if (await findNamesake(tx, collection, named))
       refuse('record', 'namesakeInBook');
-    if (collection === 'accounts' && !named.archived)
-      await checkRoomForAccount(tx, id, tier);
   }
   await setDeleted(tx, collection, id, false);
   await skipStoppedDays(tx, { collection, id }, record.updatedAt);
+}
+
+/** `tier` matters for an account, which needs room in the plan to come back. */
+export async function restoreFromBin(
+  tx: Transaction,
+  collection: Binnable,
+  id: string,
+  tier: Tier = 'free',
+): Promise<void> {
+  const hasRoom =
+    collection !== 'accounts' ||
+    (await requireRecord(tx, collection, id)).archived ||
+    (await hasRoomForAccount(tx, id, tier));
+  await undoMoveToBin(tx, collection, id);
+  if (!hasRoom) refuse('record', 'accountLimit');
 }

@@ -50,16 +50,25 @@ export async function findNamesake<List extends keyof Catalog>(
 }
 
 /** An account that is active already stays usable, whatever the plan. */
+export async function hasRoomForAccount(
+  tx: Transaction,
+  id: string,
+  tier: Tier,
+): Promise<boolean> {
+  const accounts = active((await getCatalog(tx)).accounts);
+  return (
+    accounts.some(account => account.id === id) ||
+    planAllows(tier, { feature: 'accounts', activeAccounts: accounts.length })
+  );
+}
+
 export async function checkRoomForAccount(
   tx: Transaction,
   id: string,
   tier: Tier,
 ): Promise<void> {
-  const accounts = active((await getCatalog(tx)).accounts);
-  const allowed =
-    accounts.some(account => account.id === id) ||
-    planAllows(tier, { feature: 'accounts', activeAccounts: accounts.length });
-  if (!allowed) refuse('record', 'accountLimit');
+  if (!(await hasRoomForAccount(tx, id, tier)))
+    refuse('record', 'accountLimit');
 }
 
 /** Only a new name is checked, so that two records that arrived under one name can still be edited. */
@@ -87,14 +96,17 @@ export async function saveAccount(
   await checkNameIsFree(tx, 'accounts', patch);
   if (before?.isDefaultCash && (archived || (patch.kind ?? 'cash') !== 'cash'))
     refuse('kind', 'mainCashFixed');
-  if (!archived) await checkRoomForAccount(tx, patch.id, tier);
-  return editRecord(tx, 'accounts', {
+  const hasRoom = archived || (await hasRoomForAccount(tx, patch.id, tier));
+  const account = await editRecord(tx, 'accounts', {
     ...(!before && { isDefaultCash: false, createdAt: tx.nowMs }),
     ...patch,
     archived,
     deleted: false,
     deletedAt: undefined,
   });
+  // Last, so that Premium is offered only for an account that it would save.
+  if (!hasRoom) refuse('record', 'accountLimit');
+  return account;
 }
 
 export async function saveCategory(

@@ -5,7 +5,7 @@ export const FREE_ACCOUNTS = 2;
 /** Something that the owner is about to do. `activeAccounts` counts those there are before one is added or un-archived. */
 export type LimitedUse =
   | { feature: 'accounts'; activeAccounts: number }
-  | { feature: 'xlsx' | 'backup' };
+  | { feature: 'xlsx' | 'workbook' | 'backup' | 'helper' | 'logo' };
 
 export type PaidFeature = LimitedUse['feature'];
 

@@ -8,7 +8,6 @@ import { OptionChips } from '../../components/OptionChips';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import {
-  active,
   type AccountOpening,
   type OpeningInput,
   getAccountOpening,
@@ -27,11 +26,10 @@ import { useBook, useCatalog } from '../../hooks/useBook';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useFields } from '../../hooks/useFields';
 import { useAmountFormat } from '../../hooks/useMoney';
-import { usePlan } from '../../hooks/usePlan';
-import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
-import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useAccountGate } from '../../hooks/usePremiumGate';
 import { nameIn } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
+import { tidyLine } from '../../utils/text';
 import { CatalogForm } from './CatalogForm';
 import { OpeningFields } from './OpeningFields';
 
@@ -46,9 +44,7 @@ function Form({ id, title, opening }: Props): ReactNode {
   const navigation = useNavigation();
   const book = useBook();
   const format = useAmountFormat();
-  const tier = usePlan();
-  const premiumAvailable = usePremiumAvailable();
-  const allows = usePremiumGate();
+  const runWithinLimit = useAccountGate();
   const { accounts } = useCatalog();
   const [account] = useState(() => accounts.find(each => each.id === id));
   const action = useAction();
@@ -87,24 +83,17 @@ function Form({ id, title, opening }: Props): ReactNode {
     const accountChanges = account
       ? getChanges(toAccount(initialValues), toAccount(values))
       : toAccount(values);
-    const needsRoom = !account || changes.archived === false;
-    const activeAccounts = active(accounts).length;
-    // With no Premium to offer, the write refuses an account over the limit.
-    if (
-      premiumAvailable &&
-      needsRoom &&
-      !allows({ feature: 'accounts', activeAccounts })
-    )
-      return;
-    await book.write(tx =>
-      saveAccountWithOpening(
-        tx,
-        { ...accountChanges, ...changes, id },
-        openingChanges,
-        tier,
-      ),
-    );
-    navigation.goBack();
+    await runWithinLimit(async tier => {
+      await book.write(tx =>
+        saveAccountWithOpening(
+          tx,
+          { ...accountChanges, ...changes, id },
+          openingChanges,
+          tier,
+        ),
+      );
+      navigation.goBack();
+    }, tidyLine(values.name));
   };
 
   return (

@@ -34,7 +34,7 @@ interface Props {
 
 export function BackupList({ context }: Props): ReactNode {
   const { t } = useTranslation();
-  const allows = usePremiumGate();
+  const runWithPremium = usePremiumGate();
   const canBackUp = planAllows(usePlan(), { feature: 'backup' });
   const list = useBackups(state => state.lists[context.user.uid]);
   const busy = useBackups(state => Boolean(state.stage));
@@ -62,8 +62,9 @@ export function BackupList({ context }: Props): ReactNode {
     : {
         label: t('backup.backUpNow'),
         onPress: () =>
-          allows({ feature: 'backup' }) &&
-          follow(backUpNow(context), t('backup.backedUp')),
+          runWithPremium({ feature: 'backup' }, () =>
+            follow(backUpNow(context), t('backup.backedUp')),
+          ),
       };
 
   return (

@@ -6,6 +6,7 @@ import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { useDamageNotice } from '../check/useDamageNotice';
 import { useSignedOutNotice, useSignInOffer } from '../cloud/signInNotices';
 import { useFutureEntriesNotice } from '../futureEntries/useFutureEntriesNotice';
+import { usePaymentNotice } from '../plans/usePaymentNotice';
 import { usePlanNotice } from '../plans/usePlanNotice';
 
 /** The last dismissed version of each topic. */
@@ -21,6 +22,7 @@ function useHomeNotices(): (HomeNotice | undefined)[] {
     useDamageNotice(),
     useFutureEntriesNotice(),
     useSignedOutNotice(),
+    usePaymentNotice(),
     // Something is waiting to be done.
     usePlanNotice(),
     // Offers.

@@ -3,7 +3,7 @@ import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { IconDisc } from '../../components/Avatar';
+import { BenefitRow } from '../../components/BenefitRow';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { ToastBar } from '../../components/ToastBar';
@@ -48,17 +48,12 @@ export function WelcomeScreen(): ReactNode {
         </View>
         <View style={styles.benefits}>
           {BENEFITS.map(({ name, icon }) => (
-            <View key={name} accessible style={styles.benefit}>
-              <IconDisc icon={icon} />
-              <View style={styles.benefitTexts}>
-                <Text variant="row">
-                  {t(`onboarding.benefits.${name}.title`)}
-                </Text>
-                <Text variant="detail" tone="secondary">
-                  {t(`onboarding.benefits.${name}.detail`)}
-                </Text>
-              </View>
-            </View>
+            <BenefitRow
+              key={name}
+              icon={icon}
+              title={t(`onboarding.benefits.${name}.title`)}
+              detail={t(`onboarding.benefits.${name}.detail`)}
+            />
           ))}
         </View>
       </ScrollView>
@@ -101,8 +96,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.large,
   },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  benefitTexts: { flex: 1 },
   footer: {
     gap: spacing.small,
     padding: spacing.gutter,

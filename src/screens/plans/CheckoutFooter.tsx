@@ -25,7 +25,7 @@ export function CheckoutFooter({ checkout, chosen }: Props): ReactNode {
   const { t } = useTranslation();
   const cloud = useCloud();
   const tier = usePlan();
-  const renews = useStanding()?.kind === 'renewing';
+  const standing = useStanding();
   const openStep = useCloudStore(state => openPurchaseIn(state)?.step);
   const check = useAction();
   const { step, setback } = checkout;
@@ -37,13 +37,17 @@ export function CheckoutFooter({ checkout, chosen }: Props): ReactNode {
       </View>
     );
 
-  function buyButton({ id, priceMinor, currency }: Plan) {
-    if (id === tier && renews) return null;
+  function buyButton({ id, priceMinor, currency, trialDays }: Plan) {
+    if (id === tier && standing?.kind === 'renewing') return null;
     const verb = tier === 'free' ? 'buy' : id === tier ? 'keep' : 'change';
     const price = formatMoney(priceMinor, currency);
     return (
       <Button
-        label={t(`plans.${id}.${verb}`, { price })}
+        label={
+          tier === 'free' && trialDays
+            ? t('plans.startTrial', { count: trialDays })
+            : t(`plans.${id}.${verb}`, { price })
+        }
         onPress={() => checkout.buy(id)}
       />
     );
@@ -53,11 +57,15 @@ export function CheckoutFooter({ checkout, chosen }: Props): ReactNode {
     <>
       <Notice
         kind={
-          setback === 'cancelled' || setback === 'nothingToRestore'
+          setback === 'cancelled' ||
+          setback === 'nothingToRestore' ||
+          setback === 'alreadyPaid'
             ? 'info'
             : 'error'
         }
-        message={setback && t(`plans.outcomes.${setback}`)}
+        message={
+          setback && t(`plans.outcomes.${setback}`, { date: standing?.date })
+        }
         onDismiss={checkout.dismiss}
       />
       {cloud && (openStep === 'pending' || openStep === 'paid') ? (

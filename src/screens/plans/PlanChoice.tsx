@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
-import { radii, sizes, spacing } from '../../constants/layout';
+import { radii, spacing } from '../../constants/layout';
 import type { PlanId } from '../../domain/plans/entitlement';
 import { formatMoney } from '../../i18n/money';
 import {
@@ -37,84 +36,77 @@ export function PlanChoice({
       ? yearlySavingPercent(monthly.priceMinor, yearly.priceMinor)
       : 0;
 
-  function card({ id, priceMinor, currency }: Plan) {
-    const chosen = id === chosenId;
-    const details = [
-      id === tier && t('plans.yourPlan'),
-      id === 'yearly' &&
-        t('plans.monthly.price', {
-          price: formatMoney(perMonthMinor(priceMinor), currency),
-        }),
-    ].filter(Boolean);
+  function renderCard({ id, priceMinor, currency }: Plan) {
+    const isChosen = id === chosenId;
+    const saving =
+      id === 'yearly' && percent > 0 && t('plans.saving', { percent });
+    const badge = id === tier ? t('plans.yourPlan') : saving;
     return (
       <Touchable
         role="radio"
-        aria-checked={chosen}
+        aria-checked={isChosen}
         disabled={disabled}
         onPress={() => onChoose(id)}
-        style={[styles.card, chosen && styles.chosen]}
+        style={[styles.card, isChosen && styles.chosen]}
       >
-        <Icon
-          name={chosen ? 'radiobox-marked' : 'radiobox-blank'}
-          size={sizes.headerIcon}
-          tone="primary"
-        />
-        <View style={[styles.line, styles.columns]}>
-          <View style={styles.words}>
-            <View style={styles.line}>
-              <Text variant="title">{t(`plans.${id}.name`)}</Text>
-              {id === 'yearly' && percent > 0 && (
-                <Text variant="label" style={styles.saving}>
-                  {t('plans.saving', { percent })}
-                </Text>
-              )}
-            </View>
-            {details.length > 0 && (
-              <Text variant="detail" tone="secondary">
-                {details.join(' · ')}
-              </Text>
-            )}
-          </View>
-          <Text variant="title">{formatMoney(priceMinor, currency)}</Text>
+        <View style={styles.heading}>
+          <Text variant="row">{t(`plans.${id}.name`)}</Text>
+          {badge ? (
+            <Text variant="tab" style={styles.badge}>
+              {badge}
+            </Text>
+          ) : null}
         </View>
+        <Text variant="key" style={styles.price}>
+          {formatMoney(priceMinor, currency)}
+        </Text>
+        <Text variant="detail" tone="secondary">
+          {id === 'yearly'
+            ? t('plans.monthly.price', {
+                price: formatMoney(perMonthMinor(priceMinor), currency),
+              })
+            : t('plans.monthly.period')}
+        </Text>
       </Touchable>
     );
   }
 
   return (
     <View role="radiogroup" aria-label={t('plans.choose')} style={styles.cards}>
-      {yearly && card(yearly)}
-      {monthly && card(monthly)}
+      {yearly && renderCard(yearly)}
+      {monthly && renderCard(monthly)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  cards: { gap: spacing.small },
+  cards: { flexDirection: 'row', gap: spacing.small },
   card: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.medium,
-    paddingHorizontal: spacing.medium,
-    paddingVertical: spacing.small,
-    borderWidth: 2,
+    flex: 1,
+    padding: spacing.small + 1,
+    borderWidth: 1,
     borderColor: colors.stripRule,
     borderRadius: radii.card,
   },
-  chosen: { borderColor: colors.primary, backgroundColor: colors.strip },
-  line: {
+  chosen: {
+    padding: spacing.small,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.strip,
+  },
+  heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.small,
+    justifyContent: 'space-between',
+    columnGap: spacing.tiny,
   },
-  columns: { flex: 1, justifyContent: 'space-between' },
-  words: { flexShrink: 1, gap: 2 },
-  saving: {
+  price: { fontWeight: '700' },
+  badge: {
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radii.control,
     backgroundColor: colors.accent,
+    fontWeight: '700',
   },
 });

@@ -1,116 +1,75 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Progress } from '../../components/Progress';
-import { Screen } from '../../components/Screen';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
+import { ToastBar } from '../../components/ToastBar';
+import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
-import type { PlanId } from '../../domain/plans/entitlement';
-import { FREE_ACCOUNTS } from '../../domain/plans/limits';
+import { useBottomInset } from '../../hooks/useBottomInset';
 import { useCloud } from '../../hooks/useCloud';
+import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { usePlan } from '../../hooks/usePlan';
 import type { ScreenProps } from '../../navigation/types';
 import { refreshPlan } from '../../store/cloud/premium';
-import { Intro } from '../../components/Intro';
-import { useLeaveWhen } from '../../hooks/useLeaveWhen';
-import { CheckoutFooter } from './CheckoutFooter';
-import { Comparison } from './Comparison';
-import { LegalLinks } from './LegalLinks';
-import { PlanChoice } from './PlanChoice';
-import { useCheckout } from './useCheckout';
-import { usePrices } from './usePrices';
+import { Benefits } from './Benefits';
+import { Offer } from './Offer';
+import { PlansHeader, PlansHero } from './PlansHero';
 import { useStanding } from './useStanding';
 
-const QUESTIONS = ['howToCancel', 'whenItEnds'] as const;
+const SUBSCRIBER_QUESTIONS = ['howToCancel', 'whenItEnds'] as const;
 
 export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
   const { t } = useTranslation();
   const cloud = useCloud();
   const tier = usePlan();
   const standing = useStanding();
-  const { status, plans, reload } = usePrices();
-  const checkout = useCheckout();
-  const [pickedId, setPickedId] = useState<PlanId>();
-  const reason = route.params?.reason;
-  const subscribed = tier !== 'free';
-  const busy = Boolean(checkout.step);
+  const bottomInset = useBottomInset();
+  const { reason, accountName } = route.params ?? {};
+  const isSubscribed = tier !== 'free';
 
-  useLeaveWhen(subscribed && reason !== undefined);
+  useLeaveWhen(isSubscribed && reason !== undefined);
   useEffect(() => {
     Keyboard.dismiss();
     if (cloud) refreshPlan(cloud);
   }, [cloud]);
 
-  const wantedId = pickedId ?? (subscribed ? tier : 'yearly');
-  const chosen = plans.find(({ id }) => id === wantedId) ?? plans[0];
+  const getHeadline = (): string => {
+    if (isSubscribed) return t(`plans.tiers.${tier}`);
+    if (accountName) return t('plans.why.account', { name: accountName });
+    return reason ? t(`plans.why.${reason}`) : t('plans.title');
+  };
 
   return (
-    <Screen
-      title={t('plans.title')}
-      body="rows"
-      footer={<CheckoutFooter checkout={checkout} chosen={chosen} />}
-    >
-      <Intro
-        headline={
-          subscribed
-            ? t(`plans.tiers.${tier}`)
-            : t(`plans.why.${reason ?? 'none'}`, { count: FREE_ACCOUNTS })
-        }
-        detail={standing?.sentence ?? t('plans.alwaysFree')}
-      />
-      <View style={styles.body}>
-        <Comparison />
-        {status === 'unavailable' && (
-          <Notice message={t('plans.outcomes.noBilling')} />
-        )}
-        {status === 'loading' && <Progress label={t('plans.steps.prices')} />}
-        {status === 'failed' && (
-          <Notice
-            kind="error"
-            message={t('plans.outcomes.storeUnreachable')}
-            action={{ label: t('common.retry'), onPress: reload }}
-          />
-        )}
-        {chosen && (
-          <View style={styles.offer}>
-            <PlanChoice
-              plans={plans}
-              chosenId={chosen.id}
-              onChoose={setPickedId}
-              disabled={busy}
-            />
-            <Text variant="detail" tone="secondary" centered>
-              {t(`plans.${chosen.id}.terms`)}
-              {subscribed && chosen.id !== tier && ` ${t('plans.changeTerms')}`}
-            </Text>
-            <Button
-              look="link"
-              label={t('plans.restore')}
-              disabled={busy}
-              onPress={checkout.restore}
-            />
-          </View>
-        )}
-        <LegalLinks />
-        {QUESTIONS.map(question => (
-          <View key={question} style={styles.question}>
-            <Text role="heading" variant="row">
-              {t(`plans.${question}`)}
-            </Text>
-            <Text variant="detail" tone="secondary">
-              {t(`plans.${question}Text`)}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </Screen>
+    <View style={[styles.screen, { paddingBottom: bottomInset }]}>
+      <PlansHeader />
+      <ScrollView bounces={false} tabIndex={0} style={styles.screen}>
+        <PlansHero
+          headline={getHeadline()}
+          detail={standing?.sentence ?? t('plans.alwaysFree')}
+        />
+        <View style={styles.body}>
+          <Benefits reason={reason} />
+          {isSubscribed &&
+            SUBSCRIBER_QUESTIONS.map(question => (
+              <View key={question} style={styles.question}>
+                <Text role="heading" variant="row">
+                  {t(`plans.${question}`)}
+                </Text>
+                <Text variant="detail" tone="secondary">
+                  {t(`plans.${question}Text`)}
+                </Text>
+              </View>
+            ))}
+        </View>
+      </ScrollView>
+      <ToastBar />
+      <Offer />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { padding: spacing.gutter, paddingTop: 0, gap: spacing.medium },
-  offer: { gap: spacing.small },
+  screen: { flex: 1, backgroundColor: colors.surface },
+  body: { padding: spacing.gutter, gap: spacing.gutter },
   question: { gap: spacing.tiny },
 });

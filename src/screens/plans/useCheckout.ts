@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { PlanId } from '../../domain/plans/entitlement';
 import { useCloud } from '../../hooks/useCloud';
 import { usePlan } from '../../hooks/usePlan';
+import { useVisit } from '../../hooks/useVisit';
 import { isSuccess, type PlanOutcome } from '../../store/cloud/outcomes';
 import {
   buyPlan,
+  dismissLateFailure,
   type PurchaseStep,
   restorePurchase,
 } from '../../store/cloud/premium';
@@ -28,10 +30,13 @@ type Job = (cloud: CloudContext, signal: AbortSignal) => Promise<PlanOutcome>;
 
 export function useCheckout(): Checkout {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { navigate } = useNavigation();
+  const visit = useVisit();
   const cloud = useCloud();
   const changing = usePlan() !== 'free';
-  const lateFailure = useCloudStore(state => state.lateFailure);
+  const lateFailure = useCloudStore(
+    state => state.account?.lateFailure?.problem,
+  );
   const [step, setStep] = useState<Checkout['step']>();
   const [setback, setSetback] = useState<Checkout['setback']>();
   const running = useRef<AbortController>(undefined);
@@ -39,21 +44,15 @@ export function useCheckout(): Checkout {
 
   function dismiss() {
     setSetback(undefined);
-    useCloudStore.setState({ lateFailure: undefined });
+    if (cloud && lateFailure) dismissLateFailure(cloud);
   }
-
-  /** Settles when the user is back, signed in or not. */
-  const visitSignIn = () =>
-    new Promise<void>(resolve => {
-      const stop = navigation.addListener('focus', () => resolve(stop()));
-      navigation.navigate('SignIn', { forPremium: true });
-    });
 
   async function run(job: Job) {
     if (!cloud || running.current) return;
     const { signal } = (running.current = new AbortController());
     dismiss();
-    if (!currentUser()) await visitSignIn();
+    if (!currentUser())
+      await visit(() => navigate('SignIn', { forPremium: true }));
     const outcome = currentUser() && (await job(cloud, signal));
     running.current = undefined;
     setStep(undefined);

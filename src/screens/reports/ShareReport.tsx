@@ -14,16 +14,15 @@ interface Props {
 
 export function ShareReport({ request, format }: Props): ReactNode {
   const { t } = useTranslation();
-  const allows = usePremiumGate();
+  const runWithPremium = usePremiumGate();
   const { progress, waiting, error, share, cancel } = useReportExport(
     request,
     format,
   );
   const busy = progress !== undefined;
 
-  const start = (): void => {
-    if (format !== 'xlsx' || allows({ feature: format })) void share();
-  };
+  const start = (): Promise<void> =>
+    format === 'xlsx' ? runWithPremium({ feature: format }, share) : share();
   return (
     <>
       <Notice kind="error" message={error} />

@@ -5,7 +5,7 @@ import type { Tier } from '../../domain/plans/limits';
 import { clockFromServer } from '../../domain/plans/planClock';
 import type { CloudContext } from '../context';
 import { getBillingStatus } from './billing';
-import { changeAccount, type OpenPurchase, useCloudStore } from './state';
+import { changeAccount, type LateFailure, type OpenPurchase } from './state';
 
 /** Work for one account, which may sign out before it ends. */
 export interface Buyer extends CloudContext {
@@ -45,6 +45,20 @@ export function keepPurchase(
   return changeAccount(deviceStore, account => ({
     ...account,
     purchases: { ...account.purchases, [uid]: purchase },
+  }));
+}
+
+/** Closes the open purchase and stores why it failed, in one write. */
+export function failPurchase(
+  { deviceStore, uid }: Buyer,
+  problem: LateFailure['problem'],
+): Promise<void> {
+  return changeAccount(deviceStore, account => ({
+    ...account,
+    purchases: { ...account.purchases, [uid]: undefined },
+    ...(account.user?.uid === uid && {
+      lateFailure: { problem, atMs: Date.now() },
+    }),
   }));
 }
 
@@ -91,14 +105,15 @@ export async function resumePurchase(
     return;
   }
 
-  let grant: Grant | undefined;
-  if (payment.status === 'none') await keepPurchase(buyer, undefined);
-  else
-    grant = await redeemPurchase(buyer, {
-      step: 'paid',
-      planId,
-      receipt: payment.receipt,
-    });
+  const grant =
+    payment.status === 'paid'
+      ? await redeemPurchase(buyer, {
+          step: 'paid',
+          planId,
+          receipt: payment.receipt,
+        })
+      : undefined;
   if (step === 'pending' && grant?.tier !== planId)
-    useCloudStore.setState({ lateFailure: 'paymentFailed' });
+    await failPurchase(buyer, 'paymentFailed');
+  else if (!grant) await keepPurchase(buyer, undefined);
 }

@@ -13,6 +13,7 @@ export type PlanProblem =
   | 'storeUnreachable'
   | 'paymentFailed'
   | 'otherStore'
+  | 'alreadyPaid'
   | 'unreachable'
   | 'signedOut'
   | 'failed';

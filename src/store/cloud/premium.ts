@@ -5,6 +5,7 @@ import { getBillingStatus } from './billing';
 import {
   askStatus,
   type Buyer,
+  failPurchase,
   keepPurchase,
   receiptRefusal,
   redeem,
@@ -12,7 +13,12 @@ import {
   resumePurchase,
 } from './grants';
 import { type PlanOutcome, type PlanProblem, problemOf } from './outcomes';
-import { currentUser, openPurchaseIn, useCloudStore } from './state';
+import {
+  changeAccount,
+  currentUser,
+  openPurchaseIn,
+  useCloudStore,
+} from './state';
 
 export type PurchaseStep = 'checking' | 'paying' | 'granting';
 
@@ -82,10 +88,11 @@ async function reasonNotToPay(
     : askStatus(buyer));
   if (tier === 'free') return undefined;
   if (!changing) return 'alreadyPremium';
-  if (entitlement?.state !== 'renewing') return undefined;
-  if (tier === planId) return 'alreadyPremium';
-  // This phone's store would start a second subscription beside the one that another store renews.
-  return running.status === 'none' ? 'otherStore' : undefined;
+  const isRenewing = entitlement?.state === 'renewing';
+  if (isRenewing && tier === planId) return 'alreadyPremium';
+  if (running.status === 'paid') return undefined;
+  // This phone's store would start a second subscription, for days that another store has charged for.
+  return isRenewing ? 'otherStore' : 'alreadyPaid';
 }
 
 export function buyPlan(
@@ -148,9 +155,9 @@ async function resumeOpenPurchase(buyer: Buyer): Promise<void> {
   const purchase = openPurchase();
   if (!purchase) return;
   await resumePurchase(buyer, purchase).catch(error => {
-    const lateFailure = receiptRefusal(error);
-    if (!lateFailure) throw error;
-    useCloudStore.setState({ lateFailure });
+    const refusal = receiptRefusal(error);
+    if (!refusal) throw error;
+    return failPurchase(buyer, refusal);
   });
 }
 
@@ -167,4 +174,14 @@ export async function refreshPlan(context: CloudContext): Promise<void> {
       await askStatus(buyer);
     }),
   );
+}
+
+export function dismissLateFailure({
+  deviceStore,
+  crashes,
+}: CloudContext): void {
+  changeAccount(deviceStore, account => ({
+    ...account,
+    lateFailure: undefined,
+  })).catch(crashes.report);
 }

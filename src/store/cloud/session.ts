@@ -5,7 +5,7 @@ import {
   watchSession,
 } from '../../api/auth';
 import type { CloudContext } from '../context';
-import { changeAccount, currentUser, useCloudStore } from './state';
+import { changeAccount, currentUser } from './state';
 
 /** Makes this the phone's account. Another account's Premium does not carry over. */
 export async function signIn(
@@ -26,7 +26,6 @@ export async function signOut({
   firebase,
 }: CloudContext): Promise<void> {
   await changeAccount(deviceStore, ({ purchases }) => ({ purchases }));
-  useCloudStore.setState({ lateFailure: undefined });
   await endSession(firebase);
 }
 

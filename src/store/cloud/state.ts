@@ -27,6 +27,14 @@ const openPurchaseSchema = z.union([
 
 export type OpenPurchase = z.output<typeof openPurchaseSchema>;
 
+/** Why a purchase that was left to finish in the background failed. */
+const lateFailureSchema = z.object({
+  problem: z.enum(['paymentFailed', 'receiptInvalid', 'receiptTaken']),
+  atMs: z.number(),
+});
+
+export type LateFailure = z.output<typeof lateFailureSchema>;
+
 const planSchema = z.object({
   entitlement: entitlementSchema,
   clock: z.object({
@@ -44,6 +52,7 @@ const storedAccountSchema = z.object({
   plan: planSchema.optional(),
   /** By uid: a payment waits for the account that made it. */
   purchases: z.record(z.string(), openPurchaseSchema.optional()).optional(),
+  lateFailure: lateFailureSchema.optional(),
 });
 
 export type StoredAccount = z.output<typeof storedAccountSchema>;
@@ -56,8 +65,6 @@ export interface CloudState {
   planTimeMs: number;
   /** By the same clock, when the phone last tried to hear from the server. */
   triedAtMs: number;
-  /** Why a purchase that was left to finish in the background came to nothing. */
-  lateFailure?: 'paymentFailed' | 'receiptInvalid' | 'receiptTaken';
 }
 
 const accountSetting = defineDeviceSetting(

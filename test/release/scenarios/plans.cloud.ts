@@ -24,7 +24,7 @@ test('check 12: a third account on the free tier opens the plans', async () => {
 
   await addPaymentAccount(phone, 'PhonePe');
 
-  await phone.waitForText('Gallabahi Premium');
+  await phone.waitForText('Add PhonePe with Premium');
   await phone.waitForText(/^Yearly/);
   await phone.launchApp();
   await openSetting(phone, /^Payment accounts/);

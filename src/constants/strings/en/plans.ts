@@ -8,31 +8,51 @@ export const plans = {
     yearly: 'Premium, yearly',
   },
   why: {
-    none: 'More accounts, Excel files and dated backups.',
-    accounts: 'More than {{count}} accounts need Premium.',
-    xlsx: 'Excel export needs Premium.',
-    backup: 'Dated cloud backups need Premium.',
+    account: 'Add {{name}} with Premium',
+    accounts: 'Keep every account with Premium',
+    xlsx: 'Share Excel files with Premium',
+    workbook: 'Get the year in one file with Premium',
+    backup: 'Back up every day with Premium',
+    helper: 'Give your helper a PIN with Premium',
+    logo: 'Put your logo on bills with Premium',
   },
-  alwaysFree: 'Your ledgers and cashbook are always free.',
-  features: {
-    ledgers: 'Ledgers, cashbook, sync',
-    reports: 'PDF and CSV reports',
-    accounts: 'Payment accounts',
-    xlsx: 'Excel export',
-    backup: 'Dated cloud backups',
+  alwaysFree: 'Your ledgers and cashbook stay free',
+  benefits: {
+    accounts: {
+      title: 'Every bank and UPI account',
+      detail: 'Know what is in each. Free has {{limit}}',
+    },
+    helper: {
+      title: 'A PIN for your helper',
+      detail: 'They add entries, and cannot change any',
+    },
+    backup: {
+      title: 'Go back to an earlier day',
+      detail: 'A daily backup undoes a big mistake',
+    },
+    xlsx: {
+      title: 'Excel, and the year in one file',
+      detail: 'Ready for your accountant',
+    },
+    logo: {
+      title: 'Your logo on bills',
+      detail: 'And on receipts, statements and your card',
+    },
   },
-  included: 'Included',
-  notIncluded: 'Not included',
-  noLimit: 'No limit',
+  startTrial_one: 'Try Premium free for {{count}} day',
+  startTrial_other: 'Try Premium free for {{count}} days',
   choose: 'Choose a plan',
   saving: 'Save {{percent}}%',
   monthly: {
     name: 'Monthly',
     price: '{{price}} a month',
+    period: 'a month',
     buy: 'Get Premium for {{price}} a month',
     change: 'Change to {{price}} a month',
     keep: 'Keep Premium for {{price}} a month',
     terms: 'Renews every month until you cancel.',
+    trialTerms:
+      'Nothing to pay today. {{price}} on {{date}} and every month after, unless you cancel first.',
   },
   yearly: {
     name: 'Yearly',
@@ -40,6 +60,8 @@ export const plans = {
     change: 'Change to {{price}} a year',
     keep: 'Keep Premium for {{price}} a year',
     terms: 'Renews every year until you cancel.',
+    trialTerms:
+      'Nothing to pay today. {{price}} on {{date}} and every year after, unless you cancel first.',
   },
   yourPlan: 'Your plan',
   changeTerms:
@@ -63,7 +85,7 @@ export const plans = {
     'Open Subscriptions in the app store that you paid through, choose Gallabahi and cancel. Premium lasts for the time you have paid for. Signing out or removing the app does not cancel it.',
   whenItEnds: 'When Premium ends',
   whenItEndsText:
-    'Nothing is hidden or deleted. Your accounts keep working, and your backups can still be restored. Only new accounts over the limit, Excel export and new backups stop.',
+    'Nothing is hidden or deleted. Your accounts and your helper’s PIN keep working, and your backups can still be restored. You need Premium again for more accounts, Excel files, new backups, a logo or a new helper.',
   steps: {
     prices: 'Getting the prices…',
     checking: 'Checking your account…',
@@ -78,6 +100,11 @@ export const plans = {
     changed:
       'Your plan will be brought up to date as soon as the cloud can be reached.',
   },
+  openStatus: {
+    pending: 'Payment pending',
+    paid: 'Paid, waiting for internet',
+  },
+  lateFailure: 'Your payment for Premium did not go through.',
   checkAgain: 'Check again',
   outcomes: {
     bought: 'Premium is on. Thank you!',
@@ -93,6 +120,8 @@ export const plans = {
       'Could not reach the store. Check your internet and try again.',
     paymentFailed:
       'The payment did not go through, and your plan has not changed. Try again, or pay another way.',
+    alreadyPaid:
+      'Premium is already paid until {{date}} from another store account, so nothing was charged. Turn renewal on there, or buy here after that day.',
     otherStore:
       'Your Premium is paid from another store account. Change the plan on the phone where you bought it.',
     receiptTaken:

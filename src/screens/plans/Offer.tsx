@@ -1,0 +1,96 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Notice } from '../../components/Notice';
+import { Progress } from '../../components/Progress';
+import { Text } from '../../components/Text';
+import { colors } from '../../constants/colors';
+import { spacing } from '../../constants/layout';
+import { addDays } from '../../domain/calendar/days';
+import type { PlanId } from '../../domain/plans/entitlement';
+import { usePlan } from '../../hooks/usePlan';
+import { dayName } from '../../i18n/dayWords';
+import { formatMoney } from '../../i18n/money';
+import type { Plan } from '../../services/billing';
+import { useToday } from '../../store/today';
+import { CheckoutFooter } from './CheckoutFooter';
+import { PlanChoice } from './PlanChoice';
+import { StoreLinks } from './StoreLinks';
+import { useCheckout } from './useCheckout';
+import { usePrices } from './usePrices';
+
+/** What is charged for `plan`, and when. */
+function Terms({ plan }: { plan: Plan }): ReactNode {
+  const { t } = useTranslation();
+  const tier = usePlan();
+  const today = useToday();
+  const { id, priceMinor, currency, trialDays } = plan;
+  return (
+    <Text variant="detail" tone="secondary" centered>
+      {tier === 'free' && trialDays
+        ? t(`plans.${id}.trialTerms`, {
+            price: formatMoney(priceMinor, currency),
+            date: dayName(t, addDays(today, trialDays)),
+          })
+        : t(`plans.${id}.terms`)}
+      {tier !== 'free' && tier !== id && ` ${t('plans.changeTerms')}`}
+    </Text>
+  );
+}
+
+/** The prices, their terms and the button, pinned together. It scrolls only with large text. */
+export function Offer(): ReactNode {
+  const { t } = useTranslation();
+  const tier = usePlan();
+  const { status, plans, reload } = usePrices();
+  const checkout = useCheckout();
+  const [pickedId, setPickedId] = useState<PlanId>();
+  const selectedId = pickedId ?? (tier === 'free' ? 'yearly' : tier);
+  const chosen = plans.find(({ id }) => id === selectedId) ?? plans[0];
+
+  return (
+    <ScrollView bounces={false} style={styles.panel}>
+      <View style={styles.offer}>
+        {status === 'unavailable' && (
+          <Notice message={t('plans.outcomes.noBilling')} />
+        )}
+        {status === 'loading' && <Progress label={t('plans.steps.prices')} />}
+        {status === 'failed' && (
+          <Notice
+            kind="error"
+            message={t('plans.outcomes.storeUnreachable')}
+            action={{ label: t('common.retry'), onPress: reload }}
+          />
+        )}
+        {chosen && (
+          <>
+            <PlanChoice
+              plans={plans}
+              chosenId={chosen.id}
+              onChoose={setPickedId}
+              disabled={Boolean(checkout.step)}
+            />
+            <Terms plan={chosen} />
+          </>
+        )}
+        <CheckoutFooter checkout={checkout} chosen={chosen} />
+      </View>
+      <StoreLinks onRestore={chosen && checkout.restore} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '65%',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  offer: {
+    gap: spacing.small,
+    paddingTop: spacing.medium,
+    paddingHorizontal: spacing.gutter,
+  },
+});
