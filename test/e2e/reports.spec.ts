@@ -109,10 +109,8 @@ test('reports: Excel asks for Premium and keeps the choices; then all 15 files h
   await choose(app, 'Excel');
   await button(app, 'Share Excel').click();
   await orderPlan(app, 'yearly');
-  await submitNewAccount(app);
-  expect((await share(device, 'Excel')).name).toMatch(
-    /^Statement_Ramesh-Tea-Stall_Up-to-.+\.xlsx$/,
-  );
+  const { name } = await phone(page).sharedFile(() => submitNewAccount(app));
+  expect(name).toMatch(/^Statement_Ramesh-Tea-Stall_Up-to-.+\.xlsx$/);
 
   for (const [report, lastFigure] of Object.entries(elsewhere)) {
     await pick(app, 'Report', report);
