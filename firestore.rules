@@ -211,7 +211,7 @@ service cloud.firestore {
     function isAttachment(attachment) {
       return isKept(attachment, ['entryId', 'mime', 'sizeBytes', 'remoteKey'])
         && isId(attachment.entryId)
-        && attachment.mime == 'image/jpeg'
+        && attachment.mime in ['image/jpeg', 'application/pdf']
         && isBetween(attachment.sizeBytes, 1, 2000000)
         && (!('remoteKey' in attachment) || attachment.remoteKey.matches('(?s).{1,500}'));
     }

@@ -37,6 +37,7 @@ export * from './putRecord';
 export * from './queries/accountOpenings';
 export * from './queries/bills';
 export * from './queries/bin';
+export * from './queries/bookCopy';
 export * from './queries/business';
 export * from './queries/cashbook';
 export * from './queries/cashbookMonth';

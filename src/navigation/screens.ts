@@ -7,6 +7,8 @@ import { CategoryFormScreen } from '../screens/accounts/CategoryFormScreen';
 import { BackupsScreen } from '../screens/backup/BackupsScreen';
 import { DeleteAccountScreen } from '../screens/backup/DeleteAccountScreen';
 import { RestoreScreen } from '../screens/backup/RestoreScreen';
+import { BackupFileScreen } from '../screens/backupFile/BackupFileScreen';
+import { OpenBackupFileScreen } from '../screens/backupFile/OpenBackupFileScreen';
 import { BinScreen } from '../screens/bin/BinScreen';
 import { CloseDayScreen } from '../screens/cashbook/CloseDayScreen';
 import { DaySummaryScreen } from '../screens/cashbook/DaySummaryScreen';
@@ -76,6 +78,8 @@ export const screens: {
   Import: ImportScreen,
   About: AboutScreen,
   CheckBook: CheckBookScreen,
+  BackupFile: BackupFileScreen,
+  OpenBackupFile: OpenBackupFileScreen,
   SetPin: SetPinScreen,
   SignIn: SignInScreen,
   CloudAccount: CloudAccountScreen,

@@ -58,6 +58,8 @@ export type RootRoutes = {
   Import: undefined;
   About: undefined;
   CheckBook: undefined;
+  BackupFile: undefined;
+  OpenBackupFile: undefined;
   /** The caller must verify the current PIN with `useConfirmPin` first. */
   SetPin: undefined;
 

@@ -3,7 +3,7 @@ import { colors } from '../constants/colors';
 import type { Business } from '../domain/records';
 import { upiIdOf } from '../domain/money/upi';
 import type { PdfJob } from '../services/files';
-import { fileName } from './fileName';
+import { fileName } from '../utils/fileName';
 import {
   addressLine,
   escapeHtml,

@@ -2,7 +2,7 @@ import { requireRecord } from '../database';
 import { ALL_TIME } from '../domain/calendar/days';
 import { BUSINESS_ID } from '../domain/records';
 import type { Files, PdfPrinter, ShareableFile } from '../services/files';
-import { fileName } from './fileName';
+import { fileName } from '../utils/fileName';
 import { partOf, type Reading, readTurn, stopIfCancelled } from './job';
 import { MAX_ROWS, type ReportFormat, type ReportRequest } from './request';
 import type { Figure, ReportTable } from './table';

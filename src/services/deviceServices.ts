@@ -1,4 +1,5 @@
 import type { Separators } from '../domain/money/separators';
+import type { Archives } from './archives';
 import type { Contacts } from './contacts';
 import type { Documents } from './documents';
 import type { Files, PdfPrinter, Snapshots } from './files';
@@ -23,6 +24,7 @@ export interface DeviceServices {
   sharing: Sharing;
   files: Files;
   documents: Documents;
+  archives: Archives;
   pdf: PdfPrinter;
   snapshots: Snapshots;
   photos: Photos;

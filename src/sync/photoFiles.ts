@@ -9,7 +9,7 @@ import {
 import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
 import { entryCounts } from '../domain/records/bin';
 import { newId } from '../domain/records/ids';
-import type { Attachment } from '../domain/records';
+import { type Attachment, PDF_MIME } from '../domain/records';
 import type { Files } from '../services/files';
 import type { MediaStore } from '../services/media';
 import type { CompressedPhoto } from '../services/photos';
@@ -24,7 +24,12 @@ interface PickedPhotoContext extends PhotoPlaces {
   deviceStore: DeviceStore;
 }
 
-export const fileNameOf = (photoId: string): string => `${photoId}.jpg`;
+/** A file is found by its attachment's id alone, and iOS picks a viewer by the extension, so a PDF's id is marked. */
+const PDF_ID_PREFIX = 'pdf-';
+
+export function fileNameOf(attachmentId: string): string {
+  return `${attachmentId}.${attachmentId.startsWith(PDF_ID_PREFIX) ? 'pdf' : 'jpg'}`;
+}
 
 /** The photos that were put in a form since launch. The form may never be saved. */
 const pickedIdsSetting = defineDeviceSetting(
@@ -36,11 +41,12 @@ const pickedIdsSetting = defineDeviceSetting(
 export async function keepNewPhoto(
   { deviceStore, files }: Omit<PickedPhotoContext, 'book'>,
   { uri, sizeBytes }: CompressedPhoto,
+  mime: Attachment['mime'] = 'image/jpeg',
 ): Promise<PhotoInput> {
-  const id = newId();
+  const id = mime === PDF_MIME ? PDF_ID_PREFIX + newId() : newId();
   await deviceStore.update(pickedIdsSetting, (ids = []) => [...ids, id]);
   await files.keepPhoto(fileNameOf(id), uri);
-  return { id, mime: 'image/jpeg', sizeBytes };
+  return { id, mime, sizeBytes };
 }
 
 /** Removes the files that no entry and no draft took. For launch, when no form is open. */

@@ -23,4 +23,15 @@ export const documents: Documents = {
   readBytes: async ({ uri }) =>
     new Uint8Array(await (await fetchBlob(uri)).arrayBuffer()),
   discard: async ({ uri }) => URL.revokeObjectURL(uri),
+  async save({ uri, name }) {
+    Object.assign(document.createElement('a'), {
+      href: uri,
+      download: name,
+    }).click();
+    return true;
+  },
+  async view({ uri, mime }) {
+    const blob = new Blob([await fetchBlob(uri)], { type: mime });
+    return window.open(URL.createObjectURL(blob)) !== null;
+  },
 };

@@ -12,6 +12,7 @@ import {
   useDeviceActivity,
   useDeviceSettings,
 } from './controls';
+import { archives } from './archives';
 import { documents } from './documents';
 import { files, pdf, snapshots } from './files';
 import { media } from './media';
@@ -73,6 +74,7 @@ export function createBrowserDevice(): Services {
     sharing,
     files,
     documents,
+    archives,
     pdf,
     snapshots,
     photos,

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { because, id, kept } from './fields';
 
+export const PDF_MIME = 'application/pdf';
+
+/** Both limits cover photos and PDFs alike. */
 export const MAX_PHOTOS = 5;
 export const MAX_PHOTO_BYTES = 2_000_000;
 
@@ -8,7 +11,7 @@ export const MAX_PHOTO_BYTES = 2_000_000;
 export const attachmentSchema = z.strictObject({
   ...kept,
   entryId: id,
-  mime: z.literal('image/jpeg'),
+  mime: z.enum(['image/jpeg', PDF_MIME]),
   sizeBytes: z.int().positive().max(MAX_PHOTO_BYTES, because('photoTooLarge')),
   remoteKey: z.string().min(1).max(500).optional(),
 });

@@ -35,6 +35,7 @@ export function EntryPhotos({ entryId }: Props): ReactNode {
     const state = uploadStateOf(photo, failedIds);
     return {
       id: photo.id,
+      mime: photo.mime,
       state,
       caption: uploads && t(`attachments.upload.${state}`),
     };

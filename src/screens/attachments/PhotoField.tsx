@@ -16,7 +16,7 @@ import { type PhotoList, useAddPhotos } from './useAddPhotos';
 export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const { add, busy, error } = useAddPhotos({ photos, onChange });
+  const { add, addPdf, busy, error } = useAddPhotos({ photos, onChange });
   const [step, setStep] = useState<'source' | 'camera' | 'denied' | 'adding'>();
   const close = (): void => setStep(undefined);
   const hasRoom = photos.length < MAX_PHOTOS;
@@ -71,6 +71,14 @@ export function PhotoField({ photos, onChange }: PhotoList): ReactNode {
                 icon="image-multiple-outline"
                 title={t('attachments.gallery')}
                 onPress={() => addFrom(services.photos.pickFromGallery)}
+              />
+              <ListRow
+                icon="file-pdf-box"
+                title={t('attachments.pdf')}
+                onPress={() => {
+                  setStep('adding');
+                  addPdf();
+                }}
               />
             </>
           )}

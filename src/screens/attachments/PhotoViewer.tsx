@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
@@ -6,11 +7,15 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Progress';
 import { colors } from '../../constants/colors';
+import { type Attachment, PDF_MIME } from '../../domain/records';
+import { PdfOpener } from './PdfOpener';
 import { PhotoStage } from './PhotoStage';
 import { usePhotoFile } from './usePhotoFile';
 
+export type ViewedAttachment = Pick<Attachment, 'id' | 'mime'>;
+
 interface Props {
-  ids: readonly string[];
+  attachments: readonly ViewedAttachment[];
   openId: string;
   /** With no id, the viewer closes. */
   onOpen(id?: string): void;
@@ -21,12 +26,26 @@ interface PictureProps {
   id: string;
   name: string;
   zoom: number;
+  isPdf: boolean;
 }
 
 /** Enough to read a bill's small print. */
 const CLOSE_UP = 2.5;
 
-function Picture({ id, name, zoom }: PictureProps): ReactNode {
+export function getAttachmentName(
+  t: TFunction,
+  attachments: readonly ViewedAttachment[],
+  index: number,
+): string {
+  const key =
+    attachments[index]?.mime === PDF_MIME ? 'numberedPdf' : 'numbered';
+  return t(`attachments.${key}`, {
+    number: index + 1,
+    total: attachments.length,
+  });
+}
+
+function Picture({ id, name, zoom, isPdf }: PictureProps): ReactNode {
   const { t } = useTranslation();
   const { uri, absent, retry } = usePhotoFile(id);
   const [frame, setFrame] = useState({ width: 0, height: 0 });
@@ -50,6 +69,12 @@ function Picture({ id, name, zoom }: PictureProps): ReactNode {
         ) : (
           <Spinner />
         )}
+      </View>
+    );
+  if (isPdf)
+    return (
+      <View style={styles.blank}>
+        <PdfOpener uri={uri} />
       </View>
     );
   return (
@@ -88,18 +113,17 @@ function Picture({ id, name, zoom }: PictureProps): ReactNode {
 }
 
 export function PhotoViewer({
-  ids,
+  attachments,
   openId,
   onOpen,
   onRemove,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [zoomed, setZoomed] = useState(false);
+  const ids = attachments.map(({ id }) => id);
   const index = ids.indexOf(openId);
-  const name = t('attachments.numbered', {
-    number: index + 1,
-    total: ids.length,
-  });
+  const isPdf = attachments[index]?.mime === PDF_MIME;
+  const name = getAttachmentName(t, attachments, index);
 
   const arrow = (step: 1 | -1): ReactNode =>
     ids.length > 1 && (
@@ -122,7 +146,7 @@ export function PhotoViewer({
         onRemove && (
           <IconButton
             icon="delete-outline"
-            label={t('attachments.remove')}
+            label={t(isPdf ? 'attachments.removePdf' : 'attachments.remove')}
             onPress={() => onRemove(openId)}
           />
         )
@@ -130,13 +154,17 @@ export function PhotoViewer({
       footer={
         <View style={styles.controls}>
           {arrow(-1)}
-          <Button
-            look="link"
-            icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
-            label={t(zoomed ? 'attachments.zoomOut' : 'attachments.zoomIn')}
-            onPress={() => setZoomed(!zoomed)}
-            style={styles.zoom}
-          />
+          {isPdf ? (
+            <View style={styles.zoom} />
+          ) : (
+            <Button
+              look="link"
+              icon={zoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+              label={t(zoomed ? 'attachments.zoomOut' : 'attachments.zoomIn')}
+              onPress={() => setZoomed(!zoomed)}
+              style={styles.zoom}
+            />
+          )}
           {arrow(1)}
         </View>
       }
@@ -145,6 +173,7 @@ export function PhotoViewer({
         key={openId}
         id={openId}
         name={name}
+        isPdf={isPdf}
         zoom={zoomed ? CLOSE_UP : 1}
       />
     </PhotoStage>

@@ -6,11 +6,15 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
-import { PhotoViewer } from './PhotoViewer';
+import { PDF_MIME } from '../../domain/records';
+import {
+  getAttachmentName,
+  PhotoViewer,
+  type ViewedAttachment,
+} from './PhotoViewer';
 import { usePhotoFile } from './usePhotoFile';
 
-interface Shown {
-  id: string;
+interface Shown extends ViewedAttachment {
   caption?: string;
 }
 
@@ -28,6 +32,7 @@ interface ThumbnailProps extends Shown, Pick<Props, 'large'> {
 
 function Thumbnail({
   id,
+  mime,
   caption,
   name,
   large,
@@ -44,7 +49,9 @@ function Thumbnail({
       style={styles.thumbnail}
     >
       <View style={[styles.frame, { width: side, height: side }]}>
-        {uri ? (
+        {uri && mime === PDF_MIME ? (
+          <Icon name="file-pdf-box" size={side / 2} tone="out" />
+        ) : uri ? (
           <Image
             source={{ uri }}
             resizeMethod="resize"
@@ -73,22 +80,20 @@ export function Thumbnails({ photos, large, onRemove }: Props): ReactNode {
   const [openId, setOpenId] = useState<string>();
   return (
     <>
-      {photos.map(({ id, caption }, index) => (
+      {photos.map(({ id, mime, caption }, index) => (
         <Thumbnail
           key={id}
           id={id}
+          mime={mime}
           caption={caption}
           large={large}
-          name={t('attachments.numbered', {
-            number: index + 1,
-            total: photos.length,
-          })}
+          name={getAttachmentName(t, photos, index)}
           onPress={() => setOpenId(id)}
         />
       ))}
       {openId && photos.some(({ id }) => id === openId) ? (
         <PhotoViewer
-          ids={photos.map(({ id }) => id)}
+          attachments={photos}
           openId={openId}
           onOpen={setOpenId}
           onRemove={onRemove}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PhotoInput } from '../../database';
-import { MAX_PHOTOS } from '../../domain/records';
+import { MAX_PHOTO_BYTES, MAX_PHOTOS, PDF_MIME } from '../../domain/records';
 import { Refusal } from '../../domain/records/refusal';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceStore } from '../../hooks/useDeviceSetting';
@@ -16,13 +16,19 @@ export interface PhotoList {
 interface Adding {
   /** Compresses and keeps what `pick` gives. A picture that cannot be added holds up no other. */
   add(pick: (room: number) => Promise<string[]>): void;
+  addPdf(): void;
   busy: boolean;
   error?: string;
 }
 
+/** PDF readers accept the header anywhere in the first 1,024 bytes. */
+function hasPdfHeader(bytes: Uint8Array): boolean {
+  return String.fromCharCode(...bytes.subarray(0, 1024)).includes('%PDF-');
+}
+
 export function useAddPhotos(list: PhotoList): Adding {
   const { t } = useTranslation();
-  const { files, photos } = useServices();
+  const { documents, files, photos } = useServices();
   const deviceStore = useDeviceStore();
   const action = useAction(t('attachments.addFailed'));
   const [leftOut, setLeftOut] = useState<string>();
@@ -43,6 +49,24 @@ export function useAddPhotos(list: PhotoList): Adding {
     );
   };
 
+  const append = (photo: PhotoInput): void => {
+    const all = [...latest.current.photos, photo];
+    latest.current = { ...latest.current, photos: all };
+    latest.current.onChange(all);
+  };
+
+  const addPdf = async (): Promise<void> => {
+    setLeftOut(undefined);
+    const result = await documents.pick({ maxBytes: MAX_PHOTO_BYTES });
+    if (result.status === 'tooLarge') setLeftOut(t('attachments.pdfTooLarge'));
+    if (result.status !== 'picked') return;
+    const picked = result.document;
+    if (hasPdfHeader(await documents.readBytes(picked)))
+      append(await keepNewPhoto({ deviceStore, files }, picked, PDF_MIME));
+    else setLeftOut(t('attachments.notPdf'));
+    await documents.discard(picked);
+  };
+
   return {
     busy: action.busy,
     error: action.error ?? leftOut,
@@ -56,11 +80,9 @@ export function useAddPhotos(list: PhotoList): Adding {
         for (const uri of uris.slice(0, room)) {
           const compressed = await photos.compress(uri).catch(explain);
           if (!compressed) continue;
-          const photo = await keepNewPhoto({ deviceStore, files }, compressed);
-          const all = [...latest.current.photos, photo];
-          latest.current = { ...latest.current, photos: all };
-          latest.current.onChange(all);
+          append(await keepNewPhoto({ deviceStore, files }, compressed));
         }
       }),
+    addPdf: () => action.run(addPdf),
   };
 }

@@ -15,7 +15,9 @@ import { balanceWords, standingOf } from '../../i18n/bookWords';
 
 interface Props {
   mode: RestoreMode;
-  preview: RestorePreview;
+  preview: Omit<RestorePreview, 'restoreId'>;
+  /** Tells the owner how the restore can be undone. */
+  undoHelp: string;
 }
 
 const MOVES = [
@@ -24,7 +26,7 @@ const MOVES = [
   { move: 'removed', icon: 'delete-outline' },
 ] as const;
 
-export function RestoreChanges({ mode, preview }: Props): ReactNode {
+export function RestoreChanges({ mode, preview, undoHelp }: Props): ReactNode {
   const { t } = useTranslation();
   const { before, after, moves, balances, balancesChanged } = preview;
   if (preview.edits === 0)
@@ -58,7 +60,7 @@ export function RestoreChanges({ mode, preview }: Props): ReactNode {
           />
         ),
       )}
-      <Notice inset message={t('backup.restore.safety')} />
+      <Notice inset message={undoHelp} />
 
       <Band title={t('backup.restore.totals')} />
       {SUMMARY_TOTALS.map(total => {

@@ -4,12 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
-import { Segments } from '../../components/Segments';
-import { Strip } from '../../components/Strip';
-import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
-import { RESTORE_MODES, type RestoreMode } from '../../domain/backup/protocol';
-import { timeName } from '../../i18n/dayWords';
+import type { RestoreMode } from '../../domain/backup/protocol';
 import type { ScreenProps } from '../../navigation/types';
 import { loadPreviews, restoreBackup } from '../../store/backup';
 import { type BackupFailure, useBackups } from '../../store/backupState';
@@ -19,6 +15,7 @@ import { useConfirmPin } from '../../hooks/useConfirmPin';
 import { FailureNotice } from './FailureNotice';
 import { JobProgress } from './JobProgress';
 import { RestoreChanges } from './RestoreChanges';
+import { RestoreModeStrip } from './RestoreModeStrip';
 import { useAnswer } from './useAnswer';
 import { useBackupContext } from './useBackupContext';
 
@@ -74,33 +71,28 @@ export function RestoreScreen({ route }: ScreenProps<'Restore'>): ReactNode {
         </>
       }
     >
-      <Strip>
-        <View style={styles.choice}>
-          <Text variant="row">
-            {t('backup.restore.of', { when: timeName(t, takenAtMs) })}
-          </Text>
-          <Segments
-            name={t('backup.restore.how')}
-            values={RESTORE_MODES}
-            labelOf={each => t(`backup.restore.modes.${each}`)}
-            value={mode}
-            onChange={chosen => !busy && setMode(chosen)}
-          />
-          <Text variant="detail">{t(`backup.restore.meaning.${mode}`)}</Text>
-        </View>
-      </Strip>
+      <RestoreModeStrip
+        takenAtMs={takenAtMs}
+        mode={mode}
+        onChange={chosen => !busy && setMode(chosen)}
+      />
       {!previews && (
         <View style={styles.waiting}>
           <Progress label={t('backup.restore.comparing')} />
         </View>
       )}
       <FailureNotice inset failure={previews?.failure} onRetry={previewAgain} />
-      {preview && <RestoreChanges mode={mode} preview={preview} />}
+      {preview && (
+        <RestoreChanges
+          mode={mode}
+          preview={preview}
+          undoHelp={t('backup.restore.safety')}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  choice: { gap: spacing.small, paddingVertical: spacing.medium },
   waiting: { padding: spacing.gutter },
 });

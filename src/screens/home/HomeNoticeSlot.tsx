@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { Banner, type HomeNotice } from '../../components/Banner';
 import { defineDeviceSetting } from '../../database/deviceStore';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
+import { useBackupFileOffer } from '../backupFile/useBackupFileOffer';
 import { useDamageNotice } from '../check/useDamageNotice';
 import { useSignedOutNotice, useSignInOffer } from '../cloud/signInNotices';
 import { useFutureEntriesNotice } from '../futureEntries/useFutureEntriesNotice';
@@ -26,6 +27,7 @@ function useHomeNotices(): (HomeNotice | undefined)[] {
     // Something is waiting to be done.
     usePlanNotice(),
     // Offers.
+    useBackupFileOffer(),
     useSignInOffer(),
   ];
 }

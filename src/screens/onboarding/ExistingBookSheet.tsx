@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
+import { OpenBackupFileRow } from '../backupFile/BackupFileRows';
 import { ImportRow } from '../import/ImportLinks';
 import { CloudBookRow } from '../sync/CloudBookRow';
 
@@ -16,6 +17,7 @@ export function ExistingBookSheet({ onClose }: { onClose(): void }): ReactNode {
   return (
     <Sheet title={t('sync.link.open')} onClose={onClose}>
       <CloudBookRow onPress={onClose} />
+      <OpenBackupFileRow onPress={onClose} />
       <ImportRow onPress={startImport} />
     </Sheet>
   );

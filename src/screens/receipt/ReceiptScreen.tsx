@@ -11,7 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
-import { fileName } from '../../reports/fileName';
+import { fileName } from '../../utils/fileName';
 import { readReceipt } from './readReceipt';
 import { ReceiptCard } from './ReceiptCard';
 

@@ -9,6 +9,7 @@ import { spacing } from '../../constants/layout';
 import { BIN_DAYS } from '../../domain/records/bin';
 import { AboutSettingsRow } from '../about/AboutSettingsRow';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
+import { BackupFileRow } from '../backupFile/BackupFileRows';
 import { CloudSettingsRows } from '../cloud/CloudSettingsRows';
 import { ImportRow } from '../import/ImportLinks';
 import { LockSettingsRows } from '../lock/LockSettingsRows';
@@ -49,6 +50,7 @@ export function SettingsScreen(): ReactNode {
         detail={t('check.settingsDetail')}
         onPress={() => navigate('CheckBook')}
       />
+      <BackupFileRow />
       <Band title={t('settings.groups.cloud')} />
       <CloudSettingsRows />
       <SyncSettingsRow />

@@ -22,7 +22,7 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { useServices } from '../../hooks/useServices';
 import type { ScreenProps } from '../../navigation/types';
-import { fileName } from '../../reports/fileName';
+import { fileName } from '../../utils/fileName';
 import { AmountSheet } from './AmountSheet';
 import { UpiQrCard } from './UpiQrCard';
 

@@ -3,6 +3,7 @@ import { getNumberFormatSettings } from 'react-native-localize';
 import { normalizeSeparators } from '../../domain/money/separators';
 import type { DeviceServices } from '../deviceServices';
 import { STORAGE_NAME } from '../storage';
+import { archives } from './archives';
 import { contacts } from './contacts';
 import { documents } from './documents';
 import { files, snapshots } from './files';
@@ -29,6 +30,7 @@ export function createPhoneDevice(
     sharing,
     files,
     documents,
+    archives,
     pdf,
     snapshots,
     photos,

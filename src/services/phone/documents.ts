@@ -3,18 +3,23 @@ import type { Documents } from '../documents';
 import { removeFile } from './files';
 import { pathOf } from './paths';
 
+/** Resolves to undefined if `call` rejects with `code`. */
+function ignoreErrorCode<Result>(
+  call: Promise<Result>,
+  code: string,
+): Promise<Result | undefined> {
+  return call.catch(error => {
+    if (error?.code === code) return undefined;
+    throw error;
+  });
+}
+
 export const documents: Documents = {
   async pick({ maxBytes }) {
-    const { errorCodes, isErrorWithCode, keepLocalCopy, pick } =
+    const { errorCodes, keepLocalCopy, pick } =
       await import('@react-native-documents/picker');
-    const [picked] = await pick().catch((error: unknown) => {
-      if (
-        isErrorWithCode(error) &&
-        error.code === errorCodes.OPERATION_CANCELED
-      )
-        return [];
-      throw error;
-    });
+    const [picked] =
+      (await ignoreErrorCode(pick(), errorCodes.OPERATION_CANCELED)) ?? [];
     if (!picked) return { status: 'cancelled' };
     if ((picked.size ?? 0) > maxBytes) return { status: 'tooLarge' };
 
@@ -39,4 +44,30 @@ export const documents: Documents = {
   },
 
   discard: ({ uri }) => removeFile(pathOf(uri)),
+
+  async save({ uri, name, mime }) {
+    const { errorCodes, saveDocuments } =
+      await import('@react-native-documents/picker');
+    // Without `copy`, iOS moves the file.
+    const saving = saveDocuments({
+      sourceUris: [uri],
+      fileName: name,
+      mimeType: mime,
+      copy: true,
+    });
+    const [saved] =
+      (await ignoreErrorCode(saving, errorCodes.OPERATION_CANCELED)) ?? [];
+    if (saved?.error) throw new Error(`saveDocuments failed: ${saved.error}`);
+    return saved !== undefined;
+  },
+
+  async view({ uri, mime }) {
+    const { errorCodes, viewDocument } =
+      await import('@react-native-documents/viewer');
+    const viewing = viewDocument({ uri, mimeType: mime }).then(() => true);
+    return (
+      (await ignoreErrorCode(viewing, errorCodes.UNABLE_TO_OPEN_FILE_TYPE)) ??
+      false
+    );
+  },
 };

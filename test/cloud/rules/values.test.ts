@@ -95,7 +95,7 @@ const EDGES = {
   creditLimitMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],
   countedMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],
   differenceMinor: [Number.MIN_SAFE_INTEGER, -(2 ** 53)],
-  mime: ['image/png'],
+  mime: ['image/png', 'application/pdf'],
   recording: ['usual', 'adjusted', 'undone', 'usual2'],
   from: days,
   until: days,

@@ -1,3 +1,4 @@
+import { tourBackupFileScreens } from './backupFileTour';
 import { tourCloudScreens } from './cloudTour';
 import { tourImportScreens } from './importTour';
 import {
@@ -19,6 +20,7 @@ export const TOURS = Object.entries({
   cash: tourCashScreens,
   settings: tourSettingsScreens,
   import: tourImportScreens,
+  backupFile: tourBackupFileScreens,
   lock: tourLockScreens,
   cloud: tourCloudScreens,
 });

@@ -1,10 +1,15 @@
-import { CACHE_DIRECTORY, type Device } from '../runtime/device';
+import { fileURLToPath } from 'node:url';
+import { CACHE_DIRECTORY, type Device, readFile } from '../runtime/device';
 
 interface UserFile {
   name: string;
   content: string | Buffer;
   /** False for a provider that reports no size. */
   hasSize?: boolean;
+}
+
+interface SaveOptions {
+  sourceUris: [string];
 }
 
 export default function createDocumentPicker(device: Device) {
@@ -35,6 +40,12 @@ export default function createDocumentPicker(device: Device) {
             type: 'application/octet-stream',
           },
         ];
+      },
+      /** Android asks for the destination first. */
+      saveDocument: async (options: SaveOptions) => options,
+      async writeDocuments({ sourceUris: [uri] }: SaveOptions) {
+        readFile(device, fileURLToPath(uri));
+        return [{ uri: 'content://downloads/saved', name: null, error: null }];
       },
       keepLocalCopy: async ({
         files,

@@ -16,6 +16,13 @@ export default function createFs(device: Device) {
     files.set(path, content);
   }
 
+  /** Returns `root` and every file and directory below it. */
+  function listTree(root: string): string[] {
+    return [...files.keys(), ...directories].filter(
+      path => path === root || path.startsWith(`${root}/`),
+    );
+  }
+
   function copyFile(sourcePath: string, targetPath: string): void {
     if (platform === 'ios' && files.has(targetPath))
       throw new Error(`EEXIST: ${targetPath}`);
@@ -31,7 +38,8 @@ export default function createFs(device: Device) {
         CachesDirectoryPath: CACHE_DIRECTORY,
         DocumentDirectoryPath: DOCUMENT_DIRECTORY,
       }),
-      exists: async (path: string) => files.has(path) || directories.has(path),
+      exists: async (path: string) => listTree(path).length > 0,
+      getFSInfo: async () => ({ freeSpace: 1e9 }),
       mkdir: async (path: string) => void directories.add(path),
       readFile: async (path: string) =>
         readFile(device, path).toString('base64'),
@@ -45,7 +53,12 @@ export default function createFs(device: Device) {
         files.delete(sourcePath);
       },
       async unlink(path: string) {
-        if (!files.delete(path)) throw new Error(`ENOENT: ${path}`);
+        const paths = listTree(path);
+        if (paths.length === 0) throw new Error(`ENOENT: ${path}`);
+        for (const each of paths) {
+          files.delete(each);
+          directories.delete(each);
+        }
       },
     },
   };

@@ -2,6 +2,7 @@ import { about } from './about';
 import { accounts } from './accounts';
 import { attachments } from './attachments';
 import { backup } from './backup';
+import { backupFile } from './backupFile';
 import { bills } from './bills';
 import { bin } from './bin';
 import { cashbook } from './cashbook';
@@ -33,6 +34,7 @@ export const en = {
   accounts,
   attachments,
   backup,
+  backupFile,
   bills,
   bin,
   cashbook,

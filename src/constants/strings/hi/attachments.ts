@@ -1,11 +1,20 @@
 import type { attachments as english } from '../en/attachments';
 
 export const attachments: typeof english = {
-  title: 'फ़ोटो',
+  title: 'फ़ोटो और PDF',
   add: 'फ़ोटो जोड़ें',
   adding: 'फ़ोटो जुड़ रही है…',
   camera: 'कैमरे से लें',
   gallery: 'गैलरी से चुनें',
+  pdf: 'PDF चुनें',
+  numberedPdf: '{{total}} में से PDF {{number}}',
+  pdfTitle: 'PDF दस्तावेज़',
+  openPdf: 'PDF खोलें',
+  removePdf: 'PDF हटाएँ',
+  pdfNotOpened: 'PDF नहीं खुल सकी।',
+  noPdfReader: 'इस फ़ोन में PDF खोलने वाला कोई ऐप नहीं है।',
+  notPdf: 'यह फ़ाइल PDF नहीं है। तस्वीर के लिए गैलरी से चुनें।',
+  pdfTooLarge: 'यह PDF 2 MB से बड़ी है। इसकी जगह बिल की फ़ोटो लगाएँ।',
   shutter: 'फ़ोटो खींचें',
   numbered: 'फ़ोटो {{number}} / {{total}}',
   previous: 'पिछली फ़ोटो',
