@@ -217,7 +217,7 @@ service cloud.firestore {
     }
 
     function isRepeat(repeat) {
-      return isKept(repeat, repeatFieldsOfKind(repeat.kind).concat(['kind', 'priceMinor', 'quantityMilli', 'currency', 'accountId', 'note', 'from', 'until', 'weekdays', 'everyMonths']))
+      return isKept(repeat, repeatFieldsOfKind(repeat.kind).concat(['kind', 'priceMinor', 'quantityMilli', 'currency', 'accountId', 'note', 'from', 'until', 'weekdays', 'everyMonths', 'monthDay']))
         && repeat.id.size() <= 46
         && isCurrency(repeat.currency)
         && isBetween(repeat.priceMinor, 1, maxAmountMinor(repeat.currency))
@@ -229,6 +229,7 @@ service cloud.firestore {
         && ('weekdays' in repeat
           ? isWeekdayList(repeat.weekdays) && !('everyMonths' in repeat)
           : isBetween(repeat.everyMonths, 1, 120))
+        && isBetween(repeat.get('monthDay', 1), 1, 31)
         && (repeat.kind != 'credit'
           || (isId(repeat.partyId) && isPartyType(repeat.partyType) && repeat.get('paidNow', true) == true))
         && (repeat.kind != 'expense' || isId(repeat.categoryId));

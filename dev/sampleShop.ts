@@ -3,6 +3,7 @@ import { addDays, type Day, dayAt } from '../src/domain/calendar/days';
 import { seededRandom } from './random';
 import { applyBook } from './replay/applyBook';
 import type { BookFile, Step } from './replay/bookFile';
+import { createSampleRepeats, ROUND_CUSTOMERS } from './sampleRepeats';
 
 const DAYS = 70;
 const GOODS = [
@@ -108,7 +109,7 @@ const OCCASIONAL: PartyInput[] = [
 /** Ten weeks of a made-up grocery, ending today. */
 export function sampleShop(today: Day): BookFile {
   const random = seededRandom('sample shop');
-  const steps: Step[] = [];
+  const steps: Step[] = [{ op: 'recordRepeats', through: addDays(today, -1) }];
   const owed = new Map<string, number>();
   const add = (
     daysAgo: number,
@@ -172,17 +173,6 @@ export function sampleShop(today: Day): BookFile {
         });
       owed.set(partyId, (owed.get(partyId) ?? 0) + bought - paid);
     }
-    if (date.endsWith('-01'))
-      add(ago, 'expense', 9000, {
-        categoryId: 'rent',
-        note: 'Shop rent',
-        accountId: 'upi',
-      });
-    if (date.endsWith('-02'))
-      add(ago, 'expense', 7500, {
-        categoryId: 'salaries',
-        note: 'Helper’s wages',
-      });
     if (date.endsWith('-05'))
       add(ago, 'expense', 780 + ago * 5, {
         categoryId: 'utilities',
@@ -208,7 +198,9 @@ export function sampleShop(today: Day): BookFile {
     parties: [
       ...REGULARS.map(({ buys, upTo, pays, ...party }) => party),
       ...OCCASIONAL,
+      ...ROUND_CUSTOMERS,
     ],
+    repeats: createSampleRepeats(addDays(today, -DAYS), today),
     steps,
   };
 }

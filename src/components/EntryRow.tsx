@@ -20,6 +20,8 @@ function useEntryRowProps(
   // In a book that was never linked every entry is local, and saying so on each row is noise.
   const linked = useSyncStatus(({ link }) => Boolean(link));
   const marks = [...ownMarks];
+  if (entry.recording)
+    marks.push({ icon: 'repeat', label: i18n.t('repeats.mark') });
   if (photos > 0)
     marks.push({
       icon: 'paperclip',

@@ -1,10 +1,16 @@
 import type { TFunction } from 'i18next';
-import type { Catalog } from '../database';
+import type { Catalog, RepeatLine } from '../database';
+import type { Day } from '../domain/calendar/days';
 import type { Repeat } from '../domain/records';
 import { formatQuantity } from '../domain/repeats/quantity';
 import { movesMoney } from '../domain/repeats/round';
-import { ALL_WEEKDAYS, type Schedule } from '../domain/repeats/schedule';
-import { nameIn, reasonName } from './bookWords';
+import {
+  ALL_WEEKDAYS,
+  getMonthDay,
+  getWeekday,
+  type Schedule,
+} from '../domain/repeats/schedule';
+import { kindName, nameIn, reasonName } from './bookWords';
 import { dayName } from './dayWords';
 import { formatMoney, getDecimalSign } from './money';
 
@@ -13,15 +19,22 @@ export function getWeekdayName(t: TFunction, weekday: number): string {
   return t('repeats.schedule.weekdays').split(' ')[weekday - 1] ?? '';
 }
 
-/** `Every day but Sun`, `Every Mon, Thu` or `Every month, on day 31`. */
-export function describeSchedule(
+/** `Sat 9 Jan`. */
+export function formatDayWithWeekday(
   t: TFunction,
-  { from, weekdays = [], everyMonths }: Schedule,
+  day: Day,
+  today: Day,
 ): string {
+  return `${getWeekdayName(t, getWeekday(day))} ${dayName(t, day, today)}`;
+}
+
+/** `Every day but Sun`, `Every Mon, Thu` or `Every month, on day 31`. */
+export function describeSchedule(t: TFunction, schedule: Schedule): string {
+  const { weekdays = [], everyMonths } = schedule;
   if (everyMonths)
     return t('repeats.schedule.monthly', {
       months: t('repeats.schedule.months', { count: everyMonths }),
-      date: Number(from.slice(8)),
+      date: getMonthDay(schedule),
     });
   const joinNames = (days: number[]): string =>
     days.map(weekday => getWeekdayName(t, weekday)).join(', ');
@@ -43,6 +56,22 @@ export function getRepeatName(
     nameIn(t, categories, repeat.categoryId) ||
     reasonName(t, repeat)
   );
+}
+
+/** The two lines of a repeat's row. Anything but a sale to a customer names its kind. */
+export function getRepeatHeading(
+  t: TFunction,
+  { repeat, party }: RepeatLine,
+  catalog: Catalog,
+): { title: string; detail: string } {
+  const name = getRepeatName(t, repeat, catalog);
+  if (party?.type === 'customer') return { title: party.name, detail: name };
+  const kind = kindName(t, repeat);
+  if (!party) return { title: name, detail: kind };
+  return {
+    title: party.name,
+    detail: repeat.note ? `${kind} · ${name}` : kind,
+  };
 }
 
 /** Returns a repeat's values by their labels. A value that does not apply is undefined. */

@@ -7,6 +7,7 @@ import { type ComponentType, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { navigationTheme } from '../constants/theme';
+import { NotificationLink } from '../screens/comingUp/NotificationLink';
 import { useOpenOverlays } from '../store/overlays';
 import { showToast } from '../store/toast';
 import { screens } from './screens';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactNode {
           </Stack.Navigator>
         </BehindOverlays>
       </Portal.Host>
+      <NotificationLink />
     </NavigationContainer>
   );
 }

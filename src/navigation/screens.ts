@@ -17,6 +17,7 @@ import { MonthChartScreen } from '../screens/cashbook/MonthChartScreen';
 import { CheckBookScreen } from '../screens/check/CheckBookScreen';
 import { CloudAccountScreen } from '../screens/cloud/CloudAccountScreen';
 import { SignInScreen } from '../screens/cloud/SignInScreen';
+import { ComingUpScreen } from '../screens/comingUp/ComingUpScreen';
 import { AllEntriesScreen } from '../screens/daybook/AllEntriesScreen';
 import { CashSearchScreen } from '../screens/daybook/CashSearchScreen';
 import { EntriesReportScreen } from '../screens/daybook/EntriesReportScreen';
@@ -33,6 +34,11 @@ import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { MergeLedgersScreen } from '../screens/party/MergeLedgersScreen';
 import { PartyFormScreen } from '../screens/party/PartyFormScreen';
 import { PartyLedgerScreen } from '../screens/party/PartyLedgerScreen';
+import { MissedDaysScreen } from '../screens/repeats/MissedDaysScreen';
+import { RepeatDetailScreen } from '../screens/repeats/RepeatDetailScreen';
+import { RepeatFormScreen } from '../screens/repeats/RepeatFormScreen';
+import { RepeatsScreen } from '../screens/repeats/RepeatsScreen';
+import { RoundScreen } from '../screens/repeats/RoundScreen';
 import { UpiQrScreen } from '../screens/upi/UpiQrScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
@@ -69,6 +75,12 @@ export const screens: {
   CloseDay: CloseDayScreen,
   DaySummary: DaySummaryScreen,
   FutureEntries: FutureEntriesScreen,
+  Round: RoundScreen,
+  MissedDays: MissedDaysScreen,
+  Repeats: RepeatsScreen,
+  RepeatDetail: RepeatDetailScreen,
+  RepeatForm: RepeatFormScreen,
+  ComingUp: ComingUpScreen,
   BusinessProfile: BusinessProfileScreen,
   Accounts: AccountsScreen,
   AccountForm: AccountFormScreen,

@@ -1,9 +1,14 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { AccountScope, Drawer, EntryDetail } from '../database';
+import type {
+  AccountScope,
+  Drawer,
+  EntryDetail,
+  RepeatSource,
+} from '../database';
 import type { Backup } from '../domain/backup/protocol';
 import type { Flow } from '../domain/cash/cashflow';
-import type { Month, Period } from '../domain/calendar/days';
+import type { Day, Month, Period } from '../domain/calendar/days';
 import type { EntryDraft, NewEntry } from '../domain/ledger/entryDraft';
 import type { PaidFeature } from '../domain/plans/limits';
 import type { PartyType } from '../domain/records';
@@ -48,6 +53,14 @@ export type RootRoutes = {
   CloseDay: Drawer | { accountId: string };
   DaySummary: Drawer;
   FutureEntries: undefined;
+
+  /** With `isTodayOnly`, it records today's round and offers nothing else. */
+  Round: { day?: Day; isTodayOnly?: boolean } | undefined;
+  MissedDays: undefined;
+  Repeats: { partyId: string } | undefined;
+  RepeatDetail: { repeatId: string };
+  RepeatForm: RepeatSource & { focusPrice?: boolean };
+  ComingUp: undefined;
 
   BusinessProfile: undefined;
   Accounts: undefined;

@@ -3,6 +3,7 @@ import type { Archives } from './archives';
 import type { Contacts } from './contacts';
 import type { Documents } from './documents';
 import type { Files, PdfPrinter, Snapshots } from './files';
+import type { Notifications } from './notifications';
 import type { AppState, Network } from './phoneState';
 import type { Photos } from './photos';
 import type { AppSwitcher, Biometrics, Secrets } from './privacy';
@@ -31,6 +32,7 @@ export interface DeviceServices {
   secrets: Secrets;
   biometrics: Biometrics;
   appSwitcher: AppSwitcher;
+  notifications: Notifications;
   network: Network;
   appState: AppState;
 }

@@ -7,6 +7,7 @@ import { startDeletionWorker } from './backupAccount';
 import { startAccountLoader, startPlanWorker } from './cloud/upkeep';
 import type { AccountContext, CloudContext, SessionContext } from './context';
 import { getDeviceStore } from './device';
+import { startMorningWorker } from './morningNotification';
 import { startPhotoWorker } from './photos';
 import { startSyncStatusWorker, startSyncWorker, SyncRunner } from './sync';
 import { BookLinker } from './syncLink';
@@ -24,6 +25,7 @@ const BOOK_WORKERS: Worker<SessionContext>[] = [
   startTodayWorker,
   startSyncStatusWorker,
   startPhotoWorker,
+  startMorningWorker,
 ];
 
 /** Run in a build that has a cloud. */

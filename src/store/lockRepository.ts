@@ -18,7 +18,7 @@ const storedLockSchema = z.object({
 
 export type StoredLock = z.output<typeof storedLockSchema>;
 
-const lockSetting = defineDeviceSetting('lock', storedLockSchema, {
+export const lockSetting = defineDeviceSetting('lock', storedLockSchema, {
   hasReplica: true,
 });
 

@@ -2,6 +2,7 @@ import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
 import type { Contact } from '../../../src/services/contacts';
 import type { ShareableFile } from '../../../src/services/files';
+import type { ScheduledNotification } from '../../../src/services/notifications';
 
 export const SAMPLE_CONTACTS: Contact[] = [
   { name: 'Farida Ansari', phone: '+91 98765-43210' },
@@ -13,6 +14,8 @@ export const SAMPLE_CONTACTS: Contact[] = [
 export interface DeviceSettings {
   cameraDenied: boolean;
   contactsDenied: boolean;
+  notificationsDenied: boolean;
+  scheduledNotifications: readonly ScheduledNotification[];
   /** What the contact picker gives; null cancels it. */
   contact: Contact | null;
   whatsAppMissing: boolean;
@@ -25,6 +28,7 @@ export interface DeviceSettings {
 export interface DeviceActivity {
   foreground: boolean;
   hiddenInAppSwitcher: boolean;
+  notificationPressCount: number;
   links: string[];
   texts: string[];
   files: ShareableFile[];
@@ -35,6 +39,8 @@ export const useDeviceSettings = create<DeviceSettings>()(
     (): DeviceSettings => ({
       cameraDenied: false,
       contactsDenied: false,
+      notificationsDenied: false,
+      scheduledNotifications: [],
       contact: SAMPLE_CONTACTS[0]!,
       whatsAppMissing: false,
       biometrics: 'absent',
@@ -48,6 +54,7 @@ export const useDeviceSettings = create<DeviceSettings>()(
 export const useDeviceActivity = create<DeviceActivity>(() => ({
   foreground: true,
   hiddenInAppSwitcher: false,
+  notificationPressCount: 0,
   links: [],
   texts: [],
   files: [],

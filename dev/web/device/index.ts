@@ -16,6 +16,7 @@ import { archives } from './archives';
 import { documents } from './documents';
 import { files, pdf, snapshots } from './files';
 import { media } from './media';
+import { notifications } from './notifications';
 import { photos } from './photos';
 import { appSwitcher, biometrics, secrets } from './privacy';
 import { release } from './release';
@@ -81,6 +82,7 @@ export function createBrowserDevice(): Services {
     secrets,
     biometrics,
     appSwitcher,
+    notifications,
     network,
     appState,
     media,

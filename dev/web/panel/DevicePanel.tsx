@@ -5,10 +5,12 @@ import {
   useDeviceSettings,
   type DeviceSettings,
 } from '../device/controls';
+import { NotificationPanel } from './NotificationPanel';
 
 const FAULTS = [
   ['cameraDenied', 'Camera permission is denied'],
   ['contactsDenied', 'Contacts permission is denied'],
+  ['notificationsDenied', 'Notification permission is denied'],
   ['whatsAppMissing', 'WhatsApp is not installed'],
   ['storageFails', 'Storage is full, so writes fail'],
   ['mediaFails', 'The media store is down'],
@@ -72,6 +74,8 @@ export function DevicePanel(): ReactNode {
         </button>
         The app switcher {hiddenInAppSwitcher ? 'hides' : 'shows'} its screen.
       </section>
+
+      <NotificationPanel />
 
       <section>
         <h2>Handed to other apps</h2>

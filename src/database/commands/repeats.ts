@@ -18,7 +18,11 @@ import {
 import { newId } from '../../domain/records/ids';
 import { refuse } from '../../domain/records/refusal';
 import { checkQuantityFits, UNIT_MILLI } from '../../domain/repeats/quantity';
-import { getEarlierDay, getLaterDay } from '../../domain/repeats/schedule';
+import {
+  getEarlierDay,
+  getLaterDay,
+  getMonthDay,
+} from '../../domain/repeats/schedule';
 import { repeatRows } from '../derived/repeatDays';
 import { listSkipsFrom } from '../derived/skipList';
 import { editRecord } from '../putRecord';
@@ -30,20 +34,23 @@ function getYesterday(tx: Transaction): Day {
   return addDays(dayAt(tx.nowMs), -1);
 }
 
-/** Returns the `from` for an edit of `before`. New weekdays or months must not make past days wait, so they start where recording has got to. */
-async function getEditedFrom(
+/** Returns the new start for an edit of `before`. New weekdays or months must not make past days wait, so they start where recording has got to. */
+async function getStartChanges(
   tx: Transaction,
   before: Repeat,
   { weekdays, everyMonths }: Partial<RepeatInput>,
-): Promise<Day> {
+): Promise<Partial<RepeatInput>> {
   if (isEqual(weekdays, before.weekdays) && everyMonths === before.everyMonths)
-    return before.from;
+    return {};
   const today = dayAt(tx.nowMs);
   const [row] = await repeatRows.getMany(tx, [before.id]);
   const nextDay = row?.nextDay ?? today;
-  return everyMonths
-    ? nextDay
-    : getLaterDay(before.from, getEarlierDay(nextDay, today));
+  if (everyMonths && before.everyMonths)
+    return { from: nextDay, monthDay: getMonthDay(before) };
+  return {
+    from: getLaterDay(before.from, getEarlierDay(nextDay, today)),
+    monthDay: undefined,
+  };
 }
 
 /** Adds a repeat or, if its id is known, applies `patch` to it. It records nothing, and changes no recorded entry. */
@@ -60,7 +67,7 @@ export async function saveRepeat(
   ]);
   const repeat = await editRecord(tx, 'repeats', {
     ...(before
-      ? { from: await getEditedFrom(tx, before, fields) }
+      ? await getStartChanges(tx, before, fields)
       : { createdAt: tx.nowMs, deleted: false }),
     ...patch,
     quantityMilli: fields.quantityMilli ?? UNIT_MILLI,

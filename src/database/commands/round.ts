@@ -1,86 +1,51 @@
-import { dayAt, type Period } from '../../domain/calendar/days';
 import type { DecimalSign } from '../../domain/money/separators';
-import { type Entry, pickEntryInput, type Repeat } from '../../domain/records';
-import { newId } from '../../domain/records/ids';
-import { refuse } from '../../domain/records/refusal';
+import { type Entry, pickEntryInput } from '../../domain/records';
 import { getChanges } from '../../domain/records/versions';
-import { getOccurrenceId } from '../../domain/repeats/occurrences';
 import {
-  type Adjustment,
   type Adjustments,
   createOccurrenceEntry,
-  MAX_ROUND_ENTRIES,
   type RoundChoice,
 } from '../../domain/repeats/round';
 import type { Book } from '../book';
 import { type JobOptions, runJob } from '../job';
-import { editRecord } from '../putRecord';
+import { editRecord, replaceRecord } from '../putRecord';
+import { getAccountOpening } from '../queries/accountOpenings';
 import {
-  listWaitingRepeats,
-  roundAdjustments,
-  type WaitingRepeat,
-} from '../queries/repeats';
+  type InclusionQuestion,
+  listPartyOpenings,
+} from '../queries/inclusion';
+import { roundAdjustments } from '../queries/repeats';
+import {
+  findRoundQuestions,
+  getQuestionKey,
+  type PlannedEntry,
+  planRound,
+  type RoundPlan,
+} from '../queries/roundPlan';
 import { getManyStored, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { saveEntry } from './entries';
+import { includeInFigure } from './inclusion';
 import { skipRepeat } from './repeats';
 
 export interface RoundOptions extends Omit<JobOptions, 'itemCount'> {
   /** For the `1.5 × 56` that an entry shows. */
   decimalSign?: DecimalSign;
+  /** The questions of `findRoundQuestions` that were answered Yes. */
+  inclusions?: readonly InclusionQuestion[];
+}
+
+interface AppliedInclusion {
+  question: InclusionQuestion;
+  /** The opening balance's entries before the change. Empty for a drawer difference. */
+  openings: Entry[];
 }
 
 /** What `recordRound` wrote, for `undoRound`. */
 export interface RecordedRound {
   entries: Entry[];
   skipIds: string[];
-}
-
-interface PlannedEntry {
-  id: string;
-  repeat: Repeat;
-  choice: RoundChoice;
-}
-
-interface PlannedSkip extends Period {
-  id: string;
-  repeatId: string;
-}
-
-interface RoundPlan {
-  entries: PlannedEntry[];
-  skips: PlannedSkip[];
-  /** The id of every waiting occurrence, chosen or not. */
-  waitingIds: Set<string>;
-}
-
-/** Leaves out the choices that no longer wait, or cannot be recorded. Successive skipped days of a repeat become one skip. */
-function planRound(
-  waitingRepeats: readonly WaitingRepeat[],
-  choices: readonly RoundChoice[],
-): RoundPlan {
-  const choicesById = new Map(
-    choices.map(choice => [getOccurrenceId(choice), choice]),
-  );
-  const plan: RoundPlan = { entries: [], skips: [], waitingIds: new Set() };
-  for (const { repeat, problem, days } of waitingRepeats) {
-    let openSkip: PlannedSkip | undefined;
-    for (const day of days) {
-      const id = getOccurrenceId({ repeatId: repeat.id, day });
-      const choice = choicesById.get(id);
-      plan.waitingIds.add(id);
-      if (!choice?.isSkipped) {
-        openSkip = undefined;
-        if (choice && !problem) plan.entries.push({ id, repeat, choice });
-      } else if (openSkip) {
-        openSkip.to = day;
-      } else {
-        openSkip = { id: newId(), repeatId: repeat.id, from: day, to: day };
-        plan.skips.push(openSkip);
-      }
-    }
-  }
-  return plan;
+  inclusions: AppliedInclusion[];
 }
 
 /** Reads in two calls the records that saving would read one at a time. */
@@ -97,7 +62,7 @@ async function prefetchRecords(
 async function saveOccurrence(
   tx: Transaction,
   { id, repeat, choice }: PlannedEntry,
-  decimalSign: DecimalSign,
+  decimalSign: DecimalSign | undefined,
 ): Promise<Entry> {
   const party = await getRecord(tx, 'parties', repeat.partyId);
   const input = createOccurrenceEntry(
@@ -121,6 +86,48 @@ async function saveOccurrence(
   return saveEntry(tx, input);
 }
 
+/** Asks the questions again, so that each figure changes by exactly the entries that `plan` records. */
+async function readInclusions(
+  tx: Transaction,
+  plan: RoundPlan,
+  answered: readonly InclusionQuestion[],
+): Promise<AppliedInclusion[]> {
+  if (answered.length === 0) return [];
+  const answeredKeys = new Set(answered.map(getQuestionKey));
+  const questions = (await findRoundQuestions(tx, plan)).filter(question =>
+    answeredKeys.has(getQuestionKey(question)),
+  );
+  return Promise.all(
+    questions.map(async question => ({
+      question,
+      openings: await listOpenings(tx, question),
+    })),
+  );
+}
+
+async function listOpenings(
+  tx: Transaction,
+  { figure, ownerId }: InclusionQuestion,
+): Promise<Entry[]> {
+  if (figure === 'difference') return [];
+  return figure === 'partyOpening'
+    ? listPartyOpenings(tx, ownerId)
+    : (await getAccountOpening(tx, ownerId)).entries;
+}
+
+/** An opening balance is put back whole, since reaching zero deletes it. */
+async function revertInclusion(
+  tx: Transaction,
+  { question, openings }: AppliedInclusion,
+): Promise<void> {
+  if (question.figure === 'difference')
+    await includeInFigure(tx, {
+      ...question,
+      effectMinor: -question.effectMinor,
+    });
+  for (const opening of openings) await replaceRecord(tx, 'entries', opening);
+}
+
 /** Drops the adjustments of earlier recordings. Those of this one stay, so that Undo gives the round back as it was. */
 async function pruneAdjustments(
   tx: Transaction,
@@ -135,9 +142,9 @@ async function pruneAdjustments(
 
 export async function saveAdjustments(
   tx: Transaction,
-  changes: Record<string, Adjustment>,
+  changes: Adjustments,
 ): Promise<void> {
-  const adjustments: Adjustments | undefined = await roundAdjustments.get(tx);
+  const adjustments = await roundAdjustments.get(tx);
   roundAdjustments.set(tx, { ...adjustments, ...changes });
 }
 
@@ -145,16 +152,12 @@ export async function saveAdjustments(
 export function recordRound(
   book: Book,
   choices: readonly RoundChoice[],
-  { decimalSign = '.', ...options }: RoundOptions = {},
+  { decimalSign, inclusions: answered = [], ...options }: RoundOptions = {},
 ): Promise<RecordedRound> {
   const itemCount = choices.length;
   return runJob(book, { ...options, itemCount }, async (tx, job) => {
-    const plan = planRound(
-      await listWaitingRepeats(tx, dayAt(tx.nowMs)),
-      choices,
-    );
-    if (plan.entries.length > MAX_ROUND_ENTRIES)
-      refuse('record', 'roundTooLarge');
+    const plan = await planRound(tx, choices);
+    const inclusions = await readInclusions(tx, plan, answered);
     await prefetchRecords(tx, plan);
     const entries: Entry[] = [];
     await job.forEach('entries', plan.entries, async planned => {
@@ -163,15 +166,16 @@ export function recordRound(
     await job.forEach('skips', plan.skips, skip =>
       skipRepeat(tx, skip.repeatId, skip, skip.id),
     );
+    for (const { question } of inclusions) await includeInFigure(tx, question);
     await pruneAdjustments(tx, plan.waitingIds);
-    return { entries, skipIds: plan.skips.map(({ id }) => id) };
+    return { entries, skipIds: plan.skips.map(({ id }) => id), inclusions };
   });
 }
 
 /** Makes a recorded round wait again. Its entries bypass the bin, except those changed since, which are kept. */
 export function undoRound(
   book: Book,
-  { entries, skipIds }: RecordedRound,
+  { entries, skipIds, inclusions }: RecordedRound,
 ): Promise<void> {
   const itemCount = entries.length + skipIds.length;
   return runJob(book, { itemCount }, async (tx, job) => {
@@ -189,5 +193,6 @@ export function undoRound(
       skipIds.map(id => ({ id, dayCount: 0 })),
       patch => editRecord(tx, 'skips', patch),
     );
+    for (const inclusion of inclusions) await revertInclusion(tx, inclusion);
   });
 }

@@ -1,6 +1,6 @@
 import type { Day, Period } from '../../domain/calendar/days';
 import { type PartySummary, sortParties } from '../../domain/ledger/partyList';
-import { BUSINESS_ID, type Entry } from '../../domain/records';
+import { BUSINESS_ID } from '../../domain/records';
 import { getOccurrenceId, isUndone } from '../../domain/repeats/occurrences';
 import {
   type Adjustments,
@@ -8,7 +8,8 @@ import {
   isStopped,
   type RepeatProblem,
 } from '../../domain/repeats/round';
-import { listScheduledDays } from '../../domain/repeats/schedule';
+import type { RoundItem } from '../../domain/repeats/roundSummary';
+import { isScheduledOn } from '../../domain/repeats/schedule';
 import { groupBy } from '../../utils/groupBy';
 import {
   listUnsettledDays,
@@ -37,14 +38,7 @@ export interface WaitingRepeat extends RepeatLine {
   days: Day[];
 }
 
-/** A repeat on one day. With neither `entry` nor `skip`, it is waiting. */
-export interface RoundLine extends RepeatLine {
-  day: Day;
-  occurrenceId: string;
-  /** It may be in the bin. */
-  entry?: Entry;
-  skip?: Period;
-}
+export type RoundLine = RepeatLine & RoundItem;
 
 /** The ticks and quantities of rounds that are not recorded yet, so that a restart keeps them. */
 export const roundAdjustments = bookValue<Adjustments>('roundAdjustments');
@@ -175,8 +169,5 @@ export async function getRound(
         skip: pauses.filter(({ from }) => from <= day).at(-1),
       };
     })
-    .filter(
-      ({ repeat, entry }) =>
-        entry || listScheduledDays(repeat, { from: day, to: day }).length > 0,
-    );
+    .filter(({ repeat, entry }) => entry || isScheduledOn(repeat, day));
 }

@@ -1,9 +1,10 @@
 import type { Day } from '../../domain/calendar/days';
 import { getOccurrenceId } from '../../domain/repeats/occurrences';
 import {
-  getOccurrenceMinor,
-  type RoundChoice,
-} from '../../domain/repeats/round';
+  type RoundSummary,
+  summariseRound,
+} from '../../domain/repeats/roundSummary';
+import { groupBy } from '../../utils/groupBy';
 import type { Transaction } from '../transaction';
 import { listWaitingRepeats, roundAdjustments } from './repeats';
 
@@ -13,14 +14,8 @@ export interface WaitingSummary {
   missedDays: Day[];
 }
 
-/** A day's round as it would be recorded now. */
-export interface WaitingDay {
+export interface WaitingDay extends RoundSummary {
   day: Day;
-  choices: RoundChoice[];
-  entryCount: number;
-  totalMinor: number;
-  /** The repeats that cannot be recorded until they are fixed. They are among `choices`, since they can be skipped. */
-  problemCount: number;
 }
 
 export async function getWaitingSummary(
@@ -42,31 +37,22 @@ export async function listWaitingDays(
   tx: Transaction,
   through: Day,
 ): Promise<WaitingDay[]> {
-  const [waitingRepeats, adjustments] = await Promise.all([
+  const [waitingRepeats, adjustments = {}] = await Promise.all([
     listWaitingRepeats(tx, through),
     roundAdjustments.get(tx),
   ]);
-  const waitingByDay = new Map<Day, WaitingDay>();
-  for (const { repeat, problem, days } of waitingRepeats)
-    for (const day of days) {
-      const waiting = waitingByDay.get(day) ?? {
-        day,
-        choices: [],
-        entryCount: 0,
-        totalMinor: 0,
-        problemCount: 0,
-      };
-      waitingByDay.set(day, waiting);
-      const occurrence = { repeatId: repeat.id, day };
-      const adjustment = adjustments?.[getOccurrenceId(occurrence)];
-      waiting.choices.push({ ...occurrence, ...adjustment });
-      if (adjustment?.isSkipped) continue;
-      if (problem) {
-        waiting.problemCount++;
-      } else {
-        waiting.entryCount++;
-        waiting.totalMinor += getOccurrenceMinor(repeat, adjustment);
-      }
-    }
-  return [...waitingByDay.values()].sort((a, b) => (a.day < b.day ? -1 : 1));
+  const items = waitingRepeats.flatMap(({ repeat, problem, days }) =>
+    days.map(day => ({
+      repeat,
+      problem,
+      day,
+      occurrenceId: getOccurrenceId({ repeatId: repeat.id, day }),
+    })),
+  );
+  return [...groupBy(items, ({ day }) => day)]
+    .map(([day, dayItems]) => ({
+      day,
+      ...summariseRound(dayItems, adjustments),
+    }))
+    .sort((a, b) => (a.day < b.day ? -1 : 1));
 }

@@ -27,6 +27,11 @@ export function startOfDayMs(day: Day): number {
   return moment(day, DAY_FORMAT).valueOf();
 }
 
+/** The instant at which the phone's clock shows `hour` o'clock on `day`. */
+export function getTimeOnDayMs(day: Day, hour: number): number {
+  return moment(day, DAY_FORMAT).hour(hour).valueOf();
+}
+
 /** Home asks for today's number once for every party. */
 const lastParsed = { day: '', number: NaN };
 

@@ -52,7 +52,7 @@ export const repeatSchema = z
     accountId: idFor('accountNeeded'),
     categoryId: idFor('categoryNeeded').optional(),
     note,
-    /** The first day. A monthly repeat keeps its day of the month. */
+    /** The first day. */
     from: day,
     /** The last day. It is before `from` if the repeat was ended before it began. */
     until: day.optional(),
@@ -63,6 +63,8 @@ export const repeatSchema = z
       .max(7)
       .optional(),
     everyMonths: z.int().min(1).max(MAX_EVERY_MONTHS).optional(),
+    /** Defaults to the date of `from`, whose month may be too short for it. */
+    monthDay: z.int().min(1).max(31).optional(),
   })
   .superRefine((repeat, context) => {
     const addIssue = (field: string, code: ProblemCode): void =>

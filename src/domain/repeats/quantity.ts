@@ -19,13 +19,13 @@ export function multiplyPrice(
   return Math.max(1, Math.round((priceMinor * quantityMilli) / UNIT_MILLI));
 }
 
-/** Throws a Refusal at `quantityMilli` if no entry could hold that quantity at the repeat's price. */
+/** Throws a Refusal at `quantity` if no entry could hold that quantity at the repeat's price. */
 export function checkQuantityFits(
   { priceMinor, currency }: Pick<Repeat, 'priceMinor' | 'currency'>,
   quantityMilli: number,
 ): void {
   if (multiplyPrice(priceMinor, quantityMilli) > maxAmountMinor(currency))
-    refuse('quantityMilli', 'amountTooLarge');
+    refuse('quantity', 'amountTooLarge');
 }
 
 export function formatQuantity(
@@ -35,11 +35,11 @@ export function formatQuantity(
   return String(quantityMilli / UNIT_MILLI).replace('.', decimalSign);
 }
 
-/** Reads `2`, `1.5` or `1/2` as thousandths, or throws a Refusal at `quantityMilli`. */
+/** Reads `2`, `1.5` or `1/2` as thousandths, or throws a Refusal at `quantity`. */
 export function parseQuantity(typed: string, decimalSign: DecimalSign): number {
   const text = plainFigures(typed);
   if (text.length > MAX_QUANTITY_TEXT || !/^[\d.,]+(\/\d+)?$/.test(text))
-    refuse('quantityMilli', 'quantityInvalid');
+    refuse('quantity', 'quantityInvalid');
   const value = evaluateExpression(text, {
     decimalSign,
     decimals: QUANTITY_DECIMALS,
@@ -49,7 +49,7 @@ export function parseQuantity(typed: string, decimalSign: DecimalSign): number {
       ? 0
       : Number(roundToUnits(value, QUANTITY_DECIMALS));
   if (quantityMilli < 1 || quantityMilli > MAX_QUANTITY_MILLI)
-    refuse('quantityMilli', 'quantityInvalid');
+    refuse('quantity', 'quantityInvalid');
   return quantityMilli;
 }
 

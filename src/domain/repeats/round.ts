@@ -46,9 +46,9 @@ export function movesMoney({
   return kind !== 'credit' || Boolean(paidNow);
 }
 
-function isActiveIn(
+export function isActiveIn(
   records: readonly (Account | Category)[],
-  id: string,
+  id: string | undefined,
 ): boolean {
   return records.some(record => record.id === id && !record.archived);
 }
@@ -90,8 +90,8 @@ export function getOccurrenceMinor(
 export function createOccurrenceEntry(
   repeat: Repeat,
   choice: RoundChoice,
-  creditDays: number | undefined,
-  decimalSign: DecimalSign,
+  creditDays?: number,
+  decimalSign: DecimalSign = '.',
 ): EntryInput & Pick<Entry, 'recording'> {
   const { day, quantityMilli = repeat.quantityMilli } = choice;
   const { priceMinor, currency } = repeat;

@@ -12,7 +12,7 @@ import type { Repeat, Skip } from '../records';
 
 export type Schedule = Pick<
   Repeat,
-  'from' | 'until' | 'weekdays' | 'everyMonths'
+  'from' | 'until' | 'weekdays' | 'everyMonths' | 'monthDay'
 >;
 
 export const ALL_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
@@ -22,8 +22,9 @@ export function pickSchedule({
   until,
   weekdays,
   everyMonths,
+  monthDay,
 }: Schedule): Schedule {
-  return { from, until, weekdays, everyMonths };
+  return { from, until, weekdays, everyMonths, monthDay };
 }
 
 /** Returns 1 for a Monday and 7 for a Sunday. Day number 0 was a Thursday. */
@@ -43,19 +44,21 @@ function getMonthNumber(day: Day): number {
   return Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
 }
 
-/** A month that is too short for the date of `firstDay` gives its last day. */
-function listMonthlyDays(
-  firstDay: Day,
-  everyMonths: number,
-  { from, to }: Period,
-): Day[] {
+export function getMonthDay({ from, monthDay }: Schedule): number {
+  return monthDay ?? Number(from.slice(8));
+}
+
+/** A month that is too short for the schedule's day gives its last day. */
+function listMonthlyDays(schedule: Schedule, { from, to }: Period): Day[] {
+  const { from: firstDay, everyMonths = 1 } = schedule;
+  const date = String(getMonthDay(schedule)).padStart(2, '0');
   const firstOffset = getMonthNumber(from) - getMonthNumber(firstDay);
   const lastOffset = getMonthNumber(to) - getMonthNumber(firstDay);
   const days: Day[] = [];
   for (let offset = firstOffset; offset <= lastOffset; offset++) {
     if (offset % everyMonths !== 0) continue;
     const month = addMonths(monthOf(firstDay), offset);
-    const day = getEarlierDay(month + firstDay.slice(7), monthPeriod(month).to);
+    const day = getEarlierDay(`${month}-${date}`, monthPeriod(month).to);
     if (day >= from && day <= to) days.push(day);
   }
   return days;
@@ -66,12 +69,15 @@ export function listScheduledDays(schedule: Schedule, period: Period): Day[] {
   const from = getLaterDay(schedule.from, period.from);
   const to = getEarlierDay(schedule.until ?? period.to, period.to);
   if (from > to) return [];
-  if (schedule.everyMonths)
-    return listMonthlyDays(schedule.from, schedule.everyMonths, { from, to });
+  if (schedule.everyMonths) return listMonthlyDays(schedule, { from, to });
   const firstWeekday = getWeekday(from);
   return daysOf({ from, to }).filter((_, index) =>
     schedule.weekdays?.includes(((firstWeekday + index - 1) % 7) + 1),
   );
+}
+
+export function isScheduledOn(schedule: Schedule, day: Day): boolean {
+  return listScheduledDays(schedule, { from: day, to: day }).length > 0;
 }
 
 export function hasEnded({ until }: Schedule, today: Day): boolean {

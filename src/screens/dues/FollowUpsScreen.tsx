@@ -48,11 +48,20 @@ export function FollowUpsScreen({
     <Screen
       title={title}
       actions={
-        <IconButton
-          icon="chart-bar"
-          label={t('dues.ageing')}
-          onPress={() => navigation.navigate('Ageing', { type })}
-        />
+        <>
+          <IconButton
+            icon="chart-bar"
+            label={t('dues.ageing')}
+            onPress={() => navigation.navigate('Ageing', { type })}
+          />
+          <IconButton
+            icon="calendar-clock"
+            label={t('comingUp.title')}
+            onPress={() =>
+              navigation.navigate('ComingUp', undefined, { pop: true })
+            }
+          />
+        </>
       }
       footer={
         type === 'customer' &&

@@ -7,6 +7,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
+import { RepeatEntryRow } from '../../components/RepeatEntryRow';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
 import { spacing } from '../../constants/layout';
@@ -134,6 +135,7 @@ export function EntryDetailScreen({
           onPress={() => navigation.popTo('PartyLedger', { partyId: party.id })}
         />
       )}
+      <RepeatEntryRow entry={entry} />
       <EntryPhotos entryId={entryId} />
       <EarlierVersions versions={versions} />
     </Screen>

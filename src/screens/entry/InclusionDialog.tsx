@@ -12,8 +12,9 @@ import { dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 
 interface Props {
-  questions: readonly InclusionQuestion[];
-  partyName: string | undefined;
+  questions: readonly (InclusionQuestion & { partyName?: string })[];
+  /** For the questions that name no party of their own. */
+  partyName?: string;
   /** Receives the questions that were answered Yes, once all are answered. */
   onAnswered(inclusions: InclusionQuestion[]): void;
   onClose(): void;
@@ -49,7 +50,10 @@ export function InclusionDialog({
     difference: differenceWords(t, amountMinor, currency),
   };
   const values = {
-    name: figure === 'partyOpening' ? partyName : nameIn(t, accounts, ownerId),
+    name:
+      figure === 'partyOpening'
+        ? (question.partyName ?? partyName)
+        : nameIn(t, accounts, ownerId),
     day: dayName(t, date, today),
     stated: statedAmounts[figure],
     amount: money(Math.abs(effectMinor)),

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
+import { getComingWeek, summariseDues } from '../../domain/ledger/comingUp';
 import { summariseFollowUps } from '../../domain/ledger/followUps';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { PartyType } from '../../domain/records';
@@ -20,12 +21,20 @@ export const FollowUpChip = memo(function FollowUpChip({
   const { t } = useTranslation();
   const { navigate } = useNavigation();
   const { money } = useMoney();
-  const { partyCount, lateMinor } = summariseFollowUps(
-    parties,
-    type,
-    useToday(),
-  );
-  if (partyCount === 0) return null;
+  const today = useToday();
+  const { partyCount, lateMinor } = summariseFollowUps(parties, type, today);
+  if (partyCount === 0)
+    return (
+      summariseDues(parties, type, getComingWeek(today).to).partyCount > 0 && (
+        <Chip
+          icon="calendar-clock"
+          trailingIcon="chevron-right"
+          look="outline"
+          label={t('comingUp.chip')}
+          onPress={() => navigate('ComingUp')}
+        />
+      )
+    );
 
   return (
     <Chip

@@ -9,6 +9,7 @@ import { useSignedOutNotice, useSignInOffer } from '../cloud/signInNotices';
 import { useFutureEntriesNotice } from '../futureEntries/useFutureEntriesNotice';
 import { usePaymentNotice } from '../plans/usePaymentNotice';
 import { usePlanNotice } from '../plans/usePlanNotice';
+import { useRoundNotice } from '../repeats/useRoundNotice';
 
 /** The last dismissed version of each topic. */
 const dismissedVersions = defineDeviceSetting(
@@ -25,6 +26,7 @@ function useHomeNotices(): (HomeNotice | undefined)[] {
     useSignedOutNotice(),
     usePaymentNotice(),
     // Something is waiting to be done.
+    useRoundNotice(),
     usePlanNotice(),
     // Offers.
     useBackupFileOffer(),

@@ -34,6 +34,10 @@ export function PartyMenu({ party }: Props): ReactNode {
     close();
     navigate('PartyForm', { partyId: id });
   };
+  const openRepeats = (): void => {
+    close();
+    navigate('Repeats', { partyId: id });
+  };
   const toggleArchived = async (): Promise<void> => {
     close();
     if (await write(tx => archiveParty(tx, id, !archived)))
@@ -67,6 +71,12 @@ export function PartyMenu({ party }: Props): ReactNode {
             icon="pencil-outline"
             title={t(`party.${type}.edit`)}
             onPress={edit}
+          />
+          <ListRow
+            icon="repeat"
+            title={t('repeats.title')}
+            details={[t('repeats.repeatThisDetail')]}
+            onPress={openRepeats}
           />
           <ListRow
             icon="call-merge"

@@ -11,6 +11,7 @@ import { AboutSettingsRow } from '../about/AboutSettingsRow';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
 import { BackupFileRow } from '../backupFile/BackupFileRows';
 import { CloudSettingsRows } from '../cloud/CloudSettingsRows';
+import { MorningNotificationRows } from '../comingUp/MorningNotificationRows';
 import { ImportRow } from '../import/ImportLinks';
 import { LockSettingsRows } from '../lock/LockSettingsRows';
 import { BusinessCardRow } from '../receipt/BusinessCardRow';
@@ -39,6 +40,18 @@ export function SettingsScreen(): ReactNode {
       />
       <ImportRow onPress={() => navigate('Import')} />
       <MenuRow
+        icon="repeat"
+        title={t('repeats.title')}
+        detail={t('repeats.settingsDetail')}
+        onPress={() => navigate('Repeats')}
+      />
+      <MenuRow
+        icon="calendar-clock"
+        title={t('comingUp.title')}
+        detail={t('comingUp.settingsDetail')}
+        onPress={() => navigate('ComingUp')}
+      />
+      <MenuRow
         icon="delete-outline"
         title={t('settings.bin')}
         detail={t('settings.binDetail', { days: BIN_DAYS })}
@@ -62,6 +75,7 @@ export function SettingsScreen(): ReactNode {
         <LanguageSwitch />
       </View>
       <Band title={t('settings.groups.app')} />
+      <MorningNotificationRows />
       <AboutSettingsRow />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { contacts } from './contacts';
 import { documents } from './documents';
 import { files, snapshots } from './files';
 import { links } from './links';
+import { createNotifications } from './notifications';
 import { pdf } from './pdf';
 import { watchAppState, watchNetwork } from './phoneState';
 import { photos } from './photos';
@@ -37,6 +38,7 @@ export function createPhoneDevice(
     secrets,
     biometrics,
     appSwitcher,
+    notifications: createNotifications(crashes.report),
     network: watchNetwork(),
     appState: watchAppState(),
   };

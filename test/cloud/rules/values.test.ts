@@ -105,6 +105,7 @@ const EDGES = {
   paidNow: [false],
   weekdays: [[], [0], [7], [8], [1.5], Array(8).fill(1)],
   everyMonths: [1],
+  monthDay: [31, 32],
   dayCount: [MAX_SKIPPED_DAYS, MAX_SKIPPED_DAYS + 1],
   sizeBytes: [MAX_PHOTO_BYTES, MAX_PHOTO_BYTES + 1],
   remoteKey: ['', ...aroundLength(500)],

@@ -10,6 +10,7 @@ import {
   tourSearchScreens,
   tourSettingsScreens,
 } from './localTours';
+import { tourRepeatScreens } from './repeatTour';
 
 /** Together these visit every route in src/navigation/types.ts. Add each new screen to one. */
 export const TOURS = Object.entries({
@@ -18,6 +19,7 @@ export const TOURS = Object.entries({
   search: tourSearchScreens,
   entry: tourEntryScreens,
   cash: tourCashScreens,
+  repeat: tourRepeatScreens,
   settings: tourSettingsScreens,
   import: tourImportScreens,
   backupFile: tourBackupFileScreens,

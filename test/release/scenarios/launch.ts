@@ -9,6 +9,7 @@ const LAZY_PACKAGES = [
   'chardet',
   'papaparse',
   'react-native-gifted-charts',
+  'react-native-notify-kit',
   'react-native-paper-dates',
   'react-native-reanimated',
   'react-native-vision-camera',

@@ -225,7 +225,7 @@ describe('changing a repeat', () => {
     [{ until: YESTERDAY }, { until: 'endBeforeStart' }],
     [
       { priceMinor: 9_000_000_000, quantityMilli: 2000 },
-      { quantityMilli: 'amountTooLarge' },
+      { quantity: 'amountTooLarge' },
     ],
   ])('%j is refused', async (changes, problems) => {
     await expect(saveRepeats(book, { id: 'milk', ...changes })).rejects.toEqual(

@@ -42,7 +42,7 @@ test.each(['', '0', '-1', 'two', '10000', '0.0001', '1/0'])(
   'the quantity %j is refused',
   typed => {
     expect(() => parseQuantity(typed, '.')).toThrow(
-      refusedFor({ quantityMilli: 'quantityInvalid' }),
+      refusedFor({ quantity: 'quantityInvalid' }),
     );
   },
 );

@@ -8,6 +8,7 @@ import { bin } from './bin';
 import { cashbook } from './cashbook';
 import { check } from './check';
 import { cloud } from './cloud';
+import { comingUp } from './comingUp';
 import { common } from './common';
 import { daybook } from './daybook';
 import { dues } from './dues';
@@ -40,6 +41,7 @@ export const en = {
   cashbook,
   check,
   cloud,
+  comingUp,
   common,
   daybook,
   dues,

@@ -1,0 +1,36 @@
+export const comingUp = {
+  title: 'Coming up',
+  settingsDetail: 'What falls due this week',
+  chip: 'Due this week',
+  collectTotal: 'To collect this week',
+  payTotal: 'To pay this week',
+  collect: 'to collect',
+  pay: 'to pay',
+  tomorrow: 'Tomorrow',
+  late: 'Already late',
+  parties: {
+    customer_one: '{{count, number}} customer',
+    customer_other: '{{count, number}} customers',
+    supplier_one: '{{count, number}} supplier',
+    supplier_other: '{{count, number}} suppliers',
+  },
+  empty: 'Nothing falls due this week',
+  emptyHelp: 'Bills with a due date, and expenses that repeat, show here.',
+  morning: {
+    group: 'On this phone',
+    title: 'Morning notification',
+    detail: 'Only when something is due, or a round is waiting',
+    time: 'Notification time',
+    denied:
+      'This phone is blocking Gallabahi’s notifications, so none can arrive. Allow them in Settings.',
+    failed: 'The notification could not be turned on. Try again.',
+  },
+  notification: {
+    title: 'Due today',
+    private: 'Something in your book is due. Tap to see it.',
+    customer: 'Collect {{amount}} from {{names}}',
+    supplier: 'Pay {{amount}} to {{names}}',
+    andMore: '{{name}} and {{more, number}} more',
+    round: 'Round: {{count, number}} to record',
+  },
+};

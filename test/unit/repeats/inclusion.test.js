@@ -1,0 +1,70 @@
+import {
+  closeDay,
+  findRoundQuestions,
+  getOverview,
+  listWaitingDays,
+  planRound,
+  recordRound,
+  undoRound,
+} from '../../../src/database';
+import { addDays } from '../../../src/domain/calendar/days';
+import { openShop, TODAY } from '../support/books';
+import { MILK, readBalance, RENT, saveRepeats } from './support';
+
+const YESTERDAY = addDays(TODAY, -1);
+
+/** Records the missed days, and answers Yes to every question. */
+async function recordAsIncluded(book) {
+  const days = await book.read(tx => listWaitingDays(tx, YESTERDAY));
+  const choices = days.flatMap(day => day.choices);
+  const inclusions = await book.read(async tx =>
+    findRoundQuestions(tx, await planRound(tx, choices)),
+  );
+  expect(inclusions).toHaveLength(1);
+  return recordRound(book, choices, { inclusions });
+}
+
+describe.each([
+  [
+    "a party's opening balance",
+    async ({ book, add }) => {
+      const opening = { kind: 'credit', reason: 'opening', partyId: 'ram' };
+      await add({ ...opening, amountMinor: 16_800 });
+      await saveRepeats(book, { ...MILK, from: addDays(TODAY, -3) });
+    },
+    readBalance,
+    16_800,
+  ],
+  [
+    'a short drawer',
+    async ({ book, add }) => {
+      const drawer = { accountId: 'cash', date: YESTERDAY };
+      await add({ kind: 'cash_in', amountMinor: 1_000_000, ...drawer });
+      await book.write(tx => closeDay(tx, drawer, 100_000));
+      await saveRepeats(book, { ...RENT, accountId: 'cash', from: YESTERDAY });
+    },
+    async book => (await book.read(getOverview)).cashInHandMinor,
+    100_000,
+  ],
+])(
+  'missed days that %s already includes',
+  (_name, prepare, readFigure, expectedMinor) => {
+    let book, round;
+    beforeEach(async () => {
+      const shop = await openShop();
+      await prepare(shop);
+      book = shop.book;
+      round = await recordAsIncluded(book);
+    });
+
+    test("keep today's balance", async () => {
+      expect(await readFigure(book)).toBe(expectedMinor);
+    });
+
+    test("keep today's balance when they are undone", async () => {
+      await undoRound(book, round);
+
+      expect(await readFigure(book)).toBe(expectedMinor);
+    });
+  },
+);
