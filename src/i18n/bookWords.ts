@@ -44,6 +44,8 @@ export function reasonName(
     partyType = 'customer',
   }: Pick<Entry, 'kind' | 'reason' | 'partyType'>,
 ): string {
+  if (reason === 'opening' && kind === 'cash_out')
+    return t('common.reasons.openingOwed');
   if (reason === 'opening')
     return t(
       kind === 'payment'

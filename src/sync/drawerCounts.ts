@@ -103,8 +103,9 @@ async function queueCountsOfEntry(
     if (count) await queueCountCheck(tx, count);
   }
   const savedAtPhoneMs = after.updatedAt - clock.serverMs + clock.phoneMs;
+  // A count that a fast clock timed after now says nothing about what came before it.
   const laterCounts = ownCounts.filter(
-    count => count.createdAt > savedAtPhoneMs,
+    ({ createdAt }) => createdAt > savedAtPhoneMs && createdAt <= tx.nowMs,
   );
   await queueUnseenChange(tx, laterCounts, before, after);
 }

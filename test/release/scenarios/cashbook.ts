@@ -77,8 +77,8 @@ test('today’s summary is shared from the cashbook', async () => {
 
 test('entries that a fast clock dated are moved to today', async () => {
   const phone = await openCashbookWithRent();
-  await openTab(phone, 'Home');
-  await phone.suspendApp(-10 * DAY_MS);
+  phone.device.nowMs -= 10 * DAY_MS;
+  await phone.launchApp();
 
   await phone.pressButtons(
     /^Some entries are dated after today/,

@@ -8,6 +8,7 @@ import { putBack } from '../../../src/sync/secondTries';
 import { TODAY } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import {
+  HOUR_MS,
   LONG_AGO,
   MINUTE_MS,
   Phone,
@@ -88,6 +89,15 @@ describe.each(['A', 'B'])(
 
     test('an entry made after a count changes the balance', async () => {
       await count(b, 950);
+      await payOut(a, 40);
+      await sync();
+      expect(await getCashInHand(a)).toBe(910);
+    });
+
+    test('a count that a fast clock timed does not take in later entries', async () => {
+      b.skewMs = 10 * HOUR_MS;
+      await count(b, 950);
+      b.skewMs = 0;
       await payOut(a, 40);
       await sync();
       expect(await getCashInHand(a)).toBe(910);

@@ -117,6 +117,7 @@ export const common = {
       write_off: 'Waived by supplier',
     },
     opening: 'Opening balance',
+    openingOwed: 'Opening balance owed',
     openingAdvance: 'Opening advance',
     drawerOver: 'Drawer over',
     drawerShort: 'Drawer short',

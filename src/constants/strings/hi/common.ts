@@ -114,6 +114,7 @@ export const common: typeof english = {
       write_off: 'सप्लायर ने माफ़ किया',
     },
     opening: 'शुरुआती बाकी',
+    openingOwed: 'शुरुआती देनदारी',
     openingAdvance: 'शुरुआती एडवांस',
     drawerOver: 'गल्ले में ज़्यादा',
     drawerShort: 'गल्ले में कम',
