@@ -19,8 +19,7 @@ import {
   describeProblem,
   describeQuestion,
 } from '../../src/import/texts';
-import type { KeyValueStorage } from '../../src/services/storage';
-import { MemoryStorage } from '../memoryStorage';
+import { createOffHeapStorage } from './offHeapStorage';
 
 const CURRENCY = 'INR';
 
@@ -79,8 +78,8 @@ function listChecks({ questions, problems, mismatches }: ImportPlan): string[] {
 export async function importFile(
   bytes: Uint8Array,
   fileName: string,
-  storage: KeyValueStorage = new MemoryStorage(),
 ): Promise<BookFigures & { questions: string[] }> {
+  const storage = createOffHeapStorage();
   const book = await Book.open(storage);
   await book.write(tx =>
     saveBusiness(tx, {

@@ -100,7 +100,11 @@ function getAccountEffect(
   entry: EntryInput,
   partyType: PartyType | undefined,
 ): number {
-  return moneyDirection({ ...entry, partyType }) * getMovedMinor(entry);
+  const { kind, reason, paidNowMinor } = entry;
+  return (
+    moneyDirection({ kind, reason, paidNowMinor, partyType }) *
+    getMovedMinor(entry)
+  );
 }
 
 function listAccountChanges(
