@@ -65,6 +65,9 @@ export type Progress = Omit<JobOptions, 'itemCount'>;
 /** Keeps each stored value far below the size that Android can read back. */
 const ITEMS_PER_PART = 2000;
 
+/** Bounds the memory of one index update, which holds several objects for each entry. */
+export const ENTRIES_PER_INDEX_UPDATE = 5000;
+
 export const getUndoValue = (
   importId: string,
   index: number,
@@ -188,9 +191,8 @@ export function saveImport(
       await job.forEach('parties', changes.parties, party =>
         saveParty(tx, party),
       );
-      await job.forEach('entries', changes.entries, entry =>
-        addEntry(tx, entry),
-      );
+      for (const entries of chunks(changes.entries, ENTRIES_PER_INDEX_UPDATE))
+        await job.forEach('entries', entries, entry => addEntry(tx, entry));
       const previousAmounts: EntryAmounts[] = [];
       await job.forEach('entries', changes.amounts, async amounts => {
         const before = await findLiveEntry(tx, amounts.id);

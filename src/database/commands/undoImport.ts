@@ -1,6 +1,7 @@
 import { ALL_TIME } from '../../domain/calendar/days';
 import { expensesOf } from '../../domain/cash/cashflow';
 import { refuse } from '../../domain/records/refusal';
+import { chunks } from '../../utils/chunks';
 import type { Book } from '../book';
 import { runJob } from '../job';
 import { cashPage } from '../queries/cashbook';
@@ -24,6 +25,7 @@ import {
   type Progress,
   getUndoValue,
   changeOpening,
+  ENTRIES_PER_INDEX_UPDATE,
   findLiveEntry,
 } from './imports';
 
@@ -109,9 +111,13 @@ export function undoImport(
             await saveEntry(tx, { paidNowMinor: undefined, ...amounts });
         },
       );
-      await job.forEach('entries', listAdded('entries'), async ({ id }) => {
-        if (await findLiveEntry(tx, id)) await moveToBin(tx, 'entries', id);
-      });
+      for (const entries of chunks(
+        listAdded('entries'),
+        ENTRIES_PER_INDEX_UPDATE,
+      ))
+        await job.forEach('entries', entries, async ({ id }) => {
+          if (await findLiveEntry(tx, id)) await moveToBin(tx, 'entries', id);
+        });
       const emptyPartyIds = new Set(
         (await listParties(tx)).flatMap(({ id, lastEntryDate }) =>
           lastEntryDate ? [] : id,

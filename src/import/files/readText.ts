@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { memoizeByText } from '../cells/words';
 import { ImportFileError, MAX_TEXT_ROWS } from '../limits';
 import { forEachInSteps, type Pause } from '../steps';
 import { isHeaderRow } from '../tables/header';
@@ -61,8 +62,12 @@ export async function readText(
     : text.split('\n', MAX_TEXT_ROWS + 1).map(line => [line]);
   if (rows.length > MAX_TEXT_ROWS)
     throw new ImportFileError('textTooLong', MAX_TEXT_ROWS);
+  // Equal cells share one string, to save memory in a long file.
+  const cleanSharedCell = memoizeByText(cleanCell);
   await forEachInSteps(rows, pause, (cells, index) => {
-    rows[index] = delimiter ? cells.map(cleanCell) : splitLine(cells[0] ?? '');
+    rows[index] = delimiter
+      ? cells.map(cleanSharedCell)
+      : splitLine(cells[0] ?? '');
   });
   return {
     fileName,

@@ -1,6 +1,7 @@
 import type { Day } from '../../domain/calendar/days';
 import { type PartyType } from '../../domain/records';
-import { type Action, findStatus, type RowLabel } from '../cells/actions';
+import type { findStatus } from '../cells/actions';
+import { type Action, type RowLabel } from '../cells/actions';
 import { type Side } from '../cells/amounts';
 import type { RowProblemCause } from '../reading';
 import type { Table } from '../tables/findTables';
