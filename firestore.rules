@@ -12,6 +12,16 @@ service cloud.firestore {
       allow get: if isOwner(uid);
       allow create, update: if isNextEdit(uid, 'business') && isBusiness(request.resource.data);
 
+      match /sync/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if canWrite(uid) && id.matches('head|shard-\\d\\d?') && isNextHead();
+      }
+      match /jobChunks/{id} {
+        allow get, delete: if isOwner(uid);
+        allow create, update: if canWrite(uid) && isId(id)
+          && request.resource.data.keys().hasOnly(['json']) && request.resource.data.json is string;
+      }
+
       match /settings/{id} {
         allow read: if isOwner(uid);
         allow create, update: if isNextEdit(uid, id) && isSettings(request.resource.data);
@@ -55,26 +65,39 @@ service cloud.firestore {
     }
 
     // A deleted account's ID tokens stay valid for up to an hour. Only creates check this, since the
-    // deletion removes updated documents anyway. A batch may make 20 document accesses, and a push has 20 writes.
+    // deletion removes updated documents anyway. A batch may make 20 document accesses, and a push has 19 records and a shard.
     function isAccountClosed(uid) {
       return exists(/databases/$(database)/documents/closedAccounts/$(uid));
+    }
+
+    function canWrite(uid) {
+      return isOwner(uid) && (resource != null || !isAccountClosed(uid));
+    }
+
+    // Only the server writes `planVersion`.
+    function isNextHead() {
+      let head = request.resource.data;
+      let stored = resource == null ? {} : resource.data;
+      return head.diff(stored).affectedKeys().hasOnly(['changeCount', 'jobs'])
+        && head.changeCount is int && head.changeCount > stored.get('changeCount', 0)
+        && head.get('jobs', {}) is map;
     }
 
     // The writer has seen the stored version, and its clock cannot lock out later edits.
     function isNextEdit(uid, id) {
       let edit = request.resource.data;
       let stored = resource == null ? {'rev': 0, 'updatedAt': 0} : resource.data;
-      return isOwner(uid)
-        && (resource != null || !isAccountClosed(uid))
+      return canWrite(uid)
         && edit.id == id && isId(id) && isId(edit.editId)
         && edit.serverTime == request.time
         && isBetween(edit.get('minFormat', 1), 1, 2)
+        && (!('lostEditIds' in edit) || (edit.lostEditIds is list && edit.lostEditIds.size() <= 10))
         && edit.rev is int && edit.rev == stored.rev + 1
         && isBetween(edit.updatedAt, stored.updatedAt, request.time.toMillis() + 300000);
     }
 
     function hasOnly(record, fields) {
-      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'editId', 'minFormat', 'rev', 'serverTime']));
+      return record.keys().hasOnly(fields.concat(['id', 'updatedAt', 'editId', 'minFormat', 'rev', 'serverTime', 'lostEditIds']));
     }
 
     // A record that goes to the bin instead of being deleted.
@@ -119,12 +142,13 @@ service cloud.firestore {
     }
 
     function isParty(party) {
-      return isKept(party, ['type', 'name', 'phone', 'notes', 'creditLimitMinor', 'creditDays', 'archived'])
+      return isKept(party, ['type', 'name', 'phone', 'notes', 'creditLimitMinor', 'creditLimitCurrency', 'creditDays', 'archived'])
         && isPartyType(party.type)
         && isName(party.name)
         && (!('phone' in party) || isPhone(party.phone))
         && isNote(party.get('notes', ''))
         && isAtLeast(party.get('creditLimitMinor', 1), 1)
+        && (!('creditLimitCurrency' in party) || isCurrency(party.creditLimitCurrency))
         && isBetween(party.get('creditDays', 0), 0, 365)
         && party.archived is bool;
     }

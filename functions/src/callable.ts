@@ -18,6 +18,12 @@ export interface Caller {
   signedInAtMs: number;
 }
 
+/** `maxInstances` bounds what a fault or a flood of calls can cost. */
+const DEFAULT_OPTIONS: CallableOptions = {
+  region: FUNCTIONS_REGION,
+  maxInstances: 10,
+};
+
 /** The input of a function that takes none. */
 export const noInput = z.strictObject({}).nullish();
 
@@ -33,7 +39,7 @@ export function createPublicCallable<Input>(
   schema: z.ZodType<Input>,
   handle: (input: Input) => unknown,
 ): Callable {
-  return onCall({ region: FUNCTIONS_REGION }, ({ data }) =>
+  return onCall(DEFAULT_OPTIONS, ({ data }) =>
     handle(parseInput(schema, data)),
   );
 }
@@ -44,7 +50,7 @@ export function signedInCallable<Input>(
   handle: (input: Input, caller: Caller) => unknown,
   options: CallableOptions = {},
 ): Callable {
-  return onCall({ region: FUNCTIONS_REGION, ...options }, ({ auth, data }) => {
+  return onCall({ ...DEFAULT_OPTIONS, ...options }, ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'Sign in first.');
     return handle(parseInput(schema, data), {
       uid: auth.uid,

@@ -15,8 +15,7 @@ export type CloudErrorKind =
 const KINDS: [CloudErrorKind, RegExp][] = [
   [
     'unreachable',
-    // Firestore Lite calls a failed fetch `unknown`.
-    /^(auth\/(network-request-failed|timeout)|(functions\/)?(unavailable|deadline-exceeded)|unknown)$/,
+    /^(auth\/(network-request-failed|timeout)|(functions\/)?(unavailable|deadline-exceeded))$/,
   ],
   [
     'signedOut',
@@ -30,6 +29,9 @@ const KINDS: [CloudErrorKind, RegExp][] = [
 
 /** A fetch of any other URL fails with any connection, which is a fault of the app. */
 const ABSOLUTE_URL = /^https?:\/\/[\w.-]+(:\d+)?\//;
+
+/** What React Native, a browser and Node say when a fetch gets no response. */
+const FETCH_FAILURE = /network ?(request|error)|fetch|load failed/i;
 
 const sdkErrorSchema = z.object({
   code: z.string(),
@@ -68,6 +70,8 @@ function kindOf(error: unknown): CloudErrorKind {
   // A failed fetch and a crashed function share a code. The message ends with the HTTP status.
   if (code === 'functions/internal' && message.endsWith('[0]'))
     return ABSOLUTE_URL.test(customData?.url ?? '') ? 'unreachable' : 'failed';
+  // In Firestore Lite, a failed fetch and HTTP 500 share a code.
+  if (code === 'unknown' && FETCH_FAILURE.test(message)) return 'unreachable';
   return KINDS.find(([, codes]) => codes.test(code))?.[0] ?? 'failed';
 }
 

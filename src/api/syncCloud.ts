@@ -1,21 +1,39 @@
 import type { User } from 'firebase/auth';
 import type * as Lite from 'firebase/firestore/lite';
+import {
+  type Head,
+  HEAD_ID,
+  headSchema,
+  SYNC_COLLECTION,
+} from '../domain/cloud/head';
 import type { RecordRef } from '../domain/records';
 import type { LoadFirebase } from '../services/cloudServices';
 import type { Cloud, CloudDocument } from '../sync/cloud';
 import type { CloudUser } from './auth';
 import { asCloudError, CloudError } from './cloudError';
 import { request } from './request';
-import { serverTime } from './serverTime';
+import { createServerClock, serverTime } from './serverTime';
 
 /** A page is about a megabyte, and the signal may be poor. */
 const PAGE_TIMEOUT_MS = 120_000;
-/** The refusal of a much larger push comes back looking like a lost connection. */
-const LIMITS = { newest: 100, page: 1000, push: 20 };
+/** The rules may make 20 document accesses for a batch: one for each new record, and one for a new shard. */
+const LIMITS = { newest: 100, page: 1000, push: 19 };
+
+/** Concurrent commits that write one document wait for its lock, so each push counts itself in a shard of its own. */
+const SHARD_COUNT = 32;
+
+/** Starts at a random shard, so that two phones seldom use the same one at once. */
+function createShardIds(): string[] {
+  const offset = Math.floor(Math.random() * SHARD_COUNT);
+  return Array.from(
+    { length: SHARD_COUNT },
+    (_, index) => `shard-${(offset + index) % SHARD_COUNT}`,
+  );
+}
 
 function documentOf(snapshot: Lite.QueryDocumentSnapshot): CloudDocument {
-  const { rev, serverTime, ...fields } = snapshot.data();
-  return { id: snapshot.id, fields, rev, serverTime };
+  const { rev, serverTime, lostEditIds, ...fields } = snapshot.data();
+  return { id: snapshot.id, fields, rev, serverTime, lostEditIds };
 }
 
 /** An account's book in Firestore. Once `signal` aborts, every call rejects. */
@@ -47,19 +65,61 @@ export function firestoreCloud(
       { signal, timeoutMs },
     );
 
+  const getChunkPath = (journalId: string, index: number): string =>
+    `${root}/jobChunks/${journalId}-${index}`;
+  let userReload: Promise<void> | undefined;
+
+  let lastHead: Head | undefined;
+  const freeShardIds = createShardIds();
+
+  /** Returns a batch that raises the `changeCount` of the head or shard `id`, and merges `fields` into it. */
+  const startBatch = (
+    sdk: typeof Lite,
+    db: Lite.Firestore,
+    id: string,
+    fields?: object,
+  ): Lite.WriteBatch =>
+    sdk
+      .writeBatch(db)
+      .set(
+        sdk.doc(db, root, SYNC_COLLECTION, id),
+        { ...fields, changeCount: sdk.increment(1) },
+        { merge: true },
+      );
+
   return {
     account: { uid, email },
     limits: LIMITS,
 
-    nowMs: async () =>
-      (await serverTime(load, undefined, { signal, uid })).nowMs,
+    nowMs: createServerClock(
+      async () => (await serverTime(load, undefined, { signal, uid })).nowMs,
+    ),
+
+    getHead: () =>
+      ask(async (sdk, db) => {
+        // A sum over up to 1,000 documents is billed as one read.
+        const found = await sdk.getAggregate(
+          sdk.collection(db, root, SYNC_COLLECTION),
+          {
+            changeCount: sdk.sum('changeCount'),
+          },
+        );
+        const { changeCount } = found.data();
+        if (lastHead?.changeCount === changeCount) return lastHead;
+        const head = await sdk.getDoc(
+          sdk.doc(db, root, SYNC_COLLECTION, HEAD_ID),
+        );
+        lastHead = headSchema.parse({ ...head.data(), changeCount });
+        return lastHead;
+      }),
 
     get: ref =>
       ask(async (sdk, db, user) => {
         const snapshot = await sdk.getDoc(sdk.doc(db, pathOf(ref)));
         if (snapshot.exists()) return documentOf(snapshot);
         // A deleted account's token works for up to an hour, and must not pass for an empty account's.
-        await user.reload();
+        userReload ??= user.reload().finally(() => (userReload = undefined));
+        await userReload;
         return undefined;
       }),
 
@@ -93,11 +153,13 @@ export function firestoreCloud(
 
     push: revisions =>
       ask(async (sdk, db) => {
-        const batch = sdk.writeBatch(db);
-        for (const { collection, record, rev } of revisions)
+        const shardId = freeShardIds.shift() ?? HEAD_ID;
+        const batch = startBatch(sdk, db, shardId);
+        for (const { collection, record, rev, lostEditIds } of revisions)
           batch.set(sdk.doc(db, pathOf({ collection, id: record.id })), {
             ...record,
             rev,
+            lostEditIds,
             serverTime: sdk.serverTimestamp(),
           });
         try {
@@ -106,7 +168,39 @@ export function firestoreCloud(
         } catch (error) {
           if (asCloudError(error).kind === 'refused') return 'refused';
           throw error;
+        } finally {
+          freeShardIds.push(shardId);
         }
       }),
+
+    getJournalChunk: (journalId, index) =>
+      ask(async (sdk, db) => {
+        const chunk = sdk.doc(db, getChunkPath(journalId, index));
+        return (await sdk.getDoc(chunk)).get('json');
+      }, PAGE_TIMEOUT_MS),
+
+    putJournalChunk: (journalId, index, json) =>
+      ask(
+        (sdk, db) =>
+          sdk.setDoc(sdk.doc(db, getChunkPath(journalId, index)), { json }),
+        PAGE_TIMEOUT_MS,
+      ),
+
+    openJournal: ({ id, chunkCount }) =>
+      ask((sdk, db) =>
+        startBatch(sdk, db, HEAD_ID, { jobs: { [id]: chunkCount } }).commit(),
+      ),
+
+    async removeJournal({ id, chunkCount }) {
+      for (let index = 0; index < chunkCount; index++)
+        await ask((sdk, db) =>
+          sdk.deleteDoc(sdk.doc(db, getChunkPath(id, index))),
+        );
+      await ask((sdk, db) =>
+        startBatch(sdk, db, HEAD_ID, {
+          jobs: { [id]: sdk.deleteField() },
+        }).commit(),
+      );
+    },
   };
 }

@@ -10,7 +10,13 @@ export const REPAIRS = [
   'typeKept',
   'partySplit',
   'currencyKept',
+  'currencyChosen',
   'otherCurrency',
+  'limitRemoved',
+  'catalogJoined',
+  'catalogRenamed',
+  'catalogBack',
+  'openingReplaced',
 ] as const;
 export type Repair = (typeof REPAIRS)[number];
 
@@ -18,7 +24,7 @@ export type Repair = (typeof REPAIRS)[number];
 export type NamedVersion = Version & { partyName?: string };
 
 /** `lost` holds the version that lost a conflict, and `swapped` the one that gave way when another was put back. */
-export type LogKind = 'lost' | 'swapped' | Repair;
+export type LogKind = 'lost' | 'swapped' | 'photoInBin' | Repair;
 
 export type LogLine = NamedVersion & {
   id: string;

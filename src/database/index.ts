@@ -7,6 +7,7 @@ export type {
   PartyInput,
   PhotoInput,
 } from '../domain/records';
+export * from './binClock';
 export * from './book';
 export * from './commands/accountOpenings';
 export * from './commands/attachments';
@@ -23,6 +24,8 @@ export * from './commands/parties';
 export * from './commands/repeats';
 export * from './commands/round';
 export {
+  getCollectionRange,
+  listQueuedRefs,
   type Queued,
   queuedIds,
   queueLength,

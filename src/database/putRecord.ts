@@ -10,6 +10,7 @@ import {
 import { parseOrThrow, refuse } from '../domain/records/refusal';
 import { differingFields } from '../domain/records/versions';
 import { isUndone } from '../domain/repeats/occurrences';
+import { advanceBinClock } from './binClock';
 import { updateIndexes } from './derived/updateIndexes';
 import { getStored, type Stored } from './stored';
 import type { Transaction } from './transaction';
@@ -74,6 +75,9 @@ async function putEdit<C extends Collection>(
   );
   if (before && differingFields<Records[C]>(before.record, record).length === 0)
     return before.record;
+  // Commands date a deletion by the phone's clock, which may be wrong.
+  if (record.deletedAt === tx.nowMs)
+    record.deletedAt = await advanceBinClock(tx);
   await putStored(tx, collection, {
     record,
     syncState: 'local',

@@ -29,46 +29,53 @@ type ByCollection = Partial<Record<Collection, number>>;
 export const bookLink = bookValue<Link>('sync/link');
 /** True until every record has been queued again after unlinking. */
 export const unlinking = bookValue<boolean>('sync/unlinking');
-/** Everything that the server stored before this time has been pulled. */
-export const cursorsMs = bookValue<ByCollection>('sync/cursors');
+/** What this version of the app pulled and could not parse. */
+export interface UnreadableRecords {
+  appVersion: string;
+  /** The earliest `serverTime` among them. */
+  sinceMs: number;
+  /** `collection/id` of each record, or `jobs/id` of a journal. */
+  paths: string[];
+  /** There were more than `paths` lists. */
+  hasUnlisted?: boolean;
+}
+
+/**
+ * By collection, the server time before which everything has been pulled. `unreadable` is in the same
+ * value, so that losing it also loses the cursors that passed those records.
+ */
+export const pullState = bookValue<
+  ByCollection & { unreadable?: UnreadableRecords }
+>('sync/cursors');
+/** The journals in the cloud whose revisions are all in this book. They are removed once nothing is unsent. */
+export const heldJournals =
+  bookValue<{ id: string; chunkCount: number; uploadedCount: number }[]>(
+    'sync/journals',
+  );
 /** Set by each job until its records, which must reach the cloud together, have been published there. */
 export const unsentJobId = bookValue<string>('sync/unsentJob');
 export const mergeSteps = bookValue<MergeStep[]>('sync/mergeSteps');
-/** By count id, the counts to reconcile after a pull. `unseenMinor` holds only for the count that was taken at `createdAt`. */
-export const countChecks =
-  bookValue<Record<string, { createdAt: number; unseenMinor: number }>>(
-    'sync/countChecks',
-  );
-export const currencyInDoubt = bookValue<boolean>('sync/currencyInDoubt');
+/** The owner's answer to entries in two currencies, until the converted entries are in the cloud. */
+export const chosenCurrency = bookValue<string>('sync/chosenCurrency');
 /** By the phone's clock. */
 export const lastSyncAtMs = bookValue<number>('sync/lastAt');
 
-/** `editId` is the version of the party that raised the doubt. */
-export type PartyDoubt = readonly [
+type Format1PartyCheck = readonly [
   partyId: string,
-  why: 'type' | 'deletedElsewhere' | 'unseenEntry',
+  reason: 'type' | 'deletedElsewhere' | 'unseenEntry',
   editId: string,
 ];
 
-/** Parties that may disagree with their entries. They are looked at once a pull is whole. */
-export function partyDoubts(tx: Transaction): SortedList<PartyDoubt> {
+/** Format 1 kept its pending consistency checks apart from the records, in these two values. */
+export const format1CurrencyCheck = bookValue<boolean>('sync/currencyInDoubt');
+
+export function getFormat1PartyChecks(
+  tx: Transaction,
+): SortedList<Format1PartyCheck> {
   return new SortedList(tx, tx.keys.local('sync/doubts'), {
     keyLength: 3,
     measure: () => [],
   });
-}
-
-export async function addPartyDoubt(
-  tx: Transaction,
-  doubt: PartyDoubt,
-): Promise<void> {
-  const [partyId, why, editId] = doubt;
-  const known = await partyDoubts(tx).range({
-    above: [partyId, why],
-    below: [partyId, why, '~'],
-  });
-  if (!known.some(row => row[2] === editId))
-    await partyDoubts(tx).insert(doubt);
 }
 
 export { readPartyPostings as partyPostings } from './derived/ledgerList';

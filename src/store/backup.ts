@@ -27,8 +27,9 @@ import {
   useBackups,
 } from './backupState';
 import { refreshPlan } from './cloud/premium';
-import { currentTier } from './cloud/state';
+import { currentTier, useCloudStore } from './cloud/state';
 import type { AccountContext } from './context';
+import { isLinked, useSyncStatus } from './syncStatus';
 import { combineStops, type StopWorker } from './workers';
 
 /** The day of the account's last daily backup from this phone. */
@@ -131,9 +132,21 @@ async function backUpOnceToday(context: AccountContext): Promise<void> {
   }
 }
 
-/** Takes the daily backup and finishes a restore that was cut short. After a failure, a later sync tries again. */
+/** Sync waits for this backup, so it holds the book as it was at the purchase. */
+async function backUpOnPurchase(context: AccountContext): Promise<void> {
+  const status = useSyncStatus.getState();
+  if (!isLinked(status) || status.waiting > 0) await context.sync.syncNow();
+  await context.sync.runExclusive(() => backUpOnceToday(context));
+}
+
+/** Takes the first and the daily backups, and finishes a restore that was cut short. After a failure, a later sync tries again. */
 export function startBackupWorker(context: AccountContext): StopWorker {
+  const takeFirstBackup = createBackgroundTask(context, backUpOnPurchase);
   return combineStops([
+    useCloudStore.subscribe(({ tier }, before) => {
+      const wasFree = before.account?.user && before.tier === 'free';
+      if (wasFree && tier !== 'free') takeFirstBackup();
+    }),
     context.sync.onSyncedChanges(
       createBackgroundTask(context, backUpOnceToday),
     ),

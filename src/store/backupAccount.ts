@@ -18,7 +18,7 @@ import {
   runJob,
   showStage,
 } from './backupState';
-import { signOut } from './cloud/session';
+import { explainLostSession, signOut } from './cloud/session';
 import { cloudUserSchema, currentUser, useCloudStore } from './cloud/state';
 import type { CloudContext } from './context';
 import { NotLinked } from './sync';
@@ -101,7 +101,9 @@ export function deleteCloudAccount(
   const { book, deviceStore, firebase, sync } = context;
   return runJob(context, async () => {
     await sync.syncNow().catch(error => {
-      if (!(error instanceof NotLinked)) throw error;
+      // With the currency in question, this phone has the account's book but not all of its entries.
+      if (!(error instanceof NotLinked) || error.question === 'currency')
+        throw error;
     });
     const isOwnBook = await holdsBookOf(book, user);
     if (isOwnBook) {
@@ -156,10 +158,14 @@ export async function settleDeletions(context: CloudContext): Promise<void> {
 /** Settles deletions at launch and whenever the cloud may have come within reach. */
 export function startDeletionWorker(context: CloudContext): StopWorker {
   const settleAll = createBackgroundTask(context, settleDeletions);
+  const explainLoss = createBackgroundTask(context, explainLostSession);
   return combineStops([
     context.network.onChange(settleAll),
+    context.network.onChange(explainLoss),
     useCloudStore.subscribe(({ account }, before) => {
-      if (account !== before.account) settleAll();
+      if (account === before.account) return;
+      settleAll();
+      if (account?.lost) explainLoss();
     }),
     afterEachSync(settleAll),
   ]);

@@ -7,7 +7,7 @@ import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
 import { chunks } from '../utils/chunks';
 import { type Attachment, parseRecord } from '../domain/records';
 import type { CloudDocument } from '../sync/cloud';
-import { locatePhoto, withMediaTimeout } from '../sync/photoTransfers';
+import { tryFetchPhoto, withMediaTimeout } from '../sync/photoTransfers';
 import type { CloudContext } from './context';
 
 type OnFraction = (fraction: number) => void;
@@ -58,11 +58,10 @@ export async function fetchAllPhotos(
     (await removablePhotos(context.firebase, undefined)).map(({ id }) => id),
   );
   let missing = 0;
-  for (const [done, { id, remoteKey }] of photos.entries()) {
-    if (!remoteKey || pastTheBin.has(id)) continue;
+  for (const [done, photo] of photos.entries()) {
+    if (!photo.remoteKey || pastTheBin.has(photo.id)) continue;
     onFraction(done / photos.length);
-    if (!(await locatePhoto(context, id, remoteKey).catch(() => undefined)))
-      missing += 1;
+    if (!(await tryFetchPhoto(context, photo))) missing += 1;
   }
   return missing;
 }

@@ -4,11 +4,12 @@ import type { Services } from '../services';
 import { CoalescingQueue } from '../utils/coalescingQueue';
 import { startBackupWorker } from './backup';
 import { startDeletionWorker } from './backupAccount';
+import { startBinClockWorker } from './binClock';
 import { startAccountLoader, startPlanWorker } from './cloud/upkeep';
 import type { AccountContext, CloudContext, SessionContext } from './context';
 import { getDeviceStore } from './device';
 import { startMorningWorker } from './morningNotification';
-import { startPhotoWorker } from './photos';
+import { startPhotoWorker, startWaitingPhotoWorker } from './photos';
 import { startSyncStatusWorker, startSyncWorker, SyncRunner } from './sync';
 import { BookLinker } from './syncLink';
 import { startTodayWorker } from './today';
@@ -23,6 +24,7 @@ import {
 /** Run in every build, also while the app is locked. */
 const BOOK_WORKERS: Worker<SessionContext>[] = [
   startTodayWorker,
+  startBinClockWorker,
   startSyncStatusWorker,
   startPhotoWorker,
   startMorningWorker,
@@ -39,6 +41,7 @@ const ACCOUNT_WORKERS: Worker<AccountContext>[] = [
   startPlanWorker,
   startSyncWorker,
   startBackupWorker,
+  startWaitingPhotoWorker,
 ];
 
 /** Owns an open book's background work. It lives as long as its Book, so its queues outlast a remount of the app. */

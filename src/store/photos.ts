@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { removablePhotos } from '../api/backup';
 import type { Attachment } from '../domain/records';
-import { removeAbandonedPhotos } from '../sync/photoFiles';
+import { fileNameOf, removeAbandonedPhotos } from '../sync/photoFiles';
 import { removeExpiredPhotos } from '../sync/photoRemoval';
 import {
   fetchPhotos,
@@ -10,15 +10,15 @@ import {
 } from '../sync/photoTransfers';
 import { CoalescingQueue } from '../utils/coalescingQueue';
 import type { SessionContext } from './context';
-import { keptDraft } from '../database';
+import { keptDraft, queuedIds } from '../database';
 import { reportFailure } from './sync';
 import { isLinked, useSyncStatus } from './syncStatus';
 import type { StopWorker } from './workers';
 
 export type UploadState = 'pending' | 'uploaded' | 'failed';
 
-/** A photo that is opened before its turn is fetched there and then. */
-const FETCH_EVERY_MS = 600_000;
+/** How long a failed download waits, unless the photo is opened or sync brings another. */
+const FETCH_RETRY_MS = 600_000;
 
 export const useFailedUploads = create<readonly string[]>(() => []);
 
@@ -37,15 +37,18 @@ export function uploadStateOf(
 export function startPhotoWorker(context: SessionContext): StopWorker {
   const { book, files, media, sync, crashes } = context;
   const queue = new CoalescingQueue<void>();
-  let fetchedAtMs = 0;
+  const presentIds = new Set<string>();
+  let lastFetch = { revisions: 0, atMs: 0 };
 
   async function transferPhotos(): Promise<void> {
-    if (!isLinked(useSyncStatus.getState())) return;
+    // Answering the link's question may replace the book, and remove its files.
+    if (!isLinked(useSyncStatus.getState())) return presentIds.clear();
     const { firebase, user, signal } = sync.requireConnection();
     const { uid } = user;
     const cloud = media && { book, files, media, uid, signal };
     try {
-      if ((await book.read(photoRevisions)) === 0) return;
+      const revisions = await book.read(photoRevisions);
+      if (revisions === 0) return;
       if (cloud) {
         const failedIds = await uploadPhotos(
           cloud,
@@ -53,9 +56,12 @@ export function startPhotoWorker(context: SessionContext): StopWorker {
         );
         useFailedUploads.setState(failedIds, true);
       }
-      if (cloud && Math.abs(Date.now() - fetchedAtMs) > FETCH_EVERY_MS) {
-        fetchedAtMs = Date.now();
-        await fetchPhotos(cloud);
+      const isFetchDue =
+        revisions !== lastFetch.revisions ||
+        Math.abs(Date.now() - lastFetch.atMs) > FETCH_RETRY_MS;
+      if (cloud && isFetchDue) {
+        lastFetch = { revisions, atMs: Date.now() };
+        await fetchPhotos(cloud, presentIds);
       }
       await removeExpiredPhotos({ book, files, media }, () =>
         removablePhotos(firebase, undefined, { uid, signal }),
@@ -74,4 +80,33 @@ export function startPhotoWorker(context: SessionContext): StopWorker {
     if (before.busy && !status.busy && !status.failure)
       queue.runCoalesced(transferPhotos).catch(crashes.report);
   });
+}
+
+/** Keeps `photosWaiting` equal to the number of photos that only this phone has. */
+export function startWaitingPhotoWorker({
+  book,
+  files,
+  media,
+  crashes,
+}: SessionContext): StopWorker {
+  const queue = new CoalescingQueue<void>();
+  const hasFileById = new Map<string, boolean>();
+  let waitingIds: string[] = [];
+
+  async function countPhotos(): Promise<void> {
+    for (const id of waitingIds)
+      if (!hasFileById.has(id))
+        hasFileById.set(id, Boolean(await files.findPhoto(fileNameOf(id))));
+    const photosWaiting = waitingIds.filter(id => hasFileById.get(id)).length;
+    useSyncStatus.setState({ photosWaiting });
+  }
+
+  return book.watch(
+    tx => (media ? queuedIds(tx, 'uploads') : []),
+    ids => {
+      waitingIds = ids;
+      queue.runCoalesced(countPhotos).catch(crashes.report);
+    },
+    crashes.report,
+  );
 }

@@ -1,6 +1,4 @@
 import { create } from 'zustand';
-import type { CloudErrorKind } from '../api/cloudError';
-import { firestoreCloud } from '../api/syncCloud';
 import {
   getBusiness,
   getOverview,
@@ -9,6 +7,7 @@ import {
   requireRecord,
   type Transaction,
 } from '../database';
+import { chosenCurrency } from '../database/syncValues';
 import { type Business, BUSINESS_ID } from '../domain/records';
 import { CloudCopy } from '../sync/cloudCopy';
 import { unlink } from '../sync/link';
@@ -20,8 +19,9 @@ import {
   stepsFor,
 } from '../sync/merge';
 import { fileNameOf } from '../sync/photoFiles';
+import { fetchPhotosBeforeUnlink } from '../sync/photoTransfers';
 import { reportFailure, type SyncRunner } from './sync';
-import { showProgress, useSyncStatus } from './syncStatus';
+import { showProgress, type SyncFailure, useSyncStatus } from './syncStatus';
 
 export interface BookSummary extends Overview {
   business: Business;
@@ -33,7 +33,7 @@ export interface Comparison extends Pair<BookSummary> {
 
 export const useCloudBook = create<{
   comparison?: Comparison;
-  failure?: CloudErrorKind;
+  failure?: SyncFailure;
 }>(() => ({}));
 
 const summaryOf = async (tx: Transaction): Promise<BookSummary> => ({
@@ -51,16 +51,19 @@ export class BookLinker {
   /** Downloads the account's book. A phone with no book takes it; any other gets a comparison. Never rejects. */
   fetchCloudBook(): Promise<void> {
     const connection = this.sync.requireConnection();
-    const { book, firebase, user } = connection;
+    const { book, firebase, release, user } = connection;
     const { signal } = this.abortController;
     useCloudBook.setState({}, true);
     return this.sync.runExclusive(async () => {
       try {
         if (signal.aborted) return;
-        const cloud = firestoreCloud(firebase, user, signal);
+        const cloud = this.sync.openCloud(firebase, user, signal);
         this.copy ??= await CloudCopy.open(book, cloud);
         const { copy } = this;
-        await copy.download(showProgress);
+        await copy.download({
+          appVersion: release.version,
+          onProgress: showProgress,
+        });
         const hasBook = await book.read(getBusiness);
         if (signal.aborted) return;
         if (!hasBook) {
@@ -90,6 +93,20 @@ export class BookLinker {
     return this.sync.runExclusive(async () => {
       if (this.copy) await this.takeCopy().discard();
     });
+  }
+
+  /** Call before the book leaves its account. Returns how many photos would be lost. */
+  fetchPhotos(): Promise<number> {
+    return fetchPhotosBeforeUnlink(this.sync.requireConnection());
+  }
+
+  /** The next sync gives every amount in another currency the same number in `currency`. */
+  async chooseCurrency(currency: string): Promise<void> {
+    const { book } = this.sync.requireConnection();
+    await this.sync.runExclusive(() =>
+      book.write(tx => chosenCurrency.set(tx, currency)),
+    );
+    this.resumeSync();
   }
 
   mergeBooks(doubles: Doubles, choices: Choices): Promise<void> {

@@ -1,9 +1,16 @@
 import { create } from 'zustand';
-import type { CloudErrorKind } from '../api/cloudError';
 import { type Book, queueLength } from '../database';
-import { bookLink, lastSyncAtMs, type Link } from '../database/syncValues';
+import {
+  bookLink,
+  lastSyncAtMs,
+  type Link,
+  pullState,
+} from '../database/syncValues';
 import type { Question } from '../sync/link';
 import type { OnProgress, Progress } from '../sync/run';
+
+/** Where a sync failed: on the way to the cloud, in the cloud, or on this phone. */
+export type SyncFailure = 'unreachable' | 'cloudFault' | 'failed';
 
 export interface SyncStatus {
   /** The signed-in account. */
@@ -12,20 +19,28 @@ export interface SyncStatus {
   link?: Link;
   waiting: number;
   refused: number;
+  /** The photos on this phone that are not uploaded yet. */
+  photosWaiting: number;
   lastSyncAtMs?: number;
   offline?: boolean;
   busy?: boolean;
   progress?: Progress;
   question?: Question;
-  /** True from a sign-in until its question, if it has one, has been shown. */
+  /** The options of the `currency` question. */
+  currencies?: string[];
+  /** True from a sign-in or a new question until that question has been shown. */
   mayAsk?: boolean;
-  failure?: CloudErrorKind;
-  unreadable?: number;
+  failure?: SyncFailure;
+  /** The cloud has records that this version of the app cannot parse. */
+  hasUnreadable?: boolean;
+  /** From the head that the last sync read. */
+  planVersion?: number;
 }
 
 export const useSyncStatus = create<SyncStatus>(() => ({
   waiting: 0,
   refused: 0,
+  photosWaiting: 0,
 }));
 
 /** Whether the book belongs to the signed-in account. Until it does, nothing of it may be uploaded. */
@@ -44,6 +59,7 @@ export function mirrorBook(
       waiting: await queueLength(tx, 'unsent'),
       refused: await queueLength(tx, 'refused'),
       lastSyncAtMs: await lastSyncAtMs.get(tx),
+      hasUnreadable: Boolean((await pullState.get(tx))?.unreadable),
     }),
     status => useSyncStatus.setState(status),
     onError,

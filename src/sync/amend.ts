@@ -1,10 +1,17 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-import { putStored, type Stored, type Transaction } from '../database';
+import {
+  getBinTimeMs,
+  putStored,
+  type Stored,
+  type Transaction,
+} from '../database';
 import { addToEditLog, type Repair } from '../database/editLog';
 import type { Collection, Records } from '../domain/records';
 import type { Run } from './run';
 import { marksOf, stamp } from './stamp';
+
+export const OUT_OF_BIN = { deleted: false, deletedAt: undefined };
 
 /** The same on every phone, so that two phones making the same repair make it once. */
 export const idFrom = (...parts: unknown[]): string =>
@@ -23,6 +30,7 @@ export async function amend<C extends Collection>(
   const record = {
     ...base,
     ...changes,
+    ...(changes.deleted && { deletedAt: await getBinTimeMs(tx) }),
     updatedAt: base.updatedAt + 1,
     editId: `${repair ?? 'moved'}-${idFrom(base.editId, changes)}`,
   };

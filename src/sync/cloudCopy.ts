@@ -1,14 +1,15 @@
-import { type Book, getStored } from '../database';
+import type { Book } from '../database';
 import { bookLink, type MergeStep } from '../database/syncValues';
-import { BUSINESS_ID } from '../domain/records';
-import type { Cloud } from './cloud';
+import type { Cloud, Revision } from './cloud';
 import { BUSINESS, linkToMerge, unlink } from './link';
 import { pull } from './pull';
-import { type OnProgress, startRun } from './run';
+import { parseRevision } from './receive';
+import { type RunOptions, startRun } from './run';
 
 /** The account's book, fetched beside the phone's own, to compare with it or to take its place. */
 export class CloudCopy {
-  private whole = false;
+  /** The cloud's Business record. It is set once a download is complete. */
+  private business?: Revision<'business'>;
 
   private constructor(
     readonly book: Book,
@@ -22,38 +23,30 @@ export class CloudCopy {
   }
 
   /** After a failure, another call goes on from where it stopped. */
-  async download(onProgress?: OnProgress): Promise<void> {
+  async download(options?: RunOptions): Promise<void> {
     const { book, cloud } = this;
     await book.write(tx => bookLink.set(tx, cloud.account));
-    const run = await startRun(book, cloud, onProgress);
+    const run = await startRun(book, cloud, await cloud.getHead(), options);
     const business = await cloud.get(BUSINESS);
     if (!business) throw new Error('The account has no book');
     await pull(run, business);
-    this.whole = true;
+    this.business = parseRevision('business', business);
   }
 
   /** Makes it the phone's book, in one step. */
   async replace(): Promise<void> {
-    if (!this.whole) throw new Error('The copy is not whole');
+    if (!this.business) throw new Error('The copy is not whole');
     await this.phoneBook.switchTo(this.book);
   }
 
   /** Links the phone's book to the account. The next sync joins the two, and takes the steps before it uploads anything. */
   async merge(steps: MergeStep[]): Promise<void> {
-    const business = await this.book.read(tx =>
-      getStored(tx, 'business', BUSINESS_ID),
-    );
-    if (!business?.marks) throw new Error('The copy is not whole');
-    const { record, marks } = business;
+    const { business } = this;
+    if (!business) throw new Error('The copy is not whole');
     await this.discard();
     await unlink(this.phoneBook);
     await this.phoneBook.write(tx =>
-      linkToMerge(
-        tx,
-        this.cloud.account,
-        { collection: 'business', record, rev: marks.rev },
-        steps,
-      ),
+      linkToMerge(tx, this.cloud.account, business, steps),
     );
   }
 

@@ -1,17 +1,19 @@
 import {
   damageReport,
   getCatalog,
+  getCollectionRange,
   getCount,
   getListed,
   getRecord,
   getStored,
   listCounts,
   listDifferenceEntries,
+  listQueuedRefs,
   type Stored,
   type Transaction,
 } from '../database';
 import { planBalanceEntry } from '../database/commands/balanceEntries';
-import { countChecks, mergeSteps } from '../database/syncValues';
+import { mergeSteps } from '../database/syncValues';
 import { ALL_TIME } from '../domain/calendar/days';
 import { getSignedMinor } from '../domain/cash/balanceEntries';
 import { accountsEffectMinor } from '../domain/ledger/postings';
@@ -20,16 +22,12 @@ import type { Count, Entry } from '../domain/records';
 import { entryCounts } from '../domain/records/bin';
 import { amend } from './amend';
 import type { Revision } from './cloud';
+import { setChecks } from './consistencyChecks';
 import type { Run } from './run';
-import { marksOf, stamp } from './stamp';
+import { marksOf, stamp, wasWrittenHere } from './stamp';
 
 /** How many of an account's latest counts take in changes that arrive late. */
 const RECENT_COUNT_LIMIT = 31;
-
-/** Only the phone that last wrote a count knows which entries the count was compared with. */
-function wasWrittenHere({ syncState, marks }: Stored<'counts'>): boolean {
-  return syncState !== 'synced' || marks?.sentAtMs !== undefined;
-}
 
 /** Returns the recent counts that this phone keeps true. A merged book or a refetched record is not a late change, so then there are none. */
 export async function listOwnCounts(tx: Transaction): Promise<Count[]> {
@@ -43,6 +41,7 @@ export async function listOwnCounts(tx: Transaction): Promise<Count[]> {
     tx,
     lines.flat().map(({ id }) => ({ collection: 'counts' as const, id })),
   );
+  // Only the phone that last wrote a count knows which entries the count was compared with.
   return counts.filter(wasWrittenHere).map(({ record }) => record);
 }
 
@@ -52,13 +51,12 @@ async function queueCountCheck(
   { id, createdAt }: Count,
   unseenMinor = 0,
 ): Promise<void> {
-  const checks = await countChecks.get(tx);
-  const earlier = checks?.[id];
+  const earlier = (await getStored(tx, 'counts', id))?.marks?.checks
+    ?.difference;
   const earlierMinor =
     earlier?.createdAt === createdAt ? earlier.unseenMinor : 0;
-  countChecks.set(tx, {
-    ...checks,
-    [id]: { createdAt, unseenMinor: earlierMinor + unseenMinor },
+  await setChecks(tx, 'counts', id, {
+    difference: { createdAt, unseenMinor: earlierMinor + unseenMinor },
   });
 }
 
@@ -175,14 +173,17 @@ async function alignDifference(
 
 /** Returns false if no check is queued. */
 async function reconcileNextCount(tx: Transaction, run: Run): Promise<boolean> {
-  const checks = (await countChecks.get(tx)) ?? {};
   // Ids sort by day, and a day's difference affects only later counts.
-  const [id] = Object.keys(checks).sort();
-  if (!id) return false;
-  const { [id]: check, ...others } = checks;
-  countChecks.set(tx, Object.keys(others).length > 0 ? others : undefined);
+  const [ref] = await listQueuedRefs(tx, 'checks', {
+    ...getCollectionRange('counts'),
+    limit: 1,
+  });
+  if (!ref) return false;
+  const check = (await getStored(tx, 'counts', ref.id))?.marks?.checks
+    ?.difference;
+  await setChecks(tx, 'counts', ref.id, undefined);
 
-  const stored = await getStored(tx, 'counts', id);
+  const stored = await getStored(tx, 'counts', ref.id);
   if (!stored || stored.record.deleted) return true;
   let count = stamp(stored, run.clock, tx.nowMs).record;
   const isSameCount = check?.createdAt === count.createdAt;

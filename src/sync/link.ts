@@ -6,6 +6,7 @@ import {
   isCurrencyFixed,
   listParties,
   putStored,
+  replaceRecord,
   requireRecord,
   type Stored,
   type Transaction,
@@ -13,11 +14,13 @@ import {
 import { addToEditLog } from '../database/editLog';
 import {
   bookLink,
-  cursorsMs,
+  chosenCurrency,
+  heldJournals,
   lastSyncAtMs,
   type Link,
   type MergeStep,
   mergeSteps,
+  pullState,
   unlinking,
 } from '../database/syncValues';
 import { isUntouchedBuiltIn } from '../domain/records/builtIns';
@@ -30,10 +33,10 @@ import {
 } from '../domain/records';
 import { refuse } from '../domain/records/refusal';
 import type { CloudDocument, Revision } from './cloud';
-import { prepare } from './push';
-import { revisionOf } from './receive';
+import { parseRevision } from './receive';
 import { adopted, meaningfulDifferences } from './resolve';
 import type { Run } from './run';
+import { markSending } from './sending';
 
 export const BUSINESS: RecordRef = { collection: 'business', id: BUSINESS_ID };
 
@@ -43,9 +46,18 @@ export type Question =
   | 'twoBooks'
   /** The account has no book, and the phone's was last in another account, or was erased from this one: upload it? */
   | 'upload'
+  /** Entries were made in two currencies: which is the book's? */
+  | 'currency'
   /** Only the account has a book. */
   | 'download'
   | 'noBook';
+
+/** The other questions end as soon as onboarding starts a book. */
+export function awaitsAnswer(question: Question | undefined): boolean {
+  return (
+    question === 'twoBooks' || question === 'upload' || question === 'currency'
+  );
+}
 
 /** The account has no Business record and the rules refuse to create one, as they do once its deletion has begun. */
 export class LinkRefusedError extends Error {
@@ -65,7 +77,7 @@ async function hasData(tx: Transaction): Promise<boolean> {
   );
 }
 
-/** Links the book to an account that has one. The cloud's Business record wins, and the next sync does the rest. */
+/** Links the book to an account that has one. The cloud's Business record wins, with the details that only the phone's has, and the next sync does the rest. */
 export async function linkToMerge(
   tx: Transaction,
   account: Link,
@@ -75,9 +87,11 @@ export async function linkToMerge(
   const ours = await requireRecord(tx, 'business', BUSINESS_ID);
   if (ours.currency !== theirs.record.currency && (await hasData(tx)))
     refuse('currency', 'currencyFixed');
-  if (meaningfulDifferences('business', ours, theirs.record).length > 0)
+  const combined = { ...ours, ...theirs.record };
+  if (meaningfulDifferences('business', ours, combined).length > 0)
     await addToEditLog(tx, 'lost', 'business', ours);
   await putStored<Collection>(tx, 'business', adopted(theirs));
+  await replaceRecord(tx, 'business', combined);
   bookLink.set(tx, account);
   mergeSteps.set(tx, steps);
 }
@@ -97,10 +111,11 @@ export async function link(
     return linked.uid === cloud.account.uid ? found : 'twoBooks';
 
   // The first Business record to arrive claims an empty account, so two phones cannot both take it for theirs.
-  if (!found) await cloud.push(await prepare(run, [BUSINESS]));
+  if (!found)
+    await cloud.push(await book.write(tx => markSending(tx, run, [BUSINESS])));
   const claimed = found ?? (await cloud.get(BUSINESS));
   if (!claimed) throw new LinkRefusedError();
-  const theirs = revisionOf('business', claimed);
+  const theirs = parseRevision('business', claimed);
   if (!theirs) throw new Error('The cloud has no readable Business record');
 
   return book.write(async tx => {
@@ -127,6 +142,7 @@ function markNeverSent(
       rev: 0,
       stampedId: marks.stampedId,
       stampMs: marks.stampMs,
+      checks: marks.checks,
     },
   };
 }
@@ -148,7 +164,14 @@ export async function unlink(book: Book): Promise<void> {
   await book.write(async tx => {
     if (!(await bookLink.get(tx))) return;
     unlinking.set(tx, true);
-    for (const value of [bookLink, cursorsMs, mergeSteps, lastSyncAtMs])
+    for (const value of [
+      bookLink,
+      pullState,
+      heldJournals,
+      chosenCurrency,
+      mergeSteps,
+      lastSyncAtMs,
+    ])
       value.set(tx, undefined);
   });
   await finishUnlinking(book);

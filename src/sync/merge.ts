@@ -1,4 +1,5 @@
 import {
+  accountsBalanceMinor,
   type Book,
   getCatalog,
   getManyStored,
@@ -6,51 +7,26 @@ import {
   listParties,
   type Transaction,
 } from '../database';
-import {
-  type CatalogJoin,
-  type MergeStep,
-  partyPostings,
-} from '../database/syncValues';
+import { type CatalogJoin, partyPostings } from '../database/syncValues';
 import { getSignedMinor } from '../domain/cash/balanceEntries';
 import {
   lookAlikes,
   type PartySummary,
   sortParties,
 } from '../domain/ledger/partyList';
-import type { Posting } from '../domain/ledger/postings';
+import { partyEffectMinor, type Posting } from '../domain/ledger/postings';
+import { sumOf } from '../domain/money/amounts';
 import {
   type Collection,
   getDefinition,
   type Records,
 } from '../domain/records';
+import { groupBy } from '../utils/groupBy';
 import { searchKey } from '../utils/text';
+import type { Doubles, OpeningPair, Pair, PartyPair } from './mergeChoices';
+import { readUnionFigures } from './mergePreview';
 
-export interface Pair<Item> {
-  phone: Item;
-  cloud: Item;
-}
-
-export interface PartyPair extends Pair<PartySummary> {
-  /** The two opening balances that one ledger would hold if they were joined. */
-  openings?: Pair<Posting>;
-}
-
-/** What two books seem to hold twice. */
-export interface Doubles {
-  parties: PartyPair[];
-  openings: Pair<Posting>[];
-  /** These need no choice: a book does not allow two accounts or categories of one name. */
-  catalogJoins: CatalogJoin[];
-}
-
-/** `joined` puts two parties' entries in one ledger. What is not kept goes to the bin. */
-export type Keep = 'both' | 'joined' | 'cloud' | 'phone';
-
-/** By the id of the phone's side of each pair. */
-export type Choices = Partial<Record<string, Keep>>;
-
-/** Two people can share a name, but an account or a ledger opens only once. */
-export const USUAL_CHOICE = { parties: 'both', entries: 'cloud' } as const;
+export * from './mergeChoices';
 
 /** Those of one book's records that the other has never held. */
 async function onlyIn<Item extends { id: string }>(
@@ -65,37 +41,87 @@ async function onlyIn<Item extends { id: string }>(
   return items.filter((_, index) => !known[index]);
 }
 
-async function openingOf(
-  book: Book,
-  party: PartySummary,
-): Promise<Posting | undefined> {
-  const postings = await book.read(tx => partyPostings(tx, party.id));
-  return postings.find(({ reason }) => reason === 'opening');
+/**
+ * Gives each of the phone's parties its look-alike in the cloud's book. No party is in two pairs, so no two choices
+ * can contradict each other. Parties are indexed by name and by the end of their number, to avoid comparing every pair.
+ */
+function pairParties({
+  phone,
+  cloud,
+}: Pair<PartySummary[]>): Pair<PartySummary>[] {
+  const getNumberKey = (party: PartySummary): string | undefined =>
+    party.phone?.replace(/\D/g, '').slice(-4);
+  const byName = groupBy(cloud, party => searchKey(party.name));
+  const byNumber = groupBy(
+    cloud.filter(party => party.phone),
+    getNumberKey,
+  );
+  const getNamesakes = (party: PartySummary): PartySummary[] =>
+    byName.get(searchKey(party.name)) ?? [];
+  const getSimilar = (party: PartySummary): PartySummary[] =>
+    getNamesakes(party).concat(byNumber.get(getNumberKey(party)) ?? []);
+  // The closest matches are paired first.
+  const passes: ((party: PartySummary) => PartySummary[])[] = [
+    party => getNamesakes(party).filter(({ type }) => type === party.type),
+    party => getSimilar(party).filter(({ type }) => type === party.type),
+    getSimilar,
+  ];
+
+  const matches = new Map<PartySummary, PartySummary>();
+  const paired = new Set<PartySummary>();
+  for (const getCandidates of passes)
+    for (const party of phone) {
+      if (matches.has(party)) continue;
+      const candidates = getCandidates(party).filter(
+        other => !paired.has(other),
+      );
+      const { samePhone, sameName } = lookAlikes(candidates, party);
+      const match = samePhone ?? sameName;
+      if (!match) continue;
+      matches.set(party, match);
+      paired.add(match);
+    }
+  return phone.flatMap(party => {
+    const match = matches.get(party);
+    return match ? { phone: party, cloud: match } : [];
+  });
 }
 
-/** Files the parties by name and by the end of their number, so that two long lists are not compared pair by pair. */
-function lookAlikeFinder(
-  others: readonly PartySummary[],
-): (party: PartySummary) => PartySummary | undefined {
-  const keysOf = ({ name, phone }: PartySummary): string[] => [
-    searchKey(name),
-    ...(phone ? [phone.replace(/\D/g, '').slice(-4)] : []),
-  ];
-  const filed = new Map<string, PartySummary[]>();
-  for (const other of others)
-    for (const key of keysOf(other))
-      filed.set(key, [...(filed.get(key) ?? []), other]);
+/** With an opening balance in only one book, it is left out by default if it equals the other book's balance. */
+function createOpeningPair(
+  openings: Pair<Posting[]>,
+  balancesMinor: Pair<number>,
+  getAmountMinor: (opening: Posting) => number,
+): OpeningPair | undefined {
+  const { phone, cloud } = openings;
+  const id = (phone[0] ?? cloud[0])?.id;
+  if (!id) return undefined;
+  if (phone.length > 0 && cloud.length > 0)
+    return { ...openings, id, defaultChoice: 'cloud' };
+  const otherSide = phone.length > 0 ? 'cloud' : 'phone';
+  const isRestated =
+    sumOf([...phone, ...cloud], getAmountMinor) === balancesMinor[otherSide];
+  return { ...openings, id, defaultChoice: isRestated ? otherSide : 'both' };
+}
 
-  return party => {
-    const likeIt = (among: PartySummary[]) => {
-      const { samePhone, sameName } = lookAlikes(among, party);
-      return samePhone ?? sameName;
-    };
-    const near = keysOf(party).flatMap(key => filed.get(key) ?? []);
-    return (
-      likeIt(near.filter(({ type }) => type === party.type)) ?? likeIt(near)
-    );
-  };
+/** Returns the opening balances that may stand for entries of the other ledger. */
+async function findPartyOpenings(
+  books: Pair<Book>,
+  parties: Pair<PartySummary>,
+): Promise<OpeningPair | undefined> {
+  const phone = await books.phone.read(tx =>
+    partyPostings(tx, parties.phone.id),
+  );
+  const cloud = await books.cloud.read(tx =>
+    partyPostings(tx, parties.cloud.id),
+  );
+  if (phone.length === 0 || cloud.length === 0) return undefined;
+  const isOpening = ({ reason }: Posting): boolean => reason === 'opening';
+  return createOpeningPair(
+    { phone: phone.filter(isOpening), cloud: cloud.filter(isOpening) },
+    { phone: parties.phone.balanceMinor, cloud: parties.cloud.balanceMinor },
+    partyEffectMinor,
+  );
 }
 
 async function findCatalogJoins<C extends CatalogJoin['collection']>(
@@ -145,85 +171,58 @@ async function listUnsharedOpenings(books: Pair<Book>): Promise<Posting[]> {
   );
 }
 
-/** Two opening balances with one id become one entry, which this step sets to the choice. */
-function createOpeningStep(
-  { phone, cloud }: Pair<Posting>,
-  keep: Keep,
-): MergeStep {
-  const kept = keep === 'phone' ? phone : cloud;
-  return {
-    openingAccountId: kept.accountId,
-    amountMinor:
-      getSignedMinor(kept) + (keep === 'both' ? getSignedMinor(phone) : 0),
-    date: kept.date,
-  };
+/** Returns the phone's opening balances of the accounts that have an opening balance or money in the cloud's book. */
+async function findAccountOpenings(
+  books: Pair<Book>,
+  joins: readonly CatalogJoin[],
+): Promise<OpeningPair[]> {
+  const cloudOpenings = await books.cloud.read(listAccountOpenings);
+  const pairs: OpeningPair[] = [];
+  for (const [sourceId, phone] of groupBy(
+    await listUnsharedOpenings(books),
+    entry => entry.accountId,
+  )) {
+    const accountId =
+      joins.find(join => join.sourceId === sourceId)?.targetId ?? sourceId;
+    const cloud = cloudOpenings.filter(entry => entry.accountId === accountId);
+    const balancesMinor = {
+      phone: await books.phone.read(tx =>
+        accountsBalanceMinor(tx, { accountId: sourceId }),
+      ),
+      cloud: await books.cloud.read(tx =>
+        accountsBalanceMinor(tx, { accountId }),
+      ),
+    };
+    const pair = createOpeningPair(
+      { phone, cloud },
+      balancesMinor,
+      getSignedMinor,
+    );
+    if (pair && (cloud.length > 0 || balancesMinor.cloud !== 0))
+      pairs.push(pair);
+  }
+  return pairs;
 }
 
+/** `books.cloud` may be any second book. */
 export async function findDoubles(books: Pair<Book>): Promise<Doubles> {
-  const lookAlikeOf = lookAlikeFinder(await books.cloud.read(listParties));
   const ours = await onlyIn(books.phone, books.cloud, 'parties', listParties);
   const parties: PartyPair[] = [];
-  for (const phone of sortParties(ours, 'name')) {
-    const cloud = lookAlikeOf(phone);
-    if (!cloud) continue;
-    const first = await openingOf(books.phone, phone);
-    const second = first && (await openingOf(books.cloud, cloud));
-    const openings = second && { phone: first, cloud: second };
-    parties.push({ phone, cloud, openings });
-  }
+  for (const pair of pairParties({
+    phone: sortParties(ours, 'name'),
+    cloud: await books.cloud.read(listParties),
+  }))
+    parties.push({ ...pair, openings: await findPartyOpenings(books, pair) });
 
   const accountJoins = await findCatalogJoins(books, 'accounts');
-  const categoryJoins = await findCatalogJoins(books, 'categories');
-  const theirOpenings = await books.cloud.read(listAccountOpenings);
-  const openings = (await listUnsharedOpenings(books)).flatMap(phone => {
-    const join = accountJoins.find(
-      ({ sourceId }) => sourceId === phone.accountId,
-    );
-    const cloud = theirOpenings.find(
-      ({ accountId }) => accountId === (join?.targetId ?? phone.accountId),
-    );
-    return cloud ? { phone, cloud } : [];
-  });
+  const openings = await findAccountOpenings(books, accountJoins);
   return {
     parties,
     openings,
-    catalogJoins: [...accountJoins, ...categoryJoins],
+    catalogJoins: [
+      ...accountJoins,
+      ...(await findCatalogJoins(books, 'categories')),
+    ],
+    union: await readUnionFigures(books, openings),
   };
-}
-
-export function stepsFor(doubles: Doubles, choices: Choices): MergeStep[] {
-  const stepsOf = (
-    bin: 'parties' | 'entries',
-    {
-      phone,
-      cloud,
-      openings,
-    }: Pair<{ id: string }> & Partial<Pick<PartyPair, 'openings'>>,
-  ): MergeStep[] => {
-    switch (choices[phone.id] ?? USUAL_CHOICE[bin]) {
-      case 'both':
-        return [];
-      case 'cloud':
-        return [{ bin, id: phone.id }];
-      case 'phone':
-        return [{ bin, id: cloud.id }];
-      case 'joined':
-        return [
-          { joinPartyId: phone.id, intoPartyId: cloud.id },
-          ...(openings ? stepsOf('entries', openings) : []),
-        ];
-    }
-  };
-  return [
-    ...doubles.parties.flatMap(pair => stepsOf('parties', pair)),
-    ...doubles.openings.flatMap(pair =>
-      pair.phone.id === pair.cloud.id
-        ? createOpeningStep(
-            pair,
-            choices[pair.phone.id] ?? USUAL_CHOICE.entries,
-          )
-        : stepsOf('entries', pair),
-    ),
-    ...doubles.catalogJoins,
-  ];
 }

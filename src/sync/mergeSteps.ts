@@ -2,18 +2,17 @@ import {
   type Binnable,
   type Book,
   editRecord,
-  getListed,
   getRecord,
+  type Job,
+  mergePartiesInJob,
+  runJob,
   setAccountOpening,
   type Transaction,
 } from '../database';
-import {
-  type CatalogJoin,
-  mergeSteps,
-  partyPostings,
-} from '../database/syncValues';
+import { type MergeStep, mergeSteps } from '../database/syncValues';
+import { joinCatalogRecords } from './catalogJoin';
 
-async function bin(
+async function deleteRecord(
   tx: Transaction,
   collection: Binnable,
   id: string,
@@ -21,118 +20,56 @@ async function bin(
   const record = await getRecord(tx, collection, id);
   if (record && !record.deleted)
     await editRecord(tx, collection, {
-      ...record,
+      id,
       deleted: true,
       deletedAt: tx.nowMs,
     });
 }
 
-const ENTRIES_PER_MOVE = 40;
-
-/** Moves some of a party's entries to another or, with none left, bins it. Gives whether there is more to do. */
-async function joinSome(
+/** Leaves the two apart if either was deleted or changed type after the owner chose. */
+async function joinParties(
   tx: Transaction,
-  fromId: string,
-  intoId: string,
-): Promise<boolean> {
-  const from = await getRecord(tx, 'parties', fromId);
-  const into = await getRecord(tx, 'parties', intoId);
-  if (!from || from.deleted || into?.type !== from.type || into.deleted)
-    return false;
-  const postings = await partyPostings(tx, fromId, ENTRIES_PER_MOVE);
-  for (const { id } of postings) {
-    const entry = await getRecord(tx, 'entries', id);
-    if (entry) await editRecord(tx, 'entries', { ...entry, partyId: intoId });
+  job: Job,
+  sourceId: string,
+  targetId: string,
+): Promise<void> {
+  const source = await getRecord(tx, 'parties', sourceId);
+  const target = await getRecord(tx, 'parties', targetId);
+  if (
+    source?.deleted === false &&
+    target?.deleted === false &&
+    source.type === target.type
+  )
+    await mergePartiesInJob(tx, job, { sourceId, targetId });
+}
+
+async function applyChoices(
+  tx: Transaction,
+  job: Job,
+  steps: readonly MergeStep[],
+): Promise<void> {
+  // Deletions come first, so that no entry is moved to a party that is on its way to the bin.
+  for (const step of steps)
+    if ('bin' in step) await deleteRecord(tx, step.bin, step.id);
+  for (const step of steps) {
+    if ('openingAccountId' in step)
+      await setAccountOpening(tx, step.openingAccountId, step);
+    if ('joinPartyId' in step)
+      await joinParties(tx, job, step.joinPartyId, step.intoPartyId);
   }
-  if (postings.length > 0) return true;
-  // Details that only the phone had, such as a number, are kept.
-  await editRecord(tx, 'parties', {
-    ...from,
-    ...into,
-    archived: from.archived && into.archived,
-  });
-  await bin(tx, 'parties', fromId);
-  return false;
 }
 
-/** Points every entry that references a join's `sourceId` at its `targetId`. Deleted entries too, since they can be restored. */
-async function reassignEntries(
-  book: Book,
-  joins: readonly CatalogJoin[],
-): Promise<void> {
-  const getTargetId = (
-    collection: CatalogJoin['collection'],
-    id: string,
-  ): string =>
-    joins.find(join => join.collection === collection && join.sourceId === id)
-      ?.targetId ?? id;
-
-  await book.writeInBatches(
-    (await book.recordIds()).entries,
-    async (tx, ids) => {
-      const entries = await getListed(
-        tx,
-        ids.map(id => ({ collection: 'entries', id })),
-      );
-      for (const { record } of entries) {
-        const accountId = getTargetId('accounts', record.accountId);
-        const toAccountId =
-          record.toAccountId && getTargetId('accounts', record.toAccountId);
-        const categoryId =
-          record.categoryId && getTargetId('categories', record.categoryId);
-        const isUnchanged =
-          accountId === record.accountId &&
-          toAccountId === record.toAccountId &&
-          categoryId === record.categoryId;
-        // A transfer between a source and its target, saved since the pull, needs both accounts.
-        if (isUnchanged || accountId === toAccountId) continue;
-        await editRecord(tx, 'entries', {
-          ...record,
-          accountId,
-          toAccountId,
-          categoryId,
-        });
-      }
-    },
-  );
-}
-
-async function applyCatalogJoins(
-  book: Book,
-  joins: readonly CatalogJoin[],
-): Promise<void> {
-  if (joins.length === 0) return;
-  await reassignEntries(book, joins);
-  for (const { collection, sourceId, targetId } of joins)
-    await book.write(async tx => {
-      const source = await getRecord(tx, collection, sourceId);
-      const target = await getRecord(tx, collection, targetId);
-      if (target?.archived && !source?.archived)
-        await editRecord(tx, collection, { ...target, archived: false });
-      await bin(tx, collection, sourceId);
-    });
-}
-
-/** Does what the user chose, once both books are on the phone. Each step is harmless to repeat. */
+/** Does what the user chose, once both books are on the phone. It can stop at any step and run again. */
 export async function takeMergeSteps(book: Book): Promise<void> {
   const steps = await book.read(mergeSteps.get);
   if (!steps) return;
-  // Binning comes first, so that no entry is moved to a party that is on its way to the bin.
-  for (const step of steps)
-    if ('bin' in step) await book.write(tx => bin(tx, step.bin, step.id));
-  for (const step of steps)
-    if ('openingAccountId' in step)
-      await book.write(tx =>
-        setAccountOpening(tx, step.openingAccountId, step),
-      );
-  for (const step of steps) {
-    if (!('joinPartyId' in step)) continue;
-    const { joinPartyId, intoPartyId } = step;
-    while (await book.write(tx => joinSome(tx, joinPartyId, intoPartyId)));
-  }
-  await applyCatalogJoins(
-    book,
-    steps.filter(step => 'sourceId' in step),
-  );
+  const catalogJoins = steps.filter(step => 'sourceId' in step);
+  if (steps.length > catalogJoins.length)
+    await runJob(book, { itemCount: steps.length }, async (tx, job) => {
+      await applyChoices(tx, job, steps);
+      mergeSteps.set(tx, catalogJoins);
+    });
+  for (const join of catalogJoins)
+    await joinCatalogRecords(book, join, editRecord);
   await book.write(tx => mergeSteps.set(tx, undefined));
 }

@@ -8,6 +8,7 @@ import {
   type Transaction,
 } from '../database';
 import { bookLink } from '../database/syncValues';
+import type { Attachment } from '../domain/records';
 import { withTimeout } from '../utils/timeout';
 import type { MediaStore } from '../services/media';
 import { fileNameOf, livePhoto, type PhotoPlaces } from './photoFiles';
@@ -100,16 +101,44 @@ export function photoRevisions(tx: Transaction): Promise<number> {
 
 const fetchedRevisions = bookValue<number>('photos/fetched');
 
-/** Brings over the photos that other phones took, so that they open with no signal too.  */
-export async function fetchPhotos(cloud: PhotoCloud): Promise<void> {
+/** Brings over the photos that other phones took, so that they open with no signal too. It skips `presentIds`, and adds to them. */
+export async function fetchPhotos(
+  cloud: PhotoCloud,
+  presentIds = new Set<string>(),
+): Promise<void> {
   const { book, signal } = cloud;
   const revisions = await book.read(photoRevisions);
   if (revisions === (await book.read(fetchedRevisions.get))) return;
-  let whole = true;
+  let isComplete = true;
   for (const id of await book.read(tx => queuedIds(tx, 'uploaded'))) {
     if (signal.aborted) return;
+    if (presentIds.has(id)) continue;
     const photo = await book.read(tx => livePhoto(tx, id));
-    await locatePhoto(cloud, id, photo?.remoteKey).catch(() => (whole = false));
+    if (!photo) continue;
+    if (await tryFetchPhoto(cloud, photo)) presentIds.add(id);
+    else isComplete = false;
   }
-  if (whole) await book.write(tx => fetchedRevisions.set(tx, revisions));
+  if (isComplete) await book.write(tx => fetchedRevisions.set(tx, revisions));
+}
+
+/** Resolves to whether the photo's file is on this phone afterwards. */
+export function tryFetchPhoto(
+  places: Omit<PhotoPlaces, 'book'>,
+  { id, remoteKey }: Attachment,
+): Promise<boolean> {
+  return locatePhoto(places, id, remoteKey).then(Boolean, () => false);
+}
+
+/** Fetches every uploaded photo, since unlinking forgets the remote keys. Returns how many outside the bin could not be fetched. */
+export async function fetchPhotosBeforeUnlink(
+  places: PhotoPlaces,
+): Promise<number> {
+  const { book } = places;
+  let missingCount = 0;
+  for (const id of await book.read(tx => queuedIds(tx, 'uploaded'))) {
+    const photo = await book.read(tx => getRecord(tx, 'attachments', id));
+    if (!photo || (await tryFetchPhoto(places, photo))) continue;
+    if (await book.read(tx => livePhoto(tx, id))) missingCount++;
+  }
+  return missingCount;
 }

@@ -1,15 +1,33 @@
 import { getRevisionSum } from '../database';
-import { cursorsMs } from '../database/syncValues';
-import { type Collection, COLLECTIONS } from '../domain/records';
+import { pullState } from '../database/syncValues';
+import { type Collection, COLLECTIONS, parseRecord } from '../domain/records';
 import type { CloudDocument } from './cloud';
-import { receive } from './receive';
+import { assertOneCurrency } from './currencyConflict';
+import { applyOpenJournals } from './journal';
+import { BUSINESS } from './link';
+import { getStoredAtMs, receive } from './receive';
 import { requireLink, type Run } from './run';
+import { rewindToUnreadable } from './unreadable';
 
 /** A write can become visible after one with a later `serverTime`, so the cursor stays this far behind. */
 const OVERLAP_MS = 300_000;
+/** Another phone's long upload must not hold up this phone's push. */
+const MAX_REPEATS = 2;
 
-const storedAtMs = ({ serverTime }: CloudDocument): number =>
-  serverTime.seconds * 1000 + Math.floor(serverTime.nanoseconds / 1e6);
+/** Moves the cursors of `collections` to `toMs`, but never into the overlap. */
+function moveCursors(
+  run: Run,
+  collections: readonly Collection[],
+  toMs: number,
+): Promise<void> {
+  const cursorMs = Math.min(toMs, run.clock.serverMs - OVERLAP_MS);
+  return run.book.write(async tx => {
+    await requireLink(tx, run);
+    const state = { ...(await pullState.get(tx)) };
+    for (const collection of collections) state[collection] = cursorMs;
+    pullState.set(tx, state);
+  });
+}
 
 async function pullCollection(
   run: Run,
@@ -17,25 +35,7 @@ async function pullCollection(
   sinceMs: number,
   newest: CloudDocument[],
 ): Promise<void> {
-  const { book, cloud, clock } = run;
-  const unreadableIds = new Set<string>();
-  let furthestMs = clock.serverMs - OVERLAP_MS;
-
-  const take = async (documents: CloudDocument[]): Promise<void> => {
-    // The cursor waits at what cannot be read, so that a newer version of the app finds it.
-    for (const unreadable of await receive(run, collection, documents)) {
-      unreadableIds.add(unreadable.id);
-      furthestMs = Math.min(furthestMs, storedAtMs(unreadable));
-    }
-  };
-  const moveCursor = (toMs: number): Promise<void> =>
-    book.write(async tx => {
-      await requireLink(tx, run);
-      cursorsMs.set(tx, {
-        ...(await cursorsMs.get(tx)),
-        [collection]: Math.min(toMs, furthestMs),
-      });
-    });
+  const { book, cloud } = run;
   const ourSum = (): Promise<number> =>
     book.read(tx => getRevisionSum(tx, collection));
   const pageAfter = (after?: CloudDocument): Promise<CloudDocument[]> => {
@@ -46,7 +46,7 @@ async function pullCollection(
     return page;
   };
 
-  await take(newest);
+  await receive(run, collection, newest);
   // After a large upload the overlap is full of known records. The sums tell so without fetching them again.
   const startSum = await ourSum();
   const total =
@@ -61,17 +61,18 @@ async function pullCollection(
     const page: CloudDocument[] = await coming;
     const last = page[cloud.limits.page - 1];
     coming = last && pageAfter(last);
-    await take(page);
-    if (last) await moveCursor(storedAtMs(last));
+    await receive(run, collection, page);
+    if (last) await moveCursors(run, [collection], getStoredAtMs(last));
   }
-  await moveCursor(furthestMs);
-  run.counts.unreadable += unreadableIds.size;
 }
 
-/** Brings in all that the cloud stored before this sync began. One that is cut short goes on from its last page. */
-export async function pull(run: Run, business: CloudDocument): Promise<void> {
-  const cursors = await run.book.read(cursorsMs.get);
-  const looks = await Promise.all(
+async function pullOnce(
+  run: Run,
+  business: CloudDocument | undefined,
+): Promise<void> {
+  await applyOpenJournals(run);
+  const cursors = await run.book.read(pullState.get);
+  const firstPages = await Promise.all(
     COLLECTIONS.filter(name => name !== 'business').map(async collection => {
       const sinceMs = cursors?.[collection] ?? 0;
       const newest = await run.cloud.list(collection, {
@@ -82,7 +83,29 @@ export async function pull(run: Run, business: CloudDocument): Promise<void> {
       return { collection, sinceMs, newest };
     }),
   );
-  run.counts.unreadable += (await receive(run, 'business', [business])).length;
-  for (const { collection, sinceMs, newest } of looks)
+  const newestEntries = firstPages
+    .flatMap(({ collection, newest }) =>
+      collection === 'entries' ? newest : [],
+    )
+    .flatMap(({ fields }) => parseRecord('entries', fields) ?? []);
+  await run.book.read(tx => assertOneCurrency(tx, newestEntries));
+  if (business) await receive(run, 'business', [business]);
+  for (const { collection, sinceMs, newest } of firstPages)
     await pullCollection(run, collection, sinceMs, newest);
+  await moveCursors(run, COLLECTIONS, Infinity);
+}
+
+/**
+ * Brings in all that `run.head` counts. Collections are read at different instants, so it pulls again if the
+ * head changed meanwhile. One that is cut short goes on from its last page.
+ */
+export async function pull(run: Run, business: CloudDocument): Promise<void> {
+  await run.book.write(tx => rewindToUnreadable(tx, run));
+  await pullOnce(run, business);
+  for (let repeatCount = 0; repeatCount < MAX_REPEATS; repeatCount++) {
+    const head = await run.cloud.getHead();
+    if (head.changeCount === run.head.changeCount) return;
+    run.head = { ...head };
+    await pullOnce(run, await run.cloud.get(BUSINESS));
+  }
 }

@@ -1,55 +1,15 @@
-import {
-  getListed,
-  putStored,
-  queueLength,
-  readQueue,
-  type Stored,
-} from '../database';
+import { getListed, listQueuedRefs, putStored, queueLength } from '../database';
+import { unsentJobId } from '../database/syncValues';
 import { chunks } from '../utils/chunks';
-import type { RecordRef } from '../domain/records';
-import type { Revision } from './cloud';
-import { noteDoubts, prefetchOwners } from './doubts';
+import type { CloudDocument, Revision } from './cloud';
+import { publishJournal } from './journal';
 import { receive } from './receive';
 import { requireLink, type Run } from './run';
-import { serverNowMs, stamp, type Stamped } from './stamp';
+import { prepareRevisions } from './sending';
+import type { Stamped } from './stamp';
 
 const RECORDS_PER_ROUND = 720;
 const PUSHES_AT_ONCE = 6;
-/** Forgetting an older one costs at worst a needless line in the edit log. */
-const MAX_SENDING = 10;
-
-/** Stamps the edits and stores that they are being sent, so that a lost reply can be told from another phone's edit. */
-export function prepare(
-  { book, clock }: Run,
-  refs: readonly RecordRef[],
-): Promise<Revision[]> {
-  return book.write(async tx => {
-    const found = await getListed(tx, refs);
-    await prefetchOwners(
-      tx,
-      refs.map((ref, index) => ({ ...ref, ...(found[index] as Stored) })),
-    );
-    const revisions: Revision[] = [];
-    for (const [index, stored] of found.entries()) {
-      const { collection } = refs[index] as RecordRef;
-      const { record, syncState, marks } = stamp(stored, clock, tx.nowMs);
-      const sending = new Set(marks.sending).add(record.editId);
-      await putStored(tx, collection, {
-        record,
-        syncState,
-        marks: {
-          ...marks,
-          sending: [...sending].slice(-MAX_SENDING),
-          sentAtMs: serverNowMs(clock, tx.nowMs),
-        },
-      });
-      // An entry back from the bin may be from before its party's type or the currency changed.
-      await noteDoubts(tx, collection, record, record);
-      revisions.push({ collection, record, rev: marks.rev + 1 });
-    }
-    return revisions;
-  });
-}
 
 /** Stores the cloud's answer. A record that was edited meanwhile stays unsent. */
 function settle(
@@ -75,32 +35,55 @@ function settle(
   });
 }
 
-/** A record was refused on its own: either another phone got there first, or the rules will not have it. */
-async function explainRefusal(run: Run, sent: Revision): Promise<void> {
-  const { collection, record } = sent;
-  const theirs = await run.cloud.get({ collection, id: record.id });
+/** Takes in the cloud's document for `sent`. Returns whether it explains the refusal, by not being the revision that `sent` follows. */
+async function catchUp(
+  run: Run,
+  sent: Revision,
+  theirs: CloudDocument | undefined,
+): Promise<boolean> {
   const [ourRev, theirRev] = [sent.rev - 1, theirs?.rev ?? 0];
+  if (theirs && theirRev > ourRev)
+    return (await receive(run, sent.collection, [theirs])).length === 0;
   // The cloud has lost revisions, as when its database is put back to an earlier day.
   if (theirRev < ourRev)
-    return settle(run, [{ ...sent, rev: theirRev }], 'local');
-  if (theirs && theirRev > ourRev) {
-    const unreadable = await receive(run, collection, [theirs]);
-    if (unreadable.length === 0) return;
+    await settle(run, [{ ...sent, rev: theirRev }], 'local');
+  return theirRev < ourRev;
+}
+
+/** If another phone got there first, what is still unsent waits for the next round. Otherwise halving finds what the rules refuse. */
+async function recoverFromRefusal(
+  run: Run,
+  revisions: Revision[],
+): Promise<void> {
+  const documents = await Promise.all(
+    revisions.map(({ collection, record }) =>
+      run.cloud.get({ collection, id: record.id }),
+    ),
+  );
+  let isExplained = false;
+  for (const [index, sent] of revisions.entries())
+    if (await catchUp(run, sent, documents[index])) isExplained = true;
+  if (isExplained) return;
+
+  if (revisions.length > 1) {
+    for (const half of chunks(revisions, Math.ceil(revisions.length / 2)))
+      await send(run, half);
+    return;
   }
-  await settle(run, [{ ...sent, rev: ourRev }], 'conflict');
+  await settle(
+    run,
+    revisions.map(sent => ({ ...sent, rev: sent.rev - 1 })),
+    'conflict',
+  );
   run.counts.refused++;
 }
 
 async function send(run: Run, revisions: Revision[]): Promise<void> {
-  if ((await run.cloud.push(revisions)) === 'stored') {
-    await settle(run, revisions, 'synced');
-    run.counts.sent += revisions.length;
-  } else if (revisions.length > 1) {
-    for (const half of chunks(revisions, Math.ceil(revisions.length / 2)))
-      await send(run, half);
-  } else {
-    await explainRefusal(run, revisions[0] as Revision);
-  }
+  if ((await run.cloud.push(revisions)) === 'refused')
+    return recoverFromRefusal(run, revisions);
+  run.head.changeCount++;
+  await settle(run, revisions, 'synced');
+  run.counts.sent += revisions.length;
 }
 
 /** Works through the items a few at a time. After a failure it starts no more, and rejects once the rest have ended. */
@@ -122,24 +105,30 @@ async function inParallel<Item>(
 export async function push(run: Run): Promise<void> {
   const batchSize = run.cloud.limits.push;
   for (;;) {
-    const [queued, waiting] = await run.book.read(async tx => {
+    const [queued, waiting, jobId] = await run.book.read(async tx => {
       await requireLink(tx, run);
       return Promise.all([
-        readQueue(tx, 'unsent', { limit: RECORDS_PER_ROUND }),
+        listQueuedRefs(tx, 'unsent', { limit: RECORDS_PER_ROUND }),
         queueLength(tx, 'unsent'),
+        unsentJobId.get(tx),
       ]);
     });
     if (waiting === 0) return;
+    const fitsOneBatch = waiting <= batchSize;
+    if (jobId && !fitsOneBatch) {
+      await publishJournal(run, jobId);
+      continue;
+    }
+
     const total = run.counts.sent + waiting;
     // Batches overtake each other, so a round holds one collection: no entry arrives before its party.
-    const refs = queued
-      .filter(
-        ({ collection }) =>
-          waiting <= batchSize || collection === queued[0]?.collection,
-      )
-      .map(({ collection, record }) => ({ collection, id: record.id }));
+    const refs = queued.filter(
+      ({ collection }) => fitsOneBatch || collection === queued[0]?.collection,
+    );
     await inParallel(chunks(refs, batchSize), async batch => {
-      await send(run, await prepare(run, batch));
+      const revisions = await prepareRevisions(run, batch, jobId);
+      if (!revisions?.length) return;
+      await send(run, revisions);
       run.onProgress?.({ direction: 'sending', done: run.counts.sent, total });
     });
   }

@@ -2,80 +2,178 @@ import {
   getManyStored,
   getStored,
   putStored,
+  type Stored,
   type Transaction,
 } from '../database';
 import { addToEditLog, REPAIRS } from '../database/editLog';
 import { type Collection, type Count, parseRecord } from '../domain/records';
+import { groupBy } from '../utils/groupBy';
 import type { CloudDocument, Revision } from './cloud';
-import { noteDoubts, prefetchOwners } from './doubts';
+import { prefetchOwners, queueChecks } from './consistencyChecks';
 import {
   isDifferenceOfCount,
   listOwnCounts,
   queueCountChecks,
 } from './drawerCounts';
-import { adopted, resolve } from './resolve';
+import { logHiddenPhotos } from './hiddenPhotos';
+import { adopted, meaningfulDifferences, resolve } from './resolve';
 import { requireLink, type Run } from './run';
 import { stamp } from './stamp';
+import { updateUnreadable } from './unreadable';
 
-/** Absent if this version of the app does not understand the document. */
-export function revisionOf<C extends Collection>(
+/** The rules allow as many. */
+const MAX_LOST_EDIT_IDS = 10;
+
+export type Resolution = ReturnType<typeof resolve>;
+
+/** Returns what to store for `theirs`, or undefined if the book has it already. */
+type Resolver = (
+  ours: Stored | undefined,
+  theirs: Revision,
+) => Resolution | undefined;
+
+/** Returns undefined if this version of the app does not understand the document. */
+export function parseRevision<C extends Collection>(
   collection: C,
-  { fields, rev }: CloudDocument,
+  {
+    fields,
+    rev,
+    lostEditIds,
+  }: Pick<CloudDocument, 'fields' | 'rev' | 'lostEditIds'>,
 ): Revision<C> | undefined {
   const record = parseRecord(collection, fields);
-  return record && { collection, record, rev };
+  return record && { collection, record, rev, lostEditIds };
 }
 
-/** Gives whether the revision was news. */
-async function receiveOne(
+export function getStoredAtMs({ serverTime }: CloudDocument): number {
+  return serverTime.seconds * 1000 + Math.floor(serverTime.nanoseconds / 1e6);
+}
+
+function getLostEditIds(
+  ours: Stored | undefined,
+  theirs: Revision,
+  { kept, loser }: Resolution,
+): string[] | undefined {
+  if (kept.syncState === 'synced') return theirs.lostEditIds;
+  const editIds = [
+    ours?.marks?.lostEditIds,
+    theirs.lostEditIds,
+    loser?.editId,
+  ].flatMap(ids => ids ?? []);
+  return editIds.length > 0
+    ? [...new Set(editIds)].slice(-MAX_LOST_EDIT_IDS)
+    : undefined;
+}
+
+async function storeResolution(
   tx: Transaction,
   run: Run,
-  theirs: Revision,
   ownCounts: readonly Count[],
-): Promise<boolean> {
-  const { collection, record, rev } = theirs;
-  const ours = await getStored(tx, collection, record.id);
-  if (rev <= (ours?.marks?.rev ?? 0)) return false;
-
-  const { kept, loser } =
-    ours && ours.syncState !== 'synced'
-      ? resolve(stamp(ours, run.clock, tx.nowMs), theirs)
-      : { kept: adopted(theirs), loser: undefined };
-  await putStored(tx, collection, kept);
+  { ours, theirs }: { ours?: Stored; theirs: Revision },
+  resolution: Resolution,
+): Promise<void> {
+  const { collection, record } = theirs;
+  const { kept, loser } = resolution;
+  await putStored(tx, collection, {
+    ...kept,
+    marks: {
+      ...kept.marks,
+      lostEditIds: getLostEditIds(ours, theirs, resolution),
+      checks: ours?.marks?.checks,
+    },
+  });
   if (loser && !(await isDifferenceOfCount(tx, loser)))
     await addToEditLog(tx, 'lost', collection, loser);
-  if (kept.syncState === 'synced') {
-    await noteDoubts(tx, collection, ours?.record, record);
-    await queueCountChecks(tx, run, ownCounts, ours?.record, theirs);
-    const repair = REPAIRS.find(kind => record.editId.startsWith(`${kind}-`));
-    if (repair) await addToEditLog(tx, repair, collection, record);
-  }
-  return true;
+  if (kept.record.editId !== record.editId) return;
+
+  await queueChecks(tx, collection, ours, record);
+  await queueCountChecks(tx, run, ownCounts, ours?.record, theirs);
+  await logHiddenPhotos(tx, ours, theirs);
+  const repair = REPAIRS.find(kind => record.editId.startsWith(`${kind}-`));
+  if (repair) await addToEditLog(tx, repair, collection, record);
 }
 
-/** Brings documents into the book, and gives those that it could not read. Receiving one twice changes nothing. */
+/** Stores other phones' revisions as `resolveRevision` decides. Returns how many were new. */
+export async function storeRevisions(
+  tx: Transaction,
+  run: Run,
+  revisions: readonly Revision[],
+  resolveRevision: Resolver,
+): Promise<number> {
+  const groups = groupBy(revisions, revision => revision.collection);
+  await Promise.all([
+    requireLink(tx, run),
+    prefetchOwners(tx, revisions),
+    ...[...groups].map(([collection, group]) =>
+      getManyStored(
+        tx,
+        collection,
+        group.map(({ record }) => record.id),
+      ),
+    ),
+  ]);
+  const ownCounts = groups.has('entries') ? await listOwnCounts(tx) : [];
+  let newCount = 0;
+  for (const theirs of revisions) {
+    const ours = await getStored(tx, theirs.collection, theirs.record.id);
+    const resolution = resolveRevision(ours, theirs);
+    if (!resolution) continue;
+    await storeResolution(tx, run, ownCounts, { ours, theirs }, resolution);
+    newCount++;
+  }
+  return newCount;
+}
+
+function createPullResolver({ clock }: Run, phoneNowMs: number): Resolver {
+  return (ours, theirs) => {
+    if (theirs.rev <= (ours?.marks?.rev ?? 0)) return undefined;
+    if (!ours) return { kept: adopted(theirs) };
+    if (ours.syncState !== 'synced')
+      return resolve(stamp(ours, clock, phoneNowMs), theirs);
+    const hasLost =
+      theirs.lostEditIds?.includes(ours.record.editId) &&
+      meaningfulDifferences(theirs.collection, ours.record, theirs.record)
+        .length > 0;
+    return { kept: adopted(theirs), loser: hasLost ? ours.record : undefined };
+  };
+}
+
+/** Brings documents into the book, and returns those that it could not parse. Receiving one twice changes nothing. */
 export async function receive(
   run: Run,
   collection: Collection,
   documents: readonly CloudDocument[],
 ): Promise<CloudDocument[]> {
-  const unreadable: CloudDocument[] = [];
+  const unreadable = new Set<CloudDocument>();
   await run.book.writeInBatches(documents, async (tx, batch) => {
     const revisions: Revision[] = [];
-    for (const pulled of batch) {
-      const revision = revisionOf(collection, pulled);
+    for (const document of batch) {
+      const revision = parseRevision(collection, document);
       if (revision) revisions.push(revision);
-      else unreadable.push(pulled);
+      else unreadable.add(document);
     }
-    const ids = batch.map(({ id }) => id);
-    await Promise.all([
-      requireLink(tx, run),
-      getManyStored(tx, collection, ids),
-      prefetchOwners(tx, revisions),
-    ]);
-    const ownCounts = collection === 'entries' ? await listOwnCounts(tx) : [];
-    for (const revision of revisions)
-      if (await receiveOne(tx, run, revision, ownCounts)) run.counts.received++;
+    const newCount = await storeRevisions(
+      tx,
+      run,
+      revisions,
+      createPullResolver(run, tx.nowMs),
+    );
+    const parsedPaths = new Set(
+      revisions.map(({ record }) => `${collection}/${record.id}`),
+    );
+    const unreadableCount = await updateUnreadable(
+      tx,
+      run,
+      batch
+        .filter(document => unreadable.has(document))
+        .map(document => ({
+          path: `${collection}/${document.id}`,
+          storedAtMs: getStoredAtMs(document),
+        })),
+      path => parsedPaths.has(path),
+    );
+    run.counts.received += newCount;
+    run.counts.unreadable += unreadableCount;
   });
-  return unreadable;
+  return [...unreadable];
 }

@@ -59,6 +59,7 @@ function combineRemovalAndUpload(
 export function resolve(
   ours: Stamped,
   theirs: Revision,
+  { isRelayed = false } = {},
 ): { kept: Stamped; loser?: AnyRecord } {
   const { sending, ...marks } = ours.marks;
   const takeTheirs = adopted(theirs);
@@ -105,8 +106,14 @@ export function resolve(
   const precedence =
     getPrecedence(theirs.collection, ours.record) -
     getPrecedence(theirs.collection, theirs.record);
-  if (precedence < 0) return { kept: takeTheirs, loser: ours.record };
-  if (precedence > 0 && !isLater(ours.record, theirs.record)) {
+  // A later version may be its author's own edit of a relayed one, so a relayed edit wins only by time.
+  if (precedence < 0 && !isRelayed)
+    return { kept: takeTheirs, loser: ours.record };
+  if (
+    precedence > 0 &&
+    marks.relayedId !== ours.record.editId &&
+    !isLater(ours.record, theirs.record)
+  ) {
     // The rules refuse an edit that is dated before the version that it replaces.
     keepOurs.record = {
       ...ours.record,

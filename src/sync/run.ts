@@ -1,5 +1,7 @@
 import type { Book, Transaction } from '../database';
 import { bookLink } from '../database/syncValues';
+import type { Head } from '../domain/cloud/head';
+import { FORMAT_VERSION } from '../domain/records';
 import type { Cloud } from './cloud';
 
 export interface Progress {
@@ -16,33 +18,54 @@ export interface Clock {
   phoneMs: number;
 }
 
+export interface RunOptions {
+  /** Unreadable records are fetched again when this changes. */
+  appVersion?: string;
+  onProgress?: OnProgress;
+}
+
+export interface Counts {
+  sent: number;
+  received: number;
+  refused: number;
+  /** Newly met documents that this version of the app does not understand. */
+  unreadable: number;
+}
+
+export const ZERO_COUNTS: Readonly<Counts> = {
+  sent: 0,
+  received: 0,
+  refused: 0,
+  unreadable: 0,
+};
+
 /** What the steps of one sync share. */
 export interface Run {
   book: Book;
   cloud: Cloud;
   clock: Clock;
+  /** The head as read before the last pull, with this run's own writes added to `changeCount`. */
+  head: Head;
+  appVersion: string;
   onProgress?: OnProgress;
-  counts: {
-    sent: number;
-    received: number;
-    refused: number;
-    /** Documents that this version of the app does not understand. */
-    unreadable: number;
-  };
+  counts: Counts;
 }
 
 export async function startRun(
   book: Book,
   cloud: Cloud,
-  onProgress?: OnProgress,
+  head: Head,
+  { appVersion = '', onProgress }: RunOptions = {},
 ): Promise<Run> {
   const serverMs = await cloud.nowMs();
   return {
     book,
     cloud,
     clock: { serverMs, phoneMs: await book.read(tx => tx.nowMs) },
+    head: { ...head },
+    appVersion: `${FORMAT_VERSION}/${appVersion}`,
     onProgress,
-    counts: { sent: 0, received: 0, refused: 0, unreadable: 0 },
+    counts: { ...ZERO_COUNTS },
   };
 }
 

@@ -2,7 +2,8 @@ import type { AppState, Network } from '../services/phoneState';
 
 /** Long enough for the screen after a save to be drawn first. */
 const AFTER_CHANGE_MS = 700;
-const POLL_MS = 20_000;
+/** Another phone's entry shows within a minute, and an idle hour costs 80 reads. */
+const POLL_MS = 45_000;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 300_000;
 

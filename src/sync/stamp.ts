@@ -37,12 +37,16 @@ export function stamp<C extends Collection>(
     (marks?.stampMs ?? 0) + 1,
   );
   const stamped = { ...record, updatedAt };
-  // A slow clock must not use up the days in the bin on the other phones.
-  if (stamped.deletedAt === record.updatedAt)
-    stamped.deletedAt = Math.max(record.updatedAt, updatedAt);
   return {
     record: stamped,
     syncState,
     marks: { ...marks, ...marksOf(stamped, rev) },
   };
+}
+
+/** Whether the record's current version is this phone's own edit. */
+export function wasWrittenHere({ record, syncState, marks }: Stored): boolean {
+  return syncState === 'synced'
+    ? marks?.sentAtMs !== undefined
+    : marks?.relayedId !== record.editId;
 }

@@ -1,7 +1,7 @@
 import { firestoreCloud } from '../../src/api/syncCloud';
+import { simulate } from '../simulation/simulate';
 import { HOUR_MS, Phone, YEAR_MS } from '../unit/support/phones';
 import { syncCases } from '../unit/support/syncCases';
-import { simulate } from '../unit/support/syncSimulation';
 import { adminDb, newUser, secondPhoneOf } from './support/emulators';
 
 /** An hour lasts a second here, which a slow reply could outlast. So the clock moves only when a test says so. */
@@ -22,7 +22,7 @@ describe('sync under the real rules', () => syncCases(emulatedServer));
 
 test.each([1, 2, 3])(
   'the simulation holds on the emulator: seed %i',
-  async seed => simulate(seed, await emulatedServer(), 60),
+  async seed => simulate(seed, await emulatedServer(), { stepCount: 60 }),
 );
 
 describe('the connection', () => {

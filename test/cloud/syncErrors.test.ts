@@ -4,20 +4,27 @@ import { loseNext, newPhone } from './backup/phone';
 import { newUser } from './support/emulators';
 import { createErrorResponse } from './support/responses';
 
-test('a server error during sync is shown and sent to the crash reporter', async () => {
-  const phone = await newPhone(newUser);
-  const realFetch = fetch;
-  jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation(async (url, init) =>
-      String(url).endsWith('/serverTime')
-        ? createErrorResponse(500, 'INTERNAL')
-        : realFetch(url, init),
-    );
-  await phone.sync.trySync();
-  expect(useSyncStatus.getState().failure).toBe('failed');
-  expect(phone.crashes.report).toHaveBeenCalledTimes(1);
-});
+test.each([
+  [500, 'INTERNAL', '/serverTime'],
+  [500, 'INTERNAL', ':batchGet'],
+  [429, 'RESOURCE_EXHAUSTED', ':commit'],
+])(
+  "HTTP %i %s from %s is shown as the cloud's fault, and reported",
+  async (status, code, path) => {
+    const phone = await newPhone(newUser);
+    const realFetch = fetch;
+    jest
+      .spyOn(globalThis, 'fetch')
+      .mockImplementation(async (url, init) =>
+        String(url).includes(path)
+          ? createErrorResponse(status, code)
+          : realFetch(url, init),
+      );
+    await phone.sync.trySync();
+    expect(useSyncStatus.getState().failure).toBe('cloudFault');
+    expect(phone.crashes.report).toHaveBeenCalledTimes(1);
+  },
+);
 
 test('a refused record is sent to the crash reporter', async () => {
   const phone = await newPhone(newUser);

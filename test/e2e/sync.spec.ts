@@ -147,6 +147,10 @@ test.describe('sync: signing in on a phone that has its own book', () => {
     await button(second.app, 'Merge both books').click();
     await button(second.app, 'Ramesh: Keep both').click();
     await choose(second.app, 'Same person');
+    await expect(text(second.app, /After merging:.*₹570/)).toBeVisible();
+    await expect(second.app.getByTestId('mergedBook')).toContainText(
+      'Cash in hand₹1,000',
+    );
     await button(second.app, 'Merge now').click();
     await untilSynced(second.app);
     await syncByHand(app);

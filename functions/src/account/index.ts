@@ -9,6 +9,7 @@ import {
   createPublicCallable,
   signedInCallable,
 } from '../callable';
+import { getHeadRef } from '../sync/head';
 import { isUserDeleted } from './users';
 
 const FRESH_SIGN_IN_MS = 5 * 60_000;
@@ -53,6 +54,8 @@ export function accountFunctions(
         await getFirestore().recursiveDelete(backupsAt(uid));
         await getFirestore().recursiveDelete(bookAt(uid));
         await removeEntitlement(uid);
+        // Until now, a renewal could have written the head again.
+        await getHeadRef(uid).delete();
         // The sign-in goes last, so that the owner can call again if this is cut short.
         await removeUser(uid);
         await mark.set({

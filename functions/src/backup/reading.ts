@@ -12,6 +12,7 @@ import {
   COLLECTIONS,
   type Records,
 } from '../../../src/domain/records';
+import { hasOpenJob } from '../sync/head';
 import { type BookPart, joinBook } from './chunking';
 import { readChunks } from './chunkStore';
 import { backupsAt, bookAt, snapshotsAt } from './paths';
@@ -43,7 +44,7 @@ export function atOneInstant<Result>(
 export function recordIn<C extends Collection>(
   stored: DocumentSnapshot,
 ): Records[C] {
-  const { rev, serverTime, ...record } = stored.data() ?? {};
+  const { rev, serverTime, lostEditIds, ...record } = stored.data() ?? {};
   return Object.fromEntries(
     Object.entries(record).sort(([a], [b]) => (a < b ? -1 : 1)),
   ) as Records[C];
@@ -105,6 +106,7 @@ export async function readBook(
 ): Promise<CloudBook> {
   const business = await tx.get(bookAt(uid));
   if (!business.exists) throw backupRefusal('noBook');
+  if (await hasOpenJob(tx, uid)) throw backupRefusal('jobUnfinished');
   const [latest] = await readSnapshots(tx, uid, 1);
   const copy = latest ? await readBackup(tx, uid, latest.id) : newCopy();
   putIn(copy, 'business', recordIn<'business'>(business));

@@ -7,6 +7,10 @@ const REFUSALS: Record<BackupRefusal, [FunctionsErrorCode, string]> = {
   backupGone: ['not-found', 'This account has no such backup.'],
   bookChanged: ['failed-precondition', 'The book changed. Preview again.'],
   restoreUnfinished: ['failed-precondition', 'Finish the restore first.'],
+  jobUnfinished: [
+    'failed-precondition',
+    'A job is half published. Sync first.',
+  ],
   signInAgain: ['failed-precondition', 'This needs a fresh sign-in.'],
   accountClosed: ['failed-precondition', 'This account is being deleted.'],
 };

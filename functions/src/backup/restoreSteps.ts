@@ -12,6 +12,7 @@ import {
 } from '../../../src/domain/backup/protocol';
 import type { RestoreEdit } from '../../../src/domain/backup/restore';
 import { newId } from '../../../src/domain/records/ids';
+import { announceChange } from '../sync/head';
 import { readChunks } from './chunkStore';
 import { backupsAt, chunksAt, closedAccountAt, recordAt } from './paths';
 import { atOneInstant, readRestore, type StoredRestore } from './reading';
@@ -27,9 +28,11 @@ function asNextEdit(
   stored: DocumentSnapshot,
 ): DocumentData {
   const nowMs = Date.now();
+  const lostEditIds = stored.get('lostEditIds');
   return {
     ...record,
     ...(record.deleted && { deletedAt: record.deletedAt ?? nowMs }),
+    ...(lostEditIds && { lostEditIds }),
     updatedAt: Math.max(nowMs, (stored.get('updatedAt') ?? 0) + 1),
     editId: newId(),
     rev: (stored.get('rev') ?? 0) + 1,
@@ -58,6 +61,7 @@ function takeStep(uid: string, restoreId: string): Promise<StoredRestore> {
         tx.set(stored.ref, asNextEdit(edit, stored));
     }
     const next = { ...restore, chunkIds, done: restore.done + edits.length };
+    announceChange(tx, uid, 'book');
     tx.set(backupsAt(uid), next);
     tx.delete(chunksAt(uid).doc(chunkId));
     return next;

@@ -8,6 +8,7 @@ import {
 } from '../../../src/domain/plans/entitlement';
 import { isUserDeleted } from '../account/users';
 import { closedAccountAt } from '../backup/paths';
+import { announceChange } from '../sync/head';
 import { planRefusal } from './refusal';
 
 /** What the store said of a receipt. A null entitlement means that it no longer knows it. */
@@ -82,6 +83,7 @@ export function recordVerdicts(
     const entitlement = entitlementFrom([...held.values()]);
     if (entitlement) transaction.set(entitlementOf(uid), entitlement);
     else transaction.delete(entitlementOf(uid));
+    announceChange(transaction, uid, 'plan');
     return entitlement;
   });
 }

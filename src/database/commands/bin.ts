@@ -1,9 +1,22 @@
+import {
+  hasDerivedOpeningId,
+  isAccountOpening,
+} from '../../domain/cash/balanceEntries';
 import { daysLeftInBin } from '../../domain/records/bin';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import type { Tier } from '../../domain/plans/limits';
-import { type Binnable, getOwner, type Records } from '../../domain/records';
+import {
+  type Binnable,
+  BUSINESS_ID,
+  type Entry,
+  getOwner,
+  type Records,
+} from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
+import { getBinTimeMs } from '../binClock';
+import { readPartyPostings } from '../derived/ledgerList';
 import { editRecord } from '../putRecord';
+import { getAccountOpening } from '../queries/accountOpenings';
 import { isInUse } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
@@ -60,6 +73,23 @@ export async function moveToBin(
   await setDeleted(tx, collection, id, true);
 }
 
+/** Refuses to bring back an account's second opening balance, or an entry that was made under another currency or party type. A party with an empty ledger takes the entry's type. */
+export async function admitEntry(tx: Transaction, entry: Entry): Promise<void> {
+  const { currency } = await requireRecord(tx, 'business', BUSINESS_ID);
+  if (entry.currency !== currency) refuse('record', 'entryOtherCurrency');
+  if (isAccountOpening(entry)) {
+    const { entries } = await getAccountOpening(tx, entry.accountId);
+    const others = entries.filter(({ id }) => id !== entry.id);
+    if (others.length > 0 && [entry, ...others].some(hasDerivedOpeningId))
+      refuse('record', 'openingExists');
+  }
+  const party = await getRecord(tx, 'parties', entry.partyId);
+  if (!party || party.type === entry.partyType) return;
+  if ((await readPartyPostings(tx, party.id, 1)).length > 0)
+    refuse('record', 'entryOtherPartyType');
+  await editRecord(tx, 'parties', { id: party.id, type: entry.partyType });
+}
+
 /** Puts the book back as it was before `moveToBin`, whatever the plan. */
 export async function undoMoveToBin(
   tx: Transaction,
@@ -68,8 +98,15 @@ export async function undoMoveToBin(
 ): Promise<void> {
   const record = await requireMovable(tx, collection, id);
   if (!record.deleted) return;
-  if (daysLeftInBin(record.deletedAt ?? record.updatedAt, tx.nowMs) === 0)
+  if (
+    daysLeftInBin(
+      record.deletedAt ?? record.updatedAt,
+      await getBinTimeMs(tx),
+    ) === 0
+  )
     refuse('record', 'leftBin');
+  if (collection === 'entries')
+    await admitEntry(tx, await requireRecord(tx, collection, id));
   if (collection === 'accounts' || collection === 'categories') {
     const named = await requireRecord(tx, collection, id);
     if (await findNamesake(tx, collection, named))

@@ -34,11 +34,16 @@ export async function saveBusiness(
     const rescales =
       currencyOf(before.currency).decimals !==
       currencyOf(business.currency).decimals;
-    if (
-      rescales &&
-      (await listParties(tx)).some(party => party.creditLimitMinor)
-    )
+    const limitedParties = (await listParties(tx)).filter(
+      party => party.creditLimitMinor,
+    );
+    if (rescales && limitedParties.length > 0)
       refuse('currency', 'currencyHasLimits');
+    for (const { id } of limitedParties)
+      await editRecord(tx, 'parties', {
+        id,
+        creditLimitCurrency: business.currency,
+      });
   }
   return business;
 }

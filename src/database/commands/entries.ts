@@ -107,7 +107,11 @@ export async function saveEntry(
     ...getDependentChanges(fields, patch),
     kind: fields.kind && resolveEntryKind(fields.kind, fields.categoryId),
     note: fields.note ?? '',
-    currency: business.currency,
+    // Only the owner's answer to sync's question converts an amount that stays the same.
+    currency:
+      before && fields.amountMinor === before.amountMinor
+        ? before.currency
+        : business.currency,
     partyType: party?.type,
     ...(before ? { createdAt: before.createdAt } : await takeEntryTimes(tx)),
     deleted: false,

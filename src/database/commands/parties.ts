@@ -1,6 +1,7 @@
 import type { Party, PartyInput, Patch } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
 import { editRecord } from '../putRecord';
+import { getBusiness } from '../queries/business';
 import { isPartyTypeFixed } from '../queries/parties';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
@@ -19,9 +20,17 @@ export async function saveParty(
     (await isPartyTypeFixed(tx, patch.id))
   )
     refuse('type', 'partyTypeFixed');
+  const hasNewLimit =
+    'creditLimitMinor' in patch &&
+    patch.creditLimitMinor !== before?.creditLimitMinor;
   return editRecord(tx, 'parties', {
     ...(!before && { createdAt: tx.nowMs, archived: false, deleted: false }),
     ...patch,
+    ...(hasNewLimit && {
+      creditLimitCurrency: patch.creditLimitMinor
+        ? (await getBusiness(tx))?.currency
+        : undefined,
+    }),
   });
 }
 

@@ -2,6 +2,7 @@ import {
   type Collection,
   COLLECTIONS,
   getDefinition,
+  type RecordRef,
 } from '../../domain/records';
 import { type Range, SortedList } from '../sortedList';
 import { getListed, type Stored } from '../stored';
@@ -64,6 +65,11 @@ function createUploadQueue(
 export const QUEUES = {
   unsent: createSyncQueue('unsent', 'local'),
   refused: createSyncQueue('refused', 'conflict'),
+  checks: createQueue('checks', ({ record, marks }, _isLive, collection) =>
+    marks?.checks
+      ? [COLLECTIONS.indexOf(collection), 0, record.id, collection]
+      : undefined,
+  ),
   bin: createQueue('bin', ({ record }, _isLive, collection) =>
     record.deleted && getDefinition(collection).bin.policy === 'listed'
       ? [0, record.deletedAt ?? record.updatedAt, record.id, collection]
@@ -92,6 +98,21 @@ export async function queuedIds(
   name: QueueName,
 ): Promise<string[]> {
   return (await queueOf(tx, name).range()).map(row => row[2]);
+}
+
+export async function listQueuedRefs(
+  tx: Transaction,
+  name: QueueName,
+  range?: Range,
+): Promise<RecordRef[]> {
+  const rows = await queueOf(tx, name).range(range);
+  return rows.map(([, , id, collection]) => ({ collection, id }));
+}
+
+/** Returns the part of the `unsent`, `refused` or `checks` queue that holds `collection`. */
+export function getCollectionRange(collection: Collection): Range {
+  const rank = COLLECTIONS.indexOf(collection);
+  return { above: [rank, -Infinity], below: [rank, Infinity] };
 }
 
 export async function readQueue(

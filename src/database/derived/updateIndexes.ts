@@ -53,6 +53,7 @@ const COMMON_INDEXES: Index<Collection>[] = [
   revisionSums,
   QUEUES.unsent,
   QUEUES.refused,
+  QUEUES.checks,
   QUEUES.bin,
 ];
 

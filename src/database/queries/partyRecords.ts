@@ -13,7 +13,7 @@ import { getExisting } from '../stored';
 import type { Transaction } from '../transaction';
 
 /** Entries are too many to scan, so they come from the party's ledger and from the bin. */
-async function findEntryIds(
+export async function findEntryIds(
   tx: Transaction,
   partyId: string,
 ): Promise<string[]> {

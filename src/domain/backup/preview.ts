@@ -8,7 +8,7 @@ import {
   summarise,
 } from './copy';
 import type { RestoreEdit } from './restore';
-import type { Collection } from '../records';
+import { type Collection, getDefinition, type RecordRef } from '../records';
 
 const MAX_BALANCES_SHOWN = 50;
 
@@ -35,6 +35,28 @@ function balanceChanges(now: BookCopy, result: BookCopy): BalanceChange[] {
     .sort((a, b) => sizeOf(b) - sizeOf(a));
 }
 
+function getMove(
+  now: BookCopy,
+  result: BookCopy,
+  { collection, id }: RecordRef,
+  isEdited: boolean,
+): keyof Moves | undefined {
+  const willBeLive = isLive(result, collection, id);
+  if (!isLive(now, collection, id)) return willBeLive ? 'back' : undefined;
+  if (!willBeLive) {
+    const isListed = getDefinition(collection).bin.policy === 'listed';
+    return !isListed && result[collection].get(id)?.deleted
+      ? 'erased'
+      : 'removed';
+  }
+  if (!isEdited) return undefined;
+  const isArchived = (copy: BookCopy): boolean => {
+    const record = copy[collection].get(id);
+    return Boolean(record && 'archived' in record && record.archived);
+  };
+  return isArchived(result) && !isArchived(now) ? 'archived' : 'changed';
+}
+
 /** A restore as its owner will notice it: a party that comes back counts with its entries, though their records stay as they are. */
 export function describeRestore(
   now: BookCopy,
@@ -47,12 +69,10 @@ export function describeRestore(
         edit.collection === collection ? edit.record.id : [],
       ),
     );
-    const moves = { back: 0, changed: 0, removed: 0 };
+    const moves = { back: 0, changed: 0, removed: 0, archived: 0, erased: 0 };
     for (const id of result[collection].keys()) {
-      const was = isLive(now, collection, id);
-      const willBe = isLive(result, collection, id);
-      if (was !== willBe) moves[willBe ? 'back' : 'removed'] += 1;
-      else if (was && edited.has(id)) moves.changed += 1;
+      const move = getMove(now, result, { collection, id }, edited.has(id));
+      if (move) moves[move] += 1;
     }
     return moves;
   };

@@ -12,6 +12,7 @@ export const BACKUP_REFUSALS = [
   'backupGone',
   'bookChanged',
   'restoreUnfinished',
+  'jobUnfinished',
   'signInAgain',
   'accountClosed',
 ] as const;
@@ -58,7 +59,11 @@ export const backupListSchema = z.object({
 const movesSchema = z.object({
   back: z.int(),
   changed: z.int(),
+  /** Goes to the bin, by itself or with its owner. */
   removed: z.int(),
+  archived: z.int(),
+  /** Deleted by itself from a collection that the bin does not list. */
+  erased: z.int(),
 });
 
 const standingSchema = z.object({

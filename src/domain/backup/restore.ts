@@ -2,14 +2,13 @@ import type { RestoreMode } from './protocol';
 import {
   type BookCopy,
   businessOf,
-  isLive,
   liveRecords,
   putIn,
   recordsOf,
 } from './copy';
 import { merged } from './merge';
 import { replaced } from './replace';
-import { currencyOf } from '../money/currencies';
+import { groupBy } from '../../utils/groupBy';
 import {
   type Collection,
   COLLECTIONS,
@@ -26,67 +25,68 @@ export interface RestoreEdit {
   overEditId?: string;
 }
 
-function byParty(entries: readonly Entry[]): Map<string | undefined, Entry[]> {
-  const groups = new Map<string | undefined, Entry[]>();
-  for (const entry of entries) {
-    const group = groups.get(entry.partyId) ?? [];
-    groups.set(entry.partyId, group);
-    group.push(entry);
-  }
-  return groups;
-}
-
-/** The wanted currency or party type, unless the entries were all made under another. */
-function madeUnder<Field extends 'currency' | 'partyType'>(
+/** Returns `preferred`, unless `entries` were all made under another currency or party type. */
+function getValueOfEntries<Field extends 'currency' | 'partyType'>(
   entries: readonly Entry[],
   field: Field,
-  wanted: NonNullable<Entry[Field]>,
+  preferred: NonNullable<Entry[Field]>,
 ): NonNullable<Entry[Field]> {
-  return entries.some(entry => entry[field] === wanted)
-    ? wanted
-    : (entries[0]?.[field] ?? wanted);
+  return entries.some(entry => entry[field] === preferred)
+    ? preferred
+    : (entries[0]?.[field] ?? preferred);
 }
 
-/** Entries fix the currency and their party's type: those that count or, if none does, those in the bin. */
-function keepMeanings(result: BookCopy, now: BookCopy, then: BookCopy): void {
-  const all = recordsOf(result, 'entries');
+/** The live entries fix the currency or, if there are none, those in the bin. */
+function alignCurrency(result: BookCopy): void {
   const live = liveRecords(result, 'entries');
+  const entries = live.length > 0 ? live : recordsOf(result, 'entries');
   const business = businessOf(result);
-  const currency = madeUnder(
-    live.length > 0 ? live : all,
-    'currency',
-    business.currency,
-  );
+  const currency = getValueOfEntries(entries, 'currency', business.currency);
   putIn(result, 'business', { ...business, currency });
+}
 
-  // A credit limit is in minor units, so it holds only among currencies with as many decimals.
-  const alike = [now, then].filter(
-    copy =>
-      currencyOf(businessOf(copy).currency).decimals ===
-      currencyOf(currency).decimals,
-  );
-  const [allOf, liveOf] = [byParty(all), byParty(live)];
+/** A party's live entries fix its type or, if it has none, those in the bin. */
+function alignPartyTypes(result: BookCopy): void {
+  const getPartyId = (entry: Entry): string | undefined => entry.partyId;
+  const liveByParty = groupBy(liveRecords(result, 'entries'), getPartyId);
+  const allByParty = groupBy(recordsOf(result, 'entries'), getPartyId);
   for (const party of recordsOf(result, 'parties')) {
-    const entries = liveOf.get(party.id) ?? allOf.get(party.id) ?? [];
-    const limited = alike.length < 2 ? alike[0]?.parties.get(party.id) : party;
+    const entries = liveByParty.get(party.id) ?? allByParty.get(party.id) ?? [];
+    const type = getValueOfEntries(entries, 'partyType', party.type);
+    putIn(result, 'parties', { ...party, type });
+  }
+}
+
+/** If the two books' currencies differ, takes each credit limit from the book that has the resulting one. */
+function alignCreditLimits(
+  result: BookCopy,
+  now: BookCopy,
+  then: BookCopy,
+): void {
+  if (businessOf(now).currency === businessOf(then).currency) return;
+  const source = [now, then].find(
+    copy => businessOf(copy).currency === businessOf(result).currency,
+  );
+  for (const party of recordsOf(result, 'parties')) {
+    const { creditLimitMinor, creditLimitCurrency } =
+      source?.parties.get(party.id) ?? {};
     putIn(result, 'parties', {
       ...party,
-      type: madeUnder(entries, 'partyType', party.type),
-      creditLimitMinor: limited?.creditLimitMinor,
+      creditLimitMinor,
+      creditLimitCurrency,
     });
   }
+}
 
-  // Taken out of the bin, these would give a wrong figure, so they go past it. The safety backup has them.
-  const fits = (entry: Entry, copy: BookCopy): boolean =>
-    entry.currency === businessOf(copy).currency &&
-    entry.partyType === copy.parties.get(entry.partyId ?? '')?.type;
-  for (const entry of all)
-    if (
-      !isLive(result, 'entries', entry.id) &&
-      fits(entry, now) &&
-      !fits(entry, result)
-    )
-      putIn(result, 'entries', { ...entry, deleted: true, deletedAt: 0 });
+/** Deletes each entry of a deleted party that no longer fits the book, so that restoring the party does not bring it back. */
+function deleteMismatchedEntries(result: BookCopy): void {
+  const { currency } = businessOf(result);
+  for (const entry of recordsOf(result, 'entries')) {
+    const party = entry.partyId && result.parties.get(entry.partyId);
+    if (entry.deleted || !party || !party.deleted) continue;
+    if (entry.currency !== currency || entry.partyType !== party.type)
+      putIn(result, 'entries', { ...entry, deleted: true });
+  }
 }
 
 /** What the book `now` becomes when the backup `then` is restored. */
@@ -96,7 +96,10 @@ export function restored(
   mode: RestoreMode,
 ): BookCopy {
   const result = mode === 'merge' ? merged(now, then) : replaced(now, then);
-  keepMeanings(result, now, then);
+  alignCurrency(result);
+  alignPartyTypes(result);
+  alignCreditLimits(result, now, then);
+  deleteMismatchedEntries(result);
   return result;
 }
 

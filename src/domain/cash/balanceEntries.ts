@@ -21,6 +21,11 @@ export function getAccountOpeningId(accountId: string): string {
   return `opening-${accountId.slice(-MAX_ACCOUNT_ID_LENGTH)}`;
 }
 
+/** False for an opening balance of format 1, whose id is random. */
+export function hasDerivedOpeningId({ id }: Pick<Posting, 'id'>): boolean {
+  return id.startsWith(getAccountOpeningId(''));
+}
+
 export function isAccountOpening({
   reason,
   partyId,

@@ -25,6 +25,22 @@ export function tierAt(entitlement: Entitlement | null, timeMs: number): Tier {
     : 'free';
 }
 
+const RENEWAL_GRACE_MS = 3 * DAY_MS;
+
+/** Returns the tier on a phone that last heard from the server at `checkedAtMs`. A renewal that fell due since then is assumed for RENEWAL_GRACE_MS. */
+export function getOfflineTier(
+  entitlement: Entitlement,
+  timeMs: number,
+  checkedAtMs: number,
+): Tier {
+  const awaitsRenewal =
+    entitlement.state === 'renewing' && checkedAtMs < entitlement.expiresAtMs;
+  return tierAt(
+    entitlement,
+    awaitsRenewal ? timeMs - RENEWAL_GRACE_MS : timeMs,
+  );
+}
+
 /** Of an account's subscriptions, the one that gives the most. An old or refunded one never hides a paid one. */
 export function bestOf(entitlements: Entitlement[]): Entitlement | null {
   const paidUntilMs = ({ state, expiresAtMs }: Entitlement) =>

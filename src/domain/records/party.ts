@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   amountMinor,
   because,
+  currency,
   kept,
   name,
   optionalNote,
@@ -20,6 +21,8 @@ export const partySchema = z.strictObject({
   phone,
   notes: optionalNote,
   creditLimitMinor: amountMinor.optional(),
+  /** The currency in which the limit was set. Absent in format 1, where it is the book's. */
+  creditLimitCurrency: currency.optional(),
   creditDays: z
     .int(because('creditDaysInvalid'))
     .min(0, because('creditDaysInvalid'))

@@ -52,6 +52,9 @@ export const PROBLEM_CODES = [
   'photoTooLarge',
   'notFound',
   'entryInBin',
+  'openingExists',
+  'entryOtherCurrency',
+  'entryOtherPartyType',
   'leftBin',
 ] as const;
 

@@ -23,7 +23,9 @@ interface Props {
 const MOVES = [
   { move: 'back', icon: 'restore' },
   { move: 'changed', icon: 'pencil-outline' },
+  { move: 'archived', icon: 'archive-outline' },
   { move: 'removed', icon: 'delete-outline' },
+  { move: 'erased', icon: 'close' },
 ] as const;
 
 export function RestoreChanges({ mode, preview, undoHelp }: Props): ReactNode {

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { queueLength } from '../../database';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { usePlan } from '../../hooks/usePlan';
+import { useSyncStatus } from '../../store/syncStatus';
 
 interface Props {
   onConfirm(): void;
@@ -17,6 +18,7 @@ interface Props {
 export function SignOutDialog({ onConfirm, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const tier = usePlan();
+  const photoCount = useSyncStatus(sync => sync.photosWaiting);
   const { data: count = 0, status } = useBookQuery(
     async tx =>
       (await queueLength(tx, 'unsent')) + (await queueLength(tx, 'refused')),
@@ -33,6 +35,12 @@ export function SignOutDialog({ onConfirm, onClose }: Props): ReactNode {
       <Notice
         kind="warning"
         message={count > 0 && t('cloud.unsent', { count })}
+      />
+      <Notice
+        kind="warning"
+        message={
+          photoCount > 0 && t('cloud.unsentPhotos', { count: photoCount })
+        }
       />
       <ButtonRow>
         <Button look="outline" label={t('common.cancel')} onPress={onClose} />

@@ -18,10 +18,14 @@ export function useSignedOutNotice(): HomeNotice | undefined {
   const action = useSignInAction();
   const account = useCloudStore(state => state.account);
   if (!account?.lost || account.user) return undefined;
+  const { email, isDeleted } = account.lost;
   return {
     ...action,
+    ...(isDeleted && { actionLabel: t('sync.link.otherAccount') }),
     icon: 'cloud-alert-outline',
-    message: t('cloud.sessionLost', { email: account.lost.email }),
+    message: t(isDeleted ? 'cloud.accountDeleted' : 'cloud.sessionLost', {
+      email,
+    }),
     dismissal: { topic: 'signIn', version: `lost ${account.lost.atMs}` },
   };
 }

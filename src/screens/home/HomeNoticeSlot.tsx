@@ -10,6 +10,7 @@ import { useFutureEntriesNotice } from '../futureEntries/useFutureEntriesNotice'
 import { usePaymentNotice } from '../plans/usePaymentNotice';
 import { usePlanNotice } from '../plans/usePlanNotice';
 import { useRoundNotice } from '../repeats/useRoundNotice';
+import { useQuestionNotice, useUpdateNotice } from '../sync/syncNotices';
 
 /** The last dismissed version of each topic. */
 const dismissedVersions = defineDeviceSetting(
@@ -22,6 +23,8 @@ function useHomeNotices(): (HomeNotice | undefined)[] {
   return [
     // The figures or the cloud copy are at risk.
     useDamageNotice(),
+    useUpdateNotice(),
+    useQuestionNotice(),
     useFutureEntriesNotice(),
     useSignedOutNotice(),
     usePaymentNotice(),

@@ -1,15 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Chip, Chips } from '../../components/Chip';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
+import { DetailRow } from '../../components/DetailRow';
 import { List } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
+import { SUMMARY_TOTALS } from '../../domain/backup/protocol';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Posting } from '../../domain/ledger/postings';
 import { useCatalog } from '../../hooks/useBook';
@@ -19,11 +22,14 @@ import { dayName } from '../../i18n/dayWords';
 import {
   type Choices,
   type Doubles,
+  getOpeningChoice,
+  getPartyChoice,
   type Keep,
+  type OpeningPair,
   type Pair,
   type PartyPair,
-  USUAL_CHOICE,
 } from '../../sync/merge';
+import { previewMerge } from '../../sync/mergePreview';
 import { Heading } from './Heading';
 
 interface Props {
@@ -37,9 +43,12 @@ interface Line extends Pair<string> {
   id: string;
   title: string;
   keep: Keep;
-  options: readonly Keep[];
+  options: { value: Keep; label: string; detail?: string }[];
+  /** The balance that the choices give a joined ledger. */
+  result?: string;
 }
 
+const SIDES = ['phone', 'cloud'] as const;
 const EITHER_OR_BOTH = ['both', 'cloud', 'phone'] as const;
 
 /** Before a merge: what to keep of each thing that seems to be in both books. */
@@ -55,54 +64,100 @@ export function DoublesReview({
   const [choices, setChoices] = useState<Choices>({});
   const [opened, setOpened] = useState<Line>();
 
-  const openingLine = (name: string, { phone, cloud }: Pair<Posting>): Line => {
-    const words = ({ kind, amountMinor, date }: Posting): string =>
-      [
-        money(amountMinor),
-        ...(kind === 'payment' ? [t('common.standing.advance')] : []),
-        dayName(t, date),
-      ].join(' · ');
+  const preview = previewMerge(doubles, choices);
+
+  const createOptions = (
+    values: readonly Keep[],
+    sides: Pair<string>,
+  ): Line['options'] =>
+    values.map(value => ({
+      value,
+      label: t(`sync.doubles.keep.${value}`),
+      detail: value === 'cloud' || value === 'phone' ? sides[value] : undefined,
+    }));
+
+  const formatOpening = ({ kind, amountMinor, date }: Posting): string =>
+    [
+      money(kind === 'cash_out' ? -amountMinor : amountMinor),
+      ...(kind === 'payment' ? [t('common.standing.advance')] : []),
+      dayName(t, date),
+    ].join(' · ');
+
+  const createOpeningLine = (name: string, pair: OpeningPair): Line => {
+    const formatSide = (openings: Posting[]): string =>
+      openings.map(formatOpening).join(', ') || t('sync.doubles.noOpening');
+    const sides = {
+      phone: formatSide(pair.phone),
+      cloud: formatSide(pair.cloud),
+    };
+    const emptySide = SIDES.find(side => pair[side].length === 0);
     return {
-      id: phone.id,
+      ...sides,
+      id: pair.id,
       title: t('sync.doubles.opening', { name }),
-      phone: words(phone),
-      cloud: words(cloud),
-      keep: choices[phone.id] ?? USUAL_CHOICE.entries,
-      options: EITHER_OR_BOTH,
+      keep: getOpeningChoice(pair, choices),
+      options: emptySide
+        ? [
+            { value: emptySide, label: t('sync.doubles.leaveOut') },
+            { value: 'both', label: t('sync.doubles.addOnTop') },
+          ]
+        : createOptions(EITHER_OR_BOTH, sides),
     };
   };
 
-  const partyLines = ({ phone, cloud, openings }: PartyPair): Line[] => {
-    const words = (party: PartySummary): string =>
-      [
-        party.name,
-        party.phone,
-        balanceWords(t, party.type, party.balanceMinor, currency),
-      ]
-        .filter(Boolean)
-        .join(' · ');
+  const formatParty = (party: PartySummary): string =>
+    [
+      party.name,
+      party.phone,
+      balanceWords(t, party.type, party.balanceMinor, currency),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+
+  const createPartyLines = (pair: PartyPair): Line[] => {
+    const { phone, cloud, openings } = pair;
+    const sides = { phone: formatParty(phone), cloud: formatParty(cloud) };
+    const keep = getPartyChoice(pair, choices);
+    const joined =
+      keep === 'joined' ? preview.ledgers.get(cloud.id) : undefined;
     const line: Line = {
+      ...sides,
       id: phone.id,
       title: phone.name,
-      phone: words(phone),
-      cloud: words(cloud),
-      keep: choices[phone.id] ?? USUAL_CHOICE.parties,
-      options:
+      keep,
+      options: createOptions(
         phone.type === cloud.type
           ? ['joined', ...EITHER_OR_BOTH]
           : EITHER_OR_BOTH,
+        sides,
+      ),
+      result:
+        joined && balanceWords(t, joined.type, joined.balanceMinor, currency),
     };
-    return openings && line.keep === 'joined'
-      ? [line, openingLine(cloud.name, openings)]
+    return joined && openings
+      ? [line, createOpeningLine(cloud.name, openings)]
       : [line];
   };
 
   const lines = [
     ...doubles.openings.map(pair =>
-      openingLine(nameIn(t, accounts, pair.phone.accountId), pair),
+      createOpeningLine(nameIn(t, accounts, pair.phone[0]?.accountId), pair),
     ),
-    ...doubles.parties.flatMap(partyLines),
+    ...doubles.parties.flatMap(createPartyLines),
   ];
+
+  const totals = (
+    <View testID="mergedBook">
+      <Band title={t('sync.doubles.totals')} />
+      {SUMMARY_TOTALS.map(total => (
+        <DetailRow
+          key={total}
+          label={t(`backup.totals.${total}`)}
+          value={money(preview[total])}
+        />
+      ))}
+    </View>
+  );
 
   const footer = (
     <ButtonRow>
@@ -127,10 +182,11 @@ export function DoublesReview({
             help={t('sync.doubles.help')}
           />
         }
+        ListFooterComponent={totals}
         renderItem={({ item: line }) => (
           <View style={styles.line}>
             <Text variant="row">{line.title}</Text>
-            {(['phone', 'cloud'] as const).map(side => (
+            {SIDES.map(side => (
               <Text key={side} variant="detail" tone="secondary">
                 {t(`sync.doubles.${side}`, { what: line[side] })}
               </Text>
@@ -143,6 +199,11 @@ export function DoublesReview({
                 onPress={() => setOpened(line)}
               />
             </Chips>
+            {line.result ? (
+              <Text variant="label">
+                {t('sync.doubles.result', { what: line.result })}
+              </Text>
+            ) : null}
           </View>
         )}
       />
@@ -150,11 +211,7 @@ export function DoublesReview({
         <ChoiceSheet
           title={opened.title}
           value={opened.keep}
-          choices={opened.options.map(value => ({
-            value,
-            label: t(`sync.doubles.keep.${value}`),
-            detail: value === 'cloud' || value === 'phone' ? opened[value] : '',
-          }))}
+          choices={opened.options}
           onChoose={keep => setChoices({ ...choices, [opened.id]: keep })}
           onClose={() => setOpened(undefined)}
         />

@@ -14,9 +14,11 @@ import { useCloudBook } from '../../store/syncLink';
 import { isLinked, useSyncStatus } from '../../store/syncStatus';
 import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { useConfirmPin } from '../../hooks/useConfirmPin';
+import { CurrencyQuestion } from './CurrencyQuestion';
 import { FormerAccountNotice } from './FormerAccountNotice';
 import { SyncProgress } from './SyncProgress';
 import { TwoBooks } from './TwoBooks';
+import { usePhotoRescue } from './usePhotoRescue';
 
 export function LinkBookScreen({
   navigation,
@@ -26,6 +28,7 @@ export function LinkBookScreen({
   const { cloud, linker, sync } = useBookSession();
   const email = useCloudUser()?.email;
   const action = useAction(t('sync.link.failed'));
+  const photoRescue = usePhotoRescue(action);
   const confirmPin = useConfirmPin();
   const status = useSyncStatus();
   const { comparison, failure: fetchFailure } = useCloudBook();
@@ -49,6 +52,8 @@ export function LinkBookScreen({
 
   useLeaveWhen(isLinked(status));
 
+  if (question === 'currency' && status.currencies)
+    return <CurrencyQuestion currencies={status.currencies} />;
   if (comparison && email)
     return <TwoBooks comparison={comparison} email={email} />;
 
@@ -78,9 +83,7 @@ export function LinkBookScreen({
         <Notice
           inset
           kind="error"
-          message={t(
-            `sync.link.${failure === 'unreachable' ? failure : 'failed'}`,
-          )}
+          message={t(`sync.link.${failure}`)}
           action={{
             label: t('common.retry'),
             onPress: cloudHasBook
@@ -110,7 +113,7 @@ export function LinkBookScreen({
         <Button
           label={t('sync.link.uploadConfirm')}
           busy={action.busy}
-          onPress={() => action.run(() => linker.uploadBook())}
+          onPress={() => photoRescue.runAfterFetch(() => linker.uploadBook())}
         />
       )}
       {question === 'noBook' && (
@@ -135,6 +138,7 @@ export function LinkBookScreen({
   return (
     <Screen title={t('sync.link.title')} body="rows" footer={footer}>
       {body()}
+      {photoRescue.dialog}
     </Screen>
   );
 }

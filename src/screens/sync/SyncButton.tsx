@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
-import { useQuestionAfterSignIn } from './useQuestionAfterSignIn';
+import { useOpenNewQuestion } from './useOpenNewQuestion';
 import { useSyncState } from './useSyncState';
 
 export function SyncButton(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { state, icon } = useSyncState();
-  useQuestionAfterSignIn();
+  const { state, title, icon } = useSyncState();
+  useOpenNewQuestion();
   if (state === 'noCloud') return null;
   return (
     <IconButton
       icon={icon}
-      label={t('sync.buttonLabel', { state: t(`sync.states.${state}`) })}
+      label={t('sync.buttonLabel', { state: title })}
       onPress={() => navigate('Sync')}
     />
   );

@@ -15,11 +15,11 @@ import { useBookPages } from '../../hooks/useBookQuery';
 import { timeName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
 import { useSyncStatus } from '../../store/syncStatus';
-import { requeueRefused } from '../../sync/secondTries';
+import { requeueRefused } from '../../sync/conflictRecovery';
 import { Heading } from './Heading';
 import { QueueRows } from './QueueRows';
 import { SyncProgress } from './SyncProgress';
-import { useQuestionAfterSignIn } from './useQuestionAfterSignIn';
+import { useOpenNewQuestion } from './useOpenNewQuestion';
 import { useSyncState } from './useSyncState';
 import { VersionDialog } from './VersionDialog';
 import { versionRow } from './versionWords';
@@ -32,16 +32,20 @@ export function SyncScreen({
   const book = useBook();
   const catalog = useCatalog();
   const action = useAction();
-  const { state, icon, needsUser } = useSyncState();
+  const { state, title, icon, needsUser } = useSyncState();
   const email = useSyncStatus(status => status.link?.email);
   const lastMs = useSyncStatus(status => status.lastSyncAtMs);
   const log = useBookPages((tx, page) => editLogPage(tx, page), []);
   const [opened, setOpened] = useState<LogLine>();
-  useQuestionAfterSignIn();
+  useOpenNewQuestion();
 
   const open = (line: LogLine): void => {
     const { id } = line.record;
     if (line.kind === 'lost' || line.kind === 'swapped') setOpened(line);
+    else if (line.kind === 'photoInBin' || line.kind === 'openingReplaced')
+      navigate('Bin');
+    else if (line.collection === 'accounts') navigate('Accounts');
+    else if (line.collection === 'categories') navigate('Categories');
     else if (line.collection === 'parties')
       navigate('PartyLedger', { partyId: id });
     else if (line.collection === 'entries')
@@ -52,7 +56,12 @@ export function SyncScreen({
   const renderLine = (line: LogLine): ReactElement => (
     <ListRow
       {...versionRow(t, line, catalog)}
-      details={[timeName(t, line.atMs), t(`sync.log.kinds.${line.kind}`)]}
+      details={[
+        timeName(t, line.atMs),
+        t(
+          `sync.log.kinds.${line.kind === 'lost' && line.record.deleted ? 'lostDeletion' : line.kind}`,
+        ),
+      ]}
       onPress={() => open(line)}
     />
   );
@@ -73,7 +82,7 @@ export function SyncScreen({
       <Heading
         icon={icon}
         tone={needsUser ? 'out' : 'primary'}
-        title={t(`sync.states.${state}`)}
+        title={title}
         help={t(`sync.help.${state}`)}
       />
       <SyncProgress />

@@ -14,6 +14,7 @@ import { BookTotals } from './BookTotals';
 import { DoublesReview } from './DoublesReview';
 import { FormerAccountNotice } from './FormerAccountNotice';
 import { Heading } from './Heading';
+import { usePhotoRescue } from './usePhotoRescue';
 
 interface Props {
   comparison: Comparison;
@@ -25,6 +26,7 @@ export function TwoBooks({ comparison, email }: Props): ReactNode {
   const { t } = useTranslation();
   const { linker } = useBookSession();
   const action = useAction();
+  const photoRescue = usePhotoRescue(action);
   const confirmPin = useConfirmPin();
   const [step, setStep] = useState<'review' | 'confirmReplace'>();
   const stepBack = (): void => setStep(undefined);
@@ -37,7 +39,7 @@ export function TwoBooks({ comparison, email }: Props): ReactNode {
   const hasDoubles = doubles.parties.length + doubles.openings.length > 0;
 
   const merge = (choices: Choices) =>
-    action.run(async () => {
+    photoRescue.runAfterFetch(async () => {
       await linker.mergeBooks(doubles, choices);
       showToast({ message: t('sync.link.merged') });
     });
@@ -51,12 +53,15 @@ export function TwoBooks({ comparison, email }: Props): ReactNode {
 
   if (step === 'review')
     return (
-      <DoublesReview
-        doubles={doubles}
-        busy={action.busy}
-        onMerge={merge}
-        onCancel={stepBack}
-      />
+      <>
+        <DoublesReview
+          doubles={doubles}
+          busy={action.busy}
+          onMerge={merge}
+          onCancel={stepBack}
+        />
+        {photoRescue.dialog}
+      </>
     );
 
   const footer = (
@@ -91,6 +96,7 @@ export function TwoBooks({ comparison, email }: Props): ReactNode {
         message={!canMerge && t('sync.link.currencies', currencies)}
       />
       <BookTotals books={comparison} />
+      {photoRescue.dialog}
       {step === 'confirmReplace' && (
         <Dialog
           title={t('sync.link.replaceTitle')}

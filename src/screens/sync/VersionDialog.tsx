@@ -13,7 +13,7 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { usePlan } from '../../hooks/usePlan';
 import { showToast } from '../../store/toast';
-import { putBack } from '../../sync/secondTries';
+import { putBack } from '../../sync/conflictRecovery';
 import { versionFacts, versionRow } from './versionWords';
 
 interface Props {
@@ -39,7 +39,11 @@ export function VersionDialog({ line, onClose }: Props): ReactNode {
   const restore = async (): Promise<void> => {
     await book.write(tx => putBack(tx, line.id, tier));
     onClose();
-    showToast({ message: t('sync.log.wasPutBack') });
+    showToast({
+      message: t(
+        line.record.deleted ? 'sync.facts.deleted' : 'sync.log.wasPutBack',
+      ),
+    });
   };
 
   return (
@@ -65,7 +69,9 @@ export function VersionDialog({ line, onClose }: Props): ReactNode {
       <Notice kind="error" message={action.error} />
       {labels.length > 0 && (
         <Button
-          label={t('sync.log.putBack')}
+          label={t(
+            line.record.deleted ? 'sync.log.deleteAgain' : 'sync.log.putBack',
+          )}
           busy={action.busy}
           onPress={() => action.run(restore)}
         />

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { useServices } from '../../hooks/useServices';
 import { type SyncStatus, useSyncStatus } from '../../store/syncStatus';
@@ -11,10 +12,12 @@ const ICONS = {
   unreachable: 'cloud-off-outline',
   question: ALERT,
   failed: ALERT,
+  cloudFault: 'cloud-off-outline',
   refused: ALERT,
   unreadable: ALERT,
   syncing: 'cloud-sync-outline',
   waiting: 'cloud-sync-outline',
+  photosWaiting: 'cloud-upload-outline',
   done: 'cloud-check-outline',
 } as const;
 
@@ -31,21 +34,34 @@ function stateOf(status: SyncStatus): State {
   if (status.offline) return 'offline';
   // A routine look at the cloud does not make the icon flicker.
   if (status.busy && (isBehind || status.progress)) return 'syncing';
-  if (failure) return failure === 'unreachable' ? failure : 'failed';
+  if (failure) return failure;
   if (isBehind) return 'waiting';
   if (status.refused) return 'refused';
-  return status.unreadable ? 'unreadable' : 'done';
+  if (status.hasUnreadable) return 'unreadable';
+  return status.photosWaiting > 0 ? 'photosWaiting' : 'done';
 }
 
 /** How sync stands, in a word. */
 export function useSyncState(): {
   state: State;
+  title: string;
   icon: IconName;
   needsUser: boolean;
 } {
+  const { t } = useTranslation();
   const { firebase } = useServices();
   const state = useSyncStatus(status =>
     firebase ? stateOf(status) : 'noCloud',
   );
-  return { state, icon: ICONS[state], needsUser: ICONS[state] === ALERT };
+  const count = useSyncStatus(status => status.photosWaiting);
+  const title =
+    state === 'photosWaiting'
+      ? t('sync.photosWaiting', { count })
+      : t(`sync.states.${state}`);
+  return {
+    state,
+    title,
+    icon: ICONS[state],
+    needsUser: ICONS[state] === ALERT,
+  };
 }

@@ -21,7 +21,9 @@ async function copy(
 ): Promise<Grant> {
   const { entitlement, nowMs } = status;
   const clock = clockFromServer(nowMs, Date.now());
-  const plan = entitlement ? { entitlement, clock } : undefined;
+  const plan = entitlement
+    ? { entitlement, clock, checkedAtMs: nowMs }
+    : undefined;
   await changeAccount(deviceStore, account =>
     account.user?.uid === uid ? { ...account, plan } : account,
   );

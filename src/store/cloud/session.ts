@@ -4,8 +4,9 @@ import {
   startSession,
   watchSession,
 } from '../../api/auth';
+import { getDeletionStatus } from '../../api/backup';
 import type { CloudContext } from '../context';
-import { changeAccount, currentUser } from './state';
+import { changeAccount, currentUser, useCloudStore } from './state';
 
 /** Makes this the phone's account. Another account's Premium does not carry over. */
 export async function signIn(
@@ -41,10 +42,25 @@ export function followSession({
     changeAccount(deviceStore, account =>
       account.user?.uid === user.uid
         ? {
-            lost: { email: user.email, atMs: Date.now() },
+            lost: { ...user, atMs: Date.now() },
             purchases: account.purchases,
           }
         : account,
     ).catch(crashes.report);
   });
+}
+
+/** Asks the server, once, whether a lost session's account was deleted. */
+export async function explainLostSession({
+  deviceStore,
+  firebase,
+}: CloudContext): Promise<void> {
+  const { uid, isDeleted } = useCloudStore.getState().account?.lost ?? {};
+  if (!uid || isDeleted !== undefined) return;
+  const { deleted } = await getDeletionStatus(firebase, { uid });
+  await changeAccount(deviceStore, account =>
+    account.lost?.uid === uid
+      ? { ...account, lost: { ...account.lost, isDeleted: deleted } }
+      : account,
+  );
 }

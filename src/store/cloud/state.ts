@@ -7,8 +7,8 @@ import {
 } from '../../database/deviceStore';
 import {
   entitlementSchema,
+  getOfflineTier,
   PLAN_IDS,
-  tierAt,
 } from '../../domain/plans/entitlement';
 import type { Tier } from '../../domain/plans/limits';
 import { advanceClock } from '../../domain/plans/planClock';
@@ -37,6 +37,8 @@ export type LateFailure = z.output<typeof lateFailureSchema>;
 
 const planSchema = z.object({
   entitlement: entitlementSchema,
+  /** The server's time when it gave `entitlement`. */
+  checkedAtMs: z.number().default(0),
   clock: z.object({
     nowMs: z.number(),
     phoneMs: z.number(),
@@ -48,7 +50,15 @@ const planSchema = z.object({
 const storedAccountSchema = z.object({
   user: cloudUserSchema.optional(),
   /** The account that the server signed out, as after a change of password on another phone. */
-  lost: z.object({ email: z.string(), atMs: z.number() }).optional(),
+  lost: z
+    .object({
+      email: z.string(),
+      atMs: z.number(),
+      uid: z.string().optional(),
+      /** Undefined until the server has been asked. */
+      isDeleted: z.boolean().optional(),
+    })
+    .optional(),
   plan: planSchema.optional(),
   /** By uid: a payment waits for the account that made it. */
   purchases: z.record(z.string(), openPurchaseSchema.optional()).optional(),
@@ -102,7 +112,9 @@ function upToNow(account: StoredAccount): StoredAccount {
 function show(account: StoredAccount | undefined): Tier {
   const plan = account && upToNow(account).plan;
   const planTimeMs = plan?.clock.nowMs ?? 0;
-  const tier = tierAt(plan?.entitlement ?? null, planTimeMs);
+  const tier = plan
+    ? getOfflineTier(plan.entitlement, planTimeMs, plan.checkedAtMs)
+    : 'free';
   useCloudStore.setState({ account, tier, planTimeMs });
   return tier;
 }

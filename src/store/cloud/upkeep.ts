@@ -60,9 +60,16 @@ export function startPlanWorker(context: CloudContext): StopWorker {
   const subscriptions = [
     appState.onChange(catchUp),
     network.onChange(catchUp),
-    // The moment at which a plan runs out is stored, and is when its renewal is due.
-    useCloudStore.subscribe(({ tier }, before) => {
-      if (tier === 'free' && before.tier !== 'free') catchUp();
+    // The moments at which a renewal falls due and a plan runs out are stored, and the server is asked.
+    useCloudStore.subscribe(({ account, tier, planTimeMs }, before) => {
+      if (before.tier === 'free') return;
+      const dueMs = account?.plan?.entitlement.expiresAtMs ?? Infinity;
+      if (tier === 'free' || (before.planTimeMs < dueMs && planTimeMs >= dueMs))
+        catchUp();
+    }),
+    // Another phone bought or changed the plan.
+    useSyncStatus.subscribe(({ planVersion }, before) => {
+      if ((planVersion ?? 0) > (before.planVersion ?? Infinity)) catchUp();
     }),
   ];
   keepPlanTime(deviceStore).catch(crashes.report);

@@ -59,6 +59,7 @@ export async function newPhone(newOwner = newSubscriber) {
     planQueue: new CoalescingQueue(),
     firebase: load,
     crashes,
+    release: { version: '1.0.0' },
     network: { isOnline: () => false, onChange: never },
     appState: { isForeground: () => true, onChange: never },
     owner: await newOwner(),

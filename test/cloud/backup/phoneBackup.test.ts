@@ -11,6 +11,7 @@ import {
   restoreBackup,
 } from '../../../src/store/backup';
 import { isIdle, useBackups } from '../../../src/store/backupState';
+import { redeem } from '../../../src/store/cloud/grants';
 import { currentTier } from '../../../src/store/cloud/state';
 import { entryOf } from '../../unit/support/books';
 import { fakeStore, newUser } from '../support/emulators';
@@ -107,13 +108,29 @@ test("the day's first sync with changes asks for a backup, and later ones do not
   expect(callsTo(spy, 'takeBackup')).toHaveLength(1);
 });
 
+test('buying Premium takes a backup before a later deletion is sent', async () => {
+  const phone = await newPhone(newUser);
+  await phone.sell('a', 500);
+  await phone.sync.syncNow();
+  untilTestEnds(startBackupWorker(phone));
+  const { uid } = phone.user;
+
+  await redeem({ ...phone, uid }, await fakeStore.sell(uid, 'monthly'));
+  await phone.book.write(tx => moveToBin(tx, 'parties', 'ram'));
+  await phone.sync.syncNow();
+
+  expect(await backupsOf(phone.owner)).toMatchObject([
+    { summary: { toReceiveMinor: 500 } },
+  ]);
+});
+
 test('a free phone asks for no daily backup', async () => {
   const phone = await newPhone(newUser);
   const spy = jest.spyOn(globalThis, 'fetch');
   untilTestEnds(startBackupWorker(phone));
   await phone.sync.syncNow();
   await phone.sync.syncNow();
-  expect(callsTo(spy, 'serverTime')).toHaveLength(2);
+  expect(callsTo(spy, 'serverTime')).toHaveLength(1);
   expect(callsTo(spy, 'takeBackup')).toEqual([]);
 });
 

@@ -99,6 +99,7 @@ export const RECORDS = {
     phone: '(020) 2345 6789',
     notes: 'Pays on Fridays',
     creditLimitMinor: 500000,
+    creditLimitCurrency: 'INR',
     creditDays: 7,
     archived: false,
   },

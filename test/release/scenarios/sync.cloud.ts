@@ -11,6 +11,7 @@ import {
   addEntry,
   addParty,
   fillEntry,
+  openPartyList,
   openSetting,
   readShownImage,
   setOnline,
@@ -88,5 +89,33 @@ test('signing in on a phone that has its own book merges the two', async () => {
   await secondPhone.pressButton('Merge both books');
 
   await waitUntilSynced(secondPhone);
+  await waitForHeadline(secondPhone, 'To receive ₹570');
+});
+
+test('entries in two currencies are converted only after the owner chooses', async () => {
+  const { phone, login } = await startSyncedBook();
+  const secondPhone = await signInOnNewPhone(login);
+  await setOnline(secondPhone, false);
+  await openSetting(secondPhone, /Business profile/);
+  await secondPhone.pressButton(/INR/);
+  await secondPhone.typeText('Search', 'jpy');
+  await secondPhone.pressButtons(/JPY/, 'Save');
+  await addParty(secondPhone, 'Asha');
+  await addEntry(secondPhone, 'Gave', '500');
+  await openPartyList(secondPhone);
+  await addParty(phone, 'Ramesh');
+  await addEntry(phone, 'Gave', '70');
+  await waitUntilSynced(phone);
+
+  await setOnline(secondPhone, true);
+  await secondPhone.waitForText('Which currency is your book in?');
+  await secondPhone.pressButton('Back');
+  await waitForHeadline(secondPhone, 'To receive ¥500');
+  await secondPhone.pressButtons(
+    /^Sync has stopped/,
+    /¥500 becomes ₹500/,
+    'Change to INR',
+  );
+
   await waitForHeadline(secondPhone, 'To receive ₹570');
 });

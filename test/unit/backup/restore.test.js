@@ -130,6 +130,25 @@ test('a replace archives a later account that binned entries name, and bins an u
   expect(categories.map(({ id }) => id)).not.toContain('gifts');
 });
 
+test("a replace's preview calls a later account archived, and a later photo erased", async () => {
+  await sell('a', 500);
+  const backup = await backUp();
+  await write(tx =>
+    saveAccount(tx, { id: 'card', name: 'Card', kind: 'card' }, 'yearly'),
+  );
+  await shop.add({ kind: 'cash_in', accountId: 'card', amountMinor: 5 });
+  await changePhotos([], ['p1']);
+  const now = await backUp();
+  const result = restored(now, backup, 'replace');
+
+  expect(
+    describeRestore(now, result, editsBetween(now, result)).moves,
+  ).toMatchObject({
+    accounts: { archived: 1, changed: 0 },
+    attachments: { erased: 1, removed: 0 },
+  });
+});
+
 test('a customer turned supplier is a customer again, and a purchase cannot come back as a sale', async () => {
   await party('other', 'customer');
   await sell('sale', 500);
@@ -146,7 +165,7 @@ test('a customer turned supplier is a customer again, and a purchase cannot come
   });
   await expect(
     write(tx => restoreFromBin(tx, 'entries', 'purchase')),
-  ).rejects.toEqual(refusedFor({ record: 'leftBin' }));
+  ).rejects.toEqual(refusedFor({ record: 'entryOtherPartyType' }));
   expect(await restore(safety, 'merge')).toEqual([]);
 
   await restore(safety, 'replace');

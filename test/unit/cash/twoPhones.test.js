@@ -4,7 +4,7 @@ import {
   moveToBin,
   saveAccountOpening,
 } from '../../../src/database';
-import { putBack } from '../../../src/sync/secondTries';
+import { putBack } from '../../../src/sync/conflictRecovery';
 import { TODAY } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import {

@@ -11,7 +11,10 @@ import {
   saveEntry,
 } from '../../../src/database';
 import { editLogPage } from '../../../src/database/editLog';
-import { bookLink, partyDoubts } from '../../../src/database/syncValues';
+import {
+  bookLink,
+  getFormat1PartyChecks,
+} from '../../../src/database/syncValues';
 import { getDefinition } from '../../../src/domain/records';
 import storedValues from '../../cases/format-1.store.json';
 import { today } from '../../cases/shop.book.json';
@@ -131,7 +134,7 @@ describe('the migration from format 1', () => {
     const book = await Book.open(storage, options);
     return book.read(async tx => ({
       figures: await readFigures(tx, today),
-      doubts: await partyDoubts(tx).range(),
+      doubts: await getFormat1PartyChecks(tx).range(),
       log: (await editLogPage(tx)).lines,
     }));
   };

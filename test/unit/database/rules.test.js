@@ -178,7 +178,11 @@ describe('the bin', () => {
     const { book, add, clock } = await openShop();
     await add(gave(500, { id: 'old' }));
     await book.write(tx => db.moveToBin(tx, 'entries', 'old'));
-    clock.nowMs += 30 * DAY_MS - 1;
+    for (let day = 1; day < 30; day++) {
+      clock.nowMs += DAY_MS;
+      await book.write(db.advanceBinClock);
+    }
+    clock.nowMs += DAY_MS - 1;
     expect(await book.read(binned)).toEqual(['old']);
     clock.nowMs += 1;
     expect(await book.read(binned)).toEqual([]);

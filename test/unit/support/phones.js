@@ -1,4 +1,6 @@
+import assert from 'node:assert/strict';
 import {
+  binPage,
   Book,
   getListed,
   getOverview,
@@ -42,6 +44,7 @@ export class Phone {
 
   async restart() {
     this.storage.writesLeft = Infinity;
+    this.lastOutcome = undefined;
     this.book = await Book.open(this.storage, {
       nowMs: () => this.server.nowMs() + this.skewMs,
     });
@@ -49,10 +52,13 @@ export class Phone {
 
   read = (query, ...input) => this.book.read(tx => query(tx, ...input));
   write = (command, ...input) => this.book.write(tx => command(tx, ...input));
-  sync = () => syncBook(this.book, this.cloud);
+  sync = () => this.#syncAfter(undefined);
+  /** A scheduled sync, which pulls only if the head has changed. */
+  poll = () => this.#syncAfter(this.lastOutcome);
   record = (collection, id) => this.read(getRecord, collection, id);
   overview = () => this.read(getOverview);
   log = () => allLines(this.book, editLogPage);
+  bin = () => allLines(this.book, binPage);
 
   stateOf = async id => (await this.read(getStored, 'entries', id)).syncState;
 
@@ -72,7 +78,15 @@ export class Phone {
       }),
     );
 
+  async #syncAfter(previous) {
+    const { book, cloud, appVersion } = this;
+    this.lastOutcome = undefined;
+    this.lastOutcome = await syncBook(book, cloud, { previous, appVersion });
+    return this.lastOutcome;
+  }
+
   async #download() {
+    this.lastOutcome = undefined;
     const copy = await CloudCopy.open(this.book, this.cloud);
     await copy.download();
     return copy;
@@ -128,12 +142,13 @@ export async function syncAll(...phones) {
     }
   }
   const contents = await phones[0].contents();
-  expect(
+  assert.deepEqual(
     Object.values(contents).filter(({ syncState }) => syncState !== 'synced'),
-  ).toEqual([]);
+    [],
+  );
   for (const phone of phones.slice(1)) {
-    expect(await phone.contents()).toEqual(contents);
-    expect(await phone.overview()).toEqual(await phones[0].overview());
+    assert.deepEqual(await phone.contents(), contents);
+    assert.deepEqual(await phone.overview(), await phones[0].overview());
   }
   return contents;
 }

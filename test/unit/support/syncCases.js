@@ -12,7 +12,7 @@ import {
   saveSettings,
 } from '../../../src/database';
 import { unlink } from '../../../src/sync/link';
-import { putBack } from '../../../src/sync/secondTries';
+import { putBack } from '../../../src/sync/conflictRecovery';
 import { saveAll } from './books';
 import {
   HOUR_MS,
@@ -24,8 +24,8 @@ import {
   YEAR_MS,
 } from './phones';
 
-const PHOTO = { id: 'photo', mime: 'image/jpeg', sizeBytes: 9 };
-const ORDERS = [
+export const PHOTO = { id: 'photo', mime: 'image/jpeg', sizeBytes: 9 };
+export const ORDERS = [
   ['A', (a, b) => [a, b]],
   ['B', (a, b) => [b, a]],
 ];
@@ -101,10 +101,12 @@ export function syncCases(newServer) {
       expect(contents['entries/sale'].amountMinor).toBe(300);
 
       const [, second] = inOrder(a, b);
+      for (const phone of [a, second])
+        expect(await phone.log()).toMatchObject([
+          { kind: 'lost', record: { amountMinor: 200 } },
+        ]);
+
       const log = await second.log();
-      expect(log).toMatchObject([
-        { kind: 'lost', record: { amountMinor: 200 } },
-      ]);
       await second.write(putBack, log[0].id, 'free');
       expect((await syncAll(a, b))['entries/sale'].amountMinor).toBe(200);
       expect(await second.log()).toMatchObject([
@@ -240,6 +242,23 @@ export function syncCases(newServer) {
     await a.save('bad', 7, { note: '' });
     await syncAll(a, b);
     expect((await b.overview()).cashInHandMinor).toBe(3007);
+  });
+
+  test('a second phone finishes a job whose first phone never returns', async () => {
+    await saveAll(a.book, sales(45));
+    a.cloud = { ...a.cloud, push: () => Promise.reject(new Error('dropped')) };
+    await expect(a.sync()).rejects.toThrow('dropped');
+
+    expect(await b.sync()).toMatchObject({ received: 45, sent: 45 });
+    expect(Object.keys((await b.cloud.getHead()).jobs)).toEqual([]);
+  });
+
+  test("a poll notices another phone's entry", async () => {
+    await b.sync();
+    await a.save('sale', 5);
+    await a.sync();
+
+    expect((await b.poll()).received).toBe(1);
   });
 
   test('pages that end among records of one server time miss none', async () => {

@@ -103,7 +103,9 @@ test("a merge shows what is in both books, and keeps the cloud's business and op
     ['ram2', 'ram'],
     ['sita2', 'sita'],
   ]);
-  expect(ids(openings)).toEqual([['phoneCash', 'cloudCash']]);
+  expect(openings).toMatchObject([
+    { phone: [{ id: 'phoneCash' }], cloud: [{ id: 'cloudCash' }] },
+  ]);
   const contents = await syncAll(phone, old);
   expect(contents['business/business'].name).toBe('Cloud Stores');
   expect(await old.overview()).toMatchObject({
@@ -198,7 +200,7 @@ describe('a merge of books with an account and a category of the same name', () 
     const { old, phone } = await createBooksWithDuplicateNames();
     await phone.merge();
     await pull(
-      await startRun(phone.book, phone.cloud),
+      await startRun(phone.book, phone.cloud, await phone.cloud.getHead()),
       await phone.cloud.get(BUSINESS),
     );
     const transfer = {

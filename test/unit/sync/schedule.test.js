@@ -39,11 +39,11 @@ beforeEach(() => {
 afterEach(() => jest.useRealTimers());
 
 test('it polls only while the app is in front, and syncs on return', () => {
-  expect(startsWithin(45_000)).toEqual([20_000, 40_000]);
+  expect(startsWithin(100_000)).toEqual([45_000, 90_000]);
   appState.set(false);
   expect(startsWithin(600_000)).toEqual([]);
   appState.set(true);
-  expect(startsWithin(20_000)).toEqual([0, 20_000]);
+  expect(startsWithin(45_000)).toEqual([0, 45_000]);
 });
 
 test('changes in quick succession share one sync', () => {

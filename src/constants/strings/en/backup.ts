@@ -84,6 +84,8 @@ export const backup = {
       back: 'Comes back',
       changed: 'Goes back to how it was',
       removed: 'Goes to the bin',
+      archived: 'Is archived',
+      erased: 'Is removed, and not kept in the bin',
     },
     profile: 'Business details',
     totals: 'Totals after restoring',
@@ -137,6 +139,8 @@ export const backup = {
       'Your book changed just now, so nothing was restored. Check what will change once more.',
     restoreUnfinished:
       'An earlier restore stopped partway. Finish it first, from the list of backups.',
+    jobUnfinished:
+      'Another phone is still sending a large change. Try again in a minute.',
     signInAgain:
       'Too long has passed since you gave your password. Give it once more.',
     accountClosed: 'This cloud account is being deleted.',

@@ -48,6 +48,12 @@ export const cloud = {
     '{{count}} change has not reached the cloud yet. It is only on this phone until you sign in again.',
   unsent_other:
     '{{count}} changes have not reached the cloud yet. They are only on this phone until you sign in again.',
+  unsentPhotos_one:
+    '{{count}} photo has not reached the cloud yet. It is only on this phone until you sign in again.',
+  unsentPhotos_other:
+    '{{count}} photos have not reached the cloud yet. They are only on this phone until you sign in again.',
+  accountDeleted:
+    'The cloud account {{email}} was deleted. Your book is still on this phone.',
   offer: 'Keep a free copy in the cloud',
   sessionLost:
     'You were signed out of {{email}}. Sign in again to keep your book in the cloud.',

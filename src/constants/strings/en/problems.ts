@@ -69,5 +69,11 @@ export const problems: Record<ProblemCode, string> = {
   photoTooLarge: 'That photo is over 2 MB even when shrunk. Take it again.',
   notFound: 'This is no longer in the book.',
   entryInBin: 'This entry is in the bin. Restore it first.',
+  openingExists:
+    'This account already has an opening balance. Change that one instead.',
+  entryOtherCurrency:
+    'This entry is in another currency than your book. Enter it again.',
+  entryOtherPartyType:
+    'This ledger has changed between customer and supplier since this entry was made. Enter it again.',
   leftBin: `This left the bin after ${BIN_DAYS} days.`,
 };

@@ -13,13 +13,33 @@ export const sync = {
     offline: 'No internet',
     syncing: 'Syncing…',
     unreachable: 'Could not reach the cloud',
+    cloudFault: 'The cloud has a problem',
     failed: 'Did not finish',
     refused: 'Some changes were not accepted',
     unreadable: 'Update the app',
     waiting: 'About to sync',
     done: 'Everything is synced',
   },
+  photosWaiting_one: '{{count, number}} photo waiting',
+  photosWaiting_other: '{{count, number}} photos waiting',
+  notices: {
+    unreadable: 'Figures are incomplete until you update the app.',
+    question: 'Sync has stopped and needs your answer.',
+  },
+  currency: {
+    title: 'Which currency is your book in?',
+    help: 'Your phones made entries in different currencies. Nothing is synced or changed until you choose.',
+    use: 'Keep the book in {{currency}}',
+    effect: '{{from}} becomes {{to}}',
+    warning:
+      'Each entry and credit limit in the other currency keeps its number, rounded if need be. No exchange rate is used. All your phones get the change.',
+    confirm: 'Change to {{currency}}',
+  },
   help: {
+    cloudFault:
+      'The cloud is busy or out of order. Your book is safe on this phone, and the app keeps trying.',
+    photosWaiting:
+      'Your entries are synced. Until it is uploaded, a photo is only on this phone; the app keeps trying.',
     noCloud: 'This version of Gallabahi has no cloud.',
     signedOut:
       'Sign in to keep a free copy of your book in the cloud, and to use it on another phone.',
@@ -70,15 +90,30 @@ export const sync = {
       'If two phones change the same thing, the later change stays and the other is kept here.',
     kinds: {
       lost: 'Changed on two phones. This version was set aside.',
+      lostDeletion:
+        'Deleted on one phone but changed later on another, so it was not deleted.',
+      photoInBin:
+        'A photo was added on one phone while another deleted this. Both are in the bin.',
       swapped: 'Set aside when you put another version back.',
       partyBack:
-        'Came back from the bin: deleted on one phone while another added an entry.',
+        'Came back from the bin: deleted on one phone while another changed its entries.',
       typeKept:
         'The type was changed on one phone while another added an entry, so it stays as it was.',
       partySplit:
         'Used as a customer on one phone and a supplier on another, so there is now one of each.',
       currencyKept:
         'The currency was changed on one phone while another added an entry. The book uses the currency of its entries.',
+      currencyChosen:
+        'Entries were made in two currencies, and you chose the book’s.',
+      limitRemoved:
+        'The credit limit was in another currency, so it was removed. Set it again.',
+      catalogJoined: 'Added on two phones. The two are now one.',
+      catalogRenamed:
+        'Added on two phones, with a transfer between the two, so this one has a new name.',
+      catalogBack:
+        'Deleted on one phone while another used it, so it is archived instead.',
+      openingReplaced:
+        'Two phones gave this account an opening balance. The later one counts, and this one is in the bin.',
       otherCurrency:
         'Made in another currency. It now counts as the same number in the book’s currency. Open it and check the amount.',
     },
@@ -87,6 +122,7 @@ export const sync = {
     blank: 'Blank',
     same: 'The book already says the same as this version.',
     putBack: 'Put this version back',
+    deleteAgain: 'Delete it again',
     wasPutBack: 'That version is back in the book.',
   },
   link: {
@@ -102,6 +138,11 @@ export const sync = {
       'Could not reach the cloud. Check your internet and try again. Nothing on this phone has changed.',
     failed:
       'That did not work. Check that the phone has free space, and try again. Nothing has been lost.',
+    cloudFault:
+      'The cloud is busy or out of order. Try again in a while. Nothing on this phone has changed.',
+    photosMissingHelp:
+      'They are only in the account that this book synced with before. Try again, or sign in there until they have downloaded.',
+    withoutPhotos: 'Go on without these photos',
     upload: 'Send this book to {{email}}?',
     uploadHelp:
       'This account has no book. Every customer, supplier and entry on this phone will be copied to it.',
@@ -138,6 +179,11 @@ export const sync = {
       cloud: 'Keep only the cloud’s',
       phone: 'Keep only this phone’s',
     },
+    noOpening: 'no opening balance, but entries that may already add up to it',
+    leaveOut: 'Already counted: leave it out',
+    addOnTop: 'Add it on top',
+    result: 'After merging: {{what}}',
+    totals: 'Totals after merging',
     confirm: 'Merge now',
   },
 };

@@ -63,5 +63,9 @@ export const problems: Record<ProblemCode, string> = {
   photoTooLarge: 'छोटी करने पर भी यह फ़ोटो 2 MB से बड़ी है। दोबारा खींचें।',
   notFound: 'यह अब बही में नहीं है।',
   entryInBin: 'यह एंट्री रद्दी में है। पहले इसे वापस लाएँ।',
+  openingExists: 'इसकी शुरुआती बाकी पहले से लिखी है। उसी को बदलें।',
+  entryOtherCurrency: 'यह एंट्री आपकी बही से अलग मुद्रा में है। इसे दोबारा लिखें।',
+  entryOtherPartyType:
+    'इस एंट्री के बाद यह खाता ग्राहक और सप्लायर के बीच बदल गया है। इसे दोबारा लिखें।',
   leftBin: `यह ${BIN_DAYS} दिन बाद रद्दी से हट गया।`,
 };

@@ -1,9 +1,11 @@
 import {
+  admitEntry,
   type Book,
   checkRoomForAccount,
   closeDay,
   findNamesake,
   getRecord,
+  isInUse,
   isPartyTypeFixed,
   putStored,
   readQueue,
@@ -19,7 +21,7 @@ import { refuse } from '../domain/records/refusal';
 import { meaningfulDifferences } from './resolve';
 
 /** An old version, held to the rules that the book has come under since. */
-async function fitted(
+async function adaptVersion(
   tx: Transaction,
   { collection, record }: Version,
   tier: Tier,
@@ -36,7 +38,10 @@ async function fitted(
     }
     case 'accounts':
     case 'categories':
-      if (record.deleted) return record;
+      if (record.deleted)
+        return (await isInUse(tx, collection, record.id))
+          ? refuse('record', 'inUse')
+          : record;
       if (await findNamesake(tx, collection, record))
         refuse('record', 'namesakeInBook');
       if (collection === 'accounts' && !record.archived)
@@ -49,6 +54,7 @@ async function fitted(
     case 'entries':
       if ((await getRecord(tx, 'parties', record.partyId))?.deleted)
         refuse('record', 'partyInBin');
+      if (!record.deleted) await admitEntry(tx, record);
       return record;
     default:
       return record;
@@ -66,7 +72,7 @@ export async function putBack(
   const before = await requireRecord(tx, collection, line.record.id);
   const version = copyCloudFields(
     collection,
-    await fitted(tx, line, tier),
+    await adaptVersion(tx, line, tier),
     before,
   );
   const after = await replaceRecord(

@@ -2,8 +2,8 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useSyncStatus } from '../../store/syncStatus';
 
-/** Opens the question that a sign-in raised, once this screen is in front. So it cuts into no form or purchase. */
-export function useQuestionAfterSignIn(): void {
+/** Opens a question that has not been shown yet, once this screen is in front. So it cuts into no form or purchase. */
+export function useOpenNewQuestion(): void {
   const { navigate } = useNavigation();
   const inFront = useIsFocused();
   const isDue = useSyncStatus(({ mayAsk, question }) => mayAsk && question);

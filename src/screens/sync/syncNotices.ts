@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import type { HomeNotice } from '../../components/Banner';
+import { useSyncStatus } from '../../store/syncStatus';
+import { awaitsAnswer } from '../../sync/link';
+
+/** Says on Home that the figures lack records from a newer version of the app. */
+export function useUpdateNotice(): HomeNotice | undefined {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  if (!useSyncStatus(status => Boolean(status.hasUnreadable))) return undefined;
+  return {
+    icon: 'update',
+    message: t('sync.notices.unreadable'),
+    onPress: () => navigate('Sync'),
+  };
+}
+
+/** Says on Home that sync has stopped until the owner answers. */
+export function useQuestionNotice(): HomeNotice | undefined {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  if (!useSyncStatus(status => awaitsAnswer(status.question))) return undefined;
+  return {
+    icon: 'cloud-alert-outline',
+    message: t('sync.notices.question'),
+    onPress: () => navigate('LinkBook'),
+  };
+}
