@@ -1,4 +1,4 @@
-import type { Collection } from '../domain/records';
+import type { Collection, RecordRef } from '../domain/records';
 
 export const META_KEY = 'meta';
 
@@ -22,6 +22,21 @@ export function getSuffixes(keys: readonly string[], prefix: string): string[] {
   return keys
     .filter(key => key.startsWith(prefix))
     .map(key => key.slice(prefix.length));
+}
+
+export interface KeyedRef extends RecordRef {
+  key: string;
+}
+
+/** The inverse of `BookKeys.record`. */
+export function parseRecordKey(key: string): KeyedRef {
+  const idStart = key.lastIndexOf('/') + 1;
+  const collectionStart = key.lastIndexOf('/', idStart - 2) + 1;
+  return {
+    collection: key.slice(collectionStart, idStart - 1) as Collection,
+    id: key.slice(idStart),
+    key,
+  };
 }
 
 /** Hashes `text` to a number below `shardCount`. Changing the hash needs a new INDEX_VERSION. */

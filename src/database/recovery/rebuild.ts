@@ -6,12 +6,18 @@ import {
   type RecordRef,
 } from '../../domain/records';
 import { chunks } from '../../utils/chunks';
+import { groupBy } from '../../utils/groupBy';
 import { parseJson } from '../../utils/json';
 import { listIndexedRefs } from '../derived/recordIds';
 import { INDEX_VERSION } from '../derived/types';
 import { IndexBatch } from '../derived/updateIndexes';
 import { rebuildEditLogOrder } from '../editLog';
-import { type BookKeys, getSuffixes, MAX_KEYS_PER_CALL } from '../keys';
+import {
+  type BookKeys,
+  type KeyedRef,
+  MAX_KEYS_PER_CALL,
+  parseRecordKey,
+} from '../keys';
 import {
   markIndexesCurrent,
   markIndexesStale,
@@ -79,7 +85,7 @@ class Rebuild {
   }
 
   /** Returns the stored records and those that should be, in the order of COLLECTIONS, so that parties precede their entries. */
-  private async listExpectedRefs(): Promise<RecordRef[]> {
+  private async listExpectedRefs(): Promise<KeyedRef[]> {
     const { keys } = this.tx;
     const indexedRefs = await listIndexedRefs(
       new Transaction(this.store, keys, this.tx.nowMs),
@@ -87,22 +93,29 @@ class Rebuild {
     );
     if (this.allKeys.some(keys.isRecord))
       indexedRefs.push({ collection: 'business', id: BUSINESS_ID });
+    const storedRefs = this.allKeys.filter(keys.isRecord).map(parseRecordKey);
+    const storedByCollection = groupBy(storedRefs, ref => ref.collection);
+    const indexedByCollection = groupBy(indexedRefs, ref => ref.collection);
     return COLLECTIONS.flatMap(collection => {
-      const ids = new Set(
-        getSuffixes(this.allKeys, keys.record(collection, '')),
+      const refs = storedByCollection.get(collection) ?? [];
+      const missingIds = new Set(
+        indexedByCollection.get(collection)?.map(ref => ref.id),
       );
-      for (const ref of indexedRefs)
-        if (ref.collection === collection) ids.add(ref.id);
-      return [...ids].map(id => ({ collection, id }));
+      for (const { id } of refs) missingIds.delete(id);
+      return refs.concat(
+        [...missingIds].map(id => ({
+          collection,
+          id,
+          key: keys.record(collection, id),
+        })),
+      );
     });
   }
 
-  private async addRecords(refs: readonly RecordRef[]): Promise<void> {
-    const texts = await this.store.readTexts(
-      refs.map(({ collection, id }) => this.tx.keys.record(collection, id)),
-    );
+  private async addRecords(refs: readonly KeyedRef[]): Promise<void> {
+    const texts = await this.store.readTexts(refs.map(ref => ref.key));
     for (let index = 0; index < refs.length; index++) {
-      const ref = refs[index] as RecordRef;
+      const ref = refs[index] as KeyedRef;
       const parsed = parseJson<Stored>(texts[index]);
       const stored =
         parsed?.record?.id === ref.id
@@ -121,11 +134,10 @@ class Rebuild {
 
   /** Quarantines the damaged `text`, and stores a substitute for the record if there is one. */
   private async recoverRecord(
-    ref: RecordRef,
+    { key, ...ref }: KeyedRef,
     text: string | null,
   ): Promise<Stored | undefined> {
     const { tx } = this;
-    const key = tx.keys.record(ref.collection, ref.id);
     if (text !== null) tx.set(tx.keys.quarantine(ref.collection, ref.id), text);
     const { record, isExact } = await findSubstitute(this.oldIndexes, ref, () =>
       this.findReferringEntry(ref),
