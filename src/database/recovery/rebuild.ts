@@ -97,7 +97,7 @@ class Rebuild {
     const storedByCollection = groupBy(storedRefs, ref => ref.collection);
     const indexedByCollection = groupBy(indexedRefs, ref => ref.collection);
     return COLLECTIONS.flatMap(collection => {
-      const refs = storedByCollection.get(collection) ?? [];
+      const refs: KeyedRef[] = storedByCollection.get(collection) ?? [];
       const missingIds = new Set(
         indexedByCollection.get(collection)?.map(ref => ref.id),
       );
