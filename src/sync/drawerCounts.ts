@@ -18,7 +18,7 @@ import { ALL_TIME } from '../domain/calendar/days';
 import { getSignedMinor } from '../domain/cash/balanceEntries';
 import { accountsEffectMinor } from '../domain/ledger/postings';
 import { sumOf } from '../domain/money/amounts';
-import type { Count, Entry } from '../domain/records';
+import type { Count, Entry, Version } from '../domain/records';
 import { entryCounts } from '../domain/records/bin';
 import { amend } from './amend';
 import type { Revision } from './cloud';
@@ -105,7 +105,14 @@ async function queueCountsOfEntry(
   const laterCounts = ownCounts.filter(
     ({ createdAt }) => createdAt > savedAtPhoneMs && createdAt <= tx.nowMs,
   );
-  await queueUnseenChange(tx, laterCounts, before, after);
+  // An earlier day's difference was already missing from the drawer at any later count, whenever it was found.
+  const isNewDifference = !before && after.reason === 'count';
+  await queueUnseenChange(
+    tx,
+    isNewDifference ? ownCounts : laterCounts,
+    before,
+    after,
+  );
 }
 
 /** Queues the counts that a received revision affects. `before` is the version that it replaced. */
@@ -131,10 +138,10 @@ export async function queueCountChecks(
 /** Such an entry follows its count, so only the count needs a line in the edit log. */
 export async function isDifferenceOfCount(
   tx: Transaction,
-  record: Stored['record'],
+  { collection, record }: Version,
 ): Promise<boolean> {
   return (
-    'reason' in record &&
+    collection === 'entries' &&
     record.reason === 'count' &&
     (await getCount(tx, record)) !== undefined
   );

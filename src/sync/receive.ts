@@ -6,7 +6,12 @@ import {
   type Transaction,
 } from '../database';
 import { addToEditLog, REPAIRS } from '../database/editLog';
-import { type Collection, type Count, parseRecord } from '../domain/records';
+import {
+  type Collection,
+  type Count,
+  parseRecord,
+  type Version,
+} from '../domain/records';
 import { groupBy } from '../utils/groupBy';
 import type { CloudDocument, Revision } from './cloud';
 import { prefetchOwners, queueChecks } from './consistencyChecks';
@@ -82,7 +87,13 @@ async function storeResolution(
       checks: ours?.marks?.checks,
     },
   });
-  if (loser && !(await isDifferenceOfCount(tx, loser)))
+  if (
+    loser &&
+    !(await isDifferenceOfCount(tx, {
+      collection: theirs.collection,
+      record: loser,
+    } as Version))
+  )
     await addToEditLog(tx, 'lost', collection, loser);
   if (kept.record.editId !== record.editId) return;
 

@@ -67,6 +67,20 @@ describe.each(['A', 'B'])(
     );
 
     test.each([
+      ['has not seen', () => undefined],
+      ['has seen', () => sync()],
+    ])(
+      'a count of yesterday by a phone that %s today’s count leaves it true',
+      async (_name, prepare) => {
+        await count(a, 960);
+        await prepare();
+        await count(b, 960, YESTERDAY);
+        await sync();
+        expect(await getCashInHand(a)).toBe(960);
+      },
+    );
+
+    test.each([
       ['earlier', () => [a, b]],
       ['later', () => [b, a]],
     ])(
