@@ -9,6 +9,8 @@ export const manifestHeaderSchema = z.object({ format: z.int() });
 
 export const manifestSchema = manifestHeaderSchema.extend({
   createdAtMs: z.int(),
+  /** The bin's clock, by which each `deletedAt` is dated. */
+  binTimeMs: z.int().optional(),
   /** Each part is a JSON array of records. */
   parts: z.array(
     z.object({

@@ -1,4 +1,4 @@
-import { readBookCopy } from '../../database';
+import { getBinTimeMs, readBookCopy } from '../../database';
 import { businessOf, isLive, recordsOf } from '../../domain/backup/copy';
 import { type Manifest, MANIFEST_PATH } from '../../domain/backup/file';
 import { dayAt } from '../../domain/calendar/days';
@@ -32,13 +32,15 @@ export async function createBackupFile(
   { book, files, media, archives }: BackupFileContext,
   password?: string,
 ): Promise<CreatedBackupFile> {
-  const { copy, createdAtMs } = await book.read(async tx => ({
+  const { copy, createdAtMs, binTimeMs } = await book.read(async tx => ({
     copy: await readBookCopy(tx),
     createdAtMs: tx.nowMs,
+    binTimeMs: await getBinTimeMs(tx),
   }));
   const manifest: Manifest = {
     format: FORMAT_VERSION,
     createdAtMs,
+    binTimeMs,
     parts: [],
     attachments: [],
   };

@@ -24,6 +24,7 @@ export type BackupFileRefusal = ExtractRefusal | 'notBackup' | 'newer';
 export interface OpenedBackupFile {
   copy: BookCopy;
   createdAtMs: number;
+  binTimeMs: number;
   /** The extracted files, by attachment id. */
   attachmentUris: ReadonlyMap<string, string>;
   discard(): Promise<void>;
@@ -84,6 +85,7 @@ async function readContent(
   return {
     copy,
     createdAtMs: manifest.createdAtMs,
+    binTimeMs: manifest.binTimeMs ?? manifest.createdAtMs,
     attachmentUris,
     discard: archive.discard,
   };

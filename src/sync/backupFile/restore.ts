@@ -6,6 +6,7 @@ import {
   readBookCopy,
   replaceRecord,
   runJob,
+  setBinTimeMs,
   type Transaction,
 } from '../../database';
 import { bookLink } from '../../database/syncValues';
@@ -91,6 +92,7 @@ export async function adoptBackupFile(
   );
   await book.replace(async replacement => {
     await runJob(replacement, { itemCount, onProgress }, async (tx, job) => {
+      setBinTimeMs(tx, file.binTimeMs);
       for (const collection of COLLECTIONS)
         await job.forEach(
           collection,

@@ -8,7 +8,7 @@ import {
   restoreBackupFile,
 } from '../../../src/sync/backupFile/restore';
 import { MemoryServer } from '../support/memoryCloud';
-import { HOUR_MS, Phone, syncAll, twoPhones } from '../support/phones';
+import { HOUR_MS, Phone, syncAll, twoPhones, YEAR_MS } from '../support/phones';
 
 /** In these stand-ins, a file's URI is its bytes. */
 const archives = {
@@ -97,6 +97,18 @@ test('a new phone gets equal records, those in the bin too', async () => {
   const { newPhone } = await adoptOnNewPhone(zip);
 
   expect(await readRecords(newPhone)).toEqual(await readRecords(phone));
+});
+
+test("a new phone's bin keeps its days, whatever the date", async () => {
+  const newPhone = await Phone.open(server);
+  newPhone.skewMs = YEAR_MS;
+
+  await adoptBackupFile(
+    createContext(newPhone),
+    await openBackupFile(archives, zip),
+  );
+
+  expect(await newPhone.bin()).toMatchObject([{ daysLeft: 30 }]);
 });
 
 test('a new phone gets the attachments’ files', async () => {

@@ -18,7 +18,7 @@ import {
   liveRecords,
   summarise,
 } from '../../../src/domain/backup/copy';
-import { namedBy } from '../../../src/domain/backup/merge';
+import { getReferences } from '../../../src/domain/records';
 import { Refusal } from '../../../src/domain/records/refusal';
 import { entryOf, openShop } from '../support/books';
 import { copyOf, restoreInto } from './copies';
@@ -119,7 +119,11 @@ test.each(Array.from({ length: SEEDS }, (_, seed) => seed))(
       for (const entry of liveRecords(after, 'entries')) {
         expect(entry.currency).toBe(businessOf(after).currency);
         expect(entry.partyType).toBe(after.parties.get(entry.partyId)?.type);
-        expect(namedBy(entry).filter(at => !isLive(after, ...at))).toEqual([]);
+        expect(
+          getReferences('entries', entry).filter(
+            ({ collection, id }) => !isLive(after, collection, id),
+          ),
+        ).toEqual([]);
       }
       if (mode === 'replace') expectSameBook(after, backup);
       else
