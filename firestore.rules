@@ -109,11 +109,12 @@ service cloud.firestore {
     }
 
     function isBusiness(business) {
-      return hasOnly(business, ['createdAt', 'name', 'ownerName', 'phone', 'address', 'upiId', 'currency'])
+      return hasOnly(business, ['createdAt', 'name', 'ownerName', 'phone', 'address', 'upiId', 'currency', 'yearStartMonth'])
         && isAtLeast(business.createdAt, 0)
         && isName(business.name)
         && isName(business.ownerName)
         && isCurrency(business.currency)
+        && isBetween(business.get('yearStartMonth', 1), 1, 12)
         && isNote(business.get('address', ''))
         && (!('phone' in business) || isPhone(business.phone))
         && (!('upiId' in business) || business.upiId.matches('[\\w.-]{2,64}@[A-Za-z][A-Za-z0-9.]{1,34}'));
@@ -227,8 +228,8 @@ service cloud.firestore {
       return {
         'credit': ['opening', 'loan', 'refund'],
         'payment': ['opening', 'discount', 'return', 'write_off'],
-        'cash_in': ['opening', 'count'],
-        'cash_out': ['opening', 'count']
+        'cash_in': ['opening', 'count', 'owner'],
+        'cash_out': ['opening', 'count', 'owner']
       }[kind];
     }
 

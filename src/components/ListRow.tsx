@@ -25,6 +25,8 @@ export interface ListRowProps {
   icon?: IconName;
   /** Starts the row, such as an Avatar. */
   leading?: ReactNode;
+  /** An icon before `trailingIcon`, with the words that a screen reader says for it. */
+  badge?: Mark;
   trailingIcon?: IconName;
   onPress?: () => void;
   /** A control of its own, at the end of the row. */
@@ -44,6 +46,7 @@ export function ListRow({
   caption,
   icon,
   leading,
+  badge,
   trailingIcon,
   onPress,
   trailing,
@@ -84,6 +87,7 @@ export function ListRow({
           figureText
         )}
       </View>
+      {badge && <Icon name={badge.icon} tone="primary" />}
       {trailingIcon && <Icon name={trailingIcon} tone="secondary" />}
     </>
   );
@@ -93,6 +97,7 @@ export function ListRow({
     footnote,
     ...(figureLabel ? [figureLabel] : [figure, caption]),
     ...marks.map(mark => mark.label),
+    badge?.label,
   ]
     .filter(Boolean)
     .join(', ');

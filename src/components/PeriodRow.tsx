@@ -1,8 +1,13 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Day, Period } from '../domain/calendar/days';
-import { PERIOD_PRESETS, presetPeriod } from '../domain/calendar/periods';
-import { useMoney } from '../hooks/useMoney';
+import type { Day } from '../domain/calendar/days';
+import { getYearStartMonth } from '../domain/calendar/financialYear';
+import {
+  PERIOD_PRESETS,
+  type PeriodChoice,
+  resolvePeriod,
+} from '../domain/calendar/periods';
+import { useBusiness } from '../hooks/useBook';
 import { periodName } from '../i18n/dayWords';
 import { useToday } from '../store/today';
 import { ChoiceSheet } from './ChoiceSheet';
@@ -11,56 +16,48 @@ import { MenuRow } from './ListRow';
 import { StripRow } from './Strip';
 
 interface Props {
-  period: Period;
-  onChange(period: Period): void;
+  choice: PeriodChoice;
+  onChange(choice: PeriodChoice): void;
 }
 
 /** A row of a Strip that picks a period: a preset, or a first and a last day. */
-export function PeriodRow({ period, onChange }: Props): ReactNode {
+export function PeriodRow({ choice, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const { currency } = useMoney();
+  const yearStartMonth = getYearStartMonth(useBusiness());
   const [step, setStep] = useState<'preset' | 'from' | { from: Day }>();
   const close = (): void => setStep(undefined);
 
-  const presetSheet = (): ReactNode => {
-    const choices = PERIOD_PRESETS.map(preset => {
-      const value = presetPeriod(preset, today, currency);
-      return {
-        value,
-        label: t(`common.period.${preset}`),
-        detail: periodName(t, value),
-      };
-    });
-    const chosen = choices.find(
-      ({ value }) => value.from === period.from && value.to === period.to,
-    );
-    return (
-      <ChoiceSheet
-        title={t('common.period.title')}
-        choices={choices}
-        value={chosen?.value}
-        onChoose={onChange}
-        onClose={close}
-      >
-        <MenuRow
-          icon="calendar-range"
-          title={t('common.period.custom')}
-          onPress={() => setStep('from')}
-        />
-      </ChoiceSheet>
-    );
-  };
+  const formatChoice = (value: PeriodChoice): string =>
+    periodName(t, resolvePeriod(value, today, yearStartMonth));
 
   return (
     <>
       <StripRow
         icon="calendar"
         name={t('common.period.title')}
-        value={periodName(t, period)}
+        value={formatChoice(choice)}
         onPress={() => setStep('preset')}
       />
-      {step === 'preset' && presetSheet()}
+      {step === 'preset' && (
+        <ChoiceSheet<PeriodChoice>
+          title={t('common.period.title')}
+          choices={PERIOD_PRESETS.map(value => ({
+            value,
+            label: t(`common.period.${value}`),
+            detail: formatChoice(value),
+          }))}
+          value={choice}
+          onChoose={onChange}
+          onClose={close}
+        >
+          <MenuRow
+            icon="calendar-range"
+            title={t('common.period.custom')}
+            onPress={() => setStep('from')}
+          />
+        </ChoiceSheet>
+      )}
       {step === 'from' && (
         <DaySheet
           title={t('common.period.from')}

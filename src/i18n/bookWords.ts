@@ -52,6 +52,10 @@ export function reasonName(
         ? 'common.reasons.openingAdvance'
         : 'common.reasons.opening',
     );
+  if (reason === 'owner')
+    return t(
+      kind === 'cash_in' ? 'cashbook.flows.ownerIn' : 'cashbook.flows.ownerOut',
+    );
   if (reason === 'count')
     return t(
       kind === 'cash_in'

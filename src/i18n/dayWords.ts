@@ -29,13 +29,23 @@ export function dayHeading(t: TFunction, day: Day, today: Day): string {
   return day === addDays(today, -1) ? t('common.yesterday') : dayName(t, day);
 }
 
+/** January to December. */
+export function listMonthNames(t: TFunction): string[] {
+  return t('common.months').split(' ');
+}
+
 export function monthName(t: TFunction, month: Month): string {
   return `${monthIn(t('common.months'), month)} ${month.slice(0, 4)}`;
 }
 
+/** `Jan`. */
+export function formatMonthAbbreviation(t: TFunction, month: Month): string {
+  return monthIn(t('common.shortMonths'), month) ?? '';
+}
+
 /** `Jan 2027`. */
 export function formatShortMonth(t: TFunction, month: Month): string {
-  return `${monthIn(t('common.shortMonths'), month)} ${month.slice(0, 4)}`;
+  return `${formatMonthAbbreviation(t, month)} ${month.slice(0, 4)}`;
 }
 
 export function periodName(t: TFunction, { from, to }: Period): string {

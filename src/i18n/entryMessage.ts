@@ -18,10 +18,16 @@ export interface EntryMessageFacts {
 }
 
 type EventKey =
-  Exclude<Reason, 'count'> | 'openingAdvance' | 'credit' | 'payment';
+  Exclude<Reason, 'count' | 'owner'> | 'openingAdvance' | 'credit' | 'payment';
 
 function getEventKey({ kind, reason }: Entry): EventKey {
-  if (reason && reason !== 'opening' && reason !== 'count') return reason;
+  if (
+    reason &&
+    reason !== 'opening' &&
+    reason !== 'count' &&
+    reason !== 'owner'
+  )
+    return reason;
   if (kind === 'credit') return reason ? 'opening' : 'credit';
   return reason ? 'openingAdvance' : 'payment';
 }

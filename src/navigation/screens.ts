@@ -20,7 +20,6 @@ import { SignInScreen } from '../screens/cloud/SignInScreen';
 import { ComingUpScreen } from '../screens/comingUp/ComingUpScreen';
 import { AllEntriesScreen } from '../screens/daybook/AllEntriesScreen';
 import { CashSearchScreen } from '../screens/daybook/CashSearchScreen';
-import { EntriesReportScreen } from '../screens/daybook/EntriesReportScreen';
 import { LedgerSearchScreen } from '../screens/daybook/LedgerSearchScreen';
 import { AgeingScreen } from '../screens/dues/AgeingScreen';
 import { FollowUpsScreen } from '../screens/dues/FollowUpsScreen';
@@ -42,7 +41,8 @@ import { RoundScreen } from '../screens/repeats/RoundScreen';
 import { UpiQrScreen } from '../screens/upi/UpiQrScreen';
 import { PlansScreen } from '../screens/plans/PlansScreen';
 import { ReceiptScreen } from '../screens/receipt/ReceiptScreen';
-import { StatementScreen } from '../screens/reports/ReportsScreen';
+import { ReportScreen } from '../screens/reports/ReportScreen';
+import { YearFileScreen } from '../screens/reports/YearFileScreen';
 import { BusinessProfileScreen } from '../screens/settings/BusinessProfileScreen';
 import { LinkBookScreen } from '../screens/sync/LinkBookScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
@@ -65,9 +65,9 @@ export const screens: {
   EntryForm: EntryFormScreen,
   EntryDetail: EntryDetailScreen,
   Receipt: ReceiptScreen,
-  Statement: StatementScreen,
+  Report: ReportScreen,
+  YearFile: YearFileScreen,
   AllEntries: AllEntriesScreen,
-  EntriesReport: EntriesReportScreen,
   LedgerSearch: LedgerSearchScreen,
   CashSearch: CashSearchScreen,
   MonthChart: MonthChartScreen,

@@ -9,10 +9,12 @@ import type {
 import type { Backup } from '../domain/backup/protocol';
 import type { Flow } from '../domain/cash/cashflow';
 import type { Day, Month, Period } from '../domain/calendar/days';
+import type { PeriodChoice } from '../domain/calendar/periods';
 import type { EntryDraft, NewEntry } from '../domain/ledger/entryDraft';
 import type { PaidFeature } from '../domain/plans/limits';
 import type { PartyType } from '../domain/records';
 import type { EntryFilterName } from '../domain/search/entryFilters';
+import type { ReportKind } from '../reports';
 
 export type TabRoutes = {
   Home: undefined;
@@ -40,12 +42,21 @@ export type RootRoutes = {
   /** `savedDetail` is set after a save, so that the first render does not wait for a query. */
   EntryDetail: { entryId: string; savedDetail?: EntryDetail };
   Receipt: { entryId: string };
-  Statement: { partyId: string };
+  /** The optional fields are the form's initial filters. */
+  Report: {
+    kind: ReportKind;
+    period?: PeriodChoice;
+    partyId?: string;
+    scope?: AccountScope;
+    categoryId?: string;
+    filter?: EntryFilterName;
+  };
+  YearFile: undefined;
 
   /** `period` defaults to this month. */
   AllEntries:
-    { period?: Period; filter?: EntryFilterName; search?: string } | undefined;
-  EntriesReport: { period: Period; filter?: EntryFilterName };
+    | { period?: PeriodChoice; filter?: EntryFilterName; search?: string }
+    | undefined;
   LedgerSearch: { partyId: string };
   CashSearch: { scope: AccountScope; period: Period };
   MonthChart: { scope: AccountScope; month: Month };

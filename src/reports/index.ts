@@ -8,25 +8,24 @@ import { MAX_ROWS, type ReportFormat, type ReportRequest } from './request';
 import type { Figure, ReportTable } from './table';
 import { cashbook } from './tables/cashbook';
 import { createEntriesReport } from './tables/entries';
-import { expenses } from './tables/expenses';
+import { createExpensesReport } from './tables/expenses';
+import { createOpenBillsReport } from './tables/openBills';
 import { partySummary } from './tables/partySummary';
 import type { Report } from './tables/report';
 import { statement } from './tables/statement';
 import { writeCsv } from './writers/csv';
 import { writeHtml } from './writers/html';
 import { A4 } from './writers/pageLayout';
-import { writeXlsx } from './writers/xlsx';
+import { writeXlsx, XLSX_FILE_TYPE } from './writers/xlsx';
 
 export * from './request';
 export type { Figure } from './table';
+export { makeYearWorkbook } from './workbook';
 export { writeCsv };
 
 const FILE_TYPES = {
   csv: { mime: 'text/csv', encoding: 'utf8' },
-  xlsx: {
-    mime: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    encoding: 'base64',
-  },
+  xlsx: XLSX_FILE_TYPE,
 } as const;
 
 function reportFor(request: ReportRequest): Report {
@@ -40,7 +39,13 @@ function reportFor(request: ReportRequest): Report {
     case 'cashbook':
       return cashbook(request.scope, request.period);
     case 'expenses':
-      return expenses(request.period);
+      return createExpensesReport(
+        request.period,
+        request.scope,
+        request.categoryId,
+      );
+    case 'openBills':
+      return createOpenBillsReport(request.partyType, request.period);
     case 'entries':
       return createEntriesReport(request.period, request.filter);
   }

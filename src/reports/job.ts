@@ -18,6 +18,8 @@ export interface Reading extends Job {
 
 export const ROWS_PER_STEP = 200;
 
+const MAX_ATTEMPTS = 3;
+
 /** A job whose progress is the stretch from `start` to `end` of another's. */
 export function partOf<Whole extends Job>(
   job: Whole,
@@ -46,6 +48,23 @@ export function readTurn<Result>(
   return reading.book.read(work);
 }
 
+/** Lets pending input run, then stops if the job was cancelled. */
+export async function yieldToInput(job: Job): Promise<void> {
+  await new Promise(resolve => setTimeout(resolve, 0));
+  stopIfCancelled(job);
+}
+
+/** Runs `attempt` until it returns a result. It returns undefined if the book changed while it was reading. */
+export async function retryUntilConsistent<Result>(
+  attempt: () => Promise<Result | undefined>,
+): Promise<Result> {
+  for (let count = 0; count < MAX_ATTEMPTS; count++) {
+    const result = await attempt();
+    if (result !== undefined) return result;
+  }
+  throw new ReportStopped('bookKeepsChanging');
+}
+
 export async function inSteps<Item, Result>(
   job: Job,
   items: readonly Item[],
@@ -57,8 +76,7 @@ export async function inSteps<Item, Result>(
   for (const some of steps) {
     results.push(step(some));
     job.onProgress?.(results.length / steps.length);
-    await new Promise(resume => setTimeout(resume, 0));
-    stopIfCancelled(job);
+    await yieldToInput(job);
   }
   return results;
 }

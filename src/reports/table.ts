@@ -1,15 +1,16 @@
 import type { Day, Period } from '../domain/calendar/days';
 import type { Business } from '../domain/records';
 
-/** Text, a day, an amount in minor units, or nothing. */
-export type Cell = string | { day: Day } | number | undefined;
+/** Text, a day, a count, an amount in minor units, or nothing. */
+export type Cell =
+  string | { day: Day } | { count: number } | number | undefined;
 
 export type Row<Key extends string = string> = Partial<Record<Key, Cell>>;
 
 export interface Column<Key extends string = string> {
   key: Key;
   title: string;
-  holds: 'day' | 'money' | 'name' | 'note';
+  holds: 'day' | 'count' | 'money' | 'name' | 'note';
   /** A CSV has no opening row, so it carries that balance in a column of its own. */
   csvOnly?: boolean;
   /** It is there only when a row fills it. A CSV puts it last, so that the other columns never move. */
@@ -30,6 +31,8 @@ export interface Contents<Key extends string = string> {
   figures: Figure[];
   /** A summary has rows for old balances even when this is false. */
   hasEntries: boolean;
+  /** Replaces "No entries in this period" when `hasEntries` is false. */
+  emptyText?: string;
   opening?: Row<Key>;
   rows: Row<Key>[];
   closing: Row<Key>;

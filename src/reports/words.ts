@@ -15,7 +15,9 @@ function remembered<Item>(
   return item => (known[keyOf(item)] ??= wordsOf(item));
 }
 
-export function entryWords(t: TFunction): (entry: Entry) => string {
+export function entryWords(
+  t: TFunction,
+): (entry: Pick<Entry, 'kind' | 'reason' | 'partyType'>) => string {
   return remembered(
     ({ kind, reason, partyType }) => `${kind} ${reason} ${partyType}`,
     entry => reasonName(t, entry),

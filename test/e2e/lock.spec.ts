@@ -105,7 +105,7 @@ test.describe(() => {
     const withNothingBehind = await shown();
 
     await typePin(app, '1234');
-    await openTab(app, 'Reports');
+    await openTab(app, 'Expenses');
     await row(app, 'Period').click();
     await stayAway(page, 90);
     await expect.poll(shown).toEqual(withNothingBehind);

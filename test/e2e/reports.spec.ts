@@ -30,6 +30,12 @@ async function pick(app: Locator, filter: string, choice: string) {
   await choose(app, new RegExp(`^${choice}`));
 }
 
+/** From the Reports tab. A statement is of the sample shop's Ramesh Tea Stall. */
+async function openReport(app: Locator, title: string) {
+  await button(app, title).click();
+  if (title === 'Statement') await row(app, 'Ramesh Tea Stall').click();
+}
+
 async function openStatement(app: Locator, party: string) {
   await row(app, party).click();
   await button(app, 'Statement').click();
@@ -102,18 +108,19 @@ test('reports: Excel asks for Premium and keeps the choices; then all 15 files h
   elsewhere['Expenses'] = await shown('');
 
   await openTab(app, 'Reports');
-  await pick(app, 'Report', 'Statement');
-  await button(app, 'Choose a customer or supplier').click();
-  await row(app, 'Ramesh Tea Stall').click();
+  await openReport(app, 'Statement');
   await pick(app, 'Period', 'All time');
   await choose(app, 'Excel');
   await button(app, 'Share Excel').click();
   await orderPlan(app, 'yearly');
-  const { name } = await phone(page).sharedFile(() => submitNewAccount(app));
+  const { name } = await phone(device.page).sharedFile(() =>
+    submitNewAccount(app),
+  );
   expect(name).toMatch(/^Statement_Ramesh-Tea-Stall_Up-to-.+\.xlsx$/);
 
   for (const [report, lastFigure] of Object.entries(elsewhere)) {
-    await pick(app, 'Report', report);
+    await button(app, 'Back').click();
+    await openReport(app, report);
     await pick(
       app,
       'Period',
@@ -223,18 +230,20 @@ test('reports: a slow one can be cancelled, lets an entry be saved, and never op
   );
 
   await openTab(app, 'Reports');
+  await openReport(app, 'Customer summary');
   await button(app, 'Share PDF').click();
   await button(app, 'Cancel').click();
   await button(app, 'Share PDF').click();
   await expect(
     app.getByRole('progressbar', { name: 'Making the report' }),
   ).toBeVisible();
+  await button(app, 'Back').click();
   await openTab(app, 'Home');
   await row(app, 'Ramesh').click();
   await addEntry(app, 'Gave', '9');
   await button(app, 'Back').click();
   await openTab(app, 'Reports');
-  await expect(detail(app, 'To receive')).toContainText('₹10');
+  await expect(button(app, 'Sales, ₹9')).toBeVisible();
 
   await stayAway(page, 90);
   letPrint(true);

@@ -29,8 +29,16 @@ describe('a build with no Firebase project and no billing', () => {
     expect(screen.queryByText(/Premium/)).toBeNull();
   });
 
+  test('does not offer the year file', async () => {
+    await pressText('Reports');
+    await screen.findByText('Open bills');
+
+    expect(screen.queryByText(/Year file/)).toBeNull();
+  });
+
   test('does not offer Excel', async () => {
     await pressText('Reports');
+    await pressText('Customer summary');
     await screen.findByText('CSV');
 
     expect(screen.queryByText('Excel')).toBeNull();

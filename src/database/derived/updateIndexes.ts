@@ -23,6 +23,7 @@ import { recordList } from './recordList';
 import { repeatDays } from './repeatDays';
 import { revisionSums } from './revisionSums';
 import { skipList } from './skipList';
+import { tradingSums } from './tradingSums';
 import type { Index } from './types';
 
 type CollectionsWithIndex<Name> = {
@@ -40,6 +41,7 @@ const NAMED_INDEXES: {
   cashbook,
   countList,
   daybook,
+  tradingSums,
   entryUses,
   entryAttachments,
   repeatDays,

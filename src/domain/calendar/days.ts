@@ -85,3 +85,16 @@ export function daysOf({ from, to }: Period): Day[] {
   for (let day = from; day <= to; day = nextDay(day)) days.push(day);
   return days;
 }
+
+/** Returns every month that `period` touches, oldest first. */
+export function listMonths({ from, to }: Period): Month[] {
+  const months: Month[] = [];
+  const lastMonth = monthOf(to);
+  for (
+    let month = monthOf(from);
+    month <= lastMonth;
+    month = addMonths(month, 1)
+  )
+    months.push(month);
+  return months;
+}

@@ -7,6 +7,7 @@ import {
   monthPeriod,
   type Period,
 } from './days';
+import { getYearPeriod } from './financialYear';
 
 export const PERIOD_PRESETS = [
   'today',
@@ -19,35 +20,31 @@ export const PERIOD_PRESETS = [
 ] as const;
 export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
 
-/** A year is the financial one: from April in a book kept in Indian rupees, and from January otherwise. */
-export function presetPeriod(
-  preset: PeriodPreset,
+/** A preset, which moves with today's date, or fixed days. */
+export type PeriodChoice = PeriodPreset | Period;
+
+/** `yearStartMonth` is the first month of the financial year, from 1 to 12. */
+export function resolvePeriod(
+  choice: PeriodChoice,
   today: Day,
-  currency: string,
+  yearStartMonth: number,
 ): Period {
-  const month = monthOf(today);
-  const monthsLate = currency === 'INR' ? 3 : 0;
-  const yearStart = addMonths(
-    `${addMonths(month, -monthsLate).slice(0, 4)}-01`,
-    monthsLate,
-  );
-  switch (preset) {
+  switch (choice) {
     case 'today':
       return { from: today, to: today };
     case 'last7Days':
       return { from: addDays(today, -6), to: today };
     case 'thisMonth':
-      return monthPeriod(month);
+      return monthPeriod(monthOf(today));
     case 'lastMonth':
-      return monthPeriod(addMonths(month, -1));
+      return monthPeriod(addMonths(monthOf(today), -1));
     case 'thisYear':
-      return { from: `${yearStart}-01`, to: today };
+      return getYearPeriod(today, yearStartMonth, 0);
     case 'lastYear':
-      return {
-        from: `${addMonths(yearStart, -12)}-01`,
-        to: addDays(`${yearStart}-01`, -1),
-      };
+      return getYearPeriod(today, yearStartMonth, 1);
     case 'allTime':
       return { from: ALL_TIME.from, to: today };
+    default:
+      return choice;
   }
 }

@@ -15,6 +15,8 @@ export type Source =
   | 'loansGiven'
   | 'refundsGot'
   | 'refundsGiven'
+  | 'ownerIn'
+  | 'ownerOut'
   | 'drawerOver'
   | 'drawerShort';
 
@@ -76,6 +78,8 @@ export function flowOf(posting: Posting): Flow {
       return comesIn ? 'loansTaken' : 'loansGiven';
     case 'refund':
       return comesIn ? 'refundsGot' : 'refundsGiven';
+    case 'owner':
+      return comesIn ? 'ownerIn' : 'ownerOut';
     case 'count':
       return comesIn ? 'drawerOver' : 'drawerShort';
     default:

@@ -1,4 +1,4 @@
-import { type Day, dayNumber } from '../calendar/days';
+import { type Day, dayNumber, daysBetween } from '../calendar/days';
 import type { Dues, Standing } from './bills';
 
 export interface AgedStanding extends Standing {
@@ -21,6 +21,17 @@ function getAgeBand(ageDays: number): AgeingBand {
   if (ageDays <= 30) return 'upTo30';
   if (ageDays <= 60) return 'upTo60';
   return ageDays <= 90 ? 'upTo90' : 'over90';
+}
+
+/** Returns an open bill's band on `day`, and its age in days unless its due date has yet to pass. */
+export function getBillAge(
+  bill: { date: Day; dueDate?: Day; isDisputed: boolean },
+  day: Day,
+): { band: AgeingBand; ageDays?: number } {
+  if (bill.dueDate && bill.dueDate >= day)
+    return { band: bill.isDisputed ? 'disputed' : 'notDue' };
+  const ageDays = Math.max(0, daysBetween(bill.dueDate ?? bill.date, day));
+  return { band: bill.isDisputed ? 'disputed' : getAgeBand(ageDays), ageDays };
 }
 
 /** Counts each open bill from its due date or, if it has none, from its own date. The bands add up to what the parties owe. */

@@ -37,6 +37,8 @@ export const businessSchema = z.strictObject({
       ),
   ),
   currency,
+  /** The first month of the financial year. Absent until the owner chooses one. */
+  yearStartMonth: z.int().min(1).max(12).optional(),
 });
 
 /** The choices that follow the book from phone to phone. The PIN and the plan are not among them. */

@@ -147,6 +147,7 @@ const DEFINITIONS = {
       'billNumbers',
       'cashbook',
       'daybook',
+      'tradingSums',
       'entryUses',
       'repeatDays',
     ],

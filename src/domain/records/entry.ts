@@ -31,6 +31,7 @@ const REASONS = [
   'return',
   'write_off',
   'count',
+  'owner',
 ] as const;
 
 export type EntryKind = (typeof ENTRY_KINDS)[number];
@@ -40,8 +41,8 @@ export type Reason = (typeof REASONS)[number];
 export const REASONS_BY_KIND: Record<EntryKind, readonly Reason[]> = {
   credit: ['opening', 'loan', 'refund'],
   payment: ['opening', 'discount', 'return', 'write_off'],
-  cash_in: ['opening', 'count'],
-  cash_out: ['opening', 'count'],
+  cash_in: ['opening', 'count', 'owner'],
+  cash_out: ['opening', 'count', 'owner'],
   expense: [],
   transfer: [],
 };

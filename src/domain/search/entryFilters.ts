@@ -1,4 +1,5 @@
 import { movesOf } from '../cash/cashflow';
+import { TRADING_RULES } from '../cash/trading';
 import { getLedgerAmounts, type Posting } from '../ledger/postings';
 import { sumOf } from '../money/amounts';
 
@@ -41,6 +42,7 @@ export const ENTRY_FILTERS = {
       ? keepPositive(getLedgerAmounts(posting).adjustedMinor)
       : undefined,
   transfers: selectAmountIf(({ kind }) => kind === 'transfer'),
+  ...TRADING_RULES,
 } satisfies Record<string, EntryFilter>;
 
 export type EntryFilterName = keyof typeof ENTRY_FILTERS;

@@ -30,6 +30,8 @@ const HOLDS = {
   toPay: 'money',
   advance: 'money',
   closing: 'money',
+  unpaid: 'money',
+  ageDays: 'count',
 } as const;
 
 export type ColumnKey = keyof typeof HOLDS;

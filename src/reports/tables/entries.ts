@@ -1,4 +1,10 @@
-import { getDaybookPage, scanDaybook, sumDaybook } from '../../database';
+import {
+  type DaybookListing,
+  type EntryLine,
+  getDaybookPage,
+  scanDaybook,
+  sumDaybook,
+} from '../../database';
 import type { Period } from '../../domain/calendar/days';
 import { movesOf } from '../../domain/cash/cashflow';
 import { sumOf } from '../../domain/money/amounts';
@@ -10,9 +16,10 @@ import {
   SUMMARY_FILTERS,
 } from '../../domain/search/entryFilters';
 import { formatEntryNumber } from '../../i18n/billWords';
+import type { Reading } from '../job';
 import { ReportStopped } from '../request';
 import type { Row } from '../table';
-import { entryWords } from '../words';
+import { type CatalogNames, entryWords } from '../words';
 import { type ColumnKey, columnsOf } from './columns';
 import { readLines } from './readLines';
 import type { Report } from './report';
@@ -47,8 +54,32 @@ function getAmounts(entry: Entry, columns: readonly AmountColumn[]): Amounts {
   };
 }
 
-const sumColumn = (rows: readonly Row<ColumnKey>[], key: ColumnKey): number =>
-  sumOf(rows, row => Number(row[key] ?? 0));
+export const sumColumn = (
+  rows: readonly Row<ColumnKey>[],
+  key: ColumnKey,
+): number => sumOf(rows, row => Number(row[key] ?? 0));
+
+/** Returns a row for each entry of `listing`. */
+export async function readDaybookRows(
+  reading: Reading,
+  listing: DaybookListing,
+  toRow: (line: EntryLine, names: CatalogNames) => Row<ColumnKey>,
+): Promise<Row<ColumnKey>[]> {
+  const { lines } = await readLines(reading, {
+    async count(tx, cursor) {
+      const page = await scanDaybook(tx, listing, { cursor });
+      return { count: page.lines.length, next: page.next };
+    },
+    page: (tx, request) => getDaybookPage(tx, listing, request),
+    keep: (line, names) => ({ id: line.entry.id, row: toRow(line, names) }),
+    // The totals are those of the rows, so only an entry that was missed or read twice calls for another reading.
+    totals: async () => ({}),
+    addsUp: (read, _totals, expectedCount) =>
+      read.length === expectedCount &&
+      new Set(read.map(({ id }) => id)).size === expectedCount,
+  });
+  return lines.map(({ row }) => row);
+}
 
 /** The day book: every entry of `period` that passes `filter`. */
 export function createEntriesReport(
@@ -71,14 +102,10 @@ export function createEntriesReport(
     async contents(reading) {
       const { t } = reading;
       const describeEntry = entryWords(t);
-      const { lines: rows } = await readLines(reading, {
-        async count(tx, cursor) {
-          const { lines, next } = await scanDaybook(tx, listing, { cursor });
-          return { count: lines.length, next };
-        },
-        page: (tx, request) => getDaybookPage(tx, listing, request),
-        keep: ({ entry, party }, names) => ({
-          id: entry.id,
+      const rows = await readDaybookRows(
+        reading,
+        listing,
+        ({ entry, party }, names) => ({
           date: { day: entry.date },
           name: party?.name ?? names.category(entry.categoryId),
           details: [
@@ -91,12 +118,7 @@ export function createEntriesReport(
             .join(' · '),
           ...getAmounts(entry, amountColumns),
         }),
-        // The totals are those of the rows, so only an entry that was missed or read twice calls for another reading.
-        totals: async () => ({}),
-        addsUp: (read, _totals, expectedCount) =>
-          read.length === expectedCount &&
-          new Set(read.map(row => row.id)).size === expectedCount,
-      });
+      );
       return {
         subject: filter && t(`daybook.filters.${filter}`),
         columns: columnsOf(t, [

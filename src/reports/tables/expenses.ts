@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
-import { cashPage, cashSummary, type Transaction } from '../../database';
+import {
+  type AccountScope,
+  cashPage,
+  cashSummary,
+  type Transaction,
+} from '../../database';
 import { countCashLines } from '../../database/queries/cashCount';
-import { addToSum, expensesOf } from '../../domain/cash/cashflow';
+import { addToSum, expenseFlow, expensesOf } from '../../domain/cash/cashflow';
 import type { Period } from '../../domain/calendar/days';
 import { totalOf } from '../../domain/cash/shares';
 import { readTurn } from '../job';
@@ -15,15 +20,22 @@ const expenseFigures = (t: TFunction, categories: Amounts) => [
   { label: t('reports.totalExpenses'), amountMinor: totalOf(categories) },
 ];
 
-export function expenses(period: Period): Report {
+/** The expenses paid from `scope`, of one category if `onlyCategoryId` is given. */
+export function createExpensesReport(
+  period: Period,
+  scope: AccountScope = 'all',
+  onlyCategoryId?: string,
+): Report {
   const listing = {
-    scope: 'all',
-    only: 'expenses',
+    scope,
+    only: onlyCategoryId ? expenseFlow(onlyCategoryId) : 'expenses',
     period,
     oldestFirst: true,
   } as const;
+  const isListed = ({ categoryId }: { categoryId?: string }): boolean =>
+    onlyCategoryId ? categoryId === onlyCategoryId : categoryId !== undefined;
   const byCategory = async (tx: Transaction) =>
-    expensesOf(await cashSummary(tx, 'all', period));
+    expensesOf(await cashSummary(tx, scope, period)).filter(isListed);
   return {
     figures: async reading =>
       expenseFigures(reading.t, await readTurn(reading, byCategory)),
@@ -31,8 +43,7 @@ export function expenses(period: Period): Report {
     async contents(reading) {
       const { t } = reading;
       const { lines, totals, names } = await readLines(reading, {
-        count: (tx, cursor) =>
-          countCashLines(tx, listing, ({ kind }) => kind === 'expense', cursor),
+        count: (tx, cursor) => countCashLines(tx, listing, isListed, cursor),
         page: (tx, request) => cashPage(tx, listing, request),
         keep: ({ entry }, names) => ({
           categoryId: entry.categoryId ?? '',
@@ -52,7 +63,12 @@ export function expenses(period: Period): Report {
           return Object.keys(gaps).length === 0;
         },
       });
+      const filterNames = [
+        names.category(onlyCategoryId),
+        scope !== 'all' && names.scope(scope),
+      ];
       return {
+        subject: filterNames.filter(Boolean).join(', ') || undefined,
         columns: columnsOf(t, [
           'date',
           'category',

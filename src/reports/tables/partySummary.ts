@@ -5,15 +5,16 @@ import { sumOf } from '../../domain/money/amounts';
 import { type PartySummary, sortParties } from '../../domain/ledger/partyList';
 import type { PartyType } from '../../domain/records';
 import { type Reading, readTurn, stopIfTooLong } from '../job';
-import { columnsOf, figuresOf, PARTY_COLUMNS } from './columns';
+import type { Contents } from '../table';
+import { type ColumnKey, columnsOf, figuresOf, PARTY_COLUMNS } from './columns';
 import type { Report } from './report';
 
 const PARTIES_PER_STEP = 100;
 
-type PartyTotals = PartySummary & LedgerTotals;
+export type PartyTotals = PartySummary & LedgerTotals;
 
 /** A party whose balance moves after its turn is read again, so an entry moved between two parties counts once. */
-async function readParties(
+export async function readParties(
   reading: Reading,
   type: PartyType,
   period: Period,
@@ -22,7 +23,6 @@ async function readParties(
   for (;;) {
     const { parties, left } = await readTurn(reading, async tx => {
       const all = (await listParties(tx)).filter(party => party.type === type);
-      stopIfTooLong(reading, all.length);
       const unread = all.filter(
         ({ id, balanceMinor }) => read.get(id)?.balanceMinor !== balanceMinor,
       );
@@ -56,45 +56,61 @@ function amountsOf(type: PartyType, parties: PartyTotals[]) {
   };
 }
 
+/** Returns a row for each of `parties`. Each row also has a signed `closing`, for `extraKeys` to name. */
+export function createPartyContents(
+  t: TFunction,
+  type: PartyType,
+  parties: PartyTotals[],
+  extraKeys: readonly ColumnKey[] = [],
+): Contents<ColumnKey> {
+  const { credit, payment, owed } = PARTY_COLUMNS[type];
+  const getAmountCells = (group: PartyTotals[]) => ({
+    ...amountsOf(type, group),
+    closing: sumOf(group, party => party.closingMinor),
+  });
+  const rows = parties.map(party => ({
+    name: party.name,
+    phone: party.phone,
+    ...getAmountCells([party]),
+  }));
+  return {
+    columns: columnsOf(
+      t,
+      [
+        'name',
+        'phone',
+        'opening',
+        'openingAdded',
+        credit,
+        payment,
+        'adjusted',
+        'advance',
+        owed,
+        ...extraKeys,
+      ],
+      rows,
+    ),
+    figures: figuresOf(t, amountsOf(type, parties)),
+    hasEntries: parties.some(({ entries }) => entries > 0),
+    rows,
+    closing: { name: t('reports.total'), ...getAmountCells(parties) },
+  };
+}
+
 export function partySummary(type: PartyType, period: Period): Report {
-  const figures = (t: TFunction, parties: PartyTotals[]) =>
-    figuresOf(t, amountsOf(type, parties));
   return {
     figures: async reading =>
-      figures(reading.t, await readParties(reading, type, period)),
+      figuresOf(
+        reading.t,
+        amountsOf(type, await readParties(reading, type, period)),
+      ),
 
     async contents(reading) {
-      const { t } = reading;
-      const { credit, payment, owed } = PARTY_COLUMNS[type];
-      const parties = await readParties(reading, type, period);
-      const rows = parties
-        .filter(party => party.entries > 0 || party.openingMinor !== 0)
-        .map(party => ({
-          name: party.name,
-          phone: party.phone,
-          ...amountsOf(type, [party]),
-        }));
-      return {
-        columns: columnsOf(
-          t,
-          [
-            'name',
-            'phone',
-            'opening',
-            'openingAdded',
-            credit,
-            payment,
-            'adjusted',
-            'advance',
-            owed,
-          ],
-          rows,
-        ),
-        figures: figures(t, parties),
-        hasEntries: parties.some(({ entries }) => entries > 0),
-        rows,
-        closing: { name: t('reports.total'), ...amountsOf(type, parties) },
-      };
+      const listed = (await readParties(reading, type, period)).filter(
+        party => party.entries > 0 || party.openingMinor !== 0,
+      );
+      stopIfTooLong(reading, listed.length);
+      return createPartyContents(reading.t, type, listed);
     },
   };
 }

@@ -5,8 +5,13 @@ import {
   type PageRequest,
   type Transaction,
 } from '../../database';
-import { type Reading, readTurn, ROWS_PER_STEP, stopIfTooLong } from '../job';
-import { ReportStopped } from '../request';
+import {
+  type Reading,
+  readTurn,
+  retryUntilConsistent,
+  ROWS_PER_STEP,
+  stopIfTooLong,
+} from '../job';
 import { type CatalogNames, catalogNames } from '../words';
 
 export interface LineSource<Line, Kept, Totals> {
@@ -20,8 +25,6 @@ export interface LineSource<Line, Kept, Totals> {
   totals(tx: Transaction): Promise<Totals>;
   addsUp(lines: Kept[], totals: Totals, expectedCount: number): boolean;
 }
-
-const MAX_READINGS = 3;
 
 async function countLines(
   reading: Reading,
@@ -43,11 +46,11 @@ async function countLines(
  * Every line of a period, with the book's totals as the last page was read. A change behind the
  * cursor makes the two disagree, and then the lines are read again.
  */
-export async function readLines<Line, Kept, Totals>(
+export function readLines<Line, Kept, Totals>(
   reading: Reading,
   source: LineSource<Line, Kept, Totals>,
 ): Promise<{ lines: Kept[]; totals: Totals; names: CatalogNames }> {
-  for (let readings = 0; readings < MAX_READINGS; readings++) {
+  return retryUntilConsistent(async () => {
     const expected = await countLines(reading, source);
     const lines: Kept[] = [];
     let cursor: Cursor | undefined;
@@ -66,6 +69,6 @@ export async function readLines<Line, Kept, Totals>(
         return { lines, totals, names };
       cursor = page.next;
     } while (cursor);
-  }
-  throw new ReportStopped('bookKeepsChanging');
+    return undefined;
+  });
 }

@@ -22,7 +22,8 @@ export async function writeCsv(table: ReportTable, job: Job): Promise<string> {
   ];
   const field = (cell: Cell = ''): string => {
     if (typeof cell === 'number') return plainAmount(cell, business.currency);
-    return typeof cell === 'string' ? textField(cell) : cell.day;
+    if (typeof cell === 'string') return textField(cell);
+    return 'day' in cell ? cell.day : String(cell.count);
   };
   const line = (cells: Cell[]): string => `${cells.map(field).join(',')}\r\n`;
   const rowLine = (row: Row): string =>
@@ -32,7 +33,8 @@ export async function writeCsv(table: ReportTable, job: Job): Promise<string> {
   const spare = columns.find(
     ({ key, holds }) => holds !== 'day' && !(key in closing),
   );
-  if (!table.hasEntries && spare) closing[spare.key] = job.t('reports.empty');
+  if (!table.hasEntries && spare)
+    closing[spare.key] = table.emptyText ?? job.t('reports.empty');
 
   return [
     BYTE_ORDER_MARK,

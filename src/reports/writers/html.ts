@@ -3,6 +3,7 @@ import { formatMoney } from '../../i18n/money';
 import type { Business } from '../../domain/records';
 import { periodName } from '../../i18n/dayWords';
 import { inSteps, type Job } from '../job';
+import { MAX_PDF_PAGES, ReportStopped } from '../request';
 import {
   type Cell,
   type Column,
@@ -33,7 +34,7 @@ const element = (tag: string, html: string, className?: string): string =>
   `<${tag}${className ? ` class="${className}"` : ''}>${html}</${tag}>`;
 
 const classOf = ({ holds }: Column): string =>
-  clsx({ money: holds === 'money' });
+  clsx({ money: holds === 'money' || holds === 'count' });
 
 const present = (...texts: (string | undefined)[]): string[] =>
   texts.flatMap(text => text ?? []);
@@ -93,7 +94,8 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
 
   const cellHtml = (cell: Cell): string => {
     if (typeof cell === 'number') return tableAmount(cell, business.currency);
-    if (typeof cell === 'object') return wordsForDay(cell.day);
+    if (typeof cell === 'object')
+      return 'day' in cell ? wordsForDay(cell.day) : String(cell.count);
     return cell ? typedHtml(cell) : '';
   };
   const printed = (row: Row, className?: string): PrintedRow => {
@@ -117,7 +119,9 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
   const pages = paginate(
     [
       opening ? printed(opening, 'total') : [],
-      table.hasEntries ? [] : across(t('reports.empty'), 'notice'),
+      table.hasEntries
+        ? []
+        : across(table.emptyText ?? t('reports.empty'), 'notice'),
       ...body,
       printed(table.closing, 'total'),
       breakdown.length > 0 ? across(t('reports.byCategory'), 'caption') : [],
@@ -125,6 +129,7 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
     ].flat(),
     LETTERHEAD_PT + LINE_PT * linesOf(contactOf(business).join(' · ')),
   );
+  if (pages.length > MAX_PDF_PAGES) throw new ReportStopped('tooManyPages');
 
   const headings = columns.map(
     (column, index) =>

@@ -11,9 +11,9 @@ export const CELL_PADDING_PT = 4;
 const TABLE_WIDTH_PT = A4.widthPt - 2 * A4.marginPt;
 /** Less than the page holds, since the heights below are estimates and phones' fonts differ. */
 const ROWS_HEIGHT_PT = 675;
-const DAY_WIDTH_PT = 64;
+const FIXED_WIDTHS_PT = { day: 64, count: 40, name: 0, note: 0 };
 const LEAST_MONEY_WIDTH_PT = 56;
-const TEXT_SHARES = { name: 1, note: 1.4, day: 0, money: 0 };
+const TEXT_SHARES = { name: 1, note: 1.4, day: 0, count: 0, money: 0 };
 
 /** On the wide side: capitals, and the scripts from South India eastwards, take more room than the rest. */
 function textWidthPt(text: string): number {
@@ -32,8 +32,7 @@ export function columnWidthsPt(
   widestAmount: (column: Column) => string,
 ): number[] {
   const fixed = columns.map(column => {
-    if (column.holds !== 'money')
-      return column.holds === 'day' ? DAY_WIDTH_PT : 0;
+    if (column.holds !== 'money') return FIXED_WIDTHS_PT[column.holds];
     return Math.max(
       LEAST_MONEY_WIDTH_PT,
       0.56 * FONT_PT * widestAmount(column).length + 2 * CELL_PADDING_PT,

@@ -1,35 +1,30 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ChoiceRow } from '../../components/ChoiceRow';
 import { IconButton } from '../../components/IconButton';
 import { PeriodRow } from '../../components/PeriodRow';
 import { StripColumns } from '../../components/StripColumns';
-import { presetPeriod } from '../../domain/calendar/periods';
-import { OFFERED_FILTERS } from '../../domain/search/entryFilters';
-import { useMoney } from '../../hooks/useMoney';
+import type { PeriodChoice } from '../../domain/calendar/periods';
+import { usePeriod } from '../../hooks/usePeriod';
 import type { ScreenProps } from '../../navigation/types';
-import { useToday } from '../../store/today';
 import { DaybookScreen } from './DaybookScreen';
+import { EntryFilterRow } from './EntryFilterRow';
 
 export function AllEntriesScreen({
   route: { params },
   navigation,
 }: ScreenProps<'AllEntries'>): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const { currency } = useMoney();
-  const [period, setPeriod] = useState(
-    () => params?.period ?? presetPeriod('thisMonth', today, currency),
+  const [periodChoice, setPeriodChoice] = useState<PeriodChoice>(
+    params?.period ?? 'thisMonth',
   );
+  const period = usePeriod(periodChoice);
   const [filter, setFilter] = useState(params?.filter);
 
-  const allTime = presetPeriod('allTime', today, currency);
-  const isNarrowed = filter !== undefined || period.from !== allTime.from;
+  const isNarrowed = filter !== undefined || periodChoice !== 'allTime';
   const showEverything = (): void => {
     setFilter(undefined);
-    setPeriod(allTime);
+    setPeriodChoice('allTime');
   };
-  const filters = new Set([undefined, params?.filter, ...OFFERED_FILTERS]);
   return (
     <DaybookScreen
       title={t('daybook.title')}
@@ -38,7 +33,11 @@ export function AllEntriesScreen({
           icon="share-variant"
           label={t('daybook.share')}
           onPress={() =>
-            navigation.navigate('EntriesReport', { period, filter })
+            navigation.navigate('Report', {
+              kind: 'entries',
+              period: periodChoice,
+              filter,
+            })
           }
         />
       }
@@ -52,15 +51,10 @@ export function AllEntriesScreen({
       }
     >
       <StripColumns>
-        <PeriodRow period={period} onChange={setPeriod} />
-        <ChoiceRow
-          icon="filter-outline"
-          name={t('home.show')}
-          choices={[...filters].map(value => ({
-            value,
-            label: t(`daybook.filters.${value ?? 'all'}`),
-          }))}
-          value={filter}
+        <PeriodRow choice={periodChoice} onChange={setPeriodChoice} />
+        <EntryFilterRow
+          filter={filter}
+          initialFilter={params?.filter}
           onChange={setFilter}
         />
       </StripColumns>

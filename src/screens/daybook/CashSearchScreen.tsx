@@ -2,10 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PeriodRow } from '../../components/PeriodRow';
 import { StripColumns } from '../../components/StripColumns';
-import { presetPeriod } from '../../domain/calendar/periods';
-import { useMoney } from '../../hooks/useMoney';
+import type { PeriodChoice } from '../../domain/calendar/periods';
+import { usePeriod } from '../../hooks/usePeriod';
 import type { ScreenProps } from '../../navigation/types';
-import { useToday } from '../../store/today';
 import { ScopeRow } from '../accounts/ScopeRow';
 import { useAccountScope } from '../accounts/useAccountScope';
 import { DaybookScreen } from './DaybookScreen';
@@ -15,12 +14,12 @@ export function CashSearchScreen({
 }: ScreenProps<'CashSearch'>): ReactNode {
   const { t } = useTranslation();
   const { scope, setScope } = useAccountScope(params.scope);
-  const [period, setPeriod] = useState(params.period);
-  const allTime = presetPeriod('allTime', useToday(), useMoney().currency);
-  const isNarrowed = scope !== 'all' || period.from !== allTime.from;
+  const [periodChoice, setPeriodChoice] = useState<PeriodChoice>(params.period);
+  const period = usePeriod(periodChoice);
+  const isNarrowed = scope !== 'all' || periodChoice !== 'allTime';
   const searchEverywhere = (): void => {
     setScope('all');
-    setPeriod(allTime);
+    setPeriodChoice('allTime');
   };
   return (
     <DaybookScreen
@@ -38,7 +37,7 @@ export function CashSearchScreen({
       }
     >
       <StripColumns>
-        <PeriodRow period={period} onChange={setPeriod} />
+        <PeriodRow choice={periodChoice} onChange={setPeriodChoice} />
         <ScopeRow scope={scope} onChange={setScope} />
       </StripColumns>
     </DaybookScreen>

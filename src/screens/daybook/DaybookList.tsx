@@ -75,7 +75,7 @@ export function DaybookList({ listing, empty }: Props): ReactNode {
                   aside={describeDay(date)}
                 />
               )}
-              <DaybookRow line={line} />
+              <DaybookRow line={line} filter={filter} />
             </>
           );
         }}

@@ -8,6 +8,10 @@ import type { EntryLine } from '../../database';
 import { movesOf } from '../../domain/cash/cashflow';
 import { moneyDirection } from '../../domain/ledger/postings';
 import type { Entry, EntryKind } from '../../domain/records';
+import {
+  ENTRY_FILTERS,
+  type EntryFilterName,
+} from '../../domain/search/entryFilters';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { formatEntryNumber } from '../../i18n/billWords';
@@ -17,6 +21,8 @@ interface Props {
   line: EntryLine;
   /** The entry's date in words, for a list that has no day bands. */
   dateLabel?: string;
+  /** The list's filter. An entry that lowers its total shows by how much, so that the rows add up. */
+  filter?: EntryFilterName;
 }
 
 const KIND_ICONS: Record<EntryKind, IconName> = {
@@ -45,6 +51,7 @@ function getFigureTone(entry: Entry): Tone {
 export const DaybookRow = memo(function DaybookRow({
   line,
   dateLabel,
+  filter,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
@@ -57,6 +64,8 @@ export const DaybookRow = memo(function DaybookRow({
   const hasOneAccount = movesOf(entry).length === 1;
   const note = entry.note || entry.amountExpression;
   const title = party?.name ?? (note || purpose);
+  const countedMinor = (filter && ENTRY_FILTERS[filter](entry)) ?? 0;
+  const isDeduction = countedMinor < 0;
   return (
     <EntryRow
       line={line}
@@ -80,9 +89,13 @@ export const DaybookRow = memo(function DaybookRow({
           `${t('common.reasons.customer.discount')} ${money(entry.discountMinor)}`,
         entry.edited && t('entry.edited'),
       ]}
-      figure={money(entry.amountMinor)}
-      figureTone={getFigureTone(entry)}
-      caption={kind === title || entry.reason === 'opening' ? undefined : kind}
+      figure={money(isDeduction ? countedMinor : entry.amountMinor)}
+      figureTone={isDeduction ? 'plain' : getFigureTone(entry)}
+      caption={
+        isDeduction || kind === title || entry.reason === 'opening'
+          ? undefined
+          : kind
+      }
     />
   );
 });

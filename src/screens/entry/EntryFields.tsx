@@ -16,6 +16,7 @@ import { DraftDateChips } from './DraftDateChips';
 import { NoteField } from './NoteField';
 import { NumberChip, NumberField } from './NumberControls';
 import { OptionalField } from './OptionalField';
+import { OwnMoneyChip } from './OwnMoneyChip';
 import type { FormStart } from './readFormStart';
 import { ReasonChip } from './ReasonChip';
 import type { AmountInputs } from './useAmountInputs';
@@ -41,7 +42,9 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
   const offersBills =
     preview.canChooseBills &&
     Boolean(start.hasSeveralOpenBills || draft.allocations || original);
-  const reasonChip = (party || original?.reason) && (
+  const isBalanceEntry =
+    original?.reason === 'opening' || original?.reason === 'count';
+  const reasonChip = (party || isBalanceEntry) && (
     <ReasonChip
       savedReason={original?.reason}
       kind={kind}
@@ -65,7 +68,7 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
       </AmountStrip>
       <View style={styles.details}>
         {/* A reason changes what the amount means, so it goes where it is always in view. */}
-        {reason && <Chips>{reasonChip}</Chips>}
+        {reason && reasonChip && <Chips>{reasonChip}</Chips>}
         {preview.canPayNow && draft.paidNow !== undefined && (
           <OptionalField
             {...inputs.paidNow}
@@ -151,6 +154,7 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
             update={update}
           />
           {!reason && reasonChip}
+          <OwnMoneyChip kind={kind} reason={reason} update={update} />
           {party && offersBills && (
             <BillsChip
               partyId={party.id}

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DonutChart } from '../../components/charts/DonutChart';
 import { percentText } from '../../components/charts/LegendRow';
-import { ChoiceRow } from '../../components/ChoiceRow';
 import { PeriodRow } from '../../components/PeriodRow';
 import { QueryState } from '../../components/QueryState';
 import { Shortcut, Shortcuts } from '../../components/Shortcuts';
@@ -16,6 +15,7 @@ import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { nameIn, nameOf } from '../../i18n/bookWords';
+import { CategoryRow } from '../accounts/CategoryRow';
 import { ScopeRow } from '../accounts/ScopeRow';
 import type { ExpenseFilters } from './useExpenseFilters';
 
@@ -24,7 +24,8 @@ export function ExpensesHeader({
   scope,
   setScope,
   period,
-  setPeriod,
+  periodChoice,
+  setPeriodChoice,
   category,
   setCategoryId,
 }: ExpenseFilters): ReactNode {
@@ -60,22 +61,9 @@ export function ExpensesHeader({
             </Text>
           )}
         </StripFigure>
-        <PeriodRow period={period} onChange={setPeriod} />
+        <PeriodRow choice={periodChoice} onChange={setPeriodChoice} />
         <StripColumns>
-          <ChoiceRow
-            icon="tag-outline"
-            name={t('expenses.category')}
-            choices={[
-              { value: undefined, label: t('expenses.allCategories') },
-              ...categories.map(each => ({
-                value: each.id,
-                label: nameOf(t, each),
-                detail: each.archived ? t('common.archived') : undefined,
-              })),
-            ]}
-            value={category?.id}
-            onChange={setCategoryId}
-          />
+          <CategoryRow categoryId={category?.id} onChange={setCategoryId} />
           <ScopeRow scope={scope} onChange={setScope} />
         </StripColumns>
       </Strip>

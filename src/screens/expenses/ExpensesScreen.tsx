@@ -32,6 +32,18 @@ export function ExpensesScreen(): ReactNode {
       actions={
         <>
           <IconButton
+            icon="share-variant"
+            label={t('daybook.share')}
+            onPress={() =>
+              navigate('Report', {
+                kind: 'expenses',
+                period: filters.periodChoice,
+                scope,
+                categoryId: category?.id,
+              })
+            }
+          />
+          <IconButton
             icon="tag-edit-outline"
             label={t('expenses.categories')}
             onPress={() => navigate('Categories')}

@@ -1,25 +1,40 @@
-import { useMemo, useState } from 'react';
-import { monthOf, monthPeriod, type Period } from '../../domain/calendar/days';
+import { useState } from 'react';
+import {
+  type Month,
+  monthOf,
+  monthPeriod,
+  type Period,
+} from '../../domain/calendar/days';
+import type { PeriodChoice } from '../../domain/calendar/periods';
 import type { Category, Entry } from '../../domain/records';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { useCatalog } from '../../hooks/useBook';
+import { usePeriod } from '../../hooks/usePeriod';
 import { useReturnAfterSave } from '../../hooks/useReturnAfterSave';
 import { useToday } from '../../store/today';
 import { type ChosenScope, useAccountScope } from '../accounts/useAccountScope';
 
 export interface ExpenseFilters extends ChosenScope {
   period: Period;
-  setPeriod(period: Period): void;
+  periodChoice: PeriodChoice;
+  setPeriodChoice(choice: PeriodChoice): void;
   /** Absent for all categories. */
   category?: Category;
   setCategoryId(categoryId: string | undefined): void;
 }
 
 /** Widens each filter that would hide `entry`. */
-function revealEntry(filters: ExpenseFilters, entry: Entry): void {
+function revealEntry(
+  filters: ExpenseFilters,
+  entry: Entry,
+  thisMonth: Month,
+): void {
   const { period, category, scope, account } = filters;
+  const month = monthOf(entry.date);
   if (entry.date < period.from || entry.date > period.to)
-    filters.setPeriod(monthPeriod(monthOf(entry.date)));
+    filters.setPeriodChoice(
+      month === thisMonth ? 'thisMonth' : monthPeriod(month),
+    );
   if (category?.id !== entry.categoryId) filters.setCategoryId(undefined);
   const isInScope =
     scope === 'cash'
@@ -29,18 +44,19 @@ function revealEntry(filters: ExpenseFilters, entry: Entry): void {
 }
 
 export function useExpenseFilters(): ExpenseFilters {
-  const today = useToday();
-  const thisMonth = useMemo(() => monthPeriod(monthOf(today)), [today]);
-  // A period lasts for the day it was chosen on: tomorrow, "up to today" would hide each new expense.
-  const [chosen, setChosen] = useState({ on: today, period: thisMonth });
+  const thisMonth = useToday(monthOf);
+  const [periodChoice, setPeriodChoice] = useState<PeriodChoice>('thisMonth');
   const [categoryId, setCategoryId] = useState<string>();
   const filters: ExpenseFilters = {
     ...useAccountScope('all'),
-    period: chosen.on === today ? chosen.period : thisMonth,
-    setPeriod: period => setChosen({ on: today, period }),
+    period: usePeriod(periodChoice),
+    periodChoice,
+    setPeriodChoice,
     category: useCatalog().categories.find(({ id }) => id === categoryId),
     setCategoryId,
   };
-  useReturnAfterSave((_isDirect, entry) => revealEntry(filters, entry));
+  useReturnAfterSave((_isDirect, entry) =>
+    revealEntry(filters, entry, thisMonth),
+  );
   return filters;
 }

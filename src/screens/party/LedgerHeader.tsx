@@ -78,7 +78,7 @@ export function LedgerHeader({ party }: Props): ReactNode {
           <Shortcut
             icon="file-document-outline"
             label={t('party.statement')}
-            onPress={() => navigate('Statement', { partyId })}
+            onPress={() => navigate('Report', { kind: 'statement', partyId })}
           />
           {party.balanceMinor > 0 && (
             <Shortcut

@@ -1,49 +1,68 @@
-import type { ReactNode } from 'react';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
-import { Progress } from '../../components/Progress';
-import { usePremiumGate } from '../../hooks/usePremiumGate';
-import type { ReportFormat, ReportRequest } from '../../reports';
-import { useReportExport } from './useReportExport';
+import { useServices } from '../../hooks/useServices';
+import {
+  makeReport,
+  MAX_PDF_PAGES,
+  MAX_ROWS,
+  type ReportFormat,
+  type ReportKind,
+  type ReportRequest,
+} from '../../reports';
+import { ExportFooter } from './ExportFooter';
+import type { ExportTask } from './useReportExport';
 
 interface Props {
+  /** It must be memoised. */
   request: ReportRequest;
   format: ReportFormat;
 }
 
+/** A shorter period does not make these shorter. */
+const BALANCE_REPORTS: readonly ReportKind[] = [
+  'customers',
+  'suppliers',
+  'openBills',
+];
+
+function getAdvice(
+  t: TFunction,
+  kind: ReportKind,
+  format: ReportFormat,
+): string {
+  if (format !== 'pdf') return t('reports.instead.shorter');
+  return t(
+    BALANCE_REPORTS.includes(kind)
+      ? 'reports.instead.csvOnly'
+      : 'reports.instead.csv',
+  );
+}
+
 export function ShareReport({ request, format }: Props): ReactNode {
   const { t } = useTranslation();
-  const runWithPremium = usePremiumGate();
-  const { progress, waiting, error, share, cancel } = useReportExport(
-    request,
-    format,
+  const services = useServices();
+  const task = useMemo(
+    (): ExportTask => ({
+      makeFile: reading => makeReport(request, format, reading, services),
+      describeLimit(why) {
+        const cause =
+          why === 'tooManyPages'
+            ? t('reports.tooManyPages', { pages: MAX_PDF_PAGES })
+            : t('reports.tooLong', {
+                rows: MAX_ROWS[format].toLocaleString('en'),
+                format: t(`reports.formats.${format}`),
+              });
+        return `${cause} ${getAdvice(t, request.kind, format)}`;
+      },
+    }),
+    [request, format, services, t],
   );
-  const busy = progress !== undefined;
-
-  const start = (): Promise<void> =>
-    format === 'xlsx' ? runWithPremium({ feature: format }, share) : share();
   return (
-    <>
-      <Notice kind="error" message={error} />
-      <Notice
-        message={waiting && t('reports.ready')}
-        action={{
-          label: t('reports.shareReady'),
-          onPress: () => share(waiting),
-        }}
-      />
-      {/* Cancel does not take Share's place, where a double tap would land on it. */}
-      {busy && <Progress label={t('reports.making')} fraction={progress} />}
-      {busy && (
-        <Button look="link" label={t('common.cancel')} onPress={cancel} />
-      )}
-      <Button
-        icon="share-variant"
-        label={t('reports.share', { format: t(`reports.formats.${format}`) })}
-        busy={busy}
-        onPress={start}
-      />
-    </>
+    <ExportFooter
+      task={task}
+      format={format}
+      feature={format === 'xlsx' ? format : undefined}
+    />
   );
 }

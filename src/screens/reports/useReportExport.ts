@@ -1,96 +1,72 @@
-import { useNavigation } from '@react-navigation/native';
-import type { TFunction } from 'i18next';
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBook } from '../../hooks/useBook';
+import { useLockStore } from '../../hooks/useLock';
 import { useServices } from '../../hooks/useServices';
-import {
-  makeReport,
-  MAX_ROWS,
-  type ReportFormat,
-  type ReportRequest,
-  ReportStopped,
-} from '../../reports';
+import { ReportStopped } from '../../reports';
+import type { Reading } from '../../reports/job';
 import type { ShareableFile } from '../../services/files';
 import { isAppVisible } from '../../store/lock';
-import { useLockStore } from '../../hooks/useLock';
+import {
+  clearReportExport,
+  useReportExportStore,
+} from '../../store/reportExport';
 
-interface ExportState {
-  /** From 0 to 1, while the file is being made. */
-  progress?: number;
-  /** Finished while the user was elsewhere or the app was locked, and so not yet shared. */
-  waiting?: ShareableFile;
-  error?: string;
+export interface ExportTask {
+  makeFile(reading: Reading): Promise<ShareableFile>;
+  /** Returns the message for a file that is over a limit. */
+  describeLimit(why: 'tooLong' | 'tooManyPages'): string;
 }
 
-export interface ReportExport extends ExportState {
-  /** Makes the file afresh, unless it is given one. */
-  share(made?: ShareableFile): Promise<void>;
-  cancel(): void;
-}
-
-function failureWords(
-  t: TFunction,
-  error: unknown,
-  { kind }: ReportRequest,
-  format: ReportFormat,
-): string {
-  if (!(error instanceof ReportStopped)) return t('reports.failed');
-  if (error.why !== 'tooLong') return t('reports.bookKeepsChanging');
-  const listsParties = kind === 'customers' || kind === 'suppliers';
-  const instead =
-    format === 'csv' ? 'shorter' : listsParties ? 'csvOnly' : 'csv';
-  const limit = {
-    rows: MAX_ROWS[format].toLocaleString('en'),
-    format: t(`reports.formats.${format}`),
-  };
-  return `${t('reports.tooLong', limit)} ${t(`reports.instead.${instead}`)}`;
-}
-
-/** Makes a report and opens the share sheet. A change of request or format cancels one that is under way. */
-export function useReportExport(
-  request: ReportRequest,
-  format: ReportFormat,
-): ReportExport {
+/** Returns a function that runs `task` and opens the share sheet. `task` must be memoised: a new one cancels the last. */
+export function useReportExport(task: ExportTask): () => Promise<void> {
   const { t } = useTranslation();
-  const services = useServices();
-  const navigation = useNavigation();
+  const { sharing, crashes } = useServices();
   const book = useBook();
   const lock = useLockStore();
-  const running = useRef<AbortController>(undefined);
-  const [state, setState] = useState<ExportState>({});
+  const hasStarted = useRef(false);
+  const isFocused = useRef(false);
 
-  const cancel = (): void => {
-    running.current?.abort();
-    setState({});
+  useFocusEffect(
+    useCallback(() => {
+      isFocused.current = true;
+      return () => {
+        isFocused.current = false;
+      };
+    }, []),
+  );
+  useEffect(() => {
+    if (hasStarted.current) clearReportExport();
+    return () => useReportExportStore.setState({ error: undefined });
+  }, [task]);
+
+  const describeError = (error: unknown): string => {
+    if (!(error instanceof ReportStopped)) return t('reports.failed');
+    return error.why === 'tooLong' || error.why === 'tooManyPages'
+      ? task.describeLimit(error.why)
+      : t('reports.bookKeepsChanging');
   };
-  useEffect(() => cancel, [request, format]);
 
-  const share = async (made?: ShareableFile): Promise<void> => {
-    running.current?.abort();
-    const { signal } = (running.current = new AbortController());
+  return async () => {
+    const { setState } = useReportExportStore;
+    const controller = new AbortController();
+    const { signal } = controller;
     const onProgress = (progress: number): void => {
-      if (!signal.aborted) setState({ progress });
+      if (!signal.aborted) setState({ controller, progress }, true);
     };
+    hasStarted.current = true;
+    clearReportExport();
     onProgress(0);
     try {
-      const file =
-        made ??
-        (await makeReport(
-          request,
-          format,
-          { book, t, signal, onProgress },
-          services,
-        ));
-      if (!navigation.isFocused() || !isAppVisible(lock.getState()))
-        return setState({ waiting: file });
-      setState({});
-      await services.sharing.shareFile(file);
+      const file = await task.makeFile({ book, t, signal, onProgress });
+      const isInView = isFocused.current && isAppVisible(lock.getState());
+      setState(isInView ? {} : { readyFile: file }, true);
+      if (isInView) await sharing.shareFile(file);
     } catch (error) {
       if (signal.aborted) return;
-      if (!(error instanceof ReportStopped)) services.crashes.report(error);
-      setState({ error: failureWords(t, error, request, format) });
+      if (!(error instanceof ReportStopped)) crashes.report(error);
+      setState({ error: describeError(error) }, true);
     }
   };
-  return { ...state, share, cancel };
 }

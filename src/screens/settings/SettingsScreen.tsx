@@ -15,6 +15,7 @@ import { MorningNotificationRows } from '../comingUp/MorningNotificationRows';
 import { ImportRow } from '../import/ImportLinks';
 import { LockSettingsRows } from '../lock/LockSettingsRows';
 import { BusinessCardRow } from '../receipt/BusinessCardRow';
+import { YearStartRow } from '../reports/YearStartRow';
 import { SyncSettingsRow } from '../sync/SyncSettingsRow';
 import { LanguageSwitch } from './LanguageSwitch';
 import { ProfileHeader } from './ProfileHeader';
@@ -38,6 +39,7 @@ export function SettingsScreen(): ReactNode {
         title={t('settings.categories')}
         onPress={() => navigate('Categories')}
       />
+      <YearStartRow />
       <ImportRow onPress={() => navigate('Import')} />
       <MenuRow
         icon="repeat"

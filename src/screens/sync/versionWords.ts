@@ -2,10 +2,11 @@ import type { TFunction } from 'i18next';
 import type { ListRowProps } from '../../components/ListRow';
 import type { Catalog } from '../../database';
 import type { NamedVersion } from '../../database/editLog';
+import { getYearStartMonth } from '../../domain/calendar/financialYear';
 import { getSkipPeriod } from '../../domain/repeats/schedule';
 import { formatMoney } from '../../i18n/money';
 import { entryName, kindName, nameIn, nameOf } from '../../i18n/bookWords';
-import { dayName, periodName } from '../../i18n/dayWords';
+import { dayName, listMonthNames, periodName } from '../../i18n/dayWords';
 import { getRepeatFacts, getRepeatName } from '../../i18n/repeatWords';
 import { entryFacts } from '../entry/entryFacts';
 
@@ -85,6 +86,8 @@ function ownFacts(
         [t('sync.facts.phone')]: record.phone,
         [t('sync.facts.address')]: record.address,
         [t('sync.facts.upiId')]: record.upiId,
+        [t('reports.year.start')]:
+          listMonthNames(t)[getYearStartMonth(record) - 1],
       };
     case 'settings':
       return {

@@ -91,6 +91,7 @@ const EDGES = {
   partyType: PARTY_TYPES,
   reminderLanguage: LANGUAGES,
   reminderTone: ['firm'],
+  yearStartMonth: [0, 1, 12, 13, 4.5],
   creditDays: [MAX_CREDIT_DAYS, MAX_CREDIT_DAYS + 1],
   creditLimitMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],
   countedMinor: [Number.MAX_SAFE_INTEGER, 2 ** 53],

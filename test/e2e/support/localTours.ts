@@ -14,7 +14,11 @@ export async function visitScreen(
   await driver.goBack();
 }
 
-async function visitSheet(driver: TourDriver, key: string, sheetName: string) {
+export async function visitSheet(
+  driver: TourDriver,
+  key: string,
+  sheetName: string,
+) {
   await driver.tap(key);
   await driver.inspectScreen(sheetName, driver.getButton('common.close'));
   await driver.closeSheet();
@@ -121,7 +125,7 @@ export async function tourSearchScreens(driver: TourDriver) {
   await loadBook(driver, book.file);
   await driver.tap('daybook.title');
   await driver.inspectScreen('AllEntries', button(app, /, ₹/));
-  await visitScreen(driver, 'daybook.share', 'EntriesReport');
+  await visitScreen(driver, 'daybook.share', 'Report of all entries');
   await driver.goBack();
 
   await app.getByRole('searchbox').fill(saleName);
@@ -216,8 +220,6 @@ export async function tourCashScreens(driver: TourDriver) {
   await driver.inspectScreen('period sheet');
   await driver.chooseOption('common.period.allTime');
   await driver.inspectScreen('Expenses', legendRows);
-  await driver.openTab('Reports');
-  await driver.inspectScreen('Reports');
 }
 
 export async function tourSettingsScreens(driver: TourDriver) {

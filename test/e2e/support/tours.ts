@@ -11,6 +11,7 @@ import {
   tourSettingsScreens,
 } from './localTours';
 import { tourRepeatScreens } from './repeatTour';
+import { tourReportScreens } from './reportTour';
 
 /** Together these visit every route in src/navigation/types.ts. Add each new screen to one. */
 export const TOURS = Object.entries({
@@ -20,6 +21,7 @@ export const TOURS = Object.entries({
   entry: tourEntryScreens,
   cash: tourCashScreens,
   repeat: tourRepeatScreens,
+  report: tourReportScreens,
   settings: tourSettingsScreens,
   import: tourImportScreens,
   backupFile: tourBackupFileScreens,

@@ -7,6 +7,7 @@ const LAZY_PACKAGES = [
   '@firebase',
   '@sentry',
   'chardet',
+  'fflate',
   'papaparse',
   'react-native-gifted-charts',
   'react-native-notify-kit',

@@ -7,6 +7,7 @@ import {
   addEntry,
   addParty,
   openSetting,
+  openTab,
   pressShareButton,
   startBook,
 } from '../support/steps';
@@ -44,4 +45,19 @@ test('a subscriber shares a statement as an Excel file', async () => {
 
   const rows = await readSheet(content!);
   assert.equal(rows.at(-1)?.at(-1), 75.5);
+});
+
+test('a subscriber shares the year file', async () => {
+  const phone = await startBook(createCloudPhone());
+  await createAccount(phone);
+  await buyPremium(phone);
+  await addParty(phone, 'रमेश');
+  await addEntry(phone, 'Gave', '75.5');
+  await openTab(phone, 'Reports');
+
+  await phone.pressButton('Year file for your accountant');
+  const { content } = await pressShareButton(phone, 'Share Excel');
+
+  const bill = (await readSheet(content!, 'Bills to receive')).at(-2);
+  assert.deepEqual([bill?.[0], bill?.at(-1)], ['रमेश', 75.5]);
 });

@@ -7,7 +7,7 @@ import {
   listFutureEntryIds,
 } from '../../../src/database';
 import { addDays, startOfDayMs } from '../../../src/domain/calendar/days';
-import { presetPeriod } from '../../../src/domain/calendar/periods';
+import { resolvePeriod } from '../../../src/domain/calendar/periods';
 import { csvOf } from '../reports/support';
 import { TODAY } from '../support/books';
 import { openDrawer, YESTERDAY } from './support';
@@ -40,7 +40,7 @@ beforeEach(async () => {
 });
 
 describe.each(['today', 'thisMonth', 'allTime'])('for %s', preset => {
-  const period = presetPeriod(preset, TODAY, 'INR');
+  const period = resolvePeriod(preset, TODAY, 4);
 
   test.each([
     [{ kind: 'statement', partyId: 'ram' }, { Balance: '510.00' }],

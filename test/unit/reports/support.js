@@ -36,10 +36,11 @@ const entry = kind => (date, rupees, more) => ({
   ...more,
 });
 
-export const [gave, got, cashIn, spent, moved] = [
+export const [gave, got, cashIn, cashOut, spent, moved] = [
   'credit',
   'payment',
   'cash_in',
+  'cash_out',
   'expense',
   'transfer',
 ].map(entry);

@@ -88,6 +88,17 @@ describe('a mixed month', () => {
     expect(bank).toMatchObject([{ In: '100.00' }, { Balance: '100.00' }]);
   });
 
+  test.each([
+    [{ categoryId: 'rent' }, '2026-03-07|Rent||Cash|250.00', '|Total|||250.00'],
+    [
+      { scope: { accountId: 'upi' } },
+      '2026-03-08|Utilities||upi|19.99',
+      '|Total|||19.99',
+    ],
+  ])('the expenses report takes the filter %j', async (filter, ...expected) => {
+    expect(await linesOf(book, { ...EXPENSES, ...filter })).toEqual(expected);
+  });
+
   test('expenses come from every account, and a workbook totals them by category', async () => {
     expect(await linesOf(book, EXPENSES)).toEqual([
       '2026-03-07|Rent||Cash|250.00',

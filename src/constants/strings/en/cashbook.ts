@@ -32,6 +32,8 @@ export const cashbook = {
     loansGiven: 'Loans given',
     refundsGot: 'Refunds received',
     refundsGiven: 'Refunds given',
+    ownerIn: 'Owner’s money put in',
+    ownerOut: 'Owner’s money taken out',
     drawerOver: 'Drawer over',
     drawerShort: 'Drawer short',
   },

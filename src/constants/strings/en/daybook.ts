@@ -20,6 +20,11 @@ export const daybook = {
     moneyOut: 'Money out',
     reductions: 'Returns and discounts',
     transfers: 'Transfers',
+    sales: 'Sales',
+    purchases: 'Purchases',
+    expenses: 'Expenses',
+    uncategorisedCashOut: 'Cash out with no category',
+    drawerDifferences: 'Drawer over or short',
   },
   dayTotals: {
     creditSales: 'Credit\u00a0{{amount}}',

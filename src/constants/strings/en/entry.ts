@@ -16,6 +16,7 @@ export const entry = {
   noCategory: 'No category',
   manage: { accounts: 'Add or edit accounts' },
   otherReasons: { credit: 'Loan or refund', payment: 'Return or discount' },
+  ownMoney: 'My own money',
   moneyIn: 'Money comes in',
   moneyOut: 'Money goes out',
   noMoney: 'No money moves',

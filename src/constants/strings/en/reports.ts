@@ -1,5 +1,43 @@
 export const reports = {
-  report: 'Report',
+  trading: {
+    result: 'Sales less costs',
+    costs: 'Purchases and expenses',
+    explain: 'How it is worked out',
+    rules: {
+      sales: 'Credit sales and Cash in, less returns and discounts',
+      purchases:
+        'Suppliers’ bills, less returns, discounts and what they waived',
+      expenses: 'Expenses, and debts that you wrote off',
+    },
+    leftOut:
+      'Payments, loans, refunds, transfers, opening balances and the owner’s own money are left out.',
+    notProfit: 'Stock is not counted, so this is not the shop’s profit.',
+    apart: 'Not counted above',
+    empty: 'Sales and costs will show here, month by month.',
+  },
+  makeFile: 'Make a file',
+  year: {
+    title: 'Year file for your accountant',
+    fileTitle: 'Year file',
+    year: 'Year',
+    premium: 'Premium',
+    needsPremium:
+      'The year file needs Premium. Every other report is free as PDF or CSV.',
+    contents: 'In one Excel file',
+    parts: {
+      summary: 'A summary, month by month',
+      entries: 'Every sale, purchase and expense',
+      accounts: 'The book of each cash, bank and UPI account',
+      parties: 'Opening and closing balances of all customers and suppliers',
+      bills: 'The bills that were open on {{day}}',
+    },
+    tooLong:
+      'This year has too many entries for one file. Share the other reports, a few months at a time.',
+    start: 'Financial year starts in',
+    summary: 'Summary',
+    accountBook: '{{account}} book',
+    openBills: { customer: 'Bills to receive', supplier: 'Bills to pay' },
+  },
   titles: {
     statement: 'Statement',
     customers: 'Customer summary',
@@ -7,6 +45,7 @@ export const reports = {
     cashbook: 'Cashbook',
     expenses: 'Expenses',
     entries: 'All entries',
+    openBills: 'Open bills',
   },
   about: {
     statement: 'Every entry of one customer or supplier',
@@ -15,9 +54,13 @@ export const reports = {
     cashbook: 'Money in and out, with the balance',
     expenses: 'Every expense, with totals by category',
     entries: 'Every kind of entry, day by day',
+    openBills:
+      'Every unpaid bill. Its age counts from the due date, or from the bill’s date if it has none.',
   },
   party: 'Customer or supplier',
   partyNeeded: 'Whose statement do you need?',
+  openOn: 'Open on',
+  noOpenBills: 'No open bills',
   totals: 'Totals in this report',
   ready: 'The report you asked for is ready.',
   shareReady: 'Share it',
@@ -33,6 +76,8 @@ export const reports = {
   making: 'Making the report. You can keep using the app.',
   tooLong:
     'This report has more than {{rows}} rows, too many for one {{format}} file.',
+  tooManyPages:
+    'This report has more than {{pages}} pages, too many for one PDF file.',
   instead: {
     csv: 'Choose CSV, or a shorter period.',
     csvOnly: 'Choose CSV.',
@@ -77,5 +122,7 @@ export const reports = {
     toPay: 'To pay',
     advance: 'Advance',
     closing: 'Closing balance',
+    ageDays: 'Age in days',
+    unpaid: 'Unpaid',
   },
 };

@@ -34,6 +34,8 @@ export const cashbook: typeof english = {
     loansGiven: 'नकद उधार दिया',
     refundsGot: 'पैसे वापस मिले',
     refundsGiven: 'पैसे लौटाए',
+    ownerIn: 'मालिक ने पैसा लगाया',
+    ownerOut: 'मालिक ने पैसा निकाला',
     drawerOver: 'गल्ले में ज़्यादा',
     drawerShort: 'गल्ले में कम',
   },

@@ -22,6 +22,11 @@ export const daybook: typeof english = {
     moneyOut: 'पैसा गया',
     reductions: 'वापसी और छूट',
     transfers: 'ट्रांसफ़र',
+    sales: 'बिक्री',
+    purchases: 'खरीद',
+    expenses: 'खर्च',
+    uncategorisedCashOut: 'बिना श्रेणी के गया पैसा',
+    drawerDifferences: 'गल्ले में ज़्यादा या कम',
   },
   dayTotals: {
     creditSales: 'उधार\u00a0{{amount}}',

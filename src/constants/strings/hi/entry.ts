@@ -18,6 +18,7 @@ export const entry: typeof english = {
   noCategory: 'कोई श्रेणी नहीं',
   manage: { accounts: 'खाते जोड़ें या बदलें' },
   otherReasons: { credit: 'कर्ज़ या रिफ़ंड', payment: 'वापसी या छूट' },
+  ownMoney: 'मेरा अपना पैसा',
   moneyIn: 'पैसा आता है',
   moneyOut: 'पैसा जाता है',
   noMoney: 'पैसे का लेन-देन नहीं',

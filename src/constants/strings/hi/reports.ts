@@ -1,7 +1,44 @@
 import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
-  report: 'रिपोर्ट',
+  trading: {
+    result: 'लागत घटाकर बिक्री',
+    costs: 'खरीद और खर्च',
+    explain: 'यह कैसे निकलता है',
+    rules: {
+      sales: 'उधार और नकद बिक्री, वापसी और छूट घटाकर',
+      purchases: 'सप्लायरों के बिल, वापसी, छूट और माफ़ हुई रकम घटाकर',
+      expenses: 'खर्च, और जो उधार आपने माफ़ किया',
+    },
+    leftOut:
+      'भुगतान, कर्ज़, रिफ़ंड, ट्रांसफ़र, शुरुआती बाकी और मालिक का अपना पैसा इसमें नहीं गिने जाते।',
+    notProfit: 'स्टॉक नहीं गिना जाता, इसलिए यह दुकान का मुनाफ़ा नहीं है।',
+    apart: 'ऊपर नहीं गिना गया',
+    empty: 'हर महीने की बिक्री और लागत यहाँ दिखेगी।',
+  },
+  makeFile: 'फ़ाइल बनाएँ',
+  year: {
+    title: 'अकाउंटेंट के लिए साल की फ़ाइल',
+    fileTitle: 'साल की फ़ाइल',
+    year: 'साल',
+    premium: 'प्रीमियम',
+    needsPremium:
+      'साल की फ़ाइल के लिए प्रीमियम चाहिए। बाकी हर रिपोर्ट PDF या CSV में मुफ़्त है।',
+    contents: 'एक ही Excel फ़ाइल में',
+    parts: {
+      summary: 'हर महीने का सारांश',
+      entries: 'हर बिक्री, खरीद और खर्च',
+      accounts: 'हर नकद, बैंक और UPI खाते की बही',
+      parties: 'सभी ग्राहकों और सप्लायरों का शुरुआती और आख़िरी बाकी',
+      bills: '{{day}} को जो बिल बाकी थे',
+    },
+    tooLong:
+      'इस साल की एंट्री एक फ़ाइल में नहीं आतीं। दूसरी रिपोर्ट कुछ-कुछ महीनों की बनाकर भेजें।',
+    start: 'वित्त वर्ष का पहला महीना',
+    summary: 'सारांश',
+    accountBook: '{{account}} बही',
+    openBills: { customer: 'लेने वाले बिल', supplier: 'देने वाले बिल' },
+  },
   titles: {
     statement: 'स्टेटमेंट',
     customers: 'सभी ग्राहकों का हिसाब',
@@ -9,6 +46,7 @@ export const reports: typeof english = {
     cashbook: 'रोकड़ बही',
     expenses: 'खर्च',
     entries: 'सभी एंट्री',
+    openBills: 'बाकी बिल',
   },
   about: {
     statement: 'एक ग्राहक या सप्लायर की हर एंट्री',
@@ -17,9 +55,13 @@ export const reports: typeof english = {
     cashbook: 'कितना पैसा आया, गया और बचा',
     expenses: 'हर खर्च, और हर श्रेणी का जोड़',
     entries: 'हर तरह की एंट्री, तारीख के हिसाब से',
+    openBills:
+      'हर बाकी बिल। दिन भुगतान की तारीख से गिने जाते हैं, और वह न हो तो बिल की तारीख से।',
   },
   party: 'ग्राहक या सप्लायर',
   partyNeeded: 'किसका स्टेटमेंट चाहिए?',
+  openOn: 'किस दिन बाकी',
+  noOpenBills: 'कोई बिल बाकी नहीं',
   totals: 'इस रिपोर्ट का जोड़',
   ready: 'आपकी माँगी हुई रिपोर्ट तैयार है।',
   shareReady: 'इसे भेजें',
@@ -35,6 +77,8 @@ export const reports: typeof english = {
   making: 'रिपोर्ट बन रही है। आप ऐप में काम करते रह सकते हैं।',
   tooLong:
     'इस रिपोर्ट में {{rows}} से ज़्यादा लाइनें हैं। इतनी एक {{format}} फ़ाइल में नहीं आतीं।',
+  tooManyPages:
+    'इस रिपोर्ट में {{pages}} से ज़्यादा पन्ने हैं। इतने एक PDF फ़ाइल में नहीं आते।',
   instead: {
     csv: 'CSV चुनें, या अवधि छोटी करें।',
     csvOnly: 'CSV चुनें।',
@@ -77,6 +121,8 @@ export const reports: typeof english = {
     balance: 'बाकी',
     toReceive: 'लेने हैं',
     toPay: 'देने हैं',
+    ageDays: 'कितने दिन',
+    unpaid: 'बकाया',
     advance: 'एडवांस',
     closing: 'आख़िरी बाकी',
   },
