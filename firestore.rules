@@ -164,11 +164,12 @@ service cloud.firestore {
 
     function isEntry(entry) {
       let maxMinor = maxAmountMinor(entry.currency);
-      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'enteredAt', 'recording']))
+      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'byHelper', 'enteredAt', 'recording']))
         && isCurrency(entry.currency)
         && isBetween(entry.amountMinor, 1, maxMinor)
         && isNote(entry.get('amountExpression', ''))
         && entry.get('edited', true) == true
+        && entry.get('byHelper', true) == true
         && entry.get('recording', 'usual').matches('usual|adjusted|undone')
         && isAtLeast(entry.get('enteredAt', 0), 0)
         && isId(entry.accountId)

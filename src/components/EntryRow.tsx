@@ -22,6 +22,8 @@ function useEntryRowProps(
   const marks = [...ownMarks];
   if (entry.recording)
     marks.push({ icon: 'repeat', label: i18n.t('repeats.mark') });
+  if (entry.byHelper)
+    marks.push({ icon: 'account-key-outline', label: i18n.t('helper.mark') });
   if (photos > 0)
     marks.push({
       icon: 'paperclip',

@@ -30,7 +30,7 @@ export function Screen({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
-  const isFirst = useRoute().name === 'Tabs' || isTab;
+  const isFirst = ['Tabs', 'HelperHome'].includes(useRoute().name) || isTab;
   const bottomInset = useBottomInset();
   return (
     <View style={[styles.screen, !isTab && { paddingBottom: bottomInset }]}>

@@ -4,13 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsHelper } from '../hooks/useRole';
 import { showToast, useToast } from '../store/toast';
 import { Button } from './Button';
 import { Text } from './Text';
 
 /** It takes room of its own on the screen in front, so that it never covers a button. */
 export function ToastBar(): ReactNode {
-  const { toast } = useToast();
+  const isHelper = useIsHelper();
+  // A job that the owner started can offer its Undo after the helper has unlocked.
+  const toast = useToast(state =>
+    isHelper && state.toast?.action ? undefined : state.toast,
+  );
   const isFocused = useIsFocused();
   useAnnouncement(isFocused && toast?.message);
   if (!isFocused || !toast) return null;

@@ -34,6 +34,7 @@ export {
 export { getRevisionSum } from './derived/revisionSums';
 export { deferIndexUpdates } from './derived/updateIndexes';
 export { StoreError } from './errors';
+export * from './helperBook';
 export * from './job';
 export * from './localValues';
 export * from './putRecord';

@@ -1,3 +1,5 @@
+import { dayAt } from '../domain/calendar/days';
+import { isHelperWriteAllowed } from '../domain/lock/helperLimits';
 import { newId } from '../domain/records/ids';
 import {
   type Collection,
@@ -50,6 +52,16 @@ export async function putStored<C extends Collection>(
   stored: Stored<C>,
 ): Promise<void> {
   const before = await getStored(tx, collection, stored.record.id);
+  if (
+    tx.role === 'helper' &&
+    !isHelperWriteAllowed(
+      collection,
+      before?.record,
+      stored.record,
+      dayAt(tx.nowMs),
+    )
+  )
+    refuse('record', 'ownerOnly');
   const key = tx.keys.record(collection, stored.record.id);
   tx.set(key, stored);
   if (before && collection === 'entries')
@@ -66,6 +78,7 @@ async function putEdit<C extends Collection>(
 ): Promise<Records[C]> {
   const { known, unknown } = splitUnknownFields(collection, {
     ...fields,
+    ...(tx.role === 'helper' && collection === 'entries' && { byHelper: true }),
     updatedAt: tx.nowMs,
     editId: newId(),
   });

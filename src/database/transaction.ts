@@ -1,3 +1,4 @@
+import type { Role } from '../domain/lock/lock';
 import { DamageError } from './errors';
 import type { BookKeys } from './keys';
 import { addToManifest, assertNeverWritten } from './storage/manifest';
@@ -5,6 +6,8 @@ import type { CachedValue, KeyText, ValueStore } from './storage/valueStore';
 
 /** One consistent view of the store, with its changes held in memory until the Book commits them. */
 export class Transaction {
+  /** With 'helper', `putStored` refuses what the helper may not write. */
+  role: Role = 'owner';
   /** Every key that was read, with its stored value. */
   readonly loaded = new Map<string, CachedValue>();
   private readonly changes = new Map<string, unknown>();

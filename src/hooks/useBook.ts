@@ -2,9 +2,14 @@ import type { Book, Catalog } from '../database';
 import type { Business } from '../domain/records';
 import { useBookStore } from '../store/book';
 import type { BookSession } from '../store/bookSession';
+import { useIsHelper } from './useRole';
 
+/** For the helper, it returns a book that refuses every write beyond the helper's limits. */
 export function useBook(): Book {
-  const book = useBookStore(state => state.book);
+  const isHelper = useIsHelper();
+  const book = useBookStore(state =>
+    isHelper ? state.session?.helperBook : state.book,
+  );
   if (!book) throw new Error('The book is not open yet');
   return book;
 }

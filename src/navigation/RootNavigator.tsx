@@ -7,9 +7,11 @@ import { type ComponentType, type ReactNode, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { navigationTheme } from '../constants/theme';
+import { useIsHelper } from '../hooks/useRole';
 import { NotificationLink } from '../screens/comingUp/NotificationLink';
 import { useOpenOverlays } from '../store/overlays';
 import { showToast } from '../store/toast';
+import { helperScreens } from './helperScreens';
 import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -27,6 +29,7 @@ function BehindOverlays({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function RootNavigator(): ReactNode {
+  const isHelper = useIsHelper();
   // A toast follows the owner back from the screen that raised it, but not on into another task.
   const depth = useRef(0);
   const onMove = (state?: NavigationState): void => {
@@ -46,17 +49,19 @@ export function RootNavigator(): ReactNode {
           <Stack.Navigator
             screenOptions={{ headerShown: false, animation: 'none' }}
           >
-            {Object.entries(screens).map(([name, screen]) => (
-              <Stack.Screen
-                key={name}
-                name={name}
-                component={screen as ComponentType}
-              />
-            ))}
+            {Object.entries(isHelper ? helperScreens : screens).map(
+              ([name, screen]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name}
+                  component={screen as ComponentType}
+                />
+              ),
+            )}
           </Stack.Navigator>
         </BehindOverlays>
       </Portal.Host>
-      <NotificationLink />
+      {!isHelper && <NotificationLink />}
     </NavigationContainer>
   );
 }

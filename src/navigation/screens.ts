@@ -28,6 +28,8 @@ import { EntryDetailScreen } from '../screens/entry/EntryDetailScreen';
 import { EntryFormScreen } from '../screens/entry/EntryFormScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
 import { FutureEntriesScreen } from '../screens/futureEntries/FutureEntriesScreen';
+import { HelperPinScreen } from '../screens/lock/HelperPinScreen';
+import { SetHelperPinScreen } from '../screens/lock/SetHelperPinScreen';
 import { SetPinScreen } from '../screens/lock/SetPinScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { MergeLedgersScreen } from '../screens/party/MergeLedgersScreen';
@@ -93,6 +95,8 @@ export const screens: {
   BackupFile: BackupFileScreen,
   OpenBackupFile: OpenBackupFileScreen,
   SetPin: SetPinScreen,
+  HelperPin: HelperPinScreen,
+  SetHelperPin: SetHelperPinScreen,
   SignIn: SignInScreen,
   CloudAccount: CloudAccountScreen,
   DeleteAccount: DeleteAccountScreen,

@@ -65,8 +65,7 @@ export type RootRoutes = {
   DaySummary: Drawer;
   FutureEntries: undefined;
 
-  /** With `isTodayOnly`, it records today's round and offers nothing else. */
-  Round: { day?: Day; isTodayOnly?: boolean } | undefined;
+  Round: { day?: Day } | undefined;
   MissedDays: undefined;
   Repeats: { partyId: string } | undefined;
   RepeatDetail: { repeatId: string };
@@ -86,6 +85,9 @@ export type RootRoutes = {
   OpenBackupFile: undefined;
   /** The caller must verify the current PIN with `useConfirmPin` first. */
   SetPin: undefined;
+  HelperPin: undefined;
+  /** The caller must verify the owner's PIN first. */
+  SetHelperPin: undefined;
 
   /** Pops itself once the user is signed in. */
   SignIn: { forPremium?: boolean } | undefined;
@@ -100,6 +102,12 @@ export type RootRoutes = {
   Restore: Pick<Backup, 'id' | 'takenAtMs'>;
 };
 
+/** The routes that only the helper's stack has. */
+export type HelperRoutes = {
+  HelperHome: undefined;
+  HelperEntries: undefined;
+};
+
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
   RootRoutes,
   Name
@@ -108,7 +116,6 @@ export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
 declare global {
   // eslint-disable-next-line @typescript-eslint/no-namespace -- this is how React Navigation learns the routes
   namespace ReactNavigation {
-    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
-    interface RootParamList extends RootRoutes {}
+    interface RootParamList extends RootRoutes, HelperRoutes {}
   }
 }

@@ -1,4 +1,4 @@
-import { type Book, keptDraft } from '../database';
+import { type Book, createHelperBook, keptDraft } from '../database';
 import type { EntryDraft } from '../domain/ledger/entryDraft';
 import type { Services } from '../services';
 import { CoalescingQueue } from '../utils/coalescingQueue';
@@ -50,12 +50,15 @@ export class BookSession {
   readonly linker = new BookLinker(this.sync);
   /** Undefined in a build that has no cloud. */
   readonly cloud?: CloudContext;
+  /** The book as the helper's screens get it. */
+  readonly helperBook: Book;
   private readonly context: SessionContext;
-  private hasResumedDraft = false;
+  private lastResumedBook?: Book;
 
   constructor(book: Book, services: Services) {
     const { firebase } = services;
     const deviceStore = getDeviceStore(services);
+    this.helperBook = createHelperBook(book);
     this.context = { ...services, book, deviceStore, sync: this.sync };
     this.cloud = firebase && {
       ...this.context,
@@ -75,14 +78,14 @@ export class BookSession {
     const stopWorkers = combineStops(stops);
     return () => {
       stopWorkers();
-      this.hasResumedDraft = false;
+      this.lastResumedBook = undefined;
     };
   }
 
-  /** Returns the stored draft once per mount of the app, so that recovering from a crash in the form does not reopen it. */
-  async takeDraftToResume(): Promise<EntryDraft | undefined> {
-    if (this.hasResumedDraft) return undefined;
-    this.hasResumedDraft = true;
-    return this.context.book.read(keptDraft.get);
+  /** Returns the draft of `book`'s role once per mount or change of role, so that recovering from a crash in the form does not reopen it. */
+  async takeDraftToResume(book: Book): Promise<EntryDraft | undefined> {
+    if (this.lastResumedBook === book) return undefined;
+    this.lastResumedBook = book;
+    return book.read(keptDraft.get);
   }
 }

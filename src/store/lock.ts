@@ -1,27 +1,34 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DamagedSettingError, type DeviceStore } from '../database/deviceStore';
+import { dayAt } from '../domain/calendar/days';
 import {
   type Instant,
   locksOnReturn,
+  type Role,
   waitLeftMs,
   type WrongTries,
 } from '../domain/lock/lock';
-import {
-  isCodeRight,
-  newRecoveryCode,
-  type SaltedHash,
-} from '../domain/lock/lockCodes';
+import { newRecoveryCode } from '../domain/lock/lockCodes';
 import type { DeviceServices } from '../services/deviceServices';
 import type { BiometricPrompt } from '../services/privacy';
 import { LockRepository } from './lockRepository';
-
-/** `unreadable`: the phone could not give the hash to compare with. It costs no try. */
-export type Verdict = 'right' | 'wrong' | 'wait' | 'unreadable';
+import {
+  type Verdict,
+  verifyEitherPin,
+  verifyOwnerPin,
+  verifyRecoveryCode,
+} from './lockVerdicts';
+import { showToast } from './toast';
 
 export interface LockState {
   status: 'loading' | 'failed' | 'locked' | 'open';
+  /** Who unlocked last. Undefined until the first unlock. */
+  role?: Role;
   hasPin: boolean;
+  hasHelperPin: boolean;
+  /** A new recovery code, until the owner confirms having written it down. */
+  unconfirmedCode?: string;
   /** No copy of the stored lock is intact, so only the book's cloud account can unlock. */
   isDamaged: boolean;
   biometric: boolean;
@@ -36,15 +43,21 @@ export interface LockState {
   load(): Promise<void>;
   /** Follows the app into the background and back. Gives the function that stops it. */
   watch(): () => void;
+  /** Accepts only the owner's PIN. */
   checkPin(pin: string): Promise<Verdict>;
+  checkEitherPin(pin: string): Promise<Verdict>;
   checkRecoveryCode(code: string): Promise<Verdict>;
-  /** Asks for the PIN, if one is set, and says whether to go on. */
+  /** Asks for the owner's PIN, if one is set, and says whether to go on. */
   confirmPin(): Promise<boolean>;
-  /** For when the owner has proved who they are, by any means. */
-  unlock(): void;
-  /** Gives the new recovery code, which cannot be read again. */
-  setPin(pin: string): Promise<string>;
+  /** Call only once `role` has been proved. */
+  unlock(role: Role): void;
+  lockNow(): void;
+  /** Sets `unconfirmedCode`. */
+  setPin(pin: string): Promise<void>;
+  confirmRecoveryCode(): Promise<void>;
   removePin(): Promise<void>;
+  setHelperPin(pin: string): Promise<void>;
+  removeHelperPin(): Promise<void>;
   /** False when the finger or face was not confirmed. */
   setBiometric(on: boolean, prompt: BiometricPrompt): Promise<boolean>;
 }
@@ -101,23 +114,20 @@ export function createLockStore(
       if (get().wrongTries > 0) await keepTries(undefined);
     }
 
-    function check(
-      code: string,
-      read: () => Promise<SaltedHash | undefined>,
-    ): Promise<Verdict> {
+    /** Only the owner resets the count, or the helper could guess the owner's PIN without a wait. */
+    function check(verify: () => Promise<Verdict>): Promise<Verdict> {
       return enqueueCheck(async (): Promise<Verdict> => {
         if (get().waitSeconds > 0) return 'wait';
-        const kept = await read().catch(error => void crashes.report(error));
-        if (!kept) return 'unreadable';
-        if (isCodeRight(code, kept)) {
-          await forgetTries();
-          return 'right';
-        }
-        await keepTries({
-          count: get().wrongTries + 1,
-          lastAtMs: now().wallMs,
-        });
-        return 'wrong';
+        const verdict = await verify().catch(
+          error => void crashes.report(error),
+        );
+        if (verdict === 'right') await forgetTries();
+        if (verdict === 'wrong')
+          await keepTries({
+            count: get().wrongTries + 1,
+            lastAtMs: now().wallMs,
+          });
+        return verdict ?? 'unreadable';
       });
     }
 
@@ -129,6 +139,7 @@ export function createLockStore(
     return {
       status: 'loading',
       hasPin: false,
+      hasHelperPin: false,
       isDamaged: false,
       biometric: false,
       wrongTries: 0,
@@ -141,7 +152,8 @@ export function createLockStore(
           const lock = await repository.read();
           showPin(Boolean(lock), lock?.biometric ?? false);
           showTries(lock?.wrongTries);
-          set({ status: lock ? 'locked' : 'open' });
+          set({ hasHelperPin: Boolean(lock?.helperSecretName) });
+          set(lock ? { status: 'locked' } : { status: 'open', role: 'owner' });
         } catch (error) {
           crashes.report(error);
           if (error instanceof DamagedSettingError) {
@@ -155,17 +167,16 @@ export function createLockStore(
         let left = now();
         return appState.onChange(foreground => {
           if (!foreground) left = now();
-          else if (get().hasPin && locksOnReturn(left, now())) {
-            get().answer?.(false);
-            set({ status: 'locked', lockings: get().lockings + 1 });
-          }
+          else if (locksOnReturn(left, now())) get().lockNow();
           set({ away: !foreground });
         });
       },
 
-      checkPin: pin => check(pin, () => repository.readPinHash()),
+      checkPin: pin => check(() => verifyOwnerPin(repository, pin)),
+      checkEitherPin: pin =>
+        check(() => verifyEitherPin(repository, pin, crashes.report)),
       checkRecoveryCode: code =>
-        check(code, async () => (await repository.read())?.recovery),
+        check(() => verifyRecoveryCode(repository, code, crashes.report)),
 
       async confirmPin() {
         if (!get().hasPin) return true;
@@ -175,9 +186,29 @@ export function createLockStore(
         );
       },
 
-      unlock() {
+      unlock(role) {
+        // The other role's toast may name a figure or offer an Undo.
+        if (get().role && get().role !== role) showToast(undefined);
+        set({ status: 'open', role });
+        if (get().hasHelperPin)
+          repository
+            .update({ lastUnlockDay: dayAt(Date.now()) })
+            .catch(crashes.report);
+        if (role === 'helper') return;
         forgetTries();
-        set({ status: 'open' });
+        if (!get().unconfirmedCode)
+          repository
+            .readUnconfirmedCode()
+            .then(
+              code => code && set({ unconfirmedCode: code }),
+              crashes.report,
+            );
+      },
+
+      lockNow() {
+        if (!get().hasPin) return;
+        get().answer?.(false);
+        set({ status: 'locked', lockings: get().lockings + 1 });
       },
 
       async setPin(pin) {
@@ -185,13 +216,30 @@ export function createLockStore(
         await repository.setPin(pin, recoveryCode);
         showPin(true, get().biometric);
         showTries(undefined);
-        return recoveryCode;
+        set({ unconfirmedCode: recoveryCode });
+      },
+
+      async confirmRecoveryCode() {
+        // A full phone must not trap the owner. Both codes then work, and the next unlock asks again.
+        await repository.confirmRecoveryCode().catch(crashes.report);
+        set({ unconfirmedCode: undefined });
       },
 
       async removePin() {
         await repository.removePin();
         showPin(false, false);
         showTries(undefined);
+        set({ hasHelperPin: false, unconfirmedCode: undefined });
+      },
+
+      async setHelperPin(pin) {
+        await repository.setHelperPin(pin);
+        set({ hasHelperPin: true, biometric: false });
+      },
+
+      async removeHelperPin() {
+        await repository.update({ helperSecretName: undefined });
+        set({ hasHelperPin: false });
       },
 
       async setBiometric(biometric, prompt) {

@@ -1,17 +1,31 @@
 import { z } from 'zod';
 import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
-import { hashCode, type SaltedHash } from '../domain/lock/lockCodes';
+import { dayAt } from '../domain/calendar/days';
+import type { Role } from '../domain/lock/lock';
+import {
+  hashCode,
+  isCodeRight,
+  type SaltedHash,
+} from '../domain/lock/lockCodes';
 import { newId } from '../domain/records/ids';
+import { refuse } from '../domain/records/refusal';
 import type { Secrets } from '../services/privacy';
 import { withTimeout } from '../utils/timeout';
 
+const saltedHashSchema = z.object({ salt: z.string(), hash: z.string() });
+
 /**
- * The lock is a device setting, and only the PIN's hash is in the keychain. So a keychain that
+ * The lock is a device setting that names its secrets in the keychain. So a keychain that
  * outlives the app locks nothing, one that fails opens nothing, and the recovery code works without it.
  */
 const storedLockSchema = z.object({
   secretName: z.string(),
-  recovery: z.object({ salt: z.string(), hash: z.string() }),
+  recovery: saltedHashSchema,
+  /** Replaces `recovery` once the owner has confirmed it. Until then both work, and the keychain holds its code. */
+  newRecovery: saltedHashSchema.optional(),
+  helperSecretName: z.string().optional(),
+  /** The helper cannot unlock on an earlier day. */
+  lastUnlockDay: z.string().optional(),
   biometric: z.boolean(),
   wrongTries: z.object({ count: z.number(), lastAtMs: z.number() }).optional(),
 });
@@ -29,6 +43,17 @@ function withKeychainTimeout<Result>(call: Promise<Result>): Promise<Result> {
   return withTimeout(call, KEYCHAIN_TIMEOUT_MS, 'Keychain call');
 }
 
+const getCodeSecretName = (pinSecretName: string): string =>
+  `${pinSecretName}-code`;
+
+function listSecretNames(lock: StoredLock | undefined): string[] {
+  return [
+    lock?.secretName,
+    lock?.helperSecretName,
+    lock?.newRecovery && getCodeSecretName(lock.secretName),
+  ].filter(name => name !== undefined);
+}
+
 export class LockRepository {
   constructor(
     private readonly deviceStore: DeviceStore,
@@ -40,38 +65,84 @@ export class LockRepository {
     return this.deviceStore.getOrThrow(lockSetting);
   }
 
-  /** Undefined when the keychain has lost it. Rejects when the keychain cannot be read. */
-  async readPinHash(): Promise<SaltedHash | undefined> {
+  /** Undefined when it is unset or the keychain has lost it. Rejects when the keychain cannot be read. */
+  async readPinHash(role: Role): Promise<SaltedHash | undefined> {
     const lock = await this.read();
-    const secret =
-      lock && (await withKeychainTimeout(this.secrets.get(lock.secretName)));
+    const name = role === 'owner' ? lock?.secretName : lock?.helperSecretName;
+    const secret = name && (await withKeychainTimeout(this.secrets.get(name)));
     return secret ? JSON.parse(secret) : undefined;
+  }
+
+  async readUnconfirmedCode(): Promise<string | undefined> {
+    const lock = await this.read();
+    return (
+      lock?.newRecovery &&
+      withKeychainTimeout(this.secrets.get(getCodeSecretName(lock.secretName)))
+    );
   }
 
   /** Does nothing if the lock is unset or damaged. */
   async update(change: Partial<StoredLock>): Promise<void> {
-    await this.deviceStore.update(
-      lockSetting,
-      lock => lock && { ...lock, ...change },
-    );
+    let oldLock: StoredLock | undefined;
+    const newLock = await this.deviceStore.update(lockSetting, lock => {
+      oldLock = lock;
+      return lock && { ...lock, ...change };
+    });
+    this.removeUnusedSecrets(oldLock, newLock);
   }
 
-  /** The hash goes under a new name, so the old PIN stands until the one write that switches to the new. */
+  /** Refuses the helper's PIN. */
   async setPin(pin: string, recoveryCode: string): Promise<void> {
+    const oldLock = await this.deviceStore.get(lockSetting);
+    const helperHash = oldLock && (await this.readPinHash('helper'));
+    const secretName = await this.storePinHash(pin, helperHash);
+    await withKeychainTimeout(
+      this.secrets.set(getCodeSecretName(secretName), recoveryCode),
+    );
+    const newRecovery = hashCode(recoveryCode);
+    await this.replace(oldLock, {
+      recovery: newRecovery,
+      biometric: false,
+      ...oldLock,
+      secretName,
+      newRecovery,
+      wrongTries: undefined,
+    });
+  }
+
+  async confirmRecoveryCode(): Promise<void> {
+    const recovery = (await this.read())?.newRecovery;
+    if (recovery) await this.update({ recovery, newRecovery: undefined });
+  }
+
+  /** Refuses the owner's PIN. Turns biometrics off, since the phone may know the helper's finger. */
+  async setHelperPin(pin: string): Promise<void> {
+    const ownerHash = await this.readPinHash('owner');
+    if (!ownerHash) throw new Error("setHelperPin needs the owner's PIN hash");
+    await this.update({
+      helperSecretName: await this.storePinHash(pin, ownerHash),
+      lastUnlockDay: dayAt(Date.now()),
+      biometric: false,
+    });
+  }
+
+  /** Removes the helper's PIN too. */
+  async removePin(): Promise<void> {
+    await this.replace(await this.deviceStore.get(lockSetting), undefined);
+  }
+
+  /** Returns a new secret's name, so the old PIN stands until the one write that switches to it. */
+  private async storePinHash(
+    pin: string,
+    otherRoleHash: SaltedHash | undefined,
+  ): Promise<string> {
+    if (otherRoleHash && isCodeRight(pin, otherRoleHash))
+      refuse('pin', 'samePin');
     const secretName = `pin-${newId()}`;
     await withKeychainTimeout(
       this.secrets.set(secretName, JSON.stringify(hashCode(pin))),
     );
-    const oldLock = await this.deviceStore.get(lockSetting);
-    await this.replace(oldLock, {
-      secretName,
-      recovery: hashCode(recoveryCode),
-      biometric: oldLock?.biometric ?? false,
-    });
-  }
-
-  async removePin(): Promise<void> {
-    await this.replace(await this.deviceStore.get(lockSetting), undefined);
+    return secretName;
   }
 
   private async replace(
@@ -79,7 +150,17 @@ export class LockRepository {
     newLock: StoredLock | undefined,
   ): Promise<void> {
     await this.deviceStore.set(lockSetting, newLock);
-    // Nothing references the old hash any more, so a failure to remove it is harmless.
-    if (oldLock) this.secrets.remove(oldLock.secretName).catch(() => undefined);
+    this.removeUnusedSecrets(oldLock, newLock);
+  }
+
+  /** Nothing references these any more, so a failure to remove one is ignored. */
+  private removeUnusedSecrets(
+    oldLock: StoredLock | undefined,
+    newLock: StoredLock | undefined,
+  ): void {
+    const usedNames = listSecretNames(newLock);
+    for (const name of listSecretNames(oldLock))
+      if (!usedNames.includes(name))
+        this.secrets.remove(name).catch(() => undefined);
   }
 }

@@ -10,7 +10,7 @@ import {
 } from '../sync/photoTransfers';
 import { CoalescingQueue } from '../utils/coalescingQueue';
 import type { SessionContext } from './context';
-import { keptDraft, queuedIds } from '../database';
+import { listDraftPhotos, queuedIds } from '../database';
 import { reportFailure } from './sync';
 import { isLinked, useSyncStatus } from './syncStatus';
 import type { StopWorker } from './workers';
@@ -71,10 +71,7 @@ export function startPhotoWorker(context: SessionContext): StopWorker {
     }
   }
 
-  removeAbandonedPhotos(
-    context,
-    async tx => (await keptDraft.get(tx))?.photos ?? [],
-  ).catch(crashes.report);
+  removeAbandonedPhotos(context, listDraftPhotos).catch(crashes.report);
 
   return useSyncStatus.subscribe((status, before) => {
     if (before.busy && !status.busy && !status.failure)

@@ -22,6 +22,7 @@ export function meaningfulDifferences(
   const ignoredFields: string[] = [
     'createdAt',
     'enteredAt',
+    'byHelper',
     'deletedAt',
     ...getDefinition(collection).merge.cloudFields,
   ];

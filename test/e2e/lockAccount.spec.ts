@@ -1,9 +1,10 @@
 import { expect, test } from './fixtures';
-import { button, field, onboard, row, text } from './support/book';
+import { button, field, onboard, openTab, row, text } from './support/book';
 import {
   createAccount,
   openCloudAccount,
   passwordField,
+  signOut,
   submitNewAccount,
   submitSignIn,
 } from './support/cloud';
@@ -123,4 +124,36 @@ test('lock: with no intact copy, the linked account sets a new PIN', async ({
   await choosePin(app, '5555');
 
   await expect(app.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test.describe('lock: Forgot PIN after signing out', () => {
+  let login;
+  test.beforeEach(async ({ device, app }) => {
+    await onboard(device);
+    login = await createAccount(app);
+    await untilSynced(app);
+    await signOut(app);
+    await setPin(app);
+    await button(app, 'Lock now').click();
+    await button(app, 'Forgot PIN').click();
+  });
+
+  test('leaves the phone signed out', async ({ app }) => {
+    await submitSignIn(app, login);
+    await choosePin(app, '5555');
+    await openTab(app, 'Settings');
+    await expect(row(app, 'Cloud account, Not signed in')).toBeVisible();
+  });
+
+  test('says how to reset the password, and offline does not say that the book works', async ({
+    app,
+    context,
+  }) => {
+    await expect(text(app, 'Reset it from another device')).toBeVisible();
+    await context.setOffline(true);
+    await submitSignIn(app, login);
+    await expect(text(app, 'Could not reach the cloud')).toHaveText(
+      /try again\.$/,
+    );
+  });
 });

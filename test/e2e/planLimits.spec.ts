@@ -83,3 +83,43 @@ test('premium: expiry with four accounts keeps them all usable, and stops only n
   await tryToAdd(app, 'A fifth');
   await expect(text(app, 'Add A fifth with Premium')).toBeVisible();
 });
+
+test('premium: a third account with no name is asked for its name', async ({
+  app,
+}) => {
+  await openAccounts(app);
+  await tryToAdd(app, 'SBI');
+  await tryToAdd(app, '');
+  await expect(text(app, 'Enter a name')).toBeVisible();
+});
+
+test('premium: after a lapse, Undo restores one of five accounts, and buying finishes Unarchive', async ({
+  device,
+  app,
+}) => {
+  await createAccount(app);
+  await buyPlan(app, 'monthly');
+  await openAccounts(app);
+  for (const name of ['SBI', 'PhonePe', 'Paytm', 'HDFC'])
+    await tryToAdd(app, name);
+  await row(app, 'SBI').click();
+  await button(app, 'Archive').click();
+  await expect(button(app, 'Add account')).toBeVisible();
+  await button(app, 'Back').click();
+  await atTheStore(device, 'Expire');
+  await expect(row(app, 'Gallabahi Premium, Free plan')).toBeVisible();
+
+  await openAccounts(app);
+  await row(app, 'HDFC').click();
+  await button(app, 'Delete').click();
+  await expect(button(app, 'Add account')).toBeVisible();
+  await expect(row(app, 'HDFC')).toBeHidden();
+  await button(app, 'Undo').click();
+  await expect(row(app, 'HDFC')).toBeVisible();
+
+  await row(app, 'SBI').click();
+  await button(app, 'Unarchive').click();
+  await orderPlan(app, 'monthly');
+  await row(app, 'SBI').click();
+  await expect(button(app, 'Archive')).toBeVisible();
+});

@@ -63,6 +63,29 @@ for (const [plan, months] of [
     await expectPlan(app, `Premium, ${plan}`);
   });
 
+test('premium: a payment that is declined while the owner is elsewhere leaves a notice that outlasts a restart', async ({
+  device,
+  app,
+  page,
+  panel,
+}) => {
+  const notice = text(app, 'Your payment for Premium did not go through');
+  await createAccount(app);
+  await setStore(panel, 'pending');
+  await openPlans(app);
+  await orderPlan(app, 'monthly');
+  await expect(text(app, 'Your payment is pending')).toBeVisible();
+  await button(app, 'Back').click();
+  await expectPlan(app, 'Free plan · Payment pending');
+
+  await openTab(app, 'Home');
+  await atTheStore(device, 'Decline the payment');
+
+  await expect(notice).toBeVisible();
+  await page.reload();
+  await expect(notice).toBeVisible();
+});
+
 test('premium: prices that cannot be had, or are slow, say so', async ({
   app,
   panel,

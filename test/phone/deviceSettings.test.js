@@ -12,7 +12,9 @@ const NEWER_META = JSON.stringify({ format: 99, generation: 1 });
 async function createLockedStorage() {
   const { storage } = await openShop();
   const deviceStore = new DeviceStore(storage, jest.fn());
-  await new LockRepository(deviceStore, secrets).setPin(PIN, '0');
+  const repository = new LockRepository(deviceStore, secrets);
+  await repository.setPin(PIN, '0');
+  await repository.confirmRecoveryCode();
   return storage;
 }
 

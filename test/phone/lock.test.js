@@ -33,7 +33,9 @@ async function openEntryForm() {
 beforeEach(async () => {
   const { storage } = await openShop();
   const deviceStore = new DeviceStore(storage, jest.fn());
-  await new LockRepository(deviceStore, secrets).setPin(PIN, '0');
+  const repository = new LockRepository(deviceStore, secrets);
+  await repository.setPin(PIN, '0');
+  await repository.confirmRecoveryCode();
   await renderApp(storage, { photos: { ...photos, Viewfinder } });
   await screen.findByText('Enter your PIN');
 });

@@ -4,9 +4,9 @@ import {
   isUpiAccountOffered,
   OFFERED_UPI_ACCOUNT,
 } from '../../domain/money/upi';
-import type { EntryInput } from '../../domain/records';
+import type { EntryInput, PhotoInput } from '../../domain/records';
 import type { Book } from '../book';
-import { bookValue } from '../localValues';
+import { bookValue, type LocalValue } from '../localValues';
 import { getCatalog } from '../queries/catalog';
 import { type EntryDetail, getEntryDetail } from '../queries/entryDetail';
 import type { InclusionQuestion } from '../queries/inclusion';
@@ -18,8 +18,24 @@ import { saveEditedEntry, saveEntry } from './entries';
 import { includeInFigure } from './inclusion';
 import { saveParty } from './parties';
 
-/** The half-typed entry, kept so that it outlives the app being killed. */
-export const keptDraft = bookValue<EntryDraft>('entryDraft');
+const DRAFTS_BY_ROLE = {
+  owner: bookValue<EntryDraft>('entryDraft'),
+  helper: bookValue<EntryDraft>('helperEntryDraft'),
+};
+
+/** The half-typed entry of the transaction's role, kept so that it outlives the app being killed. */
+export const keptDraft: LocalValue<EntryDraft> = {
+  get: tx => DRAFTS_BY_ROLE[tx.role].get(tx),
+  set: (tx, draft) => DRAFTS_BY_ROLE[tx.role].set(tx, draft),
+};
+
+/** Returns the attachments of both roles' drafts. */
+export async function listDraftPhotos(tx: Transaction): Promise<PhotoInput[]> {
+  const drafts = await Promise.all(
+    Object.values(DRAFTS_BY_ROLE).map(draft => draft.get(tx)),
+  );
+  return drafts.flatMap(draft => draft?.photos ?? []);
+}
 
 async function createOfferedAccount(
   tx: Transaction,

@@ -18,6 +18,7 @@ export type PostingRow = readonly [
   categoryId: string | null,
   toAccountId: string | null,
   linkedMinor: number,
+  byHelper: 0 | 1,
 ];
 
 export const POSTING_KEY_LENGTH = 3;
@@ -42,6 +43,7 @@ export function rowOf(posting: Posting): PostingRow {
     posting.categoryId ?? null,
     posting.toAccountId ?? null,
     getLinkedMinor(posting),
+    posting.byHelper ? 1 : 0,
   ];
 }
 
@@ -61,6 +63,7 @@ export function postingOf(row: PostingRow): Posting {
     toAccountId: row[11] ?? undefined,
     paidNowMinor: (row[3] === 'credit' && row[12]) || undefined,
     discountMinor: (row[3] === 'payment' && row[12]) || undefined,
+    byHelper: row[13] === 1 || undefined,
   };
 }
 

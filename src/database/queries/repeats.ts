@@ -1,4 +1,5 @@
 import type { Day, Period } from '../../domain/calendar/days';
+import { isHelperKind } from '../../domain/lock/helperLimits';
 import { type PartySummary, sortParties } from '../../domain/ledger/partyList';
 import { BUSINESS_ID } from '../../domain/records';
 import { getOccurrenceId, isUndone } from '../../domain/repeats/occurrences';
@@ -152,7 +153,8 @@ export async function getRound(
   day: Day,
 ): Promise<RoundLine[]> {
   const details = (await listRepeats(tx, day)).filter(
-    ({ problem }) => !isStopped(problem),
+    ({ repeat, problem }) =>
+      !isStopped(problem) && (tx.role === 'owner' || isHelperKind(repeat)),
   );
   const occurrenceIds = details.map(({ repeat }) =>
     getOccurrenceId({ repeatId: repeat.id, day }),

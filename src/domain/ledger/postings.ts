@@ -17,6 +17,7 @@ export type Posting = Pick<
   | 'dueDate'
   | 'paidNowMinor'
   | 'discountMinor'
+  | 'byHelper'
 >;
 
 type PartyAmounts = Pick<

@@ -3,6 +3,9 @@ export const AWAY_LIMIT_MS = 60_000;
 export const FREE_TRIES = 5;
 export const WAIT_MS = 30_000;
 
+/** Whose PIN opened the app on this phone. The cloud knows no roles. */
+export type Role = 'owner' | 'helper';
+
 /** Two clocks, because anyone can set the first, and the second may stand still while the phone sleeps. */
 export interface Instant {
   wallMs: number;

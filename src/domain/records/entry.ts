@@ -99,6 +99,8 @@ export const entrySchema = z
     amountExpression: optionalNote,
     /** Set once the owner has changed the saved entry. */
     edited: z.literal(true).optional(),
+    /** Entered under the helper's PIN. An edit keeps it. */
+    byHelper: z.literal(true).optional(),
     /** On a repeat's entry: whether it was recorded as the repeat says, changed by hand, or taken back by Undo. */
     recording: z.enum(['usual', 'adjusted', 'undone']).optional(),
     /** The time of the first save, where `createdAt` had to be later to keep the entries in order. */

@@ -14,6 +14,7 @@ const MANAGED_ENTRY_FIELDS = [
   'currency',
   'partyType',
   'edited',
+  'byHelper',
   'enteredAt',
   'recording',
 ] as const;

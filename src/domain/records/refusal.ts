@@ -15,6 +15,8 @@ export const PROBLEM_CODES = [
   'amountTooLarge',
   'amountTooLong',
   'noteCountInvalid',
+  'ownerOnly',
+  'samePin',
   'nameEmpty',
   'nameTooLong',
   'nameTaken',

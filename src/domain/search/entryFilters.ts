@@ -1,7 +1,12 @@
 import { movesOf } from '../cash/cashflow';
 import { TRADING_RULES } from '../cash/trading';
-import { getLedgerAmounts, type Posting } from '../ledger/postings';
+import {
+  cashAccountIds,
+  getLedgerAmounts,
+  type Posting,
+} from '../ledger/postings';
 import { sumOf } from '../money/amounts';
+import type { Account } from '../records';
 
 /** Returns what `posting` adds to the filter's total, which may be zero or negative, or undefined to leave the entry out. */
 type EntryFilter = (posting: Posting) => number | undefined;
@@ -31,6 +36,8 @@ export const ENTRY_FILTERS = {
   supplierBills: selectAmountIf(
     posting => isBill(posting) && posting.partyType === 'supplier',
   ),
+  helper: posting =>
+    posting.byHelper ? getMoneyMovedMinor(posting) : undefined,
   moneyIn: posting => keepPositive(getMoneyMovedMinor(posting)),
   moneyOut: posting => keepPositive(-getMoneyMovedMinor(posting)),
   collected: posting =>
@@ -69,6 +76,8 @@ export const SUMMARY_FILTERS = [
 export interface EntryTotals {
   entryCount: number;
   amountsMinor: Partial<Record<EntryFilterName, number>>;
+  /** Set only by the filter `helper`. */
+  takenMinorByAccount?: Record<string, number>;
 }
 
 export function createEntryTotals(): EntryTotals {
@@ -79,6 +88,7 @@ export function createEntryTotals(): EntryTotals {
 export function getTotalledFilters(
   filter: EntryFilterName | undefined,
 ): readonly EntryFilterName[] {
+  if (filter === 'helper') return [filter, 'creditSales'];
   return filter ? [filter] : SUMMARY_FILTERS;
 }
 
@@ -91,4 +101,19 @@ export function addToEntryTotals(
   for (const name of getTotalledFilters(filter))
     totals.amountsMinor[name] =
       (totals.amountsMinor[name] ?? 0) + (ENTRY_FILTERS[name](posting) ?? 0);
+  if (filter !== 'helper') return;
+  const takenMinor = (totals.takenMinorByAccount ??= {});
+  for (const { accountId, amountMinor } of movesOf(posting))
+    takenMinor[accountId] = (takenMinor[accountId] ?? 0) + amountMinor;
+}
+
+/** Returns what the helper's entries put into cash accounts. */
+export function getCashTakenMinor(
+  { takenMinorByAccount }: EntryTotals,
+  accounts: readonly Account[],
+): number {
+  return sumOf(
+    [...cashAccountIds(accounts)],
+    id => takenMinorByAccount?.[id] ?? 0,
+  );
 }

@@ -18,6 +18,12 @@ interface Props<Answer> extends CredentialsJob<Answer> {
   submitButton?: SubmitButton;
 }
 
+/** On the lock screen, a saved password would open the book for whoever holds the phone. */
+const NO_AUTOFILL = {
+  autoComplete: 'off',
+  importantForAutofill: 'no',
+} as const;
+
 export function CredentialsForm<Answer>({
   submitButton,
   ...job
@@ -35,6 +41,7 @@ export function CredentialsForm<Answer>({
         label={t('cloud.email')}
         inputMode="email"
         autoComplete="email"
+        {...(job.isLocked && NO_AUTOFILL)}
         autoCapitalize="none"
         autoCorrect={false}
         readOnly={busy}
@@ -52,6 +59,7 @@ export function CredentialsForm<Answer>({
               : undefined
           }
           autoComplete={use === 'create' ? 'new-password' : 'current-password'}
+          {...(job.isLocked && NO_AUTOFILL)}
           readOnly={busy}
           enterKeyHint="done"
           onSubmitEditing={submit}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { checkPasswordOf } from '../../api/auth';
+import { checkPasswordOf, type ProvenUser } from '../../api/auth';
 import { Notice } from '../../components/Notice';
 import { useCloud } from '../../hooks/useCloud';
 import { signIn } from '../../store/cloud/session';
+import { useCloudStore } from '../../store/cloud/state';
 import { CredentialsForm, type SubmitButton } from './CredentialsForm';
 
 interface Props {
@@ -12,6 +13,13 @@ interface Props {
   /** The form stays busy until this settles, and shows its failure. */
   onSignedIn(): unknown;
   submitButton?: SubmitButton;
+  isLocked?: boolean;
+}
+
+/** False after signing out on purpose, and while another account is signed in. */
+function shouldRenewSession({ uid, email }: ProvenUser): boolean {
+  const { user, lost } = useCloudStore.getState().account ?? {};
+  return user ? user.uid === uid : lost?.email === email;
 }
 
 /** Has the owner prove an account by its password. It needs no navigator around it. */
@@ -19,6 +27,7 @@ export function FreshSignIn({
   account,
   onSignedIn,
   submitButton,
+  isLocked,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const cloud = useCloud();
@@ -28,10 +37,14 @@ export function FreshSignIn({
       use="signIn"
       initialEmail={account.email}
       submitButton={submitButton}
+      isLocked={isLocked}
       ask={(credentials, signal) =>
         checkPasswordOf(cloud.firebase, account.uid, credentials, signal)
       }
-      onAnswer={user => signIn(cloud, user).then(() => onSignedIn())}
+      onAnswer={async user => {
+        if (shouldRenewSession(user)) await signIn(cloud, user);
+        await onSignedIn();
+      }}
     />
   );
 }

@@ -15,6 +15,8 @@ import { type SignInProblems, signInProblemsOf } from './signInProblems';
 export interface CredentialsJob<Answer> {
   use: CredentialsUse;
   initialEmail?: string;
+  /** The form is on the lock screen. */
+  isLocked?: boolean;
   /** The part that waits for the cloud. It can be cancelled, so it must change nothing on the phone. */
   ask(credentials: Credentials, signal: AbortSignal): Promise<Answer>;
   onAnswer(answer: Answer, email: string): unknown;
@@ -35,6 +37,7 @@ interface CredentialsFormState {
 export function useCredentialsForm<Answer>({
   use,
   initialEmail = '',
+  isLocked,
   ask,
   onAnswer,
 }: CredentialsJob<Answer>): CredentialsFormState {
@@ -80,7 +83,12 @@ export function useCredentialsForm<Answer>({
 
   function errorAt(place: keyof SignInProblems) {
     const problem = problems[place];
-    return problem && t(`cloud.problems.${problem}`, { count: MIN_PASSWORD });
+    if (!problem) return undefined;
+    const message = t(`cloud.problems.${problem}`, { count: MIN_PASSWORD });
+    const isOutage = problem === 'unreachable' || problem === 'failed';
+    return isOutage && !isLocked
+      ? `${message} ${t('cloud.bookStillWorks')}`
+      : message;
   }
 
   return {

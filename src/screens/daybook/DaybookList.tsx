@@ -21,6 +21,7 @@ import { dayHeading } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 import { DaybookRow } from './DaybookRow';
 import { useDaybookTotals } from './useDaybookTotals';
+import { useHelperDetails } from './useHelperDetails';
 
 interface Props {
   listing: DaybookListing;
@@ -40,11 +41,17 @@ export function DaybookList({ listing, empty }: Props): ReactNode {
     [listing],
   );
   const totals = useDaybookTotals(listing);
+  const getHelperDetails = useHelperDetails();
   const { filter } = listing;
 
   const describeDay = (day: Day): string | undefined => {
-    const amountsMinor = totals?.byDay.get(day)?.amountsMinor;
-    if (!amountsMinor) return undefined;
+    const dayTotals = totals?.byDay.get(day);
+    if (!dayTotals) return undefined;
+    if (filter === 'helper') {
+      const [cash] = getHelperDetails(dayTotals);
+      return `${cash.label} ${cash.value}`;
+    }
+    const { amountsMinor } = dayTotals;
     if (filter) return money(amountsMinor[filter] ?? 0);
     return SUMMARY_FILTERS.flatMap(name => {
       const amountMinor = amountsMinor[name];
@@ -59,6 +66,10 @@ export function DaybookList({ listing, empty }: Props): ReactNode {
     value: money(totals?.period.amountsMinor[name] ?? 0),
   }));
   const entryCount = totals?.period.entryCount ?? 0;
+  const helperDetails =
+    filter === 'helper' && totals ? getHelperDetails(totals.period) : undefined;
+  const details = helperDetails ?? periodDetails;
+  const countLabel = t('daybook.entryCount', { count: entryCount });
   return (
     <>
       <PagedList
@@ -82,9 +93,13 @@ export function DaybookList({ listing, empty }: Props): ReactNode {
       />
       {entryCount > 0 && !isKeyboardShown && (
         <TotalBar
-          label={t('daybook.entryCount', { count: entryCount })}
-          figure={filter && periodDetails[0]?.value}
-          details={periodDetails}
+          label={
+            helperDetails
+              ? `${countLabel} · ${helperDetails[0].label}`
+              : countLabel
+          }
+          figure={filter && details[0]?.value}
+          details={details}
         />
       )}
     </>

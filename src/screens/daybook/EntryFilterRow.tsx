@@ -5,6 +5,7 @@ import {
   type EntryFilterName,
   OFFERED_FILTERS,
 } from '../../domain/search/entryFilters';
+import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 
 interface Props {
   filter: EntryFilterName | undefined;
@@ -21,6 +22,7 @@ export function EntryFilterRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const filters = new Set([undefined, initialFilter, ...OFFERED_FILTERS]);
+  if (usePremiumAvailable()) filters.add('helper');
   return (
     <ChoiceRow
       icon="filter-outline"

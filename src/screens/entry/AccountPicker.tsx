@@ -17,6 +17,7 @@ import { planAllows } from '../../domain/plans/limits';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { usePlan } from '../../hooks/usePlan';
+import { useIsHelper } from '../../hooks/useRole';
 import { nameOf } from '../../i18n/bookWords';
 import type { UpdateDraft } from './useEntryForm';
 import { useSelectAdded } from './useSelectAdded';
@@ -48,6 +49,7 @@ export const AccountPicker = memo(function AccountPicker({
   const select = (id: string): void =>
     update(transferEnd === 'to' ? { toAccountId: id } : { accountId: id });
   const watchForAdded = useSelectAdded(accounts, select);
+  const isHelper = useIsHelper();
   const canAdd = planAllows(usePlan(), {
     feature: 'accounts',
     activeAccounts: active(accounts).length,
@@ -80,7 +82,7 @@ export const AccountPicker = memo(function AccountPicker({
         selectedId={selectedId}
         onSelect={select}
       >
-        {canAdd && (
+        {canAdd && !isHelper && (
           <IconButton
             icon="plus"
             tone="primary"

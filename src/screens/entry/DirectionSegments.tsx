@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Segments } from '../../components/Segments';
 import type { Entry, EntryKind } from '../../domain/records';
+import { useIsHelper } from '../../hooks/useRole';
 import { kindName } from '../../i18n/bookWords';
 import type { UpdateDraft } from './useEntryForm';
 
@@ -21,8 +22,9 @@ export const DirectionSegments = memo(function DirectionSegments({
   update,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const isHelper = useIsHelper();
   const directions = DIRECTIONS.find(pair => pair.includes(kind));
-  if (!directions) return null;
+  if (!directions || (isHelper && !partyType)) return null;
   return (
     <Segments
       name={t('entry.direction')}

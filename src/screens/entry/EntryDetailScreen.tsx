@@ -6,6 +6,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { DetailRow } from '../../components/DetailRow';
 import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { RepeatEntryRow } from '../../components/RepeatEntryRow';
 import { Screen } from '../../components/Screen';
@@ -17,6 +18,7 @@ import { useBin } from '../../hooks/useBin';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useIsHelper } from '../../hooks/useRole';
 import type { ScreenProps } from '../../navigation/types';
 import { languageFor } from '../../store/language';
 import { useToday } from '../../store/today';
@@ -36,6 +38,7 @@ export function EntryDetailScreen({
   const { t, i18n } = useTranslation();
   const today = useToday();
   const catalog = useCatalog();
+  const isHelper = useIsHelper();
   const bin = useBin();
   const write = useQuickWrite();
   const query = useBookQuery(tx => getEntryDetail(tx, entryId), [entryId]);
@@ -62,18 +65,20 @@ export function EntryDetailScreen({
       title={party?.name ?? t('entry.title')}
       body="rows"
       actions={
-        <>
-          <IconButton
-            icon="pencil-outline"
-            label={t('common.edit')}
-            onPress={() => navigation.navigate('EntryForm', { entryId })}
-          />
-          <IconButton
-            icon="trash-can-outline"
-            label={t('common.delete')}
-            onPress={remove}
-          />
-        </>
+        !isHelper && (
+          <>
+            <IconButton
+              icon="pencil-outline"
+              label={t('common.edit')}
+              onPress={() => navigation.navigate('EntryForm', { entryId })}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              label={t('common.delete')}
+              onPress={remove}
+            />
+          </>
+        )
       }
       footer={
         isJustSaved && (
@@ -108,7 +113,7 @@ export function EntryDetailScreen({
           />
         </View>
       )}
-      {cover && (
+      {cover && !isHelper && (
         <CoverSection
           cover={cover}
           onOpenEntry={id => navigation.push('EntryDetail', { entryId: id })}
@@ -117,27 +122,35 @@ export function EntryDetailScreen({
       {getRecordRows(t, detail, today).map(row => (
         <DetailRow key={row.label} {...row} />
       ))}
-      {canDispute && (
-        <SwitchRow
-          icon="flag-outline"
-          title={t('entry.disputed')}
-          detail={t('entry.disputedHelp')}
-          value={Boolean(entry.disputed)}
-          onChange={isDisputed =>
-            write(tx => setBillsDisputed(tx, [entryId], isDisputed))
-          }
-        />
+      {isHelper ? (
+        <Notice inset message={t('helper.tellOwner')} />
+      ) : (
+        <>
+          {canDispute && (
+            <SwitchRow
+              icon="flag-outline"
+              title={t('entry.disputed')}
+              detail={t('entry.disputedHelp')}
+              value={Boolean(entry.disputed)}
+              onChange={isDisputed =>
+                write(tx => setBillsDisputed(tx, [entryId], isDisputed))
+              }
+            />
+          )}
+          {party && (
+            <MenuRow
+              icon="book-open-outline"
+              title={t('entry.openLedger')}
+              onPress={() =>
+                navigation.popTo('PartyLedger', { partyId: party.id })
+              }
+            />
+          )}
+          <RepeatEntryRow entry={entry} />
+          <EntryPhotos entryId={entryId} />
+          <EarlierVersions versions={versions} />
+        </>
       )}
-      {party && (
-        <MenuRow
-          icon="book-open-outline"
-          title={t('entry.openLedger')}
-          onPress={() => navigation.popTo('PartyLedger', { partyId: party.id })}
-        />
-      )}
-      <RepeatEntryRow entry={entry} />
-      <EntryPhotos entryId={entryId} />
-      <EarlierVersions versions={versions} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { StripRow } from '../../components/Strip';
 import { spacing } from '../../constants/layout';
 import { overdueMinor } from '../../domain/ledger/bills';
 import { findLastEntry } from '../../domain/ledger/entrySuggestions';
+import { useIsHelper } from '../../hooks/useRole';
 import { AccountPicker } from './AccountPicker';
 import { PaymentChips, SaleChips } from './AmountChips';
 import { AmountStrip } from './AmountStrip';
@@ -31,6 +32,7 @@ interface Props {
 /** The form's body. Its parts are memoized and take no prop that a keypad press changes. */
 export function EntryFields({ form, start, inputs }: Props): ReactNode {
   const { t } = useTranslation();
+  const isHelper = useIsHelper();
   const [isMoving, setIsMoving] = useState(false);
   const { draft, update, preview, action } = form;
   const { party, today } = form.context;
@@ -40,11 +42,12 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
   const numberField = kind === 'credit' ? 'billNumber' : 'reference';
   const number = draft[numberField];
   const offersBills =
+    !isHelper &&
     preview.canChooseBills &&
     Boolean(start.hasSeveralOpenBills || draft.allocations || original);
   const isBalanceEntry =
     original?.reason === 'opening' || original?.reason === 'count';
-  const reasonChip = (party || isBalanceEntry) && (
+  const reasonChip = !isHelper && (party || isBalanceEntry) && (
     <ReasonChip
       savedReason={original?.reason}
       kind={kind}
@@ -110,7 +113,7 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
           <PaymentChips
             balanceMinor={canPayBalance ? preview.beforeMinor : 0}
             overdueMinor={party ? overdueMinor(party, today) : 0}
-            discountOfferMinor={preview.discountOfferMinor}
+            discountOfferMinor={isHelper ? 0 : preview.discountOfferMinor}
             isDiscounted={Boolean(draft.settles)}
             update={update}
           />
@@ -146,15 +149,19 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
           update={update}
         />
         <Chips>
-          <DraftDateChips
-            date={preview.date}
-            dueDate={preview.dueDate}
-            isBill={kind === 'credit'}
-            isDueDateRefused={Boolean(action.errorAt('dueDate'))}
-            update={update}
-          />
+          {!isHelper && (
+            <DraftDateChips
+              date={preview.date}
+              dueDate={preview.dueDate}
+              isBill={kind === 'credit'}
+              isDueDateRefused={Boolean(action.errorAt('dueDate'))}
+              update={update}
+            />
+          )}
           {!reason && reasonChip}
-          <OwnMoneyChip kind={kind} reason={reason} update={update} />
+          {!isHelper && (
+            <OwnMoneyChip kind={kind} reason={reason} update={update} />
+          )}
           {party && offersBills && (
             <BillsChip
               partyId={party.id}

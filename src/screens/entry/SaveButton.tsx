@@ -10,6 +10,7 @@ import {
 import { toEntryInput } from '../../domain/ledger/draftPreview';
 import { useBook } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useIsHelper } from '../../hooks/useRole';
 import { InclusionDialog } from './InclusionDialog';
 import { ReversalDialog } from './ReversalDialog';
 import type { EntryForm } from './useEntryForm';
@@ -24,6 +25,7 @@ export function SaveButton({ form, onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
   const book = useBook();
+  const isHelper = useIsHelper();
   const [isConfirmingReversal, setIsConfirmingReversal] = useState(false);
   const [questions, setQuestions] = useState<InclusionQuestion[]>();
   const { draft, context, preview, action } = form;
@@ -34,7 +36,7 @@ export function SaveButton({ form, onSaved }: Props): ReactNode {
     action.run(async () => {
       const input = toEntryInput(draft, context);
       const found = await book.read(tx => findInclusionQuestions(tx, input));
-      if (found.length > 0) setQuestions(found);
+      if (found.length > 0 && !isHelper) setQuestions(found);
       else await saveWith([]);
     });
 

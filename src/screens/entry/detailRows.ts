@@ -54,7 +54,7 @@ export function getRecordRows(
       [t('entry.dueDate'), entry.dueDate && dayName(t, entry.dueDate)],
     ]),
     {
-      label: t('entry.entered'),
+      label: t(entry.byHelper ? 'helper.mark' : 'entry.entered'),
       value: entry.edited ? `${time} · ${t('entry.edited')}` : time,
     },
     {

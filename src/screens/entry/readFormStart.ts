@@ -76,6 +76,15 @@ async function readInitialDraft(
   return draft;
 }
 
+/** The helper's entry is dated on the day it is saved, and is offered none of the owner's amounts and notes. */
+function limitToHelper(start: FormStart): FormStart {
+  return {
+    ...start,
+    draft: { ...start.draft, date: undefined },
+    recentEntries: start.recentEntries.filter(entry => entry.byHelper),
+  };
+}
+
 export async function readFormStart(
   tx: Transaction,
   params: Params,
@@ -95,7 +104,7 @@ export async function readFormStart(
   // A party whose last bill had a number gets the field at once.
   const isNumbered =
     !isResumed && findLastEntry(recentEntries, { kind: 'credit' })?.billNumber;
-  return {
+  const start = {
     draft: isNumbered ? { ...draft, billNumber: '' } : draft,
     party,
     isResumed,
@@ -103,4 +112,5 @@ export async function readFormStart(
     categoryIdsByUse,
     hasSeveralOpenBills: openBills?.next !== undefined,
   };
+  return tx.role === 'helper' ? limitToHelper(start) : start;
 }

@@ -36,7 +36,7 @@ const getItemKey = (item: Item): string =>
   typeof item === 'string' ? item : item.id;
 const getItemType = (item: Item): string => typeof item;
 
-function usePartyRowContext(): PartyRowContext {
+export function usePartyRowContext(): PartyRowContext {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useMoney();

@@ -15,6 +15,7 @@ import {
 import { useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useResumeDraft } from '../entry/useResumeDraft';
+import { HandOverButton } from '../lock/HandOverButton';
 import { SyncButton } from '../sync/SyncButton';
 import { HomeBar } from './HomeBar';
 import { HomeList } from './HomeList';
@@ -40,6 +41,7 @@ const actions = (
   <>
     <AllEntriesButton />
     <SyncButton />
+    <HandOverButton />
   </>
 );
 

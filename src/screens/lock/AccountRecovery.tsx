@@ -33,7 +33,12 @@ function LinkedAccountSignIn({ onProved }: Props): ReactNode {
         {t(isDamaged ? 'lock.signInToReset' : 'lock.orSignIn')}
       </Text>
       {/* Without its e-mail, which a stranger at the lock screen has no need to see. */}
-      <FreshSignIn account={{ uid: link.data.uid }} onSignedIn={onProved} />
+      <FreshSignIn
+        isLocked
+        account={{ uid: link.data.uid }}
+        onSignedIn={onProved}
+      />
+      <Notice message={t('lock.passwordForgotten')} />
     </>
   );
 }

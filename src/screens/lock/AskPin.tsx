@@ -1,26 +1,29 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Verdict } from '../../store/lock';
+import type { Role } from '../../domain/lock/lock';
+import type { Verdict } from '../../store/lockVerdicts';
 import { PinPad } from './PinPad';
 import { useLock } from '../../hooks/useLock';
 import { verdictWords } from './verdictWords';
 
 interface Props {
   title: string;
-  onRight(): void;
+  checkPin(pin: string): Promise<Verdict>;
+  onRight(role: Role): void;
   onBiometric?: () => void;
   children?: ReactNode;
 }
 
-export function AskPin({ onRight, ...pad }: Props): ReactNode {
+export function AskPin({ checkPin, onRight, ...pad }: Props): ReactNode {
   const { t } = useTranslation();
   const lock = useLock();
   const [verdict, setVerdict] = useState<Verdict>();
 
   const check = async (pin: string): Promise<void> => {
-    const found = await lock.checkPin(pin);
+    const found = await checkPin(pin);
     setVerdict(found);
-    if (found === 'right') onRight();
+    if (found === 'right') onRight('owner');
+    if (found === 'helper') onRight('helper');
   };
   return (
     <PinPad

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { spacing } from '../../constants/layout';
 import { codeDigits, RECOVERY_CODE_LENGTH } from '../../domain/lock/lockCodes';
 import { useAction } from '../../hooks/useAction';
-import type { Verdict } from '../../store/lock';
+import type { Verdict } from '../../store/lockVerdicts';
 import { useLock } from '../../hooks/useLock';
 import { AccountRecovery } from './AccountRecovery';
 import { verdictWords } from './verdictWords';

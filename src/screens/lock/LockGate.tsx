@@ -10,9 +10,14 @@ import { WholeScreen } from '../../components/WholeScreen';
 import { AskPin } from './AskPin';
 import { Cover } from './Cover';
 import { LockScreen } from './LockScreen';
+import { RecoveryCodeCover } from './RecoveryCodeCover';
 import { LockContext } from '../../hooks/useLock';
+import { RoleContext } from '../../hooks/useRole';
 
-/** Mounts the app once it is first unlocked. After that the lock only hides it, so that a half-filled form is kept. */
+/**
+ * Mounts the app once it is first unlocked. After that the lock only hides it, so that a half-filled
+ * form is kept. Unlocking as the other role remounts it, so that no screen or sheet carries over.
+ */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const deviceStore = useDeviceStore();
@@ -21,8 +26,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     () => createLockStore(deviceStore, services),
     [deviceStore, services],
   );
-  const { status, lockings, hasPin, away, answer, load, watch } =
-    useStore(store);
+  const lock = useStore(store);
+  const { status, role, answer, load, watch } = lock;
   useEffect(() => {
     void load();
     return watch();
@@ -44,7 +49,10 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
       </WholeScreen>
     );
 
-  const covered = status === 'locked' || Boolean(answer);
+  const asksForPin = status === 'locked' || Boolean(answer);
+  const showsCode =
+    !asksForPin && role === 'owner' && Boolean(lock.unconfirmedCode);
+  const covered = asksForPin || showsCode;
   return (
     <LockContext value={store}>
       <View style={styles.fill}>
@@ -53,16 +61,27 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
           aria-hidden={covered}
           style={[styles.fill, covered && styles.hidden]}
         >
-          {(status === 'open' || lockings > 0) && children}
+          {role && (
+            <RoleContext key={role} value={role}>
+              {children}
+            </RoleContext>
+          )}
         </View>
+        {showsCode && <RecoveryCodeCover />}
         {answer && (
           <Cover title={t('lock.title')} onBack={() => answer(false)}>
-            <AskPin title={t('lock.confirm')} onRight={() => answer(true)} />
+            <AskPin
+              title={t('lock.confirm')}
+              checkPin={lock.checkPin}
+              onRight={() => answer(true)}
+            />
           </Cover>
         )}
-        {status === 'locked' && <LockScreen key={lockings} />}
+        {status === 'locked' && <LockScreen key={lock.lockings} />}
         {/* The phone shows the app's last frame before it says that the app is back. */}
-        {hasPin && away && !covered && <Cover title={t('common.appName')} />}
+        {lock.hasPin && lock.away && !asksForPin && (
+          <Cover title={t('common.appName')} />
+        )}
       </View>
     </LockContext>
   );

@@ -11,16 +11,24 @@ import { useBiometricPrompt, useLock } from '../../hooks/useLock';
 export function LockScreen(): ReactNode {
   const { t } = useTranslation();
   const { biometrics } = useServices();
-  const { biometric, isDamaged, waitSeconds, unlock } = useLock();
+  const {
+    biometric,
+    isDamaged,
+    hasHelperPin,
+    waitSeconds,
+    checkEitherPin,
+    unlock,
+  } = useLock();
   const prompt = useBiometricPrompt();
   const firstStep = isDamaged ? 'forgot' : 'pin';
   const [step, setStep] = useState<'pin' | 'forgot' | 'newPin'>(firstStep);
 
   const askForFinger = async (): Promise<void> => {
     if (biometric && waitSeconds === 0 && (await biometrics.confirm(prompt)))
-      unlock();
+      unlock('owner');
   };
-  const onShown = useEffectEvent(askForFinger);
+  // On a shared phone it waits for a tap, or the owner's face would undo the handover.
+  const onShown = useEffectEvent(() => !hasHelperPin && askForFinger());
   useEffect(() => void onShown(), []);
 
   if (step !== 'pin')
@@ -32,7 +40,7 @@ export function LockScreen(): ReactNode {
         {step === 'forgot' ? (
           <ForgotPin onProved={() => setStep('newPin')} />
         ) : (
-          <NewPin onDone={unlock} />
+          <NewPin onDone={() => unlock('owner')} />
         )}
       </Cover>
     );
@@ -40,6 +48,7 @@ export function LockScreen(): ReactNode {
     <Cover title={t('common.appName')}>
       <AskPin
         title={t('lock.enter')}
+        checkPin={checkEitherPin}
         onRight={unlock}
         onBiometric={biometric ? askForFinger : undefined}
       >

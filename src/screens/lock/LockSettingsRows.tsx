@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MenuRow } from '../../components/ListRow';
+import { ListRow, MenuRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAction } from '../../hooks/useAction';
+import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
+import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../store/toast';
 import { PinSwitch } from './PinSwitch';
@@ -13,7 +15,7 @@ import { useBiometricPrompt, useLock } from '../../hooks/useLock';
 function BiometricSwitch(): ReactNode {
   const { t } = useTranslation();
   const { biometrics } = useServices();
-  const { biometric, setBiometric, away } = useLock();
+  const { biometric, setBiometric, away, hasHelperPin } = useLock();
   const prompt = useBiometricPrompt();
   const action = useAction();
   const [available, setAvailable] = useState(false);
@@ -32,6 +34,7 @@ function BiometricSwitch(): ReactNode {
         <SwitchRow
           icon="fingerprint"
           title={t('lock.biometric')}
+          detail={hasHelperPin ? t('helper.biometricRisk') : undefined}
           value={biometric}
           onChange={on => action.run(() => change(on))}
         />
@@ -41,10 +44,33 @@ function BiometricSwitch(): ReactNode {
   );
 }
 
+/** An existing helper's PIN can be managed on any plan. */
+function HelperPinRow(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { hasHelperPin } = useLock();
+  const isPremiumAvailable = usePremiumAvailable();
+  const runWithPremium = usePremiumGate();
+  if (!hasHelperPin && !isPremiumAvailable) return null;
+  const openScreen = (): void => navigate('HelperPin');
+  return (
+    <MenuRow
+      icon="account-key-outline"
+      title={t('helper.title')}
+      detail={t(hasHelperPin ? 'helper.on.row' : 'helper.off.row')}
+      onPress={() =>
+        hasHelperPin
+          ? openScreen()
+          : runWithPremium({ feature: 'helper' }, openScreen)
+      }
+    />
+  );
+}
+
 export function LockSettingsRows(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { hasPin, confirmPin } = useLock();
+  const { hasPin, confirmPin, lockNow } = useLock();
   return (
     <>
       <PinSwitch />
@@ -58,6 +84,14 @@ export function LockSettingsRows(): ReactNode {
           />
           <BiometricSwitch />
         </>
+      )}
+      <HelperPinRow />
+      {hasPin && (
+        <ListRow
+          icon="cellphone-lock"
+          title={t('lock.lockNow')}
+          onPress={lockNow}
+        />
       )}
     </>
   );

@@ -1,6 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAction } from '../../hooks/useAction';
@@ -9,13 +12,20 @@ import { useLock } from '../../hooks/useLock';
 export function PinSwitch(): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { hasPin, confirmPin, removePin } = useLock();
+  const { hasPin, hasHelperPin, confirmPin, removePin } = useLock();
   const action = useAction();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeDialog = (): void => setIsConfirming(false);
 
   const change = async (on: boolean): Promise<void> => {
     if (!(await confirmPin())) return;
     if (on) navigate('SetPin');
+    else if (hasHelperPin) setIsConfirming(true);
     else await action.run(removePin);
+  };
+  const removeBothPins = (): void => {
+    closeDialog();
+    void action.run(removePin);
   };
   return (
     <>
@@ -27,6 +37,26 @@ export function PinSwitch(): ReactNode {
         onChange={change}
       />
       <Notice inset kind="error" message={action.error} />
+      {isConfirming && (
+        <Dialog
+          title={t('helper.removeBoth')}
+          message={t('helper.removeBothDetail')}
+          onClose={closeDialog}
+        >
+          <ButtonRow>
+            <Button
+              look="outline"
+              label={t('common.cancel')}
+              onPress={closeDialog}
+            />
+            <Button
+              look="out"
+              label={t('helper.removeBothConfirm')}
+              onPress={removeBothPins}
+            />
+          </ButtonRow>
+        </Dialog>
+      )}
     </>
   );
 }

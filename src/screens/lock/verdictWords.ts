@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { FREE_TRIES } from '../../domain/lock/lock';
-import type { LockState, Verdict } from '../../store/lock';
+import type { LockState } from '../../store/lock';
+import type { Verdict } from '../../store/lockVerdicts';
 
 /** What to say under a PIN or a recovery code. */
 export function verdictWords(
@@ -10,7 +11,8 @@ export function verdictWords(
   wrongWords: string,
 ): string | undefined {
   if (waitSeconds > 0) return t('lock.wait', { count: waitSeconds });
-  if (verdict === 'unreadable') return t('lock.unreadable');
+  if (verdict === 'unreadable' || verdict === 'clockBehind')
+    return t(`lock.${verdict}`);
   return verdict === 'wrong' && wrongTries < FREE_TRIES
     ? `${wrongWords} ${t('lock.triesLeft', { count: FREE_TRIES - wrongTries })}`
     : undefined;

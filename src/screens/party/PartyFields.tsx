@@ -13,6 +13,7 @@ import { PARTY_TYPES } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Fields } from '../../hooks/useFields';
+import { useIsHelper } from '../../hooks/useRole';
 import { ContactPicker } from './ContactPicker';
 import { OpeningBalance } from './OpeningBalance';
 
@@ -34,6 +35,7 @@ export function PartyFields({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { values, bind, set, errorAt } = fields;
+  const isHelper = useIsHelper();
   const [showMore, setShowMore] = useState(!isNew);
   const settledPhone = useDebouncedValue(values.phone, PHONE_WARNING_DELAY_MS);
   const { sameName, samePhone } = lookAlikes(
@@ -42,7 +44,7 @@ export function PartyFields({
   );
   return (
     <>
-      {!typeFixed && (
+      {!typeFixed && !isHelper && (
         <Labelled error={errorAt('type')}>
           <Segments
             name={t('party.type')}
@@ -83,8 +85,8 @@ export function PartyFields({
         kind="warning"
         message={samePhone && t('party.samePhone', { name: samePhone.name })}
       />
-      {isNew && <OpeningBalance fields={fields} />}
-      {showMore ? (
+      {isNew && !isHelper && <OpeningBalance fields={fields} />}
+      {!isHelper && showMore && (
         <>
           <Field
             label={t('party.creditLimit')}
@@ -100,7 +102,8 @@ export function PartyFields({
           />
           <Field label={t('party.notes')} multiline {...bind('notes')} />
         </>
-      ) : (
+      )}
+      {!isHelper && !showMore && (
         <Button
           look="link"
           icon="chevron-down"

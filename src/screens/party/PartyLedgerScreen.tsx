@@ -1,7 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
@@ -13,9 +11,9 @@ import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
+import { EntryButtons } from './EntryButtons';
 import { LedgerHeader } from './LedgerHeader';
 import { LedgerRow } from './LedgerRow';
-import { getColumnTitles } from './ledgerRowWords';
 import { LedgerTotalBar } from './LedgerTotalBar';
 import { PartyMenu } from './PartyMenu';
 
@@ -23,7 +21,6 @@ const keyOf = ({ entry }: LedgerLine): string => entry.id;
 
 export function PartyLedgerScreen({
   route,
-  navigation,
 }: ScreenProps<'PartyLedger'>): ReactNode {
   const { partyId } = route.params;
   const { t } = useTranslation();
@@ -47,7 +44,6 @@ export function PartyLedgerScreen({
     );
 
   const { party, totals } = query.data;
-  const titles = getColumnTitles(t, party.type);
   return (
     <Screen
       title={party.name}
@@ -57,24 +53,7 @@ export function PartyLedgerScreen({
           <LedgerTotalBar type={party.type} totals={totals} />
         )
       }
-      footer={
-        <ButtonRow>
-          <Button
-            look="out"
-            label={titles.out}
-            onPress={() =>
-              navigation.navigate('EntryForm', { kind: 'credit', partyId })
-            }
-          />
-          <Button
-            look="in"
-            label={titles.in}
-            onPress={() =>
-              navigation.navigate('EntryForm', { kind: 'payment', partyId })
-            }
-          />
-        </ButtonRow>
-      }
+      footer={<EntryButtons party={party} />}
     >
       <PagedList
         pages={pages}

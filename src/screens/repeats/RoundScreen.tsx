@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -15,6 +16,7 @@ import {
 import { getEarlierDay } from '../../domain/repeats/schedule';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useIsHelper } from '../../hooks/useRole';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
 import { PauseSheet } from './PauseSheet';
@@ -35,7 +37,7 @@ export function RoundScreen({
   route,
   navigation,
 }: ScreenProps<'Round'>): ReactNode {
-  const canManage = !route.params?.isTodayOnly;
+  const canManage = !useIsHelper();
   const { t } = useTranslation();
   const { money } = useMoney();
   const today = useToday();
@@ -82,30 +84,27 @@ export function RoundScreen({
   const closeSheet = (): void => setSheet(undefined);
   const recorded = summariseRecorded(lines);
   const isWaiting = round.choices.length > 0;
-  const header = (
+  const countLabel = isWaiting
+    ? t('repeats.round.ticked', {
+        ticked: round.entryCount + round.problemCount,
+        total: round.choices.length,
+      })
+    : t('repeats.round.recordedCount', { count: recorded.entryCount });
+  const ownerHeader = (
     <>
       <Strip>
         <StripFigure
-          label={
-            isWaiting
-              ? t('repeats.round.ticked', {
-                  ticked: round.entryCount + round.problemCount,
-                  total: round.choices.length,
-                })
-              : t('repeats.round.recordedCount', { count: recorded.entryCount })
-          }
+          label={countLabel}
           figure={money(isWaiting ? round.totalMinor : recorded.totalMinor)}
         >
-          {canManage && <DayStepper day={day} onChangeDay={setChosenDay} />}
+          <DayStepper day={day} onChangeDay={setChosenDay} />
         </StripFigure>
       </Strip>
-      {canManage && (
-        <MissedBanner
-          day={day}
-          missedDays={missedDays}
-          onChangeDay={setChosenDay}
-        />
-      )}
+      <MissedBanner
+        day={day}
+        missedDays={missedDays}
+        onChangeDay={setChosenDay}
+      />
     </>
   );
 
@@ -151,7 +150,9 @@ export function RoundScreen({
             onOpenSheet={setSheet}
           />
         )}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          canManage ? ownerHeader : <Band title={countLabel} />
+        }
         ListEmptyComponent={
           <EmptyState icon="repeat" title={t('repeats.round.empty')} />
         }

@@ -16,6 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useAmountFormat } from '../../hooks/useMoney';
+import { useIsHelper } from '../../hooks/useRole';
 import { useServices } from '../../hooks/useServices';
 import { showToast } from '../../store/toast';
 import { InclusionDialog } from '../entry/InclusionDialog';
@@ -34,6 +35,7 @@ const MIN_PROGRESS_COUNT = 250;
 export function useRoundRecorder(onRecorded: () => void): RoundRecorder {
   const { t } = useTranslation();
   const book = useBook();
+  const isHelper = useIsHelper();
   const { crashes } = useServices();
   const { decimalSign } = useAmountFormat();
   const action = useAction(t('repeats.round.failed'));
@@ -73,7 +75,9 @@ export function useRoundRecorder(onRecorded: () => void): RoundRecorder {
         count > 0
           ? t('repeats.round.done', { count })
           : t('repeats.round.skipped'),
-      action: { label: t('common.undo'), onPress: () => undo(round) },
+      action: isHelper
+        ? undefined
+        : { label: t('common.undo'), onPress: () => undo(round) },
     });
   };
 
@@ -81,7 +85,7 @@ export function useRoundRecorder(onRecorded: () => void): RoundRecorder {
     const questions = await book.read(async tx =>
       findRoundQuestions(tx, await planRound(tx, choices)),
     );
-    if (questions.length > 0) setPrompt({ choices, questions });
+    if (questions.length > 0 && !isHelper) setPrompt({ choices, questions });
     else await save(choices, []);
   };
 

@@ -187,6 +187,7 @@ describe('the rules accept just what the schema does', () => {
       { paidNowMinor: 1 },
       { billNumber: '7' },
       { disputed: true },
+      ...[true, false, 'owner'].map(byHelper => ({ byHelper })),
       { discountMinor: 1 },
       { reference: '7' },
       { allocations: createAllocations(1) },

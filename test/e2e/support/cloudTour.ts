@@ -5,7 +5,7 @@ import { loadBook } from './loadBook';
 import { completeOnboarding, visitScreen } from './localTours';
 import type { TourDriver } from './tourDriver';
 
-async function fillCredentials(
+export async function fillCredentials(
   driver: TourDriver,
   { email, password }: Credentials,
 ) {

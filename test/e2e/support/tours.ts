@@ -1,5 +1,6 @@
 import { tourBackupFileScreens } from './backupFileTour';
 import { tourCloudScreens } from './cloudTour';
+import { tourHelperScreens } from './helperTour';
 import { tourImportScreens } from './importTour';
 import {
   tourCashScreens,
@@ -26,5 +27,6 @@ export const TOURS = Object.entries({
   import: tourImportScreens,
   backupFile: tourBackupFileScreens,
   lock: tourLockScreens,
+  helper: tourHelperScreens,
   cloud: tourCloudScreens,
 });

@@ -1,6 +1,13 @@
 import assert from 'node:assert/strict';
 import { platform, test } from '../support/scenario';
-import { addParty, fillEntry, PIN, setPin, startBook } from '../support/steps';
+import {
+  addParty,
+  fillEntry,
+  openSetting,
+  PIN,
+  setPin,
+  startBook,
+} from '../support/steps';
 
 const TWO_MINUTES_MS = 120_000;
 
@@ -45,6 +52,25 @@ test('the lock hides a form from a screen reader and preserves its input', async
   assert.equal(phone.hasText(/Asha/), false);
   await phone.pressButtons(...PIN);
   await phone.waitForText('Save ₹5');
+});
+
+test('a new recovery code shows through Back, a sleep and a restart, until it is confirmed', async () => {
+  const phone = await startBookWithPin();
+  await openSetting(phone, /^Change PIN/);
+  await phone.pressButtons(...PIN, ...PIN, ...PIN);
+  const [code] = /\d{4} \d{4} \d{4}/.exec(phone.describeScreen())!;
+
+  if (platform === 'android') await phone.emitEvent('hardwareBackPress');
+  await phone.suspendApp(TWO_MINUTES_MS);
+  assert.equal(phone.hasText(code), false);
+  await phone.pressButtons(...PIN);
+  await phone.waitForText(code);
+  await phone.launchApp();
+  await phone.pressButtons(...PIN);
+  await phone.waitForText(code);
+
+  await phone.pressButton('I have written it down');
+  await phone.waitForText('Home');
 });
 
 if (platform === 'android')

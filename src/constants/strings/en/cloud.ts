@@ -57,6 +57,7 @@ export const cloud = {
   offer: 'Keep a free copy in the cloud',
   sessionLost:
     'You were signed out of {{email}}. Sign in again to keep your book in the cloud.',
+  bookStillWorks: 'Your book still works on this phone.',
   problems: {
     emailEmpty: 'Type your e-mail.',
     emailInvalid: 'Type a full e-mail, like name@example.com.',
@@ -72,8 +73,7 @@ export const cloud = {
     disabled:
       'This account has been switched off. Your book is still on this phone.',
     unreachable:
-      'Could not reach the cloud. Check your internet and try again. Your book still works on this phone.',
-    failed:
-      'That did not work. Try again in a while. Your book still works on this phone.',
+      'Could not reach the cloud. Check your internet and try again.',
+    failed: 'That did not work. Try again in a while.',
   },
 };

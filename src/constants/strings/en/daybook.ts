@@ -11,8 +11,10 @@ export const daybook = {
   showEverything: 'Look in the whole book',
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',
+  cashTaken: 'Cash taken',
   filters: {
     all: 'Everything',
+    helper: 'By helper',
     creditSales: 'Credit sales',
     collected: 'Got from customers',
     supplierBills: 'Suppliers’ bills',

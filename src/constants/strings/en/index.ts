@@ -14,6 +14,7 @@ import { daybook } from './daybook';
 import { dues } from './dues';
 import { entry } from './entry';
 import { expenses } from './expenses';
+import { helper } from './helper';
 import { home } from './home';
 import { importBook } from './importBook';
 import { lock } from './lock';
@@ -47,6 +48,7 @@ export const en = {
   dues,
   entry,
   expenses,
+  helper,
   home,
   importBook,
   lock,

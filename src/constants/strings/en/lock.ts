@@ -1,6 +1,7 @@
 export const lock = {
   title: 'PIN lock',
   about: 'Ask for a 4-digit PIN when the app opens',
+  lockNow: 'Lock now',
   change: 'Change PIN',
   changeDetail: 'Also gives a new recovery code',
   biometric: 'Unlock with fingerprint or face',
@@ -18,6 +19,8 @@ export const lock = {
   triesLeft_other: '{{count}} tries left before a wait.',
   wait_one: 'Too many wrong tries. Try again in {{count}} second.',
   wait_other: 'Too many wrong tries. Try again in {{count}} seconds.',
+  clockBehind:
+    'This phone’s date has gone back. Correct it, or ask the owner to unlock.',
   unreadable:
     'The phone could not check that. Try again, restart the phone, or use Forgot PIN when the app opens.',
 
@@ -38,6 +41,8 @@ export const lock = {
   codeLength: 'A recovery code has 12 digits.',
   useCode: 'Use recovery code',
   orSignIn: 'Or sign in to this book’s cloud account',
+  passwordForgotten:
+    'Forgot the password too? Reset it from another device: open Gallabahi there, go to Sign in and tap “Forgot password?”. Then use the new password here.',
   bookNotOpen:
     'Your book is not open yet. If it has a cloud account, you can sign in here once it opens.',
   damaged:

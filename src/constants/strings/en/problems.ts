@@ -28,6 +28,8 @@ export const problems: Record<ProblemCode, string> = {
   amountTooLarge: 'The amount can be at most 99,999,999.99.',
   amountTooLong: 'That sum is too long. Split it into two entries.',
   noteCountInvalid: 'Enter how many of each note, as a whole number.',
+  ownerOnly: 'Only the owner can do that.',
+  samePin: 'Your PIN and your helper’s must be different. Choose another.',
   nameEmpty: 'Enter a name.',
   nameTooLong: `A name can have at most ${MAX_NAME} characters.`,
   nameTaken: 'That name is already in the list.',

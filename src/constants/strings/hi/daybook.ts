@@ -13,8 +13,10 @@ export const daybook: typeof english = {
   showEverything: 'पूरी बही में देखें',
   entryCount_one: '{{count}} एंट्री',
   entryCount_other: '{{count}} एंट्री',
+  cashTaken: 'नकद लिया',
   filters: {
     all: 'सब कुछ',
+    helper: 'हेल्पर की',
     creditSales: 'उधार बिक्री',
     collected: 'ग्राहकों से मिले',
     supplierBills: 'सप्लायर के बिल',

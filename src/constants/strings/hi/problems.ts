@@ -25,6 +25,8 @@ export const problems: Record<ProblemCode, string> = {
   amountTooLarge: 'रकम ज़्यादा से ज़्यादा 9,99,99,999.99 हो सकती है।',
   amountTooLong: 'यह हिसाब बहुत लंबा है। इसे दो एंट्री में बाँटें।',
   noteCountInvalid: 'हर नोट की गिनती पूरी संख्या में लिखें।',
+  ownerOnly: 'यह सिर्फ़ मालिक कर सकते हैं।',
+  samePin: 'आपका और हेल्पर का पिन अलग होना चाहिए। दूसरा चुनें।',
   nameEmpty: 'नाम लिखें।',
   nameTooLong: `नाम में ज़्यादा से ज़्यादा ${MAX_NAME} अक्षर हो सकते हैं।`,
   nameTaken: 'यह नाम सूची में पहले से है।',

@@ -1,55 +1,4 @@
-import { DeviceStore } from '../../src/database/deviceStore';
-import { createLockStore } from '../../src/store/lock';
-import { FaultyStorage } from './support/books';
-
-beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 7, 10) }));
-afterEach(() => jest.useRealTimers());
-
-const setClockBy = ms => jest.setSystemTime(Date.now() + ms);
-
-/** A phone whose keychain can be made to fail. `launch` starts the app on it afresh. */
-async function newPhone(keychain = new Map()) {
-  const storage = new FaultyStorage();
-  const phone = { storage, keychain, keychainFails: false, finger: true };
-  const ask = async work => {
-    if (phone.keychainFails) throw new Error('keystore is not ready');
-    return phone.keychainHangs ? new Promise(() => {}) : work();
-  };
-  let store, tellForeground;
-  phone.lock = () => store.getState();
-  phone.launch = async () => {
-    store = createLockStore(new DeviceStore(storage, () => {}), {
-      secrets: {
-        get: name => ask(() => keychain.get(name)),
-        set: (name, value) => ask(() => keychain.set(name, value)),
-        remove: name => ask(() => keychain.delete(name)),
-      },
-      biometrics: { enrol: async () => phone.finger },
-      appState: { onChange: listener => (tellForeground = listener) },
-      appSwitcher: { setHidden: hidden => (phone.hidden = hidden) },
-      crashes: { report() {} },
-    });
-    phone.lock().watch();
-    await phone.lock().load();
-  };
-  phone.goAway = meanwhile => {
-    tellForeground(false);
-    meanwhile();
-    tellForeground(true);
-  };
-  phone.guess = async times => {
-    for (let n = 0; n < times; n++)
-      expect(await phone.lock().checkPin('0000')).toBe('wrong');
-  };
-  await phone.launch();
-  return phone;
-}
-
-async function phoneWithPin() {
-  const phone = await newPhone();
-  phone.recoveryCode = await phone.lock().setPin('1234');
-  return phone;
-}
+import { newPhone, phoneWithPin, setClockBy } from './support';
 
 test('with no PIN the book is open, however long the app was away and whatever the keychain does', async () => {
   const phone = await newPhone();
@@ -167,6 +116,7 @@ test('the recovery code shares the PIN’s count, is read however it is spaced, 
   ).toBe('right');
 
   await setPin('9876');
+  await phone.lock().confirmRecoveryCode();
   expect(await checkRecoveryCode(phone.recoveryCode)).toBe('wrong');
   expect(await checkPin('1234')).toBe('wrong');
   expect(await checkPin('9876')).toBe('right');
