@@ -200,7 +200,8 @@ export class Phone {
   async pressNode(node: ShadowNode): Promise<void> {
     if (isSwitch(node))
       return this.dispatchEvent(node, 'topChange', {
-        value: !node.props.value,
+        // Android names the prop `on`, and iOS `value`.
+        value: !(node.props.on ?? node.props.value),
       });
     const touch = {
       identifier: 0,
