@@ -28,7 +28,7 @@ test('daily use: Home keeps its scroll offset after a save', async ({
   await choose(app, 'Name');
   const newEntryButton = button(app, 'New entry for Green Park Hostel');
   await app.getByRole('searchbox').hover();
-  await page.mouse.wheel(0, 330);
+  await page.mouse.wheel(0, 250);
   await expect(newEntryButton).toBeInViewport({ ratio: 1 });
   await newEntryButton.hover();
   const expectedBox = await newEntryButton.boundingBox();
