@@ -230,11 +230,11 @@ test('a grant that arrives after signing out is not copied', async () => {
 
 test('Premium lasts offline for three days past its renewal, and an earlier clock does not revive it', async () => {
   const phone = await subscribedPhone();
-  const boughtMs = Date.now();
+  const { expiresAtMs } = useCloudStore.getState().account.plan.entitlement;
   phone.online = false;
   const tiers = [];
-  for (const day of [27, 32, 35, 1, -400]) {
-    jest.spyOn(Date, 'now').mockReturnValue(boughtMs + day * DAY_MS);
+  for (const day of [-1, 2.9, 3.1, -20, -400]) {
+    jest.spyOn(Date, 'now').mockReturnValue(expiresAtMs + day * DAY_MS);
     await phone.restart();
     await keepPlanTime(phone.deviceStore);
     await refreshPlan(phone);

@@ -260,14 +260,15 @@ test('premium: offline it lasts three days past its renewal, and setting the clo
   await createAccount(app);
   await buyPlan(app, 'monthly');
   await page.route(STATUS, route => route.abort());
+  const renewalMs = new Date().setUTCMonth(new Date().getUTCMonth() + 1);
   const restartOnDay = async day => {
-    await page.clock.setSystemTime(Date.now() + day * DAY_MS);
+    await page.clock.setSystemTime(renewalMs + day * DAY_MS);
     await page.reload();
   };
 
-  await restartOnDay(32);
+  await restartOnDay(2);
   await expectPlan(app, 'Premium, monthly');
-  for (const day of [35, 0]) {
+  for (const day of [4, -20]) {
     await restartOnDay(day);
     await expect(text(app, 'Premium was due to renew')).toBeVisible();
     await expectPlan(app, 'Free plan');

@@ -60,6 +60,7 @@ export function CurrencyQuestion({
           key={currency}
           title={t('sync.currency.use', { currency })}
           details={[describeEffect(currency)]}
+          trailingIcon="chevron-right"
           onPress={() => setSelected(currency)}
         />
       ))}

@@ -51,6 +51,10 @@ interface Line extends Pair<string> {
 const SIDES = ['phone', 'cloud'] as const;
 const EITHER_OR_BOTH = ['both', 'cloud', 'phone'] as const;
 
+function getChosenLabel({ options, keep }: Line): string {
+  return options.find(({ value }) => value === keep)?.label ?? '';
+}
+
 /** Before a merge: what to keep of each thing that seems to be in both books. */
 export function DoublesReview({
   doubles,
@@ -194,7 +198,7 @@ export function DoublesReview({
             <Chips>
               <Chip
                 name={line.title}
-                label={t(`sync.doubles.keep.${line.keep}`)}
+                label={getChosenLabel(line)}
                 trailingIcon="chevron-down"
                 onPress={() => setOpened(line)}
               />
