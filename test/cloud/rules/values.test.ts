@@ -11,7 +11,6 @@ import {
   ACCOUNT_KINDS,
   COLLECTIONS,
   ENTRY_KINDS,
-  isPartyKind,
   LANGUAGES,
   MAX_ALLOCATIONS,
   MAX_CREDIT_DAYS,
@@ -26,25 +25,20 @@ import {
   REASONS_BY_KIND,
   getDefinition,
 } from '../../../src/domain/records';
+import { allowed, documentOf, newOwner, RECORDS } from './support';
 import {
-  allowed,
-  documentOf,
-  newOwner,
-  RECORDS,
-  withoutUndefined,
-} from './support';
+  ANY_TYPE,
+  aroundLength,
+  createAllocations,
+  disagreements,
+  entryOf,
+  ids,
+} from './valueSupport';
 
 const BATCH = 20;
 
-const aroundLength = limit =>
-  ['a', 'क', '😀'].flatMap(letter => [
-    letter.repeat(limit),
-    letter.repeat(limit + 1),
-  ]);
 const names = ['', '  ', ...aroundLength(MAX_NAME)];
 const notes = ['', 'two\nlines', ...aroundLength(MAX_NOTE)];
-const references = ['', 'INV/7 A', ...aroundLength(MAX_REFERENCE)];
-const ids = ['', 'a/b', '-a', 'a'.repeat(64), 'a'.repeat(65)];
 const days = [
   '1999-12-31',
   '2000-02-29',
@@ -58,7 +52,6 @@ const days = [
   '2100-01-01',
 ];
 
-const ANY_TYPE = [undefined, null, 'x', -1, 0, 1.5, true, ['x']];
 const EDGES = {
   name: names,
   ownerName: names,
@@ -112,35 +105,6 @@ const EDGES = {
   remoteKey: ['', ...aroundLength(500)],
 };
 
-/** The changes to a valid record on which the rules and the record's schema disagree. */
-async function disagreements(name, valid, changes) {
-  const { put } = newOwner();
-  const found = [];
-  let rev = 1;
-  for (const change of [{}, ...changes]) {
-    const record = withoutUndefined({ ...valid, ...change });
-    const schema = getDefinition(name).schema.safeParse(record);
-    const rules = await allowed(
-      put(name, { ...(schema.data ?? record), rev }, valid.id),
-    );
-    if (rules) rev++;
-    if (rules !== schema.success) found.push({ change, rules });
-  }
-  expect(rev).toBeGreaterThan(1);
-  return found;
-}
-
-function entryOf(kind) {
-  const { reason, dueDate, partyId, partyType, ...plain } = RECORDS.entries;
-  return {
-    ...plain,
-    kind,
-    ...(isPartyKind(kind) && { partyId, partyType }),
-    ...(kind === 'expense' && { categoryId: 'rent' }),
-    ...(kind === 'transfer' && { toAccountId: 'bank' }),
-  };
-}
-
 async function passInBatches(name, records) {
   const { db, refTo } = newOwner();
   for (let start = 0; start < records.length; start += BATCH) {
@@ -151,12 +115,6 @@ async function passInBatches(name, records) {
   }
   return true;
 }
-
-const createAllocations = count =>
-  Array.from({ length: count }, (_, index) => ({
-    billId: `bill-${index}`,
-    amountMinor: 1,
-  }));
 
 const variantsOf = (name, changes) =>
   changes.map(change => ({ ...RECORDS[name], id: newId(), ...change }));
@@ -193,58 +151,6 @@ describe('the rules accept just what the schema does', () => {
       { allocations: createAllocations(1) },
     ];
     expect(await disagreements('entries', entryOf(kind), changes)).toEqual([]);
-  });
-
-  test.each([
-    ['paidNowMinor', 'credit'],
-    ['discountMinor', 'payment'],
-  ])('in the %s of a %s', async (field, kind) => {
-    const maxMinor = maxAmountMinor('INR');
-    const changes = [
-      ...[...ANY_TYPE, maxMinor, maxMinor + 1].map(value => ({
-        [field]: value,
-      })),
-      ...REASONS_BY_KIND[kind].map(reason => ({ [field]: 1, reason })),
-    ];
-    expect(await disagreements('entries', entryOf(kind), changes)).toEqual([]);
-  });
-
-  test.each([
-    ['billNumber', 'credit'],
-    ['reference', 'payment'],
-  ])('in the %s of a %s', async (field, kind) => {
-    const changes = [...ANY_TYPE, ...references].map(value => ({
-      [field]: value,
-    }));
-    expect(await disagreements('entries', entryOf(kind), changes)).toEqual([]);
-  });
-
-  test('in the allocations of a payment', async () => {
-    const payment = {
-      ...entryOf('payment'),
-      amountMinor: 90,
-      discountMinor: 10,
-    };
-    const [allocation] = createAllocations(1);
-    const lists = [
-      ...ANY_TYPE,
-      ...[0, MAX_ALLOCATIONS, MAX_ALLOCATIONS + 1].map(createAllocations),
-      ...[7, ...ids].map(billId => [{ ...allocation, billId }]),
-      ...[0, 1.5, 100, 101].map(amountMinor => [
-        { ...allocation, amountMinor },
-      ]),
-      [{ ...allocation, extra: 1 }],
-      [allocation, { billId: 'last' }],
-    ];
-    const changes = [
-      ...lists.map(allocations => ({ allocations })),
-      ...REASONS_BY_KIND.payment.map(reason => ({
-        reason,
-        discountMinor: undefined,
-        allocations: [allocation],
-      })),
-    ];
-    expect(await disagreements('entries', payment, changes)).toEqual([]);
   });
 
   test('in a monthly repeat of an expense', async () => {
