@@ -58,6 +58,15 @@ service cloud.firestore {
         allow read: if isOwner(uid);
         allow create, update: if isNextEdit(uid, id) && isSkip(request.resource.data);
       }
+      match /templates/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isTemplate(request.resource.data);
+      }
+      match /logos/{id} {
+        allow read: if isOwner(uid);
+        allow create, update: if isNextEdit(uid, id) && isLogo(request.resource.data)
+          && (!hasNewImage(request.resource.data) || hasPremium(uid));
+      }
     }
 
     function isOwner(uid) {
@@ -109,13 +118,15 @@ service cloud.firestore {
     }
 
     function isBusiness(business) {
-      return hasOnly(business, ['createdAt', 'name', 'ownerName', 'phone', 'address', 'upiId', 'currency', 'yearStartMonth'])
+      return hasOnly(business, ['createdAt', 'name', 'ownerName', 'phone', 'address', 'upiId', 'paymentLine', 'taxId', 'currency', 'yearStartMonth'])
         && isAtLeast(business.createdAt, 0)
         && isName(business.name)
         && isName(business.ownerName)
         && isCurrency(business.currency)
         && isBetween(business.get('yearStartMonth', 1), 1, 12)
         && isNote(business.get('address', ''))
+        && isNote(business.get('paymentLine', ''))
+        && (!('taxId' in business) || isReference(business.taxId))
         && (!('phone' in business) || isPhone(business.phone))
         && (!('upiId' in business) || business.upiId.matches('[\\w.-]{2,64}@[A-Za-z][A-Za-z0-9.]{1,34}'));
     }
@@ -123,7 +134,7 @@ service cloud.firestore {
     function isSettings(settings) {
       return hasOnly(settings, ['reminderLanguage', 'reminderTone'])
         && settings.id == 'book'
-        && settings.reminderLanguage in ['en', 'hi']
+        && isLanguage(settings.get('reminderLanguage', 'en'))
         && settings.reminderTone in ['gentle', 'firm'];
     }
 
@@ -143,9 +154,10 @@ service cloud.firestore {
     }
 
     function isParty(party) {
-      return isKept(party, ['type', 'name', 'phone', 'notes', 'creditLimitMinor', 'creditLimitCurrency', 'creditDays', 'archived'])
+      return isKept(party, ['type', 'name', 'phone', 'notes', 'language', 'creditLimitMinor', 'creditLimitCurrency', 'creditDays', 'archived'])
         && isPartyType(party.type)
         && isName(party.name)
+        && (!('language' in party) || isLanguage(party.language))
         && (!('phone' in party) || isPhone(party.phone))
         && isNote(party.get('notes', ''))
         && isAtLeast(party.get('creditLimitMinor', 1), 1)
@@ -280,6 +292,36 @@ service cloud.firestore {
         && isId(skip.repeatId)
         && isDay(skip['from'])
         && isBetween(skip.dayCount, 0, 36525);
+    }
+
+    function isTemplate(template) {
+      let idParts = template.id.split('-');
+      return hasOnly(template, ['text'])
+        && idParts.size() == 2 && idParts[0] in ['bill', 'gentle', 'firm'] && isLanguage(idParts[1])
+        && (!('text' in template) || template.text.matches('(?s).{1,1000}'));
+    }
+
+    function isLogo(logo) {
+      return hasOnly(logo, ['dataUri'])
+        && logo.id == 'logo'
+        && (!('dataUri' in logo)
+          || (logo.dataUri.size() <= 100000 && logo.dataUri.matches('data:image/png;base64,[A-Za-z0-9+/=]+')));
+    }
+
+    // Keeping or removing a logo needs no plan.
+    function hasNewImage(logo) {
+      return 'dataUri' in logo && (resource == null || logo.dataUri != resource.data.get('dataUri', ''));
+    }
+
+    // As on the phone, a renewal that has fallen due is assumed for 3 days.
+    function hasPremium(uid) {
+      let entitlement = get(/databases/$(database)/documents/entitlements/$(uid)).data;
+      let graceMs = entitlement.state == 'renewing' ? 259200000 : 0;
+      return entitlement.state != 'refunded' && request.time.toMillis() < entitlement.expiresAtMs + graceMs;
+    }
+
+    function isLanguage(value) {
+      return value.matches('en|hi|bn|mr|te|ta|gu|ur|kn|ml|pa');
     }
 
     function isBetween(value, lowest, highest) {

@@ -1,5 +1,11 @@
-import type { Book, EntryInput, PartyInput } from '../src/database';
+import {
+  type Book,
+  type EntryInput,
+  type PartyInput,
+  saveTemplate,
+} from '../src/database';
 import { addDays, type Day, dayAt } from '../src/domain/calendar/days';
+import { getStandardTemplate } from '../src/i18n/messageLanguages';
 import { seededRandom } from './random';
 import { applyBook } from './replay/applyBook';
 import type { BookFile, Step } from './replay/bookFile';
@@ -45,6 +51,7 @@ const REGULARS: (PartyInput & { buys: number; upTo: number; pays: number })[] =
       id: 'lakshmi',
       type: 'customer',
       name: 'लक्ष्मी टेलर्स',
+      language: 'hi',
       creditDays: 30,
       buys: 0.1,
       upTo: 500,
@@ -102,6 +109,7 @@ const OCCASIONAL: PartyInput[] = [
     id: 'garage',
     type: 'customer',
     name: 'Highway Garage',
+    language: 'mr',
     notes: 'Behind the bus stand',
   },
 ];
@@ -192,6 +200,8 @@ export function sampleShop(today: Day): BookFile {
       currency: 'INR',
       address: '12 Market Road, Indore',
       upiId: 'samplestores@example',
+      paymentLine: 'Or in cash at the counter',
+      taxId: '23AAAAA0000A1Z5',
     },
     today,
     accounts: [{ id: 'upi', name: 'UPI', kind: 'upi' }],
@@ -207,8 +217,10 @@ export function sampleShop(today: Day): BookFile {
 
 /** Puts the sample shop in place of the book. */
 export function loadSampleShop(book: Book): Promise<void> {
-  return book.replace(
-    async replacement =>
-      void (await applyBook(replacement, sampleShop(dayAt(Date.now())))),
-  );
+  return book.replace(async replacement => {
+    await applyBook(replacement, sampleShop(dayAt(Date.now())));
+    const key = { kind: 'bill', language: 'en' } as const;
+    const template = `${getStandardTemplate(key)}\nWe now deliver on Sundays too.`;
+    await replacement.write(tx => saveTemplate(tx, key, template));
+  });
 }

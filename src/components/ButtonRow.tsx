@@ -3,18 +3,22 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../constants/layout';
 
 interface Props {
+  /** Lets three short buttons share a line. */
+  fitsThree?: boolean;
   children: ReactNode;
 }
 
 /** Buttons side by side. They stack when their words do not fit. */
-export function ButtonRow({ children }: Props): ReactNode {
+export function ButtonRow({ fitsThree, children }: Props): ReactNode {
   return (
     <View style={styles.row}>
       {Children.map(
         children,
         child =>
           isValidElement<ViewProps>(child) &&
-          cloneElement(child, { style: styles.button }),
+          cloneElement(child, {
+            style: [styles.button, fitsThree && styles.third],
+          }),
       )}
     </View>
   );
@@ -23,4 +27,5 @@ export function ButtonRow({ children }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   button: { flexGrow: 1, flexShrink: 1, minWidth: '35%' },
+  third: { minWidth: '30%' },
 });

@@ -1,11 +1,19 @@
 import type { Day } from '../domain/calendar/days';
-import { upiIdOf } from '../domain/money/upi';
-import type { Business, Entry, Language, Reason } from '../domain/records';
+import type {
+  Business,
+  Entry,
+  MessageLanguage,
+  Reason,
+} from '../domain/records';
 import { tidyLine } from '../utils/text';
-import { i18n } from '.';
 import { formatEntryNumber } from './billWords';
 import { dayName } from './dayWords';
+import { getMessageTranslator, isRightToLeft } from './messageLanguages';
 import { formatMoney } from './money';
+import { listPaymentLines } from './paperWords';
+
+/** Sets a paragraph's direction, which a shop name in Latin letters would otherwise set. */
+const RIGHT_TO_LEFT_MARK = '\u200f';
 
 export interface EntryMessageFacts {
   /** An entry in a customer's ledger. */
@@ -13,7 +21,7 @@ export interface EntryMessageFacts {
   /** The customer's current balance. */
   balanceMinor: number;
   business: Business;
-  language: Language;
+  language: MessageLanguage;
   today: Day;
 }
 
@@ -45,28 +53,29 @@ export function composeEntryMessage({
   language,
   today,
 }: EntryMessageFacts): string {
-  const t = i18n.getFixedT(language);
+  const t = getMessageTranslator(language);
   const money = (minor: number): string =>
     formatMoney(minor, business.currency);
   const details = [formatEntryNumber(t, entry), tidyLine(entry.note)]
     .filter(Boolean)
     .join(', ');
-  const upiId = balanceMinor > 0 && upiIdOf(business);
+  const directionMark = isRightToLeft(language) ? RIGHT_TO_LEFT_MARK : '';
   const sentences = [
-    `${business.name}:`,
-    t(`entry.message.events.${getEventKey(entry)}`, {
+    `${directionMark}${business.name}${directionMark}:`,
+    t(`messages.entry.events.${getEventKey(entry)}`, {
       amount: money(entry.amountMinor),
       day: dayName(t, entry.date, today),
       details: details && ` (${details})`,
     }),
     entry.paidNowMinor &&
-      t('entry.message.paidNow', { amount: money(entry.paidNowMinor) }),
+      t('messages.entry.paidNow', { amount: money(entry.paidNowMinor) }),
     entry.discountMinor &&
-      t('entry.message.discount', { amount: money(entry.discountMinor) }),
-    t(`entry.message.${getBalanceKey(balanceMinor)}`, {
+      t('messages.entry.discount', { amount: money(entry.discountMinor) }),
+    t(`messages.entry.${getBalanceKey(balanceMinor)}`, {
       amount: money(Math.abs(balanceMinor)),
     }),
   ];
   const text = sentences.filter(Boolean).join(' ');
-  return upiId ? `${text}\n${t('entry.message.upi', { upiId })}` : text;
+  const paymentLines = balanceMinor > 0 ? listPaymentLines(business) : [];
+  return [text, ...paymentLines].join('\n');
 }

@@ -10,6 +10,7 @@ import { RestoreScreen } from '../screens/backup/RestoreScreen';
 import { BackupFileScreen } from '../screens/backupFile/BackupFileScreen';
 import { OpenBackupFileScreen } from '../screens/backupFile/OpenBackupFileScreen';
 import { BinScreen } from '../screens/bin/BinScreen';
+import { BusinessCardScreen } from '../screens/businessCard/BusinessCardScreen';
 import { CloseDayScreen } from '../screens/cashbook/CloseDayScreen';
 import { DaySummaryScreen } from '../screens/cashbook/DaySummaryScreen';
 import { FlowEntriesScreen } from '../screens/cashbook/FlowEntriesScreen';
@@ -31,6 +32,7 @@ import { FutureEntriesScreen } from '../screens/futureEntries/FutureEntriesScree
 import { HelperPinScreen } from '../screens/lock/HelperPinScreen';
 import { SetHelperPinScreen } from '../screens/lock/SetHelperPinScreen';
 import { SetPinScreen } from '../screens/lock/SetPinScreen';
+import { MonthlyBillsScreen } from '../screens/monthlyBills/MonthlyBillsScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { MergeLedgersScreen } from '../screens/party/MergeLedgersScreen';
 import { PartyFormScreen } from '../screens/party/PartyFormScreen';
@@ -48,6 +50,7 @@ import { YearFileScreen } from '../screens/reports/YearFileScreen';
 import { BusinessProfileScreen } from '../screens/settings/BusinessProfileScreen';
 import { LinkBookScreen } from '../screens/sync/LinkBookScreen';
 import { SyncScreen } from '../screens/sync/SyncScreen';
+import { WordingScreen } from '../screens/wording/WordingScreen';
 import { Tabs } from './Tabs';
 import type { RootRoutes, ScreenProps } from './types';
 
@@ -69,6 +72,8 @@ export const screens: {
   Receipt: ReceiptScreen,
   Report: ReportScreen,
   YearFile: YearFileScreen,
+  MonthlyBills: MonthlyBillsScreen,
+  Wording: WordingScreen,
   AllEntries: AllEntriesScreen,
   LedgerSearch: LedgerSearchScreen,
   CashSearch: CashSearchScreen,
@@ -84,6 +89,7 @@ export const screens: {
   RepeatForm: RepeatFormScreen,
   ComingUp: ComingUpScreen,
   BusinessProfile: BusinessProfileScreen,
+  BusinessCard: BusinessCardScreen,
   Accounts: AccountsScreen,
   AccountForm: AccountFormScreen,
   Categories: CategoriesScreen,

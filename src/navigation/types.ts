@@ -12,7 +12,7 @@ import type { Day, Month, Period } from '../domain/calendar/days';
 import type { PeriodChoice } from '../domain/calendar/periods';
 import type { EntryDraft, NewEntry } from '../domain/ledger/entryDraft';
 import type { PaidFeature } from '../domain/plans/limits';
-import type { PartyType } from '../domain/records';
+import type { MessageLanguage, PartyType } from '../domain/records';
 import type { EntryFilterName } from '../domain/search/entryFilters';
 import type { ReportKind } from '../reports';
 
@@ -52,6 +52,8 @@ export type RootRoutes = {
     filter?: EntryFilterName;
   };
   YearFile: undefined;
+  MonthlyBills: undefined;
+  Wording: { language?: MessageLanguage } | undefined;
 
   /** `period` defaults to this month. */
   AllEntries:
@@ -73,6 +75,7 @@ export type RootRoutes = {
   ComingUp: undefined;
 
   BusinessProfile: undefined;
+  BusinessCard: undefined;
   Accounts: undefined;
   AccountForm: { accountId: string } | undefined;
   Categories: undefined;

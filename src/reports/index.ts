@@ -81,6 +81,7 @@ export async function makeReport(
 ): Promise<ShareableFile> {
   const table = await readTable(request, {
     ...partOf(reading, 0, 0.6),
+    format,
     maxRows: MAX_ROWS[format],
   });
   const { period } = table;

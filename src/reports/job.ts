@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Book, Work } from '../database';
 import { chunks } from '../utils/chunks';
-import { ReportStopped } from './request';
+import { type ReportFormat, ReportStopped } from './request';
 
 /** A report is made in short steps, so that a tap or a save gets in between any two. */
 export interface Job {
@@ -13,6 +13,8 @@ export interface Job {
 
 export interface Reading extends Job {
   book: Book;
+  /** Absent when only figures are read. */
+  format?: ReportFormat;
   maxRows?: number;
 }
 

@@ -22,6 +22,13 @@ export interface Figure {
   amountMinor: number;
 }
 
+/** What a report has when it is printed for a customer or a supplier. */
+export interface Letter {
+  logoUri?: string;
+  /** Today's balance of a customer who owes. */
+  paymentRequest?: Figure;
+}
+
 /** What one kind of report says about a period. */
 export interface Contents<Key extends string = string> {
   /** The party or the account that it is about. */
@@ -38,6 +45,7 @@ export interface Contents<Key extends string = string> {
   closing: Row<Key>;
   /** The parts of the closing total. */
   breakdown?: Row<Key>[];
+  letter?: Letter;
 }
 
 /** The one model that every format is written from. */

@@ -15,12 +15,15 @@ function remembered<Item>(
   return item => (known[keyOf(item)] ??= wordsOf(item));
 }
 
+type EntryType = Pick<Entry, 'kind' | 'reason' | 'partyType'>;
+
 export function entryWords(
   t: TFunction,
-): (entry: Pick<Entry, 'kind' | 'reason' | 'partyType'>) => string {
+  formatReason: (t: TFunction, entry: EntryType) => string = reasonName,
+): (entry: EntryType) => string {
   return remembered(
     ({ kind, reason, partyType }) => `${kind} ${reason} ${partyType}`,
-    entry => reasonName(t, entry),
+    entry => formatReason(t, entry),
   );
 }
 

@@ -31,6 +31,8 @@ export interface Photos {
   Viewfinder: ComponentType<ViewfinderProps>;
   /** An upright JPEG within the limits on side and bytes. Rejects what is not a readable picture. */
   compress(uri: string): Promise<CompressedPhoto>;
+  /** Returns a data URI of an upright PNG whose longer side is at most `maxSidePx`. It keeps transparency. */
+  encodePng(uri: string, maxSidePx: number): Promise<string>;
 }
 
 /** The best JPEG that fits in MAX_PHOTO_BYTES. Only a very grainy picture needs a second try. */

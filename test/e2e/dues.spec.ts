@@ -39,7 +39,9 @@ test('daily use: a reminder is edited, worded firmly in Hindi, and shared when W
   await phone(page).set({ whatsAppMissing: true });
   await button(app, 'Remind').click();
   await choose(app, 'Firm');
+  await row(app, 'Language').click();
   await choose(app, 'हिन्दी');
+  await expect(field(app, 'Message')).toHaveValue(/बिना देर किए/);
   await field(app, 'Message').press('Control+End');
   await page.keyboard.type(' Shop shuts at 9.');
   await button(app, 'WhatsApp').click();

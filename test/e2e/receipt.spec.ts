@@ -15,13 +15,13 @@ for (const { note, date, lines } of [
     note: 'Rice',
     date: '2026-03-10',
     lines:
-      'Sale on credit|₹500|Sharma & Sons|Date|10 Mar 2026|Due date|17 Mar 2026|Note|Rice|Balance after this|₹500 due',
+      'Your purchase|₹500|Sharma & Sons|Date|10 Mar 2026|Due date|17 Mar 2026|Note|Rice|Balance after this|₹500 to pay',
   },
   {
     note: 'Part',
     date: '2026-03-12',
     lines:
-      'Payment received|₹200|Sharma & Sons|Date|12 Mar 2026|Payment account|Cash|Note|Part|Balance|₹300 due',
+      'Your payment|₹200|Sharma & Sons|Date|12 Mar 2026|Payment account|Cash|Note|Part|Balance|₹300 to pay',
   },
 ])
   test(`reports: the receipt card is shared as a picture: ${lines.split('|')[0]}`, async ({
@@ -35,7 +35,7 @@ for (const { note, date, lines } of [
     await button(app, 'Share receipt').click();
     const card = app.getByTestId('receipt');
     expect((await card.innerText()).replace(/\n/g, '|')).toBe(
-      `Sample Stores|${lines}|Thank you`,
+      `SS|Sample Stores|${lines}|Thank you`,
     );
 
     const { name, bytes } = await phone(page).sharedFile(() =>
@@ -65,6 +65,7 @@ for (const [which, business] of Object.entries({
     phone: '+91 98765 43210',
     upiId: `${'a'.repeat(40)}@example`,
     address: 'MAIN ROAD '.repeat(20).trim(),
+    taxId: '7'.repeat(40),
   },
 }))
   test(`reports: the business card is one page with the ${which} details`, async ({
@@ -74,8 +75,12 @@ for (const [which, business] of Object.entries({
   }, info) => {
     await loadBook(device, ledgerBook('Ramesh', [], business));
     await openTab(app, 'Settings');
+    await row(app, 'Business card').click();
+    await expect(app.getByTestId('businessCard')).toContainText(
+      business.address,
+    );
     const { name, bytes } = await phone(page).sharedFile(() =>
-      row(app, 'Business card').click(),
+      button(app, 'Share as a PDF').click(),
     );
     await writeFile(info.outputPath(name), bytes);
     const pages = await pdfPages(bytes, page);

@@ -1,20 +1,8 @@
-import type { Locator } from '@playwright/test';
 import { expect, test } from './fixtures';
 import { button, field, onboard, openTab, row, text } from './support/book';
+import { doubleTap } from './support/counter';
 import { device as controlDevice } from './support/device';
 import { ledgerBook, loadBook } from './support/loadBook';
-
-/** Taps the topmost of `buttons`, waits for `afterFirstTap`, and taps the topmost again, with the app's clock stopped in between. */
-async function doubleTap(buttons: Locator, afterFirstTap: () => Promise<void>) {
-  await buttons.first().waitFor();
-  await buttons.page().evaluate(() => {
-    const nowMs = performance.now();
-    performance.now = () => nowMs;
-  });
-  await buttons.first().click();
-  await afterFirstTap();
-  await buttons.first().click();
-}
 
 test('counter: a double tap on Restore restores one row', async ({
   device,

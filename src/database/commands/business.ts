@@ -49,7 +49,6 @@ export async function saveBusiness(
 }
 
 const DEFAULT_SETTINGS: SettingsInput = {
-  reminderLanguage: 'en',
   reminderTone: 'gentle',
 };
 

@@ -1,5 +1,5 @@
 import { entryCounts } from '../../domain/records/bin';
-import type { Entry, Language } from '../../domain/records';
+import type { Entry, MessageLanguage } from '../../domain/records';
 import { getRecord, getStored, type SyncState } from '../stored';
 import type { Transaction } from '../transaction';
 import { getSettings } from './business';
@@ -18,8 +18,8 @@ export interface EntryDetail {
   party?: PartyDetail;
   /** Absent for an entry with no party. */
   cover?: EntryCover;
-  /** The language of the last message to a customer. */
-  messageLanguage?: Language;
+  /** The shop's usual language for messages. */
+  messageLanguage?: MessageLanguage;
   /** Oldest first. */
   versions: EntryVersion[];
 }

@@ -11,6 +11,12 @@ import type { RestoreEdit } from './restore';
 import { type Collection, getDefinition, type RecordRef } from '../records';
 
 const MAX_BALANCES_SHOWN = 50;
+const PROFILE_COLLECTIONS: readonly Collection[] = [
+  'business',
+  'settings',
+  'templates',
+  'logos',
+];
 
 type BalanceChange = RestorePreview['balances'][number];
 
@@ -89,9 +95,8 @@ export function describeRestore(
       accounts: movesOf('accounts'),
       categories: movesOf('categories'),
     },
-    profileChanges: edits.some(
-      ({ collection }) =>
-        collection === 'business' || collection === 'settings',
+    profileChanges: edits.some(({ collection }) =>
+      PROFILE_COLLECTIONS.includes(collection),
     ),
     balances: balances.slice(0, MAX_BALANCES_SHOWN),
     balancesChanged: balances.length,

@@ -8,6 +8,7 @@ import {
   name,
   optionalNote,
   phone,
+  reference,
   timeMs,
   type Undeletable,
 } from './fields';
@@ -18,6 +19,21 @@ export const SETTINGS_ID = 'book';
 
 export const LANGUAGES = ['en', 'hi'] as const;
 export type Language = (typeof LANGUAGES)[number];
+
+/** The languages that a customer's messages and bills can be in. */
+export const MESSAGE_LANGUAGES = [
+  ...LANGUAGES,
+  'bn',
+  'mr',
+  'te',
+  'ta',
+  'gu',
+  'ur',
+  'kn',
+  'ml',
+  'pa',
+] as const;
+export type MessageLanguage = (typeof MESSAGE_LANGUAGES)[number];
 
 export const businessSchema = z.strictObject({
   id: z.literal(BUSINESS_ID),
@@ -36,6 +52,9 @@ export const businessSchema = z.strictObject({
         because('upiInvalid'),
       ),
   ),
+  /** How to pay, in the owner's words. */
+  paymentLine: optionalNote,
+  taxId: reference,
   currency,
   /** The first month of the financial year. Absent until the owner chooses one. */
   yearStartMonth: z.int().min(1).max(12).optional(),
@@ -45,7 +64,8 @@ export const businessSchema = z.strictObject({
 export const settingsSchema = z.strictObject({
   id: z.literal(SETTINGS_ID),
   ...edited,
-  reminderLanguage: z.enum(LANGUAGES),
+  /** For customers with no language of their own. If absent, the app's language applies. */
+  reminderLanguage: z.enum(MESSAGE_LANGUAGES).optional(),
   reminderTone: z.enum(['gentle', 'firm']),
 });
 

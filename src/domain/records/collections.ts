@@ -16,8 +16,10 @@ import {
 } from './catalog';
 import { type Count, countSchema } from './count';
 import { type Entry, entrySchema } from './entry';
+import { type Logo, logoSchema } from './logo';
 import { type Party, partySchema } from './party';
 import { type Repeat, repeatSchema, type Skip, skipSchema } from './repeat';
+import { type Template, templateSchema } from './template';
 
 export interface Records {
   business: Business;
@@ -30,6 +32,8 @@ export interface Records {
   attachments: Attachment;
   repeats: Repeat;
   skips: Skip;
+  templates: Template;
+  logos: Logo;
 }
 
 export type Collection = keyof Records;
@@ -76,11 +80,20 @@ interface CollectionDefinition<Fields> {
 
 type Definitions = { [C in Collection]: CollectionDefinition<Records[C]> };
 
+/** For records with fixed ids, which refer to nothing and are read only by id. */
+const STANDALONE = {
+  references: {},
+  indexes: [],
+  bin: { policy: 'undeletable', ownerField: null },
+  merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
+  restore: { laterRecords: 'keep' },
+} as const;
+
 /** In dependency order: a record refers only to collections before its own. */
 const DEFINITIONS = {
   business: {
     schema: businessSchema,
-    references: { upiId: null },
+    references: { upiId: null, taxId: null },
     indexes: ['recordList'],
     bin: { policy: 'undeletable', ownerField: null },
     merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
@@ -192,6 +205,8 @@ const DEFINITIONS = {
     merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
     restore: { laterRecords: 'keep' },
   },
+  templates: { ...STANDALONE, schema: templateSchema },
+  logos: { ...STANDALONE, schema: logoSchema },
 } as const satisfies Definitions;
 
 /** The collections whose definition matches `Pattern`. */

@@ -7,5 +7,7 @@ export * from './count';
 export * from './entry';
 export { FORMAT_VERSION, MAX_NAME, MAX_NOTE, MAX_REFERENCE } from './fields';
 export * from './inputs';
+export * from './logo';
 export * from './party';
 export * from './repeat';
+export * from './template';

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MESSAGE_LANGUAGES } from './business';
 import {
   amountMinor,
   because,
@@ -20,6 +21,7 @@ export const partySchema = z.strictObject({
   name,
   phone,
   notes: optionalNote,
+  language: z.enum(MESSAGE_LANGUAGES).optional(),
   creditLimitMinor: amountMinor.optional(),
   /** The currency in which the limit was set. Absent in format 1, where it is the book's. */
   creditLimitCurrency: currency.optional(),

@@ -36,6 +36,9 @@ const HOLDS = {
 
 export type ColumnKey = keyof typeof HOLDS;
 
+/** Titles that replace the usual ones. */
+export type ColumnTitles = Partial<Record<ColumnKey, string>>;
+
 /** What a credit, a payment and a debt are called on each side of the counter. */
 export const PARTY_COLUMNS = {
   customer: { credit: 'gave', payment: 'got', owed: 'toReceive' },
@@ -71,6 +74,7 @@ export function columnsOf(
 export function figuresOf(
   t: TFunction,
   amounts: Partial<Record<ColumnKey, number>>,
+  titles: ColumnTitles = {},
 ): Figure[] {
   return Object.entries(amounts)
     .filter(
@@ -78,7 +82,8 @@ export function figuresOf(
         amountMinor !== 0 || !OPTIONAL_KEYS.includes(key as ColumnKey),
     )
     .map(([key, amountMinor]) => ({
-      label: t(`reports.columns.${key as ColumnKey}`),
+      label:
+        titles[key as ColumnKey] ?? t(`reports.columns.${key as ColumnKey}`),
       amountMinor,
     }));
 }

@@ -1,26 +1,38 @@
 import type { TFunction } from 'i18next';
 import {
+  getLogoUri,
+  getPartySummary,
   type LedgerLine,
   ledgerPage,
   type LedgerTotals,
   ledgerTotals,
   requireRecord,
+  type Transaction,
 } from '../../database';
-import type { Period } from '../../domain/calendar/days';
+import { dayAt, type Period } from '../../domain/calendar/days';
 import {
   getLedgerAmounts,
   type LedgerAmounts,
   moneyDirection,
   partyEffectMinor,
 } from '../../domain/ledger/postings';
+import { owesUs } from '../../domain/messages/reminders';
 import { sumOf } from '../../domain/money/amounts';
-import type { PartyType } from '../../domain/records';
+import type { Entry, PartyType } from '../../domain/records';
 import { formatAllocatedBills, formatEntryNumber } from '../../i18n/billWords';
+import { dayName } from '../../i18n/dayWords';
 import { formatMoney } from '../../i18n/money';
+import { formatReasonForParty } from '../../i18n/paperWords';
 import { readTurn } from '../job';
-import type { Figure, Row } from '../table';
+import type { Figure, Letter, Row } from '../table';
 import { type CatalogNames, entryWords } from '../words';
-import { type ColumnKey, columnsOf, figuresOf, PARTY_COLUMNS } from './columns';
+import {
+  type ColumnKey,
+  type ColumnTitles,
+  columnsOf,
+  figuresOf,
+  PARTY_COLUMNS,
+} from './columns';
 import { type Movement, withBalances } from './movements';
 import { readLines } from './readLines';
 import type { Report } from './report';
@@ -57,24 +69,59 @@ function getAmountCells(
   };
 }
 
+/** Returns the titles for the party's own copy, where Gave, Got and To receive would read backwards. */
+function getTitlesForParty(t: TFunction, type: PartyType): ColumnTitles {
+  const { credit, payment, owed } = PARTY_COLUMNS[type];
+  return {
+    [credit]: t(`papers.${type}.columns.credit`),
+    [payment]: t(`papers.${type}.columns.payment`),
+    [owed]: t(`papers.${type}.columns.owed`),
+    advance: t(`papers.${type}.columns.advance`),
+  };
+}
+
+async function readLetter(
+  tx: Transaction,
+  t: TFunction,
+  partyId: string,
+): Promise<Letter> {
+  const [logoUri, party] = await Promise.all([
+    getLogoUri(tx),
+    getPartySummary(tx, partyId),
+  ]);
+  if (!party || !owesUs(party)) return { logoUri };
+  const label = t('papers.payAsOn', { day: dayName(t, dayAt(tx.nowMs)) });
+  return {
+    logoUri,
+    paymentRequest: { label, amountMinor: party.balanceMinor },
+  };
+}
+
 function getFigures(
   t: TFunction,
   type: PartyType,
   totals: LedgerTotals,
+  titles?: ColumnTitles,
 ): Figure[] {
   const { owed } = PARTY_COLUMNS[type];
-  return figuresOf(t, {
-    previous: totals.openingMinor,
-    ...getAmountCells(type, totals),
-    [totals.closingMinor < 0 ? 'advance' : owed]: Math.abs(totals.closingMinor),
-  });
+  return figuresOf(
+    t,
+    {
+      previous: totals.openingMinor,
+      ...getAmountCells(type, totals),
+      [totals.closingMinor < 0 ? 'advance' : owed]: Math.abs(
+        totals.closingMinor,
+      ),
+    },
+    titles,
+  );
 }
 
 function createLineMapper(
   t: TFunction,
   type: PartyType,
+  getReasonName: (entry: Entry) => string,
 ): (line: LedgerLine, names: CatalogNames) => StatementLine {
-  const getReasonName = entryWords(t);
   const paidNowLabel = t('bills.paidNow');
   const { credit, payment } = PARTY_COLUMNS[type];
   return ({ entry, date, allocatedBills }, names) => {
@@ -131,13 +178,20 @@ export function statement(partyId: string, period: Period): Report {
         requireRecord(tx, 'parties', partyId),
       );
       const { credit, payment } = PARTY_COLUMNS[type];
+      // A PDF goes to the party. A spreadsheet stays with the shop.
+      const isForParty = reading.format === 'pdf';
+      const titles = isForParty ? getTitlesForParty(t, type) : {};
+      const getReasonName = entryWords(
+        t,
+        isForParty ? formatReasonForParty : undefined,
+      );
       const { lines, totals } = await readLines(reading, {
         count: async tx => ({
           count: (await ledgerTotals(tx, partyId, period)).entries,
         }),
         page: (tx, request) =>
           ledgerPage(tx, partyId, { period, oldestFirst: true }, request),
-        keep: createLineMapper(t, type),
+        keep: createLineMapper(t, type, getReasonName),
         totals: tx => ledgerTotals(tx, partyId, period),
         addsUp: matchesTotals,
       });
@@ -162,8 +216,14 @@ export function statement(partyId: string, period: Period): Report {
           ],
           rows,
           CSV_ONLY_KEYS,
-        ),
-        figures: getFigures(t, type, totals),
+        ).map(column => ({
+          ...column,
+          title: titles[column.key] ?? column.title,
+        })),
+        figures: getFigures(t, type, totals, titles),
+        letter: isForParty
+          ? await readTurn(reading, tx => readLetter(tx, t, partyId))
+          : undefined,
         hasEntries: lines.length > 0,
         opening: {
           details: t('reports.columns.previous'),

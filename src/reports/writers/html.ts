@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
+import type { TFunction } from 'i18next';
 import { formatMoney } from '../../i18n/money';
-import type { Business } from '../../domain/records';
 import { periodName } from '../../i18n/dayWords';
+import { listContactLines, listPaymentLines } from '../../i18n/paperWords';
 import { inSteps, type Job } from '../job';
 import { MAX_PDF_PAGES, ReportStopped } from '../request';
 import {
@@ -12,7 +13,7 @@ import {
   type Row,
 } from '../table';
 import { dayWords } from '../words';
-import { addressLine, escapeHtml, htmlDocument, typedHtml } from './htmlText';
+import { escapeHtml, htmlDocument, typedHtml } from './htmlText';
 import {
   columnWidthsPt,
   LINE_PT,
@@ -20,6 +21,11 @@ import {
   paginate,
   percentOfTable,
 } from './pageLayout';
+import {
+  renderLogoCss,
+  renderPaymentRequest,
+  renderShopHeading,
+} from './paperParts';
 import { REPORT_CSS } from './reportCss';
 
 interface PrintedRow {
@@ -29,6 +35,8 @@ interface PrintedRow {
 
 /** The shop's name, the title and the headline figures. */
 const LETTERHEAD_PT = 115;
+/** The height of a payment request with its QR, in lines. */
+const PAYMENT_LINES = 9;
 
 const element = (tag: string, html: string, className?: string): string =>
   `<${tag}${className ? ` class="${className}"` : ''}>${html}</${tag}>`;
@@ -39,13 +47,12 @@ const classOf = ({ holds }: Column): string =>
 const present = (...texts: (string | undefined)[]): string[] =>
   texts.flatMap(text => text ?? []);
 
-const contactOf = ({ address, phone }: Business): string[] =>
-  present(addressLine(address), phone);
-
-function letterhead({ business, title, subject }: ReportTable): string {
+function letterhead(
+  t: TFunction,
+  { business, title, subject }: ReportTable,
+): string {
   return [
-    element('h1', typedHtml(business.name)),
-    element('p', contactOf(business).map(typedHtml).join(' · ')),
+    renderShopHeading(t, business),
     element('h2', present(title, subject).map(typedHtml).join(': ')),
   ].join('');
 }
@@ -77,6 +84,19 @@ function widestAmount(table: ReportTable, { key }: Column): string {
 /** Paper is narrow, so a column of notes or due dates that nobody filled is left out. */
 function isFilled({ rows }: ReportTable, { key, holds }: Column): boolean {
   return holds === 'money' || rows.length === 0 || rows.some(row => row[key]);
+}
+
+/** Returns a last row that says how to pay, or none if nothing is owed or the shop has given no way to pay. */
+async function printPaymentRows(
+  { business, letter }: ReportTable,
+  columnCount: number,
+): Promise<PrintedRow[]> {
+  if (!letter?.paymentRequest || listPaymentLines(business).length === 0)
+    return [];
+  const { label, amountMinor } = letter.paymentRequest;
+  const request = await renderPaymentRequest(business, label, amountMinor);
+  const html = `<tr class="pay"><td colspan="${columnCount}">${request}</td></tr>`;
+  return [{ html, lines: PAYMENT_LINES }];
 }
 
 /** The pages of a PDF, for a web view to print on A4. */
@@ -126,8 +146,10 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
       printed(table.closing, 'total'),
       breakdown.length > 0 ? across(t('reports.byCategory'), 'caption') : [],
       breakdown.map(row => printed(row)),
+      await printPaymentRows(table, columns.length),
     ].flat(),
-    LETTERHEAD_PT + LINE_PT * linesOf(contactOf(business).join(' · ')),
+    LETTERHEAD_PT +
+      LINE_PT * linesOf(listContactLines(t, business).join(' · ')),
   );
   if (pages.length > MAX_PDF_PAGES) throw new ReportStopped('tooManyPages');
 
@@ -151,10 +173,14 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
       );
     const top =
       index === 0
-        ? letterhead(table) + running([period]) + figureStrip(table)
+        ? letterhead(t, table) + running([period]) + figureStrip(table)
         : running(about);
     const tbody = element('tbody', rows.map(({ html }) => html).join(''));
     return element('section', top + element('table', head + tbody));
   });
-  return htmlDocument(about.join(' · '), REPORT_CSS, sections.join(''));
+  return htmlDocument(
+    about.join(' · '),
+    REPORT_CSS + renderLogoCss(table.letter?.logoUri),
+    sections.join(''),
+  );
 }

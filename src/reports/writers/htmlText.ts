@@ -7,10 +7,6 @@ export function typedHtml(text: string): string {
   return `<bdi>${escapeHtml(text)}</bdi>`;
 }
 
-export function addressLine(address: string | undefined): string | undefined {
-  return address?.replace(/[,\s]*\n\s*/g, ', ');
-}
-
 export function htmlDocument(title: string, css: string, body: string): string {
   return `<!doctype html><html><head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>
 * { box-sizing: border-box; margin: 0; }

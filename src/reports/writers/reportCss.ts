@@ -1,8 +1,9 @@
 import { colors } from '../../constants/colors';
 import { CELL_PADDING_PT, FONT_PT, LINE_PT } from './pageLayout';
+import { PAPER_PARTS_CSS } from './paperParts';
 
 /** Dark text on light fills only: iOS before 16.4 prints no backgrounds. */
-export const REPORT_CSS = `
+export const REPORT_CSS = `${PAPER_PARTS_CSS}
 body { font-size: ${FONT_PT}pt; line-height: ${LINE_PT}pt; color: ${colors.text}; }
 section + section { page-break-before: always; }
 h1 { font-size: 16pt; line-height: 22pt; color: ${colors.primary}; }
@@ -22,5 +23,6 @@ th { color: ${colors.primary}; vertical-align: bottom; border-bottom-color: ${co
 td.money { white-space: nowrap; }
 .total td { font-weight: bold; background: ${colors.strip}; }
 .caption td { padding-top: ${LINE_PT + CELL_PADDING_PT}pt; font-weight: bold; color: ${colors.primary}; }
+.pay td { padding: ${LINE_PT}pt 0 0 45%; white-space: normal; border: none; }
 .notice td { padding: ${LINE_PT + CELL_PADDING_PT}pt; text-align: center; color: ${colors.secondaryText}; }
 `;

@@ -37,6 +37,8 @@ function getTitle(
     case 'skips':
       return t('sync.records.skips');
     case 'attachments':
+    case 'templates':
+    case 'logos':
     case 'counts':
       return t(`sync.records.${collection}`);
     default:

@@ -18,6 +18,7 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
+import { MonthlyBillsRow } from '../monthlyBills/MonthlyBillsRow';
 import { Reminders } from '../reminder/Reminders';
 import { FollowUpRow } from './FollowUpRow';
 
@@ -92,12 +93,15 @@ export function FollowUpsScreen({
           </>
         )}
         ListHeaderComponent={
-          <Strip>
-            <StripFigure
-              label={t(`dues.${type}.total`)}
-              figure={money(sumFollowUpsMinor(lines))}
-            />
-          </Strip>
+          <>
+            <Strip>
+              <StripFigure
+                label={t(`dues.${type}.total`)}
+                figure={money(sumFollowUpsMinor(lines))}
+              />
+            </Strip>
+            {type === 'customer' && <MonthlyBillsRow />}
+          </>
         }
         ListEmptyComponent={
           <EmptyState

@@ -20,7 +20,6 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
 import { useIsHelper } from '../../hooks/useRole';
 import type { ScreenProps } from '../../navigation/types';
-import { languageFor } from '../../store/language';
 import { useToday } from '../../store/today';
 import { EntryPhotos } from '../attachments/EntryPhotos';
 import { CoverSection } from './CoverSection';
@@ -35,7 +34,7 @@ export function EntryDetailScreen({
 }: ScreenProps<'EntryDetail'>): ReactNode {
   const { entryId, savedDetail } = route.params;
   const isJustSaved = savedDetail !== undefined;
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const today = useToday();
   const catalog = useCatalog();
   const isHelper = useIsHelper();
@@ -101,7 +100,7 @@ export function EntryDetailScreen({
         <TellCustomerCard
           entry={entry}
           party={party}
-          language={messageLanguage ?? languageFor(i18n.language)}
+          shopLanguage={messageLanguage}
         />
       ) : (
         <View style={styles.receipt}>

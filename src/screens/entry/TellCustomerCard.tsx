@@ -1,43 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { ChoiceSheet } from '../../components/ChoiceSheet';
-import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { CustomerLanguagePicker } from '../../components/papers/LanguagePicker';
+import {
+  MessageHeading,
+  MessagePreview,
+} from '../../components/papers/Message';
 import { PhoneWarning } from '../../components/PhoneWarning';
 import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { type PartyDetail, saveSettings } from '../../database';
-import { smsLink } from '../../domain/messages/reminders';
-import { homeCountry, whatsAppLink } from '../../domain/messages/whatsApp';
-import { type Entry, type Language, LANGUAGES } from '../../domain/records';
+import type { PartyDetail } from '../../database';
+import type { Entry, MessageLanguage } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useBusiness } from '../../hooks/useBook';
-import { useQuickWrite } from '../../hooks/useQuickWrite';
-import { useServices } from '../../hooks/useServices';
+import {
+  type MessageChannel,
+  useOpenMessage,
+} from '../../hooks/useOpenMessage';
+import { useIsHelper } from '../../hooks/useRole';
 import { composeEntryMessage } from '../../i18n/entryMessage';
+import { getMessageLanguage } from '../../i18n/messageLanguages';
 import { useToday } from '../../store/today';
 
 interface Props {
   entry: Entry;
   party: PartyDetail;
-  language: Language;
+  shopLanguage: MessageLanguage | undefined;
 }
 
 /** Shows a message about the entry, and opens it in WhatsApp or SMS. The owner sends it there. */
-export function TellCustomerCard({ entry, party, language }: Props): ReactNode {
+export function TellCustomerCard({
+  entry,
+  party,
+  shopLanguage,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  const { links, sharing, locale } = useServices();
   const business = useBusiness();
   const today = useToday();
-  const write = useQuickWrite();
+  const isHelper = useIsHelper();
+  const openMessage = useOpenMessage();
   const action = useAction(t('common.shareFailed'));
-  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const language = getMessageLanguage(party, shopLanguage);
   const message = composeEntryMessage({
     entry,
     balanceMinor: party.balanceMinor,
@@ -45,51 +53,30 @@ export function TellCustomerCard({ entry, party, language }: Props): ReactNode {
     language,
     today,
   });
-  const languageName = t(`common.languages.${language}`);
-
-  const openMessage = (app: 'whatsApp' | 'sms'): Promise<boolean> =>
-    action.run(async () => {
-      const country = homeCountry(business, locale);
-      const link =
-        app === 'sms'
-          ? smsLink(party.phone, message, country)
-          : whatsAppLink(party.phone, country, message);
-      if (!(await links.open(link))) await sharing.shareText(message);
-    });
+  const sendMessage = (channel: MessageChannel): Promise<boolean> =>
+    action.run(() => openMessage(channel, party.phone, message));
 
   return (
     <View style={styles.card}>
-      <View style={styles.heading}>
-        <Text role="heading" variant="row">
-          {t('entry.tellCustomer')}
-        </Text>
-        <Touchable
-          aria-label={`${t('settings.language')}: ${languageName}`}
-          onPress={() => setIsChoosingLanguage(true)}
-          style={styles.language}
-        >
-          <Text variant="label" tone="primary">
-            {languageName}
-          </Text>
-          <Icon name="chevron-down" size={18} tone="primary" />
-        </Touchable>
-      </View>
+      <MessageHeading title={t('entry.tellCustomer')}>
+        {!isHelper && (
+          <CustomerLanguagePicker party={party} language={language} />
+        )}
+      </MessageHeading>
       <View style={styles.body}>
-        <Text variant="detail" selectable style={styles.message}>
-          {message}
-        </Text>
+        <MessagePreview message={message} language={language} />
         <View style={styles.buttons}>
           <Button
             look="in"
             icon="whatsapp"
             label={t('reminder.whatsApp')}
-            onPress={() => openMessage('whatsApp')}
+            onPress={() => sendMessage('whatsApp')}
             style={styles.button}
           />
           <Button
             look="outline"
             label={t('reminder.sms')}
-            onPress={() => openMessage('sms')}
+            onPress={() => sendMessage('sms')}
             style={styles.button}
           />
           <Button
@@ -108,20 +95,6 @@ export function TellCustomerCard({ entry, party, language }: Props): ReactNode {
         <PhoneWarning phone={party.phone} />
         <Notice kind="error" message={action.error} />
       </View>
-      {isChoosingLanguage && (
-        <ChoiceSheet
-          title={t('settings.language')}
-          choices={LANGUAGES.map(value => ({
-            value,
-            label: t(`common.languages.${value}`),
-          }))}
-          value={language}
-          onChoose={reminderLanguage =>
-            write(tx => saveSettings(tx, { reminderLanguage }))
-          }
-          onClose={() => setIsChoosingLanguage(false)}
-        />
-      )}
     </View>
   );
 }
@@ -136,20 +109,7 @@ const styles = StyleSheet.create({
     borderColor: colors.stripRule,
     borderRadius: radii.card,
   },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: spacing.small,
-  },
-  language: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   body: { gap: spacing.small },
-  message: {
-    padding: 10,
-    borderRadius: radii.control,
-    backgroundColor: colors.band,
-  },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.small },
 });

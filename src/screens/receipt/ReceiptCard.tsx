@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { DetailRow } from '../../components/DetailRow';
+import { Paper, PaperRow, PaymentRequest } from '../../components/papers/Paper';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
-import { radii, spacing } from '../../constants/layout';
+import { spacing } from '../../constants/layout';
+import { owesUs } from '../../domain/messages/reminders';
 import { useBusiness, useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { dayName } from '../../i18n/dayWords';
+import { listContactLines, listPaymentLines } from '../../i18n/paperWords';
+import { useToday } from '../../store/today';
 import type { Receipt } from './readReceipt';
 import { formatReceiptHeading, listReceiptDetails } from './receiptWords';
 
@@ -14,23 +18,14 @@ export function ReceiptCard(receipt: Receipt): ReactNode {
   const { t } = useTranslation();
   const business = useBusiness();
   const catalog = useCatalog();
+  const today = useToday();
   const { money } = useMoney();
   const { entry, party } = receipt;
-  const contact = [business.address, business.phone].filter(Boolean).join('\n');
+  const hasPaymentMethod = listPaymentLines(business).length > 0;
 
   return (
-    <View style={styles.card}>
-      <View style={[styles.block, styles.shop]}>
-        <Text variant="title" tone="inverse" centered>
-          {business.name}
-        </Text>
-        {contact ? (
-          <Text variant="detail" tone="inverse" centered>
-            {contact}
-          </Text>
-        ) : null}
-      </View>
-      <View style={[styles.block, styles.amount]}>
+    <Paper subtitles={listContactLines(t, business)}>
+      <View style={styles.amount}>
         <Text variant="label" tone="secondary" centered>
           {formatReceiptHeading(t, receipt, catalog)}
         </Text>
@@ -44,23 +39,22 @@ export function ReceiptCard(receipt: Receipt): ReactNode {
         )}
       </View>
       {listReceiptDetails(t, receipt, catalog).map(detail => (
-        <DetailRow key={detail.label} {...detail} />
+        <PaperRow key={detail.label} {...detail} />
       ))}
-      <Text variant="detail" tone="secondary" centered style={styles.block}>
+      {party && owesUs(party) && hasPaymentMethod && (
+        <PaymentRequest
+          label={t('papers.payAsOn', { day: dayName(t, today) })}
+          amountMinor={party.balanceMinor}
+        />
+      )}
+      <Text variant="detail" tone="secondary" centered style={styles.footer}>
         {party ? t('receipt.thanks') : t('common.appName')}
       </Text>
-    </View>
+    </Paper>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: colors.stripRule,
-    borderRadius: radii.card,
-  },
-  block: { gap: spacing.tiny, padding: spacing.medium },
-  shop: { backgroundColor: colors.primary },
-  amount: { paddingVertical: spacing.gutter, backgroundColor: colors.strip },
+  amount: { gap: 2, padding: spacing.medium, backgroundColor: colors.strip },
+  footer: { padding: spacing.small, backgroundColor: colors.band },
 });

@@ -1,12 +1,11 @@
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import type { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { Picture } from '../../components/papers/Picture';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
-import { colors } from '../../constants/colors';
-import { spacing } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useServices } from '../../hooks/useServices';
@@ -53,27 +52,10 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
     >
       <QueryState query={query} />
       {receipt && (
-        <View
-          testID="receipt"
-          tabIndex={0}
-          ref={picture}
-          collapsable={false}
-          style={styles.picture}
-        >
+        <Picture ref={picture} testID="receipt">
           <ReceiptCard {...receipt} />
-        </View>
+        </Picture>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Chat apps turn a clear background black.
-  picture: {
-    alignSelf: 'center',
-    width: '100%',
-    maxWidth: 420,
-    padding: spacing.gutter,
-    backgroundColor: colors.surface,
-  },
-});

@@ -2,23 +2,22 @@ import type { TFunction } from 'i18next';
 import type { Detail } from '../../components/DetailRow';
 import type { Catalog } from '../../database';
 import { moneyDirection } from '../../domain/ledger/postings';
-import { isPartyKind } from '../../domain/records';
 import { formatAllocatedBills } from '../../i18n/billWords';
 import { entryName, nameIn, standingOf } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
 import { formatMoney } from '../../i18n/money';
+import { formatReasonForParty } from '../../i18n/paperWords';
 import type { Receipt } from './readReceipt';
 
-/** Worded for whoever receives it, who would misread Gave and Got. A sale with Paid now is not called credit. */
+/** Worded for whoever receives it, who would misread Gave and Got. */
 export function formatReceiptHeading(
   t: TFunction,
   { entry, party, allocatedBills }: Receipt,
   catalog: Catalog,
 ): string {
-  const name =
-    party && isPartyKind(entry.kind) && !entry.reason && !entry.paidNowMinor
-      ? t(`receipt.headings.${party.type}.${entry.kind}`)
-      : entryName(t, entry, catalog);
+  const name = party
+    ? formatReasonForParty(t, entry)
+    : entryName(t, entry, catalog);
   return [name, formatAllocatedBills(t, allocatedBills)]
     .filter(Boolean)
     .join(', ');

@@ -1,130 +1,129 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import { Chip } from '../../components/Chip';
 import { fieldStyle } from '../../components/Field';
 import { Notice } from '../../components/Notice';
+import { CustomerLanguagePicker } from '../../components/papers/LanguagePicker';
 import { PhoneWarning } from '../../components/PhoneWarning';
 import { Segments } from '../../components/Segments';
-import { saveSettings } from '../../database';
-import type { PartySummary } from '../../domain/ledger/partyList';
-import { LANGUAGES } from '../../domain/records';
-import { type OpenBill, smsLink } from '../../domain/messages/reminders';
-import { homeCountry, whatsAppLink } from '../../domain/messages/whatsApp';
+import { spacing } from '../../constants/layout';
+import { saveSettings, saveTemplate } from '../../database';
 import { useAction } from '../../hooks/useAction';
-import { useBusiness } from '../../hooks/useBook';
 import type { DoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import {
+  type MessageChannel,
+  useOpenMessage,
+} from '../../hooks/useOpenMessage';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
-import { useServices } from '../../hooks/useServices';
 import { remindedAtMs } from '../../store/reminders';
-import { useToday } from '../../store/today';
-import { reminderMessage, type Wording } from './reminderWords';
+import type { Reminder } from './readReminder';
+import { useReminderDraft } from './useReminderDraft';
 
 interface Props {
-  party: PartySummary;
-  openBills: readonly OpenBill[];
-  /** How the last reminder was worded. */
-  usual: Wording;
+  reminder: Reminder;
   /** Outlives this form, which the next party's replaces under the finger. */
   guardTap: DoubleTapGuard;
+  /** Present in a run of several reminders. */
+  skipButton: ReactNode;
   onOpened(): void;
 }
 
 export function ReminderForm({
-  party,
-  openBills,
-  usual,
+  reminder,
   guardTap,
+  skipButton,
   onOpened,
 }: Props): ReactNode {
+  const { party, language } = reminder;
   const { t } = useTranslation();
-  const { links, sharing, locale } = useServices();
-  const business = useBusiness();
-  const today = useToday();
   const write = useQuickWrite();
+  const openMessage = useOpenMessage();
   const action = useAction(t('common.shareFailed'));
-  const [wording, setWording] = useState(usual);
-  // Each wording keeps its own edits, so that trying another loses nothing.
-  const [edits, setEdits] = useState<Partial<Record<string, string>>>({});
-  const version = wording.reminderLanguage + wording.reminderTone;
-  const message =
-    edits[version] ??
-    reminderMessage(party, openBills, business, wording, today);
-  const blank = message.trim() === '';
+  const [tone, setTone] = useState(reminder.lastTone);
+  const { message, setMessage, canKeep, keptTemplate, setIsKept } =
+    useReminderDraft(reminder, tone);
+  const isBlank = message.trim() === '';
 
-  const country = homeCountry(business, locale);
-
-  const send = (linkOf?: () => string): Promise<boolean> =>
-    action.run(async () => {
-      if (!linkOf || !(await links.open(linkOf())))
-        await sharing.shareText(message);
-      await write(tx => {
-        remindedAtMs(party.id).set(tx, tx.nowMs);
-        return saveSettings(tx, wording);
-      });
-      onOpened();
+  const openReminder = async (channel: MessageChannel): Promise<void> => {
+    await openMessage(channel, party.phone, message);
+    await write(async tx => {
+      remindedAtMs(party.id).set(tx, tx.nowMs);
+      await saveSettings(tx, { reminderTone: tone });
+      if (keptTemplate)
+        await saveTemplate(tx, { kind: tone, language }, keptTemplate);
     });
-  const open = (linkOf?: () => string): void => guardTap(() => send(linkOf));
+    onOpened();
+  };
+  const sendReminder = (channel: MessageChannel): void =>
+    guardTap(() => action.run(() => openReminder(channel)));
 
   return (
     <>
-      <ButtonRow>
+      <View style={styles.choices}>
         <Segments
           name={t('reminder.tone')}
           values={['gentle', 'firm'] as const}
-          labelOf={tone => t(`reminder.${tone}.name`)}
-          value={wording.reminderTone}
-          onChange={reminderTone => setWording({ ...wording, reminderTone })}
+          labelOf={value => t(`wording.kinds.${value}`)}
+          value={tone}
+          onChange={value => setTone(value)}
+          style={styles.tones}
         />
-        <Segments
-          name={t('settings.language')}
-          values={LANGUAGES}
-          labelOf={language => t(`common.languages.${language}`)}
-          value={wording.reminderLanguage}
-          onChange={reminderLanguage =>
-            setWording({ ...wording, reminderLanguage })
-          }
-        />
-      </ButtonRow>
+        <CustomerLanguagePicker party={party} language={language} />
+      </View>
       {/* App already pads for the keyboard. With BottomSheetTextInput, the sheet would subtract its height again on iOS. */}
       <TextInput
         multiline
         aria-label={t('reminder.message')}
         value={message}
-        onChangeText={text => setEdits({ ...edits, [version]: text })}
+        onChangeText={setMessage}
         style={[fieldStyle, styles.message]}
       />
+      {canKeep && (
+        <Chip
+          label={t('wording.keep')}
+          checked={Boolean(keptTemplate)}
+          onPress={() => setIsKept(!keptTemplate)}
+        />
+      )}
+      <Notice message={canKeep === false && t('wording.onlyThisMessage')} />
       <Notice message={!party.phone && t('reminder.noPhone')} />
       <PhoneWarning phone={party.phone} />
       <Notice kind="error" message={action.error} />
+      <ButtonRow fitsThree>
+        {skipButton}
+        <Button
+          look="outline"
+          label={t('reminder.sms')}
+          disabled={isBlank}
+          onPress={() => sendReminder('sms')}
+        />
+        <Button
+          look="outline"
+          label={t('reminder.share')}
+          disabled={isBlank}
+          onPress={() => sendReminder('shareSheet')}
+        />
+      </ButtonRow>
       <Button
         look="in"
         icon="whatsapp"
         label={t('reminder.whatsApp')}
-        disabled={blank}
-        onPress={() => open(() => whatsAppLink(party.phone, country, message))}
+        disabled={isBlank}
+        onPress={() => sendReminder('whatsApp')}
       />
-      <ButtonRow>
-        <Button
-          look="outline"
-          icon="message-text-outline"
-          label={t('reminder.sms')}
-          disabled={blank}
-          onPress={() => open(() => smsLink(party.phone, message, country))}
-        />
-        <Button
-          look="outline"
-          icon="share-variant"
-          label={t('reminder.share')}
-          disabled={blank}
-          onPress={() => open()}
-        />
-      </ButtonRow>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  choices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.gutter,
+  },
+  tones: { flexGrow: 1, flexShrink: 1 },
   message: { minHeight: 176, textAlignVertical: 'top' },
 });

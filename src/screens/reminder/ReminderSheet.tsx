@@ -7,17 +7,17 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { SheetTitle } from '../../components/Sheet';
+import { Strip, StripFigure } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { getPartySummary, getSettings, openBillsPage } from '../../database';
-import { owesUs, REMINDER_BILL_COUNT } from '../../domain/messages/reminders';
+import { owesUs } from '../../domain/messages/reminders';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
-import { languageFor } from '../../store/language';
-import { remindedAtMs } from '../../store/reminders';
+import { useMoney } from '../../hooks/useMoney';
 import { useToday } from '../../store/today';
+import { readReminder } from './readReminder';
 import { ReminderForm } from './ReminderForm';
 import { remindedWords } from './reminderWords';
 
@@ -30,30 +30,31 @@ export default function ReminderSheet({
   partyIds,
   onClose,
 }: ReminderSheetProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { money } = useMoney();
   const bottomInset = useBottomInset();
   const today = useToday();
   const guardTap = useDoubleTapGuard();
   const [position, setPosition] = useState(0);
   const partyId = partyIds[position] ?? '';
-  const query = useBookQuery(
-    async tx => {
-      const [party, settings, atMs, bills] = await Promise.all([
-        getPartySummary(tx, partyId),
-        getSettings(tx),
-        remindedAtMs(partyId).get(tx),
-        openBillsPage(tx, partyId, { limit: REMINDER_BILL_COUNT }),
-      ]);
-      return party && { party, settings, atMs, openBills: bills.lines };
-    },
-    [partyId],
-  );
+  const query = useBookQuery(tx => readReminder(tx, partyId), [partyId]);
   if (query.status === 'loading') return null;
 
-  const { party, settings, atMs, openBills = [] } = query.data ?? {};
-  const inTurn = partyIds.length > 1;
-  const next = (): void =>
+  const reminder = query.data;
+  const party = reminder?.party;
+  const isRun = partyIds.length > 1;
+  const showNext = (): void =>
     position + 1 < partyIds.length ? setPosition(position + 1) : onClose();
+  const skipButton = isRun && (
+    <Button
+      look="outline"
+      label={t('reminder.skip')}
+      onPress={() => guardTap(showNext)}
+    />
+  );
+  const positionText =
+    isRun &&
+    t('reminder.position', { position: position + 1, total: partyIds.length });
   return (
     <GestureHandlerRootView style={styles.area}>
       <BottomSheet
@@ -77,47 +78,36 @@ export default function ReminderSheet({
             }
             onClose={onClose}
           />
-          <View style={styles.content}>
-            <Text variant="detail" tone="secondary">
-              {[
-                inTurn &&
-                  t('reminder.position', {
-                    position: position + 1,
-                    total: partyIds.length,
-                  }),
-                party?.phone,
-                remindedWords(t, atMs, today),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-            <QueryState query={query} />
-            {party &&
-              (owesUs(party) ? (
+          {reminder && owesUs(reminder.party) ? (
+            <>
+              <Strip>
+                <StripFigure
+                  label={remindedWords(t, reminder.lastOpenedAtMs, today)}
+                  figure={money(reminder.party.balanceMinor)}
+                >
+                  {positionText && <Text variant="label">{positionText}</Text>}
+                  <Text variant="detail" tone="secondary">
+                    {reminder.party.phone}
+                  </Text>
+                </StripFigure>
+              </Strip>
+              <View style={styles.content}>
                 <ReminderForm
-                  key={party.id}
-                  party={party}
-                  openBills={openBills}
-                  usual={
-                    settings ?? {
-                      reminderLanguage: languageFor(i18n.language),
-                      reminderTone: 'gentle',
-                    }
-                  }
+                  key={reminder.party.id}
+                  reminder={reminder}
                   guardTap={guardTap}
-                  onOpened={next}
+                  skipButton={skipButton}
+                  onOpened={showNext}
                 />
-              ) : (
-                <Notice message={t('dues.nothingOwed')} />
-              ))}
-            {inTurn && (
-              <Button
-                look="link"
-                label={t('reminder.skip')}
-                onPress={() => guardTap(next)}
-              />
-            )}
-          </View>
+              </View>
+            </>
+          ) : (
+            <View style={styles.content}>
+              <QueryState query={query} />
+              <Notice message={reminder && t('dues.nothingOwed')} />
+              {skipButton}
+            </View>
+          )}
         </BottomSheetScrollView>
       </BottomSheet>
     </GestureHandlerRootView>
@@ -134,6 +124,6 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.small,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.small,
+    paddingVertical: spacing.medium,
   },
 });

@@ -8,6 +8,7 @@ import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 import { REPORT_KINDS, type ReportKind } from '../../reports';
+import { MonthlyBillsRow } from '../monthlyBills/MonthlyBillsRow';
 
 const ICONS: Record<ReportKind, IconName> = {
   statement: 'account-details-outline',
@@ -27,6 +28,7 @@ export const ReportList = memo(function ReportList(): ReactNode {
   return (
     <>
       <Band title={t('reports.makeFile')} />
+      <MonthlyBillsRow />
       {REPORT_KINDS.map(kind => (
         <MenuRow
           key={kind}

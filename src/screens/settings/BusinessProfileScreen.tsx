@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { spacing } from '../../constants/layout';
 import {
   type BusinessInput,
   isCurrencyFixed,
@@ -18,6 +21,7 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useFields } from '../../hooks/useFields';
 import type { ScreenProps } from '../../navigation/types';
 import { CurrencyField } from './CurrencyField';
+import { LogoEditor } from './LogoEditor';
 
 export function BusinessProfileScreen({
   navigation,
@@ -42,7 +46,7 @@ export function BusinessProfileScreen({
   return (
     <Screen
       title={t('settings.profile')}
-      body="form"
+      body="rows"
       footer={
         <>
           <Notice kind="error" message={action.error} />
@@ -54,30 +58,55 @@ export function BusinessProfileScreen({
         </>
       }
     >
-      <Field
-        label={t('settings.businessName')}
-        autoCapitalize="words"
-        {...bind('name')}
-      />
-      <Field
-        label={t('settings.ownerName')}
-        autoCapitalize="words"
-        {...bind('ownerName')}
-      />
-      <Field label={t('settings.phone')} inputMode="tel" {...bind('phone')} />
-      {takesUpi && (
+      <LogoEditor />
+      <View style={styles.group}>
         <Field
-          label={t('settings.upiId')}
-          hint={t('settings.upiHint')}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...bind('upiId')}
+          label={t('settings.businessName')}
+          autoCapitalize="words"
+          {...bind('name')}
         />
-      )}
-      <Field label={t('settings.address')} multiline {...bind('address')} />
-      <CurrencyField fixed={currencyFixed} {...bind('currency')} />
+        <Field
+          label={t('settings.ownerName')}
+          autoCapitalize="words"
+          {...bind('ownerName')}
+        />
+        <Field label={t('settings.phone')} inputMode="tel" {...bind('phone')} />
+        <Field label={t('settings.address')} multiline {...bind('address')} />
+        <Field
+          label={t('settings.taxId')}
+          hint={t('settings.taxIdHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          {...bind('taxId')}
+        />
+        <CurrencyField fixed={currencyFixed} {...bind('currency')} />
+      </View>
+      <Band title={t('settings.paymentGroup')} />
+      <View style={styles.group}>
+        {takesUpi && (
+          <Field
+            label={t('settings.upiId')}
+            hint={t('settings.upiHint')}
+            inputMode="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            {...bind('upiId')}
+          />
+        )}
+        <Field
+          label={t(
+            takesUpi ? 'settings.paymentLine' : 'settings.onlyPaymentLine',
+          )}
+          hint={t('settings.paymentLineHint')}
+          multiline
+          {...bind('paymentLine')}
+        />
+      </View>
       <DiscardGuard unsaved={changed} action={action} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  group: { padding: spacing.gutter, gap: spacing.medium },
+});

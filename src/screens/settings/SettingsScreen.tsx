@@ -14,7 +14,6 @@ import { CloudSettingsRows } from '../cloud/CloudSettingsRows';
 import { MorningNotificationRows } from '../comingUp/MorningNotificationRows';
 import { ImportRow } from '../import/ImportLinks';
 import { LockSettingsRows } from '../lock/LockSettingsRows';
-import { BusinessCardRow } from '../receipt/BusinessCardRow';
 import { YearStartRow } from '../reports/YearStartRow';
 import { SyncSettingsRow } from '../sync/SyncSettingsRow';
 import { LanguageSwitch } from './LanguageSwitch';
@@ -26,7 +25,18 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen title={t('common.tabs.Settings')} body="rows">
       <ProfileHeader />
-      <BusinessCardRow />
+      <MenuRow
+        icon="card-account-details-outline"
+        title={t('receipt.card.title')}
+        detail={t('receipt.card.about')}
+        onPress={() => navigate('BusinessCard')}
+      />
+      <MenuRow
+        icon="message-text-outline"
+        title={t('wording.title')}
+        detail={t('wording.about')}
+        onPress={() => navigate('Wording')}
+      />
       <Band title={t('settings.groups.book')} />
       <MenuRow
         icon="wallet-outline"

@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ListRowProps } from '../../components/ListRow';
+import { NATIVE_LANGUAGE_NAMES } from '../../constants/strings/messages/nativeNames';
 import type { Catalog } from '../../database';
 import type { NamedVersion } from '../../database/editLog';
 import { getYearStartMonth } from '../../domain/calendar/financialYear';
@@ -74,6 +75,8 @@ function ownFacts(
         [t('sync.facts.kind')]: t(`common.party.${record.type}`),
         [t('sync.facts.phone')]: record.phone,
         [t('entry.note')]: record.notes,
+        [t('wording.language')]:
+          record.language && NATIVE_LANGUAGE_NAMES[record.language],
         [t('sync.facts.creditDays')]: record.creditDays?.toString(),
         [t('sync.facts.creditLimit')]: record.creditLimitMinor
           ? formatMoney(record.creditLimitMinor, currency)
@@ -88,13 +91,15 @@ function ownFacts(
         [t('sync.facts.upiId')]: record.upiId,
         [t('reports.year.start')]:
           listMonthNames(t)[getYearStartMonth(record) - 1],
+        [t('wording.placeholders.payment')]: record.paymentLine,
+        [t('messages.taxId')]: record.taxId,
       };
     case 'settings':
       return {
-        [t('settings.language')]: t(
-          `common.languages.${record.reminderLanguage}`,
-        ),
-        [t('reminder.tone')]: t(`reminder.${record.reminderTone}.name`),
+        [t('settings.language')]:
+          record.reminderLanguage &&
+          NATIVE_LANGUAGE_NAMES[record.reminderLanguage],
+        [t('reminder.tone')]: t(`wording.kinds.${record.reminderTone}`),
       };
     case 'accounts':
       return {
@@ -117,6 +122,16 @@ function ownFacts(
         [t('party.name')]: partyName,
         [t('entry.note')]: record.note,
         ...getRepeatFacts(t, record, catalog),
+      };
+    case 'templates':
+      return { [t('reminder.message')]: record.text };
+    case 'logos':
+      return {
+        [t('settings.logo.title')]:
+          record.dataUri &&
+          t('sync.facts.logoSize', {
+            kilobytes: (record.dataUri.length / 1000).toFixed(1),
+          }),
       };
     case 'skips': {
       const period = getSkipPeriod(record);

@@ -1,11 +1,10 @@
-import { lazy, type ReactNode, type Ref, Suspense } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Spinner } from '../../components/Progress';
+import { UpiQr } from '../../components/papers/UpiQr';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
-import { upiPayLink } from '../../domain/money/upi';
 import { useMoney } from '../../hooks/useMoney';
 
 interface Props {
@@ -16,7 +15,6 @@ interface Props {
   amountMinor: number | undefined;
 }
 
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
 const QR_SIZE = 208;
 
 /** What the customer scans, at the counter or as a shared picture. Payment apps may refuse a QR from the gallery, so the id is printed too. */
@@ -39,18 +37,8 @@ export function UpiQrCard({
             {amountMinor ? money(amountMinor) : t('upi.anyAmount')}
           </Text>
         </View>
-        <View
-          accessible
-          role="img"
-          aria-label={t('party.upiQr')}
-          style={styles.code}
-        >
-          <Suspense fallback={<Spinner />}>
-            <QrCode
-              value={upiPayLink(upiId, payeeName, amountMinor)}
-              size={QR_SIZE}
-            />
-          </Suspense>
+        <View style={styles.code}>
+          <UpiQr size={QR_SIZE} amountMinor={amountMinor} />
         </View>
         <View style={styles.caption}>
           <Text variant="detail" tone="secondary" centered>
@@ -81,7 +69,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.strip,
   },
   code: {
-    minHeight: QR_SIZE + 2 * spacing.gutter,
     alignItems: 'center',
     padding: spacing.gutter,
   },

@@ -1,9 +1,33 @@
-import ImageResizer from '@bam.tech/react-native-image-resizer';
+import ImageResizer, {
+  type ResizeFormat,
+  type Response,
+} from '@bam.tech/react-native-image-resizer';
+import { readFile } from '@dr.pogodin/react-native-fs';
 import { lazy } from 'react';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request } from 'react-native-permissions';
 import { compressToFit, MAX_PHOTO_SIDE_PX, type Photos } from '../photos';
+import { pathOf } from './paths';
+
+function resizeImage(
+  source: string,
+  maxSidePx: number,
+  format: ResizeFormat,
+  qualityPercent: number,
+): Promise<Response> {
+  return ImageResizer.createResizedImage(
+    source,
+    maxSidePx,
+    maxSidePx,
+    format,
+    qualityPercent,
+    0, // no turn beyond the photo's own
+    null, // into the cache
+    false, // without EXIF, which can tell where it was taken
+    { mode: 'contain', onlyScaleDown: true },
+  );
+}
 
 export const photos: Photos = {
   async pickFromGallery(limit) {
@@ -25,17 +49,17 @@ export const photos: Photos = {
 
   compress: source =>
     compressToFit(async qualityPercent => {
-      const { uri, size } = await ImageResizer.createResizedImage(
+      const { uri, size } = await resizeImage(
         source,
-        MAX_PHOTO_SIDE_PX,
         MAX_PHOTO_SIDE_PX,
         'JPEG',
         qualityPercent,
-        0, // no turn beyond the photo's own
-        null, // into the cache
-        false, // without EXIF, which can tell where it was taken
-        { mode: 'contain', onlyScaleDown: true },
       );
       return { uri, sizeBytes: size };
     }),
+
+  async encodePng(source, maxSidePx) {
+    const { uri } = await resizeImage(source, maxSidePx, 'PNG', 100);
+    return `data:image/png;base64,${await readFile(pathOf(uri), 'base64')}`;
+  },
 };

@@ -76,6 +76,8 @@ export const RECORDS = {
     phone: '+91 98765-43210',
     address: '12 Station Road\nPune',
     upiId: 'asha.k@okbank',
+    paymentLine: 'Account 1234\nState Bank',
+    taxId: '27AAAAA0000A1Z5',
     currency: 'INR',
   },
   settings: {
@@ -98,6 +100,7 @@ export const RECORDS = {
     name: 'Ramesh',
     phone: '(020) 2345 6789',
     notes: 'Pays on Fridays',
+    language: 'mr',
     creditLimitMinor: 500000,
     creditLimitCurrency: 'INR',
     creditDays: 7,
@@ -153,4 +156,7 @@ export const RECORDS = {
     from: '2026-03-10',
     dayCount: 3,
   },
+  templates: { id: 'bill-ta', ...edited, text: '{name}\n{amount}' },
+  // An image needs Premium, which logo.test.ts covers.
+  logos: { id: 'logo', ...edited },
 };

@@ -10,6 +10,21 @@ export const startOn = (page: Page, day: string) =>
 export const passDoubleTapTime = (page: Page) =>
   page.waitForTimeout(DOUBLE_TAP_MS * 1.5);
 
+/** Taps the topmost of `buttons`, waits for `afterFirstTap`, and taps the topmost again, with the app's clock stopped in between. */
+export async function doubleTap(
+  buttons: Locator,
+  afterFirstTap: () => Promise<void>,
+) {
+  await buttons.first().waitFor();
+  await buttons.page().evaluate(() => {
+    const nowMs = performance.now();
+    performance.now = () => nowMs;
+  });
+  await buttons.first().click();
+  await afterFirstTap();
+  await buttons.first().click();
+}
+
 /** How many taps a job takes, as the page counts them. The keypad's digits are not counted. */
 export async function countTaps(page: Page, job: () => Promise<unknown>) {
   const taps = await page.evaluateHandle(() => {

@@ -11,6 +11,7 @@ import {
   tourSearchScreens,
   tourSettingsScreens,
 } from './localTours';
+import { tourPaperScreens } from './paperTour';
 import { tourRepeatScreens } from './repeatTour';
 import { tourReportScreens } from './reportTour';
 
@@ -23,6 +24,7 @@ export const TOURS = Object.entries({
   cash: tourCashScreens,
   repeat: tourRepeatScreens,
   report: tourReportScreens,
+  paper: tourPaperScreens,
   settings: tourSettingsScreens,
   import: tourImportScreens,
   backupFile: tourBackupFileScreens,

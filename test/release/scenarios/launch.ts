@@ -9,6 +9,7 @@ const LAZY_PACKAGES = [
   'chardet',
   'fflate',
   'papaparse',
+  'qrcode',
   'react-native-gifted-charts',
   'react-native-notify-kit',
   'react-native-paper-dates',

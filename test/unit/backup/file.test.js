@@ -1,5 +1,11 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { editRecord, moveToBin, savePhotos } from '../../../src/database';
+import {
+  editRecord,
+  getLogoUri,
+  moveToBin,
+  saveLogo,
+  savePhotos,
+} from '../../../src/database';
 import { createBackupFile } from '../../../src/sync/backupFile/create';
 import { openBackupFile } from '../../../src/sync/backupFile/open';
 import {
@@ -7,6 +13,7 @@ import {
   previewFileRestore,
   restoreBackupFile,
 } from '../../../src/sync/backupFile/restore';
+import { LOGO_URI } from '../papers/support';
 import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, Phone, syncAll, twoPhones, YEAR_MS } from '../support/phones';
 
@@ -92,6 +99,15 @@ async function previewRestore(mode) {
   return () =>
     restoreBackupFile(createContext(phone), file, { mode, shownPreview });
 }
+
+test('a new phone gets the logo', async () => {
+  await phone.write(saveLogo, LOGO_URI, 'yearly');
+  const { file } = await createBackupFile(createContext(phone));
+
+  const { newPhone } = await adoptOnNewPhone(file.uri);
+
+  expect(await newPhone.book.read(getLogoUri)).toBe(LOGO_URI);
+});
 
 test('a new phone gets equal records, those in the bin too', async () => {
   const { newPhone } = await adoptOnNewPhone(zip);

@@ -1,11 +1,12 @@
 import * as db from '../../../src/database';
+import { fillTemplate } from '../../../src/domain/messages/templates';
 import { i18n } from '../../../src/i18n';
+import { getReminderValues } from '../../../src/i18n/reminderMessage';
 import { readReceipt } from '../../../src/screens/receipt/readReceipt';
 import {
   formatReceiptHeading,
   listReceiptDetails,
 } from '../../../src/screens/receipt/receiptWords';
-import { reminderMessage } from '../../../src/screens/reminder/reminderWords';
 import { TODAY } from '../support/books';
 import { allocate, createPayment, createSale, openBillShop } from './support';
 
@@ -29,13 +30,13 @@ async function readReceiptLines(entryId) {
 }
 
 async function readReminder() {
-  return reminderMessage(
-    await shop.read(db.getPartySummary, 'ram'),
-    (await shop.read(db.openBillsPage, 'ram')).lines,
-    await shop.read(db.getBusiness),
-    { reminderLanguage: 'en', reminderTone: 'gentle' },
-    TODAY,
-  );
+  const values = getReminderValues(t, {
+    party: await shop.read(db.getPartySummary, 'ram'),
+    openBills: (await shop.read(db.openBillsPage, 'ram')).lines,
+    business: await shop.read(db.getBusiness),
+    today: TODAY,
+  });
+  return fillTemplate(t('messages.templates.gentle'), values);
 }
 
 test("a sale's receipt has its number, what was paid, and one balance", async () => {
@@ -49,12 +50,12 @@ test("a sale's receipt has its number, what was paid, and one balance", async ()
   );
 
   expect(await readReceiptLines('sale')).toEqual([
-    'Sale',
+    'Your purchase',
     'Bill no.: 1102',
     'Date: 7 Jan 2027',
     'Paid: ₹200',
     'Payment account: Cash',
-    'Balance: ₹375 due',
+    'Balance: ₹375 to pay',
   ]);
 });
 
@@ -70,7 +71,7 @@ test("a payment's receipt has its bill, discount and reference", async () => {
   );
 
   expect(await readReceiptLines('payment')).toEqual([
-    'Payment received, for bill 1102',
+    'Your payment, for bill 1102',
     'Date: 7 Jan 2027',
     'Discount: ₹20',
     'Payment account: Cash',

@@ -19,7 +19,10 @@ import { home } from './home';
 import { importBook } from './importBook';
 import { lock } from './lock';
 import { merge } from './merge';
+import { messages } from './messages';
+import { monthlyBills } from './monthlyBills';
 import { onboarding } from './onboarding';
+import { papers } from './papers';
 import { party } from './party';
 import { plans } from './plans';
 import { problems } from './problems';
@@ -30,6 +33,7 @@ import { reports } from './reports';
 import { settings } from './settings';
 import { sync } from './sync';
 import { upi } from './upi';
+import { wording } from './wording';
 
 export const en = {
   about,
@@ -53,7 +57,10 @@ export const en = {
   importBook,
   lock,
   merge,
+  messages,
+  monthlyBills,
   onboarding,
+  papers,
   party,
   plans,
   problems,
@@ -64,4 +71,5 @@ export const en = {
   settings,
   sync,
   upi,
+  wording,
 };

@@ -7,6 +7,7 @@ import {
   MAX_NOTE,
   MAX_PHOTOS,
   MAX_REFERENCE,
+  MAX_TEMPLATE_LENGTH,
 } from '../../../domain/records';
 import type { ProblemCode } from '../../../domain/records/refusal';
 import { MAX_ROUND_ENTRIES } from '../../../domain/repeats/round';
@@ -38,6 +39,14 @@ export const problems: Record<ProblemCode, string> = {
   phoneInvalid:
     'Enter a number of 4 to 15 digits, or two with a / between them.',
   upiInvalid: 'A UPI id looks like name@bank.',
+  templateTooLong: `A message can have at most ${MAX_TEMPLATE_LENGTH} characters.`,
+  templateNeedsAmount:
+    'Keep {amount} in the message, so that each customer gets their own figure.',
+  placeholderUnknown:
+    'Use { } only for {name}, {amount}, {details}, {payment}, {shop} and {month}.',
+  logoNeedsPremium: 'A new logo needs Premium.',
+  logoUnreadable: 'That picture could not be read. Choose another.',
+  billTooLong: 'A bill has too many entries for one PDF. Send it as a message.',
   creditDaysInvalid: `Enter a whole number of days, from 0 to ${MAX_CREDIT_DAYS}.`,
   currencyUnknown: 'Choose a currency from the list.',
   currencyFixed: 'The currency is fixed once the book has entries.',

@@ -2,10 +2,6 @@ export const receipt = {
   title: 'Receipt',
   open: 'Share receipt',
   share: 'Share as a picture',
-  headings: {
-    customer: { credit: 'Sale on credit', payment: 'Payment received' },
-    supplier: { credit: 'Purchase on credit', payment: 'Payment made' },
-  },
   billNumber: 'Bill no.',
   reference: 'Reference',
   paid: 'Paid',
@@ -17,7 +13,7 @@ export const receipt = {
   balance: 'Balance',
   balanceAfter: 'Balance after this',
   standing: {
-    customer: '{{amount}} due',
+    customer: '{{amount}} to pay',
     supplier: '{{amount}} due to you',
     advance: '{{amount}} advance',
     settled: 'Nothing due',
@@ -25,11 +21,10 @@ export const receipt = {
   thanks: 'Thank you',
   card: {
     title: 'Business card',
-    share: 'Share your shop’s details as a PDF',
-    bare: 'Add a phone or address to your profile to show it here',
-    making: 'Making the card…',
-    phone: 'Phone',
-    upi: 'UPI',
-    address: 'Address',
+    about: 'Share your shop’s details and UPI QR',
+    bare: 'Add a phone or an address, so that customers can find you.',
+    edit: 'Edit the details',
+    sharePdf: 'Share as a PDF',
+    printHelp: 'Print the PDF at 50% for a visiting card.',
   },
 };

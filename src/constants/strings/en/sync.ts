@@ -70,6 +70,8 @@ export const sync = {
   records: {
     settings: 'Reminder style',
     attachments: 'Photo',
+    templates: 'Message wording',
+    logos: 'Logo',
     counts: 'Drawer count',
     skips: 'Skipped days of a repeat',
   },
@@ -77,6 +79,7 @@ export const sync = {
     phone: 'Phone',
     address: 'Address',
     upiId: 'UPI id',
+    logoSize: 'A picture of {{kilobytes}} kB',
     creditLimit: 'Credit limit',
     creditDays: 'Credit days',
     kind: 'Type',

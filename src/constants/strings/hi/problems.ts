@@ -7,6 +7,7 @@ import {
   MAX_NOTE,
   MAX_PHOTOS,
   MAX_REFERENCE,
+  MAX_TEMPLATE_LENGTH,
 } from '../../../domain/records';
 import type { ProblemCode } from '../../../domain/records/refusal';
 import { MAX_ROUND_ENTRIES } from '../../../domain/repeats/round';
@@ -34,6 +35,14 @@ export const problems: Record<ProblemCode, string> = {
   noteTooLong: `इसमें ज़्यादा से ज़्यादा ${MAX_NOTE} अक्षर हो सकते हैं।`,
   phoneInvalid: '4 से 15 अंकों का नंबर लिखें। दो नंबर हों तो बीच में / लगाएँ।',
   upiInvalid: 'UPI आईडी name@bank जैसी होती है।',
+  templateTooLong: `संदेश में ज़्यादा से ज़्यादा ${MAX_TEMPLATE_LENGTH} अक्षर हो सकते हैं।`,
+  templateNeedsAmount:
+    'संदेश में {amount} रहने दें, ताकि हर ग्राहक को उसकी अपनी रकम जाए।',
+  placeholderUnknown:
+    '{ } सिर्फ़ {name}, {amount}, {details}, {payment}, {shop} और {month} के लिए लिखें।',
+  logoNeedsPremium: 'नया लोगो लगाने के लिए प्रीमियम चाहिए।',
+  logoUnreadable: 'यह फ़ोटो पढ़ी नहीं जा सकी। दूसरी चुनें।',
+  billTooLong: 'एक बिल में PDF के लिए बहुत ज़्यादा एंट्री हैं। उसे संदेश में भेजें।',
   creditDaysInvalid: `0 से ${MAX_CREDIT_DAYS} तक पूरे दिन लिखें।`,
   currencyUnknown: 'सूची से मुद्रा चुनें।',
   currencyFixed: 'बही में एंट्री होने के बाद मुद्रा नहीं बदलती।',

@@ -69,6 +69,8 @@ export const sync: typeof english = {
   records: {
     settings: 'रिमाइंडर का ढंग',
     attachments: 'फ़ोटो',
+    templates: 'संदेश के शब्द',
+    logos: 'लोगो',
     counts: 'गल्ले की गिनती',
     skips: 'बंधी के नागा दिन',
   },
@@ -76,6 +78,7 @@ export const sync: typeof english = {
     phone: 'फ़ोन',
     address: 'पता',
     upiId: 'UPI आईडी',
+    logoSize: '{{kilobytes}} kB की फ़ोटो',
     creditLimit: 'उधार की सीमा',
     creditDays: 'उधार के दिन',
     kind: 'प्रकार',

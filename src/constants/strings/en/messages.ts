@@ -1,0 +1,67 @@
+/** What customers read. ../messages has these strings in the languages that the app itself lacks. */
+export const messages = {
+  templates: {
+    bill: 'Hello {name},\nYour bill from {shop} for {month}:\n{details}\nTo pay now: {amount}\n{payment}\nThank you!',
+    gentle:
+      'Hello {name},\nA friendly reminder from {shop}: your balance is {amount}.\n{details}\nPlease pay when you can. Thank you!\n{payment}',
+    firm: 'Dear {name},\n{amount} is unpaid on your account with {shop}.\n{details}\nPlease clear it without delay. Thank you.\n{payment}',
+  },
+  payByUpi: 'Pay by UPI: {{upiId}}',
+  taxId: 'Tax id',
+  reminder: {
+    coming: '{{amount}} is due on {{day}}.',
+    late: '{{amount}} is overdue: it was due on {{day}}.',
+    lateOnSeveral:
+      '{{amount}} is overdue, and the oldest bill was due on {{day}}.',
+    bill: 'Bill {{number}} of {{day}}: {{amount}}',
+    otherBills: 'Other bills: {{amount}}',
+    disputed: '{{amount}} of the balance is under discussion.',
+  },
+  entry: {
+    events: {
+      credit: '{{amount}} added on {{day}}{{details}}.',
+      payment: '{{amount}} received on {{day}}{{details}}.',
+      loan: '{{amount}} lent on {{day}}{{details}}.',
+      refund: '{{amount}} refunded on {{day}}{{details}}.',
+      discount: '{{amount}} discount given on {{day}}{{details}}.',
+      return: '{{amount}} taken off for goods returned on {{day}}{{details}}.',
+      write_off: '{{amount}} waived on {{day}}{{details}}.',
+      opening: 'Earlier balance of {{amount}} as on {{day}}{{details}}.',
+      openingAdvance: 'Earlier advance of {{amount}} as on {{day}}{{details}}.',
+    },
+    paidNow: '{{amount}} paid.',
+    discount: '{{amount}} discount given.',
+    owed: 'Your balance is {{amount}}.',
+    advance: 'Your advance is {{amount}}.',
+    settled: 'Nothing is left to pay.',
+  },
+  bill: {
+    title: 'Bill for {{month}}',
+    payNow: 'To pay now',
+    payBy: 'Please pay by {{day}}',
+    rows: {
+      previous: 'Previous balance',
+      previousAdvance: 'Previous advance',
+      opening: 'Opening balance',
+      purchases: 'Purchases',
+      loans: 'Loans and refunds',
+      paid: 'You paid',
+      adjusted: 'Returns and discounts',
+      closing: 'Due on {{day}}',
+      closingAdvance: 'Advance on {{day}}',
+      addedSince: 'Added since',
+      paidSince: 'Paid since',
+      adjustedSince: 'Returns and discounts since',
+    },
+    items: {
+      credit: 'Purchase',
+      payment: 'Payment',
+      loan: 'Loan',
+      refund: 'Refund',
+      discount: 'Discount',
+      return: 'Goods returned',
+      write_off: 'Waived',
+      opening: 'Opening balance',
+    },
+  },
+};

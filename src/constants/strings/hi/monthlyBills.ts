@@ -1,0 +1,40 @@
+import type { monthlyBills as english } from '../en/monthlyBills';
+
+export const monthlyBills: typeof english = {
+  title: 'महीने के बिल',
+  about: 'हर बाकीदार का बिल, एक-एक टैप में',
+  month: 'महीना',
+  debtors_one: '{{count}} ग्राहक पर बाकी',
+  debtors_other: '{{count}} ग्राहकों पर बाकी',
+  progress: '{{doneCount}} हो गए, {{waitingCount}} बचे',
+  seeAll: 'सब देखें',
+  whatsApp: 'WhatsApp, फिर अगला',
+  pdf: 'PDF',
+  sharePdf: 'यह बिल PDF में भेजें',
+  outcomes: { opened: 'बिल खोला', skipped: 'छोड़ा', waiting: 'भेजना है' },
+  backTo: '{{name}} पर लौटें',
+  payByTitle: 'भुगतान की तारीख',
+  payBy: '{{day}} तक भुगतान',
+  noPayBy: 'कोई तारीख नहीं',
+  inAWeek: 'एक हफ़्ते में',
+  empty: 'किसी ग्राहक पर कुछ बाकी नहीं',
+  emptyHelp: 'उधार बेचने पर हर ग्राहक का बिल यहाँ तैयार मिलेगा।',
+  finished: '{{month}} के बिल हो गए',
+  finishedHelp: '{{openedCount}} खोले, {{skippedCount}} छोड़े',
+  resumeSkipped: 'छोड़े हुए बिल देखें',
+  restart: 'फिर से शुरू करें',
+  restarted: 'सारे बिल फिर से भेजने के लिए तैयार हैं।',
+  failed:
+    'यह बिल खुल नहीं सका या दर्ज नहीं हुआ। देखें कि फ़ोन में जगह है, फिर दोबारा कोशिश करें।',
+  all: {
+    title: 'सब बिलों की एक PDF',
+    making: 'बिल बन रहे हैं…',
+    ready_one: '{{count}} बिल छापने के लिए तैयार है।',
+    ready_other: '{{count}} बिल छापने के लिए तैयार हैं।',
+    partReady:
+      '{{total}} में से बिल {{first}} से {{last}} तैयार हैं। एक PDF में इतने ही आते हैं।',
+    lastPartReady: 'बिल {{first}} से {{last}} तैयार हैं। यह आख़िरी PDF है।',
+    share: 'भेजें या छापें',
+    next: 'अगली PDF बनाएँ',
+  },
+};

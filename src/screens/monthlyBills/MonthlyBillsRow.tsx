@@ -1,0 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MenuRow } from '../../components/ListRow';
+
+export function MonthlyBillsRow(): ReactNode {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  return (
+    <MenuRow
+      icon="receipt-text-send-outline"
+      title={t('monthlyBills.title')}
+      detail={t('monthlyBills.about')}
+      onPress={() => navigate('MonthlyBills')}
+    />
+  );
+}
