@@ -86,7 +86,7 @@ const EDGES = {
   reminderLanguage: MESSAGE_LANGUAGES,
   language: [...MESSAGE_LANGUAGES, 'fr', 'eng'],
   paymentLine: notes,
-  taxId: references,
+  taxId: ['', ...aroundLength(MAX_REFERENCE)],
   text: ['', 'two\nlines', ...aroundLength(MAX_TEMPLATE_LENGTH)],
   reminderTone: ['firm'],
   yearStartMonth: [0, 1, 12, 13, 4.5],
