@@ -145,6 +145,8 @@ export function sampleShop(today: Day): BookFile {
   add(2, 'payment', 5000, { partyId: 'hostel', accountId: 'upi' });
   add(12, 'credit', 640, { partyId: 'clinic', note: 'Tea, biscuits' });
   add(5, 'payment', 640, { partyId: 'clinic' });
+  add(30, 'cash_in', 10_000, { reason: 'owner', note: 'For festival stock' });
+  add(4, 'cash_out', 10_000, { reason: 'owner' });
 
   for (let ago = DAYS; ago >= 0; ago--) {
     const date = addDays(today, -ago);

@@ -1,7 +1,7 @@
 import type { AccountKind, PartyType, Reason } from '../../domain/records';
 import type { Side } from './amounts';
 import { MONTH_NAMES } from './dates';
-import { createLookup, matchWhole, matchWords } from './words';
+import { createLookup, matchWhole, matchWords, normalizeWords } from './words';
 
 interface ActionRule {
   /** The effect on a party. `settles` lowers the balance of either party type. */
@@ -61,6 +61,15 @@ export const findStatus = createLookup<'void' | 'paid' | 'partial'>([
   ],
   ['partial', matchWords('partial(?:ly)?|partly|part')],
 ]);
+
+const OWN_MONEY_PATTERN = matchWords(
+  'owners (?:money|capital|drawings?)|मालिक ने पैसा',
+);
+
+/** Whether `text` says that the owner put money in or took it out. */
+export function isOwnMoney(text = ''): boolean {
+  return OWN_MONEY_PATTERN.test(normalizeWords(text));
+}
 
 export const findAction = createLookup<Action>([
   [

@@ -6,7 +6,7 @@ import {
   type Reason,
 } from '../../domain/records';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
-import { ACTIONS } from '../cells/actions';
+import { ACTIONS, isOwnMoney } from '../cells/actions';
 import { getCellKey } from '../cells/words';
 import type { Movement } from '../movements/movement';
 import type { KnownParty } from '../reading';
@@ -126,6 +126,12 @@ export class EntryBuilder {
       note: joinNote(row.note, !categoryId && row.category),
     };
     if (isExpense) entry.categoryId = categoryId ?? OTHER_CATEGORY_ID;
+    if (
+      !isExpense &&
+      !toAccount &&
+      [row.typeText, row.details].some(isOwnMoney)
+    )
+      entry.reason = 'owner';
     if (toAccount) entry.toAccountId = this.catalog.getAccountId(toAccount);
     if (entry.toAccountId !== entry.accountId && entry.amountMinor > 0)
       this.entries.push(entry);

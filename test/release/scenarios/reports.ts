@@ -98,6 +98,7 @@ test('a statement starts with the first month chosen in Settings', async () => {
   await phone.pressButton('July');
 
   await addParty(phone, 'Ramesh');
+  await addEntry(phone, 'Gave', '500');
   await phone.pressButton('Statement');
 
   await phone.waitForText('Period: 1 Jul 2026 – 20 Mar 2027');

@@ -1,3 +1,4 @@
+import { cashSummary } from '../../../src/database';
 import { countChanges } from '../../../src/database/commands/imports';
 import { i18n } from '../../../src/i18n';
 import { readTable, writeCsv } from '../../../src/reports';
@@ -78,8 +79,8 @@ describe.each([
   ['hi', 'csv'],
   ['hi', 'xlsx'],
 ])('in %s as %s', (language, format) => {
-  async function exportReport(request) {
-    const job = { book: shop, t: i18n.getFixedT(language) };
+  async function exportReport(request, book = shop) {
+    const job = { book, t: i18n.getFixedT(language) };
     const table = await readTable({ ...request, period }, job);
     const bytes =
       format === 'csv'
@@ -113,6 +114,28 @@ describe.each([
       ]).toEqual([]);
     },
   );
+
+  test('the owner’s money in a cashbook does not become a sale', async () => {
+    const { book: source } = await openShop();
+    const ownMoney = { reason: 'owner', date: period.from };
+    await saveAll(source, [
+      { ...ownMoney, kind: 'cash_in', amountMinor: 900 },
+      { ...ownMoney, kind: 'cash_out', amountMinor: 200 },
+    ]);
+    const book = await openEmptyBook();
+
+    await importContent(
+      book,
+      ...(await exportReport({ kind: 'cashbook', scope: 'all' }, source)),
+    );
+
+    expect(await book.read(tx => cashSummary(tx, 'all', period))).toMatchObject(
+      {
+        sources: [{ flow: 'ownerIn', amountMinor: 900 }],
+        spending: [{ flow: 'ownerOut', amountMinor: 200 }],
+      },
+    );
+  });
 
   test.each(REPORTS)(
     '%s adds nothing to the book that it came from',
