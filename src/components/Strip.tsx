@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
   },
   part: { flexShrink: 1 },
   link: { flexShrink: 1, flexDirection: 'row', alignItems: 'flex-end' },
-  chevron: { paddingBottom: 6 },
+  chevron: { paddingBottom: 6, paddingLeft: spacing.tiny },
   aside: { marginLeft: 'auto', alignItems: 'flex-end', gap: 2 },
   row: {
     flexDirection: 'row',

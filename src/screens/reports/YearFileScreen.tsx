@@ -82,7 +82,7 @@ function YearFileForm({
         {PARTS.map(part => (
           <View key={part} style={styles.part}>
             <Icon name="check" tone="in" />
-            <Text>
+            <Text style={styles.partText}>
               {t(`reports.year.parts.${part}`, { day: dayName(t, period.to) })}
             </Text>
           </View>
@@ -115,4 +115,5 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
   },
   part: { flexDirection: 'row', gap: spacing.medium },
+  partText: { flex: 1 },
 });
