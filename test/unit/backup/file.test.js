@@ -1,4 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { readFileSync } from 'node:fs';
+import { readFigures } from '../../../dev/replay/figures';
 import {
   editRecord,
   getLogoUri,
@@ -14,6 +16,8 @@ import {
   restoreBackupFile,
 } from '../../../src/sync/backupFile/restore';
 import { LOGO_URI } from '../papers/support';
+import format2Figures from '../../cases/format-2.figures.json';
+import { TODAY } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, Phone, syncAll, twoPhones, YEAR_MS } from '../support/phones';
 
@@ -125,6 +129,14 @@ test("a new phone's bin keeps its days, whatever the date", async () => {
   );
 
   expect(await newPhone.bin()).toMatchObject([{ daysLeft: 30 }]);
+});
+
+test('a file written in format 2 opens with its figures', async () => {
+  const { newPhone } = await adoptOnNewPhone(
+    readFileSync(`${__dirname}/../../cases/format-2.backup.zip`),
+  );
+
+  expect(await newPhone.read(readFigures, TODAY)).toEqual(format2Figures);
 });
 
 test('a new phone gets the attachments’ files', async () => {

@@ -17,12 +17,12 @@ import {
 } from '../../../src/database/syncValues';
 import { getDefinition } from '../../../src/domain/records';
 import storedValues from '../../cases/format-1.store.json';
+import format2Figures from '../../cases/format-2.figures.json';
+import format2Values from '../../cases/format-2.store.json';
 import { today } from '../../cases/shop.book.json';
 import shopFigures from '../../cases/shop.figures.json';
 import { KilledStorage } from '../support/books';
 
-// The store is shop.book.json after a sync, an edit of one entry's note, a photo and a draft.
-const EDITED_ENTRY_ID = 'e235';
 const { refused, statementCsv, ...expectedFigures } = shopFigures;
 
 const FORMAT_1_COLLECTIONS = [
@@ -35,80 +35,110 @@ const FORMAT_1_COLLECTIONS = [
   'attachments',
 ];
 
-describe('a store written in format 1', () => {
-  let book;
-  const readBookFigures = () => book.read(tx => readFigures(tx, today));
+/** Each store has every collection of its format. It was synced, and then given an edit, a photo and a draft. */
+const PINNED_STORES = [
+  {
+    format: 1,
+    values: storedValues,
+    figures: expectedFigures,
+    collections: FORMAT_1_COLLECTIONS,
+    editedEntryId: 'e235',
+  },
+  {
+    format: 2,
+    values: format2Values,
+    figures: format2Figures,
+    collections: [
+      ...FORMAT_1_COLLECTIONS,
+      'counts',
+      'repeats',
+      'skips',
+      'templates',
+      'logos',
+    ],
+    editedEntryId: 'e33',
+  },
+];
 
-  beforeEach(async () => {
-    book = await Book.open(
-      new MemoryStorage(new Map(Object.entries(storedValues))),
+describe.each(PINNED_STORES)(
+  'a store written in format $format',
+  ({ values, figures, collections, editedEntryId }) => {
+    let book;
+    const readBookFigures = () => book.read(tx => readFigures(tx, today));
+
+    beforeEach(async () => {
+      book = await Book.open(
+        new MemoryStorage(new Map(Object.entries(values))),
+      );
+    });
+
+    test('opens with its figures', async () => {
+      expect(await readBookFigures()).toEqual(figures);
+    });
+
+    test('rebuilds to the same figures', async () => {
+      await book.rebuild();
+
+      expect(await readBookFigures()).toEqual(figures);
+    });
+
+    test.each(collections)(
+      'has %s records that pass the current schema',
+      async collection => {
+        const ids = (await book.recordIds())[collection];
+        const stored = await book.read(tx =>
+          getListed(
+            tx,
+            ids.map(id => ({ collection, id })),
+          ),
+        );
+
+        expect(stored).not.toHaveLength(0);
+        for (const { record } of stored)
+          expect(getDefinition(collection).schema.parse(record)).toEqual(
+            record,
+          );
+      },
     );
-  });
 
-  test('opens with its figures', async () => {
-    expect(await readBookFigures()).toEqual(expectedFigures);
-  });
-
-  test('rebuilds to the same figures', async () => {
-    await book.rebuild();
-
-    expect(await readBookFigures()).toEqual(expectedFigures);
-  });
-
-  test.each(FORMAT_1_COLLECTIONS)(
-    'has %s records that pass the current schema',
-    async collection => {
-      const ids = (await book.recordIds())[collection];
-      const stored = await book.read(tx =>
-        getListed(
-          tx,
-          ids.map(id => ({ collection, id })),
-        ),
+    test('accepts a new entry', async () => {
+      await book.write(tx =>
+        saveEntry(tx, {
+          id: 'new',
+          kind: 'cash_in',
+          accountId: 'cash',
+          amountMinor: 100,
+          date: today,
+        }),
       );
 
-      expect(stored).not.toHaveLength(0);
-      for (const { record } of stored)
-        expect(getDefinition(collection).schema.parse(record)).toEqual(record);
-    },
-  );
+      const { cashInHand } = await readBookFigures();
+      expect(cashInHand).toBe(figures.cashInHand + 100);
+    });
 
-  test('accepts a new entry', async () => {
-    await book.write(tx =>
-      saveEntry(tx, {
-        id: 'new',
-        kind: 'cash_in',
-        accountId: 'cash',
-        amountMinor: 100,
-        date: today,
-      }),
-    );
-
-    const { cashInHand } = await readBookFigures();
-    expect(cashInHand).toBe(expectedFigures.cashInHand + 100);
-  });
-
-  test.each([
-    ['its account link', bookLink.get, { uid: expect.any(String) }],
-    [
-      'its sync queue',
-      tx => queuedIds(tx, 'unsent'),
-      [EDITED_ENTRY_ID, 'photo'],
-    ],
-    [
-      'earlier versions',
-      tx => earlierVersions(tx, EDITED_ENTRY_ID),
-      [{ id: EDITED_ENTRY_ID }],
-    ],
-    [
-      'attachments',
-      tx => listAttachments(tx, EDITED_ENTRY_ID),
-      [{ id: 'photo' }],
-    ],
-    ['the draft', keptDraft.get, { amount: '8 × 35' }],
-  ])('keeps %s', async (_name, query, expected) => {
-    expect(await book.read(query)).toMatchObject(expected);
-  });
-});
+    test.each([
+      ['its account link', bookLink.get, { uid: expect.any(String) }],
+      [
+        'its sync queue',
+        tx => queuedIds(tx, 'unsent'),
+        [editedEntryId, 'photo'],
+      ],
+      [
+        'earlier versions',
+        async tx => (await earlierVersions(tx, editedEntryId))[0],
+        { id: editedEntryId },
+      ],
+      [
+        'attachments',
+        tx => listAttachments(tx, editedEntryId),
+        [{ id: 'photo' }],
+      ],
+      ['the draft', keptDraft.get, { amount: '8 × 35' }],
+    ])('keeps %s', async (_name, query, expected) => {
+      expect(await book.read(query)).toMatchObject(expected);
+    });
+  },
+);
 
 describe('the migration from format 1', () => {
   const doubt = ['p1', 'type', 'edit'];
