@@ -197,6 +197,20 @@ test('a declined change of plan keeps the old one, and says so', async () => {
   expect(openPurchase()).toBeUndefined();
 });
 
+test('a declined payment to keep a cancelled plan says so', async () => {
+  const phone = await subscribedPhone();
+  await fakeStore.cause(phone.store.shopper, 'Turn renewal off');
+  phone.store.behaviour = 'pending';
+  await phone.buy('monthly', { changing: true });
+
+  await fakeStore.cause(phone.store.shopper, 'Decline the payment');
+  await refreshPlan(phone);
+
+  expect(useCloudStore.getState().account?.lateFailure).toMatchObject({
+    problem: 'paymentFailed',
+  });
+});
+
 describe('when billing.getStatus never settles', () => {
   test('a purchase fails as storeUnreachable', async () => {
     const phone = await newPhone();

@@ -5,7 +5,12 @@ import type { Tier } from '../../domain/plans/limits';
 import { clockFromServer } from '../../domain/plans/planClock';
 import type { CloudContext } from '../context';
 import { getBillingStatus } from './billing';
-import { changeAccount, type LateFailure, type OpenPurchase } from './state';
+import {
+  changeAccount,
+  currentTier,
+  type LateFailure,
+  type OpenPurchase,
+} from './state';
 
 /** Work for one account, which may sign out before it ends. */
 export interface Buyer extends CloudContext {
@@ -107,6 +112,7 @@ export async function resumePurchase(
     return;
   }
 
+  const hadPlan = currentTier() === planId;
   const grant =
     payment.status === 'paid'
       ? await redeemPurchase(buyer, {
@@ -115,7 +121,11 @@ export async function resumePurchase(
           receipt: payment.receipt,
         })
       : undefined;
-  if (step === 'pending' && grant?.tier !== planId)
+  // Keeping a cancelled plan changes no tier, only its state.
+  const isGranted =
+    grant?.tier === planId &&
+    (!hadPlan || grant.entitlement?.state === 'renewing');
+  if (step === 'pending' && !isGranted)
     await failPurchase(buyer, 'paymentFailed');
   else if (!grant) await keepPurchase(buyer, undefined);
 }
