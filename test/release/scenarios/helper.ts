@@ -38,7 +38,7 @@ const HELPER_ROUTES = [
   'Round',
 ];
 const OWNER_CONTROLS =
-  /^(Edit|Delete|Undo|Date|Due date|Reason|Discount|Disputed|Cash out|Add account|Supplier|More details|Repeat|Pause|Settings|Reports)/;
+  /^(Edit|Delete|Undo|Date|Due date|Reason|Discount|Disputed|Cash out|My own money|Add account|Supplier|More details|Repeat|Pause|Settings|Reports)/;
 
 /** Stores a helper's PIN as an expired subscription leaves it, so that no emulator is needed. */
 async function storeHelperPin(phone: Phone): Promise<void> {
@@ -153,16 +153,25 @@ test("helper: the owner lists the helper's entries with the cash taken", async (
   await phone.waitForText('2 entries · Cash taken ₹150');
 });
 
-test("helper: the owner's open screen, sheet and Undo do not carry over", async () => {
+test("helper: the owner's open screen and sheet do not carry over", async () => {
   const phone = await startSharedPhone();
-  await phone.pressButtons(/^Asha/, /^Sale, Gave/, 'Delete', 'More');
+  await phone.pressButtons(/^Asha/, 'More');
 
-  // A clock set back locks at once, before the toast expires.
-  await phone.suspendApp(-TWO_MINUTES_MS);
-  await phone.pressButtons(...HELPER_PIN);
+  await lockAndUnlock(phone, HELPER_PIN);
 
   await phone.waitForText(HELPER_HOME);
-  assert.deepEqual(phone.listButtons(/^(Undo|Back|Close)$/), []);
+  assert.deepEqual(phone.listButtons(/^(Back|Close)$/), []);
+});
+
+test("helper: the owner's Undo does not carry over", async () => {
+  const phone = await startSharedPhone();
+  await phone.pressButtons(/^Asha/, /^Sale, Gave/, 'Delete', 'Back');
+  await phone.waitForText('Undo');
+
+  await phone.pressButtons('Lock now', ...HELPER_PIN);
+
+  await phone.waitForText(HELPER_HOME);
+  assert.equal(phone.hasText('Undo'), false);
 });
 
 test('helper: each role gets back only its own draft', async () => {
