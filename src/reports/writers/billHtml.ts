@@ -30,7 +30,7 @@ const MAX_ITEMS_IN_COLUMNS = 99;
 export const BILL_CSS = `${PAPER_PARTS_CSS}
 body { font-size: 9pt; line-height: 12pt; color: ${colors.text}; }
 article { padding: 10pt 0 14pt; page-break-inside: avoid; }
-article:not(:last-child) { border-bottom: 0.75pt dashed ${colors.secondaryText}; }
+article:not(:last-of-type) { border-bottom: 0.75pt dashed ${colors.secondaryText}; }
 header { display: flex; align-items: center; justify-content: space-between; padding-bottom: 6pt; border-bottom: 1.5pt solid ${colors.primary}; }
 header .shop { min-width: 0; }
 header .title { flex: none; margin-inline-start: 12pt; text-align: end; }
