@@ -1,11 +1,10 @@
 import {
-  damageReport,
   getCatalog,
   getCollectionRange,
   getCount,
   getListed,
-  getRecord,
   getStored,
+  hasUnrequestedLoss,
   listCounts,
   listDifferenceEntries,
   listQueuedRefs,
@@ -19,7 +18,6 @@ import { getSignedMinor } from '../domain/cash/balanceEntries';
 import { accountsEffectMinor } from '../domain/ledger/postings';
 import { sumOf } from '../domain/money/amounts';
 import type { Count, Entry, Version } from '../domain/records';
-import { entryCounts } from '../domain/records/bin';
 import { amend } from './amend';
 import type { Revision } from './cloud';
 import { setChecks } from './consistencyChecks';
@@ -31,7 +29,7 @@ const RECENT_COUNT_LIMIT = 31;
 
 /** Returns the recent counts that this phone keeps true. A merged book or a refetched record is not a late change, so then there are none. */
 export async function listOwnCounts(tx: Transaction): Promise<Count[]> {
-  if ((await mergeSteps.get(tx)) || (await damageReport.get(tx))) return [];
+  if ((await mergeSteps.get(tx)) || (await hasUnrequestedLoss(tx))) return [];
   const { accounts } = await getCatalog(tx);
   const options = { limit: RECENT_COUNT_LIMIT, descending: true };
   const lines = await Promise.all(
@@ -61,17 +59,19 @@ async function queueCountCheck(
 }
 
 /** Returns what `entry` adds to the balance that `count` is compared with. */
-async function getEffectMinor(
+function getEffectMinor(entry: Entry | undefined, count: Count): number {
+  if (!entry || entry.deleted || entry.date > count.date) return 0;
+  if (entry.reason === 'count' && entry.date === count.date) return 0;
+  return accountsEffectMinor(entry, new Set([count.accountId]));
+}
+
+async function findDeletedParty(
   tx: Transaction,
   entry: Entry | undefined,
-  count: Count,
-): Promise<number> {
-  if (!entry || entry.date > count.date) return 0;
-  if (entry.reason === 'count' && entry.date === count.date) return 0;
-  const party = await getRecord(tx, 'parties', entry.partyId);
-  return entryCounts(entry, party)
-    ? accountsEffectMinor(entry, new Set([count.accountId]))
-    : 0;
+): Promise<Stored | undefined> {
+  const party =
+    entry?.partyId && (await getStored(tx, 'parties', entry.partyId));
+  return party && party.record.deleted ? party : undefined;
 }
 
 async function queueUnseenChange(
@@ -80,10 +80,16 @@ async function queueUnseenChange(
   before: Entry | undefined,
   after: Entry,
 ): Promise<void> {
+  if (counts.length === 0) return;
+  const oldParty = await findDeletedParty(tx, before);
+  // A merge or an undone import deletes the party that it emptied, and that deletion arrives before the entries.
+  const hasLeftParty = after.deleted || after.partyId !== before?.partyId;
+  const wasHidden = oldParty && (wasWrittenHere(oldParty) || !hasLeftParty);
+  const isHidden = await findDeletedParty(tx, after);
   for (const count of counts) {
     const changeMinor =
-      (await getEffectMinor(tx, after, count)) -
-      (await getEffectMinor(tx, before, count));
+      (isHidden ? 0 : getEffectMinor(after, count)) -
+      (wasHidden ? 0 : getEffectMinor(before, count));
     if (changeMinor !== 0) await queueCountCheck(tx, count, changeMinor);
   }
 }

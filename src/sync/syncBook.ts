@@ -1,6 +1,6 @@
 import {
   type Book,
-  damageReport,
+  hasUnrequestedLoss,
   queueLength,
   setBinTimeMs,
   type Transaction,
@@ -51,11 +51,10 @@ export interface SyncOptions extends RunOptions {
 
 /** False if the book was replaced or damaged since its last pull. */
 async function isPullIntact(tx: Transaction, cloud: Cloud): Promise<boolean> {
-  const lostRecords = (await damageReport.get(tx))?.lostRecords ?? [];
   return (
     (await bookLink.get(tx))?.uid === cloud.account.uid &&
     (await pullState.get(tx)) !== undefined &&
-    lostRecords.every(({ wasRequested }) => wasRequested)
+    !(await hasUnrequestedLoss(tx))
   );
 }
 

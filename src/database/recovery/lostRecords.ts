@@ -28,6 +28,12 @@ export async function hasUnresolvedDamage(tx: Transaction): Promise<boolean> {
   return Boolean(report?.hasUnlistedLoss || report?.lostRecords.length);
 }
 
+/** Whether sync has yet to ask the cloud for a lost record. */
+export async function hasUnrequestedLoss(tx: Transaction): Promise<boolean> {
+  const lostRecords = (await damageReport.get(tx))?.lostRecords ?? [];
+  return lostRecords.some(({ wasRequested }) => !wasRequested);
+}
+
 export interface LostRecordLine extends LostRecord {
   /** The name of the party that the record is, or that it belongs to. */
   partyName?: string;

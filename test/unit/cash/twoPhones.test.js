@@ -1,6 +1,8 @@
 import {
   closeDay,
+  damageReport,
   listDifferenceEntries,
+  mergeParties,
   moveToBin,
   saveAccountOpening,
 } from '../../../src/database';
@@ -95,6 +97,25 @@ describe.each(['A', 'B'])(
     );
 
     test('an entry made before a count does not change the counted balance by arriving late', async () => {
+      await payOut(a, 40);
+      await count(b, 950);
+      await sync();
+      expect(await getCashInHand(a)).toBe(950);
+    });
+
+    test('ledgers merged before a count do not change the counted balance by arriving late', async () => {
+      await a.addParty('sita');
+      await a.save('paid', 200, { kind: 'payment', partyId: 'ram' });
+      await sync();
+      await mergeParties(a.book, { sourceId: 'ram', targetId: 'sita' });
+      a.server.pass(MINUTE_MS);
+      await count(b, 1200);
+      await sync();
+      expect(await getCashInHand(a)).toBe(1200);
+    });
+
+    test('a count takes in a late entry on a phone that once fetched a damaged record again', async () => {
+      await b.write(damageReport.set, { lostRecords: [] });
       await payOut(a, 40);
       await count(b, 950);
       await sync();
