@@ -16,8 +16,8 @@ import {
   type Collection,
   COLLECTIONS,
   type Count,
+  getNumberedName,
   listReferenceFields,
-  MAX_NAME,
   type Patch,
   type RecordRef,
   type Records,
@@ -25,8 +25,6 @@ import {
 import { chunks } from '../utils/chunks';
 
 const RECORDS_PER_READ = 500;
-/** Leaves room for a space and a number. */
-const MAX_NAME_STEM = MAX_NAME - 4;
 
 /** Applies `patch` to a record or creates it: as the owner's edit in a merge of two books, or as a repair by sync. */
 export type RecordEditor = <C extends Collection>(
@@ -130,16 +128,14 @@ async function renameSource(
 ): Promise<void> {
   const source = await getRecord(tx, collection, id);
   if (!source) return;
-  const stem = [...source.name].slice(0, MAX_NAME_STEM).join('').trim();
-  let suffix = 2;
-  while (await findNamesake(tx, collection, { id, name: `${stem} ${suffix}` }))
-    suffix++;
-  await edit(
-    tx,
-    collection,
-    { id, name: `${stem} ${suffix}` },
-    'catalogRenamed',
-  );
+  let name = getNumberedName(source.name, 2);
+  for (
+    let suffix = 3;
+    await findNamesake(tx, collection, { id, name });
+    suffix++
+  )
+    name = getNumberedName(source.name, suffix);
+  await edit(tx, collection, { id, name }, 'catalogRenamed');
 }
 
 async function deleteSource(

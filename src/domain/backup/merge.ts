@@ -7,7 +7,10 @@ import {
   putIn,
   recordsOf,
 } from './copy';
-import { getCountId } from '../cash/balanceEntries';
+import { groupBy } from '../../utils/groupBy';
+import { getCountId, hasDerivedOpeningId } from '../cash/balanceEntries';
+import { accountsEffectMinor, partyEffectMinor } from '../ledger/postings';
+import { sumOf } from '../money/amounts';
 import {
   type Collection,
   COLLECTIONS,
@@ -36,7 +39,26 @@ function getStatedBalanceKey(entry: Entry): string | undefined {
   return partyId ? `parties/${partyId}` : `accounts/${accountId}`;
 }
 
-/** Lets an entry in unless it is an opening balance or a difference that was stated again, or of another currency or party type than those already there. */
+/** Whether the entries of `added` that are dated before `opening`, or also on its day, add up to it. Entering them deleted it. */
+function isItemized(opening: Entry, added: readonly Entry[]): boolean {
+  const accountIds = new Set([opening.accountId]);
+  const getEffectMinor = (entry: Entry): number =>
+    opening.partyId
+      ? partyEffectMinor(entry)
+      : accountsEffectMinor(entry, accountIds);
+  const earlierMinor = sumOf(
+    added.filter(({ date }) => date < opening.date),
+    getEffectMinor,
+  );
+  const sameDayMinor = sumOf(
+    added.filter(({ date }) => date === opening.date),
+    getEffectMinor,
+  );
+  const remainingMinor = getEffectMinor(opening) - earlierMinor;
+  return earlierMinor !== 0 && [0, sameDayMinor].includes(remainingMinor);
+}
+
+/** Lets an entry in unless it is an opening balance or a difference that was stated again or itemized, or of another currency or party type than those already there. */
 function createEntryFilter({ now, then }: Books): Filter<'entries'> {
   const entries = recordsOf(now, 'entries').filter(({ deleted }) => !deleted);
   let currency = entries.length > 0 ? businessOf(now).currency : undefined;
@@ -44,14 +66,28 @@ function createEntryFilter({ now, then }: Books): Filter<'entries'> {
   const restatedKeys = new Set<string | undefined>([
     ...liveRecords(now, 'counts').map(getCountId),
     ...entries
-      .filter(({ id, reason }) => reason && !isLive(then, 'entries', id))
+      .filter(
+        ({ id, reason }) =>
+          reason &&
+          (hasDerivedOpeningId({ id }) || !isLive(then, 'entries', id)),
+      )
       .flatMap(entry => getStatedBalanceKey(entry) ?? []),
   ]);
+  const added = entries.filter(({ id }) => !then.entries.has(id));
+  const addedByParty = groupBy(added, ({ partyId }) => partyId);
+  const wasItemized = (entry: Entry): boolean =>
+    entry.reason === 'opening' &&
+    entry.deleted &&
+    isItemized(
+      then.entries.get(entry.id) ?? entry,
+      entry.partyId ? (addedByParty.get(entry.partyId) ?? []) : added,
+    );
   return entry => {
     const fits =
       entry.currency === (currency ??= entry.currency) &&
       entry.partyType === (types.get(entry.partyId) ?? entry.partyType) &&
-      !restatedKeys.has(getStatedBalanceKey(entry));
+      !restatedKeys.has(getStatedBalanceKey(entry)) &&
+      !wasItemized(entry);
     if (fits) types.set(entry.partyId, entry.partyType);
     return fits;
   };

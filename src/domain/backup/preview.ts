@@ -8,7 +8,13 @@ import {
   summarise,
 } from './copy';
 import type { RestoreEdit } from './restore';
-import { type Collection, getDefinition, type RecordRef } from '../records';
+import {
+  type Collection,
+  getDefinition,
+  type RecordRef,
+  type Version,
+} from '../records';
+import { isArchived } from '../records/archive';
 
 const MAX_BALANCES_SHOWN = 50;
 const PROFILE_COLLECTIONS: readonly Collection[] = [
@@ -56,11 +62,9 @@ function getMove(
       : 'removed';
   }
   if (!isEdited) return undefined;
-  const isArchived = (copy: BookCopy): boolean => {
-    const record = copy[collection].get(id);
-    return Boolean(record && 'archived' in record && record.archived);
-  };
-  return isArchived(result) && !isArchived(now) ? 'archived' : 'changed';
+  const isArchivedIn = (copy: BookCopy): boolean =>
+    isArchived({ collection, record: copy[collection].get(id) } as Version);
+  return isArchivedIn(result) && !isArchivedIn(now) ? 'archived' : 'changed';
 }
 
 /** A restore as its owner will notice it: a party that comes back counts with its entries, though their records stay as they are. */

@@ -7,6 +7,7 @@ import {
   recordsOf,
 } from './copy';
 import { merged } from './merge';
+import { joinNamesakes, renameNamesakes } from './namesakes';
 import { replaced } from './replace';
 import { groupBy } from '../../utils/groupBy';
 import {
@@ -95,7 +96,11 @@ export function restored(
   then: BookCopy,
   mode: RestoreMode,
 ): BookCopy {
-  const result = mode === 'merge' ? merged(now, then) : replaced(now, then);
+  const result =
+    mode === 'merge'
+      ? merged(now, joinNamesakes(now, then))
+      : replaced(now, then);
+  renameNamesakes(result, mode === 'merge' ? now : then);
   alignCurrency(result);
   alignPartyTypes(result);
   alignCreditLimits(result, now, then);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { kept, name } from './fields';
+import { kept, MAX_NAME, name } from './fields';
 
 export const ACCOUNT_KINDS = ['cash', 'bank', 'upi', 'card', 'other'] as const;
 export type AccountKind = (typeof ACCOUNT_KINDS)[number];
@@ -21,3 +21,11 @@ export const categorySchema = z.strictObject({
 
 export type Account = z.output<typeof accountSchema>;
 export type Category = z.output<typeof categorySchema>;
+
+/** Leaves room for a space and a number. */
+const MAX_NAME_STEM = MAX_NAME - 4;
+
+/** Returns a name such as `Bank 2`, for a record that must stay apart from its namesake. */
+export function getNumberedName(baseName: string, suffix: number): string {
+  return `${[...baseName].slice(0, MAX_NAME_STEM).join('').trim()} ${suffix}`;
+}

@@ -4,6 +4,7 @@ import { NATIVE_LANGUAGE_NAMES } from '../../constants/strings/messages/nativeNa
 import type { Catalog } from '../../database';
 import type { NamedVersion } from '../../database/editLog';
 import { getYearStartMonth } from '../../domain/calendar/financialYear';
+import { isArchived } from '../../domain/records/archive';
 import { getSkipPeriod } from '../../domain/repeats/schedule';
 import { formatMoney } from '../../i18n/money';
 import { entryName, kindName, nameIn, nameOf } from '../../i18n/bookWords';
@@ -150,8 +151,9 @@ export function versionFacts(
   currency: string,
 ): Facts {
   const { record } = version;
-  const isArchived = 'archived' in record && record.archived;
-  const standing = t(isArchived ? 'common.archived' : 'sync.facts.inBook');
+  const standing = t(
+    isArchived(version) ? 'common.archived' : 'sync.facts.inBook',
+  );
   return {
     ...ownFacts(t, version, catalog, currency),
     [t('entry.status')]: record.deleted ? t('sync.facts.deleted') : standing,

@@ -115,6 +115,17 @@ test('a merge does not double an opening balance that was entered again', async 
   expect(await restore(backup, 'merge')).toEqual([]);
 });
 
+test('a merge does not add an opening balance to the earlier entries that replaced it', async () => {
+  await sell('opening', 500, { reason: 'opening' });
+  const backup = await backUp();
+  await sell('earlier', 500, { date: '2026-12-01' });
+  await bin('entries', 'opening');
+
+  await restore(backup, 'merge');
+
+  expect((await overview()).toReceiveMinor).toBe(500);
+});
+
 test('a replace archives a later account that binned entries name, and bins an unused category', async () => {
   const backup = await backUp();
   await write(async tx => {

@@ -1,0 +1,110 @@
+import {
+  accountBalances,
+  closeDay,
+  getCatalog,
+  getCount,
+  getRecord,
+  listAccountOpenings,
+  saveAccount,
+  saveAccountOpening,
+  saveCategory,
+} from '../../../src/database';
+import { RENT, saveRepeats } from '../repeats/support';
+import { openShop, TODAY } from '../support/books';
+import { copyOf, restoreInto } from './copies';
+
+/** A book with an account Till that opens at 1,000, and an expense of 100 under Packing. Both have the id `id`. */
+async function openShopWithTill(id, kind = 'cash') {
+  const shop = await openShop();
+  await shop.book.write(async tx => {
+    await saveAccount(tx, { id, name: 'Till', kind }, 'yearly');
+    await saveAccountOpening(tx, id, { amountMinor: 1000 });
+    await saveCategory(tx, { id, name: 'Packing' });
+  });
+  await shop.add({
+    kind: 'expense',
+    accountId: id,
+    categoryId: id,
+    amountMinor: 100,
+  });
+  return shop;
+}
+
+let shop, file;
+beforeEach(async () => {
+  shop = await openShopWithTill('ours');
+  const { book } = await openShopWithTill('theirs');
+  await saveRepeats(book, {
+    ...RENT,
+    accountId: 'theirs',
+    categoryId: 'theirs',
+  });
+  await book.write(tx =>
+    closeDay(tx, { accountId: 'theirs', date: TODAY }, 900),
+  );
+  file = await copyOf(book);
+});
+
+async function readTills() {
+  const { accounts } = await shop.book.read(accountBalances);
+  return accounts
+    .filter(({ name }) => name.startsWith('Till'))
+    .map(({ id, name, balanceMinor }) => [id, name, balanceMinor]);
+}
+
+describe("merging another book's file", () => {
+  beforeEach(() => restoreInto(shop, file, 'merge'));
+
+  test("leaves one account of a name, with both books' entries", async () => {
+    expect(await readTills()).toEqual([['ours', 'Till', 800]]);
+  });
+
+  test('leaves one category of a name', async () => {
+    const { categories } = await shop.book.read(getCatalog);
+    expect(categories.filter(({ name }) => name === 'Packing')).toHaveLength(1);
+  });
+
+  test("keeps only this book's opening balance", async () => {
+    expect(await shop.book.read(listAccountOpenings)).toMatchObject([
+      { id: 'opening-ours' },
+    ]);
+  });
+
+  test('moves its repeats to the kept account and category', async () => {
+    expect(
+      await shop.book.read(tx => getRecord(tx, 'repeats', RENT.id)),
+    ).toMatchObject({ accountId: 'ours', categoryId: 'ours' });
+  });
+
+  test('moves its counts to the kept account', async () => {
+    expect(
+      await shop.book.read(tx =>
+        getCount(tx, { accountId: 'ours', date: TODAY }),
+      ),
+    ).toMatchObject({ countedMinor: 900 });
+  });
+
+  test('changes nothing the second time', async () => {
+    expect(await restoreInto(shop, file, 'merge')).toEqual([]);
+  });
+});
+
+test('a merge numbers an account of the same name and another kind', async () => {
+  const { book } = await openShopWithTill('theirs', 'bank');
+
+  await restoreInto(shop, await copyOf(book), 'merge');
+
+  expect(await readTills()).toEqual([
+    ['ours', 'Till', 900],
+    ['theirs', 'Till 2', 900],
+  ]);
+});
+
+test('a replace numbers the account that it archives', async () => {
+  await restoreInto(shop, file, 'replace');
+
+  expect(await readTills()).toEqual([
+    ['ours', 'Till 2', 0],
+    ['theirs', 'Till', 900],
+  ]);
+});
