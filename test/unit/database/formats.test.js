@@ -21,6 +21,7 @@ import format2Figures from '../../cases/format-2.figures.json';
 import format2Values from '../../cases/format-2.store.json';
 import { today } from '../../cases/shop.book.json';
 import shopFigures from '../../cases/shop.figures.json';
+import { openForm } from '../entry/support';
 import { KilledStorage } from '../support/books';
 
 const { refused, statementCsv, ...expectedFigures } = shopFigures;
@@ -207,4 +208,13 @@ describe('the migration from format 1', () => {
       refused: [],
     });
   });
+});
+
+test('a draft of format 1 is saved', async () => {
+  const book = await Book.open(
+    new MemoryStorage(new Map(Object.entries(storedValues))),
+  );
+  const form = await openForm(book, { draft: await book.read(keptDraft.get) });
+
+  expect((await form.update({ date: today }).save()).amountMinor).toBe(28_000);
 });
