@@ -1,5 +1,6 @@
 import { MAIN_CASH_ID } from '../records/builtIns';
 import { addDays, type Day } from '../calendar/days';
+import { normalizeSign } from '../cash/openingDraft';
 import { newId } from '../records/ids';
 import type { EntryInput, Party, PartyInput, PartyType } from '../records';
 import { refuse } from '../records/refusal';
@@ -99,12 +100,24 @@ export function getOpeningDueDate(
   return dueDate ?? (days === undefined ? undefined : addDays(today, days));
 }
 
+/** Turns an opening balance that was typed with a minus into an advance. */
+export function normalizeOpening(draft: PartyDraft): PartyDraft {
+  const { amount, sign } = normalizeSign({
+    amount: draft.opening,
+    sign: 'held',
+  });
+  return sign === 'held'
+    ? draft
+    : { ...draft, opening: amount, openingKind: 'payment' };
+}
+
 /** A balance from the paper book may be overdue already. It is then dated on its due date. */
 export function openingOf(
-  draft: PartyDraft,
+  typed: PartyDraft,
   format: AmountFormat,
   today: Day,
 ): EntryInput | undefined {
+  const draft = normalizeOpening(typed);
   const amountMinor = optionalAmount('opening', draft.opening, format);
   if (!amountMinor) return undefined;
   const dueDate = getOpeningDueDate(draft, today);

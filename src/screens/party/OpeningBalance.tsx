@@ -6,6 +6,7 @@ import { Field } from '../../components/Field';
 import { Segments } from '../../components/Segments';
 import {
   getOpeningDueDate,
+  normalizeOpening,
   type PartyDraft,
 } from '../../domain/ledger/partyDraft';
 import type { Fields } from '../../hooks/useFields';
@@ -21,6 +22,7 @@ export function OpeningBalance({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const draft = normalizeOpening(values);
   return (
     <>
       <Field
@@ -38,11 +40,13 @@ export function OpeningBalance({
                 `common.standingTitle.${kind === 'credit' ? values.type : 'advance'}`,
               )
             }
-            value={values.openingKind}
-            onChange={openingKind => set({ openingKind })}
+            value={draft.openingKind}
+            onChange={openingKind =>
+              set({ opening: draft.opening, openingKind })
+            }
             style={styles.kinds}
           />
-          {values.openingKind === 'credit' && (
+          {draft.openingKind === 'credit' && (
             <DueDateChip
               date={today}
               dueDate={getOpeningDueDate(values, today)}

@@ -21,3 +21,19 @@ test.each([
   };
   expect(openingOf(draft, FORMAT, TODAY).dueDate).toBe(expected);
 });
+
+test.each(['-500', '−₹500', '− ₹500.00', '₹-500'])(
+  'an opening balance of %s is an advance',
+  opening => {
+    const draft = {
+      ...newPartyDraft('customer', 'Asha'),
+      opening,
+      creditDays: '15',
+    };
+    expect(openingOf(draft, FORMAT, TODAY)).toMatchObject({
+      kind: 'payment',
+      amountMinor: 50_000,
+      dueDate: undefined,
+    });
+  },
+);
