@@ -18,6 +18,7 @@ import { readPartyPostings } from '../derived/ledgerList';
 import { editRecord } from '../putRecord';
 import { getAccountOpening } from '../queries/accountOpenings';
 import { isInUse } from '../queries/catalog';
+import { getMergeTargetValue } from '../queries/partyRecords';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { findNamesake, hasRoomForAccount } from './catalog';
@@ -68,7 +69,10 @@ export async function moveToBin(
     refuse('record', 'inUse');
   if (record.deleted) return;
   // Unlike an undone entry of a repeat, one that is deleted by hand is not offered again.
-  if ('recording' in record && record.recording)
+  if (
+    collection === 'entries' &&
+    (await requireRecord(tx, collection, id)).recording
+  )
     await editRecord(tx, 'entries', { id, recording: 'adjusted' });
   await setDeleted(tx, collection, id, true);
 }
@@ -114,6 +118,7 @@ export async function undoMoveToBin(
   }
   await setDeleted(tx, collection, id, false);
   await skipStoppedDays(tx, { collection, id }, record.updatedAt);
+  if (collection === 'parties') getMergeTargetValue(id).set(tx, undefined);
 }
 
 /** `tier` matters for an account, which needs room in the plan to come back. */

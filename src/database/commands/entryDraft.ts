@@ -16,7 +16,7 @@ import { savePhotos } from './attachments';
 import { saveAccount } from './catalog';
 import { saveEditedEntry, saveEntry } from './entries';
 import { includeInFigure } from './inclusion';
-import { saveParty } from './parties';
+import { archiveParty } from './parties';
 
 const DRAFTS_BY_ROLE = {
   owner: bookValue<EntryDraft>('entryDraft'),
@@ -54,7 +54,12 @@ async function unarchiveParty(
   partyId: string | undefined,
 ): Promise<void> {
   const party = await getRecord(tx, 'parties', partyId);
-  if (party?.archived) await saveParty(tx, { id: party.id, archived: false });
+  if (!party?.archived) return;
+  // It also skips the past days of the party's repeats, which the helper cannot do directly.
+  const { role } = tx;
+  tx.role = 'owner';
+  await archiveParty(tx, party.id, false);
+  tx.role = role;
 }
 
 /**

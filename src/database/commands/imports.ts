@@ -1,5 +1,3 @@
-import type { Day } from '../../domain/calendar/days';
-import { partyEffectMinor } from '../../domain/ledger/postings';
 import type { Tier } from '../../domain/plans/limits';
 import type {
   Account,
@@ -8,16 +6,13 @@ import type {
   EntryInput,
   PartyInput,
 } from '../../domain/records';
-import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { newId } from '../../domain/records/ids';
 import { chunks } from '../../utils/chunks';
 import type { Book } from '../book';
 import { type JobOptions, runJob } from '../job';
 import { bookValue, type LocalValue } from '../localValues';
 import { editRecord } from '../putRecord';
-import { getAccountOpening } from '../queries/accountOpenings';
 import {
-  findPartyOpening,
   importHistory,
   type ImportSummary,
   listImports,
@@ -25,11 +20,14 @@ import {
 } from '../queries/imports';
 import { getRecord } from '../stored';
 import type { Transaction } from '../transaction';
-import { setAccountOpening } from './accountOpenings';
-import { moveToBin } from './bin';
 import { saveAccount, saveCategory } from './catalog';
-import { includeInCount } from './drawer';
 import { saveEntry } from './entries';
+import {
+  type Applied,
+  changeCount,
+  changeOpening,
+  type CountChange,
+} from './importFigures';
 import { saveParty } from './parties';
 
 type EntryAmounts = Pick<Entry, 'id' | 'amountMinor' | 'paidNowMinor'>;
@@ -42,8 +40,7 @@ export interface ImportChanges {
   /** New amounts for entries that the book has. */
   amounts: EntryAmounts[];
   openings: OpeningChange[];
-  /** Money that a drawer count already booked as its difference. */
-  counts: { accountId: string; date: Day; effectMinor: number }[];
+  counts: CountChange[];
 }
 
 const ADDED_COLLECTIONS = [
@@ -54,16 +51,19 @@ const ADDED_COLLECTIONS = [
 ] as const;
 export type AddedCollection = (typeof ADDED_COLLECTIONS)[number];
 
-/** One stored piece of what undoes an import. */
+/** One stored piece of what undoes an import. After the undo, only the `entries` that it deleted are kept. */
 export type UndoPart = Partial<
-  Record<AddedCollection, string[]> &
-    Pick<ImportChanges, 'amounts' | 'openings' | 'counts'>
+  Record<AddedCollection, string[]> & {
+    amounts: EntryAmounts[];
+    openings: Applied<OpeningChange>[];
+    counts: Applied<CountChange>[];
+  }
 >;
 
 export type Progress = Omit<JobOptions, 'itemCount'>;
 
 /** Keeps each stored value far below the size that Android can read back. */
-const ITEMS_PER_PART = 2000;
+export const ITEMS_PER_PART = 2000;
 
 /** Bounds the memory of one index update, which holds several objects for each entry. */
 export const ENTRIES_PER_INDEX_UPDATE = 5000;
@@ -128,38 +128,6 @@ async function addEntry(tx: Transaction, entry: EntryInput): Promise<void> {
   }
 }
 
-export async function changeOpening(
-  tx: Transaction,
-  { holder, deltaMinor, date }: OpeningChange,
-): Promise<void> {
-  if ('accountId' in holder) {
-    const { amountMinor } = await getAccountOpening(tx, holder.accountId);
-    await setAccountOpening(tx, holder.accountId, {
-      amountMinor: amountMinor + deltaMinor,
-      date,
-    });
-    return;
-  }
-  if ((await getRecord(tx, 'parties', holder.partyId))?.deleted) return;
-  const entry = await findPartyOpening(tx, holder.partyId);
-  const signedMinor = (entry ? partyEffectMinor(entry) : 0) + deltaMinor;
-  if (entry && signedMinor === 0) return moveToBin(tx, 'entries', entry.id);
-  const figure = {
-    kind: signedMinor > 0 ? 'credit' : 'payment',
-    reason: 'opening',
-    amountMinor: Math.abs(signedMinor),
-    date,
-  } as const;
-  if (entry) await saveEntry(tx, { ...figure, id: entry.id });
-  else
-    await addEntry(tx, {
-      ...figure,
-      id: holder.newEntryId,
-      partyId: holder.partyId,
-      accountId: MAIN_CASH_ID,
-    });
-}
-
 /** Returns the entry unless it is in the bin, alone or with its party. */
 export async function findLiveEntry(
   tx: Transaction,
@@ -204,9 +172,12 @@ export function saveImport(
         });
         await saveEntry(tx, amounts);
       });
-      for (const opening of changes.openings) await changeOpening(tx, opening);
-      for (const { effectMinor, ...drawer } of changes.counts)
-        await includeInCount(tx, drawer, effectMinor);
+      const appliedOpenings: Applied<OpeningChange>[] = [];
+      for (const change of changes.openings)
+        appliedOpenings.push(await changeOpening(tx, change));
+      const appliedCounts: Applied<CountChange>[] = [];
+      for (const change of changes.counts)
+        appliedCounts.push(await changeCount(tx, change));
 
       const summary: ImportSummary = {
         id: newId(),
@@ -217,7 +188,7 @@ export function saveImport(
         itemCount: countChanges(changes),
       };
       const parts: UndoPart[] = [
-        { counts: changes.counts },
+        { counts: appliedCounts },
         ...ADDED_COLLECTIONS.flatMap(collection =>
           chunks(
             changes[collection].map(({ id }) => id),
@@ -227,7 +198,7 @@ export function saveImport(
         ...chunks(previousAmounts, ITEMS_PER_PART).map(amounts => ({
           amounts,
         })),
-        ...chunks(changes.openings, ITEMS_PER_PART).map(openings => ({
+        ...chunks(appliedOpenings, ITEMS_PER_PART).map(openings => ({
           openings,
         })),
       ];

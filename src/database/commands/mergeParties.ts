@@ -12,10 +12,11 @@ import { groupBy } from '../../utils/groupBy';
 import type { Book } from '../book';
 import { type Job, type JobOptions, runJob } from '../job';
 import { editRecord, replaceRecord } from '../putRecord';
-import { findPartyRecords } from '../queries/partyRecords';
+import { findPartyRecords, getMergeTargetValue } from '../queries/partyRecords';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { moveToBin, restoreFromBin } from './bin';
+import { skipArchivedDays } from './repeats';
 
 export interface MergePair {
   /** The party whose ledger is emptied, and which then goes to the bin. */
@@ -93,6 +94,7 @@ export async function mergePartiesInJob(
   if (source.deleted || targetBefore.deleted) refuse('record', 'partyInBin');
   if (source.type !== targetBefore.type) refuse('record', 'mergeTypesDiffer');
 
+  for (const party of [source, targetBefore]) await skipArchivedDays(tx, party);
   const movedRefs = await findPartyRecords(tx, sourceId);
   await reassignRecords(tx, job, movedRefs, { sourceId, targetId });
   const targetAfter = await replaceRecord(
@@ -101,6 +103,7 @@ export async function mergePartiesInJob(
     combineParties(source, targetBefore),
   );
   await moveToBin(tx, 'parties', sourceId);
+  getMergeTargetValue(sourceId).set(tx, targetId);
   return { sourceId, targetId, movedRefs, targetBefore, targetAfter };
 }
 

@@ -5,7 +5,7 @@ import { getBusiness } from '../queries/business';
 import { isPartyTypeFixed } from '../queries/parties';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
-import { skipStoppedDays } from './repeats';
+import { skipArchivedDays } from './repeats';
 
 export async function saveParty(
   tx: Transaction,
@@ -20,6 +20,7 @@ export async function saveParty(
     (await isPartyTypeFixed(tx, patch.id))
   )
     refuse('type', 'partyTypeFixed');
+  if (before) await skipArchivedDays(tx, before);
   const hasNewLimit =
     'creditLimitMinor' in patch &&
     patch.creditLimitMinor !== before?.creditLimitMinor;
@@ -39,8 +40,6 @@ export async function archiveParty(
   id: string,
   archived: boolean,
 ): Promise<Party> {
-  const party = await requireRecord(tx, 'parties', id);
-  if (party.archived && !archived)
-    await skipStoppedDays(tx, { collection: 'parties', id }, party.updatedAt);
+  await skipArchivedDays(tx, await requireRecord(tx, 'parties', id));
   return editRecord(tx, 'parties', { id, archived });
 }

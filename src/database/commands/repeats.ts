@@ -9,6 +9,7 @@ import {
 } from '../../domain/calendar/days';
 import {
   BUSINESS_ID,
+  type Party,
   type Patch,
   type RecordRef,
   type Repeat,
@@ -160,4 +161,13 @@ export async function skipStoppedDays(
   if (collection === 'parties')
     for (const { repeat } of await repeatRows.getAll(tx))
       if (repeat.partyId === id) await skipUntilToday(tx, repeat, firstDay);
+}
+
+/** Call it before each edit of `party`, since only its `updatedAt` tells since when its repeats have been stopped. */
+export async function skipArchivedDays(
+  tx: Transaction,
+  { id, archived, updatedAt }: Party,
+): Promise<void> {
+  if (archived)
+    await skipStoppedDays(tx, { collection: 'parties', id }, updatedAt);
 }

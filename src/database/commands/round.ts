@@ -80,6 +80,7 @@ async function saveOccurrence(
       currency: repeat.currency,
       partyType: repeat.partyType,
       edited: undefined,
+      byHelper: undefined,
       deleted: false,
       deletedAt: undefined,
     });

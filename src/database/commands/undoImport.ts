@@ -3,12 +3,12 @@ import { expensesOf } from '../../domain/cash/cashflow';
 import { refuse } from '../../domain/records/refusal';
 import { chunks } from '../../utils/chunks';
 import type { Book } from '../book';
-import { runJob } from '../job';
+import { repeatRows } from '../derived/repeatDays';
+import { type Job, runJob } from '../job';
 import { cashPage } from '../queries/cashbook';
 import { cashSummary } from '../queries/cashFigures';
 import { getCatalog } from '../queries/catalog';
 import {
-  getHolderState,
   importHistory,
   type ImportSummary,
   listImports,
@@ -17,30 +17,97 @@ import { listParties } from '../queries/parties';
 import type { Transaction } from '../transaction';
 import { moveToBin } from './bin';
 import { saveAccount, saveCategory } from './catalog';
-import { includeInCount } from './drawer';
 import { saveEntry } from './entries';
+import { type ReversalTest, revertCount, revertOpening } from './importFigures';
 import {
   type AddedCollection,
   type UndoPart,
   type Progress,
   getUndoValue,
-  changeOpening,
   ENTRIES_PER_INDEX_UPDATE,
   findLiveEntry,
+  ITEMS_PER_PART,
 } from './imports';
 
-async function takeUndoParts(
+async function readUndoParts(
   tx: Transaction,
   importId: string,
 ): Promise<UndoPart[]> {
   const parts: UndoPart[] = [];
   for (;;) {
-    const value = getUndoValue(importId, parts.length);
-    const part = await value.get(tx);
+    const part = await getUndoValue(importId, parts.length).get(tx);
     if (!part) return parts;
     parts.push(part);
-    value.set(tx, undefined);
   }
+}
+
+function listAdded(
+  parts: readonly UndoPart[],
+  collection: AddedCollection,
+): { id: string }[] {
+  return parts.flatMap(part => part[collection] ?? []).map(id => ({ id }));
+}
+
+/** Returns the ids of the entries that an undo deleted, and that no later import added again. */
+export async function findUndoneEntryIds(
+  tx: Transaction,
+): Promise<Set<string>> {
+  const ids = new Set<string>();
+  for (const summary of [...(await listImports(tx))].reverse()) {
+    if (!summary.undoneAt && ids.size === 0) continue;
+    const parts = await readUndoParts(tx, summary.id);
+    for (const { id } of listAdded(parts, 'entries')) {
+      if (summary.undoneAt) ids.add(id);
+      else ids.delete(id);
+    }
+  }
+  return ids;
+}
+
+/** Returns the ids of those of `entries` that were still in the book. */
+async function deleteEntries(
+  tx: Transaction,
+  job: Job,
+  entries: readonly { id: string }[],
+): Promise<string[]> {
+  const deletedIds: string[] = [];
+  for (const batch of chunks(entries, ENTRIES_PER_INDEX_UPDATE))
+    await job.forEach('entries', batch, async ({ id }) => {
+      if (!(await findLiveEntry(tx, id))) return;
+      await moveToBin(tx, 'entries', id);
+      deletedIds.push(id);
+    });
+  return deletedIds;
+}
+
+/** If none of an import's entries is left, a restored backup may have taken its other changes back too. */
+function createReversalTest(
+  addedCount: number,
+  liveCount: number,
+): ReversalTest {
+  return (changeMinor, totalChangeMinor) =>
+    addedCount === 0
+      ? totalChangeMinor !== 0
+      : liveCount > 0 || totalChangeMinor === changeMinor;
+}
+
+async function deleteUnusedParties(
+  tx: Transaction,
+  job: Job,
+  parties: readonly { id: string }[],
+): Promise<void> {
+  const unusedIds = new Set<string | undefined>(
+    (await listParties(tx)).flatMap(({ id, lastEntryDate }) =>
+      lastEntryDate ? [] : id,
+    ),
+  );
+  for (const { repeat } of await repeatRows.getAll(tx))
+    unusedIds.delete(repeat.partyId);
+  await job.forEach(
+    'parties',
+    parties.filter(({ id }) => unusedIds.has(id)),
+    ({ id }) => moveToBin(tx, 'parties', id),
+  );
 }
 
 /** Entries in the bin still refer to these, so they are archived and not deleted. */
@@ -68,7 +135,7 @@ async function archiveUnused(
 
 /**
  * Moves an import's entries to the bin and reverses its other changes, all or none.
- * A party or an account that it added stays if it has other entries.
+ * A party or an account that it added stays if it has other entries, and so does a party that has a repeat.
  */
 export function undoImport(
   book: Book,
@@ -79,30 +146,14 @@ export function undoImport(
     book,
     { ...progress, itemCount: summary.itemCount },
     async (tx, job) => {
-      const parts = await takeUndoParts(tx, summary.id);
-      if (parts.length === 0) refuse('record', 'notFound');
-      const listAdded = (collection: AddedCollection) =>
-        parts.flatMap(part => part[collection] ?? []).map(id => ({ id }));
+      const imports = await listImports(tx);
+      const parts = await readUndoParts(tx, summary.id);
+      if (
+        parts.length === 0 ||
+        imports.some(({ id, undoneAt }) => id === summary.id && undoneAt)
+      )
+        refuse('record', 'notFound');
 
-      for (const { holder, deltaMinor, date, previousDate } of parts.flatMap(
-        ({ openings }) => openings ?? [],
-      )) {
-        // The opening balance is gone if the import that made it was undone first.
-        const isGone =
-          previousDate &&
-          deltaMinor > 0 &&
-          !(await getHolderState(tx, holder, date)).opening;
-        if (!isGone)
-          await changeOpening(tx, {
-            holder,
-            deltaMinor: -deltaMinor,
-            date: previousDate ?? date,
-          });
-      }
-      for (const { effectMinor, ...drawer } of parts.flatMap(
-        ({ counts }) => counts ?? [],
-      ))
-        await includeInCount(tx, drawer, -effectMinor);
       await job.forEach(
         'entries',
         parts.flatMap(({ amounts }) => amounts ?? []),
@@ -111,27 +162,31 @@ export function undoImport(
             await saveEntry(tx, { paidNowMinor: undefined, ...amounts });
         },
       );
-      for (const entries of chunks(
-        listAdded('entries'),
-        ENTRIES_PER_INDEX_UPDATE,
-      ))
-        await job.forEach('entries', entries, async ({ id }) => {
-          if (await findLiveEntry(tx, id)) await moveToBin(tx, 'entries', id);
-        });
-      const emptyPartyIds = new Set(
-        (await listParties(tx)).flatMap(({ id, lastEntryDate }) =>
-          lastEntryDate ? [] : id,
-        ),
+      const entries = listAdded(parts, 'entries');
+      const deletedIds = await deleteEntries(tx, job, entries);
+      const needsReversal = createReversalTest(
+        entries.length,
+        deletedIds.length,
       );
-      await job.forEach(
-        'parties',
-        listAdded('parties').filter(({ id }) => emptyPartyIds.has(id)),
-        ({ id }) => moveToBin(tx, 'parties', id),
+      for (const opening of parts.flatMap(({ openings }) => openings ?? []))
+        await revertOpening(tx, opening, needsReversal);
+      for (const count of parts.flatMap(({ counts }) => counts ?? []))
+        await revertCount(tx, count, needsReversal);
+      await deleteUnusedParties(tx, job, listAdded(parts, 'parties'));
+      await archiveUnused(
+        tx,
+        listAdded(parts, 'accounts'),
+        listAdded(parts, 'categories'),
       );
-      await archiveUnused(tx, listAdded('accounts'), listAdded('categories'));
+
+      const keptParts = chunks(deletedIds, ITEMS_PER_PART).map(ids => ({
+        entries: ids,
+      }));
+      for (const index of parts.keys())
+        getUndoValue(summary.id, index).set(tx, keptParts[index]);
       importHistory.set(
         tx,
-        (await listImports(tx)).map(each =>
+        imports.map(each =>
           each.id === summary.id ? { ...each, undoneAt: tx.nowMs } : each,
         ),
       );

@@ -24,7 +24,6 @@ export interface ImportSummary {
   entryCount: number;
   /** How many records an undo visits. */
   itemCount: number;
-  /** Also the `deletedAt` of every record that the undo deleted. */
   undoneAt?: number;
 }
 

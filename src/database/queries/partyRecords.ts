@@ -3,13 +3,15 @@ import {
   COLLECTIONS,
   getReferences,
   listReferenceFields,
+  type Party,
   type RecordRef,
 } from '../../domain/records';
 import { readPartyPostings } from '../derived/ledgerList';
 import { ENTRY_RECORDS, getPartyRow } from '../derived/partyRows';
 import { readQueue } from '../derived/queues';
 import { listRecordIds } from '../derived/recordIds';
-import { getExisting } from '../stored';
+import { bookValue, type LocalValue } from '../localValues';
+import { getExisting, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 
 /** Entries are too many to scan, so they come from the party's ledger and from the bin. */
@@ -61,4 +63,24 @@ export async function findPartyRecords(
     ),
   );
   return refs.flat();
+}
+
+/** The id of the party that `sourceId` was merged into on this phone. */
+export function getMergeTargetValue(sourceId: string): LocalValue<string> {
+  return bookValue(`mergedInto/${sourceId}`);
+}
+
+/** Returns the live party that holds the ledger of the deleted party `sourceId`, after any number of merges. */
+export async function findMergeTarget(
+  tx: Transaction,
+  sourceId: string,
+): Promise<Party | undefined> {
+  const chainIds = new Set([sourceId]);
+  for (const id of chainIds) {
+    const targetId = await getMergeTargetValue(id).get(tx);
+    const target = await getRecord(tx, 'parties', targetId);
+    if (!target?.deleted) return target;
+    chainIds.add(target.id);
+  }
+  return undefined;
 }

@@ -28,13 +28,12 @@ const WRITE_RULES: { [C in Collection]?: WriteRule<C> } = {
     !after.discountMinor &&
     !after.allocations &&
     !after.disputed,
-  // A sale to an archived customer unarchives that customer.
   parties: (before, after) =>
+    !before &&
     after.type === 'customer' &&
     !after.archived &&
-    (before
-      ? differingFields(before, after).every(field => field === 'archived')
-      : after.creditLimitMinor === undefined && after.creditDays === undefined),
+    after.creditLimitMinor === undefined &&
+    after.creditDays === undefined,
   attachments: before => !before,
   skips: (before, after, today) =>
     !before && after.from === today && after.dayCount === 1,

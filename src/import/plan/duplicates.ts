@@ -1,9 +1,6 @@
 import type { Book } from '../../database';
-import {
-  findRecords,
-  listImports,
-  visitEntries,
-} from '../../database/queries/imports';
+import { findUndoneEntryIds } from '../../database/commands/undoImport';
+import { findRecords, visitEntries } from '../../database/queries/imports';
 import type { Period } from '../../domain/calendar/days';
 import { getMovedMinor, moneyDirection } from '../../domain/ledger/postings';
 import type { Entry, EntryInput } from '../../domain/records';
@@ -81,9 +78,7 @@ export async function compareWithBook(
   entries: readonly EntryInput[],
   newPartyIds: ReadonlySet<string>,
 ): Promise<ComparedEntries> {
-  const undoTimes = new Set(
-    (await book.read(listImports)).flatMap(({ undoneAt }) => undoneAt ?? []),
-  );
+  const undoneIds = await book.read(findUndoneEntryIds);
   const knownIds = new Set<string>();
   const deletedIds: string[] = [];
   let changed: ComparedEntries['changed'] = [];
@@ -91,8 +86,7 @@ export async function compareWithBook(
     const records = await findRecords(book, 'entries', batch);
     for (const entry of batch) {
       const record = records.get(entry.id);
-      if (!record || (record.deleted && undoTimes.has(record.deletedAt ?? -1)))
-        continue;
+      if (!record || (record.deleted && undoneIds.has(record.id))) continue;
       knownIds.add(entry.id);
       if (record.deleted) deletedIds.push(entry.id);
       else if (

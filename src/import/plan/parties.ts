@@ -1,7 +1,8 @@
 import type { Book } from '../../database';
 import { findRecords } from '../../database/queries/imports';
+import { findMergeTarget } from '../../database/queries/partyRecords';
 import { sumOf } from '../../domain/money/amounts';
-import type { PartyType } from '../../domain/records';
+import type { Party, PartyType } from '../../domain/records';
 import { loadPhoneticEncoder } from '../../domain/search/phonetics';
 import { groupBy } from '../../utils/groupBy';
 import { getCellKey, memoizeByText, normalizeWords } from '../cells/words';
@@ -183,6 +184,23 @@ function chooseCreditorType(
   return answer === 'suppliers' ? 'supplier' : 'customer';
 }
 
+/** Returns the stored parties among `items` by id, with each merged one replaced by the party that it was merged into. */
+async function findParties(
+  book: Book,
+  items: readonly { id: string }[],
+): Promise<Map<string, Party>> {
+  const parties = await findRecords(book, 'parties', items);
+  await book.read(tx =>
+    Promise.all(
+      [...parties].map(async ([id, { deleted }]) => {
+        const target = deleted && (await findMergeTarget(tx, id));
+        if (target) parties.set(id, target);
+      }),
+    ),
+  );
+  return parties;
+}
+
 /** Matches the file's names to the book's parties, and gives each other name a type and an id. */
 export async function resolveParties(
   reading: Reading,
@@ -209,7 +227,7 @@ export async function resolveParties(
     reading,
     pending.map(({ group }) => group),
   );
-  // An id may belong to a party that was imported and then renamed, which is the same party, or deleted, which is not.
+  // An id may belong to a party that was imported and then renamed or merged, which is the same party, or deleted, which is not.
   for (let generation = 0; pending.length > 0; generation++) {
     const attempts = pending.map(item => {
       const type = isUntypedCreditor(item.group)
@@ -217,13 +235,13 @@ export async function resolveParties(
         : (findStatedType(item.group) ?? 'customer');
       return { ...item, type, id: derivePartyId(item.group, type, generation) };
     });
-    const records = await findRecords(book, 'parties', attempts);
+    const records = await findParties(book, attempts);
     pending = attempts.filter(({ group, candidates, type, id }) => {
       const record = records.get(id);
       if (record?.deleted || candidates.some(candidate => candidate.id === id))
         return true;
       resolved.set(group, {
-        id,
+        id: record?.id ?? id,
         type: record?.type ?? type,
         name: record?.name ?? group.name,
         phone: group.phone,

@@ -1,5 +1,6 @@
 import {
   archiveParty,
+  createHelperBook,
   getRound,
   mergeParties,
   moveToBin,
@@ -10,8 +11,9 @@ import {
   saveCategory,
   saveParty,
 } from '../../../src/database';
-import { addDays, DAY_MS } from '../../../src/domain/calendar/days';
+import { addDays, DAY_MS, dayAt } from '../../../src/domain/calendar/days';
 import { copyOf, restoreInto } from '../backup/copies';
+import { openForm } from '../entry/support';
 import { openShop, TODAY } from '../support/books';
 import {
   MILK,
@@ -27,6 +29,12 @@ beforeEach(async () => {
   ({ book, clock } = await openShop());
 });
 
+async function saveSale(roleBook) {
+  const form = await openForm(roleBook, { kind: 'credit', partyId: 'ram' });
+  const date = dayAt(clock.nowMs);
+  await form.update({ amount: '10', date }).save();
+}
+
 async function recordToday({ id }) {
   return (await recordRound(book, [{ repeatId: id, day: TODAY }])).entries;
 }
@@ -35,17 +43,35 @@ describe.each([
   [
     'whose party is deleted',
     tx => moveToBin(tx, 'parties', 'ram'),
-    tx => restoreFromBin(tx, 'parties', 'ram'),
+    () => book.write(tx => restoreFromBin(tx, 'parties', 'ram')),
   ],
   [
     'whose party is archived',
     tx => archiveParty(tx, 'ram', true),
-    tx => archiveParty(tx, 'ram', false),
+    () => book.write(tx => archiveParty(tx, 'ram', false)),
+  ],
+  [
+    'whose archived party is merged into an active one',
+    async tx => {
+      await saveParty(tx, { id: 'sita', type: 'customer', name: 'Sita' });
+      await archiveParty(tx, 'ram', true);
+    },
+    () => mergeParties(book, { sourceId: 'ram', targetId: 'sita' }),
+  ],
+  [
+    'whose archived party gets a sale',
+    tx => archiveParty(tx, 'ram', true),
+    () => saveSale(book),
+  ],
+  [
+    "whose archived party gets a helper's sale",
+    tx => archiveParty(tx, 'ram', true),
+    () => saveSale(createHelperBook(book)),
   ],
   [
     'that is deleted',
     tx => moveToBin(tx, 'repeats', 'milk'),
-    tx => restoreFromBin(tx, 'repeats', 'milk'),
+    () => book.write(tx => restoreFromBin(tx, 'repeats', 'milk')),
   ],
 ])('a repeat %s', (_name, stop, bringBack) => {
   beforeEach(async () => {
@@ -65,7 +91,7 @@ describe.each([
   test('comes back with its missed day, and without the days that it was stopped', async () => {
     clock.nowMs += 9 * DAY_MS;
 
-    await book.write(bringBack);
+    await bringBack();
 
     const today = addDays(TODAY, 10);
     expect(await readWaitingDays(book, today)).toEqual([TODAY, today]);
