@@ -7,6 +7,7 @@ import {
 } from '../../domain/calendar/days';
 import { summarise } from '../../domain/cash/cashflow';
 import { sumTrading, type TradingSums } from '../../domain/cash/trading';
+import type { PartySummary } from '../../domain/ledger/partyList';
 import { COLLECTIONS } from '../../domain/records';
 import { getEffectiveOpenings } from '../derived/accountOpenings';
 import { getAllocationList } from '../derived/allocations';
@@ -24,9 +25,20 @@ import { listSkipsFrom } from '../derived/skipList';
 import { getTotals } from '../derived/totals';
 import { getTradingKey } from '../derived/tradingSums';
 import { entriesByMonth } from '../queries/business';
-import { accountBalances, getTallies } from '../queries/cashFigures';
+import {
+  type AccountBalances,
+  accountBalances,
+  getTallies,
+} from '../queries/cashFigures';
 import { listParties } from '../queries/parties';
 import type { Transaction } from '../transaction';
+
+/** The fields that are not named are only compared. */
+interface Snapshot extends Record<string, unknown> {
+  parties: PartySummary[];
+  accounts: AccountBalances['accounts'];
+  months: { entries: number }[];
+}
 
 async function readRepeats(tx: Transaction) {
   const rows = (await repeatRows.getAll(tx)).sort((a, b) =>
@@ -43,7 +55,7 @@ async function readRepeats(tx: Transaction) {
 }
 
 /** Reads every figure and list, in a form that does not depend on the order in which records were written. */
-export async function readSnapshot(tx: Transaction) {
+export async function readSnapshot(tx: Transaction): Promise<Snapshot> {
   const parties = (await listParties(tx)).sort((a, b) =>
     a.id < b.id ? -1 : 1,
   );

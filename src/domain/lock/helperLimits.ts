@@ -1,7 +1,6 @@
 import type { Day } from '../calendar/days';
 import { OFFERED_UPI_ACCOUNT } from '../money/upi';
 import type { Collection, Entry, Records } from '../records';
-import { differingFields } from '../records/versions';
 import { isUndone } from '../repeats/occurrences';
 
 type WriteRule<C extends Collection> = (
