@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import {
   BUSINESS_ID,
   type Collection,
@@ -7,6 +6,7 @@ import {
 } from '../domain/records';
 import type { KeyValueStorage } from '../services/storage';
 import { chunks } from '../utils/chunks';
+import { ReadWriteQueue } from '../utils/readWriteQueue';
 import { INDEX_VERSION } from './derived/types';
 import { DamageError, ignoreDamage } from './errors';
 import { BookKeys, getSuffixes } from './keys';
@@ -44,9 +44,9 @@ const RECORDS_PER_WRITE = 50;
 /** One repair may uncover another, such as a local list after the indexes. More mean a fault in the code. */
 const MAX_REPAIRS = 2;
 
-/** The book on a key-value store. Reads and writes run one at a time, since the store does not order its calls. */
+/** The book on a key-value store. Reads run concurrently, and each write runs alone, since the store does not order its calls. */
 export class Book {
-  private readonly enqueue = pLimit(1);
+  private readonly queue = new ReadWriteQueue();
   private readonly listeners = new Set<Listener>();
 
   private constructor(
@@ -78,8 +78,14 @@ export class Book {
     return new Book(storage, store, keys, needsRebuild, options);
   }
 
-  read<Result>(work: Work<Result>): Promise<Result> {
-    return this.runWithRepair(async () => work(this.begin()));
+  async read<Result>(work: Work<Result>): Promise<Result> {
+    const job = async () => ({ result: await work(this.begin()) });
+    const tryJob = async () =>
+      this.needsRebuild ? undefined : ignoreDamage(job());
+    // A repair writes, so a read that needs one runs again alone.
+    const outcome =
+      (await this.queue.runShared(tryJob)) ?? (await this.runWithRepair(job));
+    return outcome.result;
   }
 
   /** Stores all that `work` changes, however much, or none of it if it throws or the store fails. */
@@ -149,7 +155,7 @@ export class Book {
 
   /** Derives every index again from the records. */
   rebuild(): Promise<void> {
-    return this.enqueue(() => this.runRebuild());
+    return this.queue.runExclusive(() => this.runRebuild());
   }
 
   /** Runs `query` on the stored indexes and again after a rebuild, with no write between. `before` is undefined if it met damage. */
@@ -192,7 +198,7 @@ export class Book {
   /** Makes `replacement` this book's content in one write. `replacement` must not be used afterwards. */
   async switchTo(replacement: Book): Promise<void> {
     await replacement.read(tx => requireRecord(tx, 'business', BUSINESS_ID));
-    await this.enqueue(async () => {
+    await this.queue.runExclusive(async () => {
       const { store, keys } = replacement;
       await writeMeta(store, {
         format: FORMAT_VERSION,
@@ -227,7 +233,7 @@ export class Book {
   }
 
   private runWithRepair<Result>(job: () => Promise<Result>): Promise<Result> {
-    return this.enqueue(async () => {
+    return this.queue.runExclusive(async () => {
       for (let repairCount = 0; ; repairCount++) {
         if (this.needsRebuild) await this.runRebuild();
         try {

@@ -1,6 +1,7 @@
-import pLimit from 'p-limit';
 import type { ZodType } from 'zod';
 import type { KeyValueStorage } from '../services/storage';
+import { ReadWriteQueue } from '../utils/readWriteQueue';
+import { ValueStore } from './storage/valueStore';
 
 /** A small JSON value that belongs to the phone, whichever book it holds. */
 export interface DeviceSetting<Value> {
@@ -43,22 +44,26 @@ function parseText<Value>(
 
 /** Stores device settings through a queue of its own, so that they work whatever state the Book is in. */
 export class DeviceStore {
-  private readonly enqueue = pLimit(1);
+  private readonly queue = new ReadWriteQueue();
+  /** Joins concurrent reads into one call to storage. */
+  private readonly reader: ValueStore;
   private readonly listeners = new Set<(settingName: string) => void>();
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly reportError: (error: unknown) => void,
-  ) {}
+  ) {
+    this.reader = new ValueStore(storage);
+  }
 
   /** A damaged value is reported, and read as unset. */
   get<Value>(setting: DeviceSetting<Value>): Promise<Value | undefined> {
-    return this.enqueue(() => this.readIgnoringDamage(setting));
+    return this.queue.runShared(() => this.readIgnoringDamage(setting));
   }
 
   /** As `get`, but rejects with a DamagedSettingError, for a setting whose default is unsafe. */
   getOrThrow<Value>(setting: DeviceSetting<Value>): Promise<Value | undefined> {
-    return this.enqueue(() => this.read(setting));
+    return this.queue.runShared(() => this.read(setting));
   }
 
   /** `undefined` clears the setting. */
@@ -66,7 +71,7 @@ export class DeviceStore {
     setting: DeviceSetting<Value>,
     value: NoInfer<Value> | undefined,
   ): Promise<void> {
-    return this.enqueue(() => this.write(setting, value));
+    return this.queue.runExclusive(() => this.write(setting, value));
   }
 
   /** Atomically replaces the value with the result of `change`, and returns that result. */
@@ -74,7 +79,7 @@ export class DeviceStore {
     setting: DeviceSetting<Value>,
     change: (value: Value | undefined) => Result,
   ): Promise<Result> {
-    return this.enqueue(async () => {
+    return this.queue.runExclusive(async () => {
       const oldValue = await this.readIgnoringDamage(setting);
       const newValue = change(oldValue);
       // Skipping this write also keeps a damaged value from being replaced by a cleared one.
@@ -97,12 +102,12 @@ export class DeviceStore {
     schema,
     keys,
   }: DeviceSetting<Value>): Promise<Value | undefined> {
-    const textsByKey = await this.storage.getMany(keys);
-    const texts = keys.flatMap(key => textsByKey[key] ?? []);
+    const values = await this.reader.load(keys);
+    const texts = keys.flatMap(key => values.get(key)?.text ?? []);
     if (texts.length === 0) return undefined;
     const [intact] = texts.flatMap(text => parseText(schema, text) ?? []);
     if (!intact) throw new DamagedSettingError(name);
-    if (keys.some(key => textsByKey[key] !== intact.text))
+    if (keys.some(key => values.get(key)?.text !== intact.text))
       await this.writeText(keys, intact.text).catch(this.reportError);
     return intact.value;
   }

@@ -35,6 +35,14 @@ export class Transaction {
     return keys.map(key => this.getAvailable(key) as Value | undefined);
   }
 
+  /** Loads `keys` without parsing them, so that reading them later needs no further call to storage. */
+  prefetch(keys: readonly string[]): Promise<unknown> | undefined {
+    const uncachedKeys = keys.filter(
+      key => !this.isAvailable(key) && !this.store.peek(key),
+    );
+    return uncachedKeys.length > 0 ? this.store.load(uncachedKeys) : undefined;
+  }
+
   /** Storage cannot set and remove in one step, so `undefined` is stored as `null`. */
   set(key: string, value: unknown): void {
     this.changes.set(key, value);

@@ -4,6 +4,7 @@ import {
   type Catalog,
   getBusiness,
   getCatalog,
+  prefetchManifest,
   StoreError,
   type Work,
 } from '../database';
@@ -53,6 +54,7 @@ export async function openBook(services: Services): Promise<void> {
     await Promise.all([
       mirror(book, async tx => ({ business: await getBusiness(tx) })),
       mirror(book, async tx => ({ catalog: await getCatalog(tx) })),
+      book.read(prefetchManifest),
     ]);
     useBookStore.setState({ book, session: new BookSession(book, services) });
   } catch (error) {

@@ -54,13 +54,23 @@ export function mirrorBook(
   onError: (error: unknown) => void,
 ): () => void {
   return book.watch(
-    async tx => ({
-      link: await bookLink.get(tx),
-      waiting: await queueLength(tx, 'unsent'),
-      refused: await queueLength(tx, 'refused'),
-      lastSyncAtMs: await lastSyncAtMs.get(tx),
-      hasUnreadable: Boolean((await pullState.get(tx))?.unreadable),
-    }),
+    async tx => {
+      const [link, waiting, refused, syncedAtMs, pull] = await Promise.all([
+        bookLink.get(tx),
+        queueLength(tx, 'unsent'),
+        queueLength(tx, 'refused'),
+        lastSyncAtMs.get(tx),
+        pullState.get(tx),
+      ]);
+      const hasUnreadable = Boolean(pull?.unreadable);
+      return {
+        link,
+        waiting,
+        refused,
+        lastSyncAtMs: syncedAtMs,
+        hasUnreadable,
+      };
+    },
     status => useSyncStatus.setState(status),
     onError,
   );

@@ -22,12 +22,17 @@ export class ShardedMap<Value> {
 
   /** Returns every value, in no order. */
   async getAll(tx: Transaction): Promise<Value[]> {
+    return Object.values(await this.getAllById(tx));
+  }
+
+  /** For most of the ids, it is quicker than `getMany`, which hashes each. */
+  async getAllById(tx: Transaction): Promise<Shard<Value>> {
     const shards = await tx.getMany<Shard<Value>>(
       Array.from({ length: this.shardCount }, (_, shardNumber) =>
         tx.keys.derived(`${this.name}/${shardNumber}`),
       ),
     );
-    return shards.flatMap(shard => Object.values(shard ?? {}));
+    return Object.assign(Object.create(null), ...shards);
   }
 
   /** Replaces the value of each item's id with what `change` returns, in order. `undefined` removes the id. */

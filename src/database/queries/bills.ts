@@ -171,15 +171,14 @@ export type AgedParty = PartySummary & AgedStanding;
 
 /** Returns the parties that have open bills, with what ageing needs. */
 export async function listAgedParties(tx: Transaction): Promise<AgedParty[]> {
-  const parties = (await listParties(tx)).filter(
-    ({ balanceMinor }) => balanceMinor > 0,
-  );
-  const dues = await undatedDuesByParty.getMany(
-    tx,
-    parties.map(({ id }) => id),
-  );
-  return parties.map((party, index) => ({
-    ...party,
-    undatedDues: dues[index] ?? NO_DUES,
-  }));
+  const [parties, duesById] = await Promise.all([
+    listParties(tx),
+    undatedDuesByParty.getAllById(tx),
+  ]);
+  return parties
+    .filter(party => party.balanceMinor > 0)
+    .map(party => ({
+      ...party,
+      undatedDues: duesById[party.id] ?? NO_DUES,
+    }));
 }

@@ -44,6 +44,8 @@ interface Movement {
   balanceMinor: number;
 }
 
+type ScannedLine = Movement & Pick<Posting, 'id' | 'partyId'>;
+
 export interface CashLine extends EntryLine, Movement {}
 
 /** A page ends after passing over this many rows, so that a save never waits long behind it. */
@@ -51,7 +53,7 @@ const MAX_ROWS_SKIPPED = 500;
 
 /** Collects one page of a listing, a day at a time. */
 class MovementScan {
-  readonly lines: (Movement & { id: string })[] = [];
+  readonly lines: ScannedLine[] = [];
   /** The last row that was passed, and the balance on its far side. */
   cursor: Cursor | undefined;
   private skippedCount = 0;
@@ -111,8 +113,9 @@ class MovementScan {
     const isListed = movesOf(posting).some(
       ({ accountId, flow }) => accountIds.has(accountId) && this.isListed(flow),
     );
-    const { id, date } = posting;
-    if (isListed) this.lines.push({ id, date, effectMinor, balanceMinor });
+    const { id, partyId, date } = posting;
+    if (isListed)
+      this.lines.push({ id, partyId, date, effectMinor, balanceMinor });
     else this.skippedCount++;
     return oldestFirst ? balanceMinor : balanceMinor - effectMinor;
   }
@@ -124,7 +127,7 @@ async function movementsPage(
   listing: CashListing,
   start: Cursor | undefined,
   limit: number,
-): Promise<Page<Movement & { id: string }>> {
+): Promise<Page<ScannedLine>> {
   const { oldestFirst } = listing;
   const accountIds = await accountsIn(tx, listing.scope);
   const scan = new MovementScan(tx, listing, accountIds, limit, start);
@@ -148,10 +151,14 @@ export async function cashPage(
   { cursor, limit = SCREENFUL }: PageRequest = {},
 ): Promise<Page<CashLine>> {
   const page = await movementsPage(tx, listing, cursor, limit);
-  const entries = await entryLines(
-    tx,
-    page.lines.map(({ id }) => id),
-  );
+  const partyIds = page.lines.flatMap(({ partyId }) => partyId ?? []);
+  const [entries] = await Promise.all([
+    entryLines(
+      tx,
+      page.lines.map(({ id }) => id),
+    ),
+    tx.prefetch(partyIds.map(id => tx.keys.record('parties', id))),
+  ]);
   const lines = page.lines.map(
     ({ date, effectMinor, balanceMinor }, index) => ({
       ...(entries[index] as EntryLine),

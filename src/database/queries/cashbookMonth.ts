@@ -1,5 +1,6 @@
 import {
   type Day,
+  daysOf,
   type Month,
   monthPeriod,
   type Period,
@@ -9,6 +10,8 @@ import {
   flowsIn,
   summarise,
 } from '../../domain/cash/cashflow';
+import { cashbookOf } from '../derived/cashbook';
+import { getTallyKey } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import { type CashLine, cashPage } from './cashbook';
 import {
@@ -21,7 +24,13 @@ import {
   getTallies,
 } from './cashFigures';
 import { type CountLine, listCounts } from './drawer';
-import type { Cursor, Page, PageRequest } from './pages';
+import {
+  type Cursor,
+  type Page,
+  type PageRequest,
+  remainingRange,
+  SCREENFUL,
+} from './pages';
 
 export interface CashbookFigures extends AccountBalances {
   balanceMinor: number;
@@ -64,6 +73,19 @@ function getPagePeriod(month: Month, start?: Cursor, end?: Cursor): Period {
   };
 }
 
+/** Loads at once the tallies and the rows that a month's first page reads one after another. */
+function prefetchMonth(tx: Transaction, month: Month): Promise<unknown> {
+  const period = monthPeriod(month);
+  return Promise.all([
+    tx.prefetch([month, ...daysOf(period)].map(each => getTallyKey(tx, each))),
+    cashbookOf(tx).range({
+      ...remainingRange({ period }, undefined),
+      // Some rows belong to accounts that are out of scope.
+      limit: 2 * SCREENFUL,
+    }),
+  ]);
+}
+
 /** A month of the cashbook, newest first. */
 export async function cashbookPage(
   tx: Transaction,
@@ -71,14 +93,17 @@ export async function cashbookPage(
   month: Month,
   request?: PageRequest,
 ): Promise<Page<CashbookLine>> {
-  const [page, accountIds] = await Promise.all([
-    cashPage(tx, { scope, period: monthPeriod(month) }, request),
-    accountsIn(tx, scope),
+  const accountIds = await accountsIn(tx, scope);
+  const period = monthPeriod(month);
+  const [page, countsByAccount] = await Promise.all([
+    cashPage(tx, { scope, period }, request),
+    Promise.all([...accountIds].map(id => listCounts(tx, id, period))),
+    request?.cursor ? undefined : prefetchMonth(tx, month),
   ]);
-  const period = getPagePeriod(month, request?.cursor, page.next);
-  const pageCounts = (
-    await Promise.all([...accountIds].map(id => listCounts(tx, id, period)))
-  ).flat();
+  const { from, to } = getPagePeriod(month, request?.cursor, page.next);
+  const pageCounts = countsByAccount
+    .flat()
+    .filter(({ date }) => date >= from && date <= to);
   const days = [
     ...new Set([...page.lines, ...pageCounts].map(({ date }) => date)),
   ]

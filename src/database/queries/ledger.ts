@@ -57,16 +57,18 @@ export async function ledgerPage(
   { cursor, limit = SCREENFUL }: PageRequest = {},
 ): Promise<Page<LedgerLine>> {
   const ledger = ledgerOf(tx, partyId);
-  const bounds = getPeriodBounds(
-    getCountedPeriod(tx, period),
-    await readOpenings(ledger),
-  );
-  if (cursor) bounds[oldestFirst ? 'above' : 'below'] = cursor.place;
-  const rows = await ledger.range({
-    ...bounds,
-    descending: !oldestFirst,
-    limit,
-  });
+  const readRows = (openings: LedgerRow[]): Promise<LedgerRow[]> => {
+    const bounds = getPeriodBounds(getCountedPeriod(tx, period), openings);
+    if (cursor) bounds[oldestFirst ? 'above' : 'below'] = cursor.place;
+    return ledger.range({ ...bounds, descending: !oldestFirst, limit });
+  };
+  // Both ends of the list are read in the same calls to storage.
+  const [openings, rowsWithoutOpenings] = await Promise.all([
+    readOpenings(ledger),
+    readRows([]),
+  ]);
+  const rows =
+    openings.length > 0 ? await readRows(openings) : rowsWithoutOpenings;
   const lastRow = rows[limit - 1];
   if (!oldestFirst) rows.reverse();
   if (!rows[0]) return { lines: [] };

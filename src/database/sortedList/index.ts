@@ -124,6 +124,9 @@ export class SortedList<Row extends ListRow> {
         );
         return ([] as Row[]).concat(...parts);
       }
+      // The first page may hold a single row of the range.
+      const pageCount = 1 + Math.ceil((maxCount - 1) / pages.pageSize);
+      await pages.prefetchChildren(selected.slice(0, pageCount));
       let found: Row[] = [];
       for (const child of selected) {
         if (found.length === maxCount) break;

@@ -57,6 +57,12 @@ export class Pages<Row extends ListRow> {
     return page;
   }
 
+  prefetchChildren(children: readonly Child[]): Promise<unknown> | undefined {
+    return this.tx.prefetch(
+      children.map(child => getPageKey(this.rootKey, child[0])),
+    );
+  }
+
   compare(a: SortKey, b: SortKey): number {
     for (let index = 0; index < this.shape.keyLength; index++) {
       const x = a[index] ?? null;

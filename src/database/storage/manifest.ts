@@ -20,10 +20,20 @@ function isManifestKey(keys: BookKeys, key: string): boolean {
   return key.startsWith(keys.derived('manifest/'));
 }
 
+function listShardKeys(keys: BookKeys): string[] {
+  return Array.from({ length: SHARD_COUNT }, (_, shard) =>
+    keys.derived(`manifest/${shard}`),
+  );
+}
+
 /** Creates every shard, so that a missing shard is always damage. */
 export function createManifest(tx: Transaction): void {
-  for (let shard = 0; shard < SHARD_COUNT; shard++)
-    tx.set(tx.keys.derived(`manifest/${shard}`), []);
+  for (const key of listShardKeys(tx.keys)) tx.set(key, []);
+}
+
+/** Saves each later query that meets an absent key a call to storage. */
+export async function prefetchManifest(tx: Transaction): Promise<void> {
+  await tx.prefetch(listShardKeys(tx.keys));
 }
 
 /** Throws a DamageError if one of the derived roots `missingKeys` was ever written. */

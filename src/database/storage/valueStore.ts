@@ -5,6 +5,9 @@ import { MAX_KEYS_PER_CALL } from '../keys';
 
 const MAX_CACHED_KEYS = 1000;
 
+/** Concurrent queries pass through different numbers of `await`s between two reads. This many cover the difference. */
+const JOIN_WINDOW_MICROTASKS = 50;
+
 export interface CachedValue {
   /** Null if the key does not exist. */
   readonly text: string | null;
@@ -33,6 +36,14 @@ export function createRemoveSteps(keys: readonly string[]): WriteStep[] {
     type: 'remove',
     keys: batch,
   }));
+}
+
+/** A timer would cost a frame on Android, and does not fire in the background. */
+function waitForJoinWindow(): Promise<void> {
+  let promise = Promise.resolve();
+  for (let count = 0; count < JOIN_WINDOW_MICROTASKS; count++)
+    promise = promise.then();
+  return promise;
 }
 
 const MISSING: CachedValue = { text: null };
@@ -72,7 +83,7 @@ export class ValueStore {
   load(keys: readonly string[]): Promise<ReadonlyMap<string, CachedValue>> {
     if (!this.nextRead) {
       const requestedKeys = new Set<string>();
-      const values = Promise.resolve().then(() => {
+      const values = waitForJoinWindow().then(() => {
         this.nextRead = undefined;
         return this.readIntoCache([...requestedKeys]);
       });
