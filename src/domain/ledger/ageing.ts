@@ -34,32 +34,42 @@ export function getBillAge(
   return { band: bill.isDisputed ? 'disputed' : getAgeBand(ageDays), ageDays };
 }
 
+function createAgeing(): Ageing {
+  return { notDue: 0, upTo30: 0, upTo60: 0, upTo90: 0, over90: 0, disputed: 0 };
+}
+
+/** `currentBand` takes the amounts of today and later. */
+function addDues(
+  bands: Ageing,
+  { days, amountsMinor }: Dues,
+  todayNumber: number,
+  currentBand: AgeingBand,
+): void {
+  for (let index = 0; index < days.length; index++) {
+    const ageDays = todayNumber - (days[index] ?? 0);
+    const band = ageDays > 0 ? getAgeBand(ageDays) : currentBand;
+    bands[band] += amountsMinor[index] ?? 0;
+  }
+}
+
+function addParty(
+  bands: Ageing,
+  party: AgedStanding,
+  todayNumber: number,
+): void {
+  addDues(bands, party.dues, todayNumber, 'notDue');
+  addDues(bands, party.undatedDues, todayNumber, 'upTo30');
+  bands.disputed += party.disputedMinor ?? 0;
+}
+
 /** Counts each open bill from its due date or, if it has none, from its own date. The bands add up to what the parties owe. */
 export function getAgeing(
   parties: readonly AgedStanding[],
   today: Day,
 ): Ageing {
-  const bands: Ageing = {
-    notDue: 0,
-    upTo30: 0,
-    upTo60: 0,
-    upTo90: 0,
-    over90: 0,
-    disputed: 0,
-  };
+  const bands = createAgeing();
   const todayNumber = dayNumber(today);
-  for (const { dues, undatedDues, disputedMinor = 0 } of parties) {
-    dues.days.forEach((dueDay, index) => {
-      const band =
-        dueDay >= todayNumber ? 'notDue' : getAgeBand(todayNumber - dueDay);
-      bands[band] += dues.amountsMinor[index] ?? 0;
-    });
-    undatedDues.days.forEach((billDay, index) => {
-      bands[getAgeBand(todayNumber - billDay)] +=
-        undatedDues.amountsMinor[index] ?? 0;
-    });
-    bands.disputed += disputedMinor;
-  }
+  parties.forEach(party => addParty(bands, party, todayNumber));
   return bands;
 }
 
@@ -77,8 +87,14 @@ export function listPartiesInBand<Party extends AgedStanding>(
   band: AgeingBand,
   today: Day,
 ): { party: Party; amountMinor: number }[] {
-  return parties
-    .map(party => ({ party, amountMinor: getAgeing([party], today)[band] }))
-    .filter(({ amountMinor }) => amountMinor > 0)
-    .sort((a, b) => b.amountMinor - a.amountMinor);
+  const runningTotals = createAgeing();
+  const todayNumber = dayNumber(today);
+  const lines: { party: Party; amountMinor: number }[] = [];
+  parties.forEach(party => {
+    const previousMinor = runningTotals[band];
+    addParty(runningTotals, party, todayNumber);
+    const amountMinor = runningTotals[band] - previousMinor;
+    if (amountMinor > 0) lines.push({ party, amountMinor });
+  });
+  return lines.sort((a, b) => b.amountMinor - a.amountMinor);
 }

@@ -5,7 +5,7 @@ import type { PhoneticEncoder, PhoneticKeys } from './phonetics';
 
 export type NamedParty = Pick<Party, 'name' | 'phone'>;
 
-interface NameKeys {
+export interface NameKeys {
   /** The `searchKey` of the whole name. */
   name: string;
   /** The `searchKey` of each word, with WORD_SEPARATOR before and after it. */

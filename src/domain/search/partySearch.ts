@@ -16,6 +16,7 @@ import {
   getScript,
   isSamePhone,
   type NamedParty,
+  type NameKeys,
   splitWords,
   WORD_SEPARATOR,
 } from './partyKeys';
@@ -61,11 +62,14 @@ const MIN_PHONETIC_LENGTH = 2;
 /** A shorter skeleton, or within one script a shorter spelling key, starts too many words. */
 const MIN_PREFIX_LENGTH = 3;
 
-type Ranker = (party: NamedParty) => number;
+type Ranker = (party: NamedParty, nameKeys: NameKeys) => number;
 
-function createPhoneticRanker(word: string, encode: PhoneticEncoder): Ranker {
+function createPhoneticRanker(
+  word: string,
+  encode: PhoneticEncoder,
+): ((party: NamedParty) => number) | undefined {
   const keys = encode(word);
-  if (keys.spelling.length < MIN_PHONETIC_LENGTH) return () => RANK.none;
+  if (keys.spelling.length < MIN_PHONETIC_LENGTH) return undefined;
   const script = getScript(word);
   const spelling = ` ${keys.spelling}`;
   const crossScript = ` ${keys.crossScript}`;
@@ -91,8 +95,7 @@ function createWordRanker(word: string, encode?: PhoneticEncoder): Ranker {
   const wordStart = WORD_SEPARATOR + key;
   const wholeWord = wordStart + WORD_SEPARATOR;
   const rankPhonetically = encode && createPhoneticRanker(word, encode);
-  return party => {
-    const { name, words } = getNameKeys(party);
+  return (party, { name, words }) => {
     if (!name.includes(key)) return rankPhonetically?.(party) ?? RANK.none;
     if (words.includes(wholeWord)) return RANK.wholeWord;
     return words.includes(wordStart) ? RANK.wordStart : RANK.substring;
@@ -105,22 +108,24 @@ export function createNameMatcher(
   encode?: PhoneticEncoder,
 ): (party: NamedParty) => boolean {
   const getRank = createWordRanker(word, encode);
-  return party => getRank(party) < RANK.approximate;
+  return party => getRank(party, getNameKeys(party)) < RANK.approximate;
 }
 
 /** Every word of `text` must match, in any order, and the loosest match sets the rank. */
 function createRanker(text: string, encode?: PhoneticEncoder): Ranker {
   const key = searchKey(text);
   const digits = /^\+?[\d/]+$/.test(key) ? getPhoneKey(text) : '';
-  const wordRankers = splitWords(text).map(word =>
-    createWordRanker(word, encode),
-  );
+  const [rankFirstWord = () => RANK.wholeWord, ...otherRankers] = splitWords(
+    text,
+  ).map(word => createWordRanker(word, encode));
   const matchesPhone = (phone: string): boolean =>
     phone.includes(digits) || isSamePhone(phone, digits);
-  return party => {
-    if (getNameKeys(party).name === key) return RANK.wholeName;
-    let rank = RANK.wholeWord;
-    for (const rankWord of wordRankers) rank = Math.max(rank, rankWord(party));
+  return (party, nameKeys) => {
+    if (nameKeys.name === key) return RANK.wholeName;
+    let rank = rankFirstWord(party, nameKeys);
+    if (rank !== RANK.none)
+      for (const rankWord of otherRankers)
+        rank = Math.max(rank, rankWord(party, nameKeys));
     return digits && getPhoneKeys(party).some(matchesPhone)
       ? Math.min(rank, RANK.substring)
       : rank;
@@ -135,7 +140,9 @@ function groupMatches<Party extends NamedParty>(
 ): { groups: Party[][]; isApproximate: boolean } {
   const getRank = createRanker(text, encode);
   const groups = Array.from({ length: RANK.none }, (): Party[] => []);
-  for (const party of parties) groups[getRank(party)]?.push(party);
+  parties.forEach(party =>
+    groups[getRank(party, getNameKeys(party))]?.push(party),
+  );
   const closeGroups = groups.slice(0, RANK.approximate);
   const isApproximate =
     groups.findIndex(group => group.length > 0) === RANK.approximate;
@@ -152,6 +159,21 @@ export function searchParties<Party extends NamedParty>(
   return groupMatches(parties, text, encode).groups.flat();
 }
 
+const sortedListCache = new WeakMap<
+  readonly PartySummary[],
+  Partial<Record<PartySort, PartySummary[]>>
+>();
+
+/** Sorts each list once, so that a keystroke only filters it. */
+function getSortedParties(
+  parties: readonly PartySummary[],
+  sort: PartySort,
+): readonly PartySummary[] {
+  const listsBySort = sortedListCache.get(parties) ?? {};
+  sortedListCache.set(parties, listsBySort);
+  return (listsBySort[sort] ??= sortParties(parties, sort));
+}
+
 /**
  * Returns Home's lists. With the default sort, the closest matches come first.
  * A search with no filter includes archived parties, so that nobody is added twice.
@@ -163,19 +185,19 @@ export function selectParties(
   encode?: PhoneticEncoder,
 ): PartyLists {
   const isOfType = (party: PartySummary): boolean => party.type === type;
+  const sorted = getSortedParties(parties, sort);
   if (!searchKey(search)) {
-    const listed = filterParties(parties.filter(isOfType), filter, today);
-    const ofType = sortParties(listed, sort);
+    const ofType = filterParties(sorted.filter(isOfType), filter, today);
     return { ofType, ofOtherType: [], isApproximate: false };
   }
   const { groups, isApproximate } = groupMatches(
-    filter === 'all' ? parties : filterParties(parties, filter, today),
+    filter === 'all' ? sorted : filterParties(sorted, filter, today),
     search,
     encode,
   );
   const matches =
     sort === DEFAULT_LIST_CHOICE.sort
-      ? groups.flatMap(group => sortParties(group, sort))
+      ? groups.flat()
       : sortParties(groups.flat(), sort);
   return {
     ofType: matches.filter(isOfType),

@@ -1,3 +1,4 @@
+import QuickLRU from 'quick-lru';
 import { searchKey } from '../../utils/text';
 
 /** Latin keys of one word, from the strictest to the loosest. They serve search only: never merge two names by them. */
@@ -14,6 +15,8 @@ export type PhoneticEncoder = (word: string) => PhoneticKeys;
 
 type Rule = readonly [pattern: RegExp, replacement: string];
 
+const MAX_CACHED_WORDS = 2000;
+const NON_ASCII = /[^ -~]/;
 const INDIC_LETTER = /[\u0900-\u0dff]/;
 const DOUBLED_LETTER_RULE: Rule = [/([a-z])\1+/g, '$1'];
 
@@ -71,17 +74,28 @@ function applyRules(text: string, rules: readonly Rule[]): string {
 /** Loads the transliteration tables, which launch must not evaluate. */
 export async function loadPhoneticEncoder(): Promise<PhoneticEncoder> {
   const { transliterate } = await import('transliteration');
-  return word => {
+  const toLatin = (word: string): string => {
+    if (!NON_ASCII.test(word)) return searchKey(word);
     const source = applyRules(word.normalize('NFD'), SOURCE_RULES);
-    const latin = applyRules(
+    return applyRules(
       transliterate(searchKey(source).normalize('NFC')),
       INDIC_LETTER.test(word) ? INDIC_RULES : [],
-    );
-    const spelling = applyRules(latin.toLowerCase(), SPELLING_RULES);
-    return {
+    ).toLowerCase();
+  };
+  // A book's names share many words.
+  const keysByWord = new QuickLRU<string, PhoneticKeys>({
+    maxSize: MAX_CACHED_WORDS,
+  });
+  return word => {
+    const cachedKeys = keysByWord.get(word);
+    if (cachedKeys) return cachedKeys;
+    const spelling = applyRules(toLatin(word), SPELLING_RULES);
+    const keys = {
       spelling,
       crossScript: applyRules(spelling, CROSS_SCRIPT_RULES),
       skeleton: applyRules(spelling, SKELETON_RULES),
     };
+    keysByWord.set(word, keys);
+    return keys;
   };
 }
