@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import {
@@ -7,12 +6,11 @@ import {
   SafeAreaProvider,
   SafeAreaView,
 } from 'react-native-safe-area-context';
-import { paperSettings } from './src/components/paperSettings';
 import { colors } from './src/constants/colors';
 import { sizes } from './src/constants/layout';
 import { paperTheme } from './src/constants/theme';
 import { ServicesContext } from './src/hooks/useServices';
-import { i18n } from './src/i18n';
+import { TranslationProvider } from './src/hooks/useTranslation';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LockGate } from './src/screens/lock/LockGate';
 import { BookGate } from './src/screens/startup/BookGate';
@@ -39,12 +37,12 @@ function Startup({ services }: Props): ReactNode {
 export default function App({ services }: Props): ReactNode {
   return (
     <ServicesContext value={services}>
-      <I18nextProvider i18n={i18n}>
+      <TranslationProvider>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
           <StatusBar barStyle="light-content" />
           <SafeAreaView edges={['left', 'right']} style={styles.window}>
             <KeyboardAvoidingView behavior="padding" style={styles.column}>
-              <PaperProvider theme={paperTheme} settings={paperSettings}>
+              <PaperProvider theme={paperTheme}>
                 <Startup services={services} />
                 <LockGate>
                   <BookGate>
@@ -57,7 +55,7 @@ export default function App({ services }: Props): ReactNode {
             </KeyboardAvoidingView>
           </SafeAreaView>
         </SafeAreaProvider>
-      </I18nextProvider>
+      </TranslationProvider>
     </ServicesContext>
   );
 }

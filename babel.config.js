@@ -10,4 +10,6 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     'react-native-worklets/plugin',
   ],
+  // Bundles only the Paper components that are imported.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

@@ -10,7 +10,6 @@ const phonePackages = [
   '(jest-)?react-native',
   '@react-native',
   '@react-navigation',
-  '@shopify',
   '@gorhom',
   '@sentry',
   '@bam.tech',
@@ -47,7 +46,6 @@ const onPhone = platform => ({
   setupFiles: [
     '<rootDir>/test/phone/support/platformConstants.js',
     'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
     '<rootDir>/test/phone/support/nativeModules.js',
   ],
   transform: {

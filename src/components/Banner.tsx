@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
+import { useTranslation } from '../hooks/useTranslation';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -16,7 +16,7 @@ interface BannerContent {
   onPress(): void;
 }
 
-/** A candidate for Home's one Banner. `HomeNoticeSlot` lists them by priority. */
+/** A candidate for Home's one Banner. `useHomeBanner` lists them by priority. */
 export interface HomeNotice extends BannerContent {
   /** Adds a close button. A dismissed `topic` stays hidden on this phone until its `version` changes. */
   dismissal?: { topic: string; version: string };

@@ -1,10 +1,9 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/layout';
 import type { Day } from '../domain/calendar/days';
 import { Chip, Chips } from './Chip';
-import type { DayCalendarProps } from './DayCalendar';
-import { Spinner } from './Progress';
+import { DayCalendar, type DayCalendarProps } from './DayCalendar';
 import { Sheet } from './Sheet';
 
 interface Props extends DayCalendarProps {
@@ -13,8 +12,6 @@ interface Props extends DayCalendarProps {
   shortcuts?: readonly { label: string; onPress(): void }[];
   onClose(): void;
 }
-
-const DayCalendar = lazy(() => import('./DayCalendar'));
 
 /** Picks a day, and closes. */
 export function DaySheet({
@@ -37,20 +34,14 @@ export function DaySheet({
           ))}
         </Chips>
       </View>
-      <View style={styles.calendar}>
-        <Suspense fallback={<Spinner />}>
-          <DayCalendar
-            {...calendar}
-            onChoose={(day: Day) => answer(() => onChoose(day))}
-          />
-        </Suspense>
-      </View>
+      <DayCalendar
+        {...calendar}
+        onChoose={day => answer(() => onChoose(day))}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   shortcuts: { paddingHorizontal: spacing.gutter },
-  // A month of six weeks.
-  calendar: { height: 444 },
 });

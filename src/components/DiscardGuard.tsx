@@ -4,8 +4,8 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../hooks/useAction';
+import { useTranslation } from '../hooks/useTranslation';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
 import { Dialog } from './Dialog';

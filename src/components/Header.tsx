@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
 import { sizes, spacing } from '../constants/layout';
+import { useTranslation } from '../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
 import { CLEAR, ERASE } from '../domain/money/keypad';
 import { useAmountFormat } from '../hooks/useMoney';
+import { useTranslation } from '../hooks/useTranslation';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useTranslation } from '../hooks/useTranslation';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

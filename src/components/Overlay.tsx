@@ -22,7 +22,7 @@ interface Props {
 }
 
 /**
- * What every sheet and dialog stands on. It is open for as long as it is mounted, and is drawn
+ * The base of every sheet and dialog. It is open for as long as it is mounted, and is drawn
  * inside the app's own view, unlike a native modal, so that the PIN lock covers it.
  * Keep a text field's state in a component inside it, or keystrokes are dropped.
  */

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listParties } from '../database';
 import { type PartySummary, sortParties } from '../domain/ledger/partyList';
 import { searchParties } from '../domain/search/partySearch';
 import { useBookQuery } from '../hooks/useBookQuery';
 import { usePhoneticEncoder } from '../hooks/usePhoneticEncoder';
+import { useTranslation } from '../hooks/useTranslation';
 import { Avatar } from './Avatar';
 import { QueryState } from './QueryState';
 import { SearchSheet } from './SearchSheet';

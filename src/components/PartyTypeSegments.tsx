@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../constants/layout';
 import { PARTY_TYPES, type PartyType } from '../domain/records';
+import { useTranslation } from '../hooks/useTranslation';
 import { Segments } from './Segments';
 
 interface Props {

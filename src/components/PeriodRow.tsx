@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Day } from '../domain/calendar/days';
 import { getYearStartMonth } from '../domain/calendar/financialYear';
 import {
@@ -8,6 +7,7 @@ import {
   resolvePeriod,
 } from '../domain/calendar/periods';
 import { useBusiness } from '../hooks/useBook';
+import { useTranslation } from '../hooks/useTranslation';
 import { periodName } from '../i18n/dayWords';
 import { useToday } from '../store/today';
 import { ChoiceSheet } from './ChoiceSheet';

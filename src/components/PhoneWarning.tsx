@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getRecipient } from '../domain/messages/recipient';
 import { homeCountry } from '../domain/messages/whatsApp';
 import { useBusiness } from '../hooks/useBook';
 import { useServices } from '../hooks/useServices';
+import { useTranslation } from '../hooks/useTranslation';
 import { plainFigures } from '../utils/text';
 import { Notice } from './Notice';
 

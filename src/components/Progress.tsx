@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
+import { useTranslation } from '../hooks/useTranslation';
 import { Text } from './Text';
 
 interface Props {
@@ -22,6 +22,8 @@ export function Progress({ label, fraction }: Props): ReactNode {
         <ProgressBar
           aria-label={label}
           animatedValue={fraction}
+          color={colors.primary}
+          style={styles.bar}
           indeterminate={fraction === undefined}
         />
       </View>
@@ -44,5 +46,6 @@ export function Spinner(): ReactNode {
 const styles = StyleSheet.create({
   progress: { gap: spacing.small },
   track: { height: spacing.tiny },
+  bar: { backgroundColor: colors.strip },
   spinner: { padding: spacing.large },
 });

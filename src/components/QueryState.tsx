@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { QueryResult } from '../hooks/useBookQuery';
+import { useTranslation } from '../hooks/useTranslation';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 import { Spinner } from './Progress';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Entry } from '../domain/records';
 import { parseOccurrenceId } from '../domain/repeats/occurrences';
 import { canRepeat } from '../domain/repeats/repeatDraft';
+import { useTranslation } from '../hooks/useTranslation';
 import { MenuRow } from './ListRow';
 
 /** Opens the repeat that made `entry`, or offers to make one from it. */

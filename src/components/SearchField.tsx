@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
 import { typography } from '../constants/typography';
+import { useTranslation } from '../hooks/useTranslation';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../hooks/useTranslation';
 import { EmptyState } from './EmptyState';
 import { List } from './List';
 import { ListRow, type ListRowProps } from './ListRow';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
+import { useTranslation } from '../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';

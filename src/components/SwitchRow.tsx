@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Switch } from 'react-native-paper';
+import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
 import type { IconName } from './Icon';
 import { ListRow } from './ListRow';
@@ -12,6 +13,7 @@ interface Props {
   onChange(value: boolean): void;
 }
 
+/** A row that turns a setting on or off. */
 export function SwitchRow({
   title,
   detail,
@@ -27,6 +29,7 @@ export function SwitchRow({
       trailing={
         <Switch
           accessibilityLabel={title}
+          color={colors.primary}
           hitSlop={spacing.medium}
           value={value}
           onValueChange={onChange}

@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { colors } from '../constants/colors';
 import { typography } from '../constants/typography';
 
@@ -14,6 +19,18 @@ interface Props extends TextProps {
 /** Large figures grow only this far with the phone's text size, so that the largest amount still fits on a line. */
 const LARGEST_FONT_SIZE = 36;
 
+const baseStyles: Record<string, Record<string, TextStyle>> = {};
+
+/** React Native walks a style array twice for each Text, so the common part is flattened once. */
+function getBaseStyle(variant: keyof typeof typography, tone: Tone): TextStyle {
+  const stylesByTone = (baseStyles[variant] ??= {});
+  return (stylesByTone[tone] ??= {
+    ...styles.text,
+    ...typography[variant],
+    ...tones[tone],
+  });
+}
+
 export function Text({
   variant = 'body',
   tone = 'plain',
@@ -21,16 +38,15 @@ export function Text({
   style,
   ...rest
 }: Props): ReactNode {
+  const baseStyle = getBaseStyle(variant, tone);
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_FONT_SIZE / typography[variant].fontSize}
-      style={[
-        styles.text,
-        variants[variant],
-        tones[tone],
-        centered && styles.centered,
-        style,
-      ]}
+      style={
+        centered || style
+          ? [baseStyle, centered && styles.centered, style]
+          : baseStyle
+      }
       {...rest}
     />
   );
@@ -46,8 +62,6 @@ export const tones = StyleSheet.create({
   /** Only on navy. */
   accent: { color: colors.accent },
 });
-
-const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   // A name in a right-to-left script still lines up with the rows around it.

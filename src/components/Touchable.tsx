@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -13,7 +14,7 @@ interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-const ripple = { color: colors.pressed, foreground: true };
+const ripple = { color: colors.pressed, alpha: 0.4, foreground: true };
 
 /** Anything that can be tapped: large enough for a thumb, and shows that it was pressed. */
 export function Touchable({ style, ...rest }: Props): ReactNode {
@@ -21,7 +22,12 @@ export function Touchable({ style, ...rest }: Props): ReactNode {
     <Pressable
       role="button"
       android_ripple={ripple}
-      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      // Android draws the ripple natively. A style function would add two commits to every press.
+      style={
+        Platform.OS === 'android'
+          ? [styles.target, style]
+          : ({ pressed }) => [styles.target, style, pressed && styles.pressed]
+      }
       {...rest}
     />
   );

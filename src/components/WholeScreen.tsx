@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../hooks/useTranslation';
 import { Header } from './Header';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';

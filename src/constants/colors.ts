@@ -16,7 +16,8 @@ export const colors = {
   fieldBorder: '#7f8fc0',
   warningFill: '#fdf4d7',
   errorFill: '#fdecec',
-  pressed: 'rgba(31, 58, 137, 0.14)',
+  /** Android's ripple. It shows on white and on navy. */
+  pressed: '#7f8fc0',
   backdrop: 'rgba(14, 23, 43, 0.5)',
   shadow: 'rgba(14, 23, 43, 0.28)',
 } as const;

@@ -1,8 +1,8 @@
 import { useDeferredValue, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Problems, Refusal } from '../domain/records/refusal';
 import { useFieldErrorCounts } from './useFieldErrors';
 import { useServices } from './useServices';
+import { useTranslation } from './useTranslation';
 
 export interface Action {
   /** Says whether the job succeeded. A call made while another is running does nothing. */

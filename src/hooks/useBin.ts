@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import {
   type Binnable,
   moveToBin,
@@ -10,6 +9,7 @@ import { showToast } from '../store/toast';
 import { useBook } from './useBook';
 import { useAccountGate } from './usePremiumGate';
 import { useQuickChange } from './useQuickWrite';
+import { useTranslation } from './useTranslation';
 
 export interface Bin {
   /** Moves a record to the bin, and offers to undo that. Says whether it worked. */

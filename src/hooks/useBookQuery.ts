@@ -1,6 +1,8 @@
+import isEqual from 'fast-deep-equal/es6';
 import {
   type DependencyList,
   useCallback,
+  useContext,
   useEffect,
   useRef,
   useState,
@@ -12,6 +14,7 @@ import {
   watchPages,
   type Work,
 } from '../database';
+import { ScreenVisibilityContext } from './screenVisibility';
 import { useBook } from './useBook';
 import { useServices } from './useServices';
 
@@ -29,6 +32,8 @@ export interface PagesResult<Line> extends QueryResult<{
   more(): void;
 }
 
+type QueryState<Data> = Omit<QueryResult<Data>, 'retry'>;
+
 type Subscribe<Data> = (
   book: Book,
   onData: (data: Data) => void,
@@ -40,41 +45,65 @@ function scheduleAfterFrame(refresh: () => void): void {
   requestAnimationFrame(() => setTimeout(refresh, 0));
 }
 
+/** Renders each result that differs from the last. A hidden screen holds its latest result until it comes into view. */
 function useSubscription<Data>(
   subscribe: Subscribe<Data>,
   deps: DependencyList,
+  initialData?: Data,
 ): QueryResult<Data> {
   const book = useBook();
   const { crashes } = useServices();
+  const visibility = useContext(ScreenVisibilityContext);
   const [attempt, setAttempt] = useState(0);
-  const [state, setState] = useState<Omit<QueryResult<Data>, 'retry'>>({
-    status: 'loading',
+  const [state, setState] = useState<QueryState<Data>>({
+    data: initialData,
+    status: initialData === undefined ? 'loading' : 'ready',
   });
+  const renderedState = useRef(state);
   useEffect(
-    () =>
-      subscribe(
+    () => {
+      let latestState = renderedState.current;
+      const renderLatest = (): void => {
+        if (!visibility.getState()) return;
+        if (isEqual(latestState, renderedState.current)) return;
+        renderedState.current = latestState;
+        setState(latestState);
+      };
+      const unsubscribeQuery = subscribe(
         book,
-        data => setState({ data, status: 'ready' }),
+        data => {
+          latestState = { data, status: 'ready' };
+          renderLatest();
+        },
         error => {
           crashes.report(error);
-          setState({ status: 'failed' });
+          latestState = { status: 'failed' };
+          renderLatest();
         },
-      ),
+      );
+      const unsubscribeVisibility = visibility.subscribe(renderLatest);
+      return () => {
+        unsubscribeQuery();
+        unsubscribeVisibility();
+      };
+    },
     // eslint-disable-next-line react-hooks/exhaustive-deps -- the rule checks `deps` where the query is written
-    [book, crashes, attempt, ...deps],
+    [book, crashes, visibility, attempt, ...deps],
   );
   return { ...state, retry: () => setAttempt(attempt + 1) };
 }
 
-/** A query's result, read again whenever what it depends on is written. */
+/** A query's result, read again whenever what it depends on is written. `initialData` is shown until the first result. */
 export function useBookQuery<Data>(
   query: Work<Data>,
   deps: DependencyList,
+  initialData?: Data,
 ): QueryResult<Data> {
   return useSubscription(
     (book, onData, onError) =>
       book.watch(query, onData, onError, scheduleAfterFrame),
     deps,
+    initialData,
   );
 }
 

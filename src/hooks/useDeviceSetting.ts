@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { DeviceSetting, DeviceStore } from '../database/deviceStore';
 import { getDeviceStore } from '../store/device';
 import { showToast } from '../store/toast';
 import { useServices } from './useServices';
+import { useTranslation } from './useTranslation';
 
 export function useDeviceStore(): DeviceStore {
   return getDeviceStore(useServices());

@@ -1,8 +1,8 @@
 import { createContext, useContext } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type StoreApi, useStore } from 'zustand';
 import type { BiometricPrompt } from '../services/privacy';
 import type { LockState } from '../store/lock';
+import { useTranslation } from './useTranslation';
 
 export const LockContext = createContext<StoreApi<LockState> | null>(null);
 

@@ -13,8 +13,8 @@ import { forEachInSlices } from '../utils/forEachInSlices';
 import { useServices } from './useServices';
 
 /**
- * Computes the search keys of `parties` in the background, so that no keystroke pays for them.
- * Once `isNeeded`, it also loads the phonetic encoder, and returns it when every party's phonetic keys are ready.
+ * Once `isNeeded`, loads the phonetic encoder and computes the search keys of `parties` in the background,
+ * so that no keystroke pays for them. Returns the encoder when every party's keys are ready.
  */
 export function usePhoneticEncoder(
   parties: readonly NamedParty[] | undefined,
@@ -23,8 +23,6 @@ export function usePhoneticEncoder(
   const { crashes } = useServices();
   const [encoder, setEncoder] = useState<PhoneticEncoder>();
 
-  useEffect(() => parties && forEachInSlices(parties, getNameKeys), [parties]);
-
   useEffect(() => {
     if (!parties || !isNeeded) return undefined;
     const started = loadPhoneticEncoder().then(
@@ -32,6 +30,7 @@ export function usePhoneticEncoder(
         forEachInSlices(
           parties,
           party => {
+            getNameKeys(party);
             getPhoneKeys(party);
             getPartyPhoneticKeys(party, encode);
           },

@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import type { Work } from '../database';
 import { Refusal } from '../domain/records/refusal';
 import { showToast } from '../store/toast';
 import { useBook } from './useBook';
 import { useServices } from './useServices';
+import { useTranslation } from './useTranslation';
 
 /** For a change with no form around it: runs `change`, says whether that worked, and shows a failure as a toast. */
 export function useQuickChange(): (

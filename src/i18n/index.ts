@@ -11,7 +11,13 @@ declare module 'i18next' {
 export const i18n = createInstance();
 
 i18n.init({
-  resources: { en: { translation: en }, hi: { translation: hi } },
+  resources: {
+    en: { translation: en },
+    // Metro evaluates the Hindi strings when this is first read.
+    get hi() {
+      return { translation: hi };
+    },
+  },
   lng: 'en',
   initAsync: false,
   // Screens draw text as text. The reports' HTML writer does its own escaping.

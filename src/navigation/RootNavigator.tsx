@@ -12,6 +12,7 @@ import { NotificationLink } from '../screens/comingUp/NotificationLink';
 import { useOpenOverlays } from '../store/overlays';
 import { showToast } from '../store/toast';
 import { helperScreens } from './helperScreens';
+import { renderScreenLayout } from './screenLayout';
 import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -47,14 +48,15 @@ export function RootNavigator(): ReactNode {
         <BehindOverlays>
           {/* No transition: at a counter the next tap comes before one would end. */}
           <Stack.Navigator
+            screenLayout={renderScreenLayout}
             screenOptions={{ headerShown: false, animation: 'none' }}
           >
             {Object.entries(isHelper ? helperScreens : screens).map(
-              ([name, screen]) => (
+              ([name, getScreen]) => (
                 <Stack.Screen
                   key={name}
                   name={name}
-                  component={screen as ComponentType}
+                  getComponent={getScreen as () => ComponentType}
                 />
               ),
             )}

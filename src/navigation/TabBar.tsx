@@ -1,6 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -8,6 +7,7 @@ import { Touchable } from '../components/Touchable';
 import { colors } from '../constants/colors';
 import { sizes, spacing } from '../constants/layout';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
+import { useTranslation } from '../hooks/useTranslation';
 import type { TabRoutes } from './types';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {

@@ -10,6 +10,7 @@ import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
 import { ReportsScreen } from '../screens/reports/ReportsScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { useBookStore } from '../store/book';
+import { renderScreenLayout } from './screenLayout';
 import { TabBar } from './TabBar';
 import type { TabRoutes } from './types';
 
@@ -21,12 +22,16 @@ export function Tabs(): ReactNode {
   const started = useBookStore(state => Boolean(state.business));
   if (!started) return <WelcomeScreen />;
   return (
-    <Tab.Navigator tabBar={tabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Cashbook" component={CashbookScreen} />
-      <Tab.Screen name="Expenses" component={ExpensesScreen} />
-      <Tab.Screen name="Reports" component={ReportsScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+    <Tab.Navigator
+      screenLayout={renderScreenLayout}
+      tabBar={tabBar}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tab.Screen name="Home" getComponent={() => HomeScreen} />
+      <Tab.Screen name="Cashbook" getComponent={() => CashbookScreen} />
+      <Tab.Screen name="Expenses" getComponent={() => ExpensesScreen} />
+      <Tab.Screen name="Reports" getComponent={() => ReportsScreen} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} />
     </Tab.Navigator>
   );
 }

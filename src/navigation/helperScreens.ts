@@ -6,11 +6,11 @@ import { screens } from './screens';
 import type { HelperRoutes } from './types';
 
 /** The helper's whole stack. Any other route does not exist for the helper. The first key is the initial route. */
-export const helperScreens: Record<keyof HelperRoutes, ComponentType> &
+export const helperScreens: Record<keyof HelperRoutes, () => ComponentType> &
   Partial<typeof screens> = {
-  HelperHome: HelperHomeScreen,
-  HelperEntries: HelperEntriesScreen,
-  PartyLedger: HelperCustomerScreen,
+  HelperHome: () => HelperHomeScreen,
+  HelperEntries: () => HelperEntriesScreen,
+  PartyLedger: () => HelperCustomerScreen,
   PartyForm: screens.PartyForm,
   EntryForm: screens.EntryForm,
   EntryDetail: screens.EntryDetail,

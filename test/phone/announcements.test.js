@@ -1,9 +1,7 @@
 import { render } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { FieldError } from '../../src/components/Field';
 import { Notice } from '../../src/components/Notice';
-import { i18n } from '../../src/i18n';
 
 const MESSAGE = 'Enter an amount.';
 
@@ -15,7 +13,7 @@ test.each([
   (_name, element) => {
     AccessibilityInfo.announceForAccessibility.mockClear();
 
-    render(<I18nextProvider i18n={i18n}>{element}</I18nextProvider>);
+    render(element);
 
     expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual(
       Platform.OS === 'ios' ? [[MESSAGE]] : [],

@@ -1,12 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { Button } from '../../src/components/Button';
 import { Field } from '../../src/components/Field';
 import { Notice } from '../../src/components/Notice';
 import { Refusal } from '../../src/domain/records/refusal';
 import { useAction } from '../../src/hooks/useAction';
 import { ServicesContext } from '../../src/hooks/useServices';
-import { i18n } from '../../src/i18n';
 import { pressButton } from './support/screen';
 
 function NameForm({ problems }) {
@@ -24,9 +22,7 @@ function NameForm({ problems }) {
 async function saveWithProblems(problems) {
   render(
     <ServicesContext value={{}}>
-      <I18nextProvider i18n={i18n}>
-        <NameForm problems={problems} />
-      </I18nextProvider>
+      <NameForm problems={problems} />
     </ServicesContext>,
   );
   await pressButton('Save');

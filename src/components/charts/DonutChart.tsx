@@ -1,10 +1,10 @@
 import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { chartColors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { groupTail, totalOf } from '../../domain/cash/shares';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Text } from '../Text';
 import { type LegendItem, LegendRow } from './LegendRow';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/layout';
 import { NATIVE_LANGUAGE_NAMES } from '../../constants/strings/messages/nativeNames';
@@ -10,6 +9,7 @@ import {
   type Party,
 } from '../../domain/records';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Chip } from '../Chip';
 import { Choices } from '../ChoiceSheet';
 import { Icon } from '../Icon';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radii } from '../../constants/layout';
 import { useBusiness } from '../../hooks/useBook';
 import { useLogoUri } from '../../hooks/useLogoUri';
+import { useTranslation } from '../../hooks/useTranslation';
 import { Avatar } from '../Avatar';
 
 /** The shop's logo on a white tile, or its initials if it has none. */

@@ -1,8 +1,8 @@
 import { lazy, type ReactNode, Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { upiIdOf, upiPayLink } from '../../domain/money/upi';
 import { useBusiness } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   size: number;

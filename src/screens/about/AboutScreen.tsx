@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import type { IconName } from '../../components/Icon';
@@ -9,6 +8,7 @@ import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ReleaseLinkName } from '../../services/release';
 import { useReleaseLinks } from './useReleaseLinks';
 

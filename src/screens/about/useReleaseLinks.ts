@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ReleaseLinkName } from '../../services/release';
 import { showToast } from '../../store/toast';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ACCOUNT_ICONS } from '../../components/accountIcons';
 import { Field, Labelled } from '../../components/Field';
 import { Notice } from '../../components/Notice';
@@ -27,6 +26,7 @@ import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useFields } from '../../hooks/useFields';
 import { useAmountFormat } from '../../hooks/useMoney';
 import { useAccountGate } from '../../hooks/usePremiumGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameIn } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { tidyLine } from '../../utils/text';

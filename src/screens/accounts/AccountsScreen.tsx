@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ACCOUNT_ICONS } from '../../components/accountIcons';
 import { IconDisc } from '../../components/Avatar';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { accountBalances, active } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { CatalogRows } from './CatalogRows';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Labelled } from '../../components/Field';
@@ -12,6 +11,7 @@ import type { Account, Category } from '../../domain/records';
 import type { Action } from '../../hooks/useAction';
 import { useBin } from '../../hooks/useBin';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   title: string;

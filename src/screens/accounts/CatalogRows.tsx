@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { active } from '../../database';
 import type { Account, Category } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 
 interface Props<Item> {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconDisc } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { getCategoryIcon } from '../../components/categoryIcons';
@@ -7,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { active } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { CatalogRows } from './CatalogRows';
 

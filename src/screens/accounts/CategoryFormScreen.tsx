@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Field } from '../../components/Field';
 import { saveCategory } from '../../database';
 import { newId } from '../../domain/records/ids';
@@ -7,6 +6,7 @@ import { getChanges } from '../../domain/records/versions';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useCatalog } from '../../hooks/useBook';
 import { useFields } from '../../hooks/useFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameIn } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { CatalogForm } from './CatalogForm';

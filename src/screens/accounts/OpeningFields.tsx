@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DaySheet } from '../../components/DaySheet';
 import { ChoiceField, Field, Labelled } from '../../components/Field';
 import { Segments } from '../../components/Segments';
@@ -11,6 +10,7 @@ import {
 } from '../../domain/cash/openingDraft';
 import type { AccountKind } from '../../domain/records';
 import type { Fields } from '../../hooks/useFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayHeading } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 

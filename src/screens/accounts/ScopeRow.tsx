@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StripRow } from '../../components/Strip';
 import type { AccountScope } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { scopeName } from '../../i18n/cashWords';
 import { ScopeSheet } from './ScopeSheet';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { type Choice, ChoiceSheet } from '../../components/ChoiceSheet';
 import { MenuRow } from '../../components/ListRow';
 import type { AccountScope } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 
 interface Props {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import { Chips } from '../../components/Chip';
@@ -12,6 +11,7 @@ import { useBookSession } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { uploadStateOf, useFailedUploads } from '../../store/photos';
 import { Thumbnails } from './Thumbnails';
 

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { PDF_MIME } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Stands for a PDF in the viewer, and hands it to the phone's PDF reader. */
 export function PdfOpener({ uri }: { uri: string }): ReactNode {

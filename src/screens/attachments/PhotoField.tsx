@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -9,6 +8,7 @@ import { Sheet } from '../../components/Sheet';
 import { spacing } from '../../constants/layout';
 import { MAX_PHOTOS } from '../../domain/records';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { CameraView } from './CameraView';
 import { type PhotoList, useAddPhotos } from './useAddPhotos';
 

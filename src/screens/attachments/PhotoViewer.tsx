@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Spinner } from '../../components/Progress';
 import { colors } from '../../constants/colors';
 import { type Attachment, PDF_MIME } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PdfOpener } from './PdfOpener';
 import { PhotoStage } from './PhotoStage';
 import { usePhotoFile } from './usePhotoFile';

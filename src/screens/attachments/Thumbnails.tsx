@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -7,6 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { PDF_MIME } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   getAttachmentName,
   PhotoViewer,

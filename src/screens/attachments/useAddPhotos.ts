@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PhotoInput } from '../../database';
 import { MAX_PHOTO_BYTES, MAX_PHOTOS, PDF_MIME } from '../../domain/records';
 import { Refusal } from '../../domain/records/refusal';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceStore } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { keepNewPhoto } from '../../sync/photoFiles';
 
 export interface PhotoList {

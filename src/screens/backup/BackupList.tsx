@@ -1,5 +1,4 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
@@ -13,6 +12,7 @@ import { BACKUPS_KEPT } from '../../domain/backup/retention';
 import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { timeName } from '../../i18n/dayWords';
 import { backUpNow, loadBackups, restoreBackup } from '../../store/backup';
 import {

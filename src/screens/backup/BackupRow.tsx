@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
@@ -8,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { type Backup, SUMMARY_TOTALS } from '../../domain/backup/protocol';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import { timeName } from '../../i18n/dayWords';
 

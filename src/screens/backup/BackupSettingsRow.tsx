@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
 import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function BackupSettingsRow(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -7,6 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { deleteCloudAccount } from '../../store/backupAccount';
 import { type BackupFailure, useBackups } from '../../store/backupState';
 import { useSyncStatus } from '../../store/syncStatus';

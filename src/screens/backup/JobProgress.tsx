@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Progress } from '../../components/Progress';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useBackups } from '../../store/backupState';
 import { useSyncStatus } from '../../store/syncStatus';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
@@ -10,6 +9,7 @@ import {
   type RestorePreview,
   SUMMARY_TOTALS,
 } from '../../domain/backup/protocol';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import { balanceWords, standingOf } from '../../i18n/bookWords';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Segments } from '../../components/Segments';
 import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { RESTORE_MODES, type RestoreMode } from '../../domain/backup/protocol';
+import { useTranslation } from '../../hooks/useTranslation';
 import { timeName } from '../../i18n/dayWords';
 
 interface Props {

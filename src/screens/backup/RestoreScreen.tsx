@@ -1,11 +1,11 @@
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Progress } from '../../components/Progress';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
 import type { RestoreMode } from '../../domain/backup/protocol';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { loadPreviews, restoreBackup } from '../../store/backup';
 import { type BackupFailure, useBackups } from '../../store/backupState';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function BackupFileRow(): ReactNode {
   const { t } = useTranslation();

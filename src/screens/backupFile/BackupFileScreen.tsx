@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -13,6 +12,7 @@ import { useBook } from '../../hooks/useBook';
 import { useConfirmPin } from '../../hooks/useConfirmPin';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { timeName } from '../../i18n/dayWords';
 import { showToast } from '../../store/toast';
 import { createBackupFile } from '../../sync/backupFile/create';

@@ -1,10 +1,10 @@
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Intro } from '../../components/Intro';
 import { ListRow } from '../../components/ListRow';
 import { businessOf, summarise } from '../../domain/backup/copy';
 import { SUMMARY_TOTALS } from '../../domain/backup/protocol';
+import { useTranslation } from '../../hooks/useTranslation';
 import { timeName } from '../../i18n/dayWords';
 import { formatMoney } from '../../i18n/money';
 import type { OpenedBackupFile } from '../../sync/backupFile/open';

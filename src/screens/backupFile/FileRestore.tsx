@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
@@ -12,6 +11,7 @@ import { useBook, useBookSession } from '../../hooks/useBook';
 import { useConfirmPin } from '../../hooks/useConfirmPin';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../store/toast';
 import type { OpenedBackupFile } from '../../sync/backupFile/open';
 import {

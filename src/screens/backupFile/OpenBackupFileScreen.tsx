@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Intro } from '../../components/Intro';
@@ -10,6 +9,7 @@ import { spacing } from '../../constants/layout';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { PickedDocument } from '../../services/documents';
 import {
   type BackupFileRefusal,

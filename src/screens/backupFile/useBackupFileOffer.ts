@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { HomeNotice } from '../../components/Banner';
 import { defineDeviceSetting } from '../../database/deviceStore';
@@ -8,6 +7,7 @@ import { dayAt, daysBetween } from '../../domain/calendar/days';
 import { useBusiness } from '../../hooks/useBook';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 
 export const lastBackupFileAtMs = defineDeviceSetting(

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, IconDisc } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +16,7 @@ import { useCatalog } from '../../hooks/useBook';
 import { useBookPages } from '../../hooks/useBookQuery';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { entryName, kindName, nameOf } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
 import { describeSchedule, getRepeatName } from '../../i18n/repeatWords';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ShopLogo } from '../../components/papers/ShopLogo';
 import { UpiQr } from '../../components/papers/UpiQr';
@@ -7,6 +6,7 @@ import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import { useBusiness } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listCardLines } from '../../reports/businessCard';
 
 const LOGO_SIZE = 52;

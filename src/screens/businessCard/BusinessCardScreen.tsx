@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -12,6 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBusiness } from '../../hooks/useBook';
 import { useLogoUri } from '../../hooks/useLogoUri';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { createBusinessCard } from '../../reports/businessCard';
 import { fileName } from '../../utils/fileName';

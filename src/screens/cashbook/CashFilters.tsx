@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -13,6 +12,7 @@ import {
 import type { Month } from '../../domain/calendar/days';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 import type { ChosenScope } from '../accounts/useAccountScope';
 import { MonthStepper } from './MonthStepper';

@@ -1,9 +1,9 @@
-import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { ReactNode } from 'react';
 import { EntryColumnRow } from '../../components/EntryRow';
 import type { CashLine } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeMovement, getCashColumnTitles } from '../../i18n/cashWords';
 import { formatEntryTime } from '../../i18n/dayWords';
 
@@ -14,10 +14,7 @@ interface Props {
 }
 
 /** An entry of the cashbook. The time shows where no other detail needs its room. */
-export const CashRow = memo(function CashRow({
-  line,
-  showsAccount,
-}: Props): ReactNode {
+export function CashRow({ line, showsAccount }: Props): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
   const { entry, effectMinor, balanceMinor } = line;
@@ -51,4 +48,4 @@ export const CashRow = memo(function CashRow({
       neutral={isOpening || effectMinor === 0}
     />
   );
-});
+}

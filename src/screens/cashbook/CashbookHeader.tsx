@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Shortcut, Shortcuts } from '../../components/Shortcuts';
 import { Strip } from '../../components/Strip';
@@ -9,6 +8,7 @@ import { active, type CashbookFigures } from '../../database';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 import { showToast } from '../../store/toast';
 import { type CashFilterProps, CashFilters } from './CashFilters';

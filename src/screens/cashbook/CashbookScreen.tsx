@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useCallback, useState } from 'react';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +16,7 @@ import {
 import { type Month, monthOf, monthPeriod } from '../../domain/calendar/days';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useReturnAfterSave } from '../../hooks/useReturnAfterSave';
+import { useTranslation } from '../../hooks/useTranslation';
 import { monthName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 import {
@@ -55,6 +55,30 @@ export function CashbookScreen(): ReactNode {
     (tx, page) => cashbookPage(tx, scope, month, page),
     [scope, month],
   );
+  const renderLine = useCallback(
+    (line: CashbookLine, previous?: CashbookLine) => (
+      <>
+        {line.date !== previous?.date && (
+          <DayBand
+            line={line}
+            isFirst={!previous}
+            showsAccount={showsAccount}
+          />
+        )}
+        {line.movement && (
+          <CashRow line={line.movement} showsAccount={showsAccount} />
+        )}
+      </>
+    ),
+    [showsAccount],
+  );
+  if (pages.status === 'loading')
+    return (
+      <Screen title={t('common.tabs.Cashbook')}>
+        <QueryState query={pages} />
+      </Screen>
+    );
+
   const figures = query.data;
 
   const renderEntryButton = (direction: 'in' | 'out'): ReactNode => (
@@ -115,20 +139,7 @@ export function CashbookScreen(): ReactNode {
       <PagedList
         pages={pages}
         keyOf={getKey}
-        renderLine={(line, previous) => (
-          <>
-            {line.date !== previous?.date && (
-              <DayBand
-                line={line}
-                isFirst={!previous}
-                showsAccount={showsAccount}
-              />
-            )}
-            {line.movement && (
-              <CashRow line={line.movement} showsAccount={showsAccount} />
-            )}
-          </>
-        )}
+        renderLine={renderLine}
         header={
           <CashbookHeader
             {...chosen}

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -7,6 +6,7 @@ import { type Drawer, getCount, getDrawerDay } from '../../database';
 import { defineDeviceSetting } from '../../database/deviceStore';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
 import { COUNT_MODES, CountForm } from './CountForm';

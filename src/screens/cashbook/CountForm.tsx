@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -26,6 +25,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useKeypadInput } from '../../hooks/useKeypadInput';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { differenceWords } from '../../i18n/cashWords';
 import { NoteFields } from './NoteFields';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ColumnBand } from '../../components/Columns';
 import { Icon } from '../../components/Icon';
@@ -11,6 +10,7 @@ import { spacing } from '../../constants/layout';
 import type { CashbookLine, CountLine } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameIn } from '../../i18n/bookWords';
 import { getCashColumnTitles } from '../../i18n/cashWords';
 import { dayHeading } from '../../i18n/dayWords';

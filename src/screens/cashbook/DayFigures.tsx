@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ACCOUNT_ICONS } from '../../components/accountIcons';
 import { IconDisc } from '../../components/Avatar';
@@ -10,6 +9,7 @@ import { spacing } from '../../constants/layout';
 import type { DaySummary } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 import {
   formatInAndOut,

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Icon } from '../../components/Icon';
@@ -12,6 +11,7 @@ import { getCount, getDaySummary } from '../../database';
 import type { Count } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { differenceWords } from '../../i18n/cashWords';
 import { dayName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';

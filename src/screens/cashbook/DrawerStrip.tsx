@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -12,6 +11,7 @@ import { addDays } from '../../domain/calendar/days';
 import type { Count } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 import { dayHeading, dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
@@ -8,6 +7,7 @@ import { flowMinor } from '../../domain/cash/cashflow';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { flowName, scopeName } from '../../i18n/cashWords';
 import { periodName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';

@@ -1,5 +1,4 @@
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '../../components/Avatar';
 import { Band } from '../../components/Band';
 import { getCategoryIcon } from '../../components/categoryIcons';
@@ -9,6 +8,7 @@ import type { AccountScope, CashLine } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import type { PagesResult } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { describeMovement } from '../../i18n/cashWords';
 import { dayHeading, formatEntryTime } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';

@@ -1,5 +1,4 @@
 import { Fragment, lazy, type ReactNode, Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import { LegendRow } from '../../components/charts/LegendRow';
@@ -10,6 +9,7 @@ import type { CashSummary, Flow } from '../../domain/cash/cashflow';
 import { totalOf, withPercents } from '../../domain/cash/shares';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { flowName } from '../../i18n/cashWords';
 
 interface Props {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TotalBar } from '../../components/TotalBar';
 import { type CashSummary, netMinor } from '../../domain/cash/cashflow';
 import type { Month } from '../../domain/calendar/days';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listCashFigures } from '../../i18n/cashWords';
 import { monthName } from '../../i18n/dayWords';
 

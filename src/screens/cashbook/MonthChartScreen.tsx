@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
@@ -12,6 +11,7 @@ import { monthPeriod } from '../../domain/calendar/days';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { scopeName } from '../../i18n/cashWords';
 import type { ScreenProps } from '../../navigation/types';
 import { useAccountScope } from '../accounts/useAccountScope';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { Icon } from '../../components/Icon';
@@ -16,6 +15,7 @@ import {
   monthOf,
 } from '../../domain/calendar/days';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatShortMonth, monthName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 

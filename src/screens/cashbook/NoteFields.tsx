@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Pressable,
   StyleSheet,
@@ -13,6 +12,7 @@ import { radii, sizes, spacing } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { COINS, listNotesMinor } from '../../domain/cash/noteCount';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   /** The key of the field that the keypad types into. */

@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StripFigure } from '../../components/Strip';
 import type { AccountScope } from '../../database';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ScopeSheet } from '../accounts/ScopeSheet';
 
 interface Props extends Omit<ComponentProps<typeof StripFigure>, 'link'> {

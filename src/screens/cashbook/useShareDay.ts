@@ -1,9 +1,9 @@
-import { useTranslation } from 'react-i18next';
 import { type AccountScope, getDaySummary } from '../../database';
 import type { Day } from '../../domain/calendar/days';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useBusiness, useCatalog } from '../../hooks/useBook';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { daySummaryText } from '../../i18n/cashWords';
 import { showToast } from '../../store/toast';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { Intro } from '../../components/Intro';
@@ -17,6 +16,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBook, useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { balanceFigure, nameOf } from '../../i18n/bookWords';
 import { LostRecords } from './LostRecords';
 

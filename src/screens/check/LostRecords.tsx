@@ -1,6 +1,5 @@
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
@@ -16,6 +15,7 @@ import {
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { kindName } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { HomeNotice } from '../../components/Banner';
 import { hasUnresolvedDamage } from '../../database';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Says on Home that a record was lost, until it is fetched again or the owner has seen which. */
 export function useDamageNotice(): HomeNotice | undefined {

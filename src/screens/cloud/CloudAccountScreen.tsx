@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useCloud } from '../../hooks/useCloud';
 import { useCloudUser } from '../../hooks/useCloudUser';
+import { useTranslation } from '../../hooks/useTranslation';
 import { signOut } from '../../store/cloud/session';
 import { DeleteAccountRow } from './DeleteAccountRow';
 import { useConfirmPin } from '../../hooks/useConfirmPin';

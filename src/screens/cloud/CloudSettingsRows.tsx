@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
 import { useCloud } from '../../hooks/useCloud';
 import { useCloudUser } from '../../hooks/useCloudUser';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PlanRow } from '../plans/PlanRow';
 
 export function CloudSettingsRows(): ReactNode {

@@ -1,11 +1,11 @@
 import { type ComponentProps, type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { spacing } from '../../constants/layout';
 import { MIN_PASSWORD } from '../../domain/cloud/credentials';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PasswordField } from './PasswordField';
 import { type CredentialsJob, useCredentialsForm } from './useCredentialsForm';
 

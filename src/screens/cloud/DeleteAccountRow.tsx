@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
 import { useConfirmPin } from '../../hooks/useConfirmPin';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function DeleteAccountRow(): ReactNode {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { checkPasswordOf, type ProvenUser } from '../../api/auth';
 import { Notice } from '../../components/Notice';
 import { useCloud } from '../../hooks/useCloud';
+import { useTranslation } from '../../hooks/useTranslation';
 import { signIn } from '../../store/cloud/session';
 import { useCloudStore } from '../../store/cloud/state';
 import { CredentialsForm, type SubmitButton } from './CredentialsForm';

@@ -1,10 +1,10 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { type Field, fieldStyle, Labelled } from '../../components/Field';
 import { IconButton } from '../../components/IconButton';
 import { colors } from '../../constants/colors';
 import { sizes } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type Props = Omit<ComponentProps<typeof Field>, 'label' | 'compact'>;
 

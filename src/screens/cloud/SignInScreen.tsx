@@ -1,5 +1,4 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   checkPassword,
@@ -18,6 +17,7 @@ import type {
 } from '../../domain/cloud/credentials';
 import { useCloud } from '../../hooks/useCloud';
 import { useCloudUser } from '../../hooks/useCloudUser';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { signIn } from '../../store/cloud/session';
 import { useCloudStore } from '../../store/cloud/state';

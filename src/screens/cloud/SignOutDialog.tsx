@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
@@ -8,6 +7,7 @@ import { Text } from '../../components/Text';
 import { queueLength } from '../../database';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { usePlan } from '../../hooks/usePlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSyncStatus } from '../../store/syncStatus';
 
 interface Props {

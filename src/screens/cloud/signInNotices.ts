@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { HomeNotice } from '../../components/Banner';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCloudStore } from '../../store/cloud/state';
 
 function useSignInAction(): Pick<HomeNotice, 'actionLabel' | 'onPress'> {

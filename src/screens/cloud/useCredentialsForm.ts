@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { asCloudError } from '../../api/cloudError';
 import {
@@ -10,6 +9,7 @@ import {
   tidyEmail,
 } from '../../domain/cloud/credentials';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { type SignInProblems, signInProblemsOf } from './signInProblems';
 
 export interface CredentialsJob<Answer> {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '../../components/Avatar';
 import { Band } from '../../components/Band';
 import { Banner } from '../../components/Banner';
@@ -23,6 +22,7 @@ import { PARTY_TYPES } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   describeSchedule,
   formatDayWithWeekday,

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { MenuRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -8,6 +7,7 @@ import { getTimeOnDayMs } from '../../domain/calendar/days';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatClockTime } from '../../i18n/dayWords';
 import { morningHourSetting } from '../../store/morningNotification';
 import { useToday } from '../../store/today';

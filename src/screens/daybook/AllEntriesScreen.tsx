@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { PeriodRow } from '../../components/PeriodRow';
 import { StripColumns } from '../../components/StripColumns';
 import type { PeriodChoice } from '../../domain/calendar/periods';
 import { usePeriod } from '../../hooks/usePeriod';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { DaybookScreen } from './DaybookScreen';
 import { EntryFilterRow } from './EntryFilterRow';

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { PeriodRow } from '../../components/PeriodRow';
 import { StripColumns } from '../../components/StripColumns';
 import type { PeriodChoice } from '../../domain/calendar/periods';
 import { usePeriod } from '../../hooks/usePeriod';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { ScopeRow } from '../accounts/ScopeRow';
 import { useAccountScope } from '../accounts/useAccountScope';

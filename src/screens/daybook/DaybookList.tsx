@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import type { Detail } from '../../components/DetailRow';
 import { PagedList } from '../../components/List';
@@ -17,6 +16,7 @@ import {
 import { useBookPages } from '../../hooks/useBookQuery';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayHeading } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 import { DaybookRow } from './DaybookRow';

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '../../components/Avatar';
 import { EntryRow } from '../../components/EntryRow';
 import type { IconName } from '../../components/Icon';
@@ -14,6 +13,7 @@ import {
 } from '../../domain/search/entryFilters';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatEntryNumber } from '../../i18n/billWords';
 import { entryName, kindName, nameIn } from '../../i18n/bookWords';
 

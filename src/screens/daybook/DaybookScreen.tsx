@@ -1,11 +1,11 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Strip } from '../../components/Strip';
 import type { DaybookListing } from '../../database';
+import { useTranslation } from '../../hooks/useTranslation';
 import { DaybookList } from './DaybookList';
 import { useEntrySearch, useSettledText } from './useEntrySearch';
 

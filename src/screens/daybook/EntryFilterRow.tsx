@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import {
   type EntryFilterName,
   OFFERED_FILTERS,
 } from '../../domain/search/entryFilters';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   filter: EntryFilterName | undefined;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { getPartySummary } from '../../database';
 import { ALL_TIME } from '../../domain/calendar/days';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { DaybookScreen } from './DaybookScreen';
 

@@ -1,5 +1,4 @@
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { listParties } from '../../database';
 import {
   type EntrySearch,
@@ -10,6 +9,7 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useAmountFormat } from '../../hooks/useMoney';
 import { usePhoneticEncoder } from '../../hooks/usePhoneticEncoder';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createRowLabels } from '../../i18n/rowLabels';
 
 const SEARCH_DELAY_MS = 200;

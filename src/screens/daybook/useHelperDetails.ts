@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import type { Detail } from '../../components/DetailRow';
 import {
   type EntryTotals,
@@ -6,6 +5,7 @@ import {
 } from '../../domain/search/entryFilters';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 
 /** Returns a formatter for the totals of the helper's entries: the cash taken, each other account, and the credit sales. */

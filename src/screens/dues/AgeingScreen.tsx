@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Band } from '../../components/Band';
@@ -24,9 +23,13 @@ import { outstanding } from '../../domain/ledger/postings';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
 import { AgeingBars } from './AgeingBars';
+
+/** The chart leaves room for about this many rows. */
+const VISIBLE_ROW_COUNT = 4;
 
 export function AgeingScreen({
   route,
@@ -54,6 +57,7 @@ export function AgeingScreen({
   return (
     <Screen title={t('dues.ageing')}>
       <List
+        initialNumToRender={VISIBLE_ROW_COUNT}
         data={band ? listPartiesInBand(parties, band, today) : []}
         keyExtractor={({ party }) => party.id}
         renderItem={({ item: { party, amountMinor } }) => (

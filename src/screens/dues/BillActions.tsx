@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import {
@@ -11,6 +10,7 @@ import {
 import { createPaymentForBills } from '../../domain/ledger/bills';
 import { useMoney } from '../../hooks/useMoney';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../store/toast';
 
 interface Props {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { RowButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -8,6 +7,7 @@ import { daysLate, nextDue } from '../../domain/ledger/bills';
 import type { FollowUpLine } from '../../domain/ledger/followUps';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { remindedAtMs } from '../../store/reminders';
 import { useToday } from '../../store/today';

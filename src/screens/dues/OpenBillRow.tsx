@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { SelectableRow } from '../../components/SelectableRow';
 import type { BillLine } from '../../database';
 import { getBillDaysLate } from '../../domain/ledger/bills';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatEntryNumber } from '../../i18n/billWords';
 import { reasonName } from '../../i18n/bookWords';
 import { dayName, dueWords } from '../../i18n/dayWords';

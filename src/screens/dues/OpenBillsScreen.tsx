@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/List';
 import { Screen } from '../../components/Screen';
@@ -9,6 +8,7 @@ import { Text } from '../../components/Text';
 import { type BillLine, getPartyDetail, openBillsPage } from '../../database';
 import { MAX_ALLOCATIONS } from '../../domain/records';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../store/toast';
 import { BalanceFigure } from '../party/LedgerHeader';

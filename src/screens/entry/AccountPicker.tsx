@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ACCOUNT_ICONS } from '../../components/accountIcons';
 import { IconButton } from '../../components/IconButton';
@@ -18,6 +17,7 @@ import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { usePlan } from '../../hooks/usePlan';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf } from '../../i18n/bookWords';
 import type { UpdateDraft } from './useEntryForm';
 import { useSelectAdded } from './useSelectAdded';

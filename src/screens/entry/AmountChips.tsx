@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, Chips } from '../../components/Chip';
 import { getAmountInput } from '../../domain/ledger/entryDraft';
 import { amountText } from '../../domain/money/typedAmount';
 import type { Entry } from '../../domain/records';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { UpdateDraft } from './useEntryForm';
 
 interface PaymentProps {

@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   Keyboard,
   Pressable,
@@ -15,6 +14,7 @@ import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { typography } from '../../constants/typography';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { balanceFigure } from '../../i18n/bookWords';
 import { DirectionSegments } from './DirectionSegments';
 import { kindTone } from './kindTone';

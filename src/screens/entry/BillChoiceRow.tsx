@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/Field';
 import { Icon } from '../../components/Icon';
@@ -11,6 +10,7 @@ import type { BillLine } from '../../database';
 import { getBillDaysLate } from '../../domain/ledger/bills';
 import { amountText } from '../../domain/money/typedAmount';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 import { getBillStatus, getEntryTitle } from './entryFacts';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,6 +18,7 @@ import type { Allocation } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useBookPages } from '../../hooks/useBookQuery';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { BillChoiceRow } from './BillChoiceRow';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { listAllocatedBills } from '../../database';
 import type { Entry } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatAllocatedBills } from '../../i18n/billWords';
 import { useToday } from '../../store/today';
 import { BillSheet } from './BillSheet';

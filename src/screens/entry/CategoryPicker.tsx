@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { type Choice, ChoiceSheet } from '../../components/ChoiceSheet';
 import { MenuRow } from '../../components/ListRow';
 import { OptionChips } from '../../components/OptionChips';
 import { useCatalog } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameIn, nameOf } from '../../i18n/bookWords';
 import type { UpdateDraft } from './useEntryForm';
 import { useSelectAdded } from './useSelectAdded';

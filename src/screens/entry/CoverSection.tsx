@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { ListRow } from '../../components/ListRow';
 import type { EntryCover } from '../../database';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 import { getEntryTitle } from './entryFacts';

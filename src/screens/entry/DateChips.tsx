@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { DaySheet } from '../../components/DaySheet';
 import { addDays, type Day } from '../../domain/calendar/days';
 import { CREDIT_TERMS_DAYS } from '../../domain/ledger/entryDraft';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayHeading, dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 

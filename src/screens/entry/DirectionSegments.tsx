@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Segments } from '../../components/Segments';
 import type { Entry, EntryKind } from '../../domain/records';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import { kindName } from '../../i18n/bookWords';
 import type { UpdateDraft } from './useEntryForm';
 

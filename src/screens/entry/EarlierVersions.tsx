@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { ListRow } from '../../components/ListRow';
 import type { EntryVersion } from '../../database';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import { useCatalog } from '../../hooks/useBook';
 import { kindName } from '../../i18n/bookWords';

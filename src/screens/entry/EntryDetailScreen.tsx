@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -19,6 +18,7 @@ import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
 import { EntryPhotos } from '../attachments/EntryPhotos';
@@ -40,8 +40,12 @@ export function EntryDetailScreen({
   const isHelper = useIsHelper();
   const bin = useBin();
   const write = useQuickWrite();
-  const query = useBookQuery(tx => getEntryDetail(tx, entryId), [entryId]);
-  const detail = query.status === 'loading' ? savedDetail : query.data;
+  const query = useBookQuery(
+    tx => getEntryDetail(tx, entryId),
+    [entryId],
+    savedDetail,
+  );
+  const detail = query.data;
   if (!detail)
     return (
       <Screen title={t('entry.title')}>

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chips } from '../../components/Chip';
 import { PartySheet } from '../../components/PartySheet';
@@ -8,6 +7,7 @@ import { spacing } from '../../constants/layout';
 import { overdueMinor } from '../../domain/ledger/bills';
 import { findLastEntry } from '../../domain/ledger/entrySuggestions';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AccountPicker } from './AccountPicker';
 import { PaymentChips, SaleChips } from './AmountChips';
 import { AmountStrip } from './AmountStrip';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Keypad } from '../../components/Keypad';
 import { Notice } from '../../components/Notice';
@@ -9,6 +8,7 @@ import type { EntryDetail } from '../../database';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useAmountFormat } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { kindName } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { EntryFields } from './EntryFields';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Strip } from '../../components/Strip';
@@ -7,6 +6,7 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import type { Entry } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { kindName, reasonName } from '../../i18n/bookWords';
 
 interface Props {

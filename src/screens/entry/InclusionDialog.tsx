@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import type { InclusionQuestion } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { balanceFigure, nameIn } from '../../i18n/bookWords';
 import { differenceWords } from '../../i18n/cashWords';
 import { dayName } from '../../i18n/dayWords';

@@ -1,5 +1,4 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip, Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
@@ -7,6 +6,7 @@ import { sizes } from '../../constants/layout';
 import type { EntryDraft } from '../../domain/ledger/entryDraft';
 import { suggestNotes } from '../../domain/ledger/entrySuggestions';
 import type { Entry } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PhotoField } from '../attachments/PhotoField';
 import { Thumbnails } from '../attachments/Thumbnails';
 import type { UpdateDraft } from './useEntryForm';

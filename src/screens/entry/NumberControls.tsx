@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
 import { findBillByNumber } from '../../database';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { OptionalField } from './OptionalField';
 import type { UpdateDraft } from './useEntryForm';

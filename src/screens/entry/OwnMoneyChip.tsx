@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { type Entry, REASONS_BY_KIND } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { UpdateDraft } from './useEntryForm';
 
 interface Props extends Pick<Entry, 'kind' | 'reason'> {

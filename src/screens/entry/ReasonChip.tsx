@@ -1,5 +1,4 @@
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { moneyDirection } from '../../domain/ledger/postings';
@@ -9,6 +8,7 @@ import {
   type Reason,
   REASONS_BY_KIND,
 } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { reasonName } from '../../i18n/bookWords';
 import type { UpdateDraft } from './useEntryForm';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import {
   type EntryDetail,
@@ -11,6 +10,7 @@ import { toEntryInput } from '../../domain/ledger/draftPreview';
 import { useBook } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import { InclusionDialog } from './InclusionDialog';
 import { ReversalDialog } from './ReversalDialog';
 import type { EntryForm } from './useEntryForm';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -22,6 +21,7 @@ import {
   useOpenMessage,
 } from '../../hooks/useOpenMessage';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import { composeEntryMessage } from '../../i18n/entryMessage';
 import { getMessageLanguage } from '../../i18n/messageLanguages';
 import { useToday } from '../../store/today';

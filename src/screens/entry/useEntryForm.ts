@@ -53,8 +53,8 @@ export function useEntryForm(start: FormStart): EntryForm {
   const [draft, setDraft] = useState(start.draft);
   const { partyId } = draft;
   const party =
-    useBookQuery(tx => getPartyDetail(tx, partyId), [partyId]).data ??
-    start.party;
+    useBookQuery(tx => getPartyDetail(tx, partyId), [partyId], start.party)
+      .data ?? start.party;
   const format = useAmountFormat();
   const context = { today: useToday(), format, party };
   const isUnsaved =

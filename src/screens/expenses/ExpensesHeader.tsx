@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DonutChart } from '../../components/charts/DonutChart';
 import { percentText } from '../../components/charts/LegendRow';
 import { PeriodRow } from '../../components/PeriodRow';
@@ -14,6 +13,7 @@ import { totalOf, withPercents } from '../../domain/cash/shares';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameIn, nameOf } from '../../i18n/bookWords';
 import { CategoryRow } from '../accounts/CategoryRow';
 import { ScopeRow } from '../accounts/ScopeRow';

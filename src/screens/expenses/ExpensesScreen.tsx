@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -9,6 +8,7 @@ import { cashPage } from '../../database';
 import { expenseFlow } from '../../domain/cash/cashflow';
 import type { Account, Category } from '../../domain/records';
 import { useBookPages } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FlowList } from '../cashbook/FlowList';
 import { ExpensesHeader } from './ExpensesHeader';
 import { useExpenseFilters } from './useExpenseFilters';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { DaySheet } from '../../components/DaySheet';
 import { EmptyState } from '../../components/EmptyState';
@@ -16,6 +15,7 @@ import type { Day } from '../../domain/calendar/days';
 import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { HomeNotice } from '../../components/Banner';
 import { listFutureEntryIds } from '../../database';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 
 /** Asks on Home for the dates after today to be corrected, for as long as there are any. */

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '../../components/Avatar';
 import { Band } from '../../components/Band';
 import { EmptyState } from '../../components/EmptyState';
@@ -17,6 +16,7 @@ import {
   selectParties,
 } from '../../domain/search/partySearch';
 import { usePhoneticEncoder } from '../../hooks/usePhoneticEncoder';
+import { useTranslation } from '../../hooks/useTranslation';
 import { searchKey, tidyLine } from '../../utils/text';
 import { usePartyRowContext } from '../home/HomeList';
 import { PartyRow } from '../home/PartyRow';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -9,6 +8,7 @@ import { getPartySummary } from '../../database';
 import { overdueMinor } from '../../domain/ledger/bills';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { standingOf } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';

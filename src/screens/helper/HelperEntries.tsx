@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/List';
 import { Screen } from '../../components/Screen';
 import { type EntryLine, getDaybookPage } from '../../database';
 import { getEnteredAtMs } from '../../domain/ledger/entryTime';
 import { useBookPages } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatClockTime } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 import { DaybookRow } from '../daybook/DaybookRow';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -17,6 +16,7 @@ import { getRound, listParties } from '../../database';
 import { useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 import { useResumeDraft } from '../entry/useResumeDraft';
 import { HandOverButton } from '../lock/HandOverButton';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { ListChoice } from '../../domain/search/partySearch';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ImportButton } from '../import/ImportLinks';
 
 export interface EmptyListProps {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { getComingWeek, summariseDues } from '../../domain/ledger/comingUp';
 import { summariseFollowUps } from '../../domain/ledger/followUps';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { PartyType } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 
 interface Props {

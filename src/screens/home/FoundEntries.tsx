@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { Spinner } from '../../components/Progress';
@@ -8,6 +7,7 @@ import { QueryState } from '../../components/QueryState';
 import { getDaybookPage } from '../../database';
 import { ALL_TIME } from '../../domain/calendar/days';
 import { useBookPages } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 import { DaybookRow } from '../daybook/DaybookRow';

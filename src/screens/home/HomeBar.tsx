@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
@@ -14,6 +13,7 @@ import { netOwedMinor, outstanding } from '../../domain/ledger/postings';
 import type { PartyType } from '../../domain/records';
 import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   parties: readonly PartySummary[];

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Band } from '../../components/Band';
 import { List } from '../../components/List';
@@ -14,6 +13,7 @@ import {
 } from '../../domain/search/partySearch';
 import { useMoney } from '../../hooks/useMoney';
 import { usePhoneticEncoder } from '../../hooks/usePhoneticEncoder';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 import { searchKey } from '../../utils/text';
 import { EmptyList } from './EmptyList';
@@ -34,7 +34,6 @@ type Item = PartySummary | string;
 
 const getItemKey = (item: Item): string =>
   typeof item === 'string' ? item : item.id;
-const getItemType = (item: Item): string => typeof item;
 
 export function usePartyRowContext(): PartyRowContext {
   const { t } = useTranslation();
@@ -71,8 +70,11 @@ export function HomeList({
   const encode = usePhoneticEncoder(parties, isSearchInUse);
   const namesakeIds = useMemo(() => findNamesakeIds(parties), [parties]);
 
+  const lists = useMemo(
+    () => selectParties(parties, choice, today, encode),
+    [parties, choice, today, encode],
+  );
   const items = useMemo((): Item[] => {
-    const lists = selectParties(parties, choice, today, encode);
     const otherType = lists.ofOtherType[0]?.type;
     return [
       ...(choice.filter === 'all' ? [] : [t(`home.filters.${choice.filter}`)]),
@@ -81,7 +83,7 @@ export function HomeList({
       ...(otherType ? [t(`common.parties.${otherType}`)] : []),
       ...lists.ofOtherType,
     ];
-  }, [parties, choice, today, encode, t]);
+  }, [lists, choice.filter, t]);
   const hasParties = items.some(item => typeof item !== 'string');
 
   const renderItem = useCallback(
@@ -106,7 +108,7 @@ export function HomeList({
           <SearchFooter
             parties={parties}
             choice={choice}
-            hasMatches={hasParties}
+            matches={lists.ofType.concat(lists.ofOtherType)}
             onChange={onChange}
           />
         )
@@ -119,7 +121,6 @@ export function HomeList({
     <List
       data={items}
       keyExtractor={getItemKey}
-      getItemType={getItemType}
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={renderFooter()}

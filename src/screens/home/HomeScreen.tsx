@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { PartyTypeSegments } from '../../components/PartyTypeSegments';
 import { QueryState } from '../../components/QueryState';
@@ -8,21 +7,28 @@ import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Strip } from '../../components/Strip';
 import { listParties } from '../../database';
+import type { PartySummary } from '../../domain/ledger/partyList';
 import {
   DEFAULT_LIST_CHOICE,
   type ListChoice,
 } from '../../domain/search/partySearch';
 import { useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useResumeDraft } from '../entry/useResumeDraft';
 import { HandOverButton } from '../lock/HandOverButton';
 import { SyncButton } from '../sync/SyncButton';
 import { HomeBar } from './HomeBar';
 import { HomeList } from './HomeList';
-import { HomeNoticeSlot } from './HomeNoticeSlot';
+import { useHomeBanner } from './useHomeBanner';
 import { HomeSummary } from './HomeSummary';
 import { SortButton } from './SortButton';
 import { useReturnAfterSave } from '../../hooks/useReturnAfterSave';
+
+interface LoadedProps {
+  parties: readonly PartySummary[];
+  banner: ReactNode;
+}
 
 function AllEntriesButton(): ReactNode {
   const { t } = useTranslation();
@@ -45,30 +51,20 @@ const actions = (
   </>
 );
 
-export function HomeScreen(): ReactNode {
+function LoadedHome({ parties, banner }: LoadedProps): ReactNode {
   const { t } = useTranslation();
   const { name: businessName } = useBusiness();
-  const query = useBookQuery(tx => listParties(tx), []);
   const [choice, setChoice] = useState(DEFAULT_LIST_CHOICE);
   const [wasSearchFocused, setWasSearchFocused] = useState(false);
   const [searchResetCount, setSearchResetCount] = useState(0);
   const changeChoice = (changes: Partial<ListChoice>): void =>
     setChoice({ ...choice, ...changes });
 
-  useResumeDraft();
   useReturnAfterSave(isDirect => {
     if (choice.search === '') return;
     changeChoice({ search: '' });
     if (isDirect) setSearchResetCount(searchResetCount + 1);
   });
-
-  const parties = query.data;
-  if (!parties)
-    return (
-      <Screen title={businessName}>
-        <QueryState query={query} />
-      </Screen>
-    );
 
   const header = (
     <>
@@ -94,7 +90,7 @@ export function HomeScreen(): ReactNode {
           />
         </SearchField>
       </Strip>
-      <HomeNoticeSlot hidden={choice.search !== ''} />
+      {choice.search === '' && banner}
     </>
   );
   return (
@@ -110,6 +106,20 @@ export function HomeScreen(): ReactNode {
         header={header}
         onChange={changeChoice}
       />
+    </Screen>
+  );
+}
+
+/** Reads the parties and the notices together, so that no banner moves the rows after they show. */
+export function HomeScreen(): ReactNode {
+  const { name: businessName } = useBusiness();
+  const query = useBookQuery(tx => listParties(tx), []);
+  const banner = useHomeBanner();
+  useResumeDraft();
+  if (query.data) return <LoadedHome parties={query.data} banner={banner} />;
+  return (
+    <Screen title={businessName}>
+      <QueryState query={query} />
     </Screen>
   );
 }

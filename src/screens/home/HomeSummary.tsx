@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StripFigure } from '../../components/Strip';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import { outstanding } from '../../domain/ledger/postings';
 import type { PartyType } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { FollowUpChip } from './FollowUpChip';
 
 interface Props {

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Choices } from '../../components/ChoiceSheet';
 import { IconButton } from '../../components/IconButton';
 import { Sheet } from '../../components/Sheet';
 import { PARTY_FILTERS, PARTY_SORTS } from '../../domain/ledger/partyList';
 import type { ListChoice } from '../../domain/search/partySearch';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props extends Pick<ListChoice, 'sort' | 'filter'> {
   onChange(choice: Partial<ListChoice>): void;

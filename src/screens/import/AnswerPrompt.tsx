@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { MAX_NAME } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Question } from '../../import/questions';
 import { describeOption, describeQuestion } from '../../import/texts';
 import { tidyLine } from '../../utils/text';

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
 import { Field } from '../../components/Field';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../hooks/useTranslation';
 import { cleanCell } from '../../import/files/source';
 import type { LayoutPreview } from '../../import/planImport';
 import type { RowProblem } from '../../import/reading';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -14,6 +13,7 @@ import {
 import { dayAt } from '../../domain/calendar/days';
 import { useBook } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { describeCounts } from '../../import/texts';
 import { JobStatus } from './JobStatus';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { MenuRow } from '../../components/ListRow';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function ImportButton(): ReactNode {
   const { t } = useTranslation();

@@ -4,7 +4,6 @@ import {
   usePreventRemove,
 } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Progress';
@@ -16,6 +15,7 @@ import {
 } from '../../database/commands/imports';
 import { useBook } from '../../hooks/useBook';
 import { usePlan } from '../../hooks/usePlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportSource } from '../../import/files/source';
 import type { ImportPlan } from '../../import/planImport';
 import { NO_CHOICES } from '../../import/questions';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { CancellableJob } from './useCancellableJob';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportPlan } from '../../import/planImport';
 import type { ImportChoices, Question } from '../../import/questions';
 import type { RowProblem } from '../../import/reading';
@@ -109,7 +109,6 @@ export function PlanList({ plan, fileName, onChange }: Props): ReactNode {
       <List
         data={items}
         renderItem={renderItem}
-        getItemType={({ type }) => type}
         ListHeaderComponent={<PlanSummary plan={plan} fileName={fileName} />}
       />
       {question && (

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
@@ -7,6 +6,7 @@ import { Strip } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportPlan } from '../../import/planImport';
 
 const VERDICTS = {

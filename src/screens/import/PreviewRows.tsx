@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import type { EntryInput } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { kindName, standingOf } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
 import type { ImportPlan } from '../../import/planImport';

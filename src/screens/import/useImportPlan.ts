@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBook } from '../../hooks/useBook';
 import { useAmountFormat } from '../../hooks/useMoney';
 import { usePlan } from '../../hooks/usePlan';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ImportSource } from '../../import/files/source';
 import { ImportFileError } from '../../import/limits';
 import type { ImportPlan } from '../../import/planImport';

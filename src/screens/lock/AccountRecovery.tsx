@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -7,6 +6,7 @@ import { spacing } from '../../constants/layout';
 import { bookLink } from '../../database/syncValues';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useLock } from '../../hooks/useLock';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useBookStore } from '../../store/book';
 import { FreshSignIn } from '../cloud/FreshSignIn';
 

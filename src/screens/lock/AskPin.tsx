@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Role } from '../../domain/lock/lock';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Verdict } from '../../store/lockVerdicts';
 import { PinPad } from './PinPad';
 import { useLock } from '../../hooks/useLock';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Action } from '../../hooks/useAction';
+import { useTranslation } from '../../hooks/useTranslation';
 import { PinPad } from './PinPad';
 
 interface Props {

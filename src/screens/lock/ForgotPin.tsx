@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
@@ -7,6 +6,7 @@ import { Notice } from '../../components/Notice';
 import { spacing } from '../../constants/layout';
 import { codeDigits, RECOVERY_CODE_LENGTH } from '../../domain/lock/lockCodes';
 import { useAction } from '../../hooks/useAction';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Verdict } from '../../store/lockVerdicts';
 import { useLock } from '../../hooks/useLock';
 import { AccountRecovery } from './AccountRecovery';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { useLock } from '../../hooks/useLock';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** Lock now, for the header of a phone that the owner shares with a helper. */
 export function HandOverButton(): ReactNode {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BenefitRow } from '../../components/BenefitRow';
 import { Button } from '../../components/Button';
@@ -12,6 +11,7 @@ import { useAction } from '../../hooks/useAction';
 import { useLock, useLockStore } from '../../hooks/useLock';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useVisit } from '../../hooks/useVisit';
 import type { ScreenProps } from '../../navigation/types';
 

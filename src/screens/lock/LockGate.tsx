@@ -1,10 +1,10 @@
 import { type ReactNode, useEffect, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { QueryState } from '../../components/QueryState';
 import { useDeviceStore } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { createLockStore } from '../../store/lock';
 import { WholeScreen } from '../../components/WholeScreen';
 import { AskPin } from './AskPin';

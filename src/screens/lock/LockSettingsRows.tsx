@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow, MenuRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -8,6 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../store/toast';
 import { PinSwitch } from './PinSwitch';
 import { useBiometricPrompt, useLock } from '../../hooks/useLock';

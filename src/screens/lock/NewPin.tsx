@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useAction } from '../../hooks/useAction';
 import { useLock } from '../../hooks/useLock';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ChoosePin } from './ChoosePin';
 
 /** Sets the owner's PIN, after which LockGate shows its recovery code. Only for someone who has proved to be the owner. */

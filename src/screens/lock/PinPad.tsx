@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { CodeField } from 'react-native-confirmation-code-field';
 import { FieldError } from '../../components/Field';
@@ -10,6 +9,7 @@ import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { PIN_LENGTH } from '../../domain/lock/lock';
 import { codeDigits } from '../../domain/lock/lockCodes';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   title: string;

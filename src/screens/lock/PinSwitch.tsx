@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
@@ -8,6 +7,7 @@ import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAction } from '../../hooks/useAction';
 import { useLock } from '../../hooks/useLock';
+import { useTranslation } from '../../hooks/useTranslation';
 
 export function PinSwitch(): ReactNode {
   const { t } = useTranslation();

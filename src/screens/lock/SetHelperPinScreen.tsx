@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useLock } from '../../hooks/useLock';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../store/toast';
 import { ChoosePin } from './ChoosePin';

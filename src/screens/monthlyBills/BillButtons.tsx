@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Notice } from '../../components/Notice';
@@ -15,6 +14,7 @@ import {
   useOpenMessage,
 } from '../../hooks/useOpenMessage';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getMessageTranslator } from '../../i18n/messageLanguages';
 import { getBillValues } from '../../i18n/monthlyBillWords';
 import { isAppVisible } from '../../store/lock';

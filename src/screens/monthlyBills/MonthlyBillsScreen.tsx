@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Chip, Chips } from '../../components/Chip';
@@ -17,6 +16,7 @@ import type { PartySummary } from '../../domain/ledger/partyList';
 import type { BillRun } from '../../domain/messages/billQueue';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AllBillsDialog } from './AllBillsDialog';
 import { BillButtons } from './BillButtons';
 import { BillCard } from './BillCard';

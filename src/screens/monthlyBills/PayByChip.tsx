@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { DaySheet } from '../../components/DaySheet';
 import { saveBillRun } from '../../database';
 import { addDays, type Day } from '../../domain/calendar/days';
 import type { BillRun } from '../../domain/messages/billQueue';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 

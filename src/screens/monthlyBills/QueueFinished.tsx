@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { saveBillRun } from '../../database';
 import {
@@ -8,6 +7,7 @@ import {
   omitSkipped,
 } from '../../domain/messages/billQueue';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { monthName } from '../../i18n/dayWords';
 import { showToast } from '../../store/toast';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
@@ -19,6 +18,7 @@ import { searchParties } from '../../domain/search/partySearch';
 import { useMoney } from '../../hooks/useMoney';
 import { usePhoneticEncoder } from '../../hooks/usePhoneticEncoder';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatShortMonth, monthName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 

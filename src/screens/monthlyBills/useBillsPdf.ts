@@ -1,8 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { refuse } from '../../domain/records/refusal';
 import { useBook } from '../../hooks/useBook';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   type BillsPdf,
   type BillsRequest,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet } from '../../components/Sheet';
+import { useTranslation } from '../../hooks/useTranslation';
 import { OpenBackupFileRow } from '../backupFile/BackupFileRows';
 import { ImportRow } from '../import/ImportLinks';
 import { CloudBookRow } from '../sync/CloudBookRow';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
 import { Notice } from '../../components/Notice';
@@ -16,6 +15,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useFields } from '../../hooks/useFields';
 import { useAmountFormat } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { OnboardingPin } from '../lock/OnboardingPin';
 import { CurrencyField } from '../settings/CurrencyField';

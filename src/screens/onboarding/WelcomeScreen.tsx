@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BenefitRow } from '../../components/BenefitRow';
@@ -9,6 +8,7 @@ import { Text } from '../../components/Text';
 import { ToastBar } from '../../components/ToastBar';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { LanguageSwitch } from '../settings/LanguageSwitch';
 import { ExistingBookSheet } from './ExistingBookSheet';
 

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Dialog } from '../../components/Dialog';
@@ -13,6 +12,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBin } from '../../hooks/useBin';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameOf, standingOf } from '../../i18n/bookWords';
 
 interface Props {

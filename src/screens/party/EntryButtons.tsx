@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import type { Party } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getColumnTitles } from './ledgerRowWords';
 
 /** Gave and Got, or Purchase and Paid. */

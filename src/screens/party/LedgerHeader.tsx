@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Shortcut, Shortcuts } from '../../components/Shortcuts';
 import { Strip, StripFigure } from '../../components/Strip';
@@ -12,6 +11,7 @@ import { owesUs } from '../../domain/messages/reminders';
 import { upiIdOf } from '../../domain/money/upi';
 import { useBusiness } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { standingOf } from '../../i18n/bookWords';
 import { useToday } from '../../store/today';
 import { Reminders } from '../reminder/Reminders';

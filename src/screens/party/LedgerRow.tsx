@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { ColumnBand } from '../../components/Columns';
 import { EntryColumnRow } from '../../components/EntryRow';
 import type { LedgerLine } from '../../database';
@@ -13,11 +13,7 @@ interface Props {
   context: LedgerRowContext;
 }
 
-export const LedgerRow = memo(function LedgerRow({
-  line,
-  previousDate,
-  context,
-}: Props): ReactNode {
+export function LedgerRow({ line, previousDate, context }: Props): ReactNode {
   const words = describeLedgerLine(line, context);
   const month = monthOf(line.date);
   const startsMonth = !previousDate || monthOf(previousDate) !== month;
@@ -32,4 +28,4 @@ export const LedgerRow = memo(function LedgerRow({
       <EntryColumnRow line={line} {...words} />
     </>
   );
-});
+}

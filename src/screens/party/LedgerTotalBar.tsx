@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ColumnCells } from '../../components/Columns';
 import { DetailRow } from '../../components/DetailRow';
@@ -12,6 +11,7 @@ import { spacing } from '../../constants/layout';
 import type { LedgerTotals } from '../../database';
 import type { PartyType } from '../../domain/records';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { balanceFigure, balanceWords } from '../../i18n/bookWords';
 import { getColumnTitles } from './ledgerRowWords';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
@@ -13,6 +12,7 @@ import { Text } from '../../components/Text';
 import { getMergePreview } from '../../database';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { standingOf } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { useMergeLedgers } from './useMergeLedgers';

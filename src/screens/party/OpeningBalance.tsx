@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
@@ -10,6 +9,7 @@ import {
   type PartyDraft,
 } from '../../domain/ledger/partyDraft';
 import type { Fields } from '../../hooks/useFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 import { DueDateChip } from '../entry/DateChips';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, type Ref, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field, Labelled } from '../../components/Field';
@@ -14,6 +13,7 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { Fields } from '../../hooks/useFields';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ContactPicker } from './ContactPicker';
 import { OpeningBalance } from './OpeningBalance';
 

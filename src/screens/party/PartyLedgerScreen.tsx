@@ -1,5 +1,4 @@
-import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useCallback } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
@@ -9,6 +8,7 @@ import { ALL_TIME } from '../../domain/calendar/days';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookPages, useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
 import { EntryButtons } from './EntryButtons';
@@ -27,8 +27,14 @@ export function PartyLedgerScreen({
   const { money } = useMoney();
   const { accounts } = useCatalog();
   const today = useToday();
-  const rowContext = useMemo(
-    () => ({ t, today, accounts, money }),
+  const renderLine = useCallback(
+    (line: LedgerLine, previous?: LedgerLine) => (
+      <LedgerRow
+        line={line}
+        previousDate={previous?.date}
+        context={{ t, today, accounts, money }}
+      />
+    ),
     [t, today, accounts, money],
   );
   const pages = useBookPages(
@@ -58,13 +64,7 @@ export function PartyLedgerScreen({
       <PagedList
         pages={pages}
         keyOf={keyOf}
-        renderLine={(line, previous) => (
-          <LedgerRow
-            line={line}
-            previousDate={previous?.date}
-            context={rowContext}
-          />
-        )}
+        renderLine={renderLine}
         header={<LedgerHeader party={party} />}
         empty={
           <EmptyState

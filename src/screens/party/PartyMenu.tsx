@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { PartySheet } from '../../components/PartySheet';
@@ -9,6 +8,7 @@ import { archiveParty, type PartyDetail } from '../../database';
 import { callLink } from '../../domain/messages/reminders';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../store/toast';
 import { DeletePartyDialog } from './DeletePartyDialog';
 

@@ -1,5 +1,4 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   JobCancelledError,
   type MergePair,
@@ -10,6 +9,7 @@ import {
 import { type Action, useAction } from '../../hooks/useAction';
 import { useBook } from '../../hooks/useBook';
 import { useQuickChange } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../store/toast';
 
 interface LedgerMerger extends Pick<Action, 'busy' | 'error'> {

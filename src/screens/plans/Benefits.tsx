@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BenefitRow } from '../../components/BenefitRow';
 import { FREE_ACCOUNTS, type PaidFeature } from '../../domain/plans/limits';
+import { useTranslation } from '../../hooks/useTranslation';
 
 const BENEFITS = [
   { name: 'accounts', icon: 'bank-outline' },

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { sizes } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import { useAction } from '../../hooks/useAction';
 import { useCloud } from '../../hooks/useCloud';

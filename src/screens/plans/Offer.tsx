@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
@@ -9,6 +8,7 @@ import { spacing } from '../../constants/layout';
 import { addDays } from '../../domain/calendar/days';
 import type { PlanId } from '../../domain/plans/entitlement';
 import { usePlan } from '../../hooks/usePlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { formatMoney } from '../../i18n/money';
 import type { Plan } from '../../services/billing';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import type { PlanId } from '../../domain/plans/entitlement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import {
   perMonthMinor,

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MenuRow } from '../../components/ListRow';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
+import { useTranslation } from '../../hooks/useTranslation';
 import { openPurchaseIn, useCloudStore } from '../../store/cloud/state';
 
 export function PlanRow(): ReactNode {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../../components/Icon';
@@ -8,6 +7,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { sizes, spacing } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   headline: string;

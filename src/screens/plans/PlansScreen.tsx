@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { ToastBar } from '../../components/ToastBar';
@@ -9,6 +8,7 @@ import { useBottomInset } from '../../hooks/useBottomInset';
 import { useCloud } from '../../hooks/useCloud';
 import { useLeaveWhen } from '../../hooks/useLeaveWhen';
 import { usePlan } from '../../hooks/usePlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { refreshPlan } from '../../store/cloud/premium';
 import { Benefits } from './Benefits';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useReleaseLinks } from '../about/useReleaseLinks';
 
 /** The stores require these links wherever a subscription is sold. */

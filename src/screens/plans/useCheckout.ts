@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PlanId } from '../../domain/plans/entitlement';
 import { useCloud } from '../../hooks/useCloud';
 import { usePlan } from '../../hooks/usePlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useVisit } from '../../hooks/useVisit';
 import { isSuccess, type PlanOutcome } from '../../store/cloud/outcomes';
 import {

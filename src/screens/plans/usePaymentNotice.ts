@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { HomeNotice } from '../../components/Banner';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useCloudStore } from '../../store/cloud/state';
 
 /** Says on Home that a payment failed after the owner had left the plans screen. */

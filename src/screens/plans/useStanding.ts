@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import { dayAt } from '../../domain/calendar/days';
 import { type Standing, standingAt } from '../../domain/plans/entitlement';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { useCloudStore } from '../../store/cloud/state';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Paper, PaperRow, PaymentRequest } from '../../components/papers/Paper';
 import { Text } from '../../components/Text';
@@ -8,6 +7,7 @@ import { spacing } from '../../constants/layout';
 import { owesUs } from '../../domain/messages/reminders';
 import { useBusiness, useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { listContactLines, listPaymentLines } from '../../i18n/paperWords';
 import { useToday } from '../../store/today';

@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -9,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { useAction } from '../../hooks/useAction';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { fileName } from '../../utils/fileName';
 import { readReceipt } from './readReceipt';

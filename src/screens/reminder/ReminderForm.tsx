@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -18,6 +17,7 @@ import {
   useOpenMessage,
 } from '../../hooks/useOpenMessage';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { remindedAtMs } from '../../store/reminders';
 import type { Reminder } from './readReminder';
 import { useReminderDraft } from './useReminderDraft';

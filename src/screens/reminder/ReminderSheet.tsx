@@ -1,6 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from '../../components/Button';
@@ -16,6 +15,7 @@ import { useBookQuery } from '../../hooks/useBookQuery';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 import { readReminder } from './readReminder';
 import { ReminderForm } from './ReminderForm';

@@ -1,6 +1,6 @@
 import { lazy, type ReactNode, Suspense } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Overlay } from '../../components/Overlay';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ReminderSheetProps } from './ReminderSheet';
 
 // The sheet brings the animation, gesture and phone-number libraries, which a launch can do without.

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { ChoiceField } from '../../components/Field';
 import { active, type Catalog } from '../../database';
 import type { Account, Category } from '../../domain/records';
 import { useCatalog } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 import { nameIn, nameOf } from '../../i18n/bookWords';
 
 interface Props {

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Chip } from '../../components/Chip';
@@ -15,6 +14,7 @@ import { addDays, type Day } from '../../domain/calendar/days';
 import { combineRounds } from '../../domain/repeats/roundSummary';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { formatDayWithWeekday } from '../../i18n/repeatWords';
 import type { ScreenProps } from '../../navigation/types';

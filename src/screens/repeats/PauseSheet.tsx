@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DaySheet } from '../../components/DaySheet';
 import { skipRepeat } from '../../database';
 import { addDays, type Day } from '../../domain/calendar/days';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   repeatId: string;

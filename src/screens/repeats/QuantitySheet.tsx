@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
@@ -16,6 +15,7 @@ import {
 import { useAction } from '../../hooks/useAction';
 import { useCatalog } from '../../hooks/useBook';
 import { useAmountFormat } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getRepeatHeading } from '../../i18n/repeatWords';
 
 interface Props {

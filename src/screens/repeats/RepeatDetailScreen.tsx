@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Chip } from '../../components/Chip';
 import { DetailRow } from '../../components/DetailRow';
@@ -18,6 +17,7 @@ import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { periodName } from '../../i18n/dayWords';
 import { formatMoney } from '../../i18n/money';
 import { getRepeatFacts, getRepeatHeading } from '../../i18n/repeatWords';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Chip, Chips } from '../../components/Chip';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -24,6 +23,7 @@ import { useBook } from '../../hooks/useBook';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useFields } from '../../hooks/useFields';
 import { useAmountFormat } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { reasonName } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { showToast } from '../../store/toast';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DaySheet } from '../../components/DaySheet';
 import { Shortcut, Shortcuts } from '../../components/Shortcuts';
 import {
@@ -14,6 +13,7 @@ import { addDays, type Day } from '../../domain/calendar/days';
 import { hasEnded, isScheduledOn } from '../../domain/repeats/schedule';
 import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { showToast } from '../../store/toast';
 import { useToday } from '../../store/today';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Avatar, IconDisc } from '../../components/Avatar';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
@@ -17,6 +16,7 @@ import type { RepeatKind } from '../../domain/records';
 import { getOccurrenceMinor } from '../../domain/repeats/round';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import { describeSchedule, getRepeatHeading } from '../../i18n/repeatWords';
 import type { ScreenProps } from '../../navigation/types';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { DaySheet } from '../../components/DaySheet';
 import { addDays, ALL_TIME, type Day } from '../../domain/calendar/days';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { formatDayWithWeekday } from '../../i18n/repeatWords';
 import { useToday } from '../../store/today';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -14,6 +13,7 @@ import {
 } from '../../domain/repeats/round';
 import { useCatalog } from '../../hooks/useBook';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName } from '../../i18n/dayWords';
 import { formatMoney, getDecimalSign } from '../../i18n/money';
 import { getRepeatHeading } from '../../i18n/repeatWords';

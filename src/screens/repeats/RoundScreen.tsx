@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -8,7 +7,7 @@ import { List } from '../../components/List';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
-import { getRound, getWaitingSummary, type RoundLine } from '../../database';
+import { getRound, getWaitingSummary } from '../../database';
 import {
   summariseRecorded,
   summariseRound,
@@ -17,6 +16,7 @@ import { getEarlierDay } from '../../domain/repeats/schedule';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { useIsHelper } from '../../hooks/useRole';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
 import { PauseSheet } from './PauseSheet';
@@ -25,12 +25,6 @@ import { DayStepper, MissedBanner } from './RoundHeader';
 import { RoundRow, type RoundSheet } from './RoundRow';
 import { useAdjustments } from './useAdjustments';
 import { useRoundRecorder } from './useRoundRecorder';
-
-/** The list recycles a row only into one of the same layout. */
-function getRowType({ entry, skip }: RoundLine): string {
-  if (entry) return 'recorded';
-  return skip ? 'skipped' : 'waiting';
-}
 
 /** A day's repeats, ticked and ready to record. */
 export function RoundScreen({
@@ -140,7 +134,6 @@ export function RoundScreen({
       <List
         data={lines}
         keyExtractor={line => line.occurrenceId}
-        getItemType={getRowType}
         renderItem={({ item }) => (
           <RoundRow
             line={item}

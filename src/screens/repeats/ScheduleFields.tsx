@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { DaySheet } from '../../components/DaySheet';
@@ -17,6 +16,7 @@ import {
 } from '../../domain/repeats/repeatDraft';
 import { ALL_WEEKDAYS, getLaterDay } from '../../domain/repeats/schedule';
 import type { Fields } from '../../hooks/useFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayHeading } from '../../i18n/dayWords';
 import { describeSchedule, getWeekdayName } from '../../i18n/repeatWords';
 import { useToday } from '../../store/today';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { HomeNotice } from '../../components/Banner';
 import { getWaitingSummary } from '../../database';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
 
 /** Leads to today's round or, once that is recorded, to the missed days. */

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import {
@@ -18,6 +17,7 @@ import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
 import { useAmountFormat } from '../../hooks/useMoney';
 import { useIsHelper } from '../../hooks/useRole';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../store/toast';
 import { InclusionDialog } from '../entry/InclusionDialog';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ReportFormat } from '../../reports';
 import { useReportExportStore } from '../../store/reportExport';
 import { ExportStatus } from './ExportStatus';

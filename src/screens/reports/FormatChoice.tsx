@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Labelled } from '../../components/Field';
 import { Segments } from '../../components/Segments';
@@ -7,6 +6,7 @@ import { spacing } from '../../constants/layout';
 import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
+import { useTranslation } from '../../hooks/useTranslation';
 import { REPORT_FORMATS, type ReportFormat } from '../../reports';
 
 interface Props {

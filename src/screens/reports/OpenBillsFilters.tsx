@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { DaySheet } from '../../components/DaySheet';
 import { StripRow } from '../../components/Strip';
@@ -7,6 +6,7 @@ import { StripColumns } from '../../components/StripColumns';
 import { ALL_TIME, type Day } from '../../domain/calendar/days';
 import type { PeriodChoice } from '../../domain/calendar/periods';
 import { PARTY_TYPES, type PartyType } from '../../domain/records';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayHeading } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 

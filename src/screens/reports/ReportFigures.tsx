@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
 import { Spinner } from '../../components/Progress';
@@ -8,6 +7,7 @@ import { entriesByMonth } from '../../database';
 import { useBook } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { type Figure, readFigures, type ReportRequest } from '../../reports';
 
 interface Props {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import type { IconName } from '../../components/Icon';
 import { ListRow, MenuRow } from '../../components/ListRow';
 import { planAllows } from '../../domain/plans/limits';
 import { usePlan } from '../../hooks/usePlan';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
+import { useTranslation } from '../../hooks/useTranslation';
 import { REPORT_KINDS, type ReportKind } from '../../reports';
 import { MonthlyBillsRow } from '../monthlyBills/MonthlyBillsRow';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Band } from '../../components/Band';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,6 +13,7 @@ import type { PeriodChoice } from '../../domain/calendar/periods';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { usePeriod } from '../../hooks/usePeriod';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import type { ReportFormat, ReportKind, ReportRequest } from '../../reports';
 import { CategoryRow } from '../accounts/CategoryRow';

@@ -1,6 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
@@ -11,6 +10,7 @@ import { monthPeriod } from '../../domain/calendar/days';
 import { EXCLUDED_FIGURES } from '../../domain/cash/trading';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { differenceWords } from '../../i18n/cashWords';
 import { useReportExportStore } from '../../store/reportExport';
 import { MonthStepper } from '../cashbook/MonthStepper';

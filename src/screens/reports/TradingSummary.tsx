@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -13,6 +12,7 @@ import { spacing } from '../../constants/layout';
 import type { PeriodChoice } from '../../domain/calendar/periods';
 import { RESULT_FIGURES, type TradingTotals } from '../../domain/cash/trading';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   period: PeriodChoice;

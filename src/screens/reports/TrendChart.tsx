@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -8,6 +7,7 @@ import { radii, spacing } from '../../constants/layout';
 import type { TradingMonth } from '../../database';
 import type { Month } from '../../domain/calendar/days';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMonthAbbreviation, monthName } from '../../i18n/dayWords';
 
 interface Props {

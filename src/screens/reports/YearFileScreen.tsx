@@ -1,5 +1,4 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -24,6 +23,7 @@ import { useBookQuery, useBookSnapshot } from '../../hooks/useBookQuery';
 import { usePeriod } from '../../hooks/usePeriod';
 import { usePlan } from '../../hooks/usePlan';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { dayName, periodName } from '../../i18n/dayWords';
 import { makeYearWorkbook } from '../../reports';
 import { useToday } from '../../store/today';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceSheet } from '../../components/ChoiceSheet';
 import { MenuRow } from '../../components/ListRow';
 import { saveBusiness } from '../../database';
 import { getYearStartMonth } from '../../domain/calendar/financialYear';
 import { useBusiness } from '../../hooks/useBook';
 import { useQuickWrite } from '../../hooks/useQuickWrite';
+import { useTranslation } from '../../hooks/useTranslation';
 import { listMonthNames } from '../../i18n/dayWords';
 
 /** Shows and changes the first month of the financial year. */

@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useBook } from '../../hooks/useBook';
 import { useLockStore } from '../../hooks/useLock';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { ReportStopped } from '../../reports';
 import type { Reading } from '../../reports/job';
 import type { ShareableFile } from '../../services/files';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
@@ -19,6 +18,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBook, useBusiness } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useFields } from '../../hooks/useFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { CurrencyField } from './CurrencyField';
 import { LogoEditor } from './LogoEditor';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../../components/Field';
 import { SearchSheet } from '../../components/SearchSheet';
 import { CURRENCIES } from '../../domain/money/currencies';
+import { useTranslation } from '../../hooks/useTranslation';
 import { getCurrencyName, matchesCurrency } from '../../i18n/currencyWords';
 
 interface Props {

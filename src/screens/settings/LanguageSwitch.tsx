@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Labelled } from '../../components/Field';
 import { Segments } from '../../components/Segments';
 import { LANGUAGES } from '../../domain/records';
 import { useAction } from '../../hooks/useAction';
 import { useDeviceStore } from '../../hooks/useDeviceSetting';
+import { useTranslation } from '../../hooks/useTranslation';
 import { chooseLanguage, languageFor } from '../../store/language';
 
 export function LanguageSwitch(): ReactNode {

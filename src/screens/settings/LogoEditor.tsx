@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -20,6 +19,7 @@ import { usePlan } from '../../hooks/usePlan';
 import { usePremiumAvailable } from '../../hooks/usePremiumAvailable';
 import { usePremiumGate } from '../../hooks/usePremiumGate';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Photos } from '../../services/photos';
 import { currentTier } from '../../store/cloud/state';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Icon } from '../../components/Icon';
@@ -10,6 +9,7 @@ import { colors } from '../../constants/colors';
 import { radii, sizes, spacing } from '../../constants/layout';
 import { upiIdOf } from '../../domain/money/upi';
 import { useBusiness } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 
 /** The shop's name and contacts at the top of Settings. It opens the business profile. */
 export function ProfileHeader(): ReactNode {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import { MenuRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
 import { BIN_DAYS } from '../../domain/records/bin';
+import { useTranslation } from '../../hooks/useTranslation';
 import { AboutSettingsRow } from '../about/AboutSettingsRow';
 import { BackupSettingsRow } from '../backup/BackupSettingsRow';
 import { BackupFileRow } from '../backupFile/BackupFileRows';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import type { BookSummary } from '../../store/syncLink';
 import type { Pair } from '../../sync/merge';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
@@ -9,6 +8,7 @@ import { currencyOf } from '../../domain/money/currencies';
 import { useAction } from '../../hooks/useAction';
 import { useBookSession } from '../../hooks/useBook';
 import { useConfirmPin } from '../../hooks/useConfirmPin';
+import { useTranslation } from '../../hooks/useTranslation';
 import { formatMoney } from '../../i18n/money';
 import { Heading } from './Heading';
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
@@ -17,6 +16,7 @@ import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Posting } from '../../domain/ledger/postings';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 import { balanceWords, nameIn } from '../../i18n/bookWords';
 import { dayName } from '../../i18n/dayWords';
 import {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSyncStatus } from '../../store/syncStatus';
 
 /** Warns that the book is about to leave another account. */

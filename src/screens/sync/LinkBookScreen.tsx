@@ -1,5 +1,4 @@
 import { type ReactNode, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
@@ -8,6 +7,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBookSession } from '../../hooks/useBook';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { signOut } from '../../store/cloud/session';
 import { useCloudBook } from '../../store/syncLink';

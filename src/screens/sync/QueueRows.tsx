@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { ListRow } from '../../components/ListRow';
 import { readQueue } from '../../database';
 import { withPartyNames } from '../../database/editLog';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSyncStatus } from '../../store/syncStatus';
 import { versionRow } from './versionWords';
 

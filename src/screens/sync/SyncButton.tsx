@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useOpenNewQuestion } from './useOpenNewQuestion';
 import { useSyncState } from './useSyncState';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Progress } from '../../components/Progress';
 import { spacing } from '../../constants/layout';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSyncStatus } from '../../store/syncStatus';
 
 interface Props {

@@ -1,5 +1,4 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { DetailRow } from '../../components/DetailRow';
@@ -12,6 +11,7 @@ import { editLogPage, type LogLine } from '../../database/editLog';
 import { useAction } from '../../hooks/useAction';
 import { useBook, useCatalog, useBookSession } from '../../hooks/useBook';
 import { useBookPages } from '../../hooks/useBookQuery';
+import { useTranslation } from '../../hooks/useTranslation';
 import { timeName } from '../../i18n/dayWords';
 import type { ScreenProps } from '../../navigation/types';
 import { useSyncStatus } from '../../store/syncStatus';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useBookSession } from '../../hooks/useBook';
 import { useAction } from '../../hooks/useAction';
+import { useTranslation } from '../../hooks/useTranslation';
 import type { Comparison } from '../../store/syncLink';
 import { showToast } from '../../store/toast';
 import type { Choices } from '../../sync/merge';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -12,6 +11,7 @@ import { useBook, useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { usePlan } from '../../hooks/usePlan';
+import { useTranslation } from '../../hooks/useTranslation';
 import { showToast } from '../../store/toast';
 import { putBack } from '../../sync/conflictRecovery';
 import { versionFacts, versionRow } from './versionWords';

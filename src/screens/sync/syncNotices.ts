@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import type { HomeNotice } from '../../components/Banner';
+import { useTranslation } from '../../hooks/useTranslation';
 import { useSyncStatus } from '../../store/syncStatus';
 import { awaitsAnswer } from '../../sync/link';
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import type { Action } from '../../hooks/useAction';
 import { useBookSession } from '../../hooks/useBook';
+import { useTranslation } from '../../hooks/useTranslation';
 
 type Relink = () => Promise<unknown>;
 

@@ -1,6 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { IconName } from '../../components/Icon';
 import { useServices } from '../../hooks/useServices';
+import { useTranslation } from '../../hooks/useTranslation';
 import { type SyncStatus, useSyncStatus } from '../../store/syncStatus';
 
 const ALERT = 'cloud-alert-outline';

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
@@ -10,6 +9,7 @@ import { optionalAmount, parseAmount } from '../../domain/money/typedAmount';
 import { useAction } from '../../hooks/useAction';
 import { useKeypadInput } from '../../hooks/useKeypadInput';
 import { useAmountFormat, useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   /** Receives undefined for a blank amount. */

@@ -1,11 +1,11 @@
 import type { ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { UpiQr } from '../../components/papers/UpiQr';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import { useMoney } from '../../hooks/useMoney';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   ref: Ref<View>;

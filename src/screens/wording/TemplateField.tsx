@@ -1,5 +1,4 @@
 import { type ReactNode, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Chip, Chips } from '../../components/Chip';
 import { Field } from '../../components/Field';
@@ -7,6 +6,7 @@ import {
   type Placeholder,
   PLACEHOLDERS,
 } from '../../domain/messages/templates';
+import { useTranslation } from '../../hooks/useTranslation';
 
 interface Props {
   label: string;

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
@@ -27,6 +26,7 @@ import { useAction } from '../../hooks/useAction';
 import { useBook, useBusiness } from '../../hooks/useBook';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
 import { useFields } from '../../hooks/useFields';
+import { useTranslation } from '../../hooks/useTranslation';
 import {
   getMessageLanguage,
   getStandardTemplate,

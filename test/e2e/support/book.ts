@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import moment from 'moment';
 import { type Device, expect } from '../fixtures';
 
 export const button = (app: Locator, name: string | RegExp) =>
@@ -84,11 +85,9 @@ export async function pickDay(app: Locator, day: string, shown: string) {
     Number(each.slice(0, 4)) * 12 + Number(each.slice(5, 7));
   const steps = months(day) - months(shown);
   for (let step = 0; step < Math.abs(steps); step++)
-    await button(app, steps < 0 ? 'Previous' : 'Next').click();
-  const [year, month, date] = day.split('-').map(Number);
-  await app
-    .getByTestId(`react-native-paper-dates-day-${year}-${month - 1}-${date}`)
-    .click();
+    await button(app, steps < 0 ? 'Previous month' : 'Next month').click();
+  const name = moment(day).format('ddd D MMM YYYY');
+  await app.getByRole('radio', { name }).click();
 }
 
 /** Opens the Entry Form by a button such as Gave or Cash in, saves, and comes back. `more` fills in anything else. */

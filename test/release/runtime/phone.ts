@@ -28,7 +28,12 @@ import {
   recordRoutes,
   type RouteCoverage,
 } from './screen';
-import { isSwitch, isTextInput, type ShadowNode } from './shadowTree';
+import {
+  isScrollView,
+  isSwitch,
+  isTextInput,
+  type ShadowNode,
+} from './shadowTree';
 
 /** The virtual time between two actions of the user. It is longer than a double tap. */
 const ACTION_INTERVAL_MS = 600;
@@ -224,6 +229,10 @@ export class Phone {
     );
   }
 
+  async focusField(label: Label): Promise<void> {
+    await this.dispatchEvent(await this.waitForField(label), 'topFocus');
+  }
+
   /** Replaces the value of a field with `text`. */
   async typeText(label: Label, text: string): Promise<void> {
     await this.dispatchEvent(await this.waitForField(label), 'topChange', {
@@ -234,6 +243,30 @@ export class Phone {
 
   async readField(label: Label): Promise<string> {
     return String((await this.waitForField(label)).props.text ?? '');
+  }
+
+  /** Scrolls the frontmost list from its top, a viewport at a time. */
+  async scrollList(viewportCount: number): Promise<void> {
+    for (let index = 0; index <= viewportCount; index++) {
+      const list = await this.waitUntil('a list', () =>
+        this.findNode(isScrollView),
+      );
+      const layoutMeasurement = list.view.frame!;
+      const contentSize = list.children[0]!.view.frame!;
+      const maxOffset = Math.max(
+        0,
+        contentSize.height - layoutMeasurement.height,
+      );
+      await this.dispatchEvent(list, 'topScroll', {
+        contentOffset: {
+          x: 0,
+          y: Math.min(index * layoutMeasurement.height, maxOffset),
+        },
+        contentSize,
+        layoutMeasurement,
+        zoomScale: 1,
+      });
+    }
   }
 
   /** Sends a view's native event, such as `topScroll` or `topSubmitEditing`. */

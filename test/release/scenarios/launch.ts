@@ -4,7 +4,9 @@ import { addEntry, addParty, startBook } from '../support/steps';
 
 /** Each of these takes long to evaluate on a cheap phone, so it is loaded on first use. */
 const LAZY_PACKAGES = [
+  '@exodus',
   '@firebase',
+  '@react-native-documents',
   '@sentry',
   'chardet',
   'fflate',
@@ -12,9 +14,9 @@ const LAZY_PACKAGES = [
   'qrcode',
   'react-native-gifted-charts',
   'react-native-notify-kit',
-  'react-native-paper-dates',
   'react-native-reanimated',
   'react-native-vision-camera',
+  'react-native-zip-archive',
   'transliteration',
   'xlsx',
 ];

@@ -1,4 +1,5 @@
 // Steps that many scenarios share. Each names the screen it starts on and the screen it ends on.
+import moment from 'moment';
 import assert from 'node:assert/strict';
 import { readFile } from '../runtime/device';
 import type { Phone } from '../runtime/phone';
@@ -76,14 +77,13 @@ export async function addParty(
   await phone.waitForText('No entries yet');
 }
 
-/** In an open calendar. `day` is in the month shown, or in the month before or after it. */
+/** In an open calendar. */
 export async function pickDay(phone: Phone, day: string): Promise<void> {
-  const [year, month, date] = day.split('-').map(Number);
-  const testId = `react-native-paper-dates-day-${year}-${month! - 1}-${date}`;
-  const node = await phone.waitUntil(`${day} in a calendar`, () =>
-    phone.findNode(({ props }) => props.testID === testId),
-  );
-  await phone.pressNode(node);
+  const shownMonth = moment(phone.listButtons(/^\w+ \d{4}$/)[0], 'MMMM YYYY');
+  const stepCount = moment(day).startOf('month').diff(shownMonth, 'months');
+  for (let step = 0; step < Math.abs(stepCount); step++)
+    await phone.pressButton(stepCount < 0 ? 'Previous month' : 'Next month');
+  await phone.pressButton(moment(day).format('ddd D MMM YYYY'));
 }
 
 /** Opens the Entry Form with the button `opener`, such as Gave or Cash in, and fills it without saving. */

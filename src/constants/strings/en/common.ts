@@ -52,6 +52,10 @@ export const common = {
   languages: { en: 'English', hi: 'हिन्दी' },
   today: 'Today',
   yesterday: 'Yesterday',
+  calendar: {
+    month: { previous: 'Previous month', next: 'Next month' },
+    year: { previous: 'Previous year', next: 'Next year' },
+  },
   months:
     'January February March April May June July August September October November December',
   shortMonths: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec',

@@ -50,6 +50,10 @@ export const common: typeof english = {
   languages: { en: 'English', hi: 'हिन्दी' },
   today: 'आज',
   yesterday: 'बीता कल',
+  calendar: {
+    month: { previous: 'पिछला महीना', next: 'अगला महीना' },
+    year: { previous: 'पिछला साल', next: 'अगला साल' },
+  },
   months: 'जनवरी फ़रवरी मार्च अप्रैल मई जून जुलाई अगस्त सितंबर अक्टूबर नवंबर दिसंबर',
   shortMonths: 'जन॰ फ़र॰ मार्च अप्रैल मई जून जुल॰ अग॰ सित॰ अक्टू॰ नव॰ दिस॰',
   period: {

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { Banner, type HomeNotice } from '../../components/Banner';
 import { defineDeviceSetting } from '../../database/deviceStore';
@@ -37,12 +37,8 @@ function useHomeNotices(): (HomeNotice | undefined)[] {
   ];
 }
 
-/** Shows the most urgent notice that has not been dismissed. It stays mounted while `hidden`, so that its queries are not read again. */
-export const HomeNoticeSlot = memo(function HomeNoticeSlot({
-  hidden,
-}: {
-  hidden: boolean;
-}): ReactNode {
+/** Returns the banner of the most urgent notice that has not been dismissed. */
+export function useHomeBanner(): ReactNode {
   const {
     value: versions,
     isLoaded,
@@ -52,11 +48,11 @@ export const HomeNoticeSlot = memo(function HomeNoticeSlot({
     dismissal !== undefined &&
     versions?.[dismissal.topic] === dismissal.version;
   const notice = useHomeNotices().find(each => each && !isDismissed(each));
-  if (hidden || !notice || !isLoaded) return null;
+  if (!notice || !isLoaded) return null;
 
   const { dismissal, ...content } = notice;
   const dismiss =
     dismissal &&
     (() => save({ ...versions, [dismissal.topic]: dismissal.version }));
   return <Banner {...content} onDismiss={dismiss} />;
-});
+}
