@@ -9,6 +9,8 @@ import { ROOT, runScript, scratchFolder } from './script';
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
+const MAX_BYTECODE_MB = 10;
+
 const library = (path: string): string => join(ROOT, 'node_modules', path);
 const REACT_NATIVE = library('.bin/react-native');
 const HERMESC = library(
@@ -18,8 +20,6 @@ const HERMESC = library(
 const run = (program: string, ...args: string[]): string =>
   execFileSync(program, args, { cwd: ROOT, encoding: 'utf8', stdio: 'pipe' });
 const readJson = (path: string) => JSON.parse(readFileSync(path, 'utf8'));
-const megabytes = (path: string): string =>
-  `${(statSync(path).size / 1e6).toFixed(1)} MB`;
 
 function autolinkingProblems(): string[] {
   const linked = JSON.parse(run(REACT_NATIVE, 'config')).dependencies;
@@ -77,13 +77,19 @@ function bundleProblems(platform: Platform, folder: string): string[] {
   );
 
   const sources: string[] = readJson(`${bundle}.map`).sources;
+  const bytecodeMb = statSync(`${bundle}.hbc`).size / 1e6;
   console.log(
-    `${platform}: ${sources.length} modules, ${megabytes(`${bundle}.hbc`)} of Hermes bytecode`,
+    `${platform}: ${sources.length} modules, ${bytecodeMb.toFixed(1)} MB of Hermes bytecode`,
   );
-  return sources
+  const problems = sources
     .map(source => relative(ROOT, resolve(ROOT, source)))
     .filter(source => /^(dev|test)\//.test(source))
     .map(source => `${source} is in the ${platform} release`);
+  if (bytecodeMb >= MAX_BYTECODE_MB)
+    problems.push(
+      `The ${platform} bytecode is not under ${MAX_BYTECODE_MB} MB`,
+    );
+  return problems;
 }
 
 runScript(async () => {
