@@ -229,6 +229,7 @@ export {
 } from './recovery/checkBook';
 export {
   damageReport,
+  hasUnrequestedLoss,
   hasUnresolvedDamage,
   listLostRecords,
   type LostRecordLine,
