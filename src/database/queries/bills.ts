@@ -167,7 +167,8 @@ export async function findBillByNumber(
   );
 }
 
-export type AgedParty = PartySummary & AgedStanding;
+export type AgedParty = Pick<PartySummary, 'id' | 'type' | 'name'> &
+  AgedStanding;
 
 /** Returns the parties that have open bills, with what ageing needs. */
 export async function listAgedParties(tx: Transaction): Promise<AgedParty[]> {
@@ -178,7 +179,12 @@ export async function listAgedParties(tx: Transaction): Promise<AgedParty[]> {
   return parties
     .filter(party => party.balanceMinor > 0)
     .map(party => ({
-      ...party,
+      id: party.id,
+      type: party.type,
+      name: party.name,
+      balanceMinor: party.balanceMinor,
+      disputedMinor: party.disputedMinor,
+      dues: party.dues,
       undatedDues: duesById[party.id] ?? NO_DUES,
     }));
 }

@@ -18,8 +18,9 @@ import {
   getAgeing,
   listPartiesInBand,
 } from '../../domain/ledger/ageing';
-import { summariseFollowUps } from '../../domain/ledger/followUps';
+import { overdueMinor } from '../../domain/ledger/bills';
 import { outstanding } from '../../domain/ledger/postings';
+import { sumOf } from '../../domain/money/amounts';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
@@ -53,7 +54,7 @@ export function AgeingScreen({
   const parties = query.data.filter(party => party.type === type);
   const bands = getAgeing(parties, today);
   const band = chosen && bands[chosen] > 0 ? chosen : findOldestBand(bands);
-  const { lateMinor } = summariseFollowUps(parties, type, today);
+  const lateMinor = sumOf(parties, party => overdueMinor(party, today));
   return (
     <Screen title={t('dues.ageing')}>
       <List
