@@ -2,10 +2,18 @@ import { en } from '../../src/constants/strings/en';
 import { i18n } from '../../src/i18n';
 import { createCachedT } from '../../src/i18n/cachedTranslate';
 
+const PLURAL_SUFFIX = /_(zero|one|other)$/;
+
 function listStrings(strings, prefix = '') {
   return Object.entries(strings).flatMap(([name, value]) =>
     typeof value === 'string'
-      ? [{ key: prefix + name.replace(/_(zero|one|other)$/, ''), text: value }]
+      ? [
+          {
+            key: prefix + name.replace(PLURAL_SUFFIX, ''),
+            text: value,
+            isPlural: PLURAL_SUFFIX.test(name),
+          },
+        ]
       : listStrings(value, `${prefix}${name}.`),
   );
 }
@@ -24,8 +32,10 @@ test.each(['en', 'hi'])(
   'the cached t equals i18next for every %s string',
   language => {
     const translateAll = t =>
-      listStrings(en).flatMap(({ key, text }) =>
-        [undefined, 0, 1, 2000].map(count => t(key, createValues(text, count))),
+      listStrings(en).flatMap(({ key, text, isPlural }) =>
+        (text.includes('{{count') || isPlural ? [0, 1, 2000] : [undefined]).map(
+          count => t(key, createValues(text, count)),
+        ),
       );
 
     expect(translateAll(createCachedT(language))).toEqual(

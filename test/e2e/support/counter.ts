@@ -53,15 +53,9 @@ export const dated =
     await pickDay(app, dueDate, date);
   };
 
-/** The labels of a list's rows from top to bottom. The list recycles rows, so the page's own order says nothing. */
+/** The labels of a list's rows from top to bottom. */
 export const labelsInOrder = (rows: Locator) =>
-  rows.evaluateAll(found =>
-    found
-      .sort(
-        (a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top,
-      )
-      .map(({ ariaLabel }) => ariaLabel),
-  );
+  rows.evaluateAll(found => found.map(({ ariaLabel }) => ariaLabel));
 
 export const namesOnHome = async (app: Locator) =>
   (await labelsInOrder(row(app, 'New entry for '))).map(label =>

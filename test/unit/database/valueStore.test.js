@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MemoryStorage } from '../../../dev/memoryStorage';
 import {
   createRemoveSteps,
@@ -73,6 +74,7 @@ test('a read that finishes after a later write is not cached', async () => {
     .spyOn(storage, 'getMany')
     .mockReturnValueOnce(new Promise(resolve => (finishRead = resolve)));
   const slowRead = readText();
+  await setImmediate();
   await writeText('new');
 
   finishRead({ key: 'old' });
