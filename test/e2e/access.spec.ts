@@ -14,6 +14,9 @@ test.use({
 async function findSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .include('#phone')
+    .options({ resultTypes: ['violations'] })
+    // The default mode opens a page for each analysis, which only iframes need.
+    .setLegacyMode()
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
