@@ -112,7 +112,7 @@ test('accounts: un-archiving a third asks for Premium, until an unused one is de
   await row(app, 'Old bank').click();
   await button(app, 'Unarchive').click();
   await expect(
-    app.getByRole('heading', { name: 'Gallabahi Premium' }),
+    app.getByRole('heading', { name: 'Add Old bank with Premium' }),
   ).toBeVisible();
   await button(app, 'Back').click();
   await expect(button(app, 'Unarchive')).toBeVisible();

@@ -47,6 +47,7 @@ test('counter: the currency list is named and searched in Hindi', async ({
 }) => {
   await page.goto('/');
   await choose(app, 'हिन्दी');
+  await button(app, 'मेरी बही शुरू करें').click();
   await button(app, /भारतीय रुपया/).click();
   await app.getByRole('searchbox').fill('रुपया');
   await expect(row(app, 'नेपाली रुपया')).toBeVisible();

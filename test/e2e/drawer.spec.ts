@@ -83,7 +83,7 @@ test('daily use: an entry is found by note, party or amount, or in 2 taps behind
   app,
   page,
 }) => {
-  await onboard(device, { openingCash: '5000' });
+  await onboard(device);
   await addParty(app, 'José');
   await addEntry(app, 'Got', '1250');
   await button(app, 'Back').click();

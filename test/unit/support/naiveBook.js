@@ -42,7 +42,15 @@ export class NaiveBook {
         });
     }
     if (!old || this.binned.has(old.partyId)) return undefined;
+    if (op === 'restore' && this.isSecondOpening(old)) return undefined;
     return () => (old.gone = op === 'delete' ? 'alone' : undefined);
+  }
+
+  /** Only openings with format 1's random ids can share an account. */
+  isSecondOpening(entry) {
+    const isOpening = ({ reason, partyId, accountId }) => reason === 'opening' && !partyId && accountId === entry.accountId;
+    const others = this.live().filter(isOpening);
+    return entry.gone && isOpening(entry) && others.length > 0 && [entry, ...others].some(({ id }) => id.startsWith('opening-'));
   }
 
   live() {
