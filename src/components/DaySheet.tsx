@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../constants/layout';
-import type { Day } from '../domain/calendar/days';
 import { Chip, Chips } from './Chip';
 import { DayCalendar, type DayCalendarProps } from './DayCalendar';
 import { Sheet } from './Sheet';

@@ -71,6 +71,7 @@ async function tourPremiumScreens(driver: TourDriver) {
 
 async function tourMergeScreens(driver: TourDriver, login: Credentials) {
   await button(driver.panel, 'Start as a fresh install').click();
+  await driver.tap('onboarding.start');
   await completeOnboarding(driver);
   await driver.tap('party.customer.add');
   await driver.fillField('party.name', driver.book.customerName);

@@ -20,6 +20,7 @@ export async function choosePin(app: Locator, pin: string) {
   }
   const code = await app.getByTestId('recovery-code').innerText();
   await button(app, 'I have written it down').click();
+  await expect(app.getByTestId('recovery-code')).toBeHidden();
   return code;
 }
 
