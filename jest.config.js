@@ -67,7 +67,20 @@ module.exports = {
       displayName: 'unit',
       roots: ['<rootDir>/test/unit'],
       // Looking up a global is slow in Jest's sandbox, and the property tests do it millions of times.
-      sandboxInjectedGlobals: ['Array', 'Boolean', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Promise', 'Reflect', 'Set', 'String', 'Symbol'],
+      sandboxInjectedGlobals: [
+        'Array',
+        'Boolean',
+        'JSON',
+        'Map',
+        'Math',
+        'Number',
+        'Object',
+        'Promise',
+        'Reflect',
+        'Set',
+        'String',
+        'Symbol',
+      ],
     },
     // The rules' test library needs the SDK's Node build.
     { ...onNode, displayName: 'rules', roots: ['<rootDir>/test/cloud/rules'] },

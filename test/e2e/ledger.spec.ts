@@ -76,7 +76,10 @@ test('a failed write says so, and the same form then saves once', async ({
   await expect(headline(app)).toHaveText('To receive₹50');
 });
 
-test('a newer store is reported, left as it is, and opens again once it is right', async ({ page, app }) => {
+test('a newer store is reported, left as it is, and opens again once it is right', async ({
+  page,
+  app,
+}) => {
   const newerMeta = '{"format":99}';
   await addParty(app, 'Asha');
   const originalMeta = await storedValue(page, 'meta', newerMeta);

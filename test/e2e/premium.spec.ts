@@ -49,7 +49,7 @@ for (const [plan, months] of [
   }) => {
     await openPlans(app);
     await expect(app.getByRole('radio')).toHaveText([
-      /Yearly.*Save 33%.*₹66.58 a month.*₹799/,
+      /Yearly.*Save 33%.*₹799.*₹66.58 a month/,
       /Monthly.*₹99/,
     ]);
     await orderPlan(app, plan);

@@ -48,9 +48,15 @@ export class NaiveBook {
 
   /** Only openings with format 1's random ids can share an account. */
   isSecondOpening(entry) {
-    const isOpening = ({ reason, partyId, accountId }) => reason === 'opening' && !partyId && accountId === entry.accountId;
+    const isOpening = ({ reason, partyId, accountId }) =>
+      reason === 'opening' && !partyId && accountId === entry.accountId;
     const others = this.live().filter(isOpening);
-    return entry.gone && isOpening(entry) && others.length > 0 && [entry, ...others].some(({ id }) => id.startsWith('opening-'));
+    return (
+      entry.gone &&
+      isOpening(entry) &&
+      others.length > 0 &&
+      [entry, ...others].some(({ id }) => id.startsWith('opening-'))
+    );
   }
 
   live() {
