@@ -33,7 +33,9 @@ async function pick(app: Locator, filter: string, choice: string) {
 /** From the Reports tab. A statement is of the sample shop's Ramesh Tea Stall. */
 async function openReport(app: Locator, title: string) {
   await button(app, title).click();
-  if (title === 'Statement') await row(app, 'Ramesh Tea Stall').click();
+  if (title !== 'Statement') return;
+  await app.getByRole('searchbox').fill('Ramesh Tea');
+  await row(app, 'Ramesh Tea Stall').click();
 }
 
 async function openStatement(app: Locator, party: string) {
