@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { chromiumOptions, DEVICE_OPTIONS } from './dev/scripts/browser';
 
 // Run through `npm run e2e`, which serves the app and names its address in APP_URL.
@@ -6,7 +7,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: availableParallelism() > 2 ? 3 : 2,
   retries: process.env.CI ? 1 : 0,
   timeout: 300_000,
   expect: { timeout: 30_000 },

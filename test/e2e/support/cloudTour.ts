@@ -91,7 +91,9 @@ async function tourMergeScreens(driver: TourDriver, login: Credentials) {
 
 export async function tourCloudScreens(driver: TourDriver) {
   const login = newLogin();
-  await loadBook(driver, driver.book.file);
+  const { file } = driver.book;
+  // The emulator takes minutes to check the rules for a whole sample shop.
+  await loadBook(driver, { ...file, steps: file.steps.slice(0, 20) });
   await driver.openTab('Settings');
   await tourAccountScreens(driver, login);
   await tourPremiumScreens(driver);

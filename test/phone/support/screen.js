@@ -1,8 +1,7 @@
 import { configure, fireEvent, screen } from '@testing-library/react-native';
 
 // With a cold cache, Babel compiles React Native during the first render.
-jest.setTimeout(600_000);
-configure({ asyncUtilTimeout: 180_000 });
+configure({ asyncUtilTimeout: 400_000 });
 
 // Database results arrive asynchronously, outside act().
 beforeEach(() => {

@@ -68,7 +68,7 @@ beforeAll(async () => {
   await saveAll(shop.book, model.entries);
   await shop.book.write(tx => moveToBin(tx, 'parties', 'mill'));
   model.plan({ op: 'deleteParty', id: 'mill' })();
-}, 120_000);
+});
 
 describe.each(SCOPES)('for %j', (scope, accounts) => {
   test.each(Object.keys(FILTERS))(
