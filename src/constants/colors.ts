@@ -19,7 +19,6 @@ export const colors = {
   /** Android's ripple. It shows on white and on navy. */
   pressed: '#7f8fc0',
   backdrop: 'rgba(14, 23, 43, 0.5)',
-  shadow: 'rgba(14, 23, 43, 0.28)',
 } as const;
 
 /** For a chart's parts, in order. Neighbours differ in lightness as well as hue. */

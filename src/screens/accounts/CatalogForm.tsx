@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Labelled } from '../../components/Field';
+import { FormFooter } from '../../components/FormFooter';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { type Catalog, getCatalogUse } from '../../database';
@@ -49,16 +50,7 @@ export function CatalogForm({
     <Screen
       title={title}
       body="form"
-      footer={
-        <>
-          <Notice kind="error" message={action.error} />
-          <Button
-            label={t('common.save')}
-            busy={action.busy}
-            onPress={() => action.run(() => save({}))}
-          />
-        </>
-      }
+      footer={<FormFooter action={action} onSubmit={() => save({})} />}
     >
       {children}
       {id !== undefined && id !== MAIN_CASH_ID && (

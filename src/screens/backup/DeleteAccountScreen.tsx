@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
+import { MissingPhotosDialog } from '../../components/MissingPhotosDialog';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
@@ -74,25 +73,14 @@ export function DeleteAccountScreen(): ReactNode {
         />
       </View>
       {photosMissing > 0 && (
-        <Dialog
-          title={t('backup.deleteAccount.photosMissing', {
-            count: photosMissing,
-          })}
+        <MissingPhotosDialog
+          missingCount={photosMissing}
           message={t('backup.deleteAccount.photosMissingHelp')}
+          continueLabel={t('backup.deleteAccount.withoutPhotos')}
+          onRetry={() => remove()}
+          onContinue={() => remove(photosMissing)}
           onClose={() => setPhotosMissing(0)}
-        >
-          <Button label={t('common.retry')} onPress={remove} />
-          <Button
-            look="out"
-            label={t('backup.deleteAccount.withoutPhotos')}
-            onPress={() => remove(photosMissing)}
-          />
-          <Button
-            look="link"
-            label={t('common.cancel')}
-            onPress={() => setPhotosMissing(0)}
-          />
-        </Dialog>
+        />
       )}
     </Screen>
   );

@@ -1,9 +1,10 @@
-import { type ReactNode, useRef } from 'react';
-import { StyleSheet, type View } from 'react-native';
+import { type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Picture } from '../../components/papers/Picture';
+import { usePictureShare } from '../../components/papers/usePictureShare';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
@@ -14,29 +15,26 @@ import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { createBusinessCard } from '../../reports/businessCard';
-import { fileName } from '../../utils/fileName';
 import { BusinessCard } from './BusinessCard';
 
 export function BusinessCardScreen({
   navigation,
 }: ScreenProps<'BusinessCard'>): ReactNode {
   const { t } = useTranslation();
-  const { pdf, sharing, snapshots } = useServices();
+  const { pdf, sharing } = useServices();
   const business = useBusiness();
   const logoUri = useLogoUri();
   const pdfAction = useAction(t('common.shareFailed'));
   const pictureAction = useAction(t('common.shareFailed'));
-  const picture = useRef<View>(null);
+  const { pictureRef, sharePicture } = usePictureShare([
+    t('receipt.card.title'),
+    business.name,
+  ]);
 
   const editProfile = (): void => navigation.navigate('BusinessProfile');
   const sharePdf = async (): Promise<void> => {
     const job = await createBusinessCard(t, business, logoUri);
     await sharing.shareFile(await pdf.print(job));
-  };
-  const sharePicture = async (): Promise<void> => {
-    const name = fileName([t('receipt.card.title'), business.name], 'png');
-    if (picture.current)
-      await sharing.shareFile(await snapshots.capture(picture.current, name));
   };
 
   return (
@@ -72,7 +70,7 @@ export function BusinessCardScreen({
         </>
       }
     >
-      <Picture ref={picture} testID="businessCard">
+      <Picture ref={pictureRef} testID="businessCard">
         <BusinessCard hasLogo={Boolean(logoUri)} />
       </Picture>
       <Text variant="detail" tone="secondary" centered style={styles.help}>

@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, type TextInputProps, View } from 'react-native';
-import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
+import { FormFooter } from '../../components/FormFooter';
 import { Keypad } from '../../components/Keypad';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
@@ -128,18 +127,15 @@ export function CountForm({
         </>
       }
       footer={
-        <>
-          <Notice kind="error" message={action.error} />
-          <Button
-            label={
-              differenceMinor === 0
-                ? t('cashbook.close.confirm')
-                : t('cashbook.close.confirmDifference', { difference })
-            }
-            busy={action.busy}
-            onPress={() => action.run(saveCount)}
-          />
-        </>
+        <FormFooter
+          action={action}
+          label={
+            differenceMinor === 0
+              ? t('cashbook.close.confirm')
+              : t('cashbook.close.confirmDifference', { difference })
+          }
+          onSubmit={saveCount}
+        />
       }
     >
       {children}

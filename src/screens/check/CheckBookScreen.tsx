@@ -1,10 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { Band } from '../../components/Band';
-import { Button } from '../../components/Button';
+import { FormFooter } from '../../components/FormFooter';
 import { Intro } from '../../components/Intro';
 import { List } from '../../components/List';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import {
   type BookCheck,
@@ -87,16 +86,11 @@ export function CheckBookScreen(): ReactNode {
     <Screen
       title={t('check.title')}
       footer={
-        <>
-          <Notice kind="error" message={action.error} />
-          <Button
-            label={t(result ? 'check.again' : 'check.start')}
-            busy={action.busy}
-            onPress={() =>
-              action.run(async () => setResult(await checkBook(book)))
-            }
-          />
-        </>
+        <FormFooter
+          action={action}
+          label={t(result ? 'check.again' : 'check.start')}
+          onSubmit={async () => setResult(await checkBook(book))}
+        />
       }
     >
       <List

@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { queueLength } from '../../database';
@@ -26,9 +24,11 @@ export function SignOutDialog({ onConfirm, onClose }: Props): ReactNode {
   );
   if (status === 'loading') return null;
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('cloud.signOutQuestion')}
       message={t('cloud.signOutKeepsBook')}
+      confirmLabel={t('cloud.signOut')}
+      onConfirm={onConfirm}
       onClose={onClose}
     >
       {tier !== 'free' && <Text>{t('cloud.signOutDropsPremium')}</Text>}
@@ -42,10 +42,6 @@ export function SignOutDialog({ onConfirm, onClose }: Props): ReactNode {
           photoCount > 0 && t('cloud.unsentPhotos', { count: photoCount })
         }
       />
-      <ButtonRow>
-        <Button look="outline" label={t('common.cancel')} onPress={onClose} />
-        <Button label={t('cloud.signOut')} onPress={onConfirm} />
-      </ButtonRow>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

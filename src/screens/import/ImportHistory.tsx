@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Band } from '../../components/Band';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
+import { ConfirmButtons } from '../../components/ConfirmDialog';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
 import { QueryState } from '../../components/QueryState';
@@ -40,14 +39,12 @@ function UndoDialog({
       onClose={onClose}
     >
       <JobStatus job={job} label={t('importBook.undoing')}>
-        <ButtonRow>
-          <Button look="outline" label={t('common.cancel')} onPress={onClose} />
-          <Button
-            look="out"
-            label={t('importBook.undoConfirm')}
-            onPress={startUndo}
-          />
-        </ButtonRow>
+        <ConfirmButtons
+          isDestructive
+          confirmLabel={t('importBook.undoConfirm')}
+          onConfirm={startUndo}
+          onClose={onClose}
+        />
       </JobStatus>
     </Dialog>
   );

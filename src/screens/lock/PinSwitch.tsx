@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useAction } from '../../hooks/useAction';
@@ -38,24 +36,14 @@ export function PinSwitch(): ReactNode {
       />
       <Notice inset kind="error" message={action.error} />
       {isConfirming && (
-        <Dialog
+        <ConfirmDialog
           title={t('helper.removeBoth')}
           message={t('helper.removeBothDetail')}
+          isDestructive
+          confirmLabel={t('helper.removeBothConfirm')}
+          onConfirm={removeBothPins}
           onClose={closeDialog}
-        >
-          <ButtonRow>
-            <Button
-              look="outline"
-              label={t('common.cancel')}
-              onPress={closeDialog}
-            />
-            <Button
-              look="out"
-              label={t('helper.removeBothConfirm')}
-              onPress={removeBothPins}
-            />
-          </ButtonRow>
-        </Dialog>
+        />
       )}
     </>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import {
   saveAccountOpening,
@@ -54,14 +53,11 @@ export function OnboardingScreen({
       title={t('onboarding.title')}
       body="form"
       footer={
-        <>
-          <Notice kind="error" message={action.error} />
-          <Button
-            label={t('onboarding.finish')}
-            busy={action.busy}
-            onPress={() => action.run(finish)}
-          />
-        </>
+        <FormFooter
+          action={action}
+          label={t('onboarding.finish')}
+          onSubmit={finish}
+        />
       }
     >
       <Field

@@ -1,8 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Text } from '../../components/Text';
@@ -49,8 +48,13 @@ export function DeletePartyDialog({
   );
 
   return (
-    <Dialog
+    <ConfirmDialog
       title={t('party.deleteTitle', { name: party.name })}
+      isDestructive
+      confirmLabel={t('common.delete')}
+      disabled={!effect}
+      busy={action.busy}
+      onConfirm={() => action.run(remove)}
       onClose={onClose}
     >
       <QueryState query={query} />
@@ -82,16 +86,6 @@ export function DeletePartyDialog({
           )}
         </>
       )}
-      <ButtonRow>
-        <Button look="outline" label={t('common.cancel')} onPress={onClose} />
-        <Button
-          look="out"
-          label={t('common.delete')}
-          disabled={!effect}
-          busy={action.busy}
-          onPress={() => action.run(remove)}
-        />
-      </ButtonRow>
-    </Dialog>
+    </ConfirmDialog>
   );
 }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button } from '../../components/Button';
 import { Chip, Chips } from '../../components/Chip';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
+import { FormFooter } from '../../components/FormFooter';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
@@ -67,16 +67,7 @@ function RepeatForm({
     <Screen
       title={title}
       body="form"
-      footer={
-        <>
-          <Notice kind="error" message={action.error} />
-          <Button
-            label={t('common.save')}
-            busy={action.busy}
-            onPress={() => action.run(save)}
-          />
-        </>
-      }
+      footer={<FormFooter action={action} onSubmit={save} />}
     >
       <Text variant="title">
         {[party?.name, reasonName(t, { ...values, partyType: party?.type })]

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Band } from '../../components/Band';
-import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';
 import {
@@ -47,16 +46,7 @@ export function BusinessProfileScreen({
     <Screen
       title={t('settings.profile')}
       body="rows"
-      footer={
-        <>
-          <Notice kind="error" message={action.error} />
-          <Button
-            label={t('common.save')}
-            busy={action.busy}
-            onPress={() => action.run(save)}
-          />
-        </>
-      }
+      footer={<FormFooter action={action} onSubmit={save} />}
     >
       <LogoEditor />
       <View style={styles.group}>

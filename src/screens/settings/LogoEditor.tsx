@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { Chip, Chips } from '../../components/Chip';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { ShopLogo } from '../../components/papers/ShopLogo';
 import { Text } from '../../components/Text';
@@ -98,26 +96,16 @@ export function LogoEditor(): ReactNode {
       </View>
       <Notice inset kind="error" message={action.error} />
       {isRemoving && (
-        <Dialog
+        <ConfirmDialog
           title={t('settings.logo.removeTitle')}
           message={
             isPremiumAvailable ? t('settings.logo.removeHelp') : undefined
           }
+          isDestructive
+          confirmLabel={t('settings.logo.removeConfirm')}
+          onConfirm={confirmRemoval}
           onClose={closeDialog}
-        >
-          <ButtonRow>
-            <Button
-              look="outline"
-              label={t('common.cancel')}
-              onPress={closeDialog}
-            />
-            <Button
-              look="out"
-              label={t('settings.logo.removeConfirm')}
-              onPress={confirmRemoval}
-            />
-          </ButtonRow>
-        </Dialog>
+        />
       )}
     </>
   );

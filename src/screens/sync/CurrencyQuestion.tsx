@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
@@ -65,21 +64,13 @@ export function CurrencyQuestion({
         />
       ))}
       {selected !== undefined && (
-        <Dialog
+        <ConfirmDialog
           title={describeEffect(selected)}
           message={t('sync.currency.warning')}
+          confirmLabel={t('sync.currency.confirm', { currency: selected })}
+          onConfirm={() => action.run(() => confirmChoice(selected))}
           onClose={closeDialog}
-        >
-          <Button
-            label={t('sync.currency.confirm', { currency: selected })}
-            onPress={() => action.run(() => confirmChoice(selected))}
-          />
-          <Button
-            look="outline"
-            label={t('common.cancel')}
-            onPress={closeDialog}
-          />
-        </Dialog>
+        />
       )}
     </Screen>
   );

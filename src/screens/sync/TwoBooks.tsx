@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { useBookSession } from '../../hooks/useBook';
@@ -98,22 +98,14 @@ export function TwoBooks({ comparison, email }: Props): ReactNode {
       <BookTotals books={comparison} />
       {photoRescue.dialog}
       {step === 'confirmReplace' && (
-        <Dialog
+        <ConfirmDialog
           title={t('sync.link.replaceTitle')}
           message={t('sync.link.replaceHelp')}
+          isDestructive
+          confirmLabel={t('sync.link.replaceConfirm')}
+          onConfirm={replace}
           onClose={stepBack}
-        >
-          <Button
-            look="out"
-            label={t('sync.link.replaceConfirm')}
-            onPress={replace}
-          />
-          <Button
-            look="outline"
-            label={t('common.cancel')}
-            onPress={stepBack}
-          />
-        </Dialog>
+        />
       )}
     </Screen>
   );

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
+import { MissingPhotosDialog } from '../../components/MissingPhotosDialog';
 import type { Action } from '../../hooks/useAction';
 import { useBookSession } from '../../hooks/useBook';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -32,27 +31,17 @@ export function usePhotoRescue(action: Action): PhotoRescue {
   };
 
   const dialog = blocked && (
-    <Dialog
-      title={t('backup.deleteAccount.photosMissing', {
-        count: blocked.missingCount,
-      })}
+    <MissingPhotosDialog
+      missingCount={blocked.missingCount}
       message={t('sync.link.photosMissingHelp')}
+      continueLabel={t('sync.link.withoutPhotos')}
+      onRetry={() => runAfterFetch(blocked.relink)}
+      onContinue={() => {
+        closeDialog();
+        action.run(blocked.relink);
+      }}
       onClose={closeDialog}
-    >
-      <Button
-        label={t('common.retry')}
-        onPress={() => runAfterFetch(blocked.relink)}
-      />
-      <Button
-        look="out"
-        label={t('sync.link.withoutPhotos')}
-        onPress={() => {
-          closeDialog();
-          action.run(blocked.relink);
-        }}
-      />
-      <Button look="link" label={t('common.cancel')} onPress={closeDialog} />
-    </Dialog>
+    />
   );
   return { runAfterFetch, dialog };
 }

@@ -1,9 +1,10 @@
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Chip } from '../../components/Chip';
 import { Notice } from '../../components/Notice';
+import { usePictureShare } from '../../components/papers/usePictureShare';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -19,10 +20,8 @@ import { useAction } from '../../hooks/useAction';
 import { useBusiness, useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
-import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
-import { fileName } from '../../utils/fileName';
 import { AmountSheet } from './AmountSheet';
 import { UpiQrCard } from './UpiQrCard';
 
@@ -36,20 +35,16 @@ interface RequestProps extends Pick<Props, 'navigation'> {
 function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
-  const { snapshots, sharing } = useServices();
   const business = useBusiness();
   const { accounts } = useCatalog();
   const action = useAction(t('common.shareFailed'));
-  const card = useRef<View>(null);
+  const { pictureRef, sharePicture } = usePictureShare([
+    t('party.upiQr'),
+    business.name,
+  ]);
   const owedMinor = party.balanceMinor > 0 ? party.balanceMinor : undefined;
   const [amountMinor, setAmountMinor] = useState(owedMinor);
   const [isTyping, setIsTyping] = useState(false);
-
-  const shareCard = async (): Promise<void> => {
-    const name = fileName([t('party.upiQr'), business.name], 'png');
-    if (card.current)
-      await sharing.shareFile(await snapshots.capture(card.current, name));
-  };
 
   // Money paid by UPI is not in the drawer, so with no other account the owner is sent to add one.
   const account = isUpiAccountOffered(accounts, business.currency)
@@ -79,7 +74,7 @@ function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
               icon="share-variant"
               label={t('upi.share')}
               busy={action.busy}
-              onPress={() => action.run(shareCard)}
+              onPress={() => action.run(sharePicture)}
             />
             <Button
               look="in"
@@ -91,7 +86,7 @@ function PaymentRequest({ party, upiId, navigation }: RequestProps): ReactNode {
       }
     >
       <UpiQrCard
-        ref={card}
+        ref={pictureRef}
         payeeName={business.name}
         upiId={upiId}
         amountMinor={amountMinor}

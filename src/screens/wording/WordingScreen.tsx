@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Labelled } from '../../components/Field';
-import { Notice } from '../../components/Notice';
+import { FormFooter } from '../../components/FormFooter';
 import { LanguagePicker } from '../../components/papers/LanguagePicker';
 import { MessagePreview } from '../../components/papers/Message';
 import { QueryState } from '../../components/QueryState';
@@ -95,16 +95,7 @@ function WordingForm({ initialKey, ownTemplates }: FormProps): ReactNode {
     <Screen
       title={t('wording.title')}
       body="form"
-      footer={
-        <>
-          <Notice kind="error" message={action.error} />
-          <Button
-            label={t('common.save')}
-            busy={action.busy}
-            onPress={() => action.run(saveTemplates)}
-          />
-        </>
-      }
+      footer={<FormFooter action={action} onSubmit={saveTemplates} />}
     >
       <View style={styles.choices}>
         <Segments

@@ -20,7 +20,6 @@ export const entry = {
   moneyIn: 'Money comes in',
   moneyOut: 'Money goes out',
   noMoney: 'No money moves',
-  noMoneyMoved: 'No money moved',
   balanceChange: 'Balance {{before}} → {{after}}',
   overLimit: '{{over}} over the limit of {{limit}}',
   paidNow: 'Paid now',

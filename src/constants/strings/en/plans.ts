@@ -1,7 +1,6 @@
 export const plans = {
   title: 'Gallabahi Premium',
   free: 'Free',
-  premium: 'Premium',
   tiers: {
     free: 'Free plan',
     monthly: 'Premium, monthly',

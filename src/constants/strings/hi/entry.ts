@@ -22,7 +22,6 @@ export const entry: typeof english = {
   moneyIn: 'पैसा आता है',
   moneyOut: 'पैसा जाता है',
   noMoney: 'पैसे का लेन-देन नहीं',
-  noMoneyMoved: 'पैसे का लेन-देन नहीं',
   balanceChange: 'बाकी {{before}} → {{after}}',
   overLimit: '{{limit}} की सीमा से {{over}} ऊपर',
   paidNow: 'अभी चुकाया',

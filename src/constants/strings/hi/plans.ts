@@ -3,7 +3,6 @@ import type { plans as english } from '../en/plans';
 export const plans: typeof english = {
   title: 'गल्लाबही प्रीमियम',
   free: 'मुफ़्त',
-  premium: 'प्रीमियम',
   tiers: {
     free: 'मुफ़्त प्लान',
     monthly: 'प्रीमियम, मासिक',
