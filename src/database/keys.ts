@@ -51,26 +51,39 @@ export function getShardNumber(text: string, shardCount: number): number {
 export class BookKeys {
   readonly prefix: string;
   private readonly derivedPrefix: string;
+  private readonly recordPrefix: string;
+  private readonly shardKeysByName = new Map<string, readonly string[]>();
 
   constructor(readonly generation: number) {
     this.prefix = `b${generation}/`;
     this.derivedPrefix = `${this.prefix}d/`;
+    this.recordPrefix = `${this.prefix}r/`;
   }
 
   record = (collection: Collection, id: string): string =>
-    `${this.prefix}r/${collection}/${id}`;
+    `${this.recordPrefix}${collection}/${id}`;
   /** Keeps the text of a record that could not be parsed. */
   quarantine = (collection: Collection, id: string): string =>
     `${this.prefix}quarantine/${collection}/${id}`;
   versions = (entryId: string): string => `${this.prefix}versions/${entryId}`;
   local = (name: string): string => `${this.prefix}local/${name}`;
   derived = (name: string): string => this.derivedPrefix + name;
+  /** The keys of all shards of the derived value `name`. Reusing the strings saves hashing them on each read. */
+  shards = (name: string, shardCount: number): readonly string[] => {
+    const keys =
+      this.shardKeysByName.get(name) ??
+      Array.from({ length: shardCount }, (_, shard) =>
+        this.derived(`${name}/${shard}`),
+      );
+    this.shardKeysByName.set(name, keys);
+    return keys;
+  };
   journal = (chunk: number | string): string =>
     `${this.prefix}journal/${chunk}`;
   /** Equals INDEX_VERSION only while the derived keys match the records. */
   indexVersion = (): string => `${this.prefix}indexVersion`;
 
-  isRecord = (key: string): boolean => key.startsWith(`${this.prefix}r/`);
+  isRecord = (key: string): boolean => key.startsWith(this.recordPrefix);
   isDerived = (key: string): boolean => key.startsWith(this.derivedPrefix);
   /** A derived key that no parent page refers to. */
   isDerivedRoot = (key: string): boolean =>

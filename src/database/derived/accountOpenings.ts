@@ -11,15 +11,15 @@ import {
   movesOf,
   type Tally,
 } from '../../domain/cash/cashflow';
-import type { Posting } from '../../domain/ledger/postings';
+import { moneyDirection, type Posting } from '../../domain/ledger/postings';
 import type { Transaction } from '../transaction';
 import { postingOf, rowOf } from './postingRows';
-import { editTotals, getTallyKey, type Totals } from './totals';
-
-export interface PostingChanges {
-  removed: readonly Posting[];
-  added: readonly Posting[];
-}
+import {
+  editTotals,
+  getTallyKey,
+  type PostingChanges,
+  type Totals,
+} from './totals';
 
 /** Returns the opening balances as the cashbook counts them: no later than their account's first movement, and first in their day. */
 export function getEffectiveOpenings(totals: Totals): Posting[] {
@@ -60,19 +60,23 @@ async function updateFirstDays(
   { removed, added }: PostingChanges,
 ): Promise<void> {
   const { firstDays } = totals;
+  const knownDays = Object.values(firstDays);
   const staleDaysByAccount = new Map<string, Day>();
-  for (const posting of removed)
+  for (const posting of removed.filter(({ date }) => knownDays.includes(date)))
     for (const { accountId } of movesOf(posting))
       if (firstDays[accountId] === posting.date)
         staleDaysByAccount.set(accountId, posting.date);
   for (const [accountId, day] of staleDaysByAccount)
     firstDays[accountId] = await findFirstDay(tx, totals, accountId, day);
-  for (const posting of added)
-    for (const { accountId } of movesOf(posting)) {
-      const firstDay = firstDays[accountId];
-      if (!firstDay || posting.date < firstDay)
-        firstDays[accountId] = posting.date;
-    }
+  const lowerFirstDay = (accountId: string, day: Day): void => {
+    const firstDay = firstDays[accountId];
+    if (!firstDay || day < firstDay) firstDays[accountId] = day;
+  };
+  added.forEach(posting => {
+    if (moneyDirection(posting) === 0) return;
+    lowerFirstDay(posting.accountId, posting.date);
+    if (posting.toAccountId) lowerFirstDay(posting.toAccountId, posting.date);
+  });
 }
 
 /** Applies changes to the openings and to the other entries, whose tallies must be current. Returns the changes to the effective openings. */

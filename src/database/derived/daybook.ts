@@ -1,48 +1,43 @@
-import type { Day } from '../../domain/calendar/days';
 import { getSearchText } from '../../domain/search/entrySearch';
+import { groupBy } from '../../utils/groupBy';
 import { SortedList } from '../sortedList';
 import type { Transaction } from '../transaction';
-import { addToDayDigests } from './dayDigests';
-import { postingOf, type PostingRow, rowOf } from './postingRows';
+import { addToDigests, collectTerms } from './digests';
+import {
+  POSTING_KEY_LENGTH,
+  postingOf,
+  type PostingRow,
+  rowOf,
+} from './postingRows';
 import type { Index } from './types';
 
-export type DaybookRow = readonly [
-  date: Day,
-  createdAt: number,
-  id: string,
-  searchText: string,
-  posting: PostingRow,
-];
+export type DaybookRow = readonly [...PostingRow, searchText: string];
 
-/** Every live entry, by date and time of creation. */
+export const SEARCH_TEXT_CELL = 14;
+
+/** Every undeleted entry, by date and time of creation. Those of deleted parties are among them. */
 export function getDaybookList(tx: Transaction): SortedList<DaybookRow> {
   return new SortedList(tx, tx.keys.derived('daybook'), {
-    keyLength: 3,
+    keyLength: POSTING_KEY_LENGTH,
     measure: () => [],
   });
 }
 
 export const daybook: Index<'entries', DaybookRow> = {
-  toRow: ({ record }, isLive) =>
-    isLive
-      ? [
-          record.date,
-          record.createdAt,
-          record.id,
-          getSearchText(record),
-          rowOf(record),
-        ]
-      : undefined,
+  toRow: ({ record }) =>
+    record.deleted ? undefined : [...rowOf(record), getSearchText(record)],
   update: (tx, removed, added) =>
     Promise.all([
       getDaybookList(tx).update(removed, added),
-      addToDayDigests(
+      addToDigests(
         tx,
-        added.map(([day, , , text, postingRow]) => ({
-          day,
-          text,
-          posting: postingOf(postingRow),
-        })),
+        [...groupBy(added, row => row[0])].map(([day, rows]) =>
+          collectTerms(
+            day,
+            rows.map(postingOf),
+            rows.map(row => row[SEARCH_TEXT_CELL]),
+          ),
+        ),
       ),
     ]),
 };

@@ -70,11 +70,7 @@ export async function getPartyRow(
 export function getPartyShards(
   tx: Transaction,
 ): Promise<(PartyRow[] | undefined)[]> {
-  return tx.getMany(
-    Array.from({ length: SHARD_COUNT }, (_, shard) =>
-      tx.keys.derived(`parties/${shard}`),
-    ),
-  );
+  return tx.getMany(tx.keys.shards('parties', SHARD_COUNT));
 }
 
 export async function editPartyRow(

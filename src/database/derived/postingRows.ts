@@ -21,6 +21,9 @@ export type PostingRow = readonly [
   byHelper: 0 | 1,
 ];
 
+/** Any row that starts with a PostingRow's cells. */
+export type PostingCells = readonly [...PostingRow, ...unknown[]];
+
 export const POSTING_KEY_LENGTH = 3;
 
 /** Returns a credit's Paid now or a payment's discount, or 0. */
@@ -47,7 +50,7 @@ export function rowOf(posting: Posting): PostingRow {
   ];
 }
 
-export function postingOf(row: PostingRow): Posting {
+export function postingOf(row: PostingCells): Posting {
   return {
     date: row[0],
     createdAt: row[1],

@@ -3,6 +3,7 @@ import {
   COLLECTIONS,
   type RecordRef,
 } from '../../domain/records';
+import { groupBy } from '../../utils/groupBy';
 import { DamageError, ignoreDamage } from '../errors';
 import { getShardNumber } from '../keys';
 import type { Transaction } from '../transaction';
@@ -20,14 +21,18 @@ function getShardKey(tx: Transaction, id: string): string {
 export const recordIds: Index<Collection, RecordRef> = {
   toRow: ({ record }, _isLive, collection) => ({ collection, id: record.id }),
   async update(tx, _removed, added) {
+    const groups = [
+      ...groupBy(added, ({ id }) => getShardNumber(id, SHARD_COUNT)).values(),
+    ];
     const shards = await tx.editMany<Shard>(
-      added.map(({ id }) => getShardKey(tx, id)),
+      groups.map(refs => getShardKey(tx, refs[0].id)),
       () => ({}),
     );
-    added.forEach(({ collection, id }, index) => {
-      const shard = shards[index] as Shard;
-      (shard[collection] ??= []).push(id);
-    });
+    shards.forEach((shard, index) =>
+      groups[index]?.forEach(({ collection, id }) =>
+        (shard[collection] ??= []).push(id),
+      ),
+    );
   },
 };
 
@@ -51,11 +56,7 @@ export async function listRecordIds(
   tx: Transaction,
   collection: Collection,
 ): Promise<string[]> {
-  const shards = await tx.getMany<Shard>(
-    Array.from({ length: SHARD_COUNT }, (_, shard) =>
-      tx.keys.derived(`ids/${shard}`),
-    ),
-  );
+  const shards = await tx.getMany<Shard>(tx.keys.shards('ids', SHARD_COUNT));
   return shards.flatMap(shard => shard?.[collection] ?? []);
 }
 

@@ -27,12 +27,15 @@ export class ShardedMap<Value> {
 
   /** For most of the ids, it is quicker than `getMany`, which hashes each. */
   async getAllById(tx: Transaction): Promise<Shard<Value>> {
+    return Object.assign(Object.create(null), ...(await this.getShards(tx)));
+  }
+
+  /** Returns the shards that were ever written. */
+  async getShards(tx: Transaction): Promise<Shard<Value>[]> {
     const shards = await tx.getMany<Shard<Value>>(
-      Array.from({ length: this.shardCount }, (_, shardNumber) =>
-        tx.keys.derived(`${this.name}/${shardNumber}`),
-      ),
+      tx.keys.shards(this.name, this.shardCount),
     );
-    return Object.assign(Object.create(null), ...shards);
+    return shards.filter(shard => shard !== undefined);
   }
 
   /** Replaces the value of each item's id with what `change` returns, in order. `undefined` removes the id. */

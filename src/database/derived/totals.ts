@@ -1,4 +1,9 @@
 import { addToSum, movesOf, type Tally } from '../../domain/cash/cashflow';
+import {
+  addToTradingSums,
+  TRADING_FIGURES,
+  type TradingSums,
+} from '../../domain/cash/trading';
 import { type Day, type Month, monthOf } from '../../domain/calendar/days';
 import type { Posting } from '../../domain/ledger/postings';
 import { groupBy } from '../../utils/groupBy';
@@ -49,41 +54,86 @@ export function getTallyKey(tx: Transaction, period: Day | Month): string {
   return tx.keys.derived(`tally/${period}`);
 }
 
-async function countDay(
+export function getTradingKey(tx: Transaction, month: Month): string {
+  return tx.keys.derived(`trading/${month}`);
+}
+
+export interface PostingChanges {
+  removed: readonly Posting[];
+  added: readonly Posting[];
+}
+
+/** What some postings of one day add to the figures, or with `sign` −1 take from them. */
+interface DayChange {
+  day: Day;
+  sign: 1 | -1;
+  postings: readonly Posting[];
+}
+
+function groupByDay(postings: readonly Posting[], sign: 1 | -1): DayChange[] {
+  return [...groupBy(postings, posting => posting.date).values()].map(
+    dayPostings => ({ day: dayPostings[0].date, sign, postings: dayPostings }),
+  );
+}
+
+async function countMoves(
   tx: Transaction,
   totals: Totals,
-  day: Day,
-  postings: readonly Posting[],
-  sign: 1 | -1,
+  month: Month,
+  changes: readonly DayChange[],
 ): Promise<void> {
-  const month = monthOf(day);
-  addToSum(totals.entries, month, sign * postings.length);
-  const moves = postings.flatMap(movesOf);
-  if (moves.length === 0) return;
-  const tallies = await tx.editMany<Tally>(
-    [getTallyKey(tx, day), getTallyKey(tx, month)],
+  const days = changes
+    .map(({ day, sign, postings }) => ({
+      day,
+      sign,
+      moves: postings.flatMap(movesOf),
+    }))
+    .filter(({ moves }) => moves.length > 0);
+  if (days.length === 0) return;
+  const [monthTally = {}, ...dayTallies] = await tx.editMany<Tally>(
+    [month, ...days.map(({ day }) => day)].map(each => getTallyKey(tx, each)),
     () => ({}),
   );
-  for (const { accountId, flow, amountMinor } of moves) {
-    addToSum((totals.netMinor[accountId] ??= {}), month, sign * amountMinor);
-    for (const tally of tallies)
-      addToSum((tally[accountId] ??= {}), flow, sign * amountMinor);
-  }
+  days.forEach(({ sign, moves }, index) => {
+    const dayTally = dayTallies[index] as Tally;
+    moves.forEach(({ accountId, flow, amountMinor }) => {
+      addToSum((totals.netMinor[accountId] ??= {}), month, sign * amountMinor);
+      addToSum((monthTally[accountId] ??= {}), flow, sign * amountMinor);
+      addToSum((dayTally[accountId] ??= {}), flow, sign * amountMinor);
+    });
+  });
+}
+
+async function countTrading(
+  tx: Transaction,
+  month: Month,
+  changes: readonly DayChange[],
+): Promise<void> {
+  const changeSums: TradingSums = {};
+  for (const { sign, postings } of changes)
+    postings.forEach(posting => addToTradingSums(changeSums, posting, sign));
+  const figures = TRADING_FIGURES.filter(figure => changeSums[figure]);
+  if (figures.length === 0) return;
+  const sums = await tx.edit<TradingSums>(getTradingKey(tx, month), {});
+  for (const figure of figures) addToSum(sums, figure, changeSums[figure] ?? 0);
 }
 
 /** Takes `removed` out of the figures of their days, months and accounts, and puts `added` in. */
 export async function countPostings(
   tx: Transaction,
-  removed: readonly Posting[],
-  added: readonly Posting[],
+  { removed, added }: PostingChanges,
 ): Promise<void> {
+  if (removed.length + added.length === 0) return;
   const totals = await editTotals(tx);
-  const countDays = (
-    postings: readonly Posting[],
-    sign: 1 | -1,
-  ): Promise<void>[] =>
-    [...groupBy(postings, posting => posting.date)].map(([day, dayPostings]) =>
-      countDay(tx, totals, day, dayPostings, sign),
-    );
-  await Promise.all([...countDays(removed, -1), ...countDays(added, 1)]);
+  const changes = groupByDay(removed, -1).concat(groupByDay(added, 1));
+  for (const { day, sign, postings } of changes)
+    addToSum(totals.entries, monthOf(day), sign * postings.length);
+  await Promise.all(
+    [...groupBy(changes, ({ day }) => monthOf(day))].flatMap(
+      ([month, monthChanges]) => [
+        countMoves(tx, totals, month, monthChanges),
+        countTrading(tx, month, monthChanges),
+      ],
+    ),
+  );
 }

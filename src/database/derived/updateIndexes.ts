@@ -6,15 +6,16 @@ import {
   getOwner,
   type IndexName,
 } from '../../domain/records';
-import { getListed, getManyStored, type Stored } from '../stored';
+import { groupBy } from '../../utils/groupBy';
+import { getManyStored, type Stored } from '../stored';
 import type { Transaction } from '../transaction';
 import { billNumbers } from './billNumbers';
-import { cashbook } from './cashbook';
+import { cashbook, updateFiguresForParties } from './cashbook';
 import { countList } from './counts';
 import { daybook } from './daybook';
+import { deletedParties } from './deletedParties';
 import { entryAttachments } from './entryAttachments';
 import { entryUses } from './entryUses';
-import { readPartyPostings } from './ledgerList';
 import { ledgers } from './ledgers';
 import { partyProfiles } from './partyRows';
 import { QUEUES } from './queues';
@@ -23,7 +24,6 @@ import { recordList } from './recordList';
 import { repeatDays } from './repeatDays';
 import { revisionSums } from './revisionSums';
 import { skipList } from './skipList';
-import { tradingSums } from './tradingSums';
 import type { Index } from './types';
 
 type CollectionsWithIndex<Name> = {
@@ -36,12 +36,12 @@ const NAMED_INDEXES: {
 } = {
   recordList,
   partyProfiles,
+  deletedParties,
   ledgers,
   billNumbers,
   cashbook,
   countList,
   daybook,
-  tradingSums,
   entryUses,
   entryAttachments,
   repeatDays,
@@ -86,75 +86,71 @@ function getOwningPartyId(
     : undefined;
 }
 
+interface IndexRows {
+  index: Index<Collection>;
+  removed: unknown[];
+  added: unknown[];
+}
+
 /** Collects the rows that record changes remove from and add to each index, then applies each index's rows at once. */
 export class IndexBatch {
-  private readonly rowsByIndex = new Map<
-    Index<Collection>,
-    { removed: unknown[]; added: unknown[] }
-  >();
+  private readonly rowsByIndex = new Map<Index<Collection>, IndexRows>();
 
-  /** The sets hold the deleted parties, before and after the changes, among those that the changed entries belong to. */
+  /** `deletedPartyIds` holds the deleted parties among those that the changed entries belong to. */
   constructor(
-    private readonly deletedPartyIdsBefore: ReadonlySet<string | undefined>,
-    private readonly deletedPartyIdsAfter: ReadonlySet<string | undefined>,
+    private readonly deletedPartyIds: ReadonlySet<string | undefined>,
   ) {}
 
-  add({ collection, before, after }: RecordChange): void {
-    const wasLive =
-      before !== undefined &&
-      !before.record.deleted &&
-      !this.deletedPartyIdsBefore.has(getOwningPartyId(collection, before));
-    const isLive =
-      !after.record.deleted &&
-      !this.deletedPartyIdsAfter.has(getOwningPartyId(collection, after));
+  add(changes: readonly RecordChange[]): void {
+    groupBy(changes, change => change.collection).forEach((group, collection) =>
+      this.addToCollection(collection, group),
+    );
+  }
+
+  private addToCollection(
+    collection: Collection,
+    changes: readonly RecordChange[],
+  ): void {
+    const isLive = (stored: Stored | undefined): boolean =>
+      stored !== undefined &&
+      !stored.record.deleted &&
+      !this.deletedPartyIds.has(getOwningPartyId(collection, stored));
+    const items = changes.map(({ before, after }) => ({
+      before,
+      after,
+      isLiveBefore: isLive(before),
+      isLiveAfter: isLive(after),
+    }));
     INDEXES_BY_COLLECTION.get(collection)?.forEach(index => {
-      const oldRow = before && index.toRow(before, wasLive, collection);
-      const newRow = index.toRow(after, isLive, collection);
-      if (isEqual(oldRow, newRow)) return;
-      let rows = this.rowsByIndex.get(index);
-      if (!rows) {
-        rows = { removed: [], added: [] };
-        this.rowsByIndex.set(index, rows);
-      }
-      if (oldRow !== undefined) rows.removed.push(oldRow);
-      if (newRow !== undefined) rows.added.push(newRow);
+      const rows = this.rowsByIndex.get(index) ?? {
+        index,
+        removed: [],
+        added: [],
+      };
+      const { removed, added } = rows;
+      const { toRow } = index;
+      items.forEach(item => {
+        const newRow = toRow(item.after, item.isLiveAfter, collection);
+        if (item.before) {
+          const oldRow = toRow(item.before, item.isLiveBefore, collection);
+          if (isEqual(oldRow, newRow)) return;
+          if (oldRow !== undefined) removed.push(oldRow);
+        }
+        if (newRow !== undefined) added.push(newRow);
+      });
+      if (removed.length + added.length > 0) this.rowsByIndex.set(index, rows);
     });
   }
 
   /** The indexes update concurrently, so that their reads share calls to storage. */
   async apply(tx: Transaction): Promise<void> {
     await Promise.all(
-      [...this.rowsByIndex].map(([index, { removed, added }]) =>
+      [...this.rowsByIndex.values()].map(({ index, removed, added }) =>
         index.update(tx, removed, added),
       ),
     );
     this.rowsByIndex.clear();
   }
-}
-
-/** Returns a change that alters nothing for each entry of `partyIds` that `changes` lacks, so that its liveness is looked at again. */
-async function touchEntriesOfParties(
-  tx: Transaction,
-  partyIds: readonly string[],
-  changes: readonly RecordChange[],
-): Promise<RecordChange[]> {
-  const changedIds = new Set(
-    changes.flatMap(({ collection, after }) =>
-      collection === 'entries' ? [after.record.id] : [],
-    ),
-  );
-  const postings = await Promise.all(
-    partyIds.map(id => readPartyPostings(tx, id)),
-  );
-  const refs = postings
-    .flat()
-    .map(({ id }) => ({ collection: 'entries' as const, id }))
-    .filter(({ id }) => !changedIds.has(id));
-  return (await getListed(tx, refs)).map(stored => ({
-    collection: 'entries',
-    before: stored,
-    after: stored,
-  }));
 }
 
 async function findDeletedPartyIds(
@@ -188,25 +184,15 @@ async function applyChanges(
         Boolean(before?.record.deleted) !== after.record.deleted,
     )
     .map(({ after }) => after.record);
-  const allChanges =
-    toggledParties.length > 0
-      ? changes.concat(
-          await touchEntriesOfParties(
-            tx,
-            toggledParties.map(({ id }) => id),
-            changes,
-          ),
-        )
-      : changes;
-
-  const deletedAfter = await findDeletedPartyIds(tx, allChanges);
-  const deletedBefore = new Set(deletedAfter);
-  for (const { id, deleted } of toggledParties) {
-    if (deleted) deletedBefore.delete(id);
-    else deletedBefore.add(id);
-  }
-  const batch = new IndexBatch(deletedBefore, deletedAfter);
-  for (const change of allChanges) batch.add(change);
+  const selectIds = (isDeleted: boolean): string[] =>
+    toggledParties.flatMap(({ id, deleted }) =>
+      deleted === isDeleted ? id : [],
+    );
+  // First the entries as they were follow their parties, and then they change.
+  if (toggledParties.length > 0)
+    await updateFiguresForParties(tx, selectIds(true), selectIds(false));
+  const batch = new IndexBatch(await findDeletedPartyIds(tx, changes));
+  batch.add(changes);
   await batch.apply(tx);
 }
 

@@ -1,5 +1,6 @@
 import { movesOf } from '../../domain/cash/cashflow';
 import { cashbookOf } from '../derived/cashbook';
+import { createLivePredicate } from '../derived/deletedParties';
 import { postingOf } from '../derived/postingRows';
 import type { Posting } from '../../domain/ledger/postings';
 import type { Transaction } from '../transaction';
@@ -21,8 +22,9 @@ export async function countCashLines(
   cursor?: Cursor,
 ): Promise<{ count: number; next?: Cursor }> {
   const period = getCountedPeriod(tx, listing.period);
-  const [accountIds, rows] = await Promise.all([
+  const [accountIds, isLive, rows] = await Promise.all([
     accountsIn(tx, listing.scope),
+    createLivePredicate(tx),
     cashbookOf(tx).range({
       ...remainingRange({ ...listing, period }, cursor),
       limit: STRIDE,
@@ -32,6 +34,7 @@ export async function countCashLines(
     .map(postingOf)
     .filter(
       posting =>
+        isLive(posting) &&
         counts(posting) &&
         movesOf(posting).some(({ accountId }) => accountIds.has(accountId)),
     );

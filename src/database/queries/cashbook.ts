@@ -10,6 +10,10 @@ import {
   type Posting,
 } from '../../domain/ledger/postings';
 import { cashbookOf } from '../derived/cashbook';
+import {
+  createLivePredicate,
+  type LivePredicate,
+} from '../derived/deletedParties';
 import { postingOf } from '../derived/postingRows';
 import type { Transaction } from '../transaction';
 import {
@@ -62,6 +66,7 @@ class MovementScan {
     private readonly tx: Transaction,
     private readonly listing: CashListing,
     private readonly accountIds: ReadonlySet<string>,
+    private readonly isLive: LivePredicate,
     private readonly limit: number,
     start: Cursor | undefined,
   ) {
@@ -106,6 +111,10 @@ class MovementScan {
 
   /** Returns the balance to carry to the next row. */
   private addPosting(posting: Posting, carriedMinor: number): number {
+    if (!this.isLive(posting)) {
+      this.skippedCount++;
+      return carriedMinor;
+    }
     const { accountIds } = this;
     const { oldestFirst } = this.listing;
     const effectMinor = accountsEffectMinor(posting, accountIds);
@@ -129,8 +138,11 @@ async function movementsPage(
   limit: number,
 ): Promise<Page<ScannedLine>> {
   const { oldestFirst } = listing;
-  const accountIds = await accountsIn(tx, listing.scope);
-  const scan = new MovementScan(tx, listing, accountIds, limit, start);
+  const [accountIds, isLive] = await Promise.all([
+    accountsIn(tx, listing.scope),
+    createLivePredicate(tx),
+  ]);
+  const scan = new MovementScan(tx, listing, accountIds, isLive, limit, start);
   const period = {
     ...getCountedPeriod(tx, listing.period),
     ...(start && { [oldestFirst ? 'from' : 'to']: start.place[0] }),

@@ -7,7 +7,8 @@ import {
 import { sumOf } from '../../domain/money/amounts';
 import type { Account } from '../../domain/records';
 import { getDaybookList } from '../derived/daybook';
-import { postingOf, rangeOf } from '../derived/postingRows';
+import { readLivePostings } from '../derived/deletedParties';
+import { rangeOf } from '../derived/postingRows';
 import type { Transaction } from '../transaction';
 import { type AccountScope, accountsIn, cashSummary } from './cashFigures';
 import { getCatalog } from './catalog';
@@ -28,11 +29,11 @@ export async function getDaySummary(
   date: Day,
 ): Promise<DaySummary> {
   const period = getCountedPeriod(tx, { from: date, to: date });
-  const [summary, accountIds, { accounts }, rows] = await Promise.all([
+  const [summary, accountIds, { accounts }, postings] = await Promise.all([
     cashSummary(tx, scope, period),
     accountsIn(tx, scope),
     getCatalog(tx),
-    getDaybookList(tx).range(rangeOf(period)),
+    readLivePostings(tx, getDaybookList(tx), rangeOf(period)),
   ]);
   const otherAccounts = await Promise.all(
     accounts
@@ -42,7 +43,7 @@ export async function getDaySummary(
         summary: await cashSummary(tx, { accountId: account.id }, period),
       })),
   );
-  const changes = rows.map(([, , , , row]) => getCreditChange(postingOf(row)));
+  const changes = postings.map(getCreditChange);
   return {
     scope,
     date,

@@ -20,8 +20,9 @@ import {
   matchesSearch,
 } from '../../domain/search/entrySearch';
 import type { Book } from '../book';
-import { getDaybookList } from '../derived/daybook';
-import { getDayDigests, mayContainMatch } from '../derived/dayDigests';
+import { getDaybookList, SEARCH_TEXT_CELL } from '../derived/daybook';
+import { createLivePredicate } from '../derived/deletedParties';
+import { createDigestPredicate, filterByDigest } from '../derived/digests';
 import { postingOf } from '../derived/postingRows';
 import type { Transaction } from '../transaction';
 import { entriesByMonth } from './business';
@@ -77,36 +78,35 @@ async function findPeriodsToRead(
     from: monthOf(remaining.from),
     to: monthOf(remaining.to),
   };
-  const months = putInOrder(await entriesByMonth(tx)).filter(({ month }) =>
-    contains(monthRange, month),
-  );
-  const days = months
-    .slice(0, MAX_DIGEST_MONTHS_PER_PAGE)
-    .flatMap(({ month }) => putInOrder(daysOf(monthPeriod(month))))
+  const months = putInOrder(await entriesByMonth(tx))
+    .map(({ month }) => month)
+    .filter(month => contains(monthRange, month));
+  const pageMonths = months.slice(0, MAX_DIGEST_MONTHS_PER_PAGE);
+  const mayMatch = createDigestPredicate(search, partyId);
+  const days = (await filterByDigest(tx, pageMonths, mayMatch))
+    .flatMap(month => putInOrder(daysOf(monthPeriod(month))))
     .filter(day => contains(remaining, day));
-  const digests = await getDayDigests(tx, days);
-  const periods = days
-    .filter((_day, index) => {
-      const digest = digests[index];
-      return digest && mayContainMatch(digest, search, partyId);
-    })
-    .map(day => ({ from: day, to: day }));
+  const periods = (await filterByDigest(tx, days, mayMatch)).map(day => ({
+    from: day,
+    to: day,
+  }));
 
-  const lastDay = days.at(-1);
-  if (!lastDay || months.length <= MAX_DIGEST_MONTHS_PER_PAGE)
-    return { periods };
-  return {
-    periods,
-    next: { place: [oldestFirst ? addDays(lastDay, 1) : lastDay] },
-  };
+  const lastMonth = pageMonths.at(-1);
+  if (!lastMonth || months.length === pageMonths.length) return { periods };
+  const { from, to } = monthPeriod(lastMonth);
+  return { periods, next: { place: [oldestFirst ? addDays(to, 1) : from] } };
 }
 
 async function createPredicate(
   tx: Transaction,
   { filter, search, partyId, scope }: DaybookListing,
 ): Promise<(posting: Posting, searchText: string) => boolean> {
-  const accountIds = scope && (await accountsIn(tx, scope));
+  const [accountIds, isLive] = await Promise.all([
+    scope && accountsIn(tx, scope),
+    createLivePredicate(tx),
+  ]);
   return (posting, searchText) =>
+    isLive(posting) &&
     (!partyId || posting.partyId === partyId) &&
     (!accountIds ||
       movesOf(posting).some(move => accountIds.has(move.accountId))) &&
@@ -136,9 +136,8 @@ export async function scanDaybook(
       limit: rowBudget,
     });
     for (const row of rows) {
-      const [, , , searchText, postingRow] = row;
-      const posting = postingOf(postingRow);
-      if (isListed(posting, searchText)) lines.push(posting);
+      const posting = postingOf(row);
+      if (isListed(posting, row[SEARCH_TEXT_CELL])) lines.push(posting);
       rowBudget--;
       if (lines.length === limit || rowBudget === 0)
         return { lines, next: { place: row } };

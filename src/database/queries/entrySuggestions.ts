@@ -1,9 +1,9 @@
 import { getAllocatedMinor } from '../../domain/ledger/billChoices';
 import type { Entry } from '../../domain/records';
 import { cashbookOf } from '../derived/cashbook';
+import { readLivePostings } from '../derived/deletedParties';
 import { ledgerOf } from '../derived/ledgerList';
 import { CELL } from '../derived/ledgerRows';
-import { postingOf } from '../derived/postingRows';
 import { getTotals } from '../derived/totals';
 import { getManyStored, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
@@ -20,7 +20,7 @@ export async function listRecentEntries(
   const range = { descending: true, limit: RECENT_ENTRY_COUNT };
   const ids = partyId
     ? (await ledgerOf(tx, partyId).range(range)).map(row => row[CELL.id])
-    : (await cashbookOf(tx).range(range)).map(row => postingOf(row).id);
+    : (await readLivePostings(tx, cashbookOf(tx), range)).map(({ id }) => id);
   const stored = await getManyStored(tx, 'entries', ids);
   return stored.flatMap(each => each?.record ?? []);
 }

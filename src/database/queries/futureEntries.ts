@@ -7,7 +7,8 @@ import {
   monthPeriod,
 } from '../../domain/calendar/days';
 import { getDaybookList } from '../derived/daybook';
-import { getDayDigests } from '../derived/dayDigests';
+import { readLivePostings } from '../derived/deletedParties';
+import { getDigests } from '../derived/digests';
 import { getTotals } from '../derived/totals';
 import type { Transaction } from '../transaction';
 
@@ -19,7 +20,7 @@ async function mayHaveEntriesFrom(
   const month = monthOf(from);
   const [totals, digests] = await Promise.all([
     getTotals(tx),
-    getDayDigests(tx, daysOf({ from, to: monthPeriod(month).to })),
+    getDigests(tx, daysOf({ from, to: monthPeriod(month).to })),
   ]);
   return (
     digests.some(Boolean) ||
@@ -34,6 +35,9 @@ export async function listFutureEntryIds(
 ): Promise<string[]> {
   const tomorrow = addDays(dayAt(tx.nowMs), 1);
   if (!(await mayHaveEntriesFrom(tx, tomorrow))) return [];
-  const rows = await getDaybookList(tx).range({ above: [tomorrow], limit });
-  return rows.map(([, , id]) => id);
+  const postings = await readLivePostings(tx, getDaybookList(tx), {
+    above: [tomorrow],
+    limit,
+  });
+  return postings.map(({ id }) => id);
 }

@@ -10,7 +10,7 @@ import {
   type TradingSums,
   type TradingTotals,
 } from '../../domain/cash/trading';
-import { getTradingKey } from '../derived/tradingSums';
+import { getTradingKey } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import { entriesByMonth } from './business';
 import { getCountedPeriod } from './pages';

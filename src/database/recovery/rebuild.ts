@@ -10,7 +10,7 @@ import { groupBy } from '../../utils/groupBy';
 import { parseJson } from '../../utils/json';
 import { listIndexedRefs } from '../derived/recordIds';
 import { INDEX_VERSION } from '../derived/types';
-import { IndexBatch } from '../derived/updateIndexes';
+import { IndexBatch, type RecordChange } from '../derived/updateIndexes';
 import { rebuildEditLogOrder } from '../editLog';
 import {
   type BookKeys,
@@ -44,10 +44,7 @@ const MAX_REPORTED_RECORDS = 500;
 class Rebuild {
   private readonly tx: Transaction;
   private readonly deletedPartyIds = new Set<string>();
-  private readonly batch = new IndexBatch(
-    this.deletedPartyIds,
-    this.deletedPartyIds,
-  );
+  private readonly batch = new IndexBatch(this.deletedPartyIds);
   private readonly lostRefs: RecordRef[] = [];
   private readonly unparsableKeys: string[] = [];
 
@@ -114,6 +111,7 @@ class Rebuild {
 
   private async addRecords(refs: readonly KeyedRef[]): Promise<void> {
     const texts = await this.store.readTexts(refs.map(ref => ref.key));
+    const changes: RecordChange[] = [];
     for (let index = 0; index < refs.length; index++) {
       const ref = refs[index] as KeyedRef;
       const parsed = parseJson<Stored>(texts[index]);
@@ -124,12 +122,13 @@ class Rebuild {
       if (!stored) continue;
       if (ref.collection === 'parties' && stored.record.deleted)
         this.deletedPartyIds.add(ref.id);
-      this.batch.add({
+      changes.push({
         collection: ref.collection,
         before: undefined,
         after: stored,
       });
     }
+    this.batch.add(changes);
   }
 
   /** Quarantines the damaged `text`, and stores a substitute for the record if there is one. */

@@ -15,6 +15,7 @@ import { getBillNumberList } from '../derived/billNumbers';
 import { cashbookOf } from '../derived/cashbook';
 import { getCountList } from '../derived/counts';
 import { getDaybookList } from '../derived/daybook';
+import { deletedPartyIds } from '../derived/deletedParties';
 import { attachmentIdsByEntry } from '../derived/entryAttachments';
 import { ledgerOf } from '../derived/ledgerList';
 import { undatedDuesByParty } from '../derived/ledgers';
@@ -22,8 +23,7 @@ import { type QueueName, queuedIds, QUEUES } from '../derived/queues';
 import { getRecordList } from '../derived/recordList';
 import { listUnsettledDays, repeatRows } from '../derived/repeatDays';
 import { listSkipsFrom } from '../derived/skipList';
-import { getTotals } from '../derived/totals';
-import { getTradingKey } from '../derived/tradingSums';
+import { getTotals, getTradingKey } from '../derived/totals';
 import { entriesByMonth } from '../queries/business';
 import {
   type AccountBalances,
@@ -79,6 +79,7 @@ export async function readSnapshot(tx: Transaction): Promise<Snapshot> {
   ];
   return {
     parties,
+    deletedPartyIds: Object.keys(await deletedPartyIds.getAllById(tx)).sort(),
     undatedDues: await undatedDuesByParty.getMany(tx, partyIds),
     accounts,
     months,

@@ -24,6 +24,7 @@ const PAGE_SIZE = 32;
 /**
  * A sorted list in small pages: a B-tree whose parents hold their children's sums. Adding a row,
  * reading a screenful and summing all that comes before a row each touch one page per level.
+ * The last rows are kept in the root, so most appends touch no other page.
  */
 export class SortedList<Row extends ListRow> {
   private readonly pages: Pages<Row>;

@@ -5,8 +5,37 @@ import { DamageError } from '../errors';
 import { getPageKey } from '../keys';
 import type { Child, ListRow, Page, Pages, SortKey } from './pages';
 
+const LOWEST_KEY: SortKey = [];
+
+/** A list in two parts. Rows from `tailBound` on are in `tailRows`, and earlier ones under `tree`. */
+interface RootParts<Row> {
+  tree: Page<Row>;
+  tailRows: readonly Row[];
+  /** Undefined in a list of format 1, which has no tail. */
+  tailBound?: SortKey;
+}
+
 function getItemCount(page: Page<ListRow>): number {
   return (page.rows ?? page.children ?? []).length;
+}
+
+function splitRoot<Row>({ rows = [], children }: Page<Row>): RootParts<Row> {
+  const lastChild = children?.at(-1);
+  if (!children || !lastChild)
+    return { tree: {}, tailRows: rows, tailBound: LOWEST_KEY };
+  if (typeof lastChild[0] === 'number')
+    return { tree: { children }, tailRows: [] };
+  return {
+    tree: { children: children.slice(0, -1) },
+    tailRows: lastChild[0].rows ?? [],
+    tailBound: lastChild[1],
+  };
+}
+
+/** Returns the shortest key that is after `previousRow`, and not after `row`. */
+function getSeparator(previousRow: ListRow, row: ListRow): SortKey {
+  const cellIndex = row.findIndex((cell, index) => cell !== previousRow[index]);
+  return row.slice(0, cellIndex + 1);
 }
 
 /** Applies one batch of removals and insertions to a list, rewriting each affected page once. */
@@ -19,15 +48,61 @@ export class ListWriter<Row extends ListRow> {
     removedKeys: readonly SortKey[],
     addedRows: readonly Row[],
   ): Promise<void> {
-    const { tx, rootKey, pageSize } = this.pages;
+    const { pageSize, compare } = this.pages;
     const root = await this.pages.readRoot();
     this.pageCount = root.made ?? 0;
-    const sortedRows = [...addedRows].sort((a, b) => this.pages.compare(a, b));
-    let page = await this.editPage(root, removedKeys, sortedRows, true);
-    while (getItemCount(page) > pageSize)
-      page = { children: this.writePages(++this.pageCount, page, true) };
-    if (page !== root || this.pageCount !== root.made)
-      tx.set(rootKey, { ...page, made: this.pageCount });
+    const { tree, tailRows, tailBound } = splitRoot(root);
+    const isInTail = (key: SortKey): boolean =>
+      tailBound !== undefined && compare(key, tailBound) >= 0;
+    const sortedRows = [...addedRows].sort(compare);
+    const treeRowCount = tailBound
+      ? this.pages.countRowsBefore(sortedRows, tailBound)
+      : sortedRows.length;
+    const rows = this.editRows(
+      tailRows,
+      removedKeys.filter(isInTail),
+      sortedRows.slice(treeRowCount),
+    );
+    // A tail that outgrows a page moves its whole pages into the tree.
+    const movedCount =
+      Math.max(0, Math.ceil(rows.length / pageSize) - 1) * pageSize;
+    const editedTree = await this.editPage(
+      tree,
+      removedKeys.filter(key => !isInTail(key)),
+      sortedRows.slice(0, treeRowCount).concat(rows.slice(0, movedCount)),
+      true,
+    );
+    if (
+      editedTree === tree &&
+      rows === tailRows &&
+      this.pageCount === root.made
+    )
+      return;
+    this.writeRoot({
+      tree: editedTree,
+      tailRows: rows.slice(movedCount),
+      tailBound:
+        movedCount > 0
+          ? getSeparator(rows[movedCount - 1] as Row, rows[movedCount] as Row)
+          : tailBound,
+    });
+  }
+
+  private writeRoot({ tree, tailRows, tailBound }: RootParts<Row>): void {
+    const { tx, rootKey, pageSize } = this.pages;
+    let top = tree;
+    while (getItemCount(top) > (top.children ? pageSize : 0))
+      top = {
+        children: this.writePages(++this.pageCount, LOWEST_KEY, top, true),
+      };
+    const tail = { rows: tailRows };
+    if (!top.children) {
+      tx.set(rootKey, { rows: tailRows, made: this.pageCount });
+      return;
+    }
+    const children = [...top.children];
+    if (tailBound) children.push([tail, tailBound, this.pages.getSums(tail)]);
+    tx.set(rootKey, { children, made: this.pageCount });
   }
 
   /** Returns the edited content, which may exceed a page, or `page` itself if that needs no rewrite. */
@@ -37,6 +112,7 @@ export class ListWriter<Row extends ListRow> {
     sortedRows: readonly Row[],
     isLastPage: boolean,
   ): Promise<Page<Row>> {
+    if (removedKeys.length + sortedRows.length === 0) return page;
     const { children } = page;
     if (!children)
       return { rows: this.editRows(page.rows ?? [], removedKeys, sortedRows) };
@@ -47,29 +123,49 @@ export class ListWriter<Row extends ListRow> {
     const addedByChild = groupBy(sortedRows, findIndex);
     const editedIndexes = [
       ...new Set([...removedByChild.keys(), ...addedByChild.keys()]),
-    ];
-    const replacements = new Map<number, Child[]>();
-    await Promise.all(
-      editedIndexes.map(async index => {
-        const child = children[index] as Child;
-        const isLastChild = isLastPage && index === children.length - 1;
-        const before = await this.pages.readChild(child);
-        const after = await this.editPage(
-          before,
+    ].sort((a, b) => b - a);
+    const replacements = await Promise.all(
+      editedIndexes.map(index =>
+        this.editChild(
+          children[index] as Child<Row>,
           removedByChild.get(index) ?? [],
           addedByChild.get(index) ?? [],
-          isLastChild,
-        );
-        if (after === before) return;
-        const written = this.writePages(child[0], after, isLastChild);
-        if (!isEqual(written, [child])) replacements.set(index, written);
-      }),
+          isLastPage && index === children.length - 1,
+        ),
+      ),
     );
-    if (replacements.size === 0) return page;
-    const edited = children.flatMap(
-      (child, index) => replacements.get(index) ?? [child],
-    );
+    if (!replacements.some(Boolean)) return page;
+    const edited = [...children];
+    // Last first, so that a replacement does not shift the indexes that remain.
+    editedIndexes.forEach((childIndex, index) => {
+      const replacement = replacements[index];
+      if (replacement) edited.splice(childIndex, 1, ...replacement);
+    });
     return edited.length > 0 ? { children: edited } : {};
+  }
+
+  /** Returns the children that replace `child`, or undefined if its parent needs no change. */
+  private async editChild(
+    child: Child<Row>,
+    removedKeys: readonly SortKey[],
+    sortedRows: readonly Row[],
+    isLastPage: boolean,
+  ): Promise<Child<Row>[] | undefined> {
+    const before = await this.pages.readChild(child);
+    const after = await this.editPage(
+      before,
+      removedKeys,
+      sortedRows,
+      isLastPage,
+    );
+    if (after === before) return undefined;
+    const written = this.writePages(
+      child[0] as number,
+      child[1],
+      after,
+      isLastPage,
+    );
+    return isEqual(written, [child]) ? undefined : written;
   }
 
   /** Removing a row that is absent, or adding one that is present, means that the list disagrees with the records. */
@@ -78,59 +174,53 @@ export class ListWriter<Row extends ListRow> {
     removedKeys: readonly SortKey[],
     sortedRows: readonly Row[],
   ): readonly Row[] {
-    if (storedRows.length === 0 && removedKeys.length === 0) return sortedRows;
+    if (removedKeys.length + sortedRows.length === 0) return storedRows;
+    if (storedRows.length + removedKeys.length === 0) return sortedRows;
     const rows = [...storedRows];
-    const search = (
-      key: SortKey,
-    ): { nextIndex: number; isPresent: boolean } => {
-      const nextIndex = this.pages.countUpTo(rows, row => row, key);
-      const previous = rows[nextIndex - 1];
-      return {
-        nextIndex,
-        isPresent:
-          previous !== undefined && this.pages.compare(previous, key) === 0,
-      };
+    const findIndex = (key: SortKey, isExpected: boolean): number => {
+      const index = this.pages.countRowsBefore(rows, key);
+      const row = rows[index];
+      const isPresent = row !== undefined && this.pages.compare(row, key) === 0;
+      if (isPresent !== isExpected) throw new DamageError(this.pages.rootKey);
+      return index;
     };
-    for (const key of removedKeys) {
-      const { nextIndex, isPresent } = search(key);
-      if (!isPresent) throw new DamageError(this.pages.rootKey);
-      rows.splice(nextIndex - 1, 1);
-    }
-    for (const row of sortedRows) {
-      const { nextIndex, isPresent } = search(row);
-      if (isPresent) throw new DamageError(this.pages.rootKey);
-      rows.splice(nextIndex, 0, row);
-    }
+    for (const key of removedKeys) rows.splice(findIndex(key, true), 1);
+    for (const row of sortedRows) rows.splice(findIndex(row, false), 0, row);
     return rows;
   }
 
-  /** Writes `content` as zero or more pages, the first under `pageNumber`, and returns their entries for the parent. */
+  /** Writes `content` as zero or more pages, the first under `pageNumber` and `lowerBound`, and returns their entries for the parent. */
   private writePages(
     pageNumber: number,
+    lowerBound: SortKey,
     content: Page<Row>,
     isLastPage: boolean,
-  ): Child[] {
-    const { tx, rootKey, pageSize, shape } = this.pages;
+  ): Child<Row>[] {
+    const { tx, rootKey, pageSize } = this.pages;
+    const { rows = [], children } = content;
     const itemCount = getItemCount(content);
     if (itemCount === 0) {
       tx.set(getPageKey(rootKey, pageNumber), undefined);
       return [];
     }
-    // Most inserts append. Leaving the left page full keeps the pages that they rewrite small.
+    // The tail fills the tree from its end, so the last page is split with its left part full.
     const partSize = isLastPage
       ? pageSize
       : Math.ceil(itemCount / Math.ceil(itemCount / pageSize));
-    const parts: Page<Row>[] = content.children
-      ? chunks(content.children, partSize).map(children => ({ children }))
-      : chunks(content.rows ?? [], partSize).map(rows => ({ rows }));
+    const parts: Page<Row>[] = children
+      ? chunks(children, partSize).map(part => ({ children: part }))
+      : chunks(rows, partSize).map(part => ({ rows: part }));
+    const getLowerBound = (start: number): SortKey =>
+      children?.[start]?.[1] ??
+      getSeparator(rows[start - 1] as Row, rows[start] as Row);
     return parts.map((part, index) => {
       const number = index === 0 ? pageNumber : ++this.pageCount;
       tx.set(getPageKey(rootKey, number), part);
-      const firstKey =
-        part.rows?.[0]?.slice(0, shape.keyLength) ??
-        part.children?.[0]?.[1] ??
-        [];
-      return [number, firstKey, this.pages.getSums(part)];
+      return [
+        number,
+        index === 0 ? lowerBound : getLowerBound(index * partSize),
+        this.pages.getSums(part),
+      ];
     });
   }
 }

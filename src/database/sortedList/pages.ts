@@ -1,9 +1,12 @@
+import { countLeading } from '../../utils/countLeading';
 import { DamageError } from '../errors';
 import { getPageKey } from '../keys';
 import type { Transaction } from '../transaction';
 
-/** A row is an array of JSON values. Its key cells are strings, numbers or null. */
+/** A row is an array of JSON values. Its key cells are strings or numbers. */
 export type ListRow = readonly unknown[];
+
+type KeyCell = string | number;
 
 /** The leading cells of a row. A shorter key sorts before every row that starts with it. */
 export type SortKey = readonly unknown[];
@@ -15,12 +18,20 @@ export interface ListShape<Row> {
   measure(row: Row): number[];
 }
 
-export type Child = readonly [page: number, firstKey: SortKey, sums: number[]];
+/**
+ * `page` is a page's number or, for the root's last child, the tail: a leaf with the list's last rows, stored in the root.
+ * `lowerBound` is at or before the child's rows, and after those of earlier children. A first child's is not used.
+ */
+export type Child<Row> = readonly [
+  page: number | Page<Row>,
+  lowerBound: SortKey,
+  sums: number[],
+];
 
 /** A page holds rows or, above the lowest level, children. The root also counts the pages made so far. */
 export interface Page<Row> {
   rows?: readonly Row[];
-  children?: readonly Child[];
+  children?: readonly Child<Row>[];
   made?: number;
 }
 
@@ -49,48 +60,46 @@ export class Pages<Row extends ListRow> {
     return (await this.tx.get<Page<Row>>(this.rootKey)) ?? {};
   }
 
-  async readChild(child: Child | undefined): Promise<Page<Row>> {
+  async readChild(child: Child<Row> | undefined): Promise<Page<Row>> {
     const page =
-      child &&
-      (await this.tx.get<Page<Row>>(getPageKey(this.rootKey, child[0])));
+      typeof child?.[0] === 'number'
+        ? await this.tx.get<Page<Row>>(getPageKey(this.rootKey, child[0]))
+        : child?.[0];
     if (!page) throw new DamageError(this.rootKey);
     return page;
   }
 
-  prefetchChildren(children: readonly Child[]): Promise<unknown> | undefined {
+  prefetchChildren(
+    children: readonly Child<Row>[],
+  ): Promise<unknown> | undefined {
     return this.tx.prefetch(
-      children.map(child => getPageKey(this.rootKey, child[0])),
+      children
+        .map(child => child[0])
+        .filter(page => typeof page === 'number')
+        .map(pageNumber => getPageKey(this.rootKey, pageNumber)),
     );
   }
 
-  compare(a: SortKey, b: SortKey): number {
-    for (let index = 0; index < this.shape.keyLength; index++) {
-      const x = a[index] ?? null;
-      const y = b[index] ?? null;
-      if (x !== y) return x === null || (y !== null && x < y) ? -1 : 1;
+  readonly compare = (a: SortKey, b: SortKey): number => {
+    const { keyLength } = this.shape;
+    for (let index = 0; index < keyLength; index++) {
+      const x = a[index] as KeyCell | undefined;
+      const y = b[index] as KeyCell | undefined;
+      if (x !== y)
+        return x === undefined || (y !== undefined && x < y) ? -1 : 1;
     }
     return 0;
+  };
+
+  /** Returns how many of the sorted `rows` come before `key`. */
+  countRowsBefore(rows: readonly Row[], key: SortKey): number {
+    return countLeading(rows, row => this.compare(row, key) < 0);
   }
 
-  /** Returns how many of the sorted `items` come at or before `key`. */
-  countUpTo<Item>(
-    items: readonly Item[],
-    getKey: (item: Item) => SortKey,
-    key: SortKey,
-  ): number {
-    let low = 0;
-    let high = items.length;
-    while (low < high) {
-      const middle = Math.floor((low + high) / 2);
-      if (this.compare(getKey(items[middle] as Item), key) <= 0)
-        low = middle + 1;
-      else high = middle;
-    }
-    return low;
-  }
-
-  findChildIndex(children: readonly Child[], key: SortKey): number {
-    return Math.max(0, this.countUpTo(children, child => child[1], key) - 1);
+  findChildIndex(children: readonly Child<Row>[], key: SortKey): number {
+    const isAtOrBefore = (child: Child<Row>): boolean =>
+      child === children[0] || this.compare(child[1], key) <= 0;
+    return countLeading(children, isAtOrBefore) - 1;
   }
 
   getSums({ rows = [], children }: Page<Row>): number[] {

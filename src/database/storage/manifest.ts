@@ -1,3 +1,10 @@
+import { groupBy } from '../../utils/groupBy';
+import {
+  addTokens,
+  EMPTY_TOKEN_SET,
+  hasToken,
+  type TokenSet,
+} from '../../utils/tokenSet';
 import { DamageError } from '../errors';
 import { type BookKeys, getShardNumber } from '../keys';
 import type { Transaction } from '../transaction';
@@ -20,15 +27,13 @@ function isManifestKey(keys: BookKeys, key: string): boolean {
   return key.startsWith(keys.derived('manifest/'));
 }
 
-function listShardKeys(keys: BookKeys): string[] {
-  return Array.from({ length: SHARD_COUNT }, (_, shard) =>
-    keys.derived(`manifest/${shard}`),
-  );
+function listShardKeys(keys: BookKeys): readonly string[] {
+  return keys.shards('manifest', SHARD_COUNT);
 }
 
 /** Creates every shard, so that a missing shard is always damage. */
 export function createManifest(tx: Transaction): void {
-  for (const key of listShardKeys(tx.keys)) tx.set(key, []);
+  for (const key of listShardKeys(tx.keys)) tx.set(key, EMPTY_TOKEN_SET);
 }
 
 /** Saves each later query that meets an absent key a call to storage. */
@@ -44,11 +49,11 @@ export async function assertNeverWritten(
   const missingShardKey = missingKeys.find(key => isManifestKey(tx.keys, key));
   if (missingShardKey) throw new DamageError(missingShardKey);
   const locations = missingKeys.map(key => locate(tx.keys, key));
-  const shards = await tx.getMany<string[]>(
+  const shards = await tx.getMany<TokenSet>(
     locations.map(({ shardKey }) => shardKey),
   );
   const lost = locations.find(({ name }, index) =>
-    shards[index]?.includes(name),
+    hasToken(shards[index] ?? EMPTY_TOKEN_SET, name),
   );
   if (lost) throw new DamageError(tx.keys.derived(lost.name));
 }
@@ -60,11 +65,10 @@ export async function addToManifest(
   const locations = rootKeys
     .filter(key => !isManifestKey(tx.keys, key))
     .map(key => locate(tx.keys, key));
-  const shards = await tx.editMany<string[]>(
-    locations.map(({ shardKey }) => shardKey),
-    () => [],
-  );
-  locations.forEach(({ name }, index) => {
-    if (!shards[index]?.includes(name)) shards[index]?.push(name);
+  const groups = [...groupBy(locations, ({ shardKey }) => shardKey)];
+  const shards = await tx.getMany<TokenSet>(groups.map(([key]) => key));
+  groups.forEach(([key, group], index) => {
+    const names = group.map(({ name }) => name);
+    tx.set(key, addTokens(shards[index] ?? EMPTY_TOKEN_SET, names));
   });
 }

@@ -1,5 +1,6 @@
 import type { Posting } from '../ledger/postings';
 import { sumOf } from '../money/amounts';
+import { addToSum } from './cashflow';
 
 /** Returns what a party's entry adds to the value of the goods traded: a bill's amount, or minus a return or a discount. */
 function getGoodsMinor({
@@ -53,6 +54,18 @@ export type ResultFigure = (typeof RESULT_FIGURES)[number];
 
 /** Minor units by figure. A figure of 0 is absent. */
 export type TradingSums = Partial<Record<TradingFigure, number>>;
+
+/** Adds `posting` to the one figure that it counts toward, if any. With `sign` −1 it is subtracted. */
+export function addToTradingSums(
+  sums: TradingSums,
+  posting: Posting,
+  sign: 1 | -1,
+): void {
+  for (const figure of TRADING_FIGURES) {
+    const amountMinor = TRADING_RULES[figure](posting);
+    if (amountMinor) return addToSum(sums, figure, sign * amountMinor);
+  }
+}
 
 export interface TradingTotals {
   amountsMinor: Record<TradingFigure, number>;

@@ -134,7 +134,7 @@ const DEFINITIONS = {
   parties: {
     schema: partySchema,
     references: {},
-    indexes: ['partyProfiles'],
+    indexes: ['partyProfiles', 'deletedParties'],
     bin: { policy: 'listed', ownerField: null },
     merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
     restore: { laterRecords: 'delete' },
@@ -160,7 +160,6 @@ const DEFINITIONS = {
       'billNumbers',
       'cashbook',
       'daybook',
-      'tradingSums',
       'entryUses',
       'repeatDays',
     ],

@@ -48,9 +48,10 @@ export function getSearchText({
   billNumber,
   reference,
 }: Entry): string {
-  const text = [note, amountExpression, billNumber, reference]
-    .filter(Boolean)
-    .join(' ');
+  let text = note;
+  if (amountExpression) text += ` ${amountExpression}`;
+  if (billNumber) text += ` ${billNumber}`;
+  if (reference) text += ` ${reference}`;
   return text && searchKey(text.replace(/\s+/g, WORD_SEPARATOR));
 }
 

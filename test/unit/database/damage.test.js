@@ -21,7 +21,7 @@ import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, Phone, twoPhones } from '../support/phones';
 
 const DAMAGE_NAMES = Object.keys(DAMAGES);
-const SAMPLES_PER_KIND = 2;
+const SAMPLES_PER_KIND = 4;
 let original;
 
 /** A synced book with lists of several pages, unsent entries, a bin, a photo, an edit log and a draft. */

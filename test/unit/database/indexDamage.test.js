@@ -27,6 +27,7 @@ const ALTERATIONS = [
   ['repeats/', '5600', '5601'],
   ['repeatDays/', /1/g, '0'],
   ['skips', 'milk', 'other'],
+  ['deletedParties/', 'mill', 'other'],
 ];
 
 let shop;
@@ -52,6 +53,7 @@ beforeAll(async () => {
   await recordRepeats(book, FIRST_DAY);
   await book.write(async tx => {
     await moveToBin(tx, 'entries', 'binned');
+    await moveToBin(tx, 'parties', 'mill');
     await skipRepeat(tx, MILK.id, { from: TODAY, to: TODAY });
     await saveAccountOpening(tx, 'cash', { amountMinor: 1000 });
     await closeDay(tx, { accountId: 'cash', date: TODAY }, 900);

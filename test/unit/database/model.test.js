@@ -203,5 +203,5 @@ test('the database agrees with a naive book through edits, deletes, failed write
     await book.rebuild();
     await expectSame(book, model);
   });
-  await fc.assert(property, { seed: 2027, numRuns: 12, endOnFailure: true });
+  await fc.assert(property, { seed: 2027, numRuns: 25, endOnFailure: true });
 });

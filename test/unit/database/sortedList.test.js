@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { MeteredStorage } from '../../../dev/bench/meteredStorage';
 import { MemoryStorage } from '../../../dev/memoryStorage';
 import { Book } from '../../../src/database';
 import { SortedList } from '../../../src/database/sortedList';
@@ -71,10 +72,46 @@ test('appended rows fill each leaf before the next one starts', async () => {
   for (let index = 0; index < 7; index++)
     await book.write(tx => listIn(tx).insert([index, 0]));
 
-  const leafSizes = [...storage.values.values()].flatMap(
-    text => JSON.parse(text).rows?.length ?? [],
+  const readPage = page =>
+    page.rows ? page : JSON.parse(storage.values.get(`list#${page}`));
+  const { children } = JSON.parse(storage.values.get('list'));
+  expect(children.map(([page]) => readPage(page).rows.length)).toEqual([
+    3, 3, 1,
+  ]);
+});
+
+test('an append that fits in the tail writes only the root', async () => {
+  const storage = new MeteredStorage();
+  const book = await Book.open(storage);
+  const rows = Array.from({ length: 100 }, (_, index) => [index, 1]);
+  await book.write(tx => listIn(tx).update([], rows));
+
+  await book.write(tx => listIn(tx).insert([100, 1]));
+
+  expect(Object.keys(storage.writes.at(-1))).toEqual(['list']);
+});
+
+test('a list of format 1, which has no tail, can be edited', async () => {
+  const root = {
+    children: [
+      [1, [1], [2]],
+      [2, [5], [1]],
+    ],
+    made: 2,
+  };
+  const storage = new MemoryStorage(
+    new Map([
+      ['list', JSON.stringify(root)],
+      ['list#1', '{"rows":[[1,1],[2,1]]}'],
+      ['list#2', '{"rows":[[5,1]]}'],
+    ]),
   );
-  expect(leafSizes).toEqual([3, 3, 1]);
+  const book = await Book.open(storage);
+
+  await book.write(tx => listIn(tx).update([[2]], [[9, 1]]));
+
+  const rows = await book.read(tx => listIn(tx).range());
+  expect(rows.map(row => row[0])).toEqual([1, 5, 9]);
 });
 
 test('batches of removals and insertions give the same list as a sorted array', async () => {

@@ -197,6 +197,18 @@ test('an entry is found on a day with more words than a digest holds', async () 
   expect(await findIds(book, 'voucher650x')).toEqual(['entry650']);
 });
 
+test('an entry is found on a day with more amounts than a digest holds', async () => {
+  const { book } = await openShop();
+  await saveAll(
+    book,
+    Array.from({ length: 1400 }, (_, index) =>
+      cashIn({ id: `entry${index}`, amountMinor: (100_000 + index) * 100 }),
+    ),
+  );
+
+  expect(await findIds(book, '101350')).toEqual(['entry1350']);
+});
+
 describe('in a book of three years', () => {
   const entries = Array.from({ length: 1100 }, (_, index) =>
     cashIn({
@@ -233,6 +245,18 @@ describe('in a book of three years', () => {
       storage.reads
         .flatMap(Object.keys)
         .filter(key => /entries|daybook/.test(key)),
+    ).toEqual([]);
+  });
+
+  test("a search with no match reads no day's digest", async () => {
+    const storage = new MeteredStorage(shop.storage.values);
+
+    await findIds(await Book.open(storage), 'coffee');
+
+    expect(
+      storage.reads
+        .flatMap(Object.keys)
+        .filter(key => /digest\/\d{4}-\d\d-\d\d/.test(key)),
     ).toEqual([]);
   });
 });
