@@ -2,7 +2,6 @@ import { MeteredStorage } from '../../../dev/bench/meteredStorage';
 import {
   Book,
   checkBook,
-  countCashLines,
   getDaySummary,
   getTradingTotals,
   listFutureEntryIds,
@@ -13,6 +12,7 @@ import {
   saveEntry,
   sumDaybook,
 } from '../../../src/database';
+import { countCashLines } from '../../../src/database/queries/cashCount';
 import { ALL_TIME, DAY_MS } from '../../../src/domain/calendar/days';
 import { openShop, saveAll, TODAY } from '../support/books';
 
