@@ -154,7 +154,7 @@ service cloud.firestore {
     }
 
     function isParty(party) {
-      return isKept(party, ['type', 'name', 'phone', 'notes', 'language', 'creditLimitMinor', 'creditLimitCurrency', 'creditDays', 'archived'])
+      return isKept(party, ['type', 'name', 'phone', 'notes', 'language', 'creditLimitMinor', 'creditLimitCurrency', 'creditDays', 'archived', 'mergedInto'])
         && isPartyType(party.type)
         && isName(party.name)
         && (!('language' in party) || isLanguage(party.language))
@@ -163,6 +163,7 @@ service cloud.firestore {
         && isAtLeast(party.get('creditLimitMinor', 1), 1)
         && (!('creditLimitCurrency' in party) || isCurrency(party.creditLimitCurrency))
         && isBetween(party.get('creditDays', 0), 0, 365)
+        && (!('mergedInto' in party) || isId(party.mergedInto))
         && party.archived is bool;
     }
 
@@ -176,12 +177,13 @@ service cloud.firestore {
 
     function isEntry(entry) {
       let maxMinor = maxAmountMinor(entry.currency);
-      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'byHelper', 'enteredAt', 'recording']))
+      return isKept(entry, fieldsOfKind(entry.kind).concat(['kind', 'amountMinor', 'currency', 'accountId', 'date', 'note', 'amountExpression', 'edited', 'byHelper', 'enteredAt', 'recording', 'importUndone']))
         && isCurrency(entry.currency)
         && isBetween(entry.amountMinor, 1, maxMinor)
         && isNote(entry.get('amountExpression', ''))
         && entry.get('edited', true) == true
         && entry.get('byHelper', true) == true
+        && entry.get('importUndone', true) == true
         && entry.get('recording', 'usual').matches('usual|adjusted|undone')
         && isAtLeast(entry.get('enteredAt', 0), 0)
         && isId(entry.accountId)
@@ -210,7 +212,7 @@ service cloud.firestore {
     }
 
     // Rules have no loops, and a request may evaluate 1,000 expressions, so only the list's two ends are checked.
-    // A phone checks all of it against the schema before it counts the entry.
+    // A phone drops any other item that is not valid.
     function isAllocationList(allocations, totalMinor) {
       return allocations is list && isBetween(allocations.size(), 1, 50)
         && isAllocation(allocations[0], totalMinor)

@@ -10,6 +10,7 @@ import {
   BUSINESS_ID,
   type Entry,
   getOwner,
+  type Party,
   type Records,
 } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
@@ -18,7 +19,7 @@ import { readPartyPostings } from '../derived/ledgerList';
 import { editRecord } from '../putRecord';
 import { getAccountOpening } from '../queries/accountOpenings';
 import { isInUse } from '../queries/catalog';
-import { getMergeTargetValue } from '../queries/partyRecords';
+import { getCount, listDifferenceEntries } from '../queries/drawer';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { findNamesake, hasRoomForAccount } from './catalog';
@@ -38,19 +39,25 @@ async function requireMovable(
   return record;
 }
 
+/** Why a record is deleted, if not by hand. It is stored on the record, so that every phone knows it. */
+type DeletionCause = Pick<Entry, 'importUndone'> & Pick<Party, 'mergedInto'>;
+
 async function setDeleted(
   tx: Transaction,
   collection: Binnable,
   id: string,
   deleted: boolean,
+  { importUndone, mergedInto }: DeletionCause = {},
 ): Promise<unknown> {
   const patch = { id, deleted, deletedAt: deleted ? tx.nowMs : undefined };
+  if (collection === 'parties')
+    return editRecord(tx, collection, { ...patch, mergedInto });
   if (collection !== 'entries') return editRecord(tx, collection, patch);
   const before = await getRecord(tx, collection, id);
   return updateCountForEntry(
     tx,
     before,
-    await editRecord(tx, collection, patch),
+    await editRecord(tx, collection, { ...patch, importUndone }),
   );
 }
 
@@ -58,6 +65,7 @@ export async function moveToBin(
   tx: Transaction,
   collection: Binnable,
   id: string,
+  cause?: DeletionCause,
 ): Promise<void> {
   const record = await requireMovable(tx, collection, id);
   if (collection === 'accounts' && id === MAIN_CASH_ID)
@@ -74,10 +82,13 @@ export async function moveToBin(
     (await requireRecord(tx, collection, id)).recording
   )
     await editRecord(tx, 'entries', { id, recording: 'adjusted' });
-  await setDeleted(tx, collection, id, true);
+  await setDeleted(tx, collection, id, true, cause);
 }
 
-/** Refuses to bring back an account's second opening balance, or an entry that was made under another currency or party type. A party with an empty ledger takes the entry's type. */
+/**
+ * Refuses to bring back an account's second opening balance, a count's second difference, or an entry that was
+ * made under another currency or party type. A party with an empty ledger takes the entry's type.
+ */
 export async function admitEntry(tx: Transaction, entry: Entry): Promise<void> {
   const { currency } = await requireRecord(tx, 'business', BUSINESS_ID);
   if (entry.currency !== currency) refuse('record', 'entryOtherCurrency');
@@ -86,6 +97,11 @@ export async function admitEntry(tx: Transaction, entry: Entry): Promise<void> {
     const others = entries.filter(({ id }) => id !== entry.id);
     if (others.length > 0 && [entry, ...others].some(hasDerivedOpeningId))
       refuse('record', 'openingExists');
+  }
+  if (entry.reason === 'count' && (await getCount(tx, entry))) {
+    const differences = await listDifferenceEntries(tx, entry);
+    if (differences.some(({ id }) => id !== entry.id))
+      refuse('record', 'differenceExists');
   }
   const party = await getRecord(tx, 'parties', entry.partyId);
   if (!party || party.type === entry.partyType) return;
@@ -118,7 +134,6 @@ export async function undoMoveToBin(
   }
   await setDeleted(tx, collection, id, false);
   await skipStoppedDays(tx, { collection, id }, record.updatedAt);
-  if (collection === 'parties') getMergeTargetValue(id).set(tx, undefined);
 }
 
 /** `tier` matters for an account, which needs room in the plan to come back. */

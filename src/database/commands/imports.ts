@@ -51,7 +51,7 @@ const ADDED_COLLECTIONS = [
 ] as const;
 export type AddedCollection = (typeof ADDED_COLLECTIONS)[number];
 
-/** One stored piece of what undoes an import. After the undo, only the `entries` that it deleted are kept. */
+/** One stored piece of what undoes an import. */
 export type UndoPart = Partial<
   Record<AddedCollection, string[]> & {
     amounts: EntryAmounts[];
@@ -63,7 +63,7 @@ export type UndoPart = Partial<
 export type Progress = Omit<JobOptions, 'itemCount'>;
 
 /** Keeps each stored value far below the size that Android can read back. */
-export const ITEMS_PER_PART = 2000;
+const ITEMS_PER_PART = 2000;
 
 /** Bounds the memory of one index update, which holds several objects for each entry. */
 export const ENTRIES_PER_INDEX_UPDATE = 5000;
@@ -95,20 +95,6 @@ export function countEntries({
   );
 }
 
-/** An id that was imported before may be in the bin, or past its 30 days. */
-async function clearDeletion(
-  tx: Transaction,
-  collection: AddedCollection,
-  id: string,
-): Promise<void> {
-  if ((await getRecord(tx, collection, id))?.deleted)
-    await editRecord(tx, collection, {
-      id,
-      deleted: false,
-      deletedAt: undefined,
-    });
-}
-
 /** Clears what an earlier import of the same row may have set. */
 const BLANK_ENTRY = {
   reason: undefined,
@@ -123,7 +109,12 @@ async function addEntry(tx: Transaction, entry: EntryInput): Promise<void> {
   if (!before) await saveEntry(tx, entry);
   // A live record came by sync since the preview, and stays as it is.
   else if (before.deleted) {
-    await clearDeletion(tx, 'entries', entry.id);
+    await editRecord(tx, 'entries', {
+      id: entry.id,
+      deleted: false,
+      deletedAt: undefined,
+      importUndone: undefined,
+    });
     await saveEntry(tx, { ...BLANK_ENTRY, ...entry });
   }
 }

@@ -12,7 +12,7 @@ import { groupBy } from '../../utils/groupBy';
 import type { Book } from '../book';
 import { type Job, type JobOptions, runJob } from '../job';
 import { editRecord, replaceRecord } from '../putRecord';
-import { findPartyRecords, getMergeTargetValue } from '../queries/partyRecords';
+import { findPartyRecords } from '../queries/partyRecords';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { moveToBin, restoreFromBin } from './bin';
@@ -102,8 +102,7 @@ export async function mergePartiesInJob(
     'parties',
     combineParties(source, targetBefore),
   );
-  await moveToBin(tx, 'parties', sourceId);
-  getMergeTargetValue(sourceId).set(tx, targetId);
+  await moveToBin(tx, 'parties', sourceId, { mergedInto: targetId });
   return { sourceId, targetId, movedRefs, targetBefore, targetAfter };
 }
 

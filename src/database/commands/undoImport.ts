@@ -26,7 +26,6 @@ import {
   getUndoValue,
   ENTRIES_PER_INDEX_UPDATE,
   findLiveEntry,
-  ITEMS_PER_PART,
 } from './imports';
 
 async function readUndoParts(
@@ -48,36 +47,20 @@ function listAdded(
   return parts.flatMap(part => part[collection] ?? []).map(id => ({ id }));
 }
 
-/** Returns the ids of the entries that an undo deleted, and that no later import added again. */
-export async function findUndoneEntryIds(
-  tx: Transaction,
-): Promise<Set<string>> {
-  const ids = new Set<string>();
-  for (const summary of [...(await listImports(tx))].reverse()) {
-    if (!summary.undoneAt && ids.size === 0) continue;
-    const parts = await readUndoParts(tx, summary.id);
-    for (const { id } of listAdded(parts, 'entries')) {
-      if (summary.undoneAt) ids.add(id);
-      else ids.delete(id);
-    }
-  }
-  return ids;
-}
-
-/** Returns the ids of those of `entries` that were still in the book. */
+/** Returns how many of `entries` were still in the book. */
 async function deleteEntries(
   tx: Transaction,
   job: Job,
   entries: readonly { id: string }[],
-): Promise<string[]> {
-  const deletedIds: string[] = [];
+): Promise<number> {
+  let deletedCount = 0;
   for (const batch of chunks(entries, ENTRIES_PER_INDEX_UPDATE))
     await job.forEach('entries', batch, async ({ id }) => {
       if (!(await findLiveEntry(tx, id))) return;
-      await moveToBin(tx, 'entries', id);
-      deletedIds.push(id);
+      await moveToBin(tx, 'entries', id, { importUndone: true });
+      deletedCount++;
     });
-  return deletedIds;
+  return deletedCount;
 }
 
 /** If none of an import's entries is left, a restored backup may have taken its other changes back too. */
@@ -163,11 +146,8 @@ export function undoImport(
         },
       );
       const entries = listAdded(parts, 'entries');
-      const deletedIds = await deleteEntries(tx, job, entries);
-      const needsReversal = createReversalTest(
-        entries.length,
-        deletedIds.length,
-      );
+      const deletedCount = await deleteEntries(tx, job, entries);
+      const needsReversal = createReversalTest(entries.length, deletedCount);
       for (const opening of parts.flatMap(({ openings }) => openings ?? []))
         await revertOpening(tx, opening, needsReversal);
       for (const count of parts.flatMap(({ counts }) => counts ?? []))
@@ -179,11 +159,8 @@ export function undoImport(
         listAdded(parts, 'categories'),
       );
 
-      const keptParts = chunks(deletedIds, ITEMS_PER_PART).map(ids => ({
-        entries: ids,
-      }));
       for (const index of parts.keys())
-        getUndoValue(summary.id, index).set(tx, keptParts[index]);
+        getUndoValue(summary.id, index).set(tx, undefined);
       importHistory.set(
         tx,
         imports.map(each =>

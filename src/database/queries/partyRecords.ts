@@ -10,7 +10,6 @@ import { readPartyPostings } from '../derived/ledgerList';
 import { ENTRY_RECORDS, getPartyRow } from '../derived/partyRows';
 import { readQueue } from '../derived/queues';
 import { listRecordIds } from '../derived/recordIds';
-import { bookValue, type LocalValue } from '../localValues';
 import { getExisting, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 
@@ -65,11 +64,6 @@ export async function findPartyRecords(
   return refs.flat();
 }
 
-/** The id of the party that `sourceId` was merged into on this phone. */
-export function getMergeTargetValue(sourceId: string): LocalValue<string> {
-  return bookValue(`mergedInto/${sourceId}`);
-}
-
 /** Returns the live party that holds the ledger of the deleted party `sourceId`, after any number of merges. */
 export async function findMergeTarget(
   tx: Transaction,
@@ -77,7 +71,7 @@ export async function findMergeTarget(
 ): Promise<Party | undefined> {
   const chainIds = new Set([sourceId]);
   for (const id of chainIds) {
-    const targetId = await getMergeTargetValue(id).get(tx);
+    const targetId = (await getRecord(tx, 'parties', id))?.mergedInto;
     const target = await getRecord(tx, 'parties', targetId);
     if (!target?.deleted) return target;
     chainIds.add(target.id);

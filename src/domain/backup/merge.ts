@@ -7,10 +7,14 @@ import {
   putIn,
   recordsOf,
 } from './copy';
+import {
+  excludeRestoredEntries,
+  getStatedBalanceKey,
+  type MergeBooks,
+  sumEffectsMinor,
+} from './statedFigures';
 import { groupBy } from '../../utils/groupBy';
 import { getCountId, hasDerivedOpeningId } from '../cash/balanceEntries';
-import { accountsEffectMinor, partyEffectMinor } from '../ledger/postings';
-import { sumOf } from '../money/amounts';
 import {
   type Collection,
   COLLECTIONS,
@@ -24,42 +28,22 @@ import {
 /** Decides whether a record may come back. It is called once for each, in the backup's order. */
 type Filter<C extends Collection> = (record: Records[C]) => boolean;
 
-interface Books {
-  now: BookCopy;
-  then: BookCopy;
-  /** Has the outcome for the collections before the one being restored. */
-  result: BookCopy;
-}
-
-/** Returns a key for the balance that an entry states, or undefined for an ordinary entry. */
-function getStatedBalanceKey(entry: Entry): string | undefined {
-  const { reason, partyId, accountId } = entry;
-  if (reason === 'count') return getCountId(entry);
-  if (reason !== 'opening') return undefined;
-  return partyId ? `parties/${partyId}` : `accounts/${accountId}`;
-}
-
 /** Whether the entries of `added` that are dated before `opening`, or also on its day, add up to it. Entering them deleted it. */
 function isItemized(opening: Entry, added: readonly Entry[]): boolean {
-  const accountIds = new Set([opening.accountId]);
-  const getEffectMinor = (entry: Entry): number =>
-    opening.partyId
-      ? partyEffectMinor(entry)
-      : accountsEffectMinor(entry, accountIds);
-  const earlierMinor = sumOf(
+  const earlierMinor = sumEffectsMinor(
+    opening,
     added.filter(({ date }) => date < opening.date),
-    getEffectMinor,
   );
-  const sameDayMinor = sumOf(
+  const sameDayMinor = sumEffectsMinor(
+    opening,
     added.filter(({ date }) => date === opening.date),
-    getEffectMinor,
   );
-  const remainingMinor = getEffectMinor(opening) - earlierMinor;
+  const remainingMinor = sumEffectsMinor(opening, [opening]) - earlierMinor;
   return earlierMinor !== 0 && [0, sameDayMinor].includes(remainingMinor);
 }
 
 /** Lets an entry in unless it is an opening balance or a difference that was stated again or itemized, or of another currency or party type than those already there. */
-function createEntryFilter({ now, then }: Books): Filter<'entries'> {
+function createEntryFilter({ now, then }: MergeBooks): Filter<'entries'> {
   const entries = recordsOf(now, 'entries').filter(({ deleted }) => !deleted);
   let currency = entries.length > 0 ? businessOf(now).currency : undefined;
   const types = new Map(entries.map(entry => [entry.partyId, entry.partyType]));
@@ -94,7 +78,7 @@ function createEntryFilter({ now, then }: Books): Filter<'entries'> {
 }
 
 /** Accepts an attachment while its entry is live and has fewer than MAX_PHOTOS. */
-function createAttachmentFilter({ result }: Books): Filter<'attachments'> {
+function createAttachmentFilter({ result }: MergeBooks): Filter<'attachments'> {
   const countsByEntry = new Map<string, number>();
   const reserveSlot = (entryId: string): boolean => {
     const count = countsByEntry.get(entryId) ?? 0;
@@ -110,13 +94,13 @@ function createAttachmentFilter({ result }: Books): Filter<'attachments'> {
 }
 
 /** A collection with no filter gets all of its records back. */
-const FILTERS: { [C in Collection]?: (books: Books) => Filter<C> } = {
+const FILTERS: { [C in Collection]?: (books: MergeBooks) => Filter<C> } = {
   entries: createEntryFilter,
   attachments: createAttachmentFilter,
 };
 
 function restoreRecord(
-  { now, then, result }: Books,
+  { now, then, result }: MergeBooks,
   { collection, id }: RecordRef,
 ): void {
   const record = now[collection].get(id) ?? then[collection].get(id);
@@ -131,7 +115,7 @@ function restoreRecord(
 }
 
 function restoreCollection<C extends Collection>(
-  books: Books,
+  books: MergeBooks,
   collection: C,
 ): void {
   const { now, then } = books;
@@ -150,5 +134,6 @@ export function merged(now: BookCopy, then: BookCopy): BookCopy {
   const result = newCopy(now);
   for (const collection of COLLECTIONS)
     restoreCollection({ now, then, result }, collection);
+  excludeRestoredEntries({ now, then, result });
   return result;
 }

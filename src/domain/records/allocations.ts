@@ -33,3 +33,20 @@ export function fitAllocations(
   }
   return fitted;
 }
+
+/**
+ * Returns the valid part of a list that the cloud's rules could check only at its ends. Allocations
+ * never change a balance, so the payment counts in full whatever is dropped.
+ */
+export function salvageAllocations(
+  items: readonly unknown[],
+  totalMinor: number,
+): Allocation[] {
+  const allocationsByBill = new Map<string, Allocation>();
+  for (const item of items) {
+    const allocation = allocationSchema.safeParse(item).data;
+    if (allocation && !allocationsByBill.has(allocation.billId))
+      allocationsByBill.set(allocation.billId, allocation);
+  }
+  return fitAllocations([...allocationsByBill.values()], totalMinor);
+}

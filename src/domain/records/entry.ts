@@ -103,6 +103,8 @@ export const entrySchema = z
     byHelper: z.literal(true).optional(),
     /** On a repeat's entry: whether it was recorded as the repeat says, changed by hand, or taken back by Undo. */
     recording: z.enum(['usual', 'adjusted', 'undone']).optional(),
+    /** On a deleted entry: the undo of its import deleted it, so importing its row again brings it back. */
+    importUndone: z.literal(true).optional(),
     /** The time of the first save, where `createdAt` had to be later to keep the entries in order. */
     enteredAt: timeMs.optional(),
     /** The currency and the party's type under which the entry was made, so that it means the same on any phone. */

@@ -1,3 +1,4 @@
+import { salvageAllocations } from './allocations';
 import { type Collection, getDefinition, type Records } from './collections';
 
 /** The fields that the book sets by itself, in any collection. */
@@ -17,6 +18,7 @@ const MANAGED_ENTRY_FIELDS = [
   'byHelper',
   'enteredAt',
   'recording',
+  'importUndone',
 ] as const;
 
 /** The fields of a record that a user decides. */
@@ -35,7 +37,10 @@ export type CategoryInput = Omit<
   RecordInput<'categories'>,
   'builtIn' | 'archived'
 > & { archived?: boolean };
-export type PartyInput = Omit<RecordInput<'parties'>, 'archived'> & {
+export type PartyInput = Omit<
+  RecordInput<'parties'>,
+  'archived' | 'mergedInto'
+> & {
   archived?: boolean;
 };
 export type EntryInput = Omit<
@@ -72,6 +77,11 @@ export function parseRecord<C extends Collection>(
   fields: unknown,
 ): Records[C] | undefined {
   const { known, unknown } = splitUnknownFields(collection, Object(fields));
+  if (collection === 'entries' && Array.isArray(known.allocations))
+    known.allocations = salvageAllocations(
+      known.allocations,
+      Number(known.amountMinor) + Number(known.discountMinor ?? 0),
+    );
   const record = getDefinition(collection).schema.safeParse(known).data;
   return record && { ...unknown, ...record };
 }

@@ -4,6 +4,7 @@ import {
   amountMinor,
   because,
   currency,
+  id,
   kept,
   name,
   optionalNote,
@@ -31,6 +32,8 @@ export const partySchema = z.strictObject({
     .max(MAX_CREDIT_DAYS, because('creditDaysInvalid'))
     .optional(),
   archived: z.boolean(),
+  /** On a deleted party: the id of the party that its ledger was merged into. */
+  mergedInto: id.optional(),
 });
 
 export type Party = z.output<typeof partySchema>;

@@ -61,6 +61,7 @@ export const PROBLEM_CODES = [
   'notFound',
   'entryInBin',
   'openingExists',
+  'differenceExists',
   'entryOtherCurrency',
   'entryOtherPartyType',
   'leftBin',

@@ -1,5 +1,4 @@
 import type { Book } from '../../database';
-import { findUndoneEntryIds } from '../../database/commands/undoImport';
 import { findRecords, visitEntries } from '../../database/queries/imports';
 import type { Period } from '../../domain/calendar/days';
 import { getMovedMinor, moneyDirection } from '../../domain/ledger/postings';
@@ -78,7 +77,6 @@ export async function compareWithBook(
   entries: readonly EntryInput[],
   newPartyIds: ReadonlySet<string>,
 ): Promise<ComparedEntries> {
-  const undoneIds = await book.read(findUndoneEntryIds);
   const knownIds = new Set<string>();
   const deletedIds: string[] = [];
   let changed: ComparedEntries['changed'] = [];
@@ -86,7 +84,7 @@ export async function compareWithBook(
     const records = await findRecords(book, 'entries', batch);
     for (const entry of batch) {
       const record = records.get(entry.id);
-      if (!record || (record.deleted && undoneIds.has(record.id))) continue;
+      if (!record || (record.deleted && record.importUndone)) continue;
       knownIds.add(entry.id);
       if (record.deleted) deletedIds.push(entry.id);
       else if (

@@ -1,10 +1,12 @@
 import {
   closeDay,
   getCount,
+  getOverview,
   getRecord,
   listParties,
   mergeParties,
   moveToBin,
+  saveAccountOpening,
   saveEntry,
   saveParty,
   setBinTimeMs,
@@ -92,6 +94,120 @@ describe('undoing an import that replaced an opening balance', () => {
 
     expect(await readOwed()).toEqual({ Ramesh: 300 });
   });
+});
+
+describe('merging a backup that was taken after an import', () => {
+  const DRAWER = { accountId: 'cash', date: '2026-12-31' };
+  const CASHBOOK = 'Date,In\n13/12/2026,500';
+  const readCashMinor = async () =>
+    (await book.read(getOverview)).cashInHandMinor;
+
+  /** Returns the backup. */
+  async function importBackUpAndUndo(content, options) {
+    const { summary } = await importContent(book, content, options);
+    const backup = await copyOf(book);
+    await undoImport(book, summary);
+    return backup;
+  }
+
+  test.each([
+    ['replaced', 300],
+    ['lowered', 1000],
+    ['turned into an advance', 100],
+  ])(
+    'does not add its rows to the opening balance that they had %s',
+    async (_, openingRupees) => {
+      await addRameshWithOpening({ amountMinor: openingRupees * 100 });
+      const backup = await importBackUpAndUndo(LEDGER);
+
+      await restoreInto({ book }, backup, 'merge');
+
+      expect(await readOwed()).toEqual({ Ramesh: openingRupees });
+      expect(await restoreInto({ book }, backup, 'merge')).toEqual([]);
+    },
+  );
+
+  test('brings the rows back', async () => {
+    await addRameshWithOpening();
+    const backup = await importBackUpAndUndo(LEDGER);
+
+    await restoreInto({ book }, backup, 'merge');
+
+    expect((await listEntries(book)).map(entry => entry.amountMinor)).toEqual([
+      50_000, 20_000,
+    ]);
+  });
+
+  test('adds rows that the opening balance did not include', async () => {
+    await addRameshWithOpening({ amountMinor: 100_000 });
+    const backup = await importBackUpAndUndo(LEDGER, {
+      answers: { beforeOpening: 'addToBook' },
+    });
+
+    await restoreInto({ book }, backup, 'merge');
+
+    expect(await readOwed()).toEqual({ Ramesh: 1300 });
+  });
+
+  test('keeps a correction of the opening balance that followed the undo', async () => {
+    await addRameshWithOpening();
+    const backup = await importBackUpAndUndo(LEDGER);
+    await book.write(tx => saveEntry(tx, { id: 'typed', amountMinor: 35_000 }));
+
+    await restoreInto({ book }, backup, 'merge');
+
+    expect(await readOwed()).toEqual({ Ramesh: 350 });
+  });
+
+  test('follows a ledger that was merged after the undo', async () => {
+    await addRameshWithOpening({ amountMinor: 100_000 });
+    const backup = await importBackUpAndUndo(LEDGER);
+    await addParty('stall', 'Stall');
+    await mergeParties(book, { sourceId: 'ram', targetId: 'stall' });
+
+    await restoreInto({ book }, backup, 'merge');
+
+    expect((await readOwed()).Stall).toBe(1000);
+  });
+
+  test('does not double an opening balance that an older backup restored', async () => {
+    await addRameshWithOpening();
+    const olderBackup = await copyOf(book);
+    await importContent(book, LEDGER);
+    const backup = await copyOf(book);
+    await restoreInto({ book }, olderBackup, 'replace');
+
+    await restoreInto({ book }, backup, 'merge');
+
+    expect(await readOwed()).toEqual({ Ramesh: 300 });
+  });
+
+  test("does not double an account's opening balance", async () => {
+    await book.write(tx =>
+      saveAccountOpening(tx, 'cash', { amountMinor: 80_000, date: TODAY }),
+    );
+    const backup = await importBackUpAndUndo(CASHBOOK);
+
+    await restoreInto({ book }, backup, 'merge');
+
+    expect(await readCashMinor()).toBe(80_000);
+  });
+
+  test.each([50_000, 48_000])(
+    'leaves a drawer at its last count of %d',
+    async countedMinor => {
+      await book.write(tx => closeDay(tx, DRAWER, 50_000));
+      const backup = await importBackUpAndUndo(CASHBOOK);
+      await book.write(tx => closeDay(tx, DRAWER, countedMinor));
+
+      await restoreInto({ book }, backup, 'merge');
+
+      expect(await readCashMinor()).toBe(countedMinor);
+      expect(await book.read(tx => getCount(tx, DRAWER))).toMatchObject({
+        differenceMinor: countedMinor - 50_000,
+      });
+    },
+  );
 });
 
 test.each([

@@ -3,9 +3,11 @@ import {
   closeDay,
   getCatalog,
   moveToBin,
+  restoreFromBin,
   saveAccountWithOpening,
   saveCategory,
 } from '../../../src/database';
+import { refusedFor } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import {
   HOUR_MS,
@@ -123,4 +125,22 @@ test("a third phone's entry on an account that was joined meanwhile follows it",
   await syncAll(a, b, c);
 
   expect(await readAddedAccounts(a)).toEqual([['SBI', 5050]]);
+});
+
+test('the difference that a join of two drawers deleted cannot be restored beside the one that stands', async () => {
+  for (const [phone, accountId] of [
+    [a, 'first'],
+    [b, 'second'],
+  ]) {
+    await addAccount(phone, accountId, 5000, 'cash');
+    await phone.write(closeDay, { accountId, date: LONG_AGO }, 4900);
+  }
+  await syncAll(a, b);
+  const { record } = (await a.bin()).find(
+    line => line.record.reason === 'count',
+  );
+
+  await expect(a.write(restoreFromBin, 'entries', record.id)).rejects.toEqual(
+    refusedFor({ record: 'differenceExists' }),
+  );
 });

@@ -82,6 +82,8 @@ export const problems: Record<ProblemCode, string> = {
   entryInBin: 'This entry is in the bin. Restore it first.',
   openingExists:
     'This account already has an opening balance. Change that one instead.',
+  differenceExists:
+    'That day already has a drawer difference. Count the day again to change it.',
   entryOtherCurrency:
     'This entry is in another currency than your book. Enter it again.',
   entryOtherPartyType:
