@@ -25,5 +25,7 @@ export interface SyncMarks {
   relayedId?: string;
   /** The latest edits that reached the cloud and then lost a conflict. Every revision carries them. */
   lostEditIds?: string[];
+  /** The head's `planVersion` when the rules refused a record that needs Premium. It waits for another plan, and is not listed as refused. */
+  refusedPlanVersion?: number;
   checks?: ConsistencyChecks;
 }

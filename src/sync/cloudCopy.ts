@@ -2,7 +2,7 @@ import type { Book } from '../database';
 import { bookLink, type MergeStep } from '../database/syncValues';
 import type { Cloud, Revision } from './cloud';
 import { BUSINESS, linkToMerge, unlink } from './link';
-import { pull } from './pull';
+import { pullInPages } from './pull';
 import { parseRevision } from './receive';
 import { type RunOptions, startRun } from './run';
 
@@ -29,7 +29,7 @@ export class CloudCopy {
     const run = await startRun(book, cloud, await cloud.getHead(), options);
     const business = await cloud.get(BUSINESS);
     if (!business) throw new Error('The account has no book');
-    await pull(run, business);
+    await pullInPages(run, business);
     this.business = parseRevision('business', business);
   }
 

@@ -1,31 +1,25 @@
 import {
-  type Book,
-  getCollectionRange,
+  deferIndexUpdates,
   getExisting,
   getStored,
   listParties,
-  readQueue,
+  type Stored,
   type Transaction,
 } from '../database';
+import { listRecordIds } from '../database/derived/recordIds';
 import type { Repair } from '../database/editLog';
 import { chosenCurrency, unsentJobId } from '../database/syncValues';
 import { maxAmountMinor } from '../domain/money/amounts';
 import { currencyOf } from '../domain/money/currencies';
 import {
   BUSINESS_ID,
+  type Collection,
   convertEntryAmounts,
-  type Entry,
 } from '../domain/records';
 import { newId } from '../domain/records/ids';
-import { chunks } from '../utils/chunks';
 import { amend } from './amend';
 import { getForeignLimitCurrency, setChecks } from './consistencyChecks';
 import type { Run } from './run';
-import { wasWrittenHere } from './stamp';
-
-const ENTRIES_PER_READ = 500;
-/** A conflict that this sample misses is found by `repairCurrency`. */
-const UNSENT_SAMPLE_SIZE = 50;
 
 /** Entries were made in more than one currency. Sync stops until the owner chooses one. */
 export class CurrencyConflictError extends Error {
@@ -35,31 +29,18 @@ export class CurrencyConflictError extends Error {
   }
 }
 
-function listCurrencies(entries: readonly Entry[]): string[] {
-  const liveEntries = entries.filter(({ deleted }) => !deleted);
-  return [...new Set(liveEntries.map(({ currency }) => currency))].sort();
+async function listStored<C extends Collection>(
+  tx: Transaction,
+  collection: C,
+): Promise<Stored<C>[]> {
+  return getExisting(tx, collection, await listRecordIds(tx, collection));
 }
 
-/** Throws if `incoming` and this phone's unsent entries differ in currency, so that neither the phone nor the cloud holds both. */
-export async function assertOneCurrency(
-  tx: Transaction,
-  incoming: readonly Entry[],
-): Promise<void> {
-  if (incoming.length === 0 || (await chosenCurrency.get(tx))) return;
-  const queued = await readQueue(tx, 'unsent', {
-    ...getCollectionRange('entries'),
-    limit: UNSENT_SAMPLE_SIZE,
-  });
-  const unsent = queued.flatMap(item =>
-    item.collection === 'entries' &&
-    !item.record.deleted &&
-    wasWrittenHere(item)
-      ? [item.record]
-      : [],
+async function listEntryCurrencies(tx: Transaction): Promise<string[]> {
+  const currencies = (await listStored(tx, 'entries')).flatMap(({ record }) =>
+    record.deleted ? [] : record.currency,
   );
-  const currencies = listCurrencies(unsent.concat(incoming));
-  if (unsent.length > 0 && currencies.length > 1)
-    throw new CurrencyConflictError(currencies);
+  return [...new Set(currencies)].sort();
 }
 
 /** Returns the number that was typed for `amountMinor`, in minor units of `to`: rounded half up, and clamped to a valid amount. */
@@ -75,45 +56,31 @@ function getFaceValueMinor(
 }
 
 /** Gives each entry and credit limit in another currency the same number in `currency`. It is harmless to repeat. */
-async function convertAmounts(run: Run, currency: string): Promise<void> {
-  const { book } = run;
-  const recordIds = await book.recordIds();
-  await book.write(tx => unsentJobId.set(tx, newId()));
-  await book.writeInBatches(recordIds.entries, async (tx, ids) => {
-    for (const stored of await getExisting(tx, 'entries', ids)) {
-      const entry = stored.record;
-      if (entry.currency === currency) continue;
-      const amounts = convertEntryAmounts(entry, amountMinor =>
-        getFaceValueMinor(amountMinor, entry.currency, currency),
-      );
-      const repair = entry.deleted ? undefined : 'otherCurrency';
-      await amend(tx, run, 'entries', stored, { currency, ...amounts }, repair);
-    }
-  });
-  await book.writeInBatches(recordIds.parties, async (tx, ids) => {
-    for (const party of await getExisting(tx, 'parties', ids)) {
-      const from = getForeignLimitCurrency(party.record, currency);
-      const { creditLimitMinor = 0 } = party.record;
-      if (from)
-        await amend(tx, run, 'parties', party, {
-          creditLimitMinor: getFaceValueMinor(creditLimitMinor, from, currency),
-          creditLimitCurrency: currency,
-        });
-    }
-  });
-}
-
-async function readEntryCurrencies(book: Book): Promise<string[]> {
-  const currencies = new Set<string>();
-  for (const ids of chunks(
-    (await book.recordIds()).entries,
-    ENTRIES_PER_READ,
-  )) {
-    const entries = await book.read(tx => getExisting(tx, 'entries', ids));
-    for (const code of listCurrencies(entries.map(({ record }) => record)))
-      currencies.add(code);
+async function convertAmounts(
+  tx: Transaction,
+  run: Run,
+  currency: string,
+): Promise<void> {
+  for (const stored of await listStored(tx, 'entries')) {
+    const entry = stored.record;
+    if (entry.currency === currency) continue;
+    const amounts = convertEntryAmounts(entry, amountMinor =>
+      getFaceValueMinor(amountMinor, entry.currency, currency),
+    );
+    const repair = entry.deleted ? undefined : 'otherCurrency';
+    await amend(tx, run, 'entries', stored, { currency, ...amounts }, repair);
+    unsentJobId.set(tx, newId());
   }
-  return [...currencies].sort();
+  for (const party of await listStored(tx, 'parties')) {
+    const from = getForeignLimitCurrency(party.record, currency);
+    const { creditLimitMinor = 0 } = party.record;
+    if (!from) continue;
+    await amend(tx, run, 'parties', party, {
+      creditLimitMinor: getFaceValueMinor(creditLimitMinor, from, currency),
+      creditLimitCurrency: currency,
+    });
+    unsentJobId.set(tx, newId());
+  }
 }
 
 /** Gives the book `currency`, if that is defined, and queues a check of every credit limit. */
@@ -132,23 +99,20 @@ async function settleCurrency(
       await setChecks(tx, 'parties', id, { mismatch: true });
 }
 
-/** Gives the book the currency that the owner chose, or else that of its entries. Throws if they have several. */
-export async function repairCurrency(run: Run): Promise<void> {
-  const { book } = run;
-  const chosen = await book.read(chosenCurrency.get);
+/**
+ * Gives the book the currency that the owner chose, or else that of its entries. If they have several it
+ * throws, which also aborts the transaction that brought them in.
+ */
+export async function repairCurrency(tx: Transaction, run: Run): Promise<void> {
+  const chosen = await chosenCurrency.get(tx);
   if (chosen) {
-    // First, so that an entry saved during the conversion needs none.
-    await book.write(tx => settleCurrency(tx, run, chosen, 'currencyChosen'));
-    return convertAmounts(run, chosen);
+    await settleCurrency(tx, run, chosen, 'currencyChosen');
+    return deferIndexUpdates(tx, () => convertAmounts(tx, run, chosen));
   }
 
-  const business = await book.read(tx =>
-    getStored(tx, 'business', BUSINESS_ID),
-  );
+  const business = await getStored(tx, 'business', BUSINESS_ID);
   if (!business?.marks?.checks) return;
-  const currencies = await readEntryCurrencies(book);
+  const currencies = await listEntryCurrencies(tx);
   if (currencies.length > 1) throw new CurrencyConflictError(currencies);
-  await book.write(tx =>
-    settleCurrency(tx, run, currencies[0], 'currencyKept'),
-  );
+  await settleCurrency(tx, run, currencies[0], 'currencyKept');
 }

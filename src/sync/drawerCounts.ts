@@ -2,6 +2,7 @@ import {
   getCatalog,
   getCollectionRange,
   getCount,
+  getExisting,
   getListed,
   getStored,
   hasUnrequestedLoss,
@@ -12,20 +13,25 @@ import {
   type Transaction,
 } from '../database';
 import { planBalanceEntry } from '../database/commands/balanceEntries';
+import { findEntryIds } from '../database/queries/partyRecords';
 import { mergeSteps } from '../database/syncValues';
 import { ALL_TIME } from '../domain/calendar/days';
 import { getSignedMinor } from '../domain/cash/balanceEntries';
 import { accountsEffectMinor } from '../domain/ledger/postings';
 import { sumOf } from '../domain/money/amounts';
-import type { Count, Entry, Version } from '../domain/records';
+import type { Collection, Count, Entry, Version } from '../domain/records';
 import { amend } from './amend';
-import type { Revision } from './cloud';
 import { setChecks } from './consistencyChecks';
 import type { Run } from './run';
 import { marksOf, stamp, wasWrittenHere } from './stamp';
 
 /** How many of an account's latest counts take in changes that arrive late. */
 const RECENT_COUNT_LIMIT = 31;
+
+interface Change<C extends Collection = Collection> {
+  before: Stored<C> | undefined;
+  after: Stored<C>;
+}
 
 /** Returns the recent counts that this phone keeps true. A merged book or a refetched record is not a late change, so then there are none. */
 export async function listOwnCounts(tx: Transaction): Promise<Count[]> {
@@ -65,80 +71,120 @@ function getEffectMinor(entry: Entry | undefined, count: Count): number {
   return accountsEffectMinor(entry, new Set([count.accountId]));
 }
 
-async function findDeletedParty(
+/** Whether this version of a record was saved before `count`, one of this phone's, was taken. */
+function wasSavedBefore(
   tx: Transaction,
-  entry: Entry | undefined,
-): Promise<Stored | undefined> {
-  const party =
-    entry?.partyId && (await getStored(tx, 'parties', entry.partyId));
-  return party && party.record.deleted ? party : undefined;
+  { clock }: Run,
+  version: Stored,
+  { createdAt }: Count,
+): boolean {
+  const { updatedAt } = stamp(version, clock, tx.nowMs).record;
+  // A count that a fast clock timed after now says nothing about what came before it.
+  return (
+    updatedAt - clock.serverMs + clock.phoneMs < createdAt &&
+    createdAt <= tx.nowMs
+  );
 }
 
-async function queueUnseenChange(
+/** Whether some version of `entry` was saved before `count` was taken. */
+function existedAtCount(
   tx: Transaction,
-  counts: readonly Count[],
-  before: Entry | undefined,
-  after: Entry,
-): Promise<void> {
-  if (counts.length === 0) return;
-  const oldParty = await findDeletedParty(tx, before);
-  // A merge or an undone import deletes the party that it emptied, and that deletion arrives before the entries.
-  const hasLeftParty = after.deleted || after.partyId !== before?.partyId;
-  const wasHidden = oldParty && (wasWrittenHere(oldParty) || !hasLeftParty);
-  const isHidden = await findDeletedParty(tx, after);
-  for (const count of counts) {
-    const changeMinor =
-      (isHidden ? 0 : getEffectMinor(after, count)) -
-      (wasHidden ? 0 : getEffectMinor(before, count));
-    if (changeMinor !== 0) await queueCountCheck(tx, count, changeMinor);
-  }
+  run: Run,
+  entry: Stored<'entries'>,
+  count: Count,
+): boolean {
+  const { createdAt, enteredAt = createdAt } = entry.record;
+  return enteredAt < count.createdAt || wasSavedBefore(tx, run, entry, count);
+}
+
+/** Whether the party of `entry` has been in the bin since before `count`. */
+async function wasHiddenAtCount(
+  tx: Transaction,
+  run: Run,
+  entry: Stored<'entries'> | undefined,
+  count: Count,
+): Promise<boolean> {
+  const partyId = entry?.record.partyId;
+  const party = partyId ? await getStored(tx, 'parties', partyId) : undefined;
+  return party?.record.deleted ? wasSavedBefore(tx, run, party, count) : false;
+}
+
+/** Returns by how much the balance that `count` was compared with would have differed, had the book held `after`. */
+async function getUnseenMinor(
+  tx: Transaction,
+  run: Run,
+  { before, after }: Change<'entries'>,
+  count: Count,
+): Promise<number> {
+  // An earlier day's difference was already missing from the drawer at any later count, whenever it was found.
+  const isNewDifference = !before && after.record.reason === 'count';
+  const isEarlier = isNewDifference || wasSavedBefore(tx, run, after, count);
+  if (!isEarlier && !(before && existedAtCount(tx, run, before, count)))
+    return 0;
+  // A later edit may also carry an earlier move out of a merged party, whose deletion took the entry out of the count.
+  const counted = isEarlier ? after : before;
+  const wasHidden = await wasHiddenAtCount(tx, run, before, count);
+  const isHidden = await wasHiddenAtCount(tx, run, after, count);
+  return (
+    (isHidden ? 0 : getEffectMinor(counted?.record, count)) -
+    (wasHidden ? 0 : getEffectMinor(before?.record, count))
+  );
 }
 
 /** Queues the counts that an entry from another phone affects: its own, and those of `ownCounts` that were taken after it was saved. */
 async function queueCountsOfEntry(
   tx: Transaction,
-  { clock }: Run,
+  run: Run,
   ownCounts: readonly Count[],
-  before: Entry | undefined,
-  after: Entry,
+  change: Change<'entries'>,
 ): Promise<void> {
-  for (const entry of [before, after]) {
+  for (const entry of [change.before?.record, change.after.record]) {
     const count = entry?.reason === 'count' && (await getCount(tx, entry));
     if (count) await queueCountCheck(tx, count);
   }
-  const savedAtPhoneMs = after.updatedAt - clock.serverMs + clock.phoneMs;
-  // A count that a fast clock timed after now says nothing about what came before it.
-  const laterCounts = ownCounts.filter(
-    ({ createdAt }) => createdAt > savedAtPhoneMs && createdAt <= tx.nowMs,
-  );
-  // An earlier day's difference was already missing from the drawer at any later count, whenever it was found.
-  const isNewDifference = !before && after.reason === 'count';
-  await queueUnseenChange(
-    tx,
-    isNewDifference ? ownCounts : laterCounts,
-    before,
-    after,
-  );
+  for (const count of ownCounts) {
+    const unseenMinor = await getUnseenMinor(tx, run, change, count);
+    if (unseenMinor !== 0) await queueCountCheck(tx, count, unseenMinor);
+  }
 }
 
-/** Queues the counts that a received revision affects. `before` is the version that it replaced. */
+/** A party takes its payments to the bin and back. Queues this phone's counts that were taken after that, without having seen it. */
+export async function queueCountsOfParty(
+  tx: Transaction,
+  run: Run,
+  { before, after }: Change<'parties'>,
+): Promise<void> {
+  const { id, deleted } = after.record;
+  if (deleted === Boolean(before?.record.deleted)) return;
+  const counts = (await listOwnCounts(tx)).filter(count =>
+    wasSavedBefore(tx, run, after, count),
+  );
+  if (counts.length === 0) return;
+  const entries = await getExisting(tx, 'entries', await findEntryIds(tx, id));
+  for (const count of counts) {
+    const effectMinor = sumOf(
+      entries.filter(entry => existedAtCount(tx, run, entry, count)),
+      ({ record }) => getEffectMinor(record, count),
+    );
+    if (effectMinor !== 0)
+      await queueCountCheck(tx, count, deleted ? -effectMinor : effectMinor);
+  }
+}
+
+/** Queues the counts that a received revision affects. */
 export async function queueCountChecks(
   tx: Transaction,
   run: Run,
   ownCounts: readonly Count[],
-  before: Stored['record'] | undefined,
-  { collection, record }: Revision,
+  collection: Collection,
+  change: Change,
 ): Promise<void> {
-  if (collection === 'counts' && before)
-    await queueCountCheck(tx, record as Count);
+  if (collection === 'counts' && change.before)
+    await queueCountCheck(tx, change.after.record as Count);
+  if (collection === 'parties')
+    await queueCountsOfParty(tx, run, change as Change<'parties'>);
   if (collection === 'entries')
-    await queueCountsOfEntry(
-      tx,
-      run,
-      ownCounts,
-      before as Entry | undefined,
-      record as Entry,
-    );
+    await queueCountsOfEntry(tx, run, ownCounts, change as Change<'entries'>);
 }
 
 /** Such an entry follows its count, so only the count needs a line in the edit log. */
@@ -180,7 +226,12 @@ async function alignDifference(
       marks: marksOf(record, 0),
     };
     const after = await amend(tx, run, 'entries', base, patch);
-    await queueUnseenChange(tx, ownCounts, stored?.record, after);
+    for (const ownCount of ownCounts) {
+      const changeMinor =
+        getEffectMinor(after, ownCount) -
+        getEffectMinor(stored?.record, ownCount);
+      if (changeMinor !== 0) await queueCountCheck(tx, ownCount, changeMinor);
+    }
   }
 }
 

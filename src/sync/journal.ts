@@ -1,17 +1,11 @@
 import { z } from 'zod';
-import {
-  deferIndexUpdates,
-  listQueuedRefs,
-  type Stored,
-  type Transaction,
-} from '../database';
+import { listQueuedRefs, type Stored, type Transaction } from '../database';
 import { heldJournals, pullState, unsentJobId } from '../database/syncValues';
-import { COLLECTIONS, type Entry } from '../domain/records';
+import { COLLECTIONS } from '../domain/records';
 import { chunks } from '../utils/chunks';
 import { parseJson } from '../utils/json';
 import { idFrom } from './amend';
 import type { Journal, Revision } from './cloud';
-import { assertOneCurrency } from './currencyConflict';
 import { parseRevision, type Resolution, storeRevisions } from './receive';
 import { adopted, resolve } from './resolve';
 import { requireLink, type Run } from './run';
@@ -28,6 +22,11 @@ import {
 const RECORDS_PER_WRITE = 100;
 /** In UTF-16 units, of up to 3 bytes each. A document holds 1 MiB. */
 const MAX_CHUNK_LENGTH = 250_000;
+
+export interface DownloadedJournal extends Journal {
+  /** Undefined if this version of the app cannot parse them. */
+  revisions: Revision[] | undefined;
+}
 
 const chunkSchema = z.array(
   z.object({
@@ -174,53 +173,51 @@ function resolveRelayed(
     : resolution;
 }
 
-async function applyJournal(
+/** Fetches each journal in the head that the book lacks, unless `earlier` has its revisions. */
+export async function downloadJournals(
   run: Run,
-  journal: Journal,
-  revisions: readonly Revision[],
-): Promise<void> {
-  const entries = revisions.flatMap(({ collection, record }) =>
-    collection === 'entries' ? [record as Entry] : [],
-  );
-  await run.book.write(async tx => {
-    await assertOneCurrency(tx, entries);
-    await holdJournal(tx, run, journal, journal.chunkCount);
-    await deferIndexUpdates(tx, async () => {
-      const newCount = await storeRevisions(
-        tx,
-        run,
-        revisions,
-        (ours, relayed) => resolveRelayed(run, tx.nowMs, ours, relayed),
-      );
-      run.counts.received += newCount;
-    });
-    await updateUnreadable(
-      tx,
-      run,
-      [],
-      path => path === JOURNAL_PREFIX + journal.id,
-    );
-  });
-}
-
-/** Applies each journal in the head that the book lacks, in one transaction each. A push then sends what the cloud is missing. */
-export async function applyOpenJournals(run: Run): Promise<void> {
-  const { book, clock, head } = run;
+  earlier: readonly DownloadedJournal[],
+): Promise<DownloadedJournal[]> {
+  const { book, head } = run;
   const held = await book.read(heldJournals.get);
   const unreadablePaths = (await book.read(pullState.get))?.unreadable?.paths;
-  const unreadable: UnreadableDocument[] = [];
+  const journals: DownloadedJournal[] = [];
   for (const [id, chunkCount] of Object.entries(head.jobs)) {
-    const path = JOURNAL_PREFIX + id;
     if (held?.some(journal => journal.id === id)) continue;
-    if (unreadablePaths?.includes(path)) continue;
-    const revisions = await downloadJournal(run, { id, chunkCount });
-    if (revisions) await applyJournal(run, { id, chunkCount }, revisions);
-    else unreadable.push({ path, storedAtMs: clock.serverMs });
+    if (unreadablePaths?.includes(JOURNAL_PREFIX + id)) continue;
+    const known = earlier.find(journal => journal.id === id)?.revisions;
+    const revisions = known?.length
+      ? known
+      : await downloadJournal(run, { id, chunkCount });
+    journals.push({ id, chunkCount, revisions });
   }
-  const isRemoved = (path: string): boolean =>
+  return journals;
+}
+
+/** Stores the revisions of `journals` as unsent edits. A push then sends what the cloud is missing. */
+export async function applyJournals(
+  tx: Transaction,
+  run: Run,
+  journals: readonly DownloadedJournal[],
+): Promise<void> {
+  const unreadable: UnreadableDocument[] = [];
+  const unappliedIds = new Set(Object.keys(run.head.jobs));
+  for (const { revisions, ...journal } of journals) {
+    if (!revisions) {
+      const path = JOURNAL_PREFIX + journal.id;
+      unreadable.push({ path, storedAtMs: run.clock.serverMs });
+      continue;
+    }
+    await holdJournal(tx, run, journal, journal.chunkCount);
+    await storeRevisions(tx, run, revisions, (ours, relayed) =>
+      resolveRelayed(run, tx.nowMs, ours, relayed),
+    );
+    unappliedIds.delete(journal.id);
+  }
+  const isResolved = (path: string): boolean =>
     path.startsWith(JOURNAL_PREFIX) &&
-    !(path.slice(JOURNAL_PREFIX.length) in head.jobs);
-  await book.write(tx => updateUnreadable(tx, run, unreadable, isRemoved));
+    !unappliedIds.has(path.slice(JOURNAL_PREFIX.length));
+  await updateUnreadable(tx, run, unreadable, isResolved);
 }
 
 /** Call once every revision that the book held has been pushed. */

@@ -1,5 +1,5 @@
 import { damageReport, markRequested } from '../database';
-import { receive } from './receive';
+import { receiveDocument } from './receive';
 import type { Run } from './run';
 
 /** Asks the cloud, once each, for the records that were lost on this phone. */
@@ -8,9 +8,10 @@ export async function refetchLostRecords(run: Run): Promise<void> {
   for (const { collection, id, wasRequested } of report?.lostRecords ?? []) {
     if (wasRequested) continue;
     const found = await run.cloud.get({ collection, id });
-    const unreadable = found && (await receive(run, collection, [found]));
+    const isReceived =
+      found !== undefined && (await receiveDocument(run, collection, found));
     await run.book.write(tx =>
-      markRequested(tx, { collection, id }, unreadable?.length === 0),
+      markRequested(tx, { collection, id }, isReceived),
     );
   }
 }

@@ -16,6 +16,7 @@ import {
   setChecks,
   wasUnseenAt,
 } from './consistencyChecks';
+import { queueCountsOfParty } from './drawerCounts';
 import type { Run } from './run';
 
 /** The entries of a party that belong to its twin of the other type. */
@@ -39,6 +40,16 @@ async function hasUnseenChange(
   return entries.some(entry => wasUnseenAt(entry, updatedAt));
 }
 
+async function restoreParty(
+  tx: Transaction,
+  run: Run,
+  before: Stored<'parties'>,
+): Promise<void> {
+  await amend(tx, run, 'parties', before, OUT_OF_BIN, 'partyBack');
+  const after = await getStored(tx, 'parties', before.record.id);
+  if (after) await queueCountsOfParty(tx, run, { before, after });
+}
+
 async function repairDeletion(
   tx: Transaction,
   run: Run,
@@ -46,7 +57,7 @@ async function repairDeletion(
 ): Promise<void> {
   const party = await getStored(tx, 'parties', partyId);
   if (party?.record.deleted && (await hasUnseenChange(tx, party)))
-    await amend(tx, run, 'parties', party, OUT_OF_BIN, 'partyBack');
+    await restoreParty(tx, run, party);
 }
 
 async function removeForeignLimit(
@@ -89,7 +100,7 @@ async function repairType(
   if (!twin)
     await amend(tx, run, 'parties', copy, { id: twinId, type }, 'partySplit');
   else if (twin.record.deleted && !party.record.deleted)
-    await amend(tx, run, 'parties', twin, OUT_OF_BIN, 'partyBack');
+    await restoreParty(tx, run, twin);
   // The twin's own type may have been changed since an earlier split.
   if (twin) await setChecks(tx, 'parties', twinId, { mismatch: true });
   return { twinId, type, entryIds: mismatched.map(({ id }) => id) };

@@ -1,12 +1,16 @@
-import { getRevisionSum } from '../database';
-import { pullState } from '../database/syncValues';
-import { type Collection, COLLECTIONS, parseRecord } from '../domain/records';
+import { type Collection, COLLECTIONS } from '../domain/records';
 import type { CloudDocument } from './cloud';
-import { assertOneCurrency } from './currencyConflict';
-import { applyOpenJournals } from './journal';
+import { repairCurrency } from './currencyConflict';
+import {
+  closeDownload,
+  countNewRevisions,
+  type Download,
+  openDownload,
+} from './download';
+import { downloadJournals } from './journal';
 import { BUSINESS } from './link';
-import { getStoredAtMs, receive } from './receive';
-import { requireLink, type Run } from './run';
+import { getStoredAtMs } from './receive';
+import { type Run, writeWithCounts } from './run';
 import { rewindToUnreadable } from './unreadable';
 
 /** A write can become visible after one with a later `serverTime`, so the cursor stays this far behind. */
@@ -14,98 +18,117 @@ const OVERLAP_MS = 300_000;
 /** Another phone's long upload must not hold up this phone's push. */
 const MAX_REPEATS = 2;
 
-/** Moves the cursors of `collections` to `toMs`, but never into the overlap. */
-function moveCursors(
-  run: Run,
-  collections: readonly Collection[],
-  toMs: number,
-): Promise<void> {
-  const cursorMs = Math.min(toMs, run.clock.serverMs - OVERLAP_MS);
-  return run.book.write(async tx => {
-    await requireLink(tx, run);
-    const state = { ...(await pullState.get(tx)) };
-    for (const collection of collections) state[collection] = cursorMs;
-    pullState.set(tx, state);
-  });
+interface Pull {
+  run: Run;
+  download: Download;
+  /** Called after each full page. */
+  onPage?: () => Promise<void>;
 }
 
-async function pullCollection(
-  run: Run,
+/** Moves the cursor of `collection` to `toMs`, but never into the overlap. */
+function moveCursor(
+  { run, download }: Pull,
   collection: Collection,
-  sinceMs: number,
-  newest: CloudDocument[],
-): Promise<void> {
+  toMs: number,
+): void {
+  download.cursors[collection] = Math.min(
+    toMs,
+    run.clock.serverMs - OVERLAP_MS,
+  );
+}
+
+async function fetchPages(pull: Pull, collection: Collection): Promise<void> {
+  const { run, download, onPage } = pull;
   const { book, cloud } = run;
-  const ourSum = (): Promise<number> =>
-    book.read(tx => getRevisionSum(tx, collection));
-  const pageAfter = (after?: CloudDocument): Promise<CloudDocument[]> => {
+  const sinceMs = download.cursors[collection] ?? 0;
+  const requestPage = (after?: CloudDocument): Promise<CloudDocument[]> => {
     const limit = cloud.limits.page;
     const page = cloud.list(collection, { sinceMs, after, limit });
-    // A page travels while the one before is stored, so its failure is met only later.
+    // A page is requested while the one before is handled, so its failure is met only later.
     page.catch(() => undefined);
     return page;
   };
 
-  await receive(run, collection, newest);
   // After a large upload the overlap is full of known records. The sums tell so without fetching them again.
-  const startSum = await ourSum();
-  const total =
-    newest.length < cloud.limits.newest
-      ? 0
-      : (await cloud.revisionSum(collection)) - startSum;
-
-  let coming = total === 0 ? undefined : pageAfter();
-  while (coming) {
-    const done = (await ourSum()) - startSum;
+  const knownSum = await book.read(tx =>
+    download.getRevisionSum(tx, collection),
+  );
+  const total = (await cloud.revisionSum(collection)) - knownSum;
+  let done = 0;
+  let nextPage = total === 0 ? undefined : requestPage();
+  while (nextPage) {
     if (done < total) run.onProgress?.({ direction: 'receiving', done, total });
-    const page: CloudDocument[] = await coming;
+    const page: CloudDocument[] = await nextPage;
     const last = page[cloud.limits.page - 1];
-    coming = last && pageAfter(last);
-    await receive(run, collection, page);
-    if (last) await moveCursors(run, [collection], getStoredAtMs(last));
+    nextPage = last && requestPage(last);
+    done += await book.read(tx => countNewRevisions(tx, collection, page));
+    download.add(collection, page);
+    if (!last) return;
+    moveCursor(pull, collection, getStoredAtMs(last));
+    await onPage?.();
   }
 }
 
-async function pullOnce(
-  run: Run,
+async function fetchOnce(
+  pull: Pull,
   business: CloudDocument | undefined,
 ): Promise<void> {
-  await applyOpenJournals(run);
-  const cursors = await run.book.read(pullState.get);
+  const { run, download } = pull;
+  const limit = run.cloud.limits.newest;
+  download.journals = await downloadJournals(run, download.journals);
   const firstPages = await Promise.all(
     COLLECTIONS.filter(name => name !== 'business').map(async collection => {
-      const sinceMs = cursors?.[collection] ?? 0;
-      const newest = await run.cloud.list(collection, {
-        sinceMs,
-        limit: run.cloud.limits.newest,
-        newestFirst: true,
-      });
-      return { collection, sinceMs, newest };
+      const sinceMs = download.cursors[collection] ?? 0;
+      const request = { sinceMs, limit, newestFirst: true };
+      return { collection, newest: await run.cloud.list(collection, request) };
     }),
   );
-  const newestEntries = firstPages
-    .flatMap(({ collection, newest }) =>
-      collection === 'entries' ? newest : [],
-    )
-    .flatMap(({ fields }) => parseRecord('entries', fields) ?? []);
-  await run.book.read(tx => assertOneCurrency(tx, newestEntries));
-  if (business) await receive(run, 'business', [business]);
-  for (const { collection, sinceMs, newest } of firstPages)
-    await pullCollection(run, collection, sinceMs, newest);
-  await moveCursors(run, COLLECTIONS, Infinity);
+  if (business) download.add('business', [business]);
+  for (const { collection, newest } of firstPages) {
+    download.add(collection, newest);
+    if (newest.length === limit) await fetchPages(pull, collection);
+  }
+  for (const collection of COLLECTIONS) moveCursor(pull, collection, Infinity);
 }
 
-/**
- * Brings in all that `run.head` counts. Collections are read at different instants, so it pulls again if the
- * head changed meanwhile. One that is cut short goes on from its last page.
- */
-export async function pull(run: Run, business: CloudDocument): Promise<void> {
-  await run.book.write(tx => rewindToUnreadable(tx, run));
-  await pullOnce(run, business);
+/** Fetches all that `run.head` counts. Collections are read at different instants, so it reads again if the head changed meanwhile. */
+async function fetchAll(pull: Pull, business: CloudDocument): Promise<void> {
+  const { run } = pull;
+  await fetchOnce(pull, business);
   for (let repeatCount = 0; repeatCount < MAX_REPEATS; repeatCount++) {
     const head = await run.cloud.getHead();
     if (head.changeCount === run.head.changeCount) return;
     run.head = { ...head };
-    await pullOnce(run, await run.cloud.get(BUSINESS));
+    await fetchOnce(pull, await run.cloud.get(BUSINESS));
   }
+}
+
+/** Stores the cloud's changes in one transaction, so the book never shows part of a job, or two currencies added up. */
+export async function pullAtomically(
+  run: Run,
+  business: CloudDocument,
+): Promise<void> {
+  await run.book.write(tx => rewindToUnreadable(tx, run));
+  const download = await openDownload(run);
+  await fetchAll({ run, download }, business);
+  await writeWithCounts(run, async tx => {
+    await download.store(tx, run);
+    await repairCurrency(tx, run);
+  });
+  closeDownload(run);
+}
+
+/** Stores each page as it arrives, which bounds the memory. Only for a book that no screen shows yet. */
+export async function pullInPages(
+  run: Run,
+  business: CloudDocument,
+): Promise<void> {
+  const download = await openDownload(run);
+  const storeDownload = async (): Promise<void> => {
+    await run.book.write(tx => download.store(tx, run));
+    download.clear();
+  };
+  await fetchAll({ run, download, onPage: storeDownload }, business);
+  await storeDownload();
+  closeDownload(run);
 }

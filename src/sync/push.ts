@@ -1,9 +1,11 @@
 import { getListed, listQueuedRefs, putStored, queueLength } from '../database';
+import type { SyncMarks } from '../database/syncMarks';
 import { unsentJobId } from '../database/syncValues';
 import { chunks } from '../utils/chunks';
 import type { CloudDocument, Revision } from './cloud';
 import { publishJournal } from './journal';
-import { receive } from './receive';
+import { needsPremium } from './planRefusals';
+import { receiveDocument } from './receive';
 import { requireLink, type Run } from './run';
 import { prepareRevisions } from './sending';
 import type { Stamped } from './stamp';
@@ -16,6 +18,7 @@ function settle(
   run: Run,
   sent: readonly Revision[],
   syncState: Stamped['syncState'],
+  addedMarks?: Partial<SyncMarks>,
 ): Promise<void> {
   return run.book.write(async tx => {
     await requireLink(tx, run);
@@ -29,7 +32,11 @@ function settle(
       await putStored(tx, collection, {
         record: now.record,
         syncState: now.record.editId === record.editId ? syncState : 'local',
-        marks: rev === marks.rev ? now.marks : { ...marks, rev },
+        marks: {
+          ...(rev === marks.rev ? now.marks : marks),
+          rev,
+          ...addedMarks,
+        },
       });
     }
   });
@@ -43,7 +50,7 @@ async function catchUp(
 ): Promise<boolean> {
   const [ourRev, theirRev] = [sent.rev - 1, theirs?.rev ?? 0];
   if (theirs && theirRev > ourRev)
-    return (await receive(run, sent.collection, [theirs])).length === 0;
+    return receiveDocument(run, sent.collection, theirs);
   // The cloud has lost revisions, as when its database is put back to an earlier day.
   if (theirRev < ourRev)
     await settle(run, [{ ...sent, rev: theirRev }], 'local');
@@ -70,12 +77,14 @@ async function recoverFromRefusal(
       await send(run, half);
     return;
   }
+  const awaitsPlan = revisions.every(needsPremium);
   await settle(
     run,
     revisions.map(sent => ({ ...sent, rev: sent.rev - 1 })),
     'conflict',
+    awaitsPlan ? { refusedPlanVersion: run.head.planVersion } : undefined,
   );
-  run.counts.refused++;
+  if (!awaitsPlan) run.counts.refused++;
 }
 
 async function send(run: Run, revisions: Revision[]): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  deferIndexUpdates,
   getManyStored,
   getStored,
   putStored,
@@ -12,9 +13,11 @@ import {
   parseRecord,
   type Version,
 } from '../domain/records';
+import { chunks } from '../utils/chunks';
 import { groupBy } from '../utils/groupBy';
 import type { CloudDocument, Revision } from './cloud';
 import { prefetchOwners, queueChecks } from './consistencyChecks';
+import { repairCurrency } from './currencyConflict';
 import {
   isDifferenceOfCount,
   listOwnCounts,
@@ -22,12 +25,14 @@ import {
 } from './drawerCounts';
 import { logHiddenPhotos } from './hiddenPhotos';
 import { adopted, meaningfulDifferences, resolve } from './resolve';
-import { requireLink, type Run } from './run';
+import { requireLink, type Run, writeWithCounts } from './run';
 import { stamp } from './stamp';
 import { updateUnreadable } from './unreadable';
 
 /** The rules allow as many. */
 const MAX_LOST_EDIT_IDS = 10;
+/** Bounds the memory of one index update. */
+const RECORDS_PER_INDEX_UPDATE = 1000;
 
 export type Resolution = ReturnType<typeof resolve>;
 
@@ -47,7 +52,9 @@ export function parseRevision<C extends Collection>(
   }: Pick<CloudDocument, 'fields' | 'rev' | 'lostEditIds'>,
 ): Revision<C> | undefined {
   const record = parseRecord(collection, fields);
-  return record && { collection, record, rev, lostEditIds };
+  // The rules check only the length of this list.
+  const validIds = lostEditIds?.filter(id => typeof id === 'string');
+  return record && { collection, record, rev, lostEditIds: validIds };
 }
 
 export function getStoredAtMs({ serverTime }: CloudDocument): number {
@@ -98,22 +105,23 @@ async function storeResolution(
   if (kept.record.editId !== record.editId) return;
 
   await queueChecks(tx, collection, ours, record);
-  await queueCountChecks(tx, run, ownCounts, ours?.record, theirs);
+  await queueCountChecks(tx, run, ownCounts, collection, {
+    before: ours,
+    after: kept,
+  });
   await logHiddenPhotos(tx, ours, theirs);
   const repair = REPAIRS.find(kind => record.editId.startsWith(`${kind}-`));
   if (repair) await addToEditLog(tx, repair, collection, record);
 }
 
-/** Stores other phones' revisions as `resolveRevision` decides. Returns how many were new. */
-export async function storeRevisions(
+async function storeBatch(
   tx: Transaction,
   run: Run,
   revisions: readonly Revision[],
   resolveRevision: Resolver,
-): Promise<number> {
+): Promise<void> {
   const groups = groupBy(revisions, revision => revision.collection);
   await Promise.all([
-    requireLink(tx, run),
     prefetchOwners(tx, revisions),
     ...[...groups].map(([collection, group]) =>
       getManyStored(
@@ -124,15 +132,26 @@ export async function storeRevisions(
     ),
   ]);
   const ownCounts = groups.has('entries') ? await listOwnCounts(tx) : [];
-  let newCount = 0;
   for (const theirs of revisions) {
     const ours = await getStored(tx, theirs.collection, theirs.record.id);
     const resolution = resolveRevision(ours, theirs);
     if (!resolution) continue;
     await storeResolution(tx, run, ownCounts, { ours, theirs }, resolution);
-    newCount++;
+    run.counts.received++;
   }
-  return newCount;
+}
+
+/** Stores other phones' revisions as `resolveRevision` decides. */
+export async function storeRevisions(
+  tx: Transaction,
+  run: Run,
+  revisions: readonly Revision[],
+  resolveRevision: Resolver,
+): Promise<void> {
+  for (const batch of chunks(revisions, RECORDS_PER_INDEX_UPDATE))
+    await deferIndexUpdates(tx, () =>
+      storeBatch(tx, run, batch, resolveRevision),
+    );
 }
 
 function createPullResolver({ clock }: Run, phoneNowMs: number): Resolver {
@@ -149,42 +168,47 @@ function createPullResolver({ clock }: Run, phoneNowMs: number): Resolver {
   };
 }
 
-/** Brings documents into the book, and returns those that it could not parse. Receiving one twice changes nothing. */
-export async function receive(
+/** Stores documents, and returns those that it could not parse. Storing one twice changes nothing. */
+export async function storeDocuments(
+  tx: Transaction,
   run: Run,
   collection: Collection,
   documents: readonly CloudDocument[],
 ): Promise<CloudDocument[]> {
-  const unreadable = new Set<CloudDocument>();
-  await run.book.writeInBatches(documents, async (tx, batch) => {
-    const revisions: Revision[] = [];
-    for (const document of batch) {
-      const revision = parseRevision(collection, document);
-      if (revision) revisions.push(revision);
-      else unreadable.add(document);
-    }
-    const newCount = await storeRevisions(
-      tx,
-      run,
-      revisions,
-      createPullResolver(run, tx.nowMs),
-    );
-    const parsedPaths = new Set(
-      revisions.map(({ record }) => `${collection}/${record.id}`),
-    );
-    const unreadableCount = await updateUnreadable(
-      tx,
-      run,
-      batch
-        .filter(document => unreadable.has(document))
-        .map(document => ({
-          path: `${collection}/${document.id}`,
-          storedAtMs: getStoredAtMs(document),
-        })),
-      path => parsedPaths.has(path),
-    );
-    run.counts.received += newCount;
-    run.counts.unreadable += unreadableCount;
+  const revisions: Revision[] = [];
+  const unreadable: CloudDocument[] = [];
+  for (const document of documents) {
+    const revision = parseRevision(collection, document);
+    if (revision) revisions.push(revision);
+    else unreadable.push(document);
+  }
+  await storeRevisions(tx, run, revisions, createPullResolver(run, tx.nowMs));
+  const parsedPaths = new Set(
+    revisions.map(({ record }) => `${collection}/${record.id}`),
+  );
+  const unreadableCount = await updateUnreadable(
+    tx,
+    run,
+    unreadable.map(document => ({
+      path: `${collection}/${document.id}`,
+      storedAtMs: getStoredAtMs(document),
+    })),
+    path => parsedPaths.has(path),
+  );
+  run.counts.unreadable += unreadableCount;
+  return unreadable;
+}
+
+/** Stores one document outside a pull. Returns false if it cannot be parsed. */
+export function receiveDocument(
+  run: Run,
+  collection: Collection,
+  document: CloudDocument,
+): Promise<boolean> {
+  return writeWithCounts(run, async tx => {
+    await requireLink(tx, run);
+    const unreadable = await storeDocuments(tx, run, collection, [document]);
+    await repairCurrency(tx, run);
+    return unreadable.length === 0;
   });
-  return [...unreadable];
 }

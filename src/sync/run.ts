@@ -77,3 +77,19 @@ export async function requireLink(
   if ((await bookLink.get(tx))?.uid !== cloud.account.uid)
     throw new Error('The book is no longer linked to this account');
 }
+
+/** Runs a write that adds to `run.counts`. What a failed attempt added is taken back. */
+export function writeWithCounts<Result>(
+  run: Run,
+  work: (tx: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return run.book.write(async tx => {
+    const { received, unreadable } = run.counts;
+    try {
+      return await work(tx);
+    } catch (error) {
+      Object.assign(run.counts, { received, unreadable });
+      throw error;
+    }
+  });
+}

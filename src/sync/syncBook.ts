@@ -25,7 +25,8 @@ import {
 } from './link';
 import { refetchLostRecords } from './lostRecords';
 import { takeMergeSteps } from './mergeSteps';
-import { pull } from './pull';
+import { requeueAfterPlanChange } from './planRefusals';
+import { pullAtomically } from './pull';
 import { push } from './push';
 import { repair } from './repair';
 import {
@@ -107,8 +108,9 @@ export async function syncBook(
     if (!isPulled) {
       const linked = await link(run, await cloud.get(BUSINESS));
       if (typeof linked === 'string') return getOutcome(linked);
-      await pull(run, linked);
+      await pullAtomically(run, linked);
       await refetchLostRecords(run);
+      await book.write(tx => requeueAfterPlanChange(tx, run));
     }
     await repairAndPush(run);
     return getOutcome();

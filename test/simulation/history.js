@@ -22,11 +22,17 @@ export function getDebtKey(entry) {
   return `${entry.partyId} ${entry.id} ${partyEffectMinor(entry)}`;
 }
 
+function getCurrency({ currency, creditLimitCurrency }) {
+  return currency ?? creditLimitCurrency;
+}
+
 export function createHistory() {
   return {
     /** Content keys of the versions that a user saved, and of those that were then edited on a phone that held them. */
     saved: new Set(),
     superseded: new Set(),
+    /** Every version on any disk, by its id and `updatedAt`. */
+    versions: new Map(),
     /** Debt keys of the entries that a phone held when it deleted their party. */
     deletedKnowingly: new Set(),
     /** The entry ids of each job that adds entries. */
@@ -47,12 +53,21 @@ export class RecordingStorage extends FaultyStorage {
     await super.setMany(entries);
     for (const [index, key] of keys.entries()) {
       const { record, syncState, marks } = JSON.parse(entries[key]);
+      this.history.versions.set(`${record.id} ${record.updatedAt}`, record);
       if (syncState === 'synced' || record.editId === marks?.relayedId)
         continue;
       const before = JSON.parse(oldTexts[index]).record;
       if (record.editId !== before?.editId)
         this.#recordEdit(key, before, record);
     }
+  }
+
+  /** A pull converts a version to the book's currency in the write that receives it, and dates the result 1 ms later. */
+  #recordConversion(record) {
+    const { versions, superseded } = this.history;
+    const base = versions.get(`${record.id} ${record.updatedAt - 1}`);
+    if (base && getCurrency(base) !== getCurrency(record))
+      superseded.add(getContentKey(base));
   }
 
   #recordEdit(key, before, record) {
@@ -64,6 +79,7 @@ export class RecordingStorage extends FaultyStorage {
       record.reason !== 'count';
     if (isTyped) saved.add(getContentKey(record));
     if (before) superseded.add(getContentKey(before));
+    if (!isTyped) this.#recordConversion(record);
     if (!key.includes('/parties/') || !record.deleted || before?.deleted)
       return;
 

@@ -40,5 +40,5 @@ async function runSeeds(firstSeed, seedCount) {
 
 runSeeds(
   Number(process.env.SYNC_FIRST_SEED ?? 1),
-  Number(process.env.SYNC_SEEDS ?? 25),
+  Number(process.env.SYNC_SEEDS ?? 50),
 );

@@ -36,14 +36,14 @@ function createQueue<C extends Collection>(
 /** Parents come before the records that refer to them. */
 function createSyncQueue(
   name: string,
-  state: Stored['syncState'],
+  isQueued: (stored: Stored) => boolean,
 ): Index<Collection, QueueRow> {
-  return createQueue(name, ({ record, syncState }, _isLive, collection) =>
-    syncState === state
+  return createQueue(name, (stored, _isLive, collection) =>
+    isQueued(stored)
       ? [
           COLLECTIONS.indexOf(collection),
-          record.updatedAt,
-          record.id,
+          stored.record.updatedAt,
+          stored.record.id,
           collection,
         ]
       : undefined,
@@ -63,8 +63,12 @@ function createUploadQueue(
 
 /** The lists of records that wait for something. */
 export const QUEUES = {
-  unsent: createSyncQueue('unsent', 'local'),
-  refused: createSyncQueue('refused', 'conflict'),
+  unsent: createSyncQueue('unsent', ({ syncState }) => syncState === 'local'),
+  refused: createSyncQueue(
+    'refused',
+    ({ syncState, marks }) =>
+      syncState === 'conflict' && marks?.refusedPlanVersion === undefined,
+  ),
   checks: createQueue('checks', ({ record, marks }, _isLive, collection) =>
     marks?.checks
       ? [COLLECTIONS.indexOf(collection), 0, record.id, collection]

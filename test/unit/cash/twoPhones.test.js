@@ -4,6 +4,7 @@ import {
   listDifferenceEntries,
   mergeParties,
   moveToBin,
+  restoreFromBin,
   saveAccountOpening,
 } from '../../../src/database';
 import { putBack } from '../../../src/sync/conflictRecovery';
@@ -112,6 +113,89 @@ describe.each(['A', 'B'])(
       await count(b, 1200);
       await sync();
       expect(await getCashInHand(a)).toBe(1200);
+    });
+
+    describe('and a customer who has paid 200', () => {
+      async function takePayment(phone, id, amountMinor, partyId = 'ram') {
+        await phone.save(id, amountMinor, { kind: 'payment', partyId });
+        phone.server.pass(MINUTE_MS);
+      }
+
+      async function changeCustomer(phone, command) {
+        await phone.write(command, 'parties', 'ram');
+        phone.server.pass(MINUTE_MS);
+      }
+
+      beforeEach(async () => {
+        await takePayment(a, 'paid', 200);
+        await sync();
+        a.server.pass(MINUTE_MS);
+      });
+
+      test('a deletion of the customer before a count leaves the count true', async () => {
+        await changeCustomer(a, moveToBin);
+        await count(b, 1200);
+        await sync();
+        expect(await getCashInHand(a)).toBe(1200);
+      });
+
+      test('a deletion after a count changes the balance', async () => {
+        await count(b, 1200);
+        await changeCustomer(a, moveToBin);
+        await sync();
+        expect(await getCashInHand(a)).toBe(1000);
+      });
+
+      test('a restore from the bin before a count leaves the count true', async () => {
+        await changeCustomer(a, moveToBin);
+        await sync();
+        await changeCustomer(a, restoreFromBin);
+        await count(b, 1200);
+        await sync();
+        expect(await getCashInHand(a)).toBe(1200);
+      });
+
+      describe.each([
+        ['deleting', () => a],
+        ['other', () => b],
+      ])(
+        'when sync undoes a deletion and the %s phone counted',
+        (_, getPhone) => {
+          test('a payment before the count is part of it', async () => {
+            await changeCustomer(a, moveToBin);
+            await takePayment(b, 'unseen', 50);
+            await count(getPhone(), 1250);
+            await sync();
+            expect(await getCashInHand(a)).toBe(1250);
+          });
+
+          test('a payment after the count adds to it', async () => {
+            await changeCustomer(a, moveToBin);
+            await count(getPhone(), 1200);
+            await takePayment(b, 'unseen', 50);
+            await sync();
+            expect(await getCashInHand(a)).toBe(1250);
+          });
+
+          test('a count before the deletion stays true', async () => {
+            await takePayment(b, 'unseen', 50);
+            await count(getPhone(), 1250);
+            await changeCustomer(a, moveToBin);
+            await sync();
+            expect(await getCashInHand(a)).toBe(1250);
+          });
+        },
+      );
+
+      test('a merge before a count and a correction after it change the balance by the correction', async () => {
+        await a.addParty('sita');
+        await mergeParties(a.book, { sourceId: 'ram', targetId: 'sita' });
+        a.server.pass(MINUTE_MS);
+        await count(b, 1200);
+        await takePayment(a, 'paid', 230, 'sita');
+        await sync();
+        expect(await getCashInHand(a)).toBe(1230);
+      });
     });
 
     test('a count takes in a late entry on a phone that once fetched a damaged record again', async () => {

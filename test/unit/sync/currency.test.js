@@ -62,14 +62,68 @@ describe.each(ORDERS)('when %s syncs first', (_, inOrder) => {
   });
 });
 
-test('if both phones push at the same moment, both ask at their next sync', async () => {
-  await recordInTwoCurrencies();
-  const { push } = a.cloud;
-  a.cloud.push = revisions => b.sync().then(() => push(revisions));
-  await a.sync();
+describe('if both phones push at the same moment', () => {
+  async function pushTogether() {
+    const { push } = a.cloud;
+    a.cloud.push = revisions => b.sync().then(() => push(revisions));
+    await a.sync();
+    a.cloud.push = push;
+  }
 
-  for (const phone of [a, b])
-    expect((await phone.poll()).question).toBe('currency');
+  const readCash = async phone => [
+    (await phone.record('business', 'business')).currency,
+    (await phone.overview()).cashInHandMinor,
+  ];
+
+  test('both ask at their next sync', async () => {
+    await recordInTwoCurrencies();
+    await pushTogether();
+
+    for (const phone of [a, b])
+      expect((await phone.poll()).question).toBe('currency');
+  });
+
+  test('each keeps its own totals until the answer', async () => {
+    await recordInTwoCurrencies();
+    await pushTogether();
+
+    for (const phone of [a, b]) await phone.poll();
+
+    expect([await readCash(a), await readCash(b)]).toEqual([
+      ['JPY', 500],
+      ['INR', 100],
+    ]);
+  });
+
+  test('a conflict brings in no entry of the other currency', async () => {
+    await a.write(saveBusiness, { currency: 'JPY' });
+    await a.save('foreign', 500);
+    await a.save('shared', 7);
+    server.pass(1000);
+    await b.save('shared', 100);
+
+    await pushTogether();
+
+    expect(await readCash(a)).toEqual(['JPY', 507]);
+  });
+});
+
+test('the answer is applied whole or not at all, at whichever write the phone is killed', async () => {
+  await recordInTwoCurrencies();
+  await a.sync();
+  await b.write(chosenCurrency.set, 'INR');
+
+  const totals = new Set();
+  for (let writeCount = 0, outcome; !outcome; writeCount++) {
+    b.storage.writesLeft = writeCount;
+    outcome = await b
+      .sync()
+      .catch(error => expect(error.message).toMatch('disk is full'));
+    await b.restart();
+    totals.add((await b.overview()).cashInHandMinor);
+  }
+
+  expect([...totals]).toEqual([100, 50_100]);
 });
 
 test.each([

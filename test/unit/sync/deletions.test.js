@@ -11,7 +11,7 @@ import { getFormat1PartyChecks } from '../../../src/database/syncValues';
 import { DAY_MS } from '../../../src/domain/calendar/days';
 import { setChecks } from '../../../src/sync/consistencyChecks';
 import { BUSINESS } from '../../../src/sync/link';
-import { pull } from '../../../src/sync/pull';
+import { pullAtomically } from '../../../src/sync/pull';
 import { startRun } from '../../../src/sync/run';
 import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, Phone, syncAll, twoPhones } from '../support/phones';
@@ -94,7 +94,7 @@ describe('a party that A deleted before it pulled an entry, in a sync that then 
     await b.sync();
     server.pass(HOUR_MS);
     await a.write(moveToBin, 'parties', 'ram');
-    await pull(
+    await pullAtomically(
       await startRun(a.book, a.cloud, await a.cloud.getHead()),
       await a.cloud.get(BUSINESS),
     );

@@ -5,6 +5,7 @@ import {
   saveEntry,
   undoRound,
 } from '../../../src/database';
+import { COLLECTIONS } from '../../../src/domain/records';
 import { MILK, saveRepeats } from '../repeats/support';
 import { saveAll, TODAY } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
@@ -74,6 +75,33 @@ async function abandonJob(runJob) {
   return phones;
 }
 
+/** A publishes all of `runJob`. B has not pulled it, and reads 2 documents a page. */
+async function finishJob(runJob) {
+  const phones = await createPhones();
+  await phones.b.sync();
+  await runJob(phones.a);
+  const { push } = phones.a.cloud;
+  phones.a.cloud.push = revisions => {
+    phones.server.pass(1);
+    return push(revisions);
+  };
+  await phones.a.sync();
+  phones.server.pass(HOUR_MS);
+  Object.assign(phones.server.limits, { newest: 2, page: 2 });
+  return phones;
+}
+
+function failListAfter(phone, callCount) {
+  let callsLeft = callCount;
+  const { list } = phone.server.connect();
+  phone.cloud.list = (...input) =>
+    callsLeft-- > 0 ? list(...input) : Promise.reject(new Error('killed'));
+}
+
+function failStorageAfter(phone, writeCount) {
+  phone.storage.writesLeft = writeCount;
+}
+
 describe.each([
   ['new entries', addSales],
   ['a ledger merge', mergeLedgers],
@@ -112,6 +140,20 @@ describe.each([
       wasKilled = await trySync(b);
       await b.restart();
       expect(expected).toContainEqual(await readFigures(b));
+    }
+  });
+
+  test('once finished, arrives whole or not at all, at whichever read or write the pull is cut short', async () => {
+    for (const interrupt of [failListAfter, failStorageAfter]) {
+      const { a, b } = await finishJob(runJob);
+      const expected = [await readFigures(b), await readFigures(a)];
+
+      for (let callCount = 0, wasKilled = true; wasKilled; callCount++) {
+        interrupt(b, callCount);
+        wasKilled = await trySync(b);
+        await b.restart();
+        expect(expected).toContainEqual(await readFigures(b));
+      }
     }
   });
 
@@ -215,4 +257,16 @@ test('a phone that loses the race to finish a job makes one push a batch', async
 
   expect(await b.sync()).toMatchObject({ sent: 0, refused: 0 });
   expect(b.cloud.push).toHaveBeenCalledTimes(2);
+});
+
+test('a pull that loses its connection goes on from its last page', async () => {
+  const { a, b } = await finishJob(phone => saveAll(phone.book, sales(20)));
+  const firstPageCount = COLLECTIONS.length - 1;
+
+  for (let attempt = 0; attempt < 6; attempt++) {
+    failListAfter(b, firstPageCount + 4);
+    await trySync(b);
+  }
+
+  expect(await readFigures(b)).toEqual(await readFigures(a));
 });

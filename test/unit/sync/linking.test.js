@@ -8,7 +8,7 @@ import {
 } from '../../../src/database';
 import { CloudCopy } from '../../../src/sync/cloudCopy';
 import { BUSINESS, unlink } from '../../../src/sync/link';
-import { pull } from '../../../src/sync/pull';
+import { pullAtomically } from '../../../src/sync/pull';
 import { startRun } from '../../../src/sync/run';
 import { refusedFor, saveAll } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
@@ -199,7 +199,7 @@ describe('a merge of books with an account and a category of the same name', () 
   test('keeps a transfer saved between the two accounts before they are joined', async () => {
     const { old, phone } = await createBooksWithDuplicateNames();
     await phone.merge();
-    await pull(
+    await pullAtomically(
       await startRun(phone.book, phone.cloud, await phone.cloud.getHead()),
       await phone.cloud.get(BUSINESS),
     );
