@@ -1,9 +1,21 @@
 import { expect, test } from './fixtures';
-import { findLayoutFaults, simulateFontScale } from './support/layout';
+import { simulateFontScale } from './support/fontScale';
+import { findLayoutFaults } from './support/layout';
 import { SYNC_WAIT } from './support/sync';
 import { createMaxLengthBook, createSampleBook } from './support/tourBooks';
 import { createTourDriver } from './support/tourDriver';
 import { TOURS } from './support/tours';
+
+test('simulateFontScale enlarges the text that the tours inspect', async ({
+  page,
+  app,
+}) => {
+  await simulateFontScale(page, 2);
+
+  await page.goto('/');
+
+  await expect(app.getByText('Start my book')).toHaveCSS('font-size', '30px');
+});
 
 const LAYOUT_CASES = [
   {

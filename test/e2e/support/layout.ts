@@ -1,25 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
-
-/** `Text` sets `maxFontSizeMultiplier` so that no font exceeds this size on a phone. */
-const MAX_FONT_SIZE_PX = 36;
-
-/** Multiplies every stylesheet font size by `fontScale`. react-native-web has no system font scale. */
-export async function simulateFontScale(page: Page, fontScale: number) {
-  await page.addInitScript(
-    ({ scale, maxSizePx }) => {
-      const { insertRule } = CSSStyleSheet.prototype;
-      CSSStyleSheet.prototype.insertRule = function (rule, index) {
-        const scaledRule = rule.replace(
-          /font-size:(\d+)px/,
-          (_match, sizePx) =>
-            `font-size:${Math.min(sizePx * scale, maxSizePx)}px`,
-        );
-        return insertRule.call(this, scaledRule, index);
-      };
-    },
-    { scale: fontScale, maxSizePx: MAX_FONT_SIZE_PX },
-  );
-}
+import type { Locator } from '@playwright/test';
 
 /** Describes each visible text that an ancestor clips, and each amount that wraps between its digits. */
 export function findLayoutFaults(app: Locator): Promise<string[]> {
