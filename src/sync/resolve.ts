@@ -84,7 +84,11 @@ export function resolve(
   const hasCloudFields = cloudFields.some(field =>
     Reflect.get(theirs.record, field),
   );
-  if (isUntouchedBuiltIn(ours.record) || (agree && hasCloudFields))
+  // A relayed edit may be older than the cloud's version, which the rules would not let it follow.
+  if (
+    isUntouchedBuiltIn(ours.record) ||
+    (agree && hasCloudFields && !isRelayed)
+  )
     return { kept: takeTheirs };
 
   // With rev 0, as in a merge, a missing remoteKey was cleared by unlinking and says nothing about order.

@@ -3,9 +3,7 @@ import { seededRandom } from '../../dev/random';
 import { saveBusiness } from '../../src/database';
 import { chosenCurrency } from '../../src/database/syncValues';
 import { DAY_MS } from '../../src/domain/calendar/days';
-import { getDefinition } from '../../src/domain/records';
 import { Refusal } from '../../src/domain/records/refusal';
-import { isUndone } from '../../src/domain/repeats/occurrences';
 import {
   HOUR_MS,
   MINUTE_MS,
@@ -13,6 +11,7 @@ import {
   SHOP,
   YEAR_MS,
 } from '../unit/support/phones';
+import { DeletionTracker } from './deletions';
 import { createHistory, RecordingStorage } from './history';
 import {
   assertBookConsistent,
@@ -43,7 +42,6 @@ function ignoreExpectedError(error) {
 /** Three phones that edit, sync, crash and change their clocks at random, over a network that loses and delays messages. */
 class Simulation {
   history = createHistory();
-  deletionTimesMs = new Map();
   phones = [];
   syncingPhones = new Set();
   pendingCalls = new Set();
@@ -55,6 +53,7 @@ class Simulation {
     this.isInMemory = isInMemory;
     this.random = seededRandom(seed);
     this.server = server;
+    this.deletions = new DeletionTracker(server);
   }
 
   createId = () => `w${this.idCount++}`;
@@ -65,7 +64,7 @@ class Simulation {
         this.server,
         new RecordingStorage(this.history),
       );
-      phone.cloud = this.injectFaults(this.trackDeletions(phone.cloud));
+      phone.cloud = this.injectFaults(this.deletions.track(phone.cloud));
       this.phones.push(phone);
       if (!hasBook) continue;
       await phone.write(saveBusiness, SHOP);
@@ -76,24 +75,6 @@ class Simulation {
       for (const phone of [...this.phones, ...this.phones])
         await this.sync(phone);
     this.injectsFaults = true;
-  }
-
-  trackDeletions(cloud) {
-    const push = async revisions => {
-      const result = await cloud.push(revisions);
-      for (const { collection, record } of result === 'stored'
-        ? revisions
-        : []) {
-        if (getDefinition(collection).bin.policy !== 'listed') continue;
-        const path = `${collection}/${record.id}`;
-        if (!record.deleted || isUndone(record))
-          this.deletionTimesMs.delete(path);
-        else if (!this.deletionTimesMs.has(path))
-          this.deletionTimesMs.set(path, this.server.nowMs());
-      }
-      return result;
-    };
-    return { ...cloud, push };
   }
 
   injectFaults(cloud) {
@@ -246,7 +227,7 @@ class Simulation {
       assert.deepEqual(await phone.overview(), await newPhone.overview());
       await assertRecentDeletionsInBin(
         phone,
-        this.deletionTimesMs,
+        this.deletions.timesMs,
         this.server.nowMs(),
       );
     }

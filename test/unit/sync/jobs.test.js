@@ -1,10 +1,13 @@
 import {
+  editRecord,
   listParties,
   mergeParties,
   recordRound,
   saveEntry,
+  savePhotos,
   undoRound,
 } from '../../../src/database';
+import { DAY_MS } from '../../../src/domain/calendar/days';
 import { COLLECTIONS } from '../../../src/domain/records';
 import { MILK, saveRepeats } from '../repeats/support';
 import { saveAll, TODAY } from '../support/books';
@@ -269,4 +272,41 @@ test('a pull that loses its connection goes on from its last page', async () => 
   }
 
   expect(await readFigures(b)).toEqual(await readFigures(a));
+});
+
+test("a journal's upload of a photo does not replace a later upload", async () => {
+  const { server, a, b } = await createPhones();
+  const photo = { id: 'photo', mime: 'image/jpeg', sizeBytes: 9 };
+  await a.write(savePhotos, 'bill0', [], [photo]);
+  await syncAll(a, b);
+  for (const [phone, remoteKey] of [
+    [a, 'earlier'],
+    [b, 'later'],
+  ]) {
+    await phone.write(editRecord, 'attachments', { id: 'photo', remoteKey });
+    server.pass(HOUR_MS);
+  }
+  await addSales(a);
+  const { openJournal } = a.cloud;
+  a.cloud.openJournal = journal => b.sync().then(() => openJournal(journal));
+  disconnectAfter(a, 2);
+  await trySync(a);
+
+  expect((await b.sync()).refused).toBe(0);
+  expect((await b.record('attachments', 'photo')).remoteKey).toBe('later');
+});
+
+test("a deletion in an abandoned journal is in the bin for 30 days from the journal's listing", async () => {
+  const { server } = await abandonJob(async phone => {
+    await mergeLedgers(phone);
+    phone.server.pass(40 * DAY_MS);
+  });
+  server.pass(29 * DAY_MS);
+  const newPhone = await Phone.open(server);
+
+  await newPhone.replace();
+
+  expect(await newPhone.bin()).toMatchObject([
+    { record: { id: 'sita' }, daysLeft: 1 },
+  ]);
 });
