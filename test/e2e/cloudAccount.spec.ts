@@ -211,13 +211,29 @@ test('cloud account: a session that the server ended is reported on Home', async
   await submitSignIn(app, login);
   await expect(accountRow(app, login.email)).toBeVisible();
 
-  await askAuth('POST', `${ACCOUNTS}:delete`, { localId });
+  await askAuth('POST', `${ACCOUNTS}:update`, { localId, disableUser: true });
   await page.reload();
   await expect(
     text(app, `You were signed out of ${login.email}`),
   ).toBeVisible();
   await button(app, 'Sign in').click();
   await expect(field(app, 'E-mail')).toHaveValue(login.email);
+});
+
+test('cloud account: an account that was deleted elsewhere is reported on Home', async ({
+  app,
+  page,
+}) => {
+  const { localId, ...login } = await existingLogin();
+  await openCloudAccount(app);
+  await submitSignIn(app, login);
+  await expect(accountRow(app, login.email)).toBeVisible();
+
+  await askAuth('POST', `${ACCOUNTS}:delete`, { localId });
+  await page.reload();
+  await expect(
+    text(app, `The cloud account ${login.email} was deleted`),
+  ).toBeVisible();
 });
 
 test('cloud account: signing in and out each ask for the PIN', async ({
