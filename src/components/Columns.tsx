@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
-import { sizes, spacing } from '../constants/layout';
+import { spacing } from '../constants/layout';
 import { Icon, type IconName } from './Icon';
 import { Text, type Tone } from './Text';
 
@@ -25,12 +25,6 @@ interface BandProps {
   note?: string | false;
   /** The column titles on a list's first band, or a day's totals. */
   values?: Partial<Columns>;
-}
-
-interface TotalsProps {
-  label: string;
-  titles: Columns;
-  figures: Columns;
 }
 
 /** Columns widen with the system text size up to this factor, which leaves room for a title at 320 wide. */
@@ -81,7 +75,7 @@ export function ColumnBand({
   values = {},
 }: BandProps): ReactNode {
   return (
-    <View style={[styles.line, styles.band]}>
+    <View style={styles.band}>
       <Text
         role="heading"
         aria-label={note ? `${title}, ${note}` : undefined}
@@ -95,27 +89,6 @@ export function ColumnBand({
         {note}
       </Text>
       <ColumnCells values={values} variant="label" tone="secondary" />
-    </View>
-  );
-}
-
-/** The navy bar with each column's total. */
-export function ColumnTotals({
-  label,
-  titles,
-  figures,
-}: TotalsProps): ReactNode {
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${label}, ${titles.out} ${figures.out}, ${titles.in} ${figures.in}`}
-      style={[styles.line, styles.totals]}
-    >
-      <Text variant="row" tone="inverse" style={styles.title}>
-        {label}
-      </Text>
-      <ColumnCells values={figures} variant="row" tone="inverse" />
     </View>
   );
 }
@@ -150,7 +123,7 @@ const styles = StyleSheet.create({
     width: OUT_WIDTH,
     backgroundColor: colors.outColumn,
   },
-  line: {
+  band: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -158,8 +131,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingLeft: spacing.gutter,
     paddingVertical: spacing.tiny,
+    backgroundColor: colors.band,
   },
-  band: { backgroundColor: colors.band },
-  totals: { minHeight: sizes.touch, backgroundColor: colors.primary },
   title: { flexGrow: 1 },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
 import { sizes, spacing } from '../constants/layout';
+import { fontScales } from '../constants/typography';
 import { useTranslation } from '../hooks/useTranslation';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -35,6 +36,7 @@ export function Header({ title, onBack, actions }: Props): ReactNode {
         role="heading"
         variant="title"
         tone="inverse"
+        maxFontSizeMultiplier={fontScales.maxBar}
         style={[styles.title, !onBack && styles.alone]}
       >
         {title}

@@ -4,6 +4,7 @@ import { colors } from '../constants/colors';
 import { sizes, spacing } from '../constants/layout';
 import { Icon, type IconName } from './Icon';
 import { type Mark, renderMarks } from './marks';
+import { rowStyles } from './rowStyles';
 import { Text, type Tone } from './Text';
 import { Touchable } from './Touchable';
 
@@ -61,8 +62,8 @@ export function ListRow({
     <>
       {leading}
       {icon && <Icon name={icon} size={22} tone="primary" />}
-      <View style={styles.columns}>
-        <View style={styles.words}>
+      <View style={rowStyles.columns}>
+        <View style={rowStyles.texts}>
           <Text variant="row">{title}</Text>
           {shown.length + marks.length > 0 && (
             <Text variant="detail" tone={detailTone}>
@@ -77,7 +78,7 @@ export function ListRow({
           ) : null}
         </View>
         {caption ? (
-          <View style={styles.figures}>
+          <View style={rowStyles.figures}>
             {figureText}
             <Text variant="detail" tone="secondary">
               {caption}
@@ -149,14 +150,4 @@ const styles = StyleSheet.create({
     gap: spacing.medium,
     paddingVertical: 6,
   },
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.small,
-  },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
-  figures: { flexShrink: 1, alignItems: 'flex-end' },
 });

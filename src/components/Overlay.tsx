@@ -45,7 +45,7 @@ export function Overlay({ title, onClose, style, children }: Props): ReactNode {
         onAccessibilityEscape={onClose}
         style={[
           StyleSheet.absoluteFill,
-          { paddingTop: top + spacing.large },
+          { paddingTop: top + spacing.medium },
           style,
         ]}
       >

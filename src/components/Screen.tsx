@@ -51,7 +51,9 @@ export function Screen({
       )}
       <ToastBar />
       {bar}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, !bar && styles.topRule]}>{footer}</View>
+      ) : null}
     </View>
   );
 }
@@ -64,4 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
     gap: spacing.small,
   },
+  topRule: { borderTopWidth: 1, borderColor: colors.rule },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { sizes, spacing } from '../constants/layout';
 import { Icon } from './Icon';
+import { rowStyles } from './rowStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -56,8 +57,8 @@ export function SelectableRow({
           size={sizes.headerIcon}
           tone="primary"
         />
-        <View style={styles.columns}>
-          <View style={styles.texts}>
+        <View style={rowStyles.columns}>
+          <View style={rowStyles.texts}>
             <Text variant="row">{title}</Text>
             {detail || alert ? (
               <Text variant="detail" tone="secondary">
@@ -71,7 +72,7 @@ export function SelectableRow({
             ) : null}
           </View>
           {figure ? (
-            <View style={styles.figures}>
+            <View style={rowStyles.figures}>
               <Text variant="row">{figure}</Text>
               {caption ? (
                 <Text variant="detail" tone="secondary">
@@ -105,14 +106,4 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.small,
   },
   alone: { paddingRight: spacing.gutter },
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: spacing.small,
-  },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  figures: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, spacing } from '../constants/layout';
+import { fontScales } from '../constants/typography';
 import { useBottomInset } from '../hooks/useBottomInset';
 import { useTranslation } from '../hooks/useTranslation';
 import { IconButton } from './IconButton';
@@ -23,7 +24,11 @@ export function SheetTitle({ title, onClose }: TitleProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.heading}>
-      <Text role="heading" variant="title">
+      <Text
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={fontScales.maxBar}
+      >
         {title}
       </Text>
       <IconButton

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
+import { fontScales } from '../constants/typography';
 import { type Detail, DetailRow } from './DetailRow';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,10 +26,18 @@ export function TotalBar({ label, figure, details }: Props): ReactNode {
         style={styles.bar}
       >
         <View style={styles.words}>
-          <Text variant="row" tone="inverse">
+          <Text
+            variant="row"
+            tone="inverse"
+            maxFontSizeMultiplier={fontScales.maxBar}
+          >
             {label}
           </Text>
-          <Text variant="row" tone="inverse">
+          <Text
+            variant="row"
+            tone="inverse"
+            maxFontSizeMultiplier={fontScales.maxBar}
+          >
             {figure}
           </Text>
         </View>

@@ -11,3 +11,13 @@ export const typography = {
   detail: { fontSize: 13 },
   tab: { fontSize: 11, fontWeight: '500' },
 } as const satisfies Record<string, TextStyle>;
+
+/** Multiples of the default text size. */
+export const fontScales = {
+  /** Above this, side-by-side and pinned parts of a screen stack. */
+  large: 1.3,
+  /** The maximum for a header or a total bar, so that the list between them keeps its room. */
+  maxBar: 1.4,
+  /** The maximum at which five tab labels fit on a line 320 wide. */
+  maxTab: 1.2,
+} as const;

@@ -6,6 +6,7 @@ import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { colors } from '../constants/colors';
 import { sizes, spacing } from '../constants/layout';
+import { fontScales } from '../constants/typography';
 import { useKeyboardShown } from '../hooks/useKeyboardShown';
 import { useTranslation } from '../hooks/useTranslation';
 import type { TabRoutes } from './types';
@@ -42,7 +43,12 @@ export function TabBar({
             style={styles.tab}
           >
             <Icon name={ICONS[name]} size={sizes.headerIcon} tone={tone} />
-            <Text variant="tab" tone={tone} centered>
+            <Text
+              variant="tab"
+              tone={tone}
+              centered
+              maxFontSizeMultiplier={fontScales.maxTab}
+            >
               {t(`common.tabs.${name}`)}
             </Text>
           </Touchable>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
 import { useBusiness } from '../../hooks/useBook';
@@ -126,5 +126,5 @@ const styles = StyleSheet.create({
   },
   request: { flexShrink: 1 },
   // A long line wraps, so that the QR stays beside it on a phone 360 wide.
-  caption: { maxWidth: 196 },
+  caption: { maxWidth: 196 * PixelRatio.getFontScale() },
 });

@@ -12,7 +12,7 @@ import { listCardLines } from '../../reports/businessCard';
 const LOGO_SIZE = 52;
 const QR_SIZE = 84;
 
-/** The on-screen form of the card that `createBusinessCard` prints. */
+/** The on-screen form of the card that `createBusinessCard` prints. It is shared as a picture, so it ignores the system font scale. */
 export function BusinessCard({ hasLogo }: { hasLogo: boolean }): ReactNode {
   const { t } = useTranslation();
   const business = useBusiness();
@@ -22,16 +22,24 @@ export function BusinessCard({ hasLogo }: { hasLogo: boolean }): ReactNode {
       <View style={styles.heading}>
         {hasLogo && <ShopLogo size={LOGO_SIZE} />}
         <View style={styles.names}>
-          <Text variant="key" tone="primary" style={styles.shopName}>
+          <Text
+            allowFontScaling={false}
+            variant="key"
+            tone="primary"
+            style={styles.shopName}
+          >
             {business.name}
           </Text>
-          <Text variant="detail">{business.ownerName}</Text>
+          <Text allowFontScaling={false} variant="detail">
+            {business.ownerName}
+          </Text>
         </View>
       </View>
       <View style={styles.body}>
         <View style={styles.lines}>
           {listCardLines(t, business).map(({ kind, text }) => (
             <Text
+              allowFontScaling={false}
               key={kind}
               variant={kind === 'phone' ? 'title' : 'detail'}
               tone={kind === 'taxId' ? 'secondary' : 'plain'}

@@ -9,7 +9,7 @@ import { Segments } from '../../components/Segments';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
-import { typography } from '../../constants/typography';
+import { fontScales, typography } from '../../constants/typography';
 import { closeDay, type Drawer } from '../../database';
 import { countDifferenceMinor, type DrawerDay } from '../../domain/cash/drawer';
 import {
@@ -112,13 +112,17 @@ export function CountForm({
       bar={
         <>
           <View role="status" aria-live="polite" style={styles.outcome}>
-            <Text variant="title">
+            <Text variant="title" maxFontSizeMultiplier={fontScales.maxBar}>
               {t('cashbook.close.total', {
                 amount: countedMinor === undefined ? '–' : money(countedMinor),
               })}
             </Text>
             {countedMinor !== undefined && (
-              <Text variant="row" tone={differenceMinor < 0 ? 'out' : 'in'}>
+              <Text
+                variant="row"
+                tone={differenceMinor < 0 ? 'out' : 'in'}
+                maxFontSizeMultiplier={fontScales.maxBar}
+              >
                 {difference}
               </Text>
             )}

@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
 import { Text } from '../../components/Text';
-import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
 import { addDays } from '../../domain/calendar/days';
 import type { PlanId } from '../../domain/plans/entitlement';
@@ -38,7 +37,7 @@ function Terms({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
-/** The prices, their terms and the button, pinned together. It scrolls only with large text. */
+/** The prices, their terms and the button. */
 export function Offer(): ReactNode {
   const { t } = useTranslation();
   const tier = usePlan();
@@ -49,7 +48,7 @@ export function Offer(): ReactNode {
   const chosen = plans.find(({ id }) => id === selectedId) ?? plans[0];
 
   return (
-    <ScrollView bounces={false} style={styles.panel}>
+    <>
       <View style={styles.offer}>
         {status === 'unavailable' && (
           <Notice message={t('plans.outcomes.noBilling')} />
@@ -76,18 +75,11 @@ export function Offer(): ReactNode {
         <CheckoutFooter checkout={checkout} chosen={chosen} />
       </View>
       <StoreLinks onRestore={chosen && checkout.restore} />
-    </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    flexGrow: 0,
-    flexShrink: 0,
-    maxHeight: '65%',
-    borderTopWidth: 1,
-    borderColor: colors.rule,
-  },
   offer: {
     gap: spacing.small,
     paddingTop: spacing.medium,

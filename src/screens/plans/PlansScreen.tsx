@@ -1,9 +1,16 @@
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Text } from '../../components/Text';
 import { ToastBar } from '../../components/ToastBar';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
+import { fontScales } from '../../constants/typography';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useCloud } from '../../hooks/useCloud';
 import { useLeaveWhen } from '../../hooks/useLeaveWhen';
@@ -26,6 +33,7 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
   const bottomInset = useBottomInset();
   const { reason, accountName } = route.params ?? {};
   const isSubscribed = tier !== 'free';
+  const isOfferPinned = useWindowDimensions().fontScale <= fontScales.large;
 
   useLeaveWhen(isSubscribed && reason !== undefined);
   useEffect(() => {
@@ -61,9 +69,14 @@ export function PlansScreen({ route }: ScreenProps<'Plans'>): ReactNode {
               </View>
             ))}
         </View>
+        {!isOfferPinned && <Offer />}
       </ScrollView>
       <ToastBar />
-      <Offer />
+      {isOfferPinned && (
+        <ScrollView bounces={false} style={styles.pinnedOffer}>
+          <Offer />
+        </ScrollView>
+      )}
     </View>
   );
 }
@@ -72,4 +85,11 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.surface },
   body: { padding: spacing.gutter, gap: spacing.gutter },
   question: { gap: spacing.tiny },
+  pinnedOffer: {
+    flexGrow: 0,
+    flexShrink: 0,
+    maxHeight: '65%',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
 });

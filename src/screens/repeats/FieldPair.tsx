@@ -1,9 +1,12 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../constants/layout';
+import { fontScales } from '../../constants/typography';
 
-/** Two short fields in equal columns. */
+/** Two short fields in equal columns, or stacked with large text. */
 export function FieldPair({ children }: { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  if (fontScale > fontScales.large) return children;
   return (
     <View style={styles.row}>
       {Children.map(children, child => (

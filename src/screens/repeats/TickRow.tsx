@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  figure: { minWidth: 56, alignItems: 'flex-end' },
+  figure: { minWidth: 56, paddingLeft: spacing.tiny, alignItems: 'flex-end' },
 });

@@ -4,6 +4,7 @@ import { UpiQr } from '../../components/papers/UpiQr';
 import { Text } from '../../components/Text';
 import { colors } from '../../constants/colors';
 import { radii, spacing } from '../../constants/layout';
+import { fontScales } from '../../constants/typography';
 import { useMoney } from '../../hooks/useMoney';
 import { useTranslation } from '../../hooks/useTranslation';
 
@@ -44,7 +45,12 @@ export function UpiQrCard({
           <Text variant="detail" tone="secondary" centered>
             {t('upi.scanOrPay')}
           </Text>
-          <Text variant="title" selectable centered>
+          <Text
+            variant="title"
+            selectable
+            centered
+            maxFontSizeMultiplier={fontScales.large}
+          >
             {upiId}
           </Text>
         </View>

@@ -1,6 +1,6 @@
 import type { Locator } from '@playwright/test';
 
-/** Describes each visible text that an ancestor clips, and each amount that wraps between its digits. */
+/** Describes each visible text that an ancestor clips, and each amount or word that is broken across lines. */
 export function findLayoutFaults(app: Locator): Promise<string[]> {
   return app.evaluate(root => {
     // A glyph's box can exceed its line box by a few pixels without losing ink.
@@ -76,6 +76,9 @@ export function findLayoutFaults(app: Locator): Promise<string[]> {
       const amounts = findMatchRanges(node, /−?₹[\d,.]*\d/g);
       if (amounts.some(amount => countLines(amount) > 1))
         faults.push(`Wrapped amount: ${node.textContent}`);
+      const plainWords = findMatchRanges(node, /(?<!\S)[\p{L}\p{M}]+(?!\S)/gu);
+      if (plainWords.some(word => countLines(word) > 1))
+        faults.push(`Broken word: ${node.textContent}`);
     }
     return faults;
   });
