@@ -1,9 +1,8 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { DamagedSettingError, type DeviceStore } from '../database/deviceStore';
-import { dayAt } from '../domain/calendar/days';
+import { type Day, dayAt } from '../domain/calendar/days';
 import {
-  type Instant,
   locksOnReturn,
   type Role,
   waitLeftMs,
@@ -19,7 +18,9 @@ import {
   verifyOwnerPin,
   verifyRecoveryCode,
 } from './lockVerdicts';
+import { getInstant, watchReachedDays } from './reachedDays';
 import { showToast } from './toast';
+import { combineStops } from './workers';
 
 export interface LockState {
   status: 'loading' | 'failed' | 'locked' | 'open';
@@ -72,11 +73,6 @@ export function isAppVisible({ status, away }: LockState): boolean {
   return status === 'open' && !away;
 }
 
-const now = (): Instant => ({
-  wallMs: Date.now(),
-  steadyMs: Math.round(performance.now()),
-});
-
 export function createLockStore(
   deviceStore: DeviceStore,
   { secrets, biometrics, appState, appSwitcher, crashes }: LockServices,
@@ -88,9 +84,10 @@ export function createLockStore(
   return createStore<LockState>((set, get) => {
     /** The wait runs on the steady clock, so setting the date forward does not end it. */
     function showTries(tries: WrongTries | undefined): void {
-      const endMs = now().steadyMs + waitLeftMs(tries, now().wallMs);
+      const endMs =
+        getInstant().steadyMs + waitLeftMs(tries, getInstant().wallMs);
       const tick = (): void => {
-        const leftMs = Math.max(0, endMs - now().steadyMs);
+        const leftMs = Math.max(0, endMs - getInstant().steadyMs);
         set({ waitSeconds: Math.ceil(leftMs / 1000) });
         if (leftMs > 0) countdown = setTimeout(tick, leftMs % 1000 || 1000);
       };
@@ -125,10 +122,17 @@ export function createLockStore(
         if (verdict === 'wrong')
           await keepTries({
             count: get().wrongTries + 1,
-            lastAtMs: now().wallMs,
+            lastAtMs: getInstant().wallMs,
           });
         return verdict ?? 'unreadable';
       });
+    }
+
+    /** Keeps the helper out while the phone's date is before a day that has begun. */
+    function recordReachedDay(day: Day): void {
+      if (!get().hasHelperPin) return;
+      if (get().role === 'helper' && dayAt(Date.now()) < day) get().lockNow();
+      repository.advanceLatestDay(day).catch(crashes.report);
     }
 
     function showPin(hasPin: boolean, biometric: boolean): void {
@@ -149,11 +153,12 @@ export function createLockStore(
 
       async load() {
         try {
-          const lock = await repository.read();
+          const lock = await repository.readOrRestore();
           showPin(Boolean(lock), lock?.biometric ?? false);
           showTries(lock?.wrongTries);
           set({ hasHelperPin: Boolean(lock?.helperSecretName) });
           set(lock ? { status: 'locked' } : { status: 'open', role: 'owner' });
+          recordReachedDay(dayAt(Date.now()));
         } catch (error) {
           crashes.report(error);
           if (error instanceof DamagedSettingError) {
@@ -164,12 +169,16 @@ export function createLockStore(
       },
 
       watch() {
-        let left = now();
-        return appState.onChange(foreground => {
-          if (!foreground) left = now();
-          else if (locksOnReturn(left, now())) get().lockNow();
+        let left = getInstant();
+        const stopLocking = appState.onChange(foreground => {
+          if (!foreground) left = getInstant();
+          else if (locksOnReturn(left, getInstant())) get().lockNow();
           set({ away: !foreground });
         });
+        return combineStops([
+          stopLocking,
+          watchReachedDays(appState, recordReachedDay),
+        ]);
       },
 
       checkPin: pin => check(() => verifyOwnerPin(repository, pin)),
@@ -190,12 +199,14 @@ export function createLockStore(
         // The other role's toast may name a figure or offer an Undo.
         if (get().role && get().role !== role) showToast(undefined);
         set({ status: 'open', role });
+        if (role === 'helper') return recordReachedDay(dayAt(Date.now()));
+        // The owner vouches for the date, which may have been corrected backwards.
         if (get().hasHelperPin)
           repository
-            .update({ lastUnlockDay: dayAt(Date.now()) })
+            .update({ latestDay: dayAt(Date.now()) })
             .catch(crashes.report);
-        if (role === 'helper') return;
         forgetTries();
+        repository.ensureFallback().catch(crashes.report);
         if (!get().unconfirmedCode)
           repository
             .readUnconfirmedCode()

@@ -1,6 +1,10 @@
 import { z } from 'zod';
-import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
-import { dayAt } from '../domain/calendar/days';
+import {
+  DamagedSettingError,
+  defineDeviceSetting,
+  type DeviceStore,
+} from '../database/deviceStore';
+import { type Day, dayAt } from '../domain/calendar/days';
 import type { Role } from '../domain/lock/lock';
 import {
   hashCode,
@@ -10,6 +14,7 @@ import {
 import { newId } from '../domain/records/ids';
 import { refuse } from '../domain/records/refusal';
 import type { Secrets } from '../services/privacy';
+import { parseJson } from '../utils/json';
 import { withTimeout } from '../utils/timeout';
 
 const saltedHashSchema = z.object({ salt: z.string(), hash: z.string() });
@@ -24,8 +29,8 @@ const storedLockSchema = z.object({
   /** Replaces `recovery` once the owner has confirmed it. Until then both work, and the keychain holds its code. */
   newRecovery: saltedHashSchema.optional(),
   helperSecretName: z.string().optional(),
-  /** The helper cannot unlock on an earlier day. */
-  lastUnlockDay: z.string().optional(),
+  /** The latest day that is known to have begun. The helper cannot unlock on an earlier one. */
+  latestDay: z.string().optional(),
   biometric: z.boolean(),
   wrongTries: z.object({ count: z.number(), lastAtMs: z.number() }).optional(),
 });
@@ -35,6 +40,9 @@ export type StoredLock = z.output<typeof storedLockSchema>;
 export const lockSetting = defineDeviceSetting('lock', storedLockSchema, {
   hasReplica: true,
 });
+
+/** The keychain's copy of the lock, or `null` once the PIN is removed. It is read only when both stored copies are damaged. */
+export const FALLBACK_SECRET_NAME = 'lock-fallback';
 
 const KEYCHAIN_TIMEOUT_MS = 15_000;
 
@@ -54,6 +62,16 @@ function listSecretNames(lock: StoredLock | undefined): string[] {
   ].filter(name => name !== undefined);
 }
 
+/** Keeps only what changes with the owner's PIN, so the copy never holds a revoked code or helper. */
+function toFallbackText(lock: StoredLock | undefined): string {
+  const fallback: StoredLock | undefined = lock && {
+    secretName: lock.secretName,
+    recovery: lock.newRecovery ?? lock.recovery,
+    biometric: false,
+  };
+  return JSON.stringify(fallback ?? null);
+}
+
 export class LockRepository {
   constructor(
     private readonly deviceStore: DeviceStore,
@@ -63,6 +81,27 @@ export class LockRepository {
   /** Undefined when no PIN is set. Rejects with a DamagedSettingError when no copy of the lock is intact. */
   read(): Promise<StoredLock | undefined> {
     return this.deviceStore.getOrThrow(lockSetting);
+  }
+
+  /** As `read`, but restores a damaged lock from the keychain's copy, if that can be read. */
+  async readOrRestore(): Promise<StoredLock | undefined> {
+    try {
+      return await this.read();
+    } catch (error) {
+      if (!(error instanceof DamagedSettingError)) throw error;
+      const text = await this.readFallbackText().catch(() => undefined);
+      const lock = storedLockSchema.safeParse(parseJson(text ?? null)).data;
+      if (!lock && text !== toFallbackText(undefined)) throw error;
+      await this.deviceStore.set(lockSetting, lock);
+      return lock;
+    }
+  }
+
+  /** Brings the keychain's copy up to date. A format 1 lock has none. */
+  async ensureFallback(): Promise<void> {
+    const text = await this.readFallbackText();
+    const lock = await this.deviceStore.get(lockSetting);
+    if (lock && text !== toFallbackText(lock)) await this.writeFallback(lock);
   }
 
   /** Undefined when it is unset or the keychain has lost it. Rejects when the keychain cannot be read. */
@@ -91,6 +130,12 @@ export class LockRepository {
     this.removeUnusedSecrets(oldLock, newLock);
   }
 
+  async advanceLatestDay(day: Day): Promise<void> {
+    await this.deviceStore.update(lockSetting, lock =>
+      lock && day > (lock.latestDay ?? '') ? { ...lock, latestDay: day } : lock,
+    );
+  }
+
   /** Refuses the helper's PIN. */
   async setPin(pin: string, recoveryCode: string): Promise<void> {
     const oldLock = await this.deviceStore.get(lockSetting);
@@ -100,14 +145,17 @@ export class LockRepository {
       this.secrets.set(getCodeSecretName(secretName), recoveryCode),
     );
     const newRecovery = hashCode(recoveryCode);
-    await this.replace(oldLock, {
+    const newLock = {
       recovery: newRecovery,
       biometric: false,
       ...oldLock,
       secretName,
       newRecovery,
       wrongTries: undefined,
-    });
+    };
+    // First, so that the copy never says that a locked book has no PIN.
+    await this.writeFallback(newLock);
+    await this.replace(oldLock, newLock);
   }
 
   async confirmRecoveryCode(): Promise<void> {
@@ -121,7 +169,7 @@ export class LockRepository {
     if (!ownerHash) throw new Error("setHelperPin needs the owner's PIN hash");
     await this.update({
       helperSecretName: await this.storePinHash(pin, ownerHash),
-      lastUnlockDay: dayAt(Date.now()),
+      latestDay: dayAt(Date.now()),
       biometric: false,
     });
   }
@@ -129,6 +177,18 @@ export class LockRepository {
   /** Removes the helper's PIN too. */
   async removePin(): Promise<void> {
     await this.replace(await this.deviceStore.get(lockSetting), undefined);
+    // A failing keychain must not keep the PIN on. A stale copy can only lock.
+    this.writeFallback(undefined).catch(() => undefined);
+  }
+
+  private readFallbackText(): Promise<string | undefined> {
+    return withKeychainTimeout(this.secrets.get(FALLBACK_SECRET_NAME));
+  }
+
+  private writeFallback(lock: StoredLock | undefined): Promise<void> {
+    return withKeychainTimeout(
+      this.secrets.set(FALLBACK_SECRET_NAME, toFallbackText(lock)),
+    );
   }
 
   /** Returns a new secret's name, so the old PIN stands until the one write that switches to it. */

@@ -6,7 +6,7 @@ export type Verdict =
   /** The owner's PIN or recovery code. */
   | 'right'
   | 'helper'
-  /** The helper's PIN, on a day before the last unlock. */
+  /** The helper's PIN, while the phone's date is before a day that has begun. */
   | 'clockBehind'
   | 'wrong'
   | 'wait'
@@ -33,8 +33,8 @@ async function verifyHelperPin(
 ): Promise<Verdict> {
   const hash = await repository.readPinHash('helper');
   if (compareCode(pin, hash) !== 'right') return 'wrong';
-  const { lastUnlockDay = '' } = (await repository.read()) ?? {};
-  return dayAt(Date.now()) < lastUnlockDay ? 'clockBehind' : 'helper';
+  const { latestDay = '' } = (await repository.read()) ?? {};
+  return dayAt(Date.now()) < latestDay ? 'clockBehind' : 'helper';
 }
 
 export async function verifyEitherPin(

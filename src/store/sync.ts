@@ -76,7 +76,7 @@ async function recordQuestion(
 
 function showOutcome(
   { crashes, schedule }: Connection,
-  { question, currencies, refused, unreadable, head }: Outcome,
+  { question, currencies, refused, unreadable, head, serverMs }: Outcome,
   isNewQuestion: boolean,
 ): void {
   if (refused > 0)
@@ -89,6 +89,7 @@ function showOutcome(
     currencies,
     mayAsk: question && (mayAsk || isNewQuestion),
     planVersion: head.planVersion,
+    serverMs,
     failure: undefined,
   }));
 }

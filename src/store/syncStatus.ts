@@ -35,6 +35,8 @@ export interface SyncStatus {
   hasUnreadable?: boolean;
   /** From the head that the last sync read. */
   planVersion?: number;
+  /** The server's time, if the last sync asked for it. */
+  serverMs?: number;
 }
 
 export const useSyncStatus = create<SyncStatus>(() => ({

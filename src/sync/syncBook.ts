@@ -40,6 +40,8 @@ import { serverNowMs } from './stamp';
 
 export interface Outcome extends Counts {
   head: Head;
+  /** The server's time at the start. Absent if there was nothing to sync. */
+  serverMs?: number;
   question?: Question;
   /** The options of the `currency` question. */
   currencies?: string[];
@@ -102,6 +104,7 @@ export async function syncBook(
   const getOutcome = (question?: Question): Outcome => ({
     ...run.counts,
     head: run.head,
+    serverMs: run.clock.serverMs,
     question,
   });
   try {

@@ -126,6 +126,22 @@ test('lock: with no intact copy, the linked account sets a new PIN', async ({
   await expect(app.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('lock: with both stored copies damaged and no account, the PIN still opens the book', async ({
+  device,
+  page,
+  app,
+}) => {
+  await onboard(device);
+  await setPin(app);
+  for (const key of ['device/lock', 'device/lock/replica'])
+    await storedValue(page, key, '{"secretName":"pin-');
+
+  await page.reload();
+  await typePin(app, '1234');
+
+  await expect(app.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
 test.describe('lock: Forgot PIN after signing out', () => {
   let login;
   test.beforeEach(async ({ device, app }) => {

@@ -1,4 +1,6 @@
-import { DAY_MS } from '../../../src/domain/calendar/days';
+import { DAY_MS, dayAt } from '../../../src/domain/calendar/days';
+import { useSyncStatus } from '../../../src/store/syncStatus';
+import { useToday } from '../../../src/store/today';
 import { refusedFor } from '../support/books';
 import { phoneWithPin, setClockBy } from './support';
 
@@ -69,7 +71,10 @@ test("a removed helper's PIN is wrong", async () => {
 test("removing the owner's PIN removes the helper's", async () => {
   const phone = await createSharedPhone();
   await phone.lock().removePin();
-  expect([phone.lock().hasHelperPin, phone.keychain.size]).toEqual([false, 0]);
+  expect([phone.lock().hasHelperPin, phone.listPinSecrets()]).toEqual([
+    false,
+    [],
+  ]);
 });
 
 test("setting a helper's PIN turns biometric unlock off", async () => {
@@ -90,4 +95,59 @@ test('a date set back keeps the helper out until the owner unlocks', async () =>
   phone.lock().unlock('owner');
 
   expect(await phone.lock().checkEitherPin('5678')).toBe('helper');
+});
+
+describe('with the date set back to the day of the last unlock', () => {
+  test.each([
+    ['was launched', phone => phone.launch()],
+    ['came to the front', phone => phone.goAway(() => {})],
+    ['ran past midnight', () => useToday.setState(dayAt(Date.now()))],
+  ])(
+    'the helper is kept out if the app %s on the next day',
+    async (_, runApp) => {
+      const phone = await createSharedPhone();
+      setClockBy(DAY_MS);
+      await runApp(phone);
+
+      setClockBy(-DAY_MS);
+
+      expect(await phone.lock().checkEitherPin('5678')).toBe('clockBehind');
+      await phone.launch();
+      expect(await phone.lock().checkEitherPin('5678')).toBe('clockBehind');
+    },
+  );
+
+  test('the helper is kept out if the steady clock has counted a day', async () => {
+    const phone = await createSharedPhone();
+
+    phone.goAway(() => {
+      jest.advanceTimersByTime(DAY_MS);
+      setClockBy(-DAY_MS);
+    });
+
+    expect(await phone.lock().checkEitherPin('5678')).toBe('clockBehind');
+  });
+
+  test("the helper is locked out once a sync gives the server's date", async () => {
+    const phone = await createSharedPhone();
+    phone.lock().unlock('helper');
+
+    useSyncStatus.setState({ serverMs: Date.now() + DAY_MS });
+
+    expect(phone.lock().status).toBe('locked');
+    expect(await phone.lock().checkEitherPin('5678')).toBe('clockBehind');
+  });
+});
+
+test.each([
+  ['a date set back locks the app', -DAY_MS, 'locked'],
+  ['the next day leaves it open', DAY_MS, 'open'],
+])('while the helper works, %s', async (_, stepMs, expectedStatus) => {
+  const phone = await createSharedPhone();
+  phone.lock().unlock('helper');
+
+  setClockBy(stepMs);
+  useToday.setState(dayAt(Date.now()));
+
+  expect(phone.lock().status).toBe(expectedStatus);
 });

@@ -1,3 +1,4 @@
+import { FALLBACK_SECRET_NAME } from '../../../src/store/lockRepository';
 import { newPhone, phoneWithPin, setClockBy } from './support';
 
 test('with no PIN the book is open, however long the app was away and whatever the keychain does', async () => {
@@ -14,15 +15,18 @@ test('a PIN locks each launch and hides the app in the switcher, until it is rem
   expect([phone.lock().status, phone.hidden]).toEqual(['locked', true]);
   expect(await phone.lock().checkPin('१२३४')).toBe('right');
   await phone.lock().removePin();
-  expect([phone.keychain.size, phone.hidden]).toEqual([0, false]);
+  expect([[...phone.keychain.values()], phone.hidden]).toEqual([
+    ['null'],
+    false,
+  ]);
   await phone.launch();
   expect(phone.lock().status).toBe('open');
 });
 
 test('only salted hashes are kept, and the PIN’s only in the keychain', async () => {
   const [phone, other] = [await phoneWithPin(), await phoneWithPin()];
-  const [kept, otherKept] = [phone, other].map(({ keychain }) =>
-    JSON.parse([...keychain.values()]),
+  const [kept, otherKept] = [phone, other].map(({ listPinSecrets }) =>
+    JSON.parse(listPinSecrets()),
   );
   expect(kept).toEqual({
     salt: expect.stringMatching(/^\w{16}$/),
@@ -120,7 +124,7 @@ test('the recovery code shares the PIN’s count, is read however it is spaced, 
   expect(await checkRecoveryCode(phone.recoveryCode)).toBe('wrong');
   expect(await checkPin('1234')).toBe('wrong');
   expect(await checkPin('9876')).toBe('right');
-  expect(phone.keychain.size).toBe(1);
+  expect(phone.listPinSecrets()).toHaveLength(1);
 });
 
 test('a PIN left in the keychain by a deleted app does not lock a fresh install', async () => {
@@ -226,9 +230,10 @@ describe('a damaged lock', () => {
   });
 
   test.each(['truncated', 'emptied', 'mistyped'])(
-    'fails closed when both copies are %s',
+    "fails closed when both copies are %s, and the keychain's too",
     async damage => {
       const phone = await phoneWithPin();
+      DAMAGE[damage](phone.keychain, FALLBACK_SECRET_NAME);
       await launchWithDamage(phone, damage, LOCK_KEYS);
       expect(await phone.lock().checkPin('0000')).toBe('unreadable');
       await phone.launch();
@@ -236,8 +241,91 @@ describe('a damaged lock', () => {
     },
   );
 
+  describe('with both copies damaged', () => {
+    const launchDamaged = phone =>
+      launchWithDamage(phone, 'emptied', LOCK_KEYS);
+
+    test('stays locked, and accepts only the PIN', async () => {
+      const phone = await phoneWithPin();
+
+      await launchDamaged(phone);
+
+      expect(phone.lock()).toMatchObject({
+        status: 'locked',
+        isDamaged: false,
+      });
+      expect(await phone.lock().checkPin('0000')).toBe('wrong');
+      expect(await phone.lock().checkPin('1234')).toBe('right');
+    });
+
+    test('accepts the recovery code', async () => {
+      const phone = await phoneWithPin();
+
+      await launchDamaged(phone);
+
+      expect(await phone.lock().checkRecoveryCode(phone.recoveryCode)).toBe(
+        'right',
+      );
+    });
+
+    test('accepts no earlier PIN or recovery code', async () => {
+      const phone = await phoneWithPin();
+      await phone.lock().setPin('9876');
+
+      await launchDamaged(phone);
+
+      expect(await phone.lock().checkPin('1234')).toBe('wrong');
+      expect(await phone.lock().checkRecoveryCode(phone.recoveryCode)).toBe(
+        'wrong',
+      );
+    });
+
+    test('opens if the PIN was turned off', async () => {
+      const phone = await phoneWithPin();
+      await phone.lock().removePin();
+
+      await launchDamaged(phone);
+
+      expect(phone.lock().status).toBe('open');
+    });
+
+    test('stays locked if the PIN was turned off and on again', async () => {
+      const phone = await phoneWithPin();
+      await phone.lock().removePin();
+      await phone.lock().setPin('9876');
+
+      await launchDamaged(phone);
+
+      expect(phone.lock().status).toBe('locked');
+    });
+
+    test('stays locked while the keychain fails, and accepts the PIN afterwards', async () => {
+      const phone = await phoneWithPin();
+      phone.keychainFails = true;
+      await launchDamaged(phone);
+      expect(phone.lock()).toMatchObject({ status: 'locked', isDamaged: true });
+
+      phone.keychainFails = false;
+      await phone.launch();
+
+      expect(await phone.lock().checkPin('1234')).toBe('right');
+    });
+
+    test('accepts a format 1 PIN that has unlocked once', async () => {
+      const phone = await phoneWithPin();
+      phone.keychain.delete(FALLBACK_SECRET_NAME);
+      phone.lock().unlock('owner');
+      await jest.advanceTimersByTimeAsync(0);
+
+      await launchDamaged(phone);
+
+      expect(await phone.lock().checkPin('1234')).toBe('right');
+    });
+  });
+
   test('is replaced by a new PIN', async () => {
     const phone = await phoneWithPin();
+    phone.keychain.clear();
     await launchWithDamage(phone, 'truncated', LOCK_KEYS);
     await phone.lock().setPin('9876');
     await phone.launch();

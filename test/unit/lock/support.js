@@ -1,5 +1,6 @@
 import { DeviceStore } from '../../../src/database/deviceStore';
 import { createLockStore } from '../../../src/store/lock';
+import { FALLBACK_SECRET_NAME } from '../../../src/store/lockRepository';
 import { FaultyStorage } from '../support/books';
 
 beforeEach(() => jest.useFakeTimers({ now: Date.UTC(2027, 0, 7, 10) }));
@@ -15,9 +16,13 @@ export async function newPhone(keychain = new Map()) {
     if (phone.keychainFails) throw new Error('keystore is not ready');
     return phone.keychainHangs ? new Promise(() => {}) : work();
   };
-  let store, tellForeground;
+  let store, stopWatching;
+  const listeners = new Set();
+  const tellForeground = isForeground =>
+    listeners.forEach(listener => listener(isForeground));
   phone.lock = () => store.getState();
   phone.launch = async () => {
+    stopWatching?.();
     store = createLockStore(new DeviceStore(storage, () => {}), {
       secrets: {
         get: name => ask(() => keychain.get(name)),
@@ -25,13 +30,22 @@ export async function newPhone(keychain = new Map()) {
         remove: name => ask(() => keychain.delete(name)),
       },
       biometrics: { enrol: async () => phone.finger },
-      appState: { onChange: listener => (tellForeground = listener) },
+      appState: {
+        onChange: listener => {
+          listeners.add(listener);
+          return () => listeners.delete(listener);
+        },
+      },
       appSwitcher: { setHidden: hidden => (phone.hidden = hidden) },
       crashes: { report() {} },
     });
-    phone.lock().watch();
+    stopWatching = phone.lock().watch();
     await phone.lock().load();
   };
+  phone.listPinSecrets = () =>
+    [...keychain].flatMap(([name, secret]) =>
+      name === FALLBACK_SECRET_NAME ? [] : secret,
+    );
   phone.goAway = meanwhile => {
     tellForeground(false);
     meanwhile();
