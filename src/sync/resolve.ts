@@ -109,8 +109,8 @@ export function resolve(
     };
 
   const precedence =
-    getPrecedence(theirs.collection, ours.record) -
-    getPrecedence(theirs.collection, theirs.record);
+    getPrecedence(theirs.collection, ours.record, theirs.record) -
+    getPrecedence(theirs.collection, theirs.record, ours.record);
   // A later version may be its author's own edit of a relayed one, so a relayed edit wins only by time.
   if (precedence < 0 && !isRelayed)
     return { kept: takeTheirs, loser: ours.record };

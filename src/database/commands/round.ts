@@ -1,3 +1,4 @@
+import { sumOf } from '../../domain/money/amounts';
 import type { DecimalSign } from '../../domain/money/separators';
 import { type Entry, pickEntryInput } from '../../domain/records';
 import { getChanges } from '../../domain/records/versions';
@@ -21,6 +22,7 @@ import {
   type PlannedEntry,
   planRound,
   type RoundPlan,
+  type RoundQuestion,
 } from '../queries/roundPlan';
 import { getManyStored, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
@@ -36,7 +38,7 @@ export interface RoundOptions extends Omit<JobOptions, 'itemCount'> {
 }
 
 interface AppliedInclusion {
-  question: InclusionQuestion;
+  question: RoundQuestion;
   /** The opening balance's entries before the change. Empty for a drawer difference. */
   openings: Entry[];
 }
@@ -116,10 +118,11 @@ async function listOpenings(
     : (await getAccountOpening(tx, ownerId)).entries;
 }
 
-/** An opening balance is put back whole, since reaching zero deletes it. */
+/** An opening balance is put back whole, since reaching zero deletes it. The entries of `keptIds` stay included. */
 async function revertInclusion(
   tx: Transaction,
   { question, openings }: AppliedInclusion,
+  keptIds: ReadonlySet<string>,
 ): Promise<void> {
   if (question.figure === 'difference')
     await includeInFigure(tx, {
@@ -127,6 +130,12 @@ async function revertInclusion(
       effectMinor: -question.effectMinor,
     });
   for (const opening of openings) await replaceRecord(tx, 'entries', opening);
+  const effectMinor = sumOf(
+    question.parts.filter(({ entryId }) => keptIds.has(entryId)),
+    part => part.effectMinor,
+  );
+  if (effectMinor !== 0)
+    await includeInFigure(tx, { ...question, effectMinor });
 }
 
 /** Drops the adjustments of earlier recordings. Those of this one stay, so that Undo gives the round back as it was. */
@@ -180,8 +189,14 @@ export function undoRound(
 ): Promise<void> {
   const itemCount = entries.length + skipIds.length;
   return runJob(book, { itemCount }, async (tx, job) => {
+    const keptIds = new Set<string>();
     await job.forEach('entries', entries, async ({ id, editId }) => {
-      if ((await getRecord(tx, 'entries', id))?.editId !== editId) return;
+      const entry = await getRecord(tx, 'entries', id);
+      if (!entry || entry.deleted) return;
+      if (entry.editId !== editId) {
+        keptIds.add(id);
+        return;
+      }
       await editRecord(tx, 'entries', {
         id,
         recording: 'undone',
@@ -194,6 +209,7 @@ export function undoRound(
       skipIds.map(id => ({ id, dayCount: 0 })),
       patch => editRecord(tx, 'skips', patch),
     );
-    for (const inclusion of inclusions) await revertInclusion(tx, inclusion);
+    for (const inclusion of inclusions)
+      await revertInclusion(tx, inclusion, keptIds);
   });
 }

@@ -1,5 +1,4 @@
 import { dayAt, type Period } from '../../domain/calendar/days';
-import { sumOf } from '../../domain/money/amounts';
 import type { Repeat } from '../../domain/records';
 import { newId } from '../../domain/records/ids';
 import { refuse } from '../../domain/records/refusal';
@@ -10,7 +9,6 @@ import {
   movesMoney,
   type RoundChoice,
 } from '../../domain/repeats/round';
-import { groupBy } from '../../utils/groupBy';
 import type { Transaction } from '../transaction';
 import { findInclusionQuestions, type InclusionQuestion } from './inclusion';
 import { listWaitingRepeats } from './repeats';
@@ -36,6 +34,8 @@ export interface RoundPlan {
 
 export interface RoundQuestion extends InclusionQuestion {
   partyName?: string;
+  /** Each entry's part of `effectMinor`. */
+  parts: { entryId: string; effectMinor: number }[];
 }
 
 /** Leaves out the choices that no longer wait, or cannot be recorded. Successive skipped days of a repeat become one skip. */
@@ -91,18 +91,31 @@ export async function findRoundQuestions(
   const questionsByEntry = await Promise.all(
     entries
       .filter(({ repeat, choice }) => choice.day < today || movesMoney(repeat))
-      .map(async ({ repeat, choice, partyName }) => {
+      .map(async ({ id, repeat, choice, partyName }) => {
         const input = createOccurrenceEntry(repeat, choice);
         const questions = await findInclusionQuestions(tx, {
           ...input,
           id: unusedId,
         });
-        return questions.map(question => ({ ...question, partyName }));
+        return questions.map(question => ({
+          question,
+          partyName,
+          entryId: id,
+        }));
       }),
   );
-  const groups = groupBy(questionsByEntry.flat(), getQuestionKey);
-  return [...groups.values()].map(questions => ({
-    ...(questions[0] as RoundQuestion),
-    effectMinor: sumOf(questions, question => question.effectMinor),
-  }));
+  const questionsByKey = new Map<string, RoundQuestion>();
+  for (const { question, partyName, entryId } of questionsByEntry.flat()) {
+    const key = getQuestionKey(question);
+    const total = questionsByKey.get(key) ?? {
+      ...question,
+      partyName,
+      effectMinor: 0,
+      parts: [],
+    };
+    total.effectMinor += question.effectMinor;
+    total.parts.push({ entryId, effectMinor: question.effectMinor });
+    questionsByKey.set(key, total);
+  }
+  return [...questionsByKey.values()];
 }

@@ -1,6 +1,5 @@
 import type { z } from 'zod';
 import { getNameKey } from '../../utils/text';
-import { getEntryPrecedence } from '../repeats/occurrences';
 import { type Attachment, attachmentSchema } from './attachment';
 import {
   type Business,
@@ -16,6 +15,7 @@ import {
 } from './catalog';
 import { type Count, countSchema } from './count';
 import { type Entry, entrySchema } from './entry';
+import { getEntryPrecedence } from './entryPrecedence';
 import { type Logo, logoSchema } from './logo';
 import { type Party, partySchema } from './party';
 import { type Repeat, repeatSchema, type Skip, skipSchema } from './repeat';
@@ -66,7 +66,7 @@ interface CollectionDefinition<Fields> {
     /** How two phones' edits of one record are resolved. */
     conflict: 'latestWins' | 'keepRemovalAndUpload';
     /** Of two phones' versions, the one that ranks higher wins, however late the other is. */
-    getPrecedence?: (record: Fields) => number;
+    getPrecedence?: (record: Fields, rival: Fields) => number;
     /** Records with different ids and an equal key become one. With null, they stay apart. */
     getMatchKey: ((record: Fields) => string) | null;
     /** Fields that belong to the cloud account: never a conflict, never rolled back, and cleared on leaving the account. */
@@ -227,12 +227,13 @@ export function getDefinition<C extends Collection>(
   return definitions[collection];
 }
 
-/** Returns the rank of a version in a conflict. Equal ranks are decided by time. */
+/** Returns the rank of `record` in a conflict with `rival`. Equal ranks are decided by time. */
 export function getPrecedence<C extends Collection>(
   collection: C,
   record: Records[C],
+  rival: Records[C],
 ): number {
-  return getDefinition(collection).merge.getPrecedence?.(record) ?? 0;
+  return getDefinition(collection).merge.getPrecedence?.(record, rival) ?? 0;
 }
 
 function getReference(

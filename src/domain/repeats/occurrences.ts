@@ -26,17 +26,3 @@ export function parseOccurrenceId(entryId: string): Occurrence | undefined {
 export function isUndone({ deleted, recording }: Entry): boolean {
   return deleted && recording === 'undone';
 }
-
-/**
- * Ranks two phones' versions of an entry, before their times are compared. A recording at the usual
- * quantity beats an Undo, and loses to any version that someone adjusted, corrected or deleted.
- */
-export function getEntryPrecedence(entry: Entry): number {
-  if (isUndone(entry)) return 0;
-  const isUntouched =
-    entry.recording === 'usual' &&
-    !entry.edited &&
-    !entry.disputed &&
-    !entry.deleted;
-  return isUntouched ? 1 : 2;
-}

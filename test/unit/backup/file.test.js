@@ -20,42 +20,7 @@ import format2Figures from '../../cases/format-2.figures.json';
 import { TODAY } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, Phone, syncAll, twoPhones, YEAR_MS } from '../support/phones';
-
-/** In these stand-ins, a file's URI is its bytes. */
-const archives = {
-  create: async (name, members) => ({
-    name,
-    uri: zipSync(
-      Object.fromEntries(
-        members.map(member => [
-          member.path,
-          member.uri ?? strToU8(member.getText()),
-        ]),
-      ),
-    ),
-  }),
-  async extract(zip) {
-    const members = unzipSync(zip);
-    return {
-      files: new Map(
-        Object.entries(members).map(([path, uri]) => [
-          path,
-          { uri, sizeBytes: uri.length },
-        ]),
-      ),
-      readText: async path => strFromU8(members[path]),
-      discard: async () => undefined,
-    };
-  },
-};
-
-function createContext({ book }, photos = new Map()) {
-  const files = {
-    findPhoto: async name => photos.get(name),
-    keepPhoto: async (name, uri) => void photos.set(name, uri),
-  };
-  return { book, archives, files, photos };
-}
+import { archives, createContext } from './standIns';
 
 let server;
 let phone;

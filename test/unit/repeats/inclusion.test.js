@@ -5,9 +5,11 @@ import {
   listWaitingDays,
   planRound,
   recordRound,
+  saveEntry,
   undoRound,
 } from '../../../src/database';
 import { addDays } from '../../../src/domain/calendar/days';
+import { copyOf, restoreInto } from '../backup/copies';
 import { openShop, TODAY } from '../support/books';
 import { MILK, readBalance, RENT, saveRepeats } from './support';
 
@@ -63,6 +65,24 @@ describe.each([
 
     test("keep today's balance when they are undone", async () => {
       await undoRound(book, round);
+
+      expect(await readFigure(book)).toBe(expectedMinor);
+    });
+
+    test("keep today's balance when Undo leaves one that was edited", async () => {
+      const [{ id }] = round.entries;
+      await book.write(tx => saveEntry(tx, { id, note: 'Edited' }));
+
+      await undoRound(book, round);
+
+      expect(await readFigure(book)).toBe(expectedMinor);
+    });
+
+    test("keep today's balance when a backup brings them back after Undo", async () => {
+      const backup = await copyOf(book);
+      await undoRound(book, round);
+
+      await restoreInto({ book }, backup, 'merge');
 
       expect(await readFigure(book)).toBe(expectedMinor);
     });
