@@ -21,6 +21,8 @@ export interface SyncMarks {
   sending?: string[];
   /** When this phone last sent the record, by the server's clock. Absent once another phone's edit replaces it. */
   sentAtMs?: number;
+  /** This phone deleted the record, and another phone's repair has since replaced that version. */
+  deletedHere?: true;
   /** Another phone's edit that this phone took from a job's journal, and sends on its behalf. */
   relayedId?: string;
   /** The latest edits that reached the cloud and then lost a conflict. Every revision carries them. */

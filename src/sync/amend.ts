@@ -6,7 +6,7 @@ import {
   type Stored,
   type Transaction,
 } from '../database';
-import { addToEditLog, type Repair } from '../database/editLog';
+import { addToEditLog, type Repair, REPAIRS } from '../database/editLog';
 import type { Collection, Records } from '../domain/records';
 import type { Run } from './run';
 import { marksOf, stamp } from './stamp';
@@ -16,6 +16,15 @@ export const OUT_OF_BIN = { deleted: false, deletedAt: undefined };
 /** The same on every phone, so that two phones making the same repair make it once. */
 export const idFrom = (...parts: unknown[]): string =>
   bytesToHex(sha256(utf8ToBytes(JSON.stringify(parts)))).slice(0, 24);
+
+/** Starts the `editId` of a repair that has no line in the edit log. */
+const UNLOGGED_REPAIR = 'moved';
+
+export function isRepairEdit({ editId }: Stored['record']): boolean {
+  return [...REPAIRS, UNLOGGED_REPAIR].some(kind =>
+    editId.startsWith(`${kind}-`),
+  );
+}
 
 /** A repair is dated just after the version that it mends, so it never beats what a person typed later. Its `editId` names it to the other phones. */
 export async function amend<C extends Collection>(
@@ -32,7 +41,7 @@ export async function amend<C extends Collection>(
     ...changes,
     ...(changes.deleted && { deletedAt: await getBinTimeMs(tx) }),
     updatedAt: base.updatedAt + 1,
-    editId: `${repair ?? 'moved'}-${idFrom(base.editId, changes)}`,
+    editId: `${repair ?? UNLOGGED_REPAIR}-${idFrom(base.editId, changes)}`,
   };
   await putStored(tx, collection, {
     record,

@@ -23,7 +23,7 @@ import {
   type Party,
   type Records,
 } from '../domain/records';
-import { wasWrittenHere } from './stamp';
+import { wasDeletedHere, wasWrittenHere } from './stamp';
 
 const NEVER_SENT_MARKS: SyncMarks = { rev: 0, stampedId: '', stampMs: 0 };
 
@@ -120,9 +120,8 @@ async function queueEntryChecks(
     if (effect.length > 0 && entry.partyType !== party.record.type)
       await setChecks(tx, 'parties', partyId, { mismatch: true });
     // Only the phone that deleted a party knows which entries it had seen. So a restore's deletions stand.
-    const wasDeletedHere = party.record.deleted && wasWrittenHere(party);
     if (
-      wasDeletedHere &&
+      wasDeletedHere(party) &&
       !isEqual(effect, getLedgerEffect(before?.record, partyId))
     )
       await setChecks(tx, 'parties', partyId, { unseenChange: true });

@@ -9,7 +9,7 @@ import { addToEditLog } from '../database/editLog';
 import type { Attachment, Entry, Version } from '../domain/records';
 import type { Revision } from './cloud';
 import { wasUnseenAt } from './consistencyChecks';
-import { wasWrittenHere } from './stamp';
+import { wasDeletedHere } from './stamp';
 
 /** Logs an entry that this phone deleted, by itself or with its party, before `photo` arrived. */
 async function logArrivedPhoto(
@@ -20,9 +20,7 @@ async function logArrivedPhoto(
   if (!entry) return;
   const { partyId } = entry.record;
   const party = partyId ? await getStored(tx, 'parties', partyId) : undefined;
-  if (
-    [entry, party].some(owner => owner?.record.deleted && wasWrittenHere(owner))
-  )
+  if ([entry, party].some(wasDeletedHere))
     await addToEditLog(tx, 'photoInBin', 'entries', entry.record);
 }
 

@@ -15,6 +15,7 @@ import {
 } from '../domain/records';
 import { chunks } from '../utils/chunks';
 import { groupBy } from '../utils/groupBy';
+import { isRepairEdit } from './amend';
 import type { CloudDocument, Revision } from './cloud';
 import { prefetchOwners, queueChecks } from './consistencyChecks';
 import { repairCurrency } from './currencyConflict';
@@ -26,7 +27,7 @@ import {
 import { logHiddenPhotos } from './hiddenPhotos';
 import { adopted, meaningfulDifferences, resolve } from './resolve';
 import { requireLink, type Run, writeWithCounts } from './run';
-import { stamp } from './stamp';
+import { stamp, wasDeletedHere } from './stamp';
 import { updateUnreadable } from './unreadable';
 
 /** The rules allow as many. */
@@ -86,12 +87,15 @@ async function storeResolution(
 ): Promise<void> {
   const { collection, record } = theirs;
   const { kept, loser } = resolution;
+  const keepsOurDeletion =
+    wasDeletedHere(ours) && kept.record.deleted && isRepairEdit(kept.record);
   await putStored(tx, collection, {
     ...kept,
     marks: {
       ...kept.marks,
       lostEditIds: getLostEditIds(ours, theirs, resolution),
       checks: ours?.marks?.checks,
+      ...(keepsOurDeletion && { deletedHere: true }),
     },
   });
   if (

@@ -64,10 +64,15 @@ export function resolve(
 ): { kept: Stamped; loser?: AnyRecord } {
   const { sending, ...marks } = ours.marks;
   const takeTheirs = adopted(theirs);
+  const isOursLater = isLater(ours.record, theirs.record);
+  // The rules refuse an edit that is dated before the version that it replaces.
+  const updatedAt = isOursLater
+    ? ours.record.updatedAt
+    : theirs.record.updatedAt + 1;
   const keepOurs: Stamped = {
-    record: ours.record,
+    record: { ...ours.record, updatedAt },
     syncState: 'local',
-    marks: { ...marks, rev: theirs.rev },
+    marks: { ...marks, rev: theirs.rev, stampMs: updatedAt },
   };
 
   // In these two cases the revision is this phone's own, and only the reply was lost.
@@ -114,21 +119,10 @@ export function resolve(
   // A later version may be its author's own edit of a relayed one, so a relayed edit wins only by time.
   if (precedence < 0 && !isRelayed)
     return { kept: takeTheirs, loser: ours.record };
-  if (
-    precedence > 0 &&
-    marks.relayedId !== ours.record.editId &&
-    !isLater(ours.record, theirs.record)
-  ) {
-    // The rules refuse an edit that is dated before the version that it replaces.
-    keepOurs.record = {
-      ...ours.record,
-      updatedAt: theirs.record.updatedAt + 1,
-    };
-    keepOurs.marks.stampMs = keepOurs.record.updatedAt;
+  if (precedence > 0 && marks.relayedId !== ours.record.editId && !isOursLater)
     return { kept: keepOurs, loser: theirs.record };
-  }
 
-  const [kept, loser] = isLater(ours.record, theirs.record)
+  const [kept, loser] = isOursLater
     ? [keepOurs, theirs.record]
     : [takeTheirs, ours.record];
   return agree || isUntouchedBuiltIn(loser) ? { kept } : { kept, loser };

@@ -50,3 +50,9 @@ export function wasWrittenHere({ record, syncState, marks }: Stored): boolean {
     ? marks?.sentAtMs !== undefined
     : marks?.relayedId !== record.editId;
 }
+
+/** Whether the record is in the bin because this phone put it there. */
+export function wasDeletedHere(stored: Stored | undefined): boolean {
+  if (!stored?.record.deleted) return false;
+  return wasWrittenHere(stored) || Boolean(stored.marks?.deletedHere);
+}

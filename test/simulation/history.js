@@ -1,8 +1,7 @@
-import { REPAIRS } from '../../src/database/editLog';
 import { partyEffectMinor } from '../../src/domain/ledger/postings';
+import { isRepairEdit } from '../../src/sync/amend';
 import { FaultyStorage } from '../unit/support/books';
 
-const REPAIR_EDIT_ID = new RegExp(`^(${REPAIRS.join('|')}|moved)-`);
 const UNTYPED_FIELD =
   /^(updatedAt|editId|createdAt|enteredAt|deletedAt|remoteKey|syncState)$/;
 
@@ -74,7 +73,7 @@ export class RecordingStorage extends FaultyStorage {
     const { saved, superseded, deletedKnowingly } = this.history;
     // A difference entry is derived from its count.
     const isTyped =
-      !REPAIR_EDIT_ID.test(record.editId) &&
+      !isRepairEdit(record) &&
       record.editId !== 'built-in' &&
       record.reason !== 'count';
     if (isTyped) saved.add(getContentKey(record));

@@ -194,3 +194,17 @@ describe("the bin's 30 days", () => {
     expect(await readDaysLeft(phone)).toEqual([28]);
   });
 });
+
+test("a party comes back for an unseen entry, although another phone's repair has replaced its deletion", async () => {
+  await b.save('unseen', 50, { partyId: 'ram' });
+  await a.addParty('ram', { type: 'supplier' });
+  await a.write(moveToBin, 'parties', 'ram');
+  const { push } = a.cloud;
+  a.cloud.push = revisions => b.sync().then(() => push(revisions));
+  await a.sync();
+  a.cloud.push = push;
+
+  await syncAll(b, a);
+
+  expect(await readBalance(b)).toBe(50);
+});

@@ -310,3 +310,22 @@ test("a deletion in an abandoned journal is in the bin for 30 days from the jour
     { record: { id: 'sita' }, daysLeft: 1 },
   ]);
 });
+
+test("an edit of a journal's revision is accepted after that revision was dated later to win a conflict", async () => {
+  const { server, a, b } = await abandonJob(mergeLedgers);
+  disconnectAfter(b, 0);
+  await trySync(b);
+  await b.write(saveEntry, { id: 'bill6', amountMinor: 900 });
+  server.pass(HOUR_MS);
+  const record = await a.record('entries', 'bill6');
+  server.store({
+    collection: 'entries',
+    record: { ...record, updatedAt: server.nowMs() },
+    rev: 2,
+  });
+  b.cloud = server.connect();
+
+  await b.sync();
+
+  expect(server.documents.get('entries/bill6').fields.amountMinor).toBe(900);
+});
