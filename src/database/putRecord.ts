@@ -1,4 +1,3 @@
-import { dayAt } from '../domain/calendar/days';
 import { isHelperWriteAllowed } from '../domain/lock/helperLimits';
 import { newId } from '../domain/records/ids';
 import {
@@ -54,12 +53,7 @@ export async function putStored<C extends Collection>(
   const before = await getStored(tx, collection, stored.record.id);
   if (
     tx.role === 'helper' &&
-    !isHelperWriteAllowed(
-      collection,
-      before?.record,
-      stored.record,
-      dayAt(tx.nowMs),
-    )
+    !isHelperWriteAllowed(collection, before?.record, stored.record, tx.today)
   )
     refuse('record', 'ownerOnly');
   const key = tx.keys.record(collection, stored.record.id);

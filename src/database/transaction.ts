@@ -1,3 +1,4 @@
+import { type Day, dayAt } from '../domain/calendar/days';
 import type { Role } from '../domain/lock/lock';
 import { DamageError } from './errors';
 import type { BookKeys } from './keys';
@@ -13,6 +14,7 @@ export class Transaction {
   private readonly changes = new Map<string, unknown>();
   /** The changed keys whose values are private copies, which `edit` may hand out. */
   private readonly copiedKeys = new Set<string>();
+  private cachedToday?: Day;
 
   constructor(
     private readonly store: ValueStore,
@@ -21,6 +23,11 @@ export class Transaction {
     /** With 'rebuild', derived keys start empty whatever is stored. */
     private readonly mode: 'normal' | 'rebuild' = 'normal',
   ) {}
+
+  /** The phone's day at `nowMs`. */
+  get today(): Day {
+    return (this.cachedToday ??= dayAt(this.nowMs));
+  }
 
   /** The result is shared through the cache, so it must not be mutated. */
   async get<Value>(key: string): Promise<Value | undefined> {
@@ -117,28 +124,37 @@ export class Transaction {
     }
   }
 
+  private mayBeLost(key: string, value: CachedValue): boolean {
+    return (
+      value.text === null &&
+      !value.wasNeverWritten &&
+      this.keys.isDerivedRoot(key)
+    );
+  }
+
   private async load(keys: readonly string[]): Promise<void> {
-    const values = new Map<string, CachedValue>();
+    const absentRoots = new Map<string, CachedValue>();
     const uncachedKeys: string[] = [];
+    const addValue = (key: string, value: CachedValue): void => {
+      if (this.mayBeLost(key, value)) absentRoots.set(key, value);
+      else this.loaded.set(key, value);
+    };
     for (const key of keys) {
       if (this.isAvailable(key)) continue;
       const cached = this.store.peek(key);
-      if (cached) values.set(key, cached);
+      if (cached) addValue(key, cached);
       else uncachedKeys.push(key);
     }
     if (uncachedKeys.length > 0) {
       const stored = await this.store.load(uncachedKeys);
       for (const key of uncachedKeys)
-        values.set(key, stored.get(key) as CachedValue);
+        addValue(key, stored.get(key) as CachedValue);
     }
-
-    const missingRootKeys: string[] = [];
-    values.forEach(({ text }, key) => {
-      if (text === null && this.keys.isDerivedRoot(key))
-        missingRootKeys.push(key);
+    if (absentRoots.size === 0) return;
+    await assertNeverWritten(this, [...absentRoots.keys()]);
+    absentRoots.forEach((value, key) => {
+      value.wasNeverWritten = true;
+      this.loaded.set(key, value);
     });
-    if (missingRootKeys.length > 0)
-      await assertNeverWritten(this, missingRootKeys);
-    values.forEach((value, key) => this.loaded.set(key, value));
   }
 }

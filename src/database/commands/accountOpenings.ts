@@ -1,4 +1,4 @@
-import { ALL_TIME, type Day, dayAt } from '../../domain/calendar/days';
+import { ALL_TIME, type Day } from '../../domain/calendar/days';
 import { explainsDifference } from '../../domain/cash/balanceEntries';
 import type { Tier } from '../../domain/plans/limits';
 import type { AccountInput, Patch } from '../../domain/records';
@@ -27,8 +27,7 @@ export async function setAccountOpening(
   const before = await getAccountOpening(tx, accountId);
   const { amountMinor = before.amountMinor, date = before.date } = changes;
   if (amountMinor === before.amountMinor && date === before.date) return 0;
-  if (date !== before.date && date > dayAt(tx.nowMs))
-    refuse('date', 'dateInFuture');
+  if (date !== before.date && date > tx.today) refuse('date', 'dateInFuture');
 
   const { createdAt, enteredAt } =
     before.entries[0] ?? (await takeEntryTimes(tx));

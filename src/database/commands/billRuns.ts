@@ -1,4 +1,4 @@
-import { dayAt, type Month } from '../../domain/calendar/days';
+import type { Month } from '../../domain/calendar/days';
 import {
   type BillOutcome,
   type BillRun,
@@ -19,7 +19,7 @@ async function readRun(tx: Transaction, month: Month): Promise<BillRun> {
 
 /** Returns the run to resume or start. A pay-by date that has passed is left out. */
 export async function getCurrentBillRun(tx: Transaction): Promise<BillRun> {
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   const run = await readRun(tx, getBillingMonth(today, await lastRun.get(tx)));
   return run.payByDay && run.payByDay < today
     ? { ...run, payByDay: undefined }
@@ -33,7 +33,7 @@ export async function saveBillRun(
   changes: Partial<Omit<BillRun, 'month'>> = {},
 ): Promise<void> {
   getRunValue(month).set(tx, { ...(await readRun(tx, month)), ...changes });
-  lastRun.set(tx, { month, changedOn: dayAt(tx.nowMs) });
+  lastRun.set(tx, { month, changedOn: tx.today });
 }
 
 /** Skipping a bill that was already opened leaves it opened. */

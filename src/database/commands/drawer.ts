@@ -1,4 +1,4 @@
-import { addDays, dayAt } from '../../domain/calendar/days';
+import { addDays } from '../../domain/calendar/days';
 import { type Drawer, getCountId } from '../../domain/cash/balanceEntries';
 import { countDifferenceMinor } from '../../domain/cash/drawer';
 import type { Count } from '../../domain/records';
@@ -58,7 +58,7 @@ export async function closeDay(
   countedMinor: number,
 ): Promise<Count> {
   const { accountId, date } = drawer;
-  if (date > dayAt(tx.nowMs)) refuse('date', 'dateInFuture');
+  if (date > tx.today) refuse('date', 'dateInFuture');
   const account = await requireRecord(tx, 'accounts', accountId);
   if (account.archived || account.deleted)
     refuse('accountId', 'accountArchived');

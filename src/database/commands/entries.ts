@@ -1,4 +1,3 @@
-import { dayAt } from '../../domain/calendar/days';
 import {
   BUSINESS_ID,
   clearFieldsOfOtherKinds,
@@ -11,7 +10,8 @@ import {
 } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
 import { getChanges } from '../../domain/records/versions';
-import { takeCreationTime } from '../derived/totals';
+import { getIdShardKey } from '../derived/recordIds';
+import { getTotalsKey, takeCreationTime } from '../derived/totals';
 import { editRecord } from '../putRecord';
 import { getCatalog } from '../queries/catalog';
 import { getRecord, requireRecord } from '../stored';
@@ -86,6 +86,7 @@ export async function saveEntry(
     getRecord(tx, 'parties', patch.partyId),
     requireRecord(tx, 'business', BUSINESS_ID),
     getCatalog(tx),
+    tx.prefetch([getIdShardKey(tx, patch.id), getTotalsKey(tx)]),
   ]);
   const previousParty = await getRecord(tx, 'parties', before?.partyId);
   if (before?.deleted) refuse('record', 'entryInBin');
@@ -118,7 +119,7 @@ export async function saveEntry(
   });
 
   // An edit may keep a date, an account or a category that a new entry could not choose.
-  if (entry.date !== before?.date && entry.date > dayAt(tx.nowMs))
+  if (entry.date !== before?.date && entry.date > tx.today)
     refuse('date', 'dateInFuture');
   for (const { field, list, missing, archived } of NAMED) {
     if (!entry[field] || entry[field] === before?.[field]) continue;

@@ -32,7 +32,7 @@ import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 
 function getYesterday(tx: Transaction): Day {
-  return addDays(dayAt(tx.nowMs), -1);
+  return addDays(tx.today, -1);
 }
 
 /** Returns the new start for an edit of `before`. New weekdays or months must not make past days wait, so they start where recording has got to. */
@@ -43,7 +43,7 @@ async function getStartChanges(
 ): Promise<Partial<RepeatInput>> {
   if (isEqual(weekdays, before.weekdays) && everyMonths === before.everyMonths)
     return {};
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   const [row] = await repeatRows.getMany(tx, [before.id]);
   const nextDay = row?.nextDay ?? today;
   if (everyMonths && before.everyMonths)

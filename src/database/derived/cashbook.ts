@@ -10,7 +10,7 @@ import {
   type PostingRow,
   rowOf,
 } from './postingRows';
-import { countPostings, type PostingChanges } from './totals';
+import { advanceLastDay, countPostings, type PostingChanges } from './totals';
 import type { Index } from './types';
 
 /** Every undeleted entry that moved money, in the book's order. Those of deleted parties are among them. */
@@ -40,6 +40,7 @@ async function updateFigures(
     added: added.filter(predicate),
   });
   const others = selectChanges(posting => !isAccountOpening(posting));
+  await advanceLastDay(tx, added);
   await countPostings(tx, others);
   const openings = await updateOpenings(
     tx,

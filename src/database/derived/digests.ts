@@ -125,7 +125,7 @@ export async function addToDigests(
 }
 
 /** A day or a month that never had an entry has no digest. */
-export function getDigests(
+function getDigests(
   tx: Transaction,
   periods: readonly (Day | Month)[],
 ): Promise<(Digest | undefined)[]> {

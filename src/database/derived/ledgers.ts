@@ -11,11 +11,13 @@ import { type Cover, findOpenAmountChanges, readCover } from './cover';
 import { getBalanceMinor, type Ledger, ledgerOf } from './ledgerList';
 import { CELL, getRowDate, SUM, toLedgerRow } from './ledgerRows';
 import {
+  BALANCE,
   DISPUTED,
-  DUE_AMOUNTS,
-  DUE_DAYS,
+  DUES,
   editPartyRow,
-  FIGURES,
+  LAST_ENTRY_AT,
+  LAST_ENTRY_DATE,
+  UNPAID_SINCE,
 } from './partyRows';
 import { ShardedMap } from './shardedMap';
 import type { Index } from './types';
@@ -59,20 +61,13 @@ async function updateLedger(
     ledger.range({ descending: true, limit: 1 }),
   ]);
 
-  const dues = addToDues(
-    { days: partyRow[DUE_DAYS], amountsMinor: partyRow[DUE_AMOUNTS] },
-    changes.byDueDate,
-  );
-  partyRow[DUE_DAYS] = dues.days;
-  partyRow[DUE_AMOUNTS] = dues.amountsMinor;
-  partyRow[FIGURES] = [
-    getBalanceMinor(cover.sums),
-    lastRow ? getRowDate(lastRow) : null,
-    lastRow?.[CELL.createdAt] ?? 0,
-    unpaidSince,
-  ];
-  if (changes.disputedMinor !== 0)
-    partyRow[DISPUTED] = (partyRow[DISPUTED] ?? 0) + changes.disputedMinor;
+  const dues = addToDues(partyRow[DUES] ?? NO_DUES, changes.byDueDate);
+  partyRow[DUES] = dues.days.length > 0 ? dues : null;
+  partyRow[BALANCE] = getBalanceMinor(cover.sums);
+  partyRow[LAST_ENTRY_DATE] = lastRow ? getRowDate(lastRow) : null;
+  partyRow[LAST_ENTRY_AT] = lastRow?.[CELL.createdAt] ?? 0;
+  partyRow[UNPAID_SINCE] = unpaidSince;
+  partyRow[DISPUTED] += changes.disputedMinor;
   if (changes.byBillDate.size > 0)
     await undatedDuesByParty.update(tx, [partyId], String, (old = NO_DUES) => {
       const undatedDues = addToDues(old, changes.byBillDate);

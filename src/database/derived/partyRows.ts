@@ -7,48 +7,56 @@ import type { Index } from './types';
 
 const SHARD_COUNT = 256;
 
-type Profile = readonly [
-  type: PartyType,
+/** `type` is null while the party is in the bin, or when sync has brought its entries first. */
+type Profile = [
+  type: PartyType | null,
   name: string,
   phone: string | null,
   archived: boolean,
   createdAt: number,
   creditLimitMinor: number | null,
 ];
-type Figures = readonly [
+
+/** A party as Home lists it. Home parses every row, and one flat array is the quickest to parse. */
+export type PartyRow = [
+  id: string,
+  ...profile: Profile,
   balanceMinor: number,
   lastEntryDate: Day | null,
   lastEntryAt: number,
   unpaidSince: Day | null,
-];
-
-/** A party as Home lists it. It has no profile while in the bin, or when sync has brought its entries first. */
-export type PartyRow = [
-  id: string,
-  profile: Profile | null,
-  figures: Figures,
-  dueDays: Dues['days'],
-  dueAmountsMinor: Dues['amountsMinor'],
+  /** Null if nothing is open by a due date. */
+  dues: Dues | null,
+  disputedMinor: number,
   entryRecords: number,
-  disputedMinor?: number,
 ];
 
 export const [
-  PROFILE,
-  FIGURES,
-  DUE_DAYS,
-  DUE_AMOUNTS,
-  ENTRY_RECORDS,
+  ID,
+  TYPE,
+  NAME,
+  PHONE,
+  ARCHIVED,
+  CREATED_AT,
+  CREDIT_LIMIT,
+  BALANCE,
+  LAST_ENTRY_DATE,
+  LAST_ENTRY_AT,
+  UNPAID_SINCE,
+  DUES,
   DISPUTED,
-] = [1, 2, 3, 4, 5, 6] as const;
+  ENTRY_RECORDS,
+] = [0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 13] as const;
+
+const NO_PROFILE: Profile = [null, '', null, false, 0, null];
 
 function getShardKey(tx: Transaction, partyId: string): string {
   return tx.keys.derived(`parties/${getShardNumber(partyId, SHARD_COUNT)}`);
 }
 
-function toProfile(party: Party): Profile | null {
+function toProfile(party: Party): Profile {
   return party.deleted
-    ? null
+    ? NO_PROFILE
     : [
         party.type,
         party.name,
@@ -64,7 +72,7 @@ export async function getPartyRow(
   partyId: string,
 ): Promise<PartyRow | undefined> {
   const shard = await tx.get<PartyRow[]>(getShardKey(tx, partyId));
-  return shard?.find(row => row[0] === partyId);
+  return shard?.find(row => row[ID] === partyId);
 }
 
 export function getPartyShards(
@@ -78,9 +86,9 @@ export async function editPartyRow(
   partyId: string,
 ): Promise<PartyRow> {
   const shard = await tx.edit<PartyRow[]>(getShardKey(tx, partyId), []);
-  const known = shard.find(row => row[0] === partyId);
+  const known = shard.find(row => row[ID] === partyId);
   if (known) return known;
-  const row: PartyRow = [partyId, null, [0, null, 0, null], [], [], 0];
+  const row: PartyRow = [partyId, ...NO_PROFILE, 0, null, 0, null, null, 0, 0];
   shard.push(row);
   return row;
 }
@@ -92,29 +100,26 @@ export async function getProfileFields(
 ): Promise<Partial<Party> | undefined> {
   const row = await getPartyRow(tx, partyId);
   if (!row) return undefined;
-  const profile = row[PROFILE];
-  if (!profile) return { deleted: true, deletedAt: tx.nowMs };
-  const [type, name, phone, archived, createdAt, creditLimitMinor] = profile;
+  const type = row[TYPE];
+  if (!type) return { deleted: true, deletedAt: tx.nowMs };
   return {
     type,
-    name,
-    phone: phone ?? undefined,
-    archived,
-    createdAt,
-    creditLimitMinor: creditLimitMinor ?? undefined,
+    name: row[NAME],
+    phone: row[PHONE] ?? undefined,
+    archived: row[ARCHIVED],
+    createdAt: row[CREATED_AT],
+    creditLimitMinor: row[CREDIT_LIMIT] ?? undefined,
   };
 }
 
-export const partyProfiles: Index<
-  'parties',
-  { id: string; profile: Profile | null }
-> = {
-  toRow: ({ record }) => ({ id: record.id, profile: toProfile(record) }),
-  update: (tx, _removed, added) =>
-    Promise.all(
-      added.map(async ({ id, profile }) => {
-        const row = await editPartyRow(tx, id);
-        row[PROFILE] = profile;
-      }),
-    ),
-};
+export const partyProfiles: Index<'parties', { id: string; profile: Profile }> =
+  {
+    toRow: ({ record }) => ({ id: record.id, profile: toProfile(record) }),
+    update: (tx, _removed, added) =>
+      Promise.all(
+        added.map(async ({ id, profile }) => {
+          const row = await editPartyRow(tx, id);
+          row.splice(TYPE, profile.length, ...profile);
+        }),
+      ),
+  };

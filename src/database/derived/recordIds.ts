@@ -13,7 +13,7 @@ type Shard = Partial<Record<Collection, string[]>>;
 
 const SHARD_COUNT = 1021;
 
-function getShardKey(tx: Transaction, id: string): string {
+export function getIdShardKey(tx: Transaction, id: string): string {
   return tx.keys.derived(`ids/${getShardNumber(id, SHARD_COUNT)}`);
 }
 
@@ -25,7 +25,7 @@ export const recordIds: Index<Collection, RecordRef> = {
       ...groupBy(added, ({ id }) => getShardNumber(id, SHARD_COUNT)).values(),
     ];
     const shards = await tx.editMany<Shard>(
-      groups.map(refs => getShardKey(tx, refs[0].id)),
+      groups.map(refs => getIdShardKey(tx, refs[0].id)),
       () => ({}),
     );
     shards.forEach((shard, index) =>
@@ -43,7 +43,7 @@ export async function assertNeverStored(
   missingIds: readonly string[],
 ): Promise<void> {
   const shards = await tx.getMany<Shard>(
-    missingIds.map(id => getShardKey(tx, id)),
+    missingIds.map(id => getIdShardKey(tx, id)),
   );
   const lostId = missingIds.find((id, index) =>
     shards[index]?.[collection]?.includes(id),

@@ -4,7 +4,12 @@ import {
   TRADING_FIGURES,
   type TradingSums,
 } from '../../domain/cash/trading';
-import { type Day, type Month, monthOf } from '../../domain/calendar/days';
+import {
+  ALL_TIME,
+  type Day,
+  type Month,
+  monthOf,
+} from '../../domain/calendar/days';
 import type { Posting } from '../../domain/ledger/postings';
 import { groupBy } from '../../utils/groupBy';
 import type { Transaction } from '../transaction';
@@ -23,6 +28,8 @@ export interface Totals {
   openingRows: PostingRow[];
   /** By account, the first day on which money moved, opening balances aside. */
   firstDays: Partial<Record<string, Day>>;
+  /** No live entry is dated after this day. It moves back only at a rebuild. */
+  lastDay: Day;
   lastCreatedAt: number;
 }
 
@@ -32,15 +39,20 @@ const noTotals = (): Totals => ({
   uses: { accounts: {}, categories: {} },
   openingRows: [],
   firstDays: {},
+  lastDay: ALL_TIME.from,
   lastCreatedAt: 0,
 });
 
+export function getTotalsKey(tx: Transaction): string {
+  return tx.keys.derived('totals');
+}
+
 export async function getTotals(tx: Transaction): Promise<Totals> {
-  return (await tx.get<Totals>(tx.keys.derived('totals'))) ?? noTotals();
+  return (await tx.get<Totals>(getTotalsKey(tx))) ?? noTotals();
 }
 
 export function editTotals(tx: Transaction): Promise<Totals> {
-  return tx.edit(tx.keys.derived('totals'), noTotals());
+  return tx.edit(getTotalsKey(tx), noTotals());
 }
 
 /** Returns a `createdAt` later than every entry's, so that entries keep their order even if the clock is set back. */
@@ -48,6 +60,15 @@ export async function takeCreationTime(tx: Transaction): Promise<number> {
   const totals = await editTotals(tx);
   totals.lastCreatedAt = Math.max(tx.nowMs, totals.lastCreatedAt + 1);
   return totals.lastCreatedAt;
+}
+
+export async function advanceLastDay(
+  tx: Transaction,
+  postings: readonly Posting[],
+): Promise<void> {
+  const totals = await editTotals(tx);
+  for (const { date } of postings)
+    if (date > totals.lastDay) totals.lastDay = date;
 }
 
 export function getTallyKey(tx: Transaction, period: Day | Month): string {

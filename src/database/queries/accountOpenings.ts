@@ -1,4 +1,4 @@
-import { type Day, dayAt } from '../../domain/calendar/days';
+import type { Day } from '../../domain/calendar/days';
 import { getSignedMinor } from '../../domain/cash/balanceEntries';
 import { sumOf } from '../../domain/money/amounts';
 import type { Entry } from '../../domain/records';
@@ -32,7 +32,7 @@ export async function getAccountOpening(
   const entries = (await listAccountOpenings(tx)).filter(
     entry => entry.accountId === accountId,
   );
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   const firstDay = (await getTotals(tx)).firstDays[accountId] ?? today;
   return {
     entries,

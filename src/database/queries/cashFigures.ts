@@ -47,21 +47,26 @@ export async function accountsBalanceMinor(
   ]);
   return sumOf(accountIds, id => {
     const months = netMinor[id] ?? {};
-    return sumOf(Object.keys(months), month =>
-      !before || month < before ? (months[month] ?? 0) : 0,
-    );
+    let balanceMinor = 0;
+    for (const month in months)
+      if (!before || month < before) balanceMinor += months[month] ?? 0;
+    return balanceMinor;
   });
 }
 
-/** The months of a period that have entries, oldest first. */
-async function monthsIn(
+/** Returns the months of a period that have entries, oldest first, and the period without the days after the last entry. */
+async function getActiveSpan(
   tx: Transaction,
   { from, to }: Period,
-): Promise<Month[]> {
+): Promise<{ months: Month[]; activePeriod: Period }> {
+  const { entries, lastDay } = await getTotals(tx);
   const [first, last] = [monthOf(from), monthOf(to)];
-  return Object.keys((await getTotals(tx)).entries)
-    .filter(month => month >= first && month <= last)
-    .sort();
+  return {
+    months: Object.keys(entries)
+      .filter(month => month >= first && month <= last)
+      .sort(),
+    activePeriod: { from, to: to < lastDay ? to : lastDay },
+  };
 }
 
 function daysShared(one: Period, other: Period): Day[] {
@@ -82,13 +87,25 @@ export async function getTallies(
 
 /** One tally for each whole month of a period, and one for each day of the months at its ends. */
 async function talliesOf(tx: Transaction, period: Period): Promise<Tally[]> {
-  const stretches = (await monthsIn(tx, period)).flatMap(month => {
+  const { months, activePeriod } = await getActiveSpan(tx, period);
+  const stretches = months.flatMap(month => {
     const whole = monthPeriod(month);
     return period.from <= whole.from && whole.to <= period.to
       ? [month]
-      : daysShared(period, whole);
+      : daysShared(activePeriod, whole);
   });
   return getTallies(tx, stretches);
+}
+
+/** Loads the tallies of a month and of its days in one call to storage. */
+export async function prefetchTallies(
+  tx: Transaction,
+  month: Month,
+): Promise<void> {
+  const { activePeriod } = await getActiveSpan(tx, monthPeriod(month));
+  await tx.prefetch(
+    [month, ...daysOf(activePeriod)].map(period => getTallyKey(tx, period)),
+  );
 }
 
 const DAYS_AT_A_TIME = 8;
@@ -101,9 +118,10 @@ export async function findDay(
   accepts: (day: Day) => boolean | Promise<boolean> = () => true,
 ): Promise<Day | undefined> {
   const inOrder = (items: string[]) => (oldestFirst ? items : items.reverse());
-  for (const month of inOrder(await monthsIn(tx, period))) {
+  const { months, activePeriod } = await getActiveSpan(tx, period);
+  for (const month of inOrder(months)) {
     if (!(await getTallies(tx, [month])).some(holds)) continue;
-    const monthDays = inOrder(daysShared(period, monthPeriod(month)));
+    const monthDays = inOrder(daysShared(activePeriod, monthPeriod(month)));
     for (const days of chunks(monthDays, DAYS_AT_A_TIME)) {
       const passed = (await getTallies(tx, days)).map(holds);
       for (const [index, day] of days.entries())

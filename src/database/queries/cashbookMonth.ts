@@ -1,6 +1,5 @@
 import {
   type Day,
-  daysOf,
   type Month,
   monthPeriod,
   type Period,
@@ -11,7 +10,6 @@ import {
   summarise,
 } from '../../domain/cash/cashflow';
 import { cashbookOf } from '../derived/cashbook';
-import { getTallyKey } from '../derived/totals';
 import type { Transaction } from '../transaction';
 import { type CashLine, cashPage } from './cashbook';
 import {
@@ -22,6 +20,7 @@ import {
   accountsIn,
   cashSummary,
   getTallies,
+  prefetchTallies,
 } from './cashFigures';
 import { type CountLine, listCounts } from './drawer';
 import {
@@ -77,7 +76,7 @@ function getPagePeriod(month: Month, start?: Cursor, end?: Cursor): Period {
 function prefetchMonth(tx: Transaction, month: Month): Promise<unknown> {
   const period = monthPeriod(month);
   return Promise.all([
-    tx.prefetch([month, ...daysOf(period)].map(each => getTallyKey(tx, each))),
+    prefetchTallies(tx, month),
     cashbookOf(tx).range({
       ...remainingRange({ period }, undefined),
       // Some rows belong to accounts that are out of scope.

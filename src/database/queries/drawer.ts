@@ -1,9 +1,4 @@
-import {
-  addDays,
-  type Day,
-  dayAt,
-  type Period,
-} from '../../domain/calendar/days';
+import { addDays, type Day, type Period } from '../../domain/calendar/days';
 import {
   type Drawer,
   getCountId,
@@ -92,7 +87,7 @@ export async function findNextCount(
   accountId: string,
   from: Day,
 ): Promise<(Drawer & { differenceMinor: number }) | undefined> {
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   const period = { from, to: today };
   const [count] = await listCounts(tx, accountId, period, { limit: 1 });
   const differenceDate = await findDay(

@@ -1,4 +1,4 @@
-import { type Day, dayAt } from '../../domain/calendar/days';
+import type { Day } from '../../domain/calendar/days';
 import { explainsDifference } from '../../domain/cash/balanceEntries';
 import { movesOf } from '../../domain/cash/cashflow';
 import { partyEffectMinor, type Posting } from '../../domain/ledger/postings';
@@ -42,7 +42,7 @@ function findLaterOpening(
   openings: readonly Entry[],
   date: Day,
 ): Entry | undefined {
-  return date < dayAt(tx.nowMs)
+  return date < tx.today
     ? openings.find(opening => opening.date > date)
     : undefined;
 }
@@ -53,8 +53,7 @@ async function findPartyQuestion(
 ): Promise<InclusionQuestion | undefined> {
   const { partyId, date } = posting;
   const effectMinor = partyEffectMinor(posting);
-  if (!partyId || effectMinor === 0 || date >= dayAt(tx.nowMs))
-    return undefined;
+  if (!partyId || effectMinor === 0 || date >= tx.today) return undefined;
   const openings = await listPartyOpenings(tx, partyId);
   const opening = findLaterOpening(tx, openings, date);
   return (

@@ -1,7 +1,6 @@
 import {
   addDays,
   ALL_TIME,
-  dayAt,
   type Month,
   monthPeriod,
   type Period,
@@ -68,7 +67,7 @@ export async function getMonthlyBill(
   const party = await getPartyDetail(tx, partyId);
   if (!party) return undefined;
   const period = monthPeriod(month);
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   const hasEnded = period.to < today;
   const laterPeriod = { from: addDays(period.to, 1), to: ALL_TIME.to };
   const [{ openingMinor }, items, since] = await Promise.all([

@@ -1,4 +1,4 @@
-import { ALL_TIME, dayAt, type Period } from '../../domain/calendar/days';
+import { ALL_TIME, type Period } from '../../domain/calendar/days';
 import { rangeOf } from '../derived/postingRows';
 import type { Range, SortKey } from '../sortedList';
 import type { Transaction } from '../transaction';
@@ -31,7 +31,7 @@ export interface Listing {
 
 /** An entry dated after today counts as today's, so a period that includes today takes in every later day. */
 export function getCountedPeriod(tx: Transaction, period: Period): Period {
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   const includesToday = period.from <= today && today <= period.to;
   return includesToday ? { from: period.from, to: ALL_TIME.to } : period;
 }

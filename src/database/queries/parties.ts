@@ -1,15 +1,24 @@
+import { NO_DUES } from '../../domain/ledger/bills';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Party } from '../../domain/records';
 import {
+  ARCHIVED,
+  BALANCE,
+  CREATED_AT,
+  CREDIT_LIMIT,
   DISPUTED,
-  DUE_AMOUNTS,
-  DUE_DAYS,
+  DUES,
   ENTRY_RECORDS,
-  FIGURES,
   getPartyRow,
   getPartyShards,
+  ID,
+  LAST_ENTRY_AT,
+  LAST_ENTRY_DATE,
+  NAME,
   type PartyRow,
-  PROFILE,
+  PHONE,
+  TYPE,
+  UNPAID_SINCE,
 } from '../derived/partyRows';
 import { getRecord } from '../stored';
 import type { Transaction } from '../transaction';
@@ -20,22 +29,21 @@ const summariesByShard = new WeakMap<PartyRow[], PartySummary[]>();
 function summariesOf(rows: readonly PartyRow[]): PartySummary[] {
   const summaries: PartySummary[] = [];
   for (const row of rows) {
-    const profile = row[PROFILE];
-    const figures = row[FIGURES];
-    if (!profile) continue;
+    const type = row[TYPE];
+    if (!type) continue;
     summaries.push({
-      id: row[0],
-      type: profile[0],
-      name: profile[1],
-      phone: profile[2] ?? undefined,
-      archived: profile[3],
-      creditLimitMinor: profile[5] ?? undefined,
-      balanceMinor: figures[0],
-      lastEntryDate: figures[1] ?? undefined,
-      activeAt: Math.max(profile[4], figures[2]),
-      unpaidSince: figures[3] ?? undefined,
-      disputedMinor: row[DISPUTED] ?? 0,
-      dues: { days: row[DUE_DAYS], amountsMinor: row[DUE_AMOUNTS] },
+      id: row[ID],
+      type,
+      name: row[NAME],
+      phone: row[PHONE] ?? undefined,
+      archived: row[ARCHIVED],
+      creditLimitMinor: row[CREDIT_LIMIT] ?? undefined,
+      balanceMinor: row[BALANCE],
+      lastEntryDate: row[LAST_ENTRY_DATE] ?? undefined,
+      activeAt: Math.max(row[CREATED_AT], row[LAST_ENTRY_AT]),
+      unpaidSince: row[UNPAID_SINCE] ?? undefined,
+      disputedMinor: row[DISPUTED],
+      dues: row[DUES] ?? NO_DUES,
     });
   }
   return summaries;

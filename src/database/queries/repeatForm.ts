@@ -1,4 +1,3 @@
-import { dayAt } from '../../domain/calendar/days';
 import type { PartySummary } from '../../domain/ledger/partyList';
 import type { AmountFormat } from '../../domain/money/typedAmount';
 import type { Repeat } from '../../domain/records';
@@ -32,7 +31,7 @@ async function createDraft(
   source: RepeatSource,
   format: AmountFormat,
 ): Promise<Omit<RepeatFormStart, 'party'> | undefined> {
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   if ('kind' in source) return { draft: createRepeatDraft(source, today) };
   if ('entryId' in source) {
     const entry = await getRecord(tx, 'entries', source.entryId);

@@ -1,4 +1,4 @@
-import { dayAt, type Period } from '../../domain/calendar/days';
+import type { Period } from '../../domain/calendar/days';
 import type { Repeat } from '../../domain/records';
 import { newId } from '../../domain/records/ids';
 import { refuse } from '../../domain/records/refusal';
@@ -46,7 +46,7 @@ export async function planRound(
   const choicesById = new Map(
     choices.map(choice => [getOccurrenceId(choice), choice]),
   );
-  const waitingRepeats = await listWaitingRepeats(tx, dayAt(tx.nowMs));
+  const waitingRepeats = await listWaitingRepeats(tx, tx.today);
   const plan: RoundPlan = { entries: [], skips: [], waitingIds: new Set() };
   for (const { repeat, party, problem, days } of waitingRepeats) {
     let openSkip: PlannedSkip | undefined;
@@ -85,7 +85,7 @@ export async function findRoundQuestions(
   tx: Transaction,
   { entries }: RoundPlan,
 ): Promise<RoundQuestion[]> {
-  const today = dayAt(tx.nowMs);
+  const { today } = tx;
   // Under its own id, an undone entry would count as an edit, which has no questions.
   const unusedId = newId();
   const questionsByEntry = await Promise.all(

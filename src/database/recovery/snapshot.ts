@@ -1,6 +1,5 @@
 import {
   ALL_TIME,
-  dayAt,
   daysOf,
   monthOf,
   monthPeriod,
@@ -45,7 +44,7 @@ async function readRepeats(tx: Transaction) {
     a.repeat.id < b.repeat.id ? -1 : 1,
   );
   const skips = await listSkipsFrom(tx, ALL_TIME.from);
-  const { to } = monthPeriod(monthOf(dayAt(tx.nowMs)));
+  const { to } = monthPeriod(monthOf(tx.today));
   const unsettledDays = await Promise.all(
     rows.map(({ repeat }) =>
       listUnsettledDays(tx, repeat, { from: repeat.from, to }),

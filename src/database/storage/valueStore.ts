@@ -13,6 +13,14 @@ export interface CachedValue {
   readonly text: string | null;
   /** Set by the first reader and shared with later ones, so it must not be mutated. */
   parsed?: unknown;
+  /** Set once the manifest has confirmed that an absent key was never written. */
+  wasNeverWritten?: boolean;
+}
+
+/** One call to storage that several readers share. */
+interface SharedRead {
+  keys: Set<string>;
+  values: Promise<Map<string, CachedValue>>;
 }
 
 export type KeyText = readonly [key: string, text: string];
@@ -46,14 +54,12 @@ function waitForJoinWindow(): Promise<void> {
   return promise;
 }
 
-const MISSING: CachedValue = { text: null };
-
 function getResultingValues(
   step: WriteStep,
 ): (readonly [string, CachedValue])[] {
   return step.type === 'set'
     ? step.entries.map(entry => [entry[0], { text: entry[1] }])
-    : step.keys.map(key => [key, MISSING]);
+    : step.keys.map(key => [key, { text: null }]);
 }
 
 /**
@@ -66,10 +72,9 @@ export class ValueStore {
   });
   private readonly deferredValues = new Map<string, CachedValue>();
   private deferredSteps: WriteStep[] = [];
-  private nextRead?: {
-    keys: Set<string>;
-    values: Promise<Map<string, CachedValue>>;
-  };
+  private nextRead?: SharedRead;
+  /** The latest read that was sent, until it settles or a write finishes. */
+  private readInFlight?: SharedRead;
   private finishedWriteCount = 0;
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -81,16 +86,28 @@ export class ValueStore {
 
   /** Reads `keys`, which `peek` lacks, together with those that other callers request in the same tick. */
   load(keys: readonly string[]): Promise<ReadonlyMap<string, CachedValue>> {
-    if (!this.nextRead) {
-      const requestedKeys = new Set<string>();
-      const values = waitForJoinWindow().then(() => {
+    const { readInFlight } = this;
+    if (readInFlight && keys.every(key => readInFlight.keys.has(key)))
+      return readInFlight.values;
+    const read = (this.nextRead ??= this.scheduleRead());
+    keys.forEach(key => read.keys.add(key));
+    return read.values;
+  }
+
+  private scheduleRead(): SharedRead {
+    const read: SharedRead = {
+      keys: new Set(),
+      values: waitForJoinWindow().then(async () => {
         this.nextRead = undefined;
-        return this.readIntoCache([...requestedKeys]);
-      });
-      this.nextRead = { keys: requestedKeys, values };
-    }
-    for (const key of keys) this.nextRead.keys.add(key);
-    return this.nextRead.values;
+        this.readInFlight = read;
+        try {
+          return await this.readIntoCache([...read.keys]);
+        } finally {
+          if (this.readInFlight === read) this.readInFlight = undefined;
+        }
+      }),
+    };
+    return read;
   }
 
   /** Reads texts without caching them, for a scan of the whole book. */
@@ -153,7 +170,7 @@ export class ValueStore {
       this.invalidateCache();
       throw error;
     }
-    this.finishedWriteCount++;
+    this.markReadsStale();
     for (const result of getResultingValues(step))
       this.cache.set(result[0], result[1]);
   }
@@ -166,8 +183,13 @@ export class ValueStore {
 
   /** Makes later reads go to storage. */
   invalidateCache(): void {
-    this.finishedWriteCount++;
+    this.markReadsStale();
     this.cache.clear();
+  }
+
+  private markReadsStale(): void {
+    this.finishedWriteCount++;
+    this.readInFlight = undefined;
   }
 
   private async readIntoCache(
@@ -179,8 +201,7 @@ export class ValueStore {
     const mayBeStale = this.finishedWriteCount !== writeCountBeforeRead;
     const values = new Map<string, CachedValue>();
     keys.forEach((key, index) => {
-      const text = texts[index] ?? null;
-      const value = text === null ? MISSING : { text };
+      const value = { text: texts[index] ?? null };
       values.set(key, value);
       if (!mayBeStale) this.cache.set(key, value);
     });

@@ -68,8 +68,11 @@ export function addMonths(month: Month, months: number): Month {
 }
 
 export function monthPeriod(month: Month): Period {
-  const from = `${month}-01`;
-  return { from, to: `${month}-${moment.utc(Date.parse(from)).daysInMonth()}` };
+  // Day 0 of the next month is this one's last.
+  const end = new Date(
+    Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0),
+  );
+  return { from: `${month}-01`, to: `${month}-${end.getUTCDate()}` };
 }
 
 /** Every month has 28 days, so most steps need no calendar. */

@@ -17,10 +17,13 @@ export const AGEING_BANDS = [
 export type AgeingBand = (typeof AGEING_BANDS)[number];
 export type Ageing = Record<AgeingBand, number>;
 
+/** An older bill is in the band `over90`. */
+const MAX_RECENT_AGE_DAYS = 90;
+
 function getAgeBand(ageDays: number): AgeingBand {
   if (ageDays <= 30) return 'upTo30';
   if (ageDays <= 60) return 'upTo60';
-  return ageDays <= 90 ? 'upTo90' : 'over90';
+  return ageDays <= MAX_RECENT_AGE_DAYS ? 'upTo90' : 'over90';
 }
 
 /** Returns an open bill's band on `day`, and its age in days unless its due date has yet to pass. */
@@ -38,28 +41,37 @@ function createAgeing(): Ageing {
   return { notDue: 0, upTo30: 0, upTo60: 0, upTo90: 0, over90: 0, disputed: 0 };
 }
 
-/** `currentBand` takes the amounts of today and later. */
-function addDues(
+/** Adds the amounts that are not in `over90`, and returns their sum. `currentBand` takes those of today and later. */
+function addRecentDues(
   bands: Ageing,
   { days, amountsMinor }: Dues,
   todayNumber: number,
   currentBand: AgeingBand,
-): void {
-  for (let index = 0; index < days.length; index++) {
+): number {
+  let recentMinor = 0;
+  for (let index = days.length - 1; index >= 0; index--) {
     const ageDays = todayNumber - (days[index] ?? 0);
-    const band = ageDays > 0 ? getAgeBand(ageDays) : currentBand;
-    bands[band] += amountsMinor[index] ?? 0;
+    if (ageDays > MAX_RECENT_AGE_DAYS) break;
+    const amountMinor = amountsMinor[index] ?? 0;
+    bands[ageDays > 0 ? getAgeBand(ageDays) : currentBand] += amountMinor;
+    recentMinor += amountMinor;
   }
+  return recentMinor;
 }
 
+/** `over90` is the rest of what the party owes, so its older bills are never visited. */
 function addParty(
   bands: Ageing,
   party: AgedStanding,
   todayNumber: number,
 ): void {
-  addDues(bands, party.dues, todayNumber, 'notDue');
-  addDues(bands, party.undatedDues, todayNumber, 'upTo30');
-  bands.disputed += party.disputedMinor ?? 0;
+  const { balanceMinor, disputedMinor = 0 } = party;
+  if (balanceMinor <= 0) return;
+  const recentMinor =
+    addRecentDues(bands, party.dues, todayNumber, 'notDue') +
+    addRecentDues(bands, party.undatedDues, todayNumber, 'upTo30');
+  bands.disputed += disputedMinor;
+  bands.over90 += balanceMinor - disputedMinor - recentMinor;
 }
 
 /** Counts each open bill from its due date or, if it has none, from its own date. The bands add up to what the parties owe. */

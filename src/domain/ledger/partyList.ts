@@ -1,3 +1,5 @@
+import { cacheByList, type Replacement } from '../../utils/cacheByList';
+import { countLeading } from '../../utils/countLeading';
 import { overdueMinor, type Standing } from './bills';
 import type { Day } from '../calendar/days';
 import type { Party } from '../records';
@@ -44,23 +46,55 @@ export function filterParties(
 const compareText = (a: string, b: string): number =>
   a < b ? -1 : Number(a > b);
 
-const ORDERS: Record<PartySort, (a: PartySummary, b: PartySummary) => number> =
-  {
-    recent: (a, b) => b.activeAt - a.activeAt,
-    amount: (a, b) => b.balanceMinor - a.balanceMinor,
-    name: (a, b) => compareText(getNameSortKey(a), getNameSortKey(b)),
-    due: (a, b) =>
-      (a.dues.days[0] ?? NEVER) - (b.dues.days[0] ?? NEVER) ||
-      b.balanceMinor - a.balanceMinor,
-  };
+type Comparator = (a: PartySummary, b: PartySummary) => number;
 
 /** Ties are ordered by id, so that every phone shows the same order. */
+const compareIds: Comparator = (a, b) => compareText(a.id, b.id);
+
+const COMPARATORS: Record<PartySort, Comparator> = {
+  recent: (a, b) => b.activeAt - a.activeAt || compareIds(a, b),
+  amount: (a, b) => b.balanceMinor - a.balanceMinor || compareIds(a, b),
+  name: (a, b) =>
+    compareText(getNameSortKey(a), getNameSortKey(b)) || compareIds(a, b),
+  due: (a, b) =>
+    (a.dues.days[0] ?? NEVER) - (b.dues.days[0] ?? NEVER) ||
+    COMPARATORS.amount(a, b),
+};
+
 export function sortParties(
   parties: readonly PartySummary[],
   sort: PartySort,
 ): PartySummary[] {
-  const compare = ORDERS[sort];
-  return [...parties].sort((a, b) => compare(a, b) || compareText(a.id, b.id));
+  return [...parties].sort(COMPARATORS[sort]);
+}
+
+type Sorter = (parties: readonly PartySummary[]) => readonly PartySummary[];
+
+function createCachedSorter(sort: PartySort): Sorter {
+  const compare = COMPARATORS[sort];
+  return cacheByList(
+    parties => sortParties(parties, sort),
+    (previous, replacements) => {
+      const sorted = [...previous];
+      const findIndex = (party: PartySummary): number =>
+        countLeading(sorted, other => compare(other, party) < 0);
+      for (const { before } of replacements)
+        sorted.splice(findIndex(before), 1);
+      for (const { after } of replacements)
+        sorted.splice(findIndex(after), 0, after);
+      return sorted;
+    },
+  );
+}
+
+const cachedSorters: Partial<Record<PartySort, Sorter>> = {};
+
+/** As `sortParties`, for Home's whole list: a keystroke reuses the result, and a save moves only the parties that changed. */
+export function getSortedParties(
+  parties: readonly PartySummary[],
+  sort: PartySort,
+): readonly PartySummary[] {
+  return (cachedSorters[sort] ??= createCachedSorter(sort))(parties);
 }
 
 /** Another party with the same name, and another with the same phone, however either was typed. */
@@ -83,8 +117,9 @@ export function lookAlikes<Other extends Pick<Party, 'id' | 'name' | 'phone'>>(
   };
 }
 
-/** Returns the ids of the parties whose name, ignoring case, another party of the same type has too. */
-export function findNamesakeIds(parties: readonly PartySummary[]): Set<string> {
+function computeNamesakeIds(
+  parties: readonly PartySummary[],
+): ReadonlySet<string> {
   const firstIdByName = new Map<string, string>();
   const namesakeIds = new Set<string>();
   for (const { id, type, name } of parties) {
@@ -95,3 +130,18 @@ export function findNamesakeIds(parties: readonly PartySummary[]): Set<string> {
   }
   return namesakeIds;
 }
+
+function keepsName({ before, after }: Replacement<PartySummary>): boolean {
+  return (
+    before.id === after.id &&
+    before.type === after.type &&
+    before.name === after.name
+  );
+}
+
+/** Returns the ids of the parties whose name, ignoring case, another party of the same type has too. */
+export const findNamesakeIds = cacheByList(
+  computeNamesakeIds,
+  (previous, replacements) =>
+    replacements.every(keepsName) ? previous : undefined,
+);

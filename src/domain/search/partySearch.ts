@@ -2,6 +2,7 @@ import { searchKey } from '../../utils/text';
 import type { Day } from '../calendar/days';
 import {
   filterParties,
+  getSortedParties,
   type PartyFilter,
   type PartySort,
   type PartySummary,
@@ -157,21 +158,6 @@ export function searchParties<Party extends NamedParty>(
 ): readonly Party[] {
   if (!searchKey(text)) return parties;
   return groupMatches(parties, text, encode).groups.flat();
-}
-
-const sortedListCache = new WeakMap<
-  readonly PartySummary[],
-  Partial<Record<PartySort, PartySummary[]>>
->();
-
-/** Sorts each list once, so that a keystroke only filters it. */
-function getSortedParties(
-  parties: readonly PartySummary[],
-  sort: PartySort,
-): readonly PartySummary[] {
-  const listsBySort = sortedListCache.get(parties) ?? {};
-  sortedListCache.set(parties, listsBySort);
-  return (listsBySort[sort] ??= sortParties(parties, sort));
 }
 
 /**

@@ -19,7 +19,6 @@ import {
   listPartiesInBand,
 } from '../../domain/ledger/ageing';
 import { overdueMinor } from '../../domain/ledger/bills';
-import { outstanding } from '../../domain/ledger/postings';
 import { sumOf } from '../../domain/money/amounts';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -93,7 +92,7 @@ export function AgeingScreen({
               />
               <StripFigure
                 label={t(`common.standingTitle.${type}`)}
-                figure={money(outstanding(parties, type).owedMinor)}
+                figure={money(sumOf(Object.values(bands), Number))}
               >
                 {lateMinor > 0 && (
                   <Text variant="label" tone="out">

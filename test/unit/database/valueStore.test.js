@@ -37,6 +37,37 @@ test('concurrent reads share one call', async () => {
   expect(getMany.mock.calls).toEqual([[['key', 'absent']]]);
 });
 
+test('a read of a key that is already in flight makes no second call', async () => {
+  let finishRead;
+  const getMany = jest
+    .spyOn(storage, 'getMany')
+    .mockReturnValueOnce(new Promise(resolve => (finishRead = resolve)));
+  const firstRead = readText();
+  await setImmediate();
+
+  const secondRead = readText();
+  finishRead({ key: 'old' });
+
+  expect(await Promise.all([firstRead, secondRead])).toEqual(['old', 'old']);
+  expect(getMany).toHaveBeenCalledTimes(1);
+});
+
+test('a read after a write does not share an earlier call that is still in flight', async () => {
+  jest.spyOn(storage, 'getMany').mockReturnValueOnce(new Promise(() => {}));
+  readText();
+  await setImmediate();
+  await store.writeOrDefer(createSetSteps([['key', 'new']]));
+
+  expect(await readText()).toBe('new');
+});
+
+test('a read that failed is made again', async () => {
+  jest.spyOn(storage, 'getMany').mockRejectedValueOnce(new Error('locked'));
+  await expect(readText()).rejects.toThrow('locked');
+
+  expect(await readText()).toBe('old');
+});
+
 test('a write replaces the cached value', async () => {
   await readText();
 
