@@ -1,16 +1,15 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { upiIdOf, upiPayLink } from '../../domain/money/upi';
 import { useBusiness } from '../../hooks/useBook';
 import { useTranslation } from '../../hooks/useTranslation';
+import { QrCode } from './QrCode';
 
 interface Props {
   size: number;
   /** With none, the payer types the amount. */
   amountMinor?: number;
 }
-
-const QrCode = lazy(() => import('react-native-qrcode-svg'));
 
 /** The QR to pay the shop by, or nothing if it has no UPI id. */
 export function UpiQr({ size, amountMinor }: Props): ReactNode {
@@ -25,12 +24,7 @@ export function UpiQr({ size, amountMinor }: Props): ReactNode {
       aria-label={t('party.upiQr')}
       style={{ width: size, height: size }}
     >
-      <Suspense>
-        <QrCode
-          value={upiPayLink(upiId, business.name, amountMinor)}
-          size={size}
-        />
-      </Suspense>
+      <QrCode text={upiPayLink(upiId, business.name, amountMinor)} size={size} />
     </View>
   );
 }
