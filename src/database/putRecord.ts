@@ -77,7 +77,7 @@ async function putEdit<C extends Collection>(
     editId: newId(),
   });
   const record = Object.assign(
-    parseOrThrow(getDefinition(collection).schema, known),
+    parseOrThrow(getDefinition(collection).getSchema(), known),
     unknown,
   );
   if (before && differingFields<Records[C]>(before.record, record).length === 0)
@@ -100,7 +100,7 @@ export async function editRecord<C extends Collection>(
   patch: Patch<Records[C]>,
 ): Promise<Records[C]> {
   const before = await getStored(tx, collection, patch.id);
-  const { shape } = getDefinition(collection).schema;
+  const { shape } = getDefinition(collection).getSchema();
   // The cloud's rules would refuse a field that no version declared.
   for (const field of Object.keys(patch))
     if (

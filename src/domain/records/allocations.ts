@@ -1,7 +1,6 @@
 import { z } from 'zod';
+import { MAX_ALLOCATIONS } from './constants';
 import { amountMinor, because, id } from './fields';
-
-export const MAX_ALLOCATIONS = 50;
 
 const allocationSchema = z.strictObject({ billId: id, amountMinor });
 

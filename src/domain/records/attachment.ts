@@ -1,11 +1,6 @@
 import { z } from 'zod';
+import { MAX_PHOTO_BYTES, PDF_MIME } from './constants';
 import { because, id, kept } from './fields';
-
-export const PDF_MIME = 'application/pdf';
-
-/** Both limits cover photos and PDFs alike. */
-export const MAX_PHOTOS = 5;
-export const MAX_PHOTO_BYTES = 2_000_000;
 
 /** A photo's file is named after its id, so no local path is stored. It is uploaded once it has a `remoteKey`. */
 export const attachmentSchema = z.strictObject({

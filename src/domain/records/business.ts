@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { tidyLine } from '../../utils/text';
+import { BUSINESS_ID, MESSAGE_LANGUAGES, SETTINGS_ID } from './constants';
 import {
   because,
   blankable,
@@ -12,28 +13,6 @@ import {
   timeMs,
   type Undeletable,
 } from './fields';
-
-/** A book holds one Business and one Settings record, under the same ids on every phone. */
-export const BUSINESS_ID = 'business';
-export const SETTINGS_ID = 'book';
-
-export const LANGUAGES = ['en', 'hi'] as const;
-export type Language = (typeof LANGUAGES)[number];
-
-/** The languages that a customer's messages and bills can be in. */
-export const MESSAGE_LANGUAGES = [
-  ...LANGUAGES,
-  'bn',
-  'mr',
-  'te',
-  'ta',
-  'gu',
-  'ur',
-  'kn',
-  'ml',
-  'pa',
-] as const;
-export type MessageLanguage = (typeof MESSAGE_LANGUAGES)[number];
 
 export const businessSchema = z.strictObject({
   id: z.literal(BUSINESS_ID),

@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { kept, MAX_NAME, name } from './fields';
-
-export const ACCOUNT_KINDS = ['cash', 'bank', 'upi', 'card', 'other'] as const;
-export type AccountKind = (typeof ACCOUNT_KINDS)[number];
+import { ACCOUNT_KINDS, MAX_NAME } from './constants';
+import { kept, name } from './fields';
 
 export const accountSchema = z.strictObject({
   ...kept,

@@ -51,7 +51,8 @@ export type Version<Names extends Collection = Collection> = {
 type IdField<Fields> = Exclude<Extract<keyof Fields, `${string}Id`>, 'editId'>;
 
 interface CollectionDefinition<Fields> {
-  schema: z.ZodType<Fields> & { shape: z.ZodRawShape };
+  /** A function, so that a schema is built only when its collection is first validated. */
+  getSchema(): z.ZodType<Fields> & { shape: z.ZodRawShape };
   /** The collection that each `…Id` field refers to, or null if the id is not a record's. */
   references: Record<IdField<Fields>, Collection | null>;
   /** The indexes in src/database/derived, besides those that every collection has. */
@@ -92,7 +93,7 @@ const STANDALONE = {
 /** In dependency order: a record refers only to collections before its own. */
 const DEFINITIONS = {
   business: {
-    schema: businessSchema,
+    getSchema: () => businessSchema,
     references: { upiId: null, taxId: null },
     indexes: ['recordList'],
     bin: { policy: 'undeletable', ownerField: null },
@@ -100,7 +101,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'keep' },
   },
   settings: {
-    schema: settingsSchema,
+    getSchema: () => settingsSchema,
     references: {},
     indexes: ['recordList'],
     bin: { policy: 'undeletable', ownerField: null },
@@ -108,7 +109,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'keep' },
   },
   accounts: {
-    schema: accountSchema,
+    getSchema: () => accountSchema,
     references: {},
     indexes: ['recordList'],
     bin: { policy: 'listed', ownerField: null },
@@ -120,7 +121,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'archiveIfReferenced' },
   },
   categories: {
-    schema: categorySchema,
+    getSchema: () => categorySchema,
     references: {},
     indexes: ['recordList'],
     bin: { policy: 'listed', ownerField: null },
@@ -132,7 +133,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'archiveIfReferenced' },
   },
   parties: {
-    schema: partySchema,
+    getSchema: () => partySchema,
     references: {},
     indexes: ['partyProfiles', 'deletedParties'],
     bin: { policy: 'listed', ownerField: null },
@@ -140,7 +141,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'delete' },
   },
   counts: {
-    schema: countSchema,
+    getSchema: () => countSchema,
     references: { accountId: 'accounts' },
     indexes: ['countList'],
     bin: { policy: 'unlisted', ownerField: null },
@@ -148,7 +149,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'delete' },
   },
   entries: {
-    schema: entrySchema,
+    getSchema: () => entrySchema,
     references: {
       accountId: 'accounts',
       toAccountId: 'accounts',
@@ -173,7 +174,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'delete' },
   },
   attachments: {
-    schema: attachmentSchema,
+    getSchema: () => attachmentSchema,
     references: { entryId: 'entries' },
     indexes: ['entryAttachments', 'uploads', 'uploaded'],
     bin: { policy: 'unlisted', ownerField: 'entryId' },
@@ -185,7 +186,7 @@ const DEFINITIONS = {
     restore: { laterRecords: 'delete' },
   },
   repeats: {
-    schema: repeatSchema,
+    getSchema: () => repeatSchema,
     references: {
       partyId: 'parties',
       accountId: 'accounts',
@@ -197,15 +198,15 @@ const DEFINITIONS = {
     restore: { laterRecords: 'delete' },
   },
   skips: {
-    schema: skipSchema,
+    getSchema: () => skipSchema,
     references: { repeatId: 'repeats' },
     indexes: ['repeatDays', 'skipList'],
     bin: { policy: 'undeletable', ownerField: 'repeatId' },
     merge: { conflict: 'latestWins', getMatchKey: null, cloudFields: [] },
     restore: { laterRecords: 'keep' },
   },
-  templates: { ...STANDALONE, schema: templateSchema },
-  logos: { ...STANDALONE, schema: logoSchema },
+  templates: { ...STANDALONE, getSchema: () => templateSchema },
+  logos: { ...STANDALONE, getSchema: () => logoSchema },
 } as const satisfies Definitions;
 
 /** The collections whose definition matches `Pattern`. */

@@ -2,14 +2,8 @@ import { z } from 'zod';
 import { plainFigures, tidyLine } from '../../utils/text';
 import { ALL_TIME } from '../calendar/days';
 import { isCurrency } from '../money/currencies';
+import { FORMAT_VERSION, MAX_NAME, MAX_NOTE, MAX_REFERENCE } from './constants';
 import type { ProblemCode } from './refusal';
-
-/** The version of the stored format: the phone's keys, and the records in every place that holds them. */
-export const FORMAT_VERSION = 2;
-
-export const MAX_NAME = 60;
-export const MAX_NOTE = 200;
-export const MAX_REFERENCE = 40;
 
 export const because = (code: ProblemCode): string => code;
 

@@ -60,7 +60,7 @@ export function splitUnknownFields(
   collection: Collection,
   fields: object,
 ): { known: Record<string, unknown>; unknown: Record<string, unknown> } {
-  const { shape } = getDefinition(collection).schema;
+  const { shape } = getDefinition(collection).getSchema();
   const known: Record<string, unknown> = { ...fields };
   const unknown: Record<string, unknown> = {};
   for (const field of Object.keys(known)) {
@@ -82,7 +82,7 @@ export function parseRecord<C extends Collection>(
       known.allocations,
       Number(known.amountMinor) + Number(known.discountMinor ?? 0),
     );
-  const record = getDefinition(collection).schema.safeParse(known).data;
+  const record = getDefinition(collection).getSchema().safeParse(known).data;
   return record && { ...unknown, ...record };
 }
 

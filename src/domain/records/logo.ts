@@ -1,10 +1,6 @@
 import { z } from 'zod';
+import { LOGO_ID, MAX_LOGO_LENGTH } from './constants';
 import { edited, type Undeletable } from './fields';
-
-export const LOGO_ID = 'logo';
-
-/** In characters of the data URI. Any PNG of 128 × 128 pixels fits. */
-export const MAX_LOGO_LENGTH = 100_000;
 
 /** A record of its own, so that a launch and a save never read the image. Removing the logo clears `dataUri`. */
 export const logoSchema = z.strictObject({

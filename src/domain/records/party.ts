@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MESSAGE_LANGUAGES } from './business';
+import { MAX_CREDIT_DAYS, MESSAGE_LANGUAGES, PARTY_TYPES } from './constants';
 import {
   amountMinor,
   because,
@@ -10,11 +10,6 @@ import {
   optionalNote,
   phone,
 } from './fields';
-
-export const MAX_CREDIT_DAYS = 365;
-
-export const PARTY_TYPES = ['customer', 'supplier'] as const;
-export type PartyType = (typeof PARTY_TYPES)[number];
 
 export const partySchema = z.strictObject({
   ...kept,

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { maxAmountMinor } from '../money/amounts';
 import {
+  MAX_EVERY_MONTHS,
+  MAX_QUANTITY_MILLI,
+  MAX_REPEAT_ID_LENGTH,
+  MAX_SKIPPED_DAYS,
+  PARTY_TYPES,
+  REPEAT_KINDS,
+} from './constants';
+import {
   amountMinor,
   because,
   currency,
@@ -13,23 +21,7 @@ import {
   timeMs,
   type Undeletable,
 } from './fields';
-import { PARTY_TYPES } from './party';
 import type { ProblemCode } from './refusal';
-
-export const REPEAT_KINDS = [
-  'credit',
-  'cash_in',
-  'cash_out',
-  'expense',
-] as const;
-export type RepeatKind = (typeof REPEAT_KINDS)[number];
-
-/** Leaves room for the prefix and the day in the id of a repeat's entry. */
-export const MAX_REPEAT_ID_LENGTH = 46;
-export const MAX_EVERY_MONTHS = 120;
-export const MAX_QUANTITY_MILLI = 9_999_000;
-/** Every day that a book can hold. */
-export const MAX_SKIPPED_DAYS = 36_525;
 
 /** An entry to make on chosen weekdays, or every so many months. */
 export const repeatSchema = z

@@ -1,8 +1,10 @@
 import { z } from 'zod';
-import { MESSAGE_LANGUAGES, type MessageLanguage } from './business';
+import {
+  MAX_TEMPLATE_LENGTH,
+  MESSAGE_LANGUAGES,
+  type MessageLanguage,
+} from './constants';
 import { because, blankable, edited, type Undeletable } from './fields';
-
-export const MAX_TEMPLATE_LENGTH = 1000;
 
 /** The monthly bill, and a reminder in each tone. */
 export const TEMPLATE_KINDS = ['bill', 'gentle', 'firm'] as const;

@@ -74,7 +74,7 @@ describe('a book with a deleted, an edited, a lost and a later entry', () => {
     const old = await stored(user, 'entries', 'edited');
     await restore(user, backup, 'replace');
     for (const { rev, serverTime, ...record } of await entriesOf(user))
-      expect(getDefinition('entries').schema.parse(record)).toStrictEqual(
+      expect(getDefinition('entries').getSchema().parse(record)).toStrictEqual(
         record,
       );
     const { deletedAt } = await stored(user, 'entries', 'later');

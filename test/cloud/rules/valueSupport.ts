@@ -17,7 +17,7 @@ export async function disagreements(name, valid, changes) {
   let rev = 1;
   for (const change of [{}, ...changes]) {
     const record = withoutUndefined({ ...valid, ...change });
-    const schema = getDefinition(name).schema.safeParse(record);
+    const schema = getDefinition(name).getSchema().safeParse(record);
     const rules = await allowed(
       put(name, { ...(schema.data ?? record), rev }, valid.id),
     );

@@ -127,7 +127,7 @@ const variantsOf = (name, changes) =>
 
 describe('the rules accept just what the schema does', () => {
   test.each(COLLECTIONS)('in every field of %s', async name => {
-    const changes = Object.keys(getDefinition(name).schema.shape)
+    const changes = Object.keys(getDefinition(name).getSchema().shape)
       .flatMap(field =>
         [...ANY_TYPE, ...(EDGES[field] ?? [])].map(value => ({
           [field]: value,

@@ -22,11 +22,13 @@ export async function restoreInto({ book }, backup, mode) {
     for (const { collection, record } of edits)
       await putStored(tx, collection, {
         syncState: 'synced',
-        record: getDefinition(collection).schema.parse({
-          ...record,
-          ...(record.deleted && { deletedAt: record.deletedAt ?? tx.nowMs }),
-          editId: newId(),
-        }),
+        record: getDefinition(collection)
+          .getSchema()
+          .parse({
+            ...record,
+            ...(record.deleted && { deletedAt: record.deletedAt ?? tx.nowMs }),
+            editId: newId(),
+          }),
       });
   });
   return edits;

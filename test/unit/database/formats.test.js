@@ -96,7 +96,7 @@ describe.each(PINNED_STORES)(
 
         expect(stored).not.toHaveLength(0);
         for (const { record } of stored)
-          expect(getDefinition(collection).schema.parse(record)).toEqual(
+          expect(getDefinition(collection).getSchema().parse(record)).toEqual(
             record,
           );
       },
