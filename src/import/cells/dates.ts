@@ -1,4 +1,5 @@
-import { ALL_TIME, type Day, dayFromNumber } from '../../domain/calendar/days';
+import { ALL_TIME, type Day } from '../../domain/calendar/days';
+import { getDayFromSerial } from '../../domain/calendar/serialDays';
 import { plainFigures } from '../../utils/text';
 import { matchWhole, memoizeByText, normalizeWords } from './words';
 
@@ -12,10 +13,6 @@ interface DateParts {
   /** True where both are numbers that were read day first, and may be the other way round. */
   isSwappable?: boolean;
 }
-
-/** The spreadsheet serial number of 1 January 1970. */
-const EPOCH_SERIAL = 25_569;
-const LAST_SERIAL = 73_050;
 
 export const MONTH_NAMES = [
   'jan(?:uary)?|जन(?:वरी)?',
@@ -38,12 +35,6 @@ const TIME =
 const FILLER = matchWhole(
   'st|nd|rd|th|of|at|(?:sun|mon|tue|wed|thu|fri|sat)[a-z]*|\\S+वार',
 );
-
-export function getDayFromSerial(serial: number): Day | undefined {
-  return serial >= EPOCH_SERIAL && serial <= LAST_SERIAL
-    ? dayFromNumber(Math.floor(serial) - EPOCH_SERIAL)
-    : undefined;
-}
 
 function splitTokens(text: string): string[] {
   const tokens =

@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 import { type CellObject, read, SSF, type WorkBook } from 'xlsx';
-import { getDayFromSerial } from '../cells/dates';
+import { getDayFromSerial } from '../../domain/calendar/serialDays';
 import {
   checkByteLimit,
   ImportFileError,

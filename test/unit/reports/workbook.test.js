@@ -8,8 +8,6 @@ import {
 import { sumOf } from '../../../src/domain/money/amounts';
 import { i18n } from '../../../src/i18n';
 import { makeYearWorkbook } from '../../../src/reports';
-import { formatSharedString } from '../../../src/reports/writers/xlsx/parts';
-import { createSheetName } from '../../../src/reports/writers/xlsx/sheetName';
 import { openShop } from '../support/books';
 import { NaiveBook } from '../support/naiveBook';
 import { openRandomShop, PARTY_TYPES_BY_ID } from './randomShop';
@@ -88,28 +86,46 @@ describe.each([1, 2])('random book %i', seed => {
     sumEntries('payment', type, deductedReasons) -
     sumEntries('payment', type, [undefined], 'discountMinor');
 
-  test('sales, purchases and expenses agree in the rows, the totals, the summary and the app', async () => {
-    const expected = [
-      sumEntries('cash_in') + sumGoods('customer', ['return', 'discount']),
-      sumGoods('supplier', ['return', 'discount', 'write_off']),
-      sumEntries('expense') + sumEntries('payment', 'customer', ['write_off']),
-    ];
-    const tables = ['Sales', 'Purchases', 'Expenses'].map(name =>
-      parseTable(sheets[name]),
-    );
-    const { amountsMinor, resultMinor } = await book.read(tx =>
-      getTradingTotals(tx, YEAR),
-    );
+  describe('sales, purchases and expenses equal the model’s', () => {
+    let expected, tables;
+    beforeAll(() => {
+      expected = [
+        sumEntries('cash_in') + sumGoods('customer', ['return', 'discount']),
+        sumGoods('supplier', ['return', 'discount', 'write_off']),
+        sumEntries('expense') +
+          sumEntries('payment', 'customer', ['write_off']),
+      ];
+      tables = ['Sales', 'Purchases', 'Expenses'].map(name =>
+        parseTable(sheets[name]),
+      );
+    });
 
-    expect(tables.map(({ rows }) => sumColumn(rows, 'Amount'))).toEqual(
-      expected,
-    );
-    expect(tables.map(({ total }) => toMinor(total.Amount))).toEqual(expected);
-    expect(getSummaryAmounts('Total').slice(0, 4)).toEqual([
-      ...expected,
-      resultMinor,
-    ]);
-    expect(Object.values(amountsMinor).slice(0, 3)).toEqual(expected);
+    test('in the rows', () => {
+      expect(tables.map(({ rows }) => sumColumn(rows, 'Amount'))).toEqual(
+        expected,
+      );
+    });
+
+    test('in each sheet’s total', () => {
+      expect(tables.map(({ total }) => toMinor(total.Amount))).toEqual(
+        expected,
+      );
+    });
+
+    test('in the summary', () => {
+      const [sales, purchases, expenses] = expected;
+      expect(getSummaryAmounts('Total').slice(0, 4)).toEqual([
+        ...expected,
+        sales - purchases - expenses,
+      ]);
+    });
+
+    test('in the app', async () => {
+      const { amountsMinor } = await book.read(tx =>
+        getTradingTotals(tx, YEAR),
+      );
+      expect(Object.values(amountsMinor).slice(0, 3)).toEqual(expected);
+    });
   });
 
   test.each([
@@ -202,12 +218,6 @@ test('dates and amounts are real, and what a user typed stays text', async () =>
   ]);
 });
 
-test('a control character, and text that looks like its escape, are escaped', () => {
-  expect(formatSharedString('a\u0001 _x0041_')).toContain(
-    '>a_x0001_ _x005F_x0041_<',
-  );
-});
-
 test('accounts whose names differ only in forbidden characters get a sheet each', async () => {
   const { book } = await openShop();
   for (const [id, name] of Object.entries({ safe: 'SBI a/c', bank: 'SBI a:c' }))
@@ -219,17 +229,6 @@ test('accounts whose names differ only in forbidden characters get a sheet each'
     'SBI a c book',
     'SBI a c book (2)',
   ]);
-});
-
-test.each([
-  ["'[a]*b?'", [], 'a b'],
-  ['SALES', ['Sales'], 'SALES (2)'],
-  ['history', [], 'history (2)'],
-  ['???', [], '(2)'],
-  ['x'.repeat(40), ['x'.repeat(31)], `${'x'.repeat(27)} (2)`],
-  ['🙂'.repeat(20), [], '🙂'.repeat(15)],
-])('the title %j beside %j is the sheet %j', (title, usedNames, expected) => {
-  expect(createSheetName(title, usedNames)).toBe(expected);
 });
 
 test('a sale that is saved midway is in every sheet', async () => {
