@@ -17,6 +17,7 @@ import {
   type TemplateKey,
 } from '../domain/records';
 import { i18n } from '.';
+import { createCachedT } from './cachedTranslate';
 
 /** Metro inlines requires, so a language's module is evaluated only when its loader runs. */
 const LOADERS: Record<
@@ -38,14 +39,17 @@ function isAppLanguage(language: string): language is Language {
   return LANGUAGES.some(appLanguage => appLanguage === language);
 }
 
+function createTranslator(language: MessageLanguage): TFunction {
+  if (!isAppLanguage(language))
+    i18n.addResourceBundle(language, 'translation', LOADERS[language]());
+  return createCachedT(language);
+}
+
+const translators: Partial<Record<MessageLanguage, TFunction>> = {};
+
 /** Returns a translator for the keys of `MessageStrings`. */
 export function getMessageTranslator(language: MessageLanguage): TFunction {
-  if (
-    !isAppLanguage(language) &&
-    !i18n.hasResourceBundle(language, 'translation')
-  )
-    i18n.addResourceBundle(language, 'translation', LOADERS[language]());
-  return i18n.getFixedT(language);
+  return (translators[language] ??= createTranslator(language));
 }
 
 /** Returns the language of `party`, or else `shopLanguage`, or else the app's. */

@@ -1,4 +1,5 @@
 import { JobCancelledError } from '../database/job';
+import { yieldToEventLoop } from '../utils/eventLoop';
 
 /** Yields to the event loop, and rejects if the work was cancelled. */
 export type Pause = () => Promise<void>;
@@ -21,7 +22,7 @@ export async function forEachInSteps<Item>(
 /** Returns a Pause that rejects with a JobCancelledError once `signal` is aborted. */
 export function createPause(signal?: AbortSignal): Pause {
   return async () => {
-    await new Promise(resolve => setTimeout(resolve, 0));
+    await yieldToEventLoop();
     if (signal?.aborted) throw new JobCancelledError();
   };
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { Book, Work } from '../database';
 import { chunks } from '../utils/chunks';
+import { yieldToEventLoop } from '../utils/eventLoop';
 import { type ReportFormat, ReportStopped } from './request';
 
 /** A report is made in short steps, so that a tap or a save gets in between any two. */
@@ -52,7 +53,7 @@ export function readTurn<Result>(
 
 /** Lets pending input run, then stops if the job was cancelled. */
 export async function yieldToInput(job: Job): Promise<void> {
-  await new Promise(resolve => setTimeout(resolve, 0));
+  await yieldToEventLoop();
   stopIfCancelled(job);
 }
 

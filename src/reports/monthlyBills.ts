@@ -2,6 +2,7 @@ import {
   getLogoUri,
   getMonthlyBill,
   getSettings,
+  type MonthlyBill,
   requireRecord,
 } from '../database';
 import { type Day, dayAt, type Month } from '../domain/calendar/days';
@@ -9,8 +10,9 @@ import { owesUs } from '../domain/messages/reminders';
 import { BUSINESS_ID, type Party } from '../domain/records';
 import { getMessageLanguage } from '../i18n/messageLanguages';
 import type { PdfPrinter, ShareableFile } from '../services/files';
+import { chunks } from '../utils/chunks';
 import { fileName } from '../utils/fileName';
-import { type Reading, readTurn, stopIfCancelled } from './job';
+import { type Reading, readTurn, stopIfCancelled, yieldToInput } from './job';
 import { ReportStopped } from './request';
 import { BILL_CSS, renderBill } from './writers/billHtml';
 import { htmlDocument } from './writers/htmlText';
@@ -32,9 +34,10 @@ export interface BillsPdf {
 }
 
 /** Android's PDF library times out after 30 s. This is about 80 pages: 150 bills with an entry for every day. */
-export const MAX_BILL_LINES = 8000;
+const MAX_BILL_LINES = 8000;
 /** What a bill's heading, summary and QR count as. */
 const LINES_PER_BILL = 20;
+const BILLS_PER_STEP = 10;
 
 function getFileName(
   { t }: Reading,
@@ -48,8 +51,20 @@ function getFileName(
   return fileName([t('monthlyBills.title'), month, range], 'pdf');
 }
 
+/** Returns undefined for a party that no longer owes. */
+async function readBills(
+  reading: Reading,
+  parties: BillsRequest['parties'],
+  month: Month,
+): Promise<(MonthlyBill | undefined)[]> {
+  const bills = await readTurn(reading, tx =>
+    Promise.all(parties.map(({ id }) => getMonthlyBill(tx, id, month))),
+  );
+  return bills.map(bill => (bill && owesUs(bill.party) ? bill : undefined));
+}
+
 /**
- * Prints as many bills as one PDF holds, each in its customer's language. Each is read in a transaction of its own.
+ * Prints as many bills as one PDF holds, each in its customer's language.
  * Rejects with ReportStopped if it is cancelled, or if the first bill alone exceeds MAX_BILL_LINES.
  */
 export async function makeBillsPdf(
@@ -70,25 +85,26 @@ export async function makeBillsPdf(
   const articles: string[] = [];
   let lineCount = 0;
   let endIndex = startIndex;
-  for (const { id } of parties.slice(startIndex)) {
-    const bill = await readTurn(reading, tx => getMonthlyBill(tx, id, month));
-    if (bill && owesUs(bill.party)) {
-      lineCount += LINES_PER_BILL + bill.items.length;
-      if (lineCount > MAX_BILL_LINES) break;
-      const language = getMessageLanguage(
-        bill.party,
-        settings?.reminderLanguage,
-      );
-      articles.push(
-        await renderBill({ bill, business, payByDay }, language, today),
-      );
+  for (const batch of chunks(parties.slice(startIndex), BILLS_PER_STEP)) {
+    for (const bill of await readBills(reading, batch, month)) {
+      if (bill) {
+        lineCount += LINES_PER_BILL + bill.items.length;
+        if (lineCount > MAX_BILL_LINES) break;
+        const language = getMessageLanguage(
+          bill.party,
+          settings?.reminderLanguage,
+        );
+        articles.push(
+          await renderBill({ bill, business, payByDay }, language, today),
+        );
+      }
+      endIndex++;
     }
-    endIndex++;
+    if (lineCount > MAX_BILL_LINES) break;
     const partyFraction =
       (endIndex - startIndex) / (parties.length - startIndex);
     reading.onProgress?.(Math.max(partyFraction, lineCount / MAX_BILL_LINES));
-    // Cached reads resolve as microtasks, which would keep Cancel from being handled.
-    await new Promise(resume => setTimeout(resume, 0));
+    await yieldToInput(reading);
   }
   if (endIndex === startIndex && lineCount > MAX_BILL_LINES)
     throw new ReportStopped('tooLong');

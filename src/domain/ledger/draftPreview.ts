@@ -14,7 +14,11 @@ import { MAIN_CASH_ID } from '../records/builtIns';
 import type { ProblemCode } from '../records/refusal';
 import { getAllocatedMinor } from './billChoices';
 import { amountSoFar, type DraftContext, type EntryDraft } from './entryDraft';
-import { getMovedMinor, moneyDirection, partyEffectMinor } from './postings';
+import {
+  getAccountEffectMinor,
+  moneyDirection,
+  partyEffectMinor,
+} from './postings';
 
 /** A remainder is offered as a discount up to this share of what was owed. */
 const MAX_OFFERED_DISCOUNT_PERCENT = 10;
@@ -117,7 +121,7 @@ export function previewDraft(
         ? Math.max(0, afterMinor - party.creditLimitMinor)
         : 0,
     movesMoney: direction !== 0 || paidNow !== undefined,
-    accountEffectMinor: direction * getMovedMinor(posting),
+    accountEffectMinor: getAccountEffectMinor(posting),
     reversesMoney:
       original !== undefined &&
       original.partyType !== party?.type &&

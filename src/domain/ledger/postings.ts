@@ -104,6 +104,16 @@ export function moneyDirection({
   }
 }
 
+/** Returns what an entry adds to its own account. */
+export function getAccountEffectMinor(
+  posting: Pick<
+    Posting,
+    'kind' | 'reason' | 'partyType' | 'amountMinor' | 'paidNowMinor'
+  >,
+): number {
+  return moneyDirection(posting) * getMovedMinor(posting);
+}
+
 /** What an entry adds to some accounts taken together. A transfer between two of them adds nothing. */
 export function accountsEffectMinor(
   posting: Posting,

@@ -2,6 +2,7 @@ import { movesOf } from '../cash/cashflow';
 import { TRADING_RULES } from '../cash/trading';
 import {
   cashAccountIds,
+  getAccountEffectMinor,
   getLedgerAmounts,
   type Posting,
 } from '../ledger/postings';
@@ -13,8 +14,8 @@ type EntryFilter = (posting: Posting) => number | undefined;
 
 /** Returns the money that came into the shop, or a negative amount for money that left it. */
 function getMoneyMovedMinor(posting: Posting): number {
-  if (posting.reason === 'opening') return 0;
-  return sumOf(movesOf(posting), move => move.amountMinor);
+  if (posting.reason === 'opening' || posting.kind === 'transfer') return 0;
+  return getAccountEffectMinor(posting);
 }
 
 const keepPositive = (amountMinor: number): number | undefined =>

@@ -1,8 +1,7 @@
 import type { Book } from '../../database';
 import type { ImportChanges } from '../../database/commands/imports';
 import {
-  getMovedMinor,
-  moneyDirection,
+  getAccountEffectMinor,
   partyEffectMinor,
 } from '../../domain/ledger/postings';
 import { sumOf } from '../../domain/money/amounts';
@@ -95,18 +94,6 @@ function buildOpeningEntry(
   };
 }
 
-/** What an entry adds to its own account. */
-function getAccountEffect(
-  entry: EntryInput,
-  partyType: PartyType | undefined,
-): number {
-  const { kind, reason, paidNowMinor } = entry;
-  return (
-    moneyDirection({ kind, reason, paidNowMinor, partyType }) *
-    getMovedMinor(entry)
-  );
-}
-
 function listAccountChanges(
   { context }: Reading,
   catalog: CatalogMapper,
@@ -176,7 +163,10 @@ export async function planChanges(
     parties.map(({ id, type }) => [id, type]),
   );
   const getEffect = (entry: EntryInput): number =>
-    getAccountEffect(entry, partyTypes.get(entry.partyId));
+    getAccountEffectMinor({
+      ...entry,
+      partyType: partyTypes.get(entry.partyId),
+    });
 
   const openingEntries: EntryInput[] = [];
   const holders = listAccountChanges(

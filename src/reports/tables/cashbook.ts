@@ -4,10 +4,9 @@ import { countCashLines } from '../../database/queries/cashCount';
 import type { CashSummary } from '../../domain/cash/cashflow';
 import type { Period } from '../../domain/calendar/days';
 import { formatMoney } from '../../i18n/money';
-import { sumOf } from '../../domain/money/amounts';
 import { readTurn } from '../job';
 import { entryWords } from '../words';
-import { columnsOf, figuresOf } from './columns';
+import { columnsOf, figuresOf, sumColumn } from './columns';
 import { type Movement, withBalances } from './movements';
 import { readLines } from './readLines';
 import type { Report } from './report';
@@ -22,12 +21,11 @@ const cashFigures = (t: TFunction, summary: CashSummary) =>
   });
 
 function matchesSummary(lines: Movement[], summary: CashSummary): boolean {
-  const sumColumn = (key: 'openingAdded' | 'in' | 'out'): number =>
-    sumOf(lines, ({ row }) => Number(row[key] ?? 0));
+  const rows = lines.map(({ row }) => row);
   return (
-    sumColumn('openingAdded') === summary.addedMinor &&
-    sumColumn('in') === summary.inMinor &&
-    sumColumn('out') === summary.outMinor
+    sumColumn(rows, 'openingAdded') === summary.addedMinor &&
+    sumColumn(rows, 'in') === summary.inMinor &&
+    sumColumn(rows, 'out') === summary.outMinor
   );
 }
 

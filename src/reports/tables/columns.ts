@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { sumOf } from '../../domain/money/amounts';
 import type { Column, Figure, Row } from '../table';
 
 const HOLDS = {
@@ -86,4 +87,11 @@ export function figuresOf(
         titles[key as ColumnKey] ?? t(`reports.columns.${key as ColumnKey}`),
       amountMinor,
     }));
+}
+
+export function sumColumn(
+  rows: readonly Row<ColumnKey>[],
+  key: ColumnKey,
+): number {
+  return sumOf(rows, row => Number(row[key] ?? 0));
 }

@@ -18,6 +18,9 @@ import {
   SHEET_END,
 } from './worksheet';
 
+/** Compression is most of a long file's time. These are the fastest settings that still compress. */
+const DEFLATE_OPTIONS = { level: 1, mem: 4 } as const;
+
 /**
  * Writes an XLSX file in short steps, compressing rows as it goes. SheetJS would hold every cell
  * as an object and pack them in one step, during which the app could not answer a tap.
@@ -74,7 +77,7 @@ export class WorkbookWriter {
   }
 
   private openPart(path: string): ZipDeflate {
-    const part = new ZipDeflate(path, { level: 1 });
+    const part = new ZipDeflate(path, DEFLATE_OPTIONS);
     this.zip.add(part);
     return part;
   }
