@@ -50,7 +50,7 @@ async function prepareAuth(port: number): Promise<void> {
 }
 
 /** Starts Auth, Firestore and Functions until the script ends, and settles once they answer. */
-export async function startEmulators({
+async function startEmulators({
   folder,
   ports,
   env,

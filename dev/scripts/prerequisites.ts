@@ -4,7 +4,7 @@ import { delimiter, join } from 'node:path';
 /** Its message is one line that names what is missing and how to supply it. */
 export class MissingPrerequisite extends Error {}
 
-export function findOnPath(...names: string[]): string | undefined {
+function findOnPath(...names: string[]): string | undefined {
   const folders = (process.env.PATH ?? '').split(delimiter);
   return names
     .flatMap(name => folders.map(folder => join(folder, name)))

@@ -1,14 +1,10 @@
 import type { Documents } from '../../../src/services/documents';
+import { chooseFiles } from './chooseFiles';
 import { fetchBlob } from './files';
 
 export const documents: Documents = {
   async pick({ maxBytes }) {
-    const file = await new Promise<File | undefined>(resolve => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.onchange = input.oncancel = () => resolve(input.files?.[0]);
-      input.click();
-    });
+    const [file] = await chooseFiles();
     if (!file) return { status: 'cancelled' };
     if (file.size > maxBytes) return { status: 'tooLarge' };
     return {

@@ -3,6 +3,7 @@ import {
   MAX_PHOTO_SIDE_PX,
   type Photos,
 } from '../../../src/services/photos';
+import { chooseFiles } from './chooseFiles';
 import { useDeviceSettings } from './controls';
 import { fetchBlob } from './files';
 import { SampleViewfinder } from './SampleViewfinder';
@@ -26,16 +27,10 @@ async function drawScaled(
 }
 
 export const photos: Photos = {
-  pickFromGallery: limit =>
-    new Promise(resolve => {
-      const input = document.createElement('input');
-      input.type = 'file';
-      input.accept = 'image/*';
-      input.multiple = limit > 1;
-      input.onchange = input.oncancel = () =>
-        resolve([...input.files!].map(file => URL.createObjectURL(file)));
-      input.click();
-    }),
+  async pickFromGallery(limit) {
+    const files = await chooseFiles({ accept: 'image/*', multiple: limit > 1 });
+    return files.map(file => URL.createObjectURL(file));
+  },
 
   requestCamera: async () => !useDeviceSettings.getState().cameraDenied,
 

@@ -67,7 +67,7 @@ export function isOpeningFlow(flow: Flow): flow is OpeningFlow {
 }
 
 /** The flow of an entry that moves money, seen from its own account. */
-export function flowOf(posting: Posting): Flow {
+function flowOf(posting: Posting): Flow {
   if (posting.categoryId) return expenseFlow(posting.categoryId);
   if (posting.toAccountId) return `to:${posting.toAccountId}`;
   const comesIn = moneyDirection(posting) > 0;

@@ -1,6 +1,7 @@
 import type { Posting } from '../ledger/postings';
 import { sumOf } from '../money/amounts';
 import { addToSum } from './cashflow';
+import { getSignedMinor } from './balanceEntries';
 
 /** Returns what a party's entry adds to the value of the goods traded: a bill's amount, or minus a return or a discount. */
 function getGoodsMinor({
@@ -33,10 +34,8 @@ export const TRADING_RULES = {
   },
   uncategorisedCashOut: ({ kind, reason, amountMinor }) =>
     kind === 'cash_out' && !reason ? amountMinor : undefined,
-  drawerDifferences({ kind, reason, amountMinor }) {
-    if (reason !== 'count') return undefined;
-    return kind === 'cash_in' ? amountMinor : -amountMinor;
-  },
+  drawerDifferences: posting =>
+    posting.reason === 'count' ? getSignedMinor(posting) : undefined,
 } satisfies Record<string, (posting: Posting) => number | undefined>;
 
 export type TradingFigure = keyof typeof TRADING_RULES;

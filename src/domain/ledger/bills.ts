@@ -29,7 +29,7 @@ export interface Standing {
 export const FOLLOW_UPS = ['late', 'dueToday', 'quiet'] as const;
 export type FollowUp = (typeof FOLLOW_UPS)[number];
 
-export const QUIET_DAYS = 30;
+const QUIET_DAYS = 30;
 
 /**
  * Unallocated payments cover bills oldest first. So a bill is open by as much as the bills up to and

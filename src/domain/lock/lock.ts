@@ -1,7 +1,7 @@
 export const PIN_LENGTH = 4;
-export const AWAY_LIMIT_MS = 60_000;
+const AWAY_LIMIT_MS = 60_000;
 export const FREE_TRIES = 5;
-export const WAIT_MS = 30_000;
+const WAIT_MS = 30_000;
 
 /** Whose PIN opened the app on this phone. The cloud knows no roles. */
 export type Role = 'owner' | 'helper';

@@ -16,7 +16,7 @@ export type ParsedAmount =
   | { amountMinor: number; problem?: undefined }
   | { amountMinor?: undefined; problem: ProblemCode };
 
-export const MAX_AMOUNT_TEXT = 200;
+const MAX_AMOUNT_TEXT = 200;
 const RUPEE_WORDS = [
   'rupees',
   'rupee',

@@ -1,4 +1,4 @@
-import QuickLRU from 'quick-lru';
+import { memoizeByText } from '../../utils/memoize';
 import { searchKey } from '../../utils/text';
 
 /** Latin keys of one word, from the strictest to the loosest. They serve search only: never merge two names by them. */
@@ -15,7 +15,6 @@ export type PhoneticEncoder = (word: string) => PhoneticKeys;
 
 type Rule = readonly [pattern: RegExp, replacement: string];
 
-const MAX_CACHED_WORDS = 2000;
 const NON_ASCII = /[^ -~]/;
 const INDIC_LETTER = /[\u0900-\u0dff]/;
 const DOUBLED_LETTER_RULE: Rule = [/([a-z])\1+/g, '$1'];
@@ -83,19 +82,12 @@ export async function loadPhoneticEncoder(): Promise<PhoneticEncoder> {
     ).toLowerCase();
   };
   // A book's names share many words.
-  const keysByWord = new QuickLRU<string, PhoneticKeys>({
-    maxSize: MAX_CACHED_WORDS,
-  });
-  return word => {
-    const cachedKeys = keysByWord.get(word);
-    if (cachedKeys) return cachedKeys;
+  return memoizeByText(word => {
     const spelling = applyRules(toLatin(word), SPELLING_RULES);
-    const keys = {
+    return {
       spelling,
       crossScript: applyRules(spelling, CROSS_SCRIPT_RULES),
       skeleton: applyRules(spelling, SKELETON_RULES),
     };
-    keysByWord.set(word, keys);
-    return keys;
-  };
+  });
 }

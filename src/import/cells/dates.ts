@@ -1,7 +1,8 @@
 import { ALL_TIME, type Day } from '../../domain/calendar/days';
 import { getDayFromSerial } from '../../domain/calendar/serialDays';
+import { memoizeByText } from '../../utils/memoize';
 import { plainFigures } from '../../utils/text';
-import { matchWhole, memoizeByText, normalizeWords } from './words';
+import { matchWhole, normalizeWords } from './words';
 
 /** `swapped` is day first, typed into a month-first spreadsheet, which converted the dates it could and left the rest as text. */
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'swapped';

@@ -1,17 +1,5 @@
-import QuickLRU from 'quick-lru';
+import { memoizeByText } from '../../utils/memoize';
 import { getNameKey } from '../../utils/text';
-
-/** Caches a function of a cell's text. Columns of dates, types and names repeat a few values. */
-export function memoizeByText<Result>(
-  compute: (text: string) => Result,
-): (text: string) => Result {
-  const cache = new QuickLRU<string, { result: Result }>({ maxSize: 4000 });
-  return text => {
-    let cached = cache.get(text);
-    if (!cached) cache.set(text, (cached = { result: compute(text) }));
-    return cached.result;
-  };
-}
 
 /** Lower-case words with single spaces, without punctuation or the Devanagari nukta. Vocabularies match this form. */
 export const normalizeWords = memoizeByText(text =>

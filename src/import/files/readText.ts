@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { memoizeByText } from '../cells/words';
+import { memoizeByText } from '../../utils/memoize';
 import { ImportFileError, MAX_TEXT_ROWS } from '../limits';
 import { forEachInSteps, type Pause } from '../steps';
 import { isHeaderRow } from '../tables/header';

@@ -1,41 +1,18 @@
 import { sumOf } from '../../domain/money/amounts';
-import { groupBy } from '../../utils/groupBy';
-import { ACTIONS, findAccountKind, findAction } from '../cells/actions';
+import { ACTIONS, findAction } from '../cells/actions';
 import { parseAmountCell } from '../cells/amounts';
 import type { Reading } from '../reading';
 import type { Row } from '../rows/row';
 import { forEachInSteps } from '../steps';
-import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
-import { hasTerm } from '../tables/shapes';
-import { listTitles } from '../tables/titles';
+import { hasTerm } from '../tables/columns';
+import { findTableAccount } from './cashAccounts';
 import { askType, createAmountReader, type Movement } from './movement';
 import {
   fitBalances,
   getStatedBalance,
   type LedgerLine,
-  reconcileLedger,
 } from './runningBalance';
-
-const MAX_ACCOUNT_TITLE_WORDS = 5;
-
-/** Returns the account that a title such as `HDFC Bank` names, or '' for cash. */
-function findTableAccount(table: Table): string {
-  const title = listTitles(table, '')
-    .map(text => text.replace(/^[^:]*: ?/, ''))
-    .find(
-      text =>
-        text.split(' ').length <= MAX_ACCOUNT_TITLE_WORDS &&
-        findAccountKind(text) === 'bank',
-    );
-  if (title) return title.replace(/ (?:book|statement)$/i, '');
-  if (findAccountKind(table.sheet.name)) return table.sheet.name;
-  return table.headings.some(heading =>
-    /withdrawal|value d(?:ate|t)/i.test(heading),
-  )
-    ? 'Bank'
-    : '';
-}
 
 /** The part of a row that is marked as debit or credit, with debit positive. */
 function getDebitMinor({ amounts, side, sidedRoles }: Row): number {
@@ -230,69 +207,4 @@ export async function readCashLines(
   const lines: LedgerLine[] = [];
   await forEachInSteps(rows, reading.pause, row => lines.push(readLine(row)));
   return lines;
-}
-
-export function reconcileCashbooks(
-  reading: Reading,
-  lines: LedgerLine[],
-): Movement[] {
-  const tables = groupBy(lines, ({ row }) => row.table);
-  return [...groupBy(tables, ([table]) => findTableAccount(table))].flatMap(
-    ([tableAccount, members]) => {
-      const { openings, movements } = reconcileLedger(
-        reading,
-        members.flatMap(([, tableLines]) => tableLines),
-        1,
-      );
-      const accounts = [
-        ...new Set(
-          movements.flatMap(({ account, toAccount }) =>
-            toAccount ? [] : account,
-          ),
-        ),
-      ].filter(Boolean);
-      const chooseAccount = (): string =>
-        accounts.length < 2
-          ? tableAccount ||
-            (movements.every(({ account }) => account)
-              ? (accounts[0] ?? '')
-              : '')
-          : reading.questions.ask({
-              kind: 'openingAccount',
-              key: tableAccount,
-              options: accounts,
-              optionNames: Object.fromEntries(
-                accounts.map(name => [name, name]),
-              ),
-              suggested:
-                accounts.find(name => findAccountKind(name) === 'cash') ??
-                accounts[0] ??
-                '',
-            });
-      return openings
-        .filter(({ signedMinor }) => signedMinor !== 0)
-        .flatMap(({ row, date, signedMinor }): Movement[] => {
-          const byColumn =
-            row.label &&
-            row.accountAmounts &&
-            lines.find(line => line.row === row)?.movements;
-          const parts = byColumn?.length
-            ? byColumn
-            : [
-                {
-                  row,
-                  signedMinor,
-                  account: (row.label && row.account) || chooseAccount(),
-                },
-              ];
-          return parts.map(part => ({
-            ...part,
-            date,
-            action: 'opening',
-            states: 'opening',
-          }));
-        })
-        .concat(movements);
-    },
-  );
 }

@@ -8,9 +8,8 @@ import {
 } from '../cells/actions';
 import type { Reading } from '../reading';
 import type { Row } from '../rows/row';
-import { getShare } from '../tables/columns';
+import { getShare, hasTerm } from '../tables/columns';
 import type { Layout } from '../tables/layouts';
-import { hasTerm } from '../tables/shapes';
 import { askType, getColumnSide } from './movement';
 
 const TYPE_OPTIONS: readonly Action[] = [

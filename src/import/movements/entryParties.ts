@@ -6,9 +6,9 @@ import { getCellKey } from '../cells/words';
 import { joinExamples } from '../questions';
 import type { Reading } from '../reading';
 import type { Row } from '../rows/row';
-import { reportProblem } from '../rows/readRows';
+import { reportProblem } from '../rows/problems';
 import type { Layout } from '../tables/layouts';
-import { hasTerm } from '../tables/shapes';
+import { hasTerm } from '../tables/columns';
 import { assignLedgerNames } from './ledgerNames';
 import { getColumnSide } from './movement';
 

@@ -22,6 +22,14 @@ export interface Movement {
   toAccount?: string;
 }
 
+/** Returns `signedMinor` less what was paid with it. */
+export function getUnpaidMinor({
+  signedMinor,
+  paidMinor = 0,
+}: Movement): number {
+  return signedMinor - Math.sign(signedMinor) * paidMinor;
+}
+
 /**
  * Returns a function that gives a typed row's amount without the sign that its type always has in this file.
  * So `Expense −50` is 50 where expenses are negative, and a reversal where they are positive.

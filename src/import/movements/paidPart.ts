@@ -1,7 +1,7 @@
 import { findAccountKind } from '../cells/actions';
 import { type Reading, recordCheck } from '../reading';
 import type { Row } from '../rows/row';
-import { reportProblem } from '../rows/readRows';
+import { reportProblem } from '../rows/problems';
 import type { Layout } from '../tables/layouts';
 
 /** Returns a function that gives the part of a row's bill that was paid with it, or undefined if the row cannot tell. */

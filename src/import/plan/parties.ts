@@ -5,8 +5,8 @@ import { sumOf } from '../../domain/money/amounts';
 import type { Party, PartyType } from '../../domain/records';
 import { loadPhoneticEncoder } from '../../domain/search/phonetics';
 import { groupBy } from '../../utils/groupBy';
-import { getCellKey, memoizeByText, normalizeWords } from '../cells/words';
-import type { Movement } from '../movements/movement';
+import { getCellKey, normalizeWords } from '../cells/words';
+import { getUnpaidMinor, type Movement } from '../movements/movement';
 import { joinExamples } from '../questions';
 import type { KnownParty, Reading } from '../reading';
 import { forEachInSteps } from '../steps';
@@ -80,8 +80,7 @@ async function createMatcher(
   { context: { parties }, questions }: Reading,
   groups: NameGroup[],
 ) {
-  const encode =
-    parties.length > 0 ? memoizeByText(await loadPhoneticEncoder()) : undefined;
+  const encode = parties.length > 0 ? await loadPhoneticEncoder() : undefined;
   const getSoundKey = (name: string): string =>
     normalizeWords(name)
       .replace(HONORIFICS, '')
@@ -155,12 +154,7 @@ function derivePartyId(
 }
 
 const isUntypedCreditor = (group: NameGroup): boolean =>
-  !findStatedType(group) &&
-  sumOf(
-    group.movements,
-    ({ signedMinor, paidMinor = 0 }) =>
-      signedMinor - Math.sign(signedMinor) * paidMinor,
-  ) < 0;
+  !findStatedType(group) && sumOf(group.movements, getUnpaidMinor) < 0;
 
 function chooseCreditorType(
   { questions, source }: Reading,

@@ -12,7 +12,7 @@ import {
 } from '../../domain/records';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { groupBy } from '../../utils/groupBy';
-import type { Movement } from '../movements/movement';
+import { getUnpaidMinor, type Movement } from '../movements/movement';
 import { type KnownParty, type Reading, recordCheck } from '../reading';
 import { forEachInSteps } from '../steps';
 import { CatalogMapper } from './catalog';
@@ -54,11 +54,7 @@ function findStatedBalance(
     const { row, date } = currents[0];
     if (entries.length === 0)
       return { amountMinor: ownSign * currentMinor, date, isCurrent: true };
-    const movedMinor = sumOf(
-      entries,
-      ({ signedMinor, paidMinor = 0 }) =>
-        signedMinor - Math.sign(signedMinor) * paidMinor,
-    );
+    const movedMinor = sumOf(entries, getUnpaidMinor);
     recordCheck(reading, {
       sheetName: row.table.sheet.name,
       rowNumber: row.number,

@@ -1,4 +1,4 @@
-import { type Reading } from '../reading';
+import type { Reading } from '../reading';
 import { getShare } from '../tables/columns';
 import type { Layout } from '../tables/layouts';
 import { hasAmounts } from './parseRow';

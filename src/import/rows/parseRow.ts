@@ -1,6 +1,7 @@
 import type { Day } from '../../domain/calendar/days';
 import { maxAmountMinor } from '../../domain/money/amounts';
 import { MAX_NAME } from '../../domain/records';
+import { memoizeByText } from '../../utils/memoize';
 import {
   findAction,
   findRowLabel,
@@ -10,13 +11,12 @@ import {
 import { findSide, parseAmountCell } from '../cells/amounts';
 import { findDateDefaults, lacksYear, parseDateCell } from '../cells/dates';
 import { parsePhoneCell } from '../cells/phones';
-import { memoizeByText } from '../cells/words';
 import type { Reading, RowProblemCause } from '../reading';
 import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
 import { isMoneyRole, type MoneyRole, type Role } from '../tables/roles';
 import { findPartyType, listTitles } from '../tables/titles';
-import { type Row } from './row';
+import type { Row } from './row';
 
 const SIGNED_ROLES: readonly Role[] = [
   'amount',

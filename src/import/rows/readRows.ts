@@ -1,10 +1,10 @@
 import { findAction, findStatus } from '../cells/actions';
-import { type Reading, recordCheck, type RowProblemCause } from '../reading';
+import { type Reading, recordCheck } from '../reading';
 import { forEachInSteps } from '../steps';
 import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
 import { isMoneyRole } from '../tables/roles';
-import { hasTerm } from '../tables/shapes';
+import { hasTerm } from '../tables/columns';
 import {
   findPartyType,
   isReportTitle,
@@ -12,35 +12,9 @@ import {
 } from '../tables/titles';
 import { ColumnTotals } from './columnTotals';
 import { getRowId, hasAmounts, RowParser } from './parseRow';
+import { getCells, reportProblem } from './problems';
 import type { Row } from './row';
 import { dropDetailRows, dropRepeatedBills } from './detailRows';
-
-const getCells = (
-  { fixes }: Reading,
-  table: Table,
-  rowNumber: number,
-): string[] =>
-  fixes[getRowId(table, rowNumber)] ??
-  table.rows[rowNumber - table.firstRowNumber] ??
-  [];
-
-export function reportProblem(
-  reading: Reading,
-  layout: Layout,
-  { table, number }: Row,
-  cause: RowProblemCause,
-  cell = '',
-): void {
-  reading.problems.push({
-    rowId: getRowId(table, number),
-    sheetName: table.sheet.name,
-    rowNumber: number,
-    cause,
-    cell,
-    cells: getCells(reading, table, number),
-    layoutKey: layout.key,
-  });
-}
 
 const isDated = ({ shape, roles }: Layout): boolean =>
   (shape === 'cash' || shape === 'entries') && roles.includes('date');
@@ -204,9 +178,9 @@ export async function readRows(
 ): Promise<Row[]> {
   const result: Row[] = [];
   let totals = new ColumnTotals(layout);
-  for (const [position, table] of layout.tables.entries()) {
+  for (const [tableIndex, table] of layout.tables.entries()) {
     if (
-      table.sheet !== layout.tables[position - 1]?.sheet ||
+      table.sheet !== layout.tables[tableIndex - 1]?.sheet ||
       table.sideIndex !== undefined
     )
       totals = new ColumnTotals(layout);

@@ -1,11 +1,11 @@
 import type { Day } from '../../domain/calendar/days';
-import { type PartyType } from '../../domain/records';
+import type { PartyType } from '../../domain/records';
 import type { findStatus } from '../cells/actions';
 import { type Action, type RowLabel } from '../cells/actions';
-import { type Side } from '../cells/amounts';
+import type { Side } from '../cells/amounts';
 import type { RowProblemCause } from '../reading';
 import type { Table } from '../tables/findTables';
-import { type MoneyRole } from '../tables/roles';
+import type { MoneyRole } from '../tables/roles';
 
 export interface Row {
   table: Table;

@@ -28,6 +28,18 @@ export function getShare<Item>(
     : items.filter(item => matches(item)).length / items.length;
 }
 
+export function hasTerm(columns: readonly Column[], ...terms: Term[]): boolean {
+  return findTermIndex(columns, ...terms) >= 0;
+}
+
+/** Returns the index of the first column that has one of `terms`, or -1. */
+export function findTermIndex(
+  columns: readonly Column[],
+  ...terms: Term[]
+): number {
+  return columns.findIndex(({ term }) => term && terms.includes(term));
+}
+
 export function listSampleRows(tables: readonly Table[]): string[][] {
   return tables
     .flatMap(({ rows }) => rows.slice(0, SAMPLE_ROWS))
@@ -122,8 +134,6 @@ const UNTITLED_AMOUNT_TERMS: Term[][] = [
 
 /** Gives columns without a known heading the terms that the table lacks. */
 function guessMissingTerms(columns: Column[]): void {
-  const hasTerm = (...terms: Term[]): boolean =>
-    columns.some(({ term }) => term && terms.includes(term));
   const listUnknown = (): Column[] => columns.filter(({ term }) => !term);
 
   for (const column of listUnknown().filter(holdsText)) {
@@ -135,11 +145,14 @@ function guessMissingTerms(columns: Column[]): void {
         matchHeading(heading)?.term === 'details',
     );
     if (!column.heading && sharesDetailsHeading) column.term = 'details';
-    else if (!hasTerm('type') && getShare(column.samples, findAction) > 0.9)
+    else if (
+      !hasTerm(columns, 'type') &&
+      getShare(column.samples, findAction) > 0.9
+    )
       Object.assign(column, { term: 'type', isGuess: true });
     else if (
-      !hasTerm('name', 'details', 'account') &&
-      !(hasTerm('date') && hasTerm('note', 'item'))
+      !hasTerm(columns, 'name', 'details', 'account') &&
+      !(hasTerm(columns, 'date') && hasTerm(columns, 'note', 'item'))
     )
       Object.assign(column, { term: 'name', isGuess: true });
     else if (!column.heading) column.term = 'note';
@@ -147,7 +160,7 @@ function guessMissingTerms(columns: Column[]): void {
   if (columns.some(({ term }) => isMoneyTerm(term))) return;
   const amountColumns = listUnknown()
     .filter(holdsAmounts)
-    .slice(hasTerm('date') ? -3 : -1);
+    .slice(hasTerm(columns, 'date') ? -3 : -1);
   amountColumns.forEach((column, position) =>
     Object.assign(column, {
       term: UNTITLED_AMOUNT_TERMS[amountColumns.length - 1]?.[position],

@@ -3,13 +3,12 @@ import { normalizeWords } from '../cells/words';
 import { ImportFileError } from '../limits';
 import { joinExamples } from '../questions';
 import type { Reading } from '../reading';
-import { describeColumns, getShare, listSampleRows } from './columns';
+import { describeColumns, getShare, hasTerm, listSampleRows } from './columns';
 import { findTables, getLayoutKey, type Table } from './findTables';
 import {
   type Evidence,
   findHeadingPartyType,
   guessShape,
-  hasTerm,
   type ShapeGuess,
 } from './shapes';
 import {

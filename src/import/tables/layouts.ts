@@ -1,7 +1,7 @@
 import type { AmountFormat } from '../../domain/money/typedAmount';
 import { guessDecimalSign } from '../cells/amounts';
 import { type DateOrder, findDateOrder } from '../cells/dates';
-import { type Question } from '../questions';
+import type { Question } from '../questions';
 import type { Reading } from '../reading';
 import { holdsAmounts } from './columns';
 import { isMoneyRole, type Role, ROLES_BY_SHAPE } from './roles';

@@ -6,7 +6,7 @@ import {
   findAction,
   findRowLabel,
 } from '../cells/actions';
-import { type Column, getShare } from './columns';
+import { type Column, findTermIndex, getShare, hasTerm } from './columns';
 import type { Term } from './terms';
 import { findPartyType, type Topic } from './titles';
 
@@ -24,10 +24,6 @@ export interface Evidence {
   partyType?: PartyType;
   /** Whether a title or the sheets' names say whose ledger each table is. */
   hasLedgerName: boolean;
-}
-
-export function hasTerm(columns: readonly Column[], ...terms: Term[]): boolean {
-  return columns.some(({ term }) => term !== undefined && terms.includes(term));
 }
 
 function listSamples(columns: readonly Column[], ...terms: Term[]): string[] {
@@ -88,9 +84,8 @@ const describesEntry = (cell: string): unknown =>
 
 /** Whether one balance runs on across rows with different names, as it does in a cashbook. */
 function hasSharedBalance({ columns, sampleRows }: Evidence): boolean {
-  const findIndex = (term: Term): number =>
-    columns.findIndex(column => column.term === term);
-  const [nameIndex, balanceIndex] = [findIndex('name'), findIndex('balance')];
+  const nameIndex = findTermIndex(columns, 'name');
+  const balanceIndex = findTermIndex(columns, 'balance');
   const matches = sampleRows.flatMap((row, index) => {
     const above = sampleRows[index - 1];
     if (

@@ -1,10 +1,9 @@
 import { sumOf } from '../../domain/money/amounts';
-import { type Column, getShare } from './columns';
+import { type Column, findTermIndex, getShare, hasTerm } from './columns';
 import {
   estimateMagnitude,
   type Evidence,
   hasNamesInDetails,
-  hasTerm,
   type Shape,
 } from './shapes';
 import type { Term } from './terms';
@@ -94,12 +93,8 @@ function holdsUnpaidParts(
   { columns, sampleRows }: Evidence,
   term: Term,
 ): boolean {
-  const findIndex = (...terms: Term[]): number =>
-    columns.findIndex(column => column.term && terms.includes(column.term));
-  const [balanceIndex, paidIndex] = [
-    findIndex(term),
-    findIndex('received', 'paid', 'payment'),
-  ];
+  const balanceIndex = findTermIndex(columns, term);
+  const paidIndex = findTermIndex(columns, 'received', 'paid', 'payment');
   const billIndexes = columns
     .filter(column => column.term === 'amount')
     .map(({ index }) => index);

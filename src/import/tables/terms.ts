@@ -1,7 +1,7 @@
+import { memoizeByText } from '../../utils/memoize';
 import {
   matchWhole,
   matchWords,
-  memoizeByText,
   normalizeWords,
   type Vocabulary,
 } from '../cells/words';
