@@ -52,3 +52,9 @@ export function searchKey(text: string): string {
 export function getNameKey(name: string): string {
   return searchKey(name) || tidyLine(name);
 }
+
+/** Cuts `text` to `maxLength` UTF-16 code units, without splitting a surrogate pair. */
+export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return text.slice(0, maxLength).replace(/[\ud800-\udbff]$/, '');
+}

@@ -51,15 +51,23 @@ export type Action = keyof typeof RULES;
 export const ACTIONS: Record<Action, ActionRule> = RULES;
 
 const VOID_WORDS =
-  'cancell?ed|void(?:ed)?|deleted|draft|failed|rejected|estimates?|quotations?|quote|pro ?forma|रद्द|कैंसिल|अनुमान|कोटेशन';
+  '(?<!not )cancell?ed|void(?:ed)?|deleted|(?<!demand |bank )draft|failed|rejected|estimates?|quotations?|quote|pro ?forma|रद्द|कैंसिल|अनुमान|कोटेशन';
 
-export const findStatus = createLookup<'void' | 'paid' | 'partial'>([
+export const findStatus = createLookup<'void' | 'paid' | 'partial' | 'unpaid'>([
   ['void', matchWords(VOID_WORDS)],
   [
     'paid',
-    matchWhole('(?:fully )?paid|closed|settled|cleared|received|चुकता|जमा'),
+    matchWhole(
+      '(?:fully )?paid|paid (?:by|via|in full|in cash).*|closed|settled|cleared|received|चुकता|जमा',
+    ),
   ],
   ['partial', matchWords('partial(?:ly)?|partly|part')],
+  [
+    'unpaid',
+    matchWords(
+      'un ?paid|not|^no?$|false|pending|(?:over)?due|outstanding|open|sent|credit|udhaa?r|baa?ki|नहीं|उधार|बाकी|बकाया',
+    ),
+  ],
 ]);
 
 const OWN_MONEY_PATTERN = matchWords(

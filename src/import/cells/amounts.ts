@@ -1,5 +1,4 @@
 import { currencyOf } from '../../domain/money/currencies';
-import type { DecimalSign } from '../../domain/money/separators';
 import { type AmountFormat, parseAmount } from '../../domain/money/typedAmount';
 import { plainFigures } from '../../utils/text';
 import { createLookup, matchWhole, normalizeWords } from './words';
@@ -39,7 +38,6 @@ const ZERO_WORDS = matchWhole(
   '(sun|mon|tues|wednes|thurs|fri|satur)day|शून्य|बंद|छुट्टी|रविवार|चुकता',
 );
 const PLAIN_NUMBER = /^-?\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i;
-const GROUPED_OR_DECIMAL = /^[1-9]\d{0,2}([.,])\d{3}$/;
 
 function parseFigure(text: string, format: AmountFormat): number | undefined {
   const isGrouped = format.decimalSign === ',' && /\.\d{3}$/.test(text);
@@ -98,36 +96,4 @@ export function looksLikeAmount(cell: string): boolean {
     suffix !== undefined &&
     (/^(?:\p{Sc}|rs\.?|inr|र[ुू]\S*)?$/iu.test(suffix) || isSideWord(suffix))
   );
-}
-
-export interface DecimalSignGuess {
-  decimalSign: DecimalSign;
-  /** A cell that can be read both ways, where no other cell settles the sign. */
-  ambiguousCell?: string;
-}
-
-export function guessDecimalSign(
-  cells: Iterable<string>,
-  phoneSign: DecimalSign,
-): DecimalSignGuess {
-  const votes = { '.': 0, ',': 0 };
-  let ambiguousCell: string | undefined;
-  let hasWholeNumber = false;
-  for (const cell of cells) {
-    const figure = /\d(?:[\d.,]*\d)?/.exec(cell)?.[0] ?? '';
-    const separators = figure.replace(/\d/g, '');
-    const ambiguousSign = GROUPED_OR_DECIMAL.exec(figure)?.[1];
-    if (separators === '') hasWholeNumber ||= Number(figure) > 0;
-    else if (ambiguousSign === phoneSign) ambiguousCell ??= figure;
-    else if (!ambiguousSign)
-      votes[/(?:^|,)\.$|,,$/.test(separators) ? '.' : ',']++;
-  }
-  if (votes['.'] !== votes[','])
-    return { decimalSign: votes['.'] > votes[','] ? '.' : ',' };
-  // A program that prints three decimals prints them on every figure.
-  const otherSign = phoneSign === '.' ? ',' : '.';
-  return {
-    decimalSign: ambiguousCell && hasWholeNumber ? otherSign : phoneSign,
-    ambiguousCell,
-  };
 }

@@ -16,6 +16,11 @@ export const normalizeWords = memoizeByText(text =>
 /** The key under which two spellings of a name are the same name. */
 export const getCellKey = memoizeByText(getNameKey);
 
+/** The same for a party. A break between digits counts, so Flat 1-12 is not Flat 11-2. */
+export const getPartyKey = memoizeByText(name =>
+  getNameKey(name.replace(/(?<=\p{Nd})[ .,()-]+(?=\p{Nd})/gu, '/')),
+);
+
 /** Matches normalized text that is one of the `|`-separated alternatives. */
 export function matchWhole(...alternatives: string[]): RegExp {
   return new RegExp(`^(?:${alternatives.join('|')})$`);

@@ -1,4 +1,5 @@
 import { plainFigures } from '../../utils/text';
+import { findAction } from '../cells/actions';
 import { isSideWord } from '../cells/amounts';
 import { cleanCell } from './source';
 
@@ -47,7 +48,10 @@ function splitNameAndAmount(
   // With several candidates the whole tail becomes the amount cell, so the row is reported as unreadable.
   const isAmbiguous =
     candidates.length > 1 &&
-    (after !== '' || withCurrency.length > 1 || /^0\d/.test(match[0]));
+    (after !== '' ||
+      findAction(lastWord) ||
+      withCurrency.length > 1 ||
+      /^0\d/.test(match[0]));
   const tailIndex = candidates[0]?.index;
   return isAmbiguous ||
     /^ ?[:=]/.test(text.slice(match.index + match[0].length))

@@ -96,7 +96,7 @@ function choosePlainSign(
   if (provenSign) return provenSign;
   const isLabelled =
     partyType ||
-    hasTerm(columns, 'due') ||
+    (layout.shape === 'balances' && hasTerm(columns, 'due')) ||
     plainRows.every(row => row.partyType);
   if (isLabelled && negativeCount * 2 < plainRows.length) return usualSign;
 

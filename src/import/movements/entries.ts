@@ -1,7 +1,7 @@
 import { sumOf } from '../../domain/money/amounts';
 import { groupBy } from '../../utils/groupBy';
 import { ACTIONS } from '../cells/actions';
-import { getCellKey } from '../cells/words';
+import { getPartyKey } from '../cells/words';
 import type { Reading } from '../reading';
 import type { Row } from '../rows/row';
 import { forEachInSteps } from '../steps';
@@ -40,7 +40,7 @@ function createLineReader(
 
   return row => {
     const { action, amounts } = row;
-    const type = partyTypes.get(getCellKey(row.name));
+    const type = partyTypes.get(getPartyKey(row.name));
     const billSide = type === 'supplier' ? -1 : 1;
     const isPayment = action !== undefined && ACTIONS[action].movesMoney;
     if (isPayment && !amounts.amount && amounts.paid)
@@ -145,7 +145,7 @@ export function reconcilePartyLedgers(
   lines: LedgerLine[],
 ): Movement[] {
   return [
-    ...groupBy(lines, ({ row }) => getCellKey(row.name)).values(),
+    ...groupBy(lines, ({ row }) => getPartyKey(row.name)).values(),
   ].flatMap(own => {
     const { name, partyType } = own[0].row;
     if (!name)

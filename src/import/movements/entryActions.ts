@@ -6,6 +6,7 @@ import {
   findAccountKind,
   findAction,
 } from '../cells/actions';
+import { getPartyKey } from '../cells/words';
 import type { Reading } from '../reading';
 import type { Row } from '../rows/row';
 import { getShare, hasTerm } from '../tables/columns';
@@ -45,15 +46,38 @@ function findActionInDetails(row: Row): Action | undefined {
     : undefined;
 }
 
+/** Opposite a type such as Received, Paid is money that the shop paid. For a customer with no receipt, that is a question. */
+function assignPaymentDirections({ questions }: Reading, rows: Row[]): void {
+  if (!rows.some(({ action }) => action === 'paymentIn')) return;
+  for (const ledger of groupBy(rows, row => getPartyKey(row.name)).values()) {
+    const actions = new Set(ledger.map(({ action }) => action));
+    const isUnclear =
+      (actions.has('sale') || actions.has('gave')) &&
+      !actions.has('paymentIn') &&
+      !actions.has('purchase');
+    for (const row of ledger) {
+      if (row.action !== 'payment') continue;
+      row.action =
+        isUnclear && getColumnSide(row) === 0
+          ? questions.ask({
+              kind: 'type',
+              key: row.typeText.toLowerCase(),
+              subject: row.typeText,
+              options: ['paymentIn', 'paymentOut'],
+              suggested: 'paymentIn',
+            })
+          : 'paymentOut';
+    }
+  }
+}
+
 export function assignActions(reading: Reading, rows: Row[]): Row[] {
   // Opposite a type such as Payment, and with no Debit, Credit is goods given on credit.
   const isCreditGiven =
     !rows.some(row => row.side === 1) &&
     rows.some(row => !row.side && row.action);
-  // Opposite a type such as Received, Paid is money that the shop paid.
-  const hasReceipts = rows.some(({ action }) => action === 'paymentIn');
+  assignPaymentDirections(reading, rows);
   return rows.filter(row => {
-    if (hasReceipts && row.action === 'payment') row.action = 'paymentOut';
     if (isCreditGiven && row.side && !row.action)
       Object.assign(row, { side: undefined, action: 'bill' });
     if (row.label) return true;

@@ -2,7 +2,7 @@ import { sumOf } from '../../domain/money/amounts';
 import type { PartyType } from '../../domain/records';
 import { groupBy } from '../../utils/groupBy';
 import { type Action, ACTIONS, findAccountKind } from '../cells/actions';
-import { getCellKey } from '../cells/words';
+import { getPartyKey } from '../cells/words';
 import { joinExamples } from '../questions';
 import type { Reading } from '../reading';
 import type { Row } from '../rows/row';
@@ -51,9 +51,9 @@ export function assignNames(
 
   // A journal's Particulars also hold expense heads such as Rent, which are only ever paid.
   const knownKeys = new Set(
-    context.parties.map(({ name }) => getCellKey(name)),
+    context.parties.map(({ name }) => getPartyKey(name)),
   );
-  const payees = [...groupBy(namedRows, row => getCellKey(row.name))]
+  const payees = [...groupBy(namedRows, row => getPartyKey(row.name))]
     .filter(
       ([key, own]) =>
         key &&
@@ -91,10 +91,10 @@ export function findPartyTypes(
   rows: Row[],
 ): Map<string, PartyType | undefined> {
   const knownTypes = new Map(
-    context.parties.map(({ name, type }) => [getCellKey(name), type]),
+    context.parties.map(({ name, type }) => [getPartyKey(name), type]),
   );
   const types = new Map<string, PartyType | undefined>();
-  for (const [key, own] of groupBy(rows, row => getCellKey(row.name))) {
+  for (const [key, own] of groupBy(rows, row => getPartyKey(row.name))) {
     const salesLead = sumOf(own, ({ action, amounts }) => {
       const weight = action === 'sale' ? 1 : action === 'purchase' ? -1 : 0;
       return (

@@ -1,4 +1,5 @@
 import { MAX_NAME } from '../../domain/records';
+import { truncateText } from '../../utils/text';
 import type { Reading } from '../reading';
 import { getRowId } from '../rows/parseRow';
 import type { Row } from '../rows/row';
@@ -38,5 +39,5 @@ export function assignLedgerNames(
     }
   });
   for (const row of rows)
-    row.name = (names.get(row.table) ?? '').slice(0, MAX_NAME);
+    row.name = truncateText(names.get(row.table) ?? '', MAX_NAME);
 }

@@ -1,8 +1,13 @@
 import { findAccountKind } from '../cells/actions';
+import { normalizeWords } from '../cells/words';
 import { type Reading, recordCheck } from '../reading';
 import type { Row } from '../rows/row';
 import { reportProblem } from '../rows/problems';
 import type { Layout } from '../tables/layouts';
+
+/** Statuses that differ only in a date or a number share one question. */
+const getStatusKey = ({ unknownStatus = '' }: Row): string =>
+  normalizeWords(unknownStatus).replace(/[\d ]/g, '');
 
 /** Returns a function that gives the part of a row's bill that was paid with it, or undefined if the row cannot tell. */
 export function createPaidReader(
@@ -63,16 +68,19 @@ export function createPaidReader(
       reportProblem(reading, layout, row, 'paidUnknown');
       return undefined;
     }
-    if (roles.includes('status')) return row.status === 'paid' ? billMinor : 0;
-    const isPaidByMode =
-      findAccountKind(row.account) &&
+    if (row.status === 'paid') return billMinor;
+    const [subject, suggested] = roles.includes('status')
+      ? ([row.unknownStatus, 'stillOwed'] as const)
+      : ([findAccountKind(row.account) && row.account, 'paidInFull'] as const);
+    const isPaid =
+      subject &&
       questions.ask({
         kind: 'modeMeansPaid',
-        key,
-        subject: row.account,
+        key: `${key}/${getStatusKey(row)}`,
+        subject,
         options: ['paidInFull', 'stillOwed'],
-        suggested: 'paidInFull',
+        suggested,
       }) === 'paidInFull';
-    return isPaidByMode ? billMinor : 0;
+    return isPaid ? billMinor : 0;
   };
 }

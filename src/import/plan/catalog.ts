@@ -1,5 +1,6 @@
 import { type Account, type Category, MAX_NAME } from '../../domain/records';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
+import { truncateText } from '../../utils/text';
 import { findAccountKind } from '../cells/actions';
 import { getCellKey } from '../cells/words';
 import type { KnownItem, Reading } from '../reading';
@@ -35,7 +36,7 @@ export class CatalogMapper {
   }
 
   getAccountId(cell: string): string {
-    const name = cell.slice(0, MAX_NAME);
+    const name = truncateText(cell, MAX_NAME);
     const key = getCellKey(name);
     const id =
       this.accountIds.get(key) ??
@@ -48,7 +49,7 @@ export class CatalogMapper {
 
   /** Returns undefined if the category is archived, or the file has too many. */
   getCategoryId(cell: string): string | undefined {
-    const name = cell.slice(0, MAX_NAME);
+    const name = truncateText(cell, MAX_NAME);
     const key = getCellKey(name);
     if (
       name &&

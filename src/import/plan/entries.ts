@@ -6,6 +6,7 @@ import {
   type Reason,
 } from '../../domain/records';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
+import { truncateText } from '../../utils/text';
 import { ACTIONS, isOwnMoney } from '../cells/actions';
 import { getCellKey } from '../cells/words';
 import type { Movement } from '../movements/movement';
@@ -16,11 +17,7 @@ import { deriveId } from './ids';
 const OTHER_CATEGORY_ID = 'other';
 
 function joinNote(...parts: (string | false)[]): string {
-  return parts
-    .filter(Boolean)
-    .join(' · ')
-    .slice(0, MAX_NOTE)
-    .replace(/[\ud800-\udbff]$/, '');
+  return truncateText(parts.filter(Boolean).join(' · '), MAX_NOTE);
 }
 
 /** Chooses the reason under which the entry moves money only if the row's type says that money moved. */
@@ -50,7 +47,7 @@ export class EntryBuilder {
     const movesMoney =
       isPaidWithBill ||
       moneyDirection({ kind, reason, partyType: party.type }) !== 0;
-    const number = row.billNumber.slice(0, MAX_REFERENCE);
+    const number = truncateText(row.billNumber, MAX_REFERENCE);
     const entry: EntryInput = {
       // A numbered bill stays the same bill when a later export changes its amount.
       id: this.takeId(

@@ -5,7 +5,7 @@ import { sumOf } from '../../domain/money/amounts';
 import type { Party, PartyType } from '../../domain/records';
 import { loadPhoneticEncoder } from '../../domain/search/phonetics';
 import { groupBy } from '../../utils/groupBy';
-import { getCellKey, normalizeWords } from '../cells/words';
+import { getPartyKey, normalizeWords } from '../cells/words';
 import { getUnpaidMinor, type Movement } from '../movements/movement';
 import { joinExamples } from '../questions';
 import type { KnownParty, Reading } from '../reading';
@@ -46,7 +46,7 @@ function splitNamesakes(
     (hasSeveralPhones || isListedTwice) &&
     questions.ask({
       kind: 'repeatedName',
-      key: getCellKey(name),
+      key: getPartyKey(name),
       subject: name,
       options: ['onePerson', 'differentPeople'],
       suggested:
@@ -87,9 +87,11 @@ async function createMatcher(
       .split(' ')
       .map(word => encode?.(word).crossScript)
       .join('');
-  const fileKeys = new Set(groups.map(({ name }) => getCellKey(name)));
-  const unnamed = parties.filter(({ name }) => !fileKeys.has(getCellKey(name)));
-  const byName = groupBy(parties, ({ name }) => getCellKey(name));
+  const fileKeys = new Set(groups.map(({ name }) => getPartyKey(name)));
+  const unnamed = parties.filter(
+    ({ name }) => !fileKeys.has(getPartyKey(name)),
+  );
+  const byName = groupBy(parties, ({ name }) => getPartyKey(name));
   const byPhone = groupBy(unnamed, ({ phone }) => getPhoneKey(phone));
   const bySound = groupBy(unnamed, ({ name }) => getSoundKey(name));
   for (const index of [byPhone, bySound]) index.delete('');
@@ -104,7 +106,7 @@ async function createMatcher(
     const agrees = (party: KnownParty): boolean =>
       (!phone || !party.phone || hasSamePhone(party)) &&
       (!type || type === party.type);
-    const namesakes: KnownParty[] = byName.get(getCellKey(name)) ?? [];
+    const namesakes: KnownParty[] = byName.get(getPartyKey(name)) ?? [];
     const agreeing = namesakes.filter(
       party => agrees(party) && (!qualifier || hasSamePhone(party)),
     );
@@ -126,7 +128,7 @@ async function createMatcher(
     if (candidates.length === 0) return { candidates };
     const answer = questions.ask({
       kind: 'sameParty',
-      key: `${getCellKey(name)}/${qualifier}`,
+      key: `${getPartyKey(name)}/${qualifier}`,
       subject: name,
       options: [...candidates.map(({ id }) => id), 'newParty'],
       optionNames: Object.fromEntries(
@@ -150,7 +152,7 @@ function derivePartyId(
   type: PartyType,
   generation: number,
 ): string {
-  return deriveId('party', type, getCellKey(name), qualifier, generation);
+  return deriveId('party', type, getPartyKey(name), qualifier, generation);
 }
 
 const isUntypedCreditor = (group: NameGroup): boolean =>
@@ -203,7 +205,7 @@ export async function resolveParties(
 ): Promise<FileParty[]> {
   const byName = groupBy(
     movements.filter(({ party }) => party),
-    ({ party }) => getCellKey(party?.name ?? ''),
+    ({ party }) => getPartyKey(party?.name ?? ''),
   );
   const groups = [...byName.values()].flatMap(own =>
     splitNamesakes(reading, own),

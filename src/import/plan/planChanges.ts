@@ -8,10 +8,12 @@ import { sumOf } from '../../domain/money/amounts';
 import {
   type EntryInput,
   MAX_NOTE,
+  type PartyInput,
   type PartyType,
 } from '../../domain/records';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { groupBy } from '../../utils/groupBy';
+import { truncateText } from '../../utils/text';
 import { getUnpaidMinor, type Movement } from '../movements/movement';
 import { type KnownParty, type Reading, recordCheck } from '../reading';
 import { forEachInSteps } from '../steps';
@@ -69,6 +71,17 @@ function findStatedBalance(
       isCurrent: false,
     }
   );
+}
+
+function buildPartyInput({
+  id,
+  type,
+  name,
+  phone,
+  movements,
+}: FileParty): PartyInput {
+  const note = movements.find(({ states }) => states === 'current')?.row.note;
+  return { id, type, name, phone, notes: note && truncateText(note, MAX_NOTE) };
 }
 
 function buildOpeningEntry(
@@ -227,15 +240,7 @@ export async function planChanges(
     changes: {
       accounts: catalog.newAccounts.filter(({ id }) => usedIds.has(id)),
       categories: catalog.newCategories.filter(({ id }) => usedIds.has(id)),
-      parties: newParties.map(({ id, type, name, phone, movements: own }) => ({
-        id,
-        type,
-        name,
-        phone,
-        notes: own
-          .find(({ states }) => states === 'current')
-          ?.row.note.slice(0, MAX_NOTE),
-      })),
+      parties: newParties.map(buildPartyInput),
       entries,
       amounts: changed.map(({ after: { id, amountMinor, paidNowMinor } }) => ({
         id,

@@ -223,6 +223,17 @@ export class RowParser {
       Object.assign(row, { action, typeText: cell });
   }
 
+  private readStatus(row: Row, cell: string, index: number): void {
+    // Yes means the column's heading, such as Paid or Cancelled.
+    const text = /^(?:y|yes|true)$/i.test(cell)
+      ? (this.table.headings[index] ?? '')
+      : cell;
+    const status = findStatus(text);
+    if (!status) row.unknownStatus = cell;
+    else if (row.status !== 'void' && (status !== 'unpaid' || !row.status))
+      row.status = status;
+  }
+
   private readText(
     row: Row,
     role: Role,
@@ -266,13 +277,7 @@ export class RowParser {
         this.readType(row, cell, index);
         break;
       case 'status':
-        if (row.status !== 'void')
-          row.status =
-            findStatus(
-              /^(?:y|yes|true)$/i.test(cell)
-                ? (this.table.headings[index] ?? '')
-                : cell,
-            ) ?? row.status;
+        this.readStatus(row, cell, index);
         break;
       case 'billNumber':
       case 'category':

@@ -1,7 +1,6 @@
 import type { Day } from '../../domain/calendar/days';
 import type { PartyType } from '../../domain/records';
-import type { findStatus } from '../cells/actions';
-import { type Action, type RowLabel } from '../cells/actions';
+import type { Action, findStatus, RowLabel } from '../cells/actions';
 import type { Side } from '../cells/amounts';
 import type { RowProblemCause } from '../reading';
 import type { Table } from '../tables/findTables';
@@ -27,6 +26,8 @@ export interface Row {
   /** From a Dr/Cr column. */
   side?: Side;
   status?: ReturnType<typeof findStatus>;
+  /** A status cell that is not in the vocabulary. */
+  unknownStatus?: string;
   /** By role. A figure marked Cr is negative. */
   amounts: Partial<Record<MoneyRole, number>>;
   /** The parts of `amounts` that are in a column of an account, such as Receipts Bank. */

@@ -12,6 +12,7 @@ import {
   type ShapeGuess,
 } from './shapes';
 import {
+  findHeadingTopic,
   findLedgerName,
   findTitlePartyType,
   findTopic,
@@ -52,7 +53,8 @@ function describeGroup(
   const evidence: Evidence = {
     columns,
     sampleRows,
-    topic: titles.map(findTopic).find(Boolean),
+    topic:
+      titles.map(findTopic).find(Boolean) ?? findHeadingTopic(first.headings),
     partyType:
       findHeadingPartyType(columns) ??
       findTitlePartyType(first, source.fileName),

@@ -1,6 +1,6 @@
 import type { AmountFormat } from '../../domain/money/typedAmount';
-import { guessDecimalSign } from '../cells/amounts';
 import { type DateOrder, findDateOrder } from '../cells/dates';
+import { getOtherSign, guessDecimalSign } from '../cells/decimalSign';
 import type { Question } from '../questions';
 import type { Reading } from '../reading';
 import { holdsAmounts } from './columns';
@@ -49,10 +49,9 @@ function chooseFormat(
     options: ['thousands', 'decimals'],
     suggested: decimalSign === phoneSign ? 'decimals' : 'thousands',
   });
-  const otherSign = phoneSign === '.' ? ',' : '.';
   return {
     ...context.format,
-    decimalSign: answer === 'decimals' ? phoneSign : otherSign,
+    decimalSign: answer === 'decimals' ? phoneSign : getOtherSign(phoneSign),
   };
 }
 

@@ -108,6 +108,13 @@ function hasSharedBalance({ columns, sampleRows }: Evidence): boolean {
   return matches.length > 1 && getShare(matches, Boolean) > 0.8;
 }
 
+/** Whether parties' bills have columns beside money in and out, as in a day book. Those bills move no money. */
+export function mixesBillsAndCash(columns: readonly Column[]): boolean {
+  return (['name', 'creditSale', 'in', 'out'] as const).every(term =>
+    hasTerm(columns, term),
+  );
+}
+
 export interface ShapeGuess {
   shape: Shape;
   isGuess?: boolean;
@@ -146,6 +153,7 @@ export function guessShape(evidence: Evidence): ShapeGuess {
       shape: 'cash',
       isGuess:
         topic === 'ledger' ||
+        mixesBillsAndCash(columns) ||
         (!hasCashColumns && (has('due') || hasLedgerName)),
     };
 

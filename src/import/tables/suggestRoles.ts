@@ -4,6 +4,7 @@ import {
   estimateMagnitude,
   type Evidence,
   hasNamesInDetails,
+  mixesBillsAndCash,
   type Shape,
 } from './shapes';
 import type { Term } from './terms';
@@ -80,7 +81,7 @@ function mapCashTerms({ columns }: Evidence): RoleByTerm {
     paid: 'moneyOut',
     payment: 'moneyOut',
     gave: 'moneyOut',
-    purchase: 'moneyOut',
+    purchase: mixesBillsAndCash(columns) ? 'unused' : 'moneyOut',
     expense: 'expense',
     debit: hasTerm(columns, 'received') ? 'moneyOut' : 'debit',
     amount: hasDirections || hasTerm(columns, 'payment') ? 'unused' : 'amount',

@@ -33,13 +33,16 @@ const REPORT_WORD = matchWhole(
   'bills?|invoices?|amount|outstandings?|balances?|transactions?|entries|vouchers?|details?|history|group|ag(?:e)?ing|wise|khata|hisaa?b|udhaa?ri?|dues?|pending',
   'expenses?|cash(?:book)?|day|खर्च|रोकड|name|pay|give|receive|collect|get|[ld]en[ae]|hai|नाम|लेना|लेने|देना|देने|हैं?',
   'all|my|of|for|from|to|as|on|at|the|and|period|date|fy|csv|xlsx?|txt|[\\d ]*',
-  'स्टेटमेंट|उधार|बकाया|खाता|हिसाब|बही|सूची|सभी|का|की|ग्राहक|ग्राहकों|सप्लायर|सप्लायरों|बिक्री|खरीद',
+  'स्टेटमेंट|उधार|बकाया|बाकी|बिल|तक|खाता|हिसाब|बही|सूची|सभी|का|की|ग्राहक|ग्राहकों|सप्लायर|सप्लायरों|बिक्री|खरीद',
   ...MONTH_NAMES,
 );
+
+const REPORT_PHRASES = /\b(?:open bills|up to)\b/gi;
 
 /** Whether `text` has only the words of a report's title, and so names nobody. */
 export const isReportTitle = (text: string): boolean =>
   normalizeWords(text)
+    .replace(REPORT_PHRASES, '')
     .split(' ')
     .every(part => REPORT_WORD.test(part));
 
@@ -85,7 +88,7 @@ export const findTopic = createLookup<Topic>([
   [
     'outstanding',
     matchWords(
-      'outstandings?|pending|unpaid|receivables?|payables?|open bills|ag(?:e)?ing',
+      'outstandings?|pending|unpaid|receivables?|payables?|open bills|ag(?:e)?ing|बाकी बिल|बकाया',
     ),
   ],
   [
@@ -96,9 +99,22 @@ export const findTopic = createLookup<Topic>([
   ],
 ]);
 
+const AGE_HEADING = matchWhole(
+  'age(?: in)? days|overdue(?: by)? days|days overdue|कितने दिन',
+);
+
+/** Only a list of unpaid bills gives each row's age. */
+export function findHeadingTopic(
+  headings: readonly string[],
+): Topic | undefined {
+  return headings.some(heading => AGE_HEADING.test(normalizeWords(heading)))
+    ? 'outstanding'
+    : undefined;
+}
+
 /** Drops the report words around a name: `Statement of Ramesh Tea Stall 2027` gives `Ramesh Tea Stall`. */
 function trimReportWords(text: string): string {
-  const words = text.split(' ');
+  const words = text.replace(REPORT_PHRASES, '').split(' ');
   const isName = words.map(word => !isReportTitle(word));
   if (!isName.includes(true)) return '';
   const end = isName.lastIndexOf(true) + 1;

@@ -1,8 +1,8 @@
 import { cashSummary } from '../../../src/database';
 import { countChanges } from '../../../src/database/commands/imports';
+import { ALL_TIME } from '../../../src/domain/calendar/days';
 import { i18n } from '../../../src/i18n';
-import { readTable, writeCsv } from '../../../src/reports';
-import { writeXlsx } from '../../../src/reports/writers/xlsx';
+import { makeReport } from '../../../src/reports';
 import { openShop, saveAll } from '../support/books';
 import {
   importContent,
@@ -12,6 +12,7 @@ import {
 } from './support';
 
 const period = { from: '2026-12-01', to: '2026-12-31' };
+const allTime = { ...period, from: ALL_TIME.from };
 
 const ENTRIES = [
   ['11-01', 1000, { kind: 'cash_in' }],
@@ -80,14 +81,13 @@ describe.each([
   ['hi', 'xlsx'],
 ])('in %s as %s', (language, format) => {
   async function exportReport(request, book = shop) {
-    const job = { book, t: i18n.getFixedT(language) };
-    const table = await readTable({ ...request, period }, job);
-    const bytes =
-      format === 'csv'
-        ? Buffer.from(await writeCsv(table, job))
-        : Buffer.from(await writeXlsx(table, job), 'base64');
-    const fileName = `${[table.title, table.subject, period.from, period.to].filter(Boolean).join('_').replace(/ /g, '-')}.${format}`;
-    return [bytes, { fileName }];
+    const { name, content, encoding } = await makeReport(
+      { period, ...request },
+      format,
+      { book, t: i18n.getFixedT(language) },
+      { files: { write: async file => file } },
+    );
+    return [Buffer.from(content, encoding), { fileName: name }];
   }
 
   test.each(REPORTS)(
@@ -114,6 +114,72 @@ describe.each([
       ]).toEqual([]);
     },
   );
+
+  test('a statement for all time names its party', async () => {
+    const { changes } = await planContent(
+      await openEmptyBook(),
+      ...(await exportReport({
+        kind: 'statement',
+        partyId: 'ram',
+        period: allTime,
+      })),
+    );
+    expect(changes.parties).toMatchObject([{ name: 'Ramesh' }]);
+  });
+
+  test.each([
+    ['customer', { Ramesh: 375 }],
+    ['supplier', { 'Flour Mill': -980 }],
+  ])(
+    'the open bills of %ss bring their debts and no money',
+    async (partyType, owed) => {
+      const book = await openEmptyBook();
+      await importContent(
+        book,
+        ...(await exportReport({
+          kind: 'openBills',
+          partyType,
+          period: allTime,
+        })),
+      );
+      expect(await readRupees(book)).toEqual({
+        owed,
+        moneyIn: 0,
+        moneyOut: 0,
+        opening: 0,
+      });
+    },
+  );
+
+  test('suppliers’ open bills in a renamed file can still be read as owed to them', async () => {
+    const book = await openEmptyBook();
+    const [bytes] = await exportReport({
+      kind: 'openBills',
+      partyType: 'supplier',
+    });
+    await importContent(book, bytes, { answers: { balanceSign: 'iOwe' } });
+    expect(await readRupees(book)).toMatchObject({
+      owed: { 'Flour Mill': -980 },
+      moneyIn: 0,
+      moneyOut: 0,
+    });
+  });
+
+  test('All entries gives the money that moved, and no purchase on credit', async () => {
+    const plan = await planContent(
+      await openEmptyBook(),
+      ...(await exportReport({ kind: 'entries' })),
+    );
+    expect(plan).toMatchObject({ moneyInMinor: 25_000, moneyOutMinor: 44_500 });
+  });
+
+  test('All entries asks what its rows are', async () => {
+    const { questions } = await planContent(
+      await openEmptyBook(),
+      ...(await exportReport({ kind: 'entries' })),
+    );
+    expect(questions[0]).toMatchObject({ kind: 'shape', answer: 'cash' });
+  });
 
   test('the owner’s money in a cashbook does not become a sale', async () => {
     const { book: source } = await openShop();

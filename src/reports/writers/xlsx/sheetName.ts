@@ -1,14 +1,13 @@
+import { truncateText } from '../../../utils/text';
+
 /** In UTF-16 code units. */
 const MAX_LENGTH = 31;
 /** Excel reserves this name. */
 const RESERVED_NAME = 'History';
 
-/** Cuts `text` to `maxLength` without splitting a surrogate pair. A name cannot start or end with an apostrophe. */
+/** A name cannot start or end with an apostrophe. */
 function truncateName(text: string, maxLength: number): string {
-  return text
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '')
-    .replace(/^[\s']+|[\s']+$/g, '');
+  return truncateText(text, maxLength).replace(/^[\s']+|[\s']+$/g, '');
 }
 
 /** Returns `title` as a name that Excel accepts, and that differs from each of `usedNames` by more than case. */
