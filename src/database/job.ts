@@ -1,6 +1,7 @@
 import type { Collection } from '../domain/records';
 import { newId } from '../domain/records/ids';
 import { chunks } from '../utils/chunks';
+import { yieldToEventLoop } from '../utils/eventLoop';
 import type { Book } from './book';
 import { deferIndexUpdates } from './derived/updateIndexes';
 import type { ProgressListener } from './storage/valueStore';
@@ -39,11 +40,6 @@ export class JobCancelledError extends Error {
 const ITEMS_PER_BATCH = 250;
 /** The part of the progress bar that stands for the commit. */
 const COMMIT_FRACTION = 0.2;
-
-/** Lets the screen draw the progress and take a tap on Cancel. */
-function yieldToEventLoop(): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, 0));
-}
 
 /** Makes a change of any size as one transaction: after a kill, the book has all of it or none, on this phone and in the cloud. */
 export function runJob<Result>(

@@ -19,6 +19,7 @@ import {
   type EntrySearch,
   matchesSearch,
 } from '../../domain/search/entrySearch';
+import { yieldToEventLoop } from '../../utils/eventLoop';
 import type { Book } from '../book';
 import { getDaybookList, SEARCH_TEXT_CELL } from '../derived/daybook';
 import { createLivePredicate } from '../derived/deletedParties';
@@ -121,7 +122,7 @@ export async function scanDaybook(
   { cursor, limit = MAX_ROWS_PER_PAGE }: PageRequest = {},
 ): Promise<Page<Posting>> {
   // Cached pages resolve in microtasks, so without this a long scan would never let input through.
-  if (cursor) await new Promise(resolve => setTimeout(resolve, 0));
+  if (cursor) await yieldToEventLoop();
   const [{ periods, next }, isListed] = await Promise.all([
     findPeriodsToRead(tx, listing, cursor),
     createPredicate(tx, listing),

@@ -11,7 +11,7 @@ import {
   listTitleFigures,
 } from '../tables/titles';
 import { ColumnTotals } from './columnTotals';
-import { getRowId, hasAmounts, RowParser } from './parseRow';
+import { hasAmounts, RowParser } from './parseRow';
 import { getCells, reportProblem } from './problems';
 import type { Row } from './row';
 import { dropDetailRows, dropRepeatedBills } from './detailRows';
