@@ -89,7 +89,6 @@ export {
 export {
   type BillLine,
   findBillByNumber,
-  listAgedParties,
   listAllocatedBills,
   openBillsPage,
   payableBillsPage,
@@ -157,6 +156,7 @@ export {
   listCategoryIdsByUse,
   listRecentEntries,
 } from './queries/entrySuggestions';
+export { listAgedParties } from './queries/ageing';
 export { listFutureEntryIds } from './queries/futureEntries';
 export {
   findInclusionQuestions,

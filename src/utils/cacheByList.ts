@@ -1,7 +1,7 @@
-/** An item of the previous list, and the one that now has its index. */
-export interface Replacement<Item> {
-  before: Item;
-  after: Item;
+/** Each item of `added` took the place of the item of `removed` that has the same index. */
+export interface Replacements<Item> {
+  removed: Item[];
+  added: Item[];
 }
 
 /** With more replacements than this, computing afresh is as quick. */
@@ -10,17 +10,17 @@ const MAX_REPLACEMENTS = 100;
 function findReplacements<Item>(
   previous: readonly Item[],
   items: readonly Item[],
-): Replacement<Item>[] | undefined {
+): Replacements<Item> | undefined {
   if (previous.length !== items.length) return undefined;
-  const replacements: Replacement<Item>[] = [];
+  const removed: Item[] = [];
+  const added: Item[] = [];
   for (let index = 0; index < items.length; index++) {
-    const before = previous[index] as Item;
-    const after = items[index] as Item;
-    if (before === after) continue;
-    if (replacements.length === MAX_REPLACEMENTS) return undefined;
-    replacements.push({ before, after });
+    if (previous[index] === items[index]) continue;
+    if (added.length === MAX_REPLACEMENTS) return undefined;
+    removed.push(previous[index] as Item);
+    added.push(items[index] as Item);
   }
-  return replacements;
+  return { removed, added };
 }
 
 /**
@@ -31,7 +31,7 @@ export function cacheByList<Item, Result extends object>(
   compute: (items: readonly Item[]) => Result,
   update: (
     previous: Result,
-    replacements: readonly Replacement<Item>[],
+    replacements: Replacements<Item>,
   ) => Result | undefined,
 ): (items: readonly Item[]) => Result {
   let latest: { items: readonly Item[]; result: Result } | undefined;

@@ -19,11 +19,8 @@ import {
   LAST_ENTRY_DATE,
   UNPAID_SINCE,
 } from './partyRows';
-import { ShardedMap } from './shardedMap';
 import type { Index } from './types';
-
-/** What is left of each party's bills that have no due date, by the bill's date. Only ageing needs it, so it is not in Home's rows. */
-export const undatedDuesByParty = new ShardedMap<Dues>('undatedDues', 256);
+import { addToUndatedDues } from './undatedDues';
 
 /** Returns the later of the last payment's date and the oldest open bill's, or null if no bill is open. */
 async function findUnpaidSince(
@@ -68,11 +65,7 @@ async function updateLedger(
   partyRow[LAST_ENTRY_AT] = lastRow?.[CELL.createdAt] ?? 0;
   partyRow[UNPAID_SINCE] = unpaidSince;
   partyRow[DISPUTED] += changes.disputedMinor;
-  if (changes.byBillDate.size > 0)
-    await undatedDuesByParty.update(tx, [partyId], String, (old = NO_DUES) => {
-      const undatedDues = addToDues(old, changes.byBillDate);
-      return undatedDues.days.length > 0 ? undatedDues : undefined;
-    });
+  await addToUndatedDues(tx, partyId, changes.byBillDate);
 }
 
 /** A deleted party keeps its ledger, which says what restoring it brings back. */

@@ -22,12 +22,7 @@ export class ShardedMap<Value> {
 
   /** Returns every value, in no order. */
   async getAll(tx: Transaction): Promise<Value[]> {
-    return Object.values(await this.getAllById(tx));
-  }
-
-  /** For most of the ids, it is quicker than `getMany`, which hashes each. */
-  async getAllById(tx: Transaction): Promise<Shard<Value>> {
-    return Object.assign(Object.create(null), ...(await this.getShards(tx)));
+    return (await this.getShards(tx)).flatMap(shard => Object.values(shard));
   }
 
   /** Returns the shards that were ever written. */

@@ -1,7 +1,4 @@
 import type { Day } from '../../domain/calendar/days';
-import type { AgedStanding } from '../../domain/ledger/ageing';
-import { NO_DUES } from '../../domain/ledger/bills';
-import type { PartySummary } from '../../domain/ledger/partyList';
 import { sumOf } from '../../domain/money/amounts';
 import type { Entry } from '../../domain/records';
 import { findBillIds } from '../derived/billNumbers';
@@ -19,13 +16,11 @@ import {
   SUM,
   toLedgerRow,
 } from '../derived/ledgerRows';
-import { undatedDuesByParty } from '../derived/ledgers';
 import { getExisting, getRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { type EntryLine, entryLines } from './entries';
 import { getEntryCover, getLeftMinor } from './entryCover';
 import { type Page, type PageRequest, SCREENFUL } from './pages';
-import { listParties } from './parties';
 
 interface DatedLine extends EntryLine {
   /** The day that the entry counts from. Only an opening balance's can differ from `entry.date`. */
@@ -165,26 +160,4 @@ export async function findBillByNumber(
     'entries',
     ids.find(id => id !== exceptId),
   );
-}
-
-export type AgedParty = Pick<PartySummary, 'id' | 'type' | 'name'> &
-  AgedStanding;
-
-/** Returns the parties that have open bills, with what ageing needs. */
-export async function listAgedParties(tx: Transaction): Promise<AgedParty[]> {
-  const [parties, duesById] = await Promise.all([
-    listParties(tx),
-    undatedDuesByParty.getAllById(tx),
-  ]);
-  return parties
-    .filter(party => party.balanceMinor > 0)
-    .map(party => ({
-      id: party.id,
-      type: party.type,
-      name: party.name,
-      balanceMinor: party.balanceMinor,
-      disputedMinor: party.disputedMinor,
-      dues: party.dues,
-      undatedDues: duesById[party.id] ?? NO_DUES,
-    }));
 }

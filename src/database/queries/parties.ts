@@ -49,16 +49,20 @@ function summariesOf(rows: readonly PartyRow[]): PartySummary[] {
   return summaries;
 }
 
+function getShardSummaries(shard: PartyRow[] | undefined): PartySummary[] {
+  if (!shard) return [];
+  let summaries = summariesByShard.get(shard);
+  if (!summaries) {
+    summaries = summariesOf(shard);
+    summariesByShard.set(shard, summaries);
+  }
+  return summaries;
+}
+
 /** Every party that is not in the bin, in no order. */
 export async function listParties(tx: Transaction): Promise<PartySummary[]> {
-  const parties: PartySummary[] = [];
-  for (const shard of await getPartyShards(tx)) {
-    if (!shard) continue;
-    const summaries = summariesByShard.get(shard) ?? summariesOf(shard);
-    summariesByShard.set(shard, summaries);
-    parties.push(...summaries);
-  }
-  return parties;
+  const lists = (await getPartyShards(tx)).map(getShardSummaries);
+  return ([] as PartySummary[]).concat(...lists);
 }
 
 /** Absent while the party is in the bin. */

@@ -17,12 +17,12 @@ import { getDaybookList } from '../derived/daybook';
 import { deletedPartyIds } from '../derived/deletedParties';
 import { attachmentIdsByEntry } from '../derived/entryAttachments';
 import { ledgerOf } from '../derived/ledgerList';
-import { undatedDuesByParty } from '../derived/ledgers';
 import { type QueueName, queuedIds, QUEUES } from '../derived/queues';
 import { getRecordList } from '../derived/recordList';
 import { listUnsettledDays, repeatRows } from '../derived/repeatDays';
 import { listSkipsFrom } from '../derived/skipList';
 import { getTotals, getTradingKey } from '../derived/totals';
+import { getUndatedDuesByParty } from '../derived/undatedDues';
 import { entriesByMonth } from '../queries/business';
 import {
   type AccountBalances,
@@ -69,6 +69,7 @@ export async function readSnapshot(tx: Transaction): Promise<Snapshot> {
   );
   const totals = await getTotals(tx);
   const partyIds = parties.map(({ id }) => id);
+  const undatedDuesByParty = await getUndatedDuesByParty(tx);
   const lists = [
     cashbookOf(tx),
     getDaybookList(tx),
@@ -78,8 +79,10 @@ export async function readSnapshot(tx: Transaction): Promise<Snapshot> {
   ];
   return {
     parties,
-    deletedPartyIds: Object.keys(await deletedPartyIds.getAllById(tx)).sort(),
-    undatedDues: await undatedDuesByParty.getMany(tx, partyIds),
+    deletedPartyIds: (await deletedPartyIds.getShards(tx))
+      .flatMap(Object.keys)
+      .sort(),
+    undatedDues: partyIds.map(id => undatedDuesByParty.get(id)),
     accounts,
     months,
     summaries: accounts.map(({ id }) =>

@@ -1,3 +1,4 @@
+import { cacheByList } from '../../utils/cacheByList';
 import { FOLLOW_UPS, type FollowUp, followUp, overdueMinor } from './bills';
 import type { Day } from '../calendar/days';
 import type { PartySummary } from './partyList';
@@ -31,20 +32,69 @@ export interface FollowUpSummary {
   lateMinor: number;
 }
 
+interface OverdueScope {
+  type: PartyType;
+  today: Day;
+}
+
+type OverdueSummariser = (parties: readonly PartySummary[]) => FollowUpSummary;
+
+/** Returns `summary` with what `parties` have overdue added or, with `sign` −1, subtracted. */
+function addOverdue(
+  summary: FollowUpSummary,
+  parties: readonly PartySummary[],
+  { type, today }: OverdueScope,
+  sign: 1 | -1,
+): FollowUpSummary {
+  let { partyCount, lateMinor } = summary;
+  for (const party of parties) {
+    const partyLateMinor =
+      party.type === type && party.balanceMinor > 0
+        ? overdueMinor(party, today)
+        : 0;
+    if (partyLateMinor === 0) continue;
+    partyCount += sign;
+    lateMinor += sign * partyLateMinor;
+  }
+  return { partyCount, lateMinor };
+}
+
+function createOverdueSummariser(scope: OverdueScope): OverdueSummariser {
+  return cacheByList(
+    parties => addOverdue({ partyCount: 0, lateMinor: 0 }, parties, scope, 1),
+    (previous, { removed, added }) =>
+      addOverdue(addOverdue(previous, removed, scope, -1), added, scope, 1),
+  );
+}
+
+const summarisersByType = new Map<
+  PartyType,
+  { today: Day; summarise: OverdueSummariser }
+>();
+
+/** Returns how many parties of `type` are overdue, and by how much. After a save it sums only the parties that changed. */
+export function summariseOverdue(
+  parties: readonly PartySummary[],
+  type: PartyType,
+  today: Day,
+): FollowUpSummary {
+  let cached = summarisersByType.get(type);
+  if (cached?.today !== today) {
+    cached = { today, summarise: createOverdueSummariser({ type, today }) };
+    summarisersByType.set(type, cached);
+  }
+  return cached.summarise(parties);
+}
+
 export function summariseFollowUps(
   parties: readonly PartySummary[],
   type: PartyType,
   today: Day,
 ): FollowUpSummary {
-  let partyCount = 0;
-  let lateMinor = 0;
-  for (const party of parties) {
-    const partyLateMinor = party.type === type ? overdueMinor(party, today) : 0;
-    if (partyLateMinor > 0) partyCount++;
-    lateMinor += partyLateMinor;
-  }
-  if (lateMinor === 0) partyCount = followUpsAmong(parties, type, today).length;
-  return { partyCount, lateMinor };
+  const overdue = summariseOverdue(parties, type, today);
+  return overdue.lateMinor > 0
+    ? overdue
+    : { partyCount: followUpsAmong(parties, type, today).length, lateMinor: 0 };
 }
 
 /** The late, then those due today, then the quiet, each with the largest amount first. */

@@ -1,4 +1,4 @@
-import { cacheByList, type Replacement } from '../../utils/cacheByList';
+import { cacheByList, type Replacements } from '../../utils/cacheByList';
 import { countLeading } from '../../utils/countLeading';
 import { overdueMinor, type Standing } from './bills';
 import type { Day } from '../calendar/days';
@@ -74,14 +74,12 @@ function createCachedSorter(sort: PartySort): Sorter {
   const compare = COMPARATORS[sort];
   return cacheByList(
     parties => sortParties(parties, sort),
-    (previous, replacements) => {
+    (previous, { removed, added }) => {
       const sorted = [...previous];
       const findIndex = (party: PartySummary): number =>
         countLeading(sorted, other => compare(other, party) < 0);
-      for (const { before } of replacements)
-        sorted.splice(findIndex(before), 1);
-      for (const { after } of replacements)
-        sorted.splice(findIndex(after), 0, after);
+      for (const party of removed) sorted.splice(findIndex(party), 1);
+      for (const party of added) sorted.splice(findIndex(party), 0, party);
       return sorted;
     },
   );
@@ -131,17 +129,15 @@ function computeNamesakeIds(
   return namesakeIds;
 }
 
-function keepsName({ before, after }: Replacement<PartySummary>): boolean {
-  return (
-    before.id === after.id &&
-    before.type === after.type &&
-    before.name === after.name
-  );
+function keepsNames({ removed, added }: Replacements<PartySummary>): boolean {
+  return removed.every(({ id, type, name }, index) => {
+    const party = added[index];
+    return party?.id === id && party.type === type && party.name === name;
+  });
 }
 
 /** Returns the ids of the parties whose name, ignoring case, another party of the same type has too. */
 export const findNamesakeIds = cacheByList(
   computeNamesakeIds,
-  (previous, replacements) =>
-    replacements.every(keepsName) ? previous : undefined,
+  (previous, replacements) => (keepsNames(replacements) ? previous : undefined),
 );

@@ -11,14 +11,14 @@ import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
-import { listAgedParties } from '../../database';
+import { listAgedParties, listParties } from '../../database';
 import {
   type AgeingBand,
   findOldestBand,
   getAgeing,
   listPartiesInBand,
 } from '../../domain/ledger/ageing';
-import { overdueMinor } from '../../domain/ledger/bills';
+import { summariseOverdue } from '../../domain/ledger/followUps';
 import { sumOf } from '../../domain/money/amounts';
 import type { PartyType } from '../../domain/records';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -28,8 +28,8 @@ import type { ScreenProps } from '../../navigation/types';
 import { useToday } from '../../store/today';
 import { AgeingBars } from './AgeingBars';
 
-/** The chart leaves room for about this many rows. */
-const VISIBLE_ROW_COUNT = 4;
+/** The rows that fit below the chart on a tall phone. With fewer, the list fills up in a second commit. */
+const VISIBLE_ROW_COUNT = 7;
 
 export function AgeingScreen({
   route,
@@ -42,7 +42,14 @@ export function AgeingScreen({
     type: PartyType;
     chosen?: AgeingBand;
   }>(route.params);
-  const query = useBookQuery(tx => listAgedParties(tx), []);
+  const query = useBookQuery(
+    async tx => ({
+      type,
+      parties: await listAgedParties(tx, type),
+      lateMinor: summariseOverdue(await listParties(tx), type, today).lateMinor,
+    }),
+    [type, today],
+  );
   if (!query.data)
     return (
       <Screen title={t('dues.ageing')}>
@@ -50,10 +57,9 @@ export function AgeingScreen({
       </Screen>
     );
 
-  const parties = query.data.filter(party => party.type === type);
+  const { type: shownType, parties, lateMinor } = query.data;
   const bands = getAgeing(parties, today);
   const band = chosen && bands[chosen] > 0 ? chosen : findOldestBand(bands);
-  const lateMinor = sumOf(parties, party => overdueMinor(party, today));
   return (
     <Screen title={t('dues.ageing')}>
       <List
@@ -91,7 +97,7 @@ export function AgeingScreen({
                 onChange={each => setView({ type: each })}
               />
               <StripFigure
-                label={t(`common.standingTitle.${type}`)}
+                label={t(`common.standingTitle.${shownType}`)}
                 figure={money(sumOf(Object.values(bands), Number))}
               >
                 {lateMinor > 0 && (

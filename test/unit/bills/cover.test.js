@@ -141,7 +141,7 @@ describe('ageing', () => {
         createSale(2 ** index, getDates(addDays(TODAY, -age))),
       ),
     );
-    return getAgeing(await shop.read(db.listAgedParties), TODAY);
+    return getAgeing(await shop.read(db.listAgedParties, 'customer'), TODAY);
   }
 
   test('counts from the due date', async () => {

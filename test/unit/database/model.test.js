@@ -132,7 +132,7 @@ async function expectSame(book, model) {
     expect(bills.map(line => [line.entry.id, line.leftMinor])).toEqual(
       ledger.filter(line => line.left).map(line => [line.id, line.left]),
     );
-    const agedParties = await book.read(listAgedParties);
+    const agedParties = await book.read(tx => listAgedParties(tx, party.type));
     expect(
       getAgeing(
         agedParties.filter(each => each.id === party.id),

@@ -66,9 +66,7 @@ test('with nothing owed, the report says so', async () => {
 
 test('today’s totals are the bands of the ageing screen', async () => {
   const { book } = await openRandomShop(7);
-  const customers = (await book.read(listAgedParties)).filter(
-    ({ type }) => type === 'customer',
-  );
+  const customers = await book.read(tx => listAgedParties(tx, 'customer'));
   const expected = Object.values(getAgeing(customers, TODAY)).filter(Boolean);
 
   const figures = await readFigures(createRequest(TODAY), { book, t: i18n.t });
