@@ -1,5 +1,9 @@
 import { HINDI_CURRENCY_NAMES } from '../constants/hindiCurrencyNames';
-import { type Currency, currencyOf } from '../domain/money/currencies';
+import {
+  CURRENCIES,
+  type Currency,
+  currencyOf,
+} from '../domain/money/currencies';
 import { searchKey } from '../utils/text';
 
 export function getCurrencyName(code: string, language: string): string {
@@ -15,5 +19,17 @@ export function matchesCurrency(
   const key = searchKey(query);
   return [name, code, symbol, getCurrencyName(code, 'hi')].some(text =>
     searchKey(text).includes(key),
+  );
+}
+
+/** Every currency by its name in `language`, with `firstCode` at the top. */
+export function listCurrencies(
+  language: string,
+  firstCode: string,
+): Currency[] {
+  const getSortKey = ({ code }: Currency): string =>
+    code === firstCode ? '' : getCurrencyName(code, language).toLowerCase();
+  return [...CURRENCIES].sort((left, right) =>
+    getSortKey(left) < getSortKey(right) ? -1 : 1,
   );
 }

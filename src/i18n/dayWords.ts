@@ -1,5 +1,4 @@
 import type { TFunction } from 'i18next';
-import moment from 'moment';
 import {
   addDays,
   ALL_TIME,
@@ -58,9 +57,9 @@ export function periodName(t: TFunction, { from, to }: Period): string {
     : `${dayName(t, from)} – ${dayName(t, to)}`;
 }
 
-/** `7 Jan 2027, 18:05`, by the phone's clock. */
+/** `7 Jan 2027, 6:05 pm`, by the phone's clock. */
 export function timeName(t: TFunction, timeMs: number): string {
-  return `${dayName(t, dayAt(timeMs))}, ${moment(timeMs).format('HH:mm')}`;
+  return `${dayName(t, dayAt(timeMs))}, ${formatClockTime(t, timeMs)}`;
 }
 
 /** `6:40 pm`, by the phone's clock. */

@@ -93,7 +93,7 @@ export type RootRoutes = {
   SetHelperPin: undefined;
 
   /** Pops itself once the user is signed in. */
-  SignIn: { forPremium?: boolean } | undefined;
+  SignIn: { forPremium?: boolean; forBook?: boolean } | undefined;
   CloudAccount: undefined;
   DeleteAccount: undefined;
   /** With `reason`, pops itself once the user has Premium. */

@@ -3,15 +3,17 @@ import { ACCOUNT_ICONS } from '../../components/accountIcons';
 import { IconDisc } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
+import type { ListRowProps } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
-import { accountBalances, active } from '../../database';
+import { accountBalances, type AccountBalances, active } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useBookQuery } from '../../hooks/useBookQuery';
 import { useMoney } from '../../hooks/useMoney';
 import { useTranslation } from '../../hooks/useTranslation';
+import { nameOf } from '../../i18n/bookWords';
 import type { ScreenProps } from '../../navigation/types';
 import { CatalogRows } from './CatalogRows';
 
@@ -22,6 +24,21 @@ export function AccountsScreen({
   const { money } = useMoney();
   const hasSeveral = active(useCatalog().accounts).length > 1;
   const query = useBookQuery(tx => accountBalances(tx), []);
+
+  const getRowProps = (
+    account: AccountBalances['accounts'][number],
+  ): Omit<ListRowProps, 'title'> => {
+    const { id, kind, balanceMinor } = account;
+    const kindName = t(`accounts.kinds.${kind}`);
+    return {
+      leading: <IconDisc icon={ACCOUNT_ICONS[kind]} />,
+      details: [kindName !== nameOf(t, account) && kindName],
+      figure: money(balanceMinor),
+      figureTone: balanceMinor < 0 ? 'out' : 'plain',
+      onPress: () => navigate('AccountForm', { accountId: id }),
+    };
+  };
+
   return (
     <Screen
       title={t('settings.accounts')}
@@ -53,16 +70,7 @@ export function AccountsScreen({
               figure={money(query.data.totalMinor)}
             />
           </Strip>
-          <CatalogRows
-            items={query.data.accounts}
-            rowOf={({ id, kind, balanceMinor }) => ({
-              leading: <IconDisc icon={ACCOUNT_ICONS[kind]} />,
-              details: [t(`accounts.kinds.${kind}`)],
-              figure: money(balanceMinor),
-              figureTone: balanceMinor < 0 ? 'out' : 'plain',
-              onPress: () => navigate('AccountForm', { accountId: id }),
-            })}
-          />
+          <CatalogRows items={query.data.accounts} rowOf={getRowProps} />
           <Notice inset message={!hasSeveral && t('accounts.onlyOne')} />
         </>
       )}

@@ -53,6 +53,9 @@ export function MonthChartScreen({
           <Text variant="detail" tone="secondary">
             {scopeName(t, accounts, scope)}
           </Text>
+          <Text variant="detail" tone="secondary">
+            {t('cashbook.chart.withoutTransfers')}
+          </Text>
         </ScopeFigure>
         <CashFilters {...chosen} month={month} setMonth={setMonth} />
       </Strip>

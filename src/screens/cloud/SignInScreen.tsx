@@ -70,15 +70,16 @@ export function SignInScreen({ route }: ScreenProps<'SignIn'>): ReactNode {
     return prove(cloud.firebase, credentials, signal);
   };
 
+  const intro = route.params?.forBook && use === 'signIn' ? 'forBook' : use;
   return (
     <Screen title={t(`cloud.${use}.title`)} body="rows">
       <Intro
         headline={t(
           route.params?.forPremium && use !== 'reset'
             ? 'plans.signInFirst'
-            : `cloud.${use}.headline`,
+            : `cloud.${intro}.headline`,
         )}
-        detail={t(`cloud.${use}.hint`)}
+        detail={t(`cloud.${intro}.hint`)}
       />
       <View style={styles.body}>
         {use === 'signIn' && resetSentTo !== undefined && (

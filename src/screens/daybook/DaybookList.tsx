@@ -86,7 +86,11 @@ export function DaybookList({ listing, empty }: Props): ReactNode {
                   aside={describeDay(date)}
                 />
               )}
-              <DaybookRow line={line} filter={filter} />
+              <DaybookRow
+                line={line}
+                filter={filter}
+                hidesParty={Boolean(listing.partyId)}
+              />
             </>
           );
         }}

@@ -23,11 +23,13 @@ interface Props {
   dateLabel?: string;
   /** The list's filter. An entry that lowers its total shows by how much, so that the rows add up. */
   filter?: EntryFilterName;
+  /** For a list of one party's entries, whose screen names the party. */
+  hidesParty?: boolean;
 }
 
 const KIND_ICONS: Record<EntryKind, IconName> = {
-  credit: 'account-outline',
-  payment: 'account-outline',
+  credit: 'receipt-text-outline',
+  payment: 'cash-check',
   cash_in: 'cash-plus',
   cash_out: 'cash-minus',
   expense: 'tag-outline',
@@ -52,11 +54,13 @@ export const DaybookRow = memo(function DaybookRow({
   line,
   dateLabel,
   filter,
+  hidesParty,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { money } = useMoney();
   const catalog = useCatalog();
-  const { entry, party } = line;
+  const { entry } = line;
+  const party = hidesParty ? undefined : line.party;
   const kind = kindName(t, entry);
   const purpose =
     (!entry.reason && formatEntryNumber(t, entry)) ||

@@ -44,7 +44,7 @@ export function HelperCustomerScreen({
         >
           {lateMinor > 0 && (
             <Text variant="label" tone="out">
-              {t('entry.overdue', { amount: money(lateMinor) })}
+              {t('dues.amountOverdue', { amount: money(lateMinor) })}
             </Text>
           )}
         </StripFigure>

@@ -38,6 +38,7 @@ export function HelperEntryList({ partyId, header }: Props): ReactNode {
       renderLine={line => (
         <DaybookRow
           line={line}
+          hidesParty={Boolean(partyId)}
           dateLabel={formatClockTime(t, getEnteredAtMs(line.entry))}
         />
       )}

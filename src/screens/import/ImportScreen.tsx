@@ -3,9 +3,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
+import { Intro } from '../../components/Intro';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
-import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -74,8 +74,11 @@ export function ImportScreen(): ReactNode {
         </JobStatus>
       }
     >
+      <Intro
+        headline={t('importBook.headline')}
+        detail={t('importBook.fileHelp')}
+      />
       <View style={styles.form}>
-        <Text>{t('importBook.fileHelp')}</Text>
         <Field
           multiline
           autoCorrect={false}
@@ -94,7 +97,7 @@ export function ImportScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.gutter, padding: spacing.gutter },
+  form: { padding: spacing.gutter },
   lines: {
     height: 140,
     paddingVertical: spacing.small,

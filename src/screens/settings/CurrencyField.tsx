@@ -1,9 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { ChoiceField } from '../../components/Field';
 import { SearchSheet } from '../../components/SearchSheet';
-import { CURRENCIES } from '../../domain/money/currencies';
 import { useTranslation } from '../../hooks/useTranslation';
-import { getCurrencyName, matchesCurrency } from '../../i18n/currencyWords';
+import {
+  getCurrencyName,
+  listCurrencies,
+  matchesCurrency,
+} from '../../i18n/currencyWords';
 
 interface Props {
   value: string;
@@ -36,11 +39,14 @@ export function CurrencyField({
           title={label}
           searchLabel={t('common.search')}
           search={text =>
-            CURRENCIES.filter(currency => matchesCurrency(currency, text))
+            listCurrencies(i18n.language, value).filter(currency =>
+              matchesCurrency(currency, text),
+            )
           }
           rowOf={({ code }) => ({
             title: getCurrencyName(code, i18n.language),
             figure: code,
+            icon: code === value ? 'radiobox-marked' : 'radiobox-blank',
           })}
           onChoose={({ code }) => onChangeText(code)}
           onClose={() => setOpen(false)}

@@ -11,7 +11,7 @@ export function CloudBookRow({ onPress }: { onPress(): void }): ReactNode {
   const open = (): void => {
     onPress();
     navigate('LinkBook');
-    if (state === 'signedOut') navigate('SignIn');
+    if (state === 'signedOut') navigate('SignIn', { forBook: true });
   };
   return (
     <MenuRow

@@ -34,6 +34,7 @@ export function SyncScreen({
   const action = useAction();
   const { state, title, icon, needsUser } = useSyncState();
   const email = useSyncStatus(status => status.link?.email);
+  const isLinked = useSyncStatus(status => Boolean(status.link));
   const lastMs = useSyncStatus(status => status.lastSyncAtMs);
   const log = useBookPages((tx, page) => editLogPage(tx, page), []);
   const [opened, setOpened] = useState<LogLine>();
@@ -77,14 +78,38 @@ export function SyncScreen({
     return { label: t('sync.syncNow'), onPress: () => action.run(trySync) };
   };
 
+  const heading = (
+    <Heading
+      icon={icon}
+      tone={needsUser ? 'out' : 'primary'}
+      title={title}
+      help={t(`sync.help.${state}`)}
+    />
+  );
+
+  const footer = state !== 'noCloud' && (
+    <Button {...nextStep()} busy={action.busy} />
+  );
+
+  if (state === 'signedOut' && !isLinked && !log.data?.lines.length)
+    return (
+      <Screen title={t('sync.title')} body="rows" footer={footer}>
+        {heading}
+        <EmptyState
+          icon="cellphone"
+          title={t('sync.localOnly')}
+          help={t('sync.localOnlyHelp')}
+          action={{
+            label: t('backupFile.title'),
+            onPress: () => navigate('BackupFile'),
+          }}
+        />
+      </Screen>
+    );
+
   const header = (
     <>
-      <Heading
-        icon={icon}
-        tone={needsUser ? 'out' : 'primary'}
-        title={title}
-        help={t(`sync.help.${state}`)}
-      />
+      {heading}
       <SyncProgress />
       {email ? <DetailRow label={t('sync.account')} value={email} /> : null}
       <DetailRow
@@ -106,12 +131,7 @@ export function SyncScreen({
   );
 
   return (
-    <Screen
-      title={t('sync.title')}
-      footer={
-        state !== 'noCloud' && <Button {...nextStep()} busy={action.busy} />
-      }
-    >
+    <Screen title={t('sync.title')} footer={footer}>
       <PagedList
         pages={log}
         keyOf={line => line.id}

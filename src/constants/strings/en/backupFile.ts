@@ -17,7 +17,7 @@ export const backupFile = {
   missing_other:
     '{{count}} photos are not on this phone, so they are not in the file.',
   open: 'Open a backup file',
-  openDetail: 'A Gallabahi zip from this or another phone',
+  openDetail: 'Made by Gallabahi on this or another phone',
   openHelp:
     'Choose the zip file. You see what is in it before anything changes.',
   choose: 'Choose the file',

@@ -49,6 +49,7 @@ export const cashbook = {
     surplus: 'In less out',
     sources: 'Where it came from',
     spending: 'Where it went',
+    withoutTransfers: 'Without transfers',
     leftOut: 'Transfers and opening balances are left out.',
     empty: 'Nothing came in or was spent',
     emptyHelp: 'Choose another month or account.',

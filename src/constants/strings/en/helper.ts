@@ -2,12 +2,12 @@ export const helper = {
   title: 'Helper’s PIN',
   off: {
     row: 'They add entries, and cannot change any',
-    headline: 'Let someone else mind the counter.',
+    headline: 'Let someone else mind the counter',
     detail: 'A second PIN opens only a small part of your book, on this phone.',
   },
   on: {
     row: 'On. See what your helper entered',
-    headline: 'Your helper has a PIN.',
+    headline: 'Your helper has a PIN',
     detail: 'Lock the app before you hand over the phone.',
   },
   rules: {

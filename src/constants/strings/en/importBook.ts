@@ -1,6 +1,7 @@
 export const importBook = {
   title: 'Bring my old book',
   about: 'From Excel, another app, or a list you paste',
+  headline: 'No need to type it all again',
   fileHelp:
     'In your old app, save the customer list, a ledger or the cashbook as Excel or CSV. You will see the totals before anything is added.',
   openFile: 'Open a file',

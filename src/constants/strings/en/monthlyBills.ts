@@ -9,7 +9,7 @@ export const monthlyBills = {
   whatsApp: 'WhatsApp, then next',
   pdf: 'PDF',
   sharePdf: 'Share this bill as a PDF',
-  outcomes: { opened: 'Bill opened', skipped: 'Skipped', waiting: 'To go' },
+  outcomes: { opened: 'Bill opened', skipped: 'Skipped', waiting: 'To send' },
   backTo: 'Back to {{name}}',
   payByTitle: 'Pay-by date',
   payBy: 'Pay by {{day}}',

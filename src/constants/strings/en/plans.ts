@@ -65,7 +65,7 @@ export const plans = {
   yourPlan: 'Your plan',
   changeTerms:
     'The store shows what you pay for the change before you confirm.',
-  signInFirst: 'Sign in first, so that Premium follows you to a new phone.',
+  signInFirst: 'Sign in first, so that Premium follows you to a new phone',
   restore: 'Restore purchase',
   standing: {
     renewing: 'Renews on {{date}}.',

@@ -5,6 +5,9 @@ export const sync = {
   answer: 'Choose what to do',
   account: 'Account',
   lastSync: 'Last sync',
+  localOnly: 'Your book is only on this phone',
+  localOnlyHelp:
+    'If the phone is lost, so is the book. Sign in, or keep a backup file somewhere else.',
   never: 'Not yet',
   states: {
     noCloud: 'Only on this phone',

@@ -9,7 +9,7 @@ export const comingUp: typeof english = {
   collect: 'लेना है',
   pay: 'देना है',
   tomorrow: 'आने वाला कल',
-  late: 'तारीख़ निकल चुकी',
+  late: 'तारीख निकल चुकी',
   parties: {
     customer_one: '{{count, number}} ग्राहक',
     customer_other: '{{count, number}} ग्राहक',
@@ -17,14 +17,14 @@ export const comingUp: typeof english = {
     supplier_other: '{{count, number}} सप्लायर',
   },
   empty: 'इस हफ़्ते कुछ लेना या देना नहीं है',
-  emptyHelp: 'भुगतान की तारीख़ वाले बिल और बंधे खर्च यहाँ दिखते हैं।',
+  emptyHelp: 'भुगतान की तारीख वाले बिल और बंधे खर्च यहाँ दिखते हैं।',
   morning: {
     group: 'इस फ़ोन पर',
     title: 'सुबह की सूचना',
     detail: 'सिर्फ़ तब, जब कुछ लेना-देना या बंधी बाकी हो',
     time: 'सूचना का समय',
     denied:
-      'इस फ़ोन में Gallabahi की सूचनाएँ बंद हैं, इसलिए कोई सूचना नहीं आएगी। सेटिंग में इजाज़त दें।',
+      'इस फ़ोन में गल्लाबही की सूचनाएँ बंद हैं, इसलिए कोई सूचना नहीं आएगी। सेटिंग में इजाज़त दें।',
     failed: 'सूचना चालू नहीं हो सकी। फिर कोशिश करें।',
   },
   notification: {

@@ -11,11 +11,11 @@ export const dues: typeof english = {
   },
   why: {
     late: 'लेट',
-    dueToday: 'आज देय',
+    dueToday: 'तारीख आज है',
     quiet: '30 दिन से भुगतान नहीं',
   },
   bands: {
-    notDue: 'अभी देय नहीं',
+    notDue: 'तारीख अभी नहीं आई',
     upTo30: '30 दिन तक',
     upTo60: '31–60 दिन',
     upTo90: '61–90 दिन',
@@ -33,13 +33,13 @@ export const dues: typeof english = {
   daysLate_one: '{{count}} दिन लेट',
   daysLate_other: '{{count}} दिन लेट',
   left: '{{amount}} बाकी',
-  ofBill: '{{amount}} में से',
+  ofBill: 'कुल {{amount}}',
   leftAndLate: '{{amount}} बाकी, {{late}}',
-  unpaidSince: '{{day}} से भुगतान नहीं',
+  unpaidSince: '{{day}} से बाकी',
   pay: '{{name}} को चुकाएँ',
   remindEach: 'एक-एक करके याद दिलाएँ',
   nothingOwed: 'कुछ बाकी नहीं',
-  nothingDue: 'आज कुछ लेट या देय नहीं',
+  nothingDue: 'न कुछ लेट है, न आज किसी की तारीख',
   nothingDueHelp:
     'बिल की तारीख आने पर, या 30 दिन भुगतान न होने पर, नाम यहाँ दिखेगा।',
 };

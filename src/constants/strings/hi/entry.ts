@@ -27,7 +27,7 @@ export const entry: typeof english = {
   paidNow: 'अभी चुकाया',
   nothingPaidNow: 'अभी कुछ नहीं चुकाया',
   fullBalance: 'पूरी बाकी {{amount}}',
-  overdue: 'देर वाली {{amount}}',
+  overdue: 'लेट {{amount}}',
   sameAsLast: 'पिछली बार जैसा {{amount}}',
   settle: 'बचे {{amount}} की छूट',
   saveAmount: '{{amount}} सेव करें',
@@ -53,7 +53,7 @@ export const entry: typeof english = {
   leftOnBill: 'इस बिल पर बाकी',
   billStatus: { cleared: 'कुछ नहीं', disputed: 'विवाद में', due: '{{day}} तक' },
   disputed: 'विवाद में',
-  disputedHelp: 'बाकी में गिना जाएगा, पर देर वाला नहीं कहलाएगा',
+  disputedHelp: 'बाकी में गिना जाएगा, पर लेट नहीं कहलाएगा',
   bills: {
     name: 'बिल',
     oldest: 'पुराने बिलों के लिए',

@@ -12,7 +12,7 @@ export const onboarding: typeof english = {
   },
   title: 'आपकी दुकान',
   nameHint: 'ग्राहक इसे संदेशों और रसीदों पर देखेंगे।',
-  openingCash: 'अभी गल्ले में नकद (वैकल्पिक)',
+  openingCash: 'अभी गल्ले में नकद (ज़रूरी नहीं)',
   start: 'मेरी बही शुरू करें',
   fromCloud: 'मेरे अकाउंट से लाएँ',
   fromCloudDetail: 'गल्लाबही में साइन इन करें',

@@ -35,5 +35,5 @@ export const papers: typeof english = {
       write_off: 'आपने माफ़ किया',
     },
   },
-  payAsOn: '{{day}} को देना है',
+  payAsOn: '{{day}} तक की कुल बाकी',
 };

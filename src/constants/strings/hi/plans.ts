@@ -63,7 +63,7 @@ export const plans: typeof english = {
   },
   yourPlan: 'आपका प्लान',
   changeTerms: 'प्लान बदलने पर कितना देना है, यह स्टोर पहले दिखाएगा।',
-  signInFirst: 'पहले साइन इन करना होगा, ताकि प्रीमियम नए फ़ोन पर भी मिले।',
+  signInFirst: 'पहले साइन इन करना होगा, ताकि प्रीमियम नए फ़ोन पर भी मिले',
   restore: 'पिछली खरीद वापस पाएँ',
   standing: {
     renewing: '{{date}} को रिन्यू होगा।',

@@ -7,7 +7,7 @@ export const reminder: typeof english = {
   message: 'संदेश',
   whatsApp: 'WhatsApp',
   sms: 'SMS',
-  share: 'शेयर',
+  share: 'और तरीके',
   skip: 'छोड़ें',
   position: '{{total}} में से {{position}}',
   never: 'अभी याद नहीं दिलाया',

@@ -12,7 +12,7 @@ export const repeats: typeof english = {
   emptyHelp:
     'दूध, टिफ़िन, किराया या तनख़्वाह एक बार जोड़ें। फिर पूरा दिन दो टैप में दर्ज होगा।',
   kinds: {
-    credit: 'बिक्री या ख़रीद',
+    credit: 'बिक्री या खरीद',
     creditDetail: 'किसी ग्राहक या सप्लायर के लिए',
     expense: 'खर्च',
     expenseDetail: 'किराया, तनख़्वाह, महीने का बिल',
@@ -26,7 +26,7 @@ export const repeats: typeof english = {
     weekly: 'हर {{weekdays}}',
     months_one: 'हर महीने',
     months_other: 'हर {{count}} महीने में',
-    monthly: '{{months}}, {{date}} तारीख़ को',
+    monthly: '{{months}}, {{date}} तारीख को',
   },
   status: {
     ended: 'बंद',
@@ -126,7 +126,7 @@ export const repeats: typeof english = {
     open: '{{day}} खोलें',
     skip: 'इन दिनों नागा करें',
     checkClock:
-      'बहुत दिन छूटे हैं। इस फ़ोन में आज {{day}} है। यह ग़लत हो तो पहले फ़ोन की तारीख़ ठीक करें।',
+      'बहुत दिन छूटे हैं। इस फ़ोन में आज {{day}} है। यह गलत हो तो पहले फ़ोन की तारीख ठीक करें।',
     empty: 'कोई दिन नहीं छूटा',
   },
 };

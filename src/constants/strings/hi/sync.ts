@@ -7,6 +7,9 @@ export const sync: typeof english = {
   answer: 'चुनें कि क्या करना है',
   account: 'अकाउंट',
   lastSync: 'पिछला सिंक',
+  localOnly: 'आपकी बही सिर्फ़ इसी फ़ोन पर है',
+  localOnlyHelp:
+    'फ़ोन खोया तो बही भी खो जाएगी। साइन इन करें, या बैकअप फ़ाइल कहीं और रखें।',
   never: 'अभी नहीं हुआ',
   states: {
     noCloud: 'सिर्फ़ इसी फ़ोन में',
