@@ -14,6 +14,10 @@ export const rowStyles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: spacing.small,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: isLargeText ? '65%' : '45%' },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: isLargeText ? 'auto' : '45%',
+  },
   figures: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -1,8 +1,8 @@
 import { HINDI_CURRENCY_NAMES } from '../constants/hindiCurrencyNames';
 import {
-  CURRENCIES,
   type Currency,
   currencyOf,
+  listRetailCurrencies,
 } from '../domain/money/currencies';
 import { searchKey } from '../utils/text';
 
@@ -29,7 +29,7 @@ export function listCurrencies(
 ): Currency[] {
   const getSortKey = ({ code }: Currency): string =>
     code === firstCode ? '' : getCurrencyName(code, language).toLowerCase();
-  return [...CURRENCIES].sort((left, right) =>
+  return listRetailCurrencies().sort((left, right) =>
     getSortKey(left) < getSortKey(right) ? -1 : 1,
   );
 }

@@ -73,7 +73,7 @@ test('daily use: cash in to UPI stays out of the drawer, and a transfer to the b
 
   // Archiving makes room for the bank on the free plan.
   await openAccounts(app);
-  await button(app, 'UPI, UPI, ₹300').click();
+  await button(app, 'UPI, ₹300').click();
   await button(app, 'Archive').click();
   await addAccount(app, 'Bank');
   await backToCashbook(app);

@@ -38,7 +38,7 @@ test("counter: a ledger's search finds only its own entries", async ({
   await button(app, 'Search this ledger').click();
   await app.getByRole('searchbox').fill('tea');
 
-  await expect(button(app, /Tea/)).toHaveAccessibleName(/Tea leaves/);
+  await expect(button(app, /Tea/)).toHaveAccessibleName(/^Tea leaves/);
 });
 
 test("counter: All entries shows each day's totals", async ({ app }) => {

@@ -13,6 +13,7 @@ import {
 } from './support/book';
 import { countTaps, startOn } from './support/counter';
 import { device as phone } from './support/device';
+import { ledgerBook, loadBook, TODAY } from './support/loadBook';
 
 test('daily use: the paper book goes in at one tap a name, with balances, advances and due dates', async ({
   device,
@@ -131,4 +132,41 @@ test('daily use: Hindi and another currency are chosen at onboarding, and the la
   await choose(app, 'English');
   await openTab(app, 'Home');
   await expect(headline(app)).toHaveText('To receive¥0');
+});
+
+test.describe('a book with one opening balance, from today', () => {
+  test.beforeEach(({ device }) =>
+    loadBook(
+      device,
+      ledgerBook('Asha', [
+        { reason: 'opening', date: TODAY, amountMinor: 102_000 },
+      ]),
+    ),
+  );
+
+  test('daily use: the ledger’s total names the opening balance', async ({
+    app,
+  }) => {
+    await row(app, 'Asha,').click();
+
+    await expect(row(app, 'Total')).toContainText('Opening ₹1,020');
+  });
+
+  test('month end: the first bill is not for a month before the book began', async ({
+    app,
+  }) => {
+    await openTab(app, 'Reports');
+    await row(app, 'Monthly bills').click();
+
+    await expect(text(app, 'Bill for April 2026')).toBeVisible();
+  });
+
+  test('sync: with no account, the status leads to a backup file', async ({
+    app,
+  }) => {
+    await button(app, 'Sync: Off').click();
+    await button(app, 'Backup file').click();
+
+    await expect(button(app, 'Save file')).toBeVisible();
+  });
 });

@@ -6,6 +6,7 @@ import {
   type LastBillRun,
 } from '../../domain/messages/billQueue';
 import { bookValue, type LocalValue } from '../localValues';
+import { entriesByMonth } from '../queries/business';
 import type { Transaction } from '../transaction';
 
 const lastRun = bookValue<LastBillRun>('lastBillRun');
@@ -20,7 +21,13 @@ async function readRun(tx: Transaction, month: Month): Promise<BillRun> {
 /** Returns the run to resume or start. A pay-by date that has passed is left out. */
 export async function getCurrentBillRun(tx: Transaction): Promise<BillRun> {
   const { today } = tx;
-  const run = await readRun(tx, getBillingMonth(today, await lastRun.get(tx)));
+  const [firstMonth] = await entriesByMonth(tx);
+  const month = getBillingMonth(
+    today,
+    await lastRun.get(tx),
+    firstMonth?.month,
+  );
+  const run = await readRun(tx, month);
   return run.payByDay && run.payByDay < today
     ? { ...run, payByDay: undefined }
     : run;

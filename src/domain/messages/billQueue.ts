@@ -32,14 +32,22 @@ export interface BillProgress {
 const MONTH_END_DAY = 26;
 const RESUME_DAYS = 7;
 
-/** Returns the month of a run that was in use recently, or else the month that has just ended or is ending. */
-export function getBillingMonth(today: Day, lastRun?: LastBillRun): Month {
+/**
+ * Returns the month of a run that was in use recently, or else the month that has just ended or is ending.
+ * A book whose `firstEntryMonth` is this month has no earlier one to bill.
+ */
+export function getBillingMonth(
+  today: Day,
+  lastRun?: LastBillRun,
+  firstEntryMonth?: Month,
+): Month {
   if (
     lastRun &&
     lastRun.changedOn <= today &&
     daysBetween(lastRun.changedOn, today) <= RESUME_DAYS
   )
     return lastRun.month;
+  if (firstEntryMonth === monthOf(today)) return firstEntryMonth;
   const isMonthEnd = Number(today.slice(8)) >= MONTH_END_DAY;
   return addMonths(monthOf(today), isMonthEnd ? 0 : -1);
 }

@@ -10,7 +10,10 @@ export interface Currency {
 
 export const DEFAULT_CURRENCY = 'INR';
 
-/** ISO 4217's currencies, without the funds, metals and units of account that no shop is paid in. */
+/** Funds and units of account that have a symbol, as a currency does. */
+const FUND_CODES = ['BOV', 'CHE', 'CHW', 'COU', 'MXV', 'UYI', 'XSU', 'XUA'];
+
+/** The ISO 4217 codes that a book may be in: those with a symbol and at most three decimals. */
 export const CURRENCIES: readonly Currency[] = data.flatMap(
   ({ code, currency, digits }) => {
     const symbol = symbolOf(code);
@@ -19,6 +22,11 @@ export const CURRENCIES: readonly Currency[] = data.flatMap(
       : [];
   },
 );
+
+/** The currencies that a shop is paid in, which the owner chooses from. */
+export function listRetailCurrencies(): Currency[] {
+  return CURRENCIES.filter(({ code }) => !FUND_CODES.includes(code));
+}
 
 const byCode = new Map(CURRENCIES.map(currency => [currency.code, currency]));
 

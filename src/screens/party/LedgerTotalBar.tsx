@@ -37,11 +37,18 @@ export function LedgerTotalBar({ type, totals }: Props): ReactNode {
   const adjusted =
     totals.adjustedMinor > 0 &&
     t('bills.adjustedTotal', { amount: money(totals.adjustedMinor) });
+  const opening =
+    totals.openingAddedMinor !== 0 &&
+    t('bills.openingTotal', {
+      amount: balanceFigure(t, totals.openingAddedMinor, currency),
+    });
+  // The bar has room for one line about what its columns leave out.
+  const note = fontScale <= MAX_FONT_SCALE_FOR_NOTE && (adjusted || opening);
   const label = [
     t('bills.total'),
     `${titles.out} ${figures.out}`,
     `${titles.in} ${figures.in}`,
-    adjusted,
+    adjusted || opening,
   ];
   return (
     <>
@@ -50,16 +57,16 @@ export function LedgerTotalBar({ type, totals }: Props): ReactNode {
         onPress={() => setIsOpen(true)}
         style={styles.bar}
       >
-        <View style={styles.texts}>
+        <View style={note ? styles.textsWithNote : styles.texts}>
           <View style={styles.title}>
             <Text variant="row" tone="inverse">
               {t('bills.total')}
             </Text>
             <Icon name="chevron-up" size={18} tone="inverse" />
           </View>
-          {adjusted && fontScale <= MAX_FONT_SCALE_FOR_NOTE ? (
+          {note ? (
             <Text variant="detail" tone="inverse">
-              {adjusted}
+              {note}
             </Text>
           ) : null}
         </View>
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.tiny,
     backgroundColor: colors.primary,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
+  texts: { flexGrow: 1 },
+  textsWithNote: { flexGrow: 1, flexShrink: 1, flexBasis: '40%' },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.tiny },
 });

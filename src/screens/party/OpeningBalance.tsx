@@ -27,6 +27,11 @@ export function OpeningBalance({
     <>
       <Field
         label={t('party.opening')}
+        hint={
+          values.opening === ''
+            ? t(`party.${values.type}.openingHint`)
+            : undefined
+        }
         inputMode="decimal"
         {...bind('opening')}
       />

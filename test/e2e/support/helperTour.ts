@@ -67,7 +67,10 @@ export async function tourHelperScreens(driver: TourDriver) {
     driver.getButton('common.done'),
   );
   await driver.tap('common.done');
-  await driver.inspectScreen("the helper's customer", customerRow);
+  await driver.inspectScreen(
+    "the helper's customer",
+    row(app, driver.t('common.reasons.customer.payment')),
+  );
   await driver.goBack();
   await visitScreen(driver, 'helper.entriesToday', 'HelperEntries');
 

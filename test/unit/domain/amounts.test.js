@@ -13,6 +13,7 @@ import {
 import { getLocaleSeparators } from '../../../src/domain/money/separators';
 import {
   getCurrencyName,
+  listCurrencies,
   matchesCurrency,
 } from '../../../src/i18n/currencyWords';
 import { formatMoney } from '../../../src/i18n/money';
@@ -181,9 +182,9 @@ test('only text with an operator is a calculation', () => {
 });
 
 test('a currency is named in Hindi, or in English where it has no Hindi name', () => {
-  expect(['INR', 'SVC'].map(code => getCurrencyName(code, 'hi'))).toEqual([
+  expect(['INR', 'XSU'].map(code => getCurrencyName(code, 'hi'))).toEqual([
     'भारतीय रुपया',
-    'El Salvador Colon',
+    'Sucre',
   ]);
 });
 
@@ -196,3 +197,21 @@ test.each(['रुपया', 'rupee', 'inr', '₹'])(
     expect(matches.map(({ code }) => code)).toContain('INR');
   },
 );
+
+test('the currency list has the chosen one first, and then goes by name', () => {
+  const names = listCurrencies('en', 'INR').map(({ name }) => name);
+
+  expect(names.slice(0, 3)).toEqual([
+    'Indian Rupee',
+    'Afghani',
+    'Algerian Dinar',
+  ]);
+});
+
+test('every currency in the list has a Hindi name', () => {
+  const untranslated = listCurrencies('hi', 'INR').filter(
+    ({ code, name }) => getCurrencyName(code, 'hi') === name,
+  );
+
+  expect(untranslated).toEqual([]);
+});

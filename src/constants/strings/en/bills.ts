@@ -5,6 +5,7 @@ export const bills = {
   paidNowBy: 'Paid now by {{account}}',
   withDiscount: 'With {{amount}} discount',
   total: 'Total',
+  openingTotal: 'Opening {{amount}}',
   adjustedTotal: 'Returns, discounts {{amount}}',
   help: 'Tick the bills that a payment or a return is for.',
   noneOpenHelp: 'Every bill is paid. A new one stays here until it is cleared.',

@@ -13,5 +13,5 @@ export const expenses = {
   tail: '{{more}} more',
   empty: 'No expenses here',
   emptyHelp:
-    'Tap Add expense for rent, salaries, bills and the like, or change the filters above.',
+    'Tap Add expense for rent, salaries, bills and the like, or change the filters above. A Cash out shows here once it has a category.',
 };

@@ -5,6 +5,7 @@ export const party = {
     delete: 'Delete customer',
     sameName:
       'You already have a customer called {{name}}. You can still save.',
+    openingHint: 'What they owe you today.',
     noEntriesHelp:
       'Tap Gave when they take goods on credit, and Got when they pay.',
   },
@@ -14,6 +15,7 @@ export const party = {
     delete: 'Delete supplier',
     sameName:
       'You already have a supplier called {{name}}. You can still save.',
+    openingHint: 'What you owe them today.',
     noEntriesHelp:
       'Tap Purchase when you buy on credit, and Paid when you pay.',
   },

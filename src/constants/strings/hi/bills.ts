@@ -7,6 +7,7 @@ export const bills: typeof english = {
   paidNowBy: 'साथ में {{account}} से भुगतान',
   withDiscount: 'साथ में {{amount}} की छूट',
   total: 'कुल',
+  openingTotal: 'शुरुआती {{amount}}',
   adjustedTotal: 'वापसी, छूट {{amount}}',
   help: 'जिन बिलों का भुगतान या वापसी है, उन पर निशान लगाएँ।',
   noneOpenHelp: 'हर बिल चुकता है। नया बिल चुकने तक यहाँ रहेगा।',

@@ -17,7 +17,7 @@ export const cashbook: typeof english = {
   net: '{{month}} की घट-बढ़',
   figures: {
     opening: 'शुरू में',
-    added: 'जोड़ा गया शुरुआती बाकी',
+    added: 'जोड़ी गई शुरुआती बाकी',
     in: 'आया',
     out: 'गया',
     closing: 'आख़िर में',

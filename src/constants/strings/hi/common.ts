@@ -89,7 +89,7 @@ export const common: typeof english = {
     advance: 'एडवांस',
     settled: 'हिसाब बराबर',
   },
-  runningBalance: 'बाकी {{amount}}',
+  runningBalance: 'बाकी\u00a0{{amount}}',
   kinds: {
     customer: { credit: 'दिया', payment: 'मिला' },
     supplier: { credit: 'खरीदा', payment: 'चुकाया' },
