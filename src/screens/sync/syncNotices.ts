@@ -20,10 +20,15 @@ export function useUpdateNotice(): HomeNotice | undefined {
 export function useQuestionNotice(): HomeNotice | undefined {
   const { t } = useTranslation();
   const { navigate } = useNavigation();
-  if (!useSyncStatus(status => awaitsAnswer(status.question))) return undefined;
+  const question = useSyncStatus(status => status.question);
+  if (!awaitsAnswer(question)) return undefined;
   return {
     icon: 'cloud-alert-outline',
-    message: t('sync.notices.question'),
+    message: t(
+      question === 'currency'
+        ? 'sync.notices.currency'
+        : 'sync.notices.question',
+    ),
     onPress: () => navigate('LinkBook'),
   };
 }

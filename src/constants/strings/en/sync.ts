@@ -28,6 +28,7 @@ export const sync = {
   notices: {
     unreadable: 'Figures are incomplete until you update the app.',
     question: 'Sync has stopped and needs your answer.',
+    currency: 'Sync has stopped. Choose one currency for correct figures.',
   },
   currency: {
     title: 'Which currency is your book in?',

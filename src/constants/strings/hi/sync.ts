@@ -30,6 +30,7 @@ export const sync: typeof english = {
   notices: {
     unreadable: 'ऐप अपडेट करने तक हिसाब अधूरा है।',
     question: 'सिंक रुका है, आपका जवाब चाहिए।',
+    currency: 'सिंक रुका है। सही हिसाब के लिए एक मुद्रा चुनें।',
   },
   currency: {
     title: 'आपकी बही किस मुद्रा में है?',
