@@ -78,6 +78,15 @@ function getLostEditIds(
     : undefined;
 }
 
+/** An unsent deletion that beats a live version is new to the cloud, however long ago it was first made. */
+function renewDeletion({ kept, loser }: Resolution): Stored['record'] {
+  const { record, syncState } = kept;
+  // A `deletedAt` of 0 marks a record that bypasses the bin.
+  return syncState === 'local' && record.deletedAt && loser?.deleted === false
+    ? { ...record, deletedAt: Math.max(record.deletedAt, record.updatedAt) }
+    : record;
+}
+
 async function storeResolution(
   tx: Transaction,
   run: Run,
@@ -91,6 +100,7 @@ async function storeResolution(
     wasDeletedHere(ours) && kept.record.deleted && isRepairEdit(kept.record);
   await putStored(tx, collection, {
     ...kept,
+    record: renewDeletion(resolution),
     marks: {
       ...kept.marks,
       lostEditIds: getLostEditIds(ours, theirs, resolution),

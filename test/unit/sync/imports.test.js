@@ -6,6 +6,7 @@ import {
   undoPartyMerge,
 } from '../../../src/database';
 import { undoImport } from '../../../src/database/commands/undoImport';
+import { DAY_MS } from '../../../src/domain/calendar/days';
 import { importContent, listEntries, readRupees } from '../import/support';
 import { MemoryServer } from '../support/memoryCloud';
 import { syncAll, twoPhones } from '../support/phones';
@@ -63,6 +64,20 @@ describe('after an import is undone on one phone', () => {
 
   test('another phone imports its rows again', async () => {
     expect((await importOnOtherPhone(LONGER_LEDGER)).Suresh).toBe(350);
+  });
+
+  test('a row imported again a month later is in the bin if a merge of its old deletion wins', async () => {
+    await syncAll(a, b);
+    a.server.pass(31 * DAY_MS);
+    await syncAll(a, b);
+    await importContent(b.book, LEDGER);
+    await b.sync();
+    a.server.pass(1000);
+
+    await mergeParties(a.book, { sourceId: 'Suresh', targetId: 'ram' });
+
+    await syncAll(a, b);
+    expect((await b.bin()).map(({ record }) => record.id)).toContain(sale.id);
   });
 
   test('a row that was restored and then deleted by hand stays out', async () => {
