@@ -1,5 +1,5 @@
 import type { Day } from '../../domain/calendar/days';
-import { addToDues, type Dues, NO_DUES } from '../../domain/ledger/bills';
+import { addToDues, NO_DUES } from '../../domain/ledger/bills';
 import { groupBy } from '../../utils/groupBy';
 import type { Transaction } from '../transaction';
 import {

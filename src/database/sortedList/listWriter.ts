@@ -2,10 +2,13 @@ import isEqual from 'fast-deep-equal';
 import { chunks } from '../../utils/chunks';
 import { groupBy } from '../../utils/groupBy';
 import { DamageError } from '../errors';
-import { getPageKey } from '../keys';
 import type { Child, ListRow, Page, Pages, SortKey } from './pages';
+import { getItems } from './patches';
+import { storePages } from './storePages';
 
 const LOWEST_KEY: SortKey = [];
+/** A page splits only at this multiple of the page size, so that one row added to a full page makes no new page. */
+const SPLIT_FACTOR = 1.25;
 
 /** A list in two parts. Rows from `tailBound` on are in `tailRows`, and earlier ones under `tree`. */
 interface RootParts<Row> {
@@ -13,10 +16,6 @@ interface RootParts<Row> {
   tailRows: readonly Row[];
   /** Undefined in a list of format 1, which has no tail. */
   tailBound?: SortKey;
-}
-
-function getItemCount(page: Page<ListRow>): number {
-  return (page.rows ?? page.children ?? []).length;
 }
 
 function splitRoot<Row>({ rows = [], children }: Page<Row>): RootParts<Row> {
@@ -38,17 +37,21 @@ function getSeparator(previousRow: ListRow, row: ListRow): SortKey {
   return row.slice(0, cellIndex + 1);
 }
 
-/** Applies one batch of removals and insertions to a list, rewriting each affected page once. */
+/** Applies one batch of removals and insertions to a list, editing each affected page once. */
 export class ListWriter<Row extends ListRow> {
   private pageCount = 0;
+  private readonly editedPages = new Map<number, Page<Row> | undefined>();
+  private readonly maxItemCount: number;
 
-  constructor(private readonly pages: Pages<Row>) {}
+  constructor(private readonly pages: Pages<Row>) {
+    this.maxItemCount = Math.ceil(pages.pageSize * SPLIT_FACTOR);
+  }
 
   async update(
     removedKeys: readonly SortKey[],
     addedRows: readonly Row[],
   ): Promise<void> {
-    const { pageSize, compare } = this.pages;
+    const { tx, rootKey, pageSize, compare } = this.pages;
     const root = await this.pages.readRoot();
     this.pageCount = root.made ?? 0;
     const { tree, tailRows, tailBound } = splitRoot(root);
@@ -72,13 +75,7 @@ export class ListWriter<Row extends ListRow> {
       sortedRows.slice(0, treeRowCount).concat(rows.slice(0, movedCount)),
       true,
     );
-    if (
-      editedTree === tree &&
-      rows === tailRows &&
-      this.pageCount === root.made
-    )
-      return;
-    this.writeRoot({
+    const content = this.joinRoot({
       tree: editedTree,
       tailRows: rows.slice(movedCount),
       tailBound:
@@ -86,23 +83,29 @@ export class ListWriter<Row extends ListRow> {
           ? getSeparator(rows[movedCount - 1] as Row, rows[movedCount] as Row)
           : tailBound,
     });
+    const patches = await storePages(this.pages, root, this.editedPages);
+    const isUnchanged =
+      editedTree === tree &&
+      rows === tailRows &&
+      patches === root.patches &&
+      this.pageCount === root.made;
+    if (!isUnchanged)
+      tx.set(rootKey, { ...content, made: this.pageCount, patches });
   }
 
-  private writeRoot({ tree, tailRows, tailBound }: RootParts<Row>): void {
-    const { tx, rootKey, pageSize } = this.pages;
+  /** Returns the root's rows or children. A tree that does not fit in the root gets another level. */
+  private joinRoot({ tree, tailRows, tailBound }: RootParts<Row>): Page<Row> {
     let top = tree;
-    while (getItemCount(top) > (top.children ? pageSize : 0))
+    while (getItems(top).length > (top.children ? this.maxItemCount : 0))
       top = {
         children: this.writePages(++this.pageCount, LOWEST_KEY, top, true),
       };
     const tail = { rows: tailRows };
-    if (!top.children) {
-      tx.set(rootKey, { rows: tailRows, made: this.pageCount });
-      return;
-    }
-    const children = [...top.children];
-    if (tailBound) children.push([tail, tailBound, this.pages.getSums(tail)]);
-    tx.set(rootKey, { children, made: this.pageCount });
+    if (!top.children) return tail;
+    if (!tailBound) return top;
+    return {
+      children: [...top.children, [tail, tailBound, this.pages.getSums(tail)]],
+    };
   }
 
   /** Returns the edited content, which may exceed a page, or `page` itself if that needs no rewrite. */
@@ -196,12 +199,16 @@ export class ListWriter<Row extends ListRow> {
     content: Page<Row>,
     isLastPage: boolean,
   ): Child<Row>[] {
-    const { tx, rootKey, pageSize } = this.pages;
+    const { pageSize } = this.pages;
     const { rows = [], children } = content;
-    const itemCount = getItemCount(content);
+    const itemCount = getItems(content).length;
     if (itemCount === 0) {
-      tx.set(getPageKey(rootKey, pageNumber), undefined);
+      this.editedPages.set(pageNumber, undefined);
       return [];
+    }
+    if (itemCount <= this.maxItemCount) {
+      this.editedPages.set(pageNumber, content);
+      return [[pageNumber, lowerBound, this.pages.getSums(content)]];
     }
     // The tail fills the tree from its end, so the last page is split with its left part full.
     const partSize = isLastPage
@@ -215,7 +222,7 @@ export class ListWriter<Row extends ListRow> {
       getSeparator(rows[start - 1] as Row, rows[start] as Row);
     return parts.map((part, index) => {
       const number = index === 0 ? pageNumber : ++this.pageCount;
-      tx.set(getPageKey(rootKey, number), part);
+      this.editedPages.set(number, part);
       return [
         number,
         index === 0 ? lowerBound : getLowerBound(index * partSize),

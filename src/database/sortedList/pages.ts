@@ -2,6 +2,7 @@ import { countLeading } from '../../utils/countLeading';
 import { DamageError } from '../errors';
 import { getPageKey } from '../keys';
 import type { Transaction } from '../transaction';
+import { applyPatch, type PagePatches } from './patches';
 
 /** A row is an array of JSON values. Its key cells are strings or numbers. */
 export type ListRow = readonly unknown[];
@@ -28,11 +29,14 @@ export type Child<Row> = readonly [
   sums: number[],
 ];
 
-/** A page holds rows or, above the lowest level, children. The root also counts the pages made so far. */
+/** A page holds rows or, above the lowest level, children. */
 export interface Page<Row> {
   rows?: readonly Row[];
   children?: readonly Child<Row>[];
+  /** In the root: how many pages were made so far. */
   made?: number;
+  /** In the root: the changes that other pages' stored values lack. */
+  patches?: PagePatches;
 }
 
 export function sumColumns(vectors: readonly number[][]): number[] {
@@ -47,8 +51,11 @@ export function sumColumns(vectors: readonly number[][]): number[] {
   return totals;
 }
 
-/** Reads and searches the pages of one list. Pages are shared through the cache, and are never mutated. */
+/** Reads, writes and searches the pages of one list. Pages are shared through the cache, and are never mutated. */
 export class Pages<Row extends ListRow> {
+  /** Those of the root that was read last. Every operation starts at the root. */
+  private patches?: PagePatches;
+
   constructor(
     readonly tx: Transaction,
     readonly rootKey: string,
@@ -57,16 +64,30 @@ export class Pages<Row extends ListRow> {
   ) {}
 
   async readRoot(): Promise<Page<Row>> {
-    return (await this.tx.get<Page<Row>>(this.rootKey)) ?? {};
+    const root = (await this.tx.get<Page<Row>>(this.rootKey)) ?? {};
+    this.patches = root.patches;
+    return root;
   }
 
   async readChild(child: Child<Row> | undefined): Promise<Page<Row>> {
-    const page =
-      typeof child?.[0] === 'number'
-        ? await this.tx.get<Page<Row>>(getPageKey(this.rootKey, child[0]))
-        : child?.[0];
+    if (!child) throw new DamageError(this.rootKey);
+    if (typeof child[0] !== 'number') return child[0];
+    const patch = this.patches?.[child[0]];
+    const stored = await this.readStored(child[0]);
+    return patch ? applyPatch(stored, patch) : stored;
+  }
+
+  /** Returns a page without its patch. */
+  async readStored(pageNumber: number): Promise<Page<Row>> {
+    const page = await this.tx.get<Page<Row>>(
+      getPageKey(this.rootKey, pageNumber),
+    );
     if (!page) throw new DamageError(this.rootKey);
     return page;
+  }
+
+  write(pageNumber: number, page: Page<Row> | undefined): void {
+    this.tx.set(getPageKey(this.rootKey, pageNumber), page);
   }
 
   prefetchChildren(

@@ -3,6 +3,7 @@ import { bytesIn, MeteredStorage } from '../../../dev/bench/meteredStorage';
 import { OPERATIONS } from '../../../dev/bench/operations';
 import {
   Book,
+  checkBook,
   getPartySummary,
   moveToBin,
   runJob,
@@ -88,22 +89,25 @@ test('after 10,000 parties were deleted, a save writes at most 64 KB', async () 
   expect(bytesIn(storage.writes)).toBeLessThan(64_000);
 });
 
+const createBill = id => ({
+  id,
+  kind: 'credit',
+  partyId: 'ram',
+  amountMinor: 100_000,
+});
+
+const createPayment = ids => ({
+  kind: 'payment',
+  partyId: 'ram',
+  amountMinor: 100_000 * ids.length,
+  allocations: ids.map(billId => ({ billId, amountMinor: 100_000 })),
+});
+
 test('in a ledger of 2,000 chosen bills, a payment for 50 more writes at most 64 KB', async () => {
   const shop = await openShop();
   const billIds = Array.from({ length: 2050 }, () => newId());
-  const createPayment = ids => ({
-    kind: 'payment',
-    partyId: 'ram',
-    amountMinor: 100_000 * ids.length,
-    allocations: ids.map(billId => ({ billId, amountMinor: 100_000 })),
-  });
   await saveAll(shop.book, [
-    ...billIds.map(id => ({
-      id,
-      kind: 'credit',
-      partyId: 'ram',
-      amountMinor: 100_000,
-    })),
+    ...billIds.map(createBill),
     ...chunks(billIds.slice(0, 2000), 10).map(createPayment),
   ]);
   const storage = new MeteredStorage(shop.storage.values);
@@ -114,4 +118,34 @@ test('in a ledger of 2,000 chosen bills, a payment for 50 more writes at most 64
   );
 
   expect(bytesIn(storage.writes)).toBeLessThan(64_000);
+});
+
+describe('a payment for 50 bills that are scattered among 5,000 paid ones', () => {
+  const BILL_INTERVAL = 100;
+  const billIds = Array.from({ length: 50 * BILL_INTERVAL }, () => newId());
+  let storage;
+
+  beforeAll(async () => {
+    const shop = await openShop();
+    const paidIds = billIds.filter((_, index) => index % BILL_INTERVAL > 0);
+    const openIds = billIds.filter((_, index) => index % BILL_INTERVAL === 0);
+    await saveAll(shop.book, [
+      ...billIds.map(createBill),
+      ...chunks(paidIds, 50).map(createPayment),
+    ]);
+    storage = new MeteredStorage(shop.storage.values);
+    const book = await Book.open(storage);
+
+    await book.write(tx => saveEntry(tx, entryOf(createPayment(openIds))));
+  });
+
+  test('writes at most 64 KB', () => {
+    expect(bytesIn(storage.writes)).toBeLessThan(64_000);
+  });
+
+  test('leaves the figures that a rebuild gives', async () => {
+    const copy = await Book.open(new MeteredStorage(new Map(storage.values)));
+
+    expect((await checkBook(copy)).wasRepaired).toBe(false);
+  });
 });

@@ -91,6 +91,34 @@ test('an append that fits in the tail writes only the root', async () => {
   expect(Object.keys(storage.writes.at(-1))).toEqual(['list']);
 });
 
+describe('a change that is scattered over many pages', () => {
+  const rows = Array.from({ length: 100 }, (_, index) => [index, 1]);
+  const removedRows = rows.filter(([index]) => index % 10 === 0);
+  let storage;
+  let book;
+
+  beforeEach(async () => {
+    storage = new MeteredStorage();
+    book = await Book.open(storage);
+    await book.write(tx => listIn(tx).update([], rows));
+    await book.write(tx => listIn(tx).update(removedRows, []));
+  });
+
+  test('writes the root and two pages', () => {
+    expect(Object.keys(storage.writes.at(-1))).toHaveLength(3);
+  });
+
+  test('is written out to its pages by later updates', async () => {
+    for (let index = 100; index < 160; index++)
+      await book.write(tx => listIn(tx).insert([index, 1]));
+
+    expect(JSON.parse(storage.values.get('list#4')).rows).toEqual([
+      [9, 1],
+      [11, 1],
+    ]);
+  });
+});
+
 test('a list of format 1, which has no tail, can be edited', async () => {
   const root = {
     children: [
@@ -114,28 +142,36 @@ test('a list of format 1, which has no tail, can be edited', async () => {
   expect(rows.map(row => row[0])).toEqual([1, 5, 9]);
 });
 
-test('batches of removals and insertions give the same list as a sorted array', async () => {
-  const batches = fc.array(
-    fc.uniqueArray(key, { maxLength: 60, size: 'max' }),
-    { maxLength: 8 },
-  );
-  const property = fc.asyncProperty(batches, async toggledKeys => {
-    const book = await Book.open(new MemoryStorage());
-    const toRows = keys => keys.map(each => [each, each]);
-    let keys = [];
-    for (const batch of toggledKeys) {
-      const removed = batch.filter(each => keys.includes(each));
-      const added = batch.filter(each => !keys.includes(each));
-      await book.write(tx => listIn(tx).update(toRows(removed), toRows(added)));
-      keys = [...keys.filter(each => !removed.includes(each)), ...added].sort(
-        (a, b) => a - b,
-      );
+test.each([
+  { maxKey: 80, maxLength: 60, numRuns: 80 },
+  { maxKey: 600, maxLength: 400, numRuns: 15 },
+])(
+  'batches of up to $maxLength removals and insertions give the same list as a sorted array',
+  async ({ maxKey, maxLength, numRuns }) => {
+    const batches = fc.array(
+      fc.uniqueArray(fc.nat(maxKey), { maxLength, size: 'max' }),
+      { maxLength: 8 },
+    );
+    const property = fc.asyncProperty(batches, async toggledKeys => {
+      const book = await Book.open(new MemoryStorage());
+      const toRows = keys => keys.map(each => [each, each]);
+      let keys = [];
+      for (const batch of toggledKeys) {
+        const removed = batch.filter(each => keys.includes(each));
+        const added = batch.filter(each => !keys.includes(each));
+        await book.write(tx =>
+          listIn(tx).update(toRows(removed), toRows(added)),
+        );
+        keys = [...keys.filter(each => !removed.includes(each)), ...added].sort(
+          (a, b) => a - b,
+        );
 
-      expect(await book.read(tx => listIn(tx).range())).toEqual(toRows(keys));
-      expect((await book.read(tx => listIn(tx).sums()))[0] ?? 0).toBe(
-        total(toRows(keys)),
-      );
-    }
-  });
-  await fc.assert(property, { seed: 7, numRuns: 80 });
-});
+        expect(await book.read(tx => listIn(tx).range())).toEqual(toRows(keys));
+        expect((await book.read(tx => listIn(tx).sums()))[0] ?? 0).toBe(
+          total(toRows(keys)),
+        );
+      }
+    });
+    await fc.assert(property, { seed: 7, numRuns, endOnFailure: true });
+  },
+);
