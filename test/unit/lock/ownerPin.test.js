@@ -9,18 +9,37 @@ test('with no PIN the book is open, however long the app was away and whatever t
   expect([phone.lock().status, phone.hidden]).toEqual(['open', false]);
 });
 
-test('a PIN locks each launch and hides the app in the switcher, until it is removed', async () => {
+test('a PIN locks each launch and hides the app in the switcher', async () => {
   const phone = await phoneWithPin();
   await phone.launch();
   expect([phone.lock().status, phone.hidden]).toEqual(['locked', true]);
-  expect(await phone.lock().checkPin('१२३४')).toBe('right');
-  await phone.lock().removePin();
-  expect([[...phone.keychain.values()], phone.hidden]).toEqual([
-    ['null'],
-    false,
-  ]);
+});
+
+test('a PIN may be typed in another script’s digits', async () => {
+  const phone = await phoneWithPin();
   await phone.launch();
-  expect(phone.lock().status).toBe('open');
+  expect(await phone.lock().checkPin('१२३४')).toBe('right');
+});
+
+describe('removing the PIN', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await phoneWithPin();
+    await phone.lock().removePin();
+  });
+
+  test('leaves no hash in the keychain', () => {
+    expect([...phone.keychain.values()]).toEqual(['null']);
+  });
+
+  test('shows the app in the switcher', () => {
+    expect(phone.hidden).toBe(false);
+  });
+
+  test('leaves the next launch open', async () => {
+    await phone.launch();
+    expect(phone.lock().status).toBe('open');
+  });
 });
 
 test('only salted hashes are kept, and the PIN’s only in the keychain', async () => {
@@ -63,21 +82,39 @@ test.each([
   expect(phone.lock().status).toBe(status);
 });
 
-test('five wrong tries start a 30 s wait that refuses even the right PIN, and each later one does too', async () => {
+test.each([
+  [4, 0],
+  [5, 30],
+])('%i wrong tries give a wait of %i s', async (tryCount, waitSeconds) => {
   const phone = await phoneWithPin();
-  await phone.guess(4);
-  expect(phone.lock().waitSeconds).toBe(0);
-  await phone.guess(1);
-  expect(phone.lock().waitSeconds).toBe(30);
-  jest.advanceTimersByTime(29_999);
-  expect(await phone.lock().checkPin('1234')).toBe('wait');
-  jest.advanceTimersByTime(1);
-  await phone.guess(1);
-  expect(phone.lock().waitSeconds).toBe(30);
-  jest.advanceTimersByTime(30_000);
-  expect(await phone.lock().checkPin('1234')).toBe('right');
-  await phone.guess(4);
-  expect(phone.lock().waitSeconds).toBe(0);
+  await phone.guess(tryCount);
+  expect(phone.lock().waitSeconds).toBe(waitSeconds);
+});
+
+describe('after five wrong tries', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await phoneWithPin();
+    await phone.guess(5);
+  });
+
+  test('the right PIN is refused until the wait ends', async () => {
+    jest.advanceTimersByTime(29_999);
+    expect(await phone.lock().checkPin('1234')).toBe('wait');
+  });
+
+  test('the next wrong try starts another wait', async () => {
+    jest.advanceTimersByTime(30_000);
+    await phone.guess(1);
+    expect(phone.lock().waitSeconds).toBe(30);
+  });
+
+  test('the right PIN resets the count', async () => {
+    jest.advanceTimersByTime(30_000);
+    expect(await phone.lock().checkPin('1234')).toBe('right');
+    await phone.guess(4);
+    expect(phone.lock().waitSeconds).toBe(0);
+  });
 });
 
 test('tries sent together are counted one by one', async () => {
@@ -108,23 +145,44 @@ test('setting the clock neither ends a running wait nor makes it longer than 30 
   expect(phone.lock().waitSeconds).toBe(30);
 });
 
-test('the recovery code shares the PIN’s count, is read however it is spaced, and goes with its PIN', async () => {
+test('the recovery code shares the PIN’s count of wrong tries', async () => {
   const phone = await phoneWithPin();
-  const { checkRecoveryCode, checkPin, setPin } = phone.lock();
+  const { checkRecoveryCode } = phone.lock();
   await phone.guess(4);
   expect(await checkRecoveryCode('1234')).toBe('wrong');
   expect(await checkRecoveryCode(phone.recoveryCode)).toBe('wait');
   jest.advanceTimersByTime(30_000);
-  expect(
-    await checkRecoveryCode(` ${phone.recoveryCode.replace(/ /g, '-')}\n`),
-  ).toBe('right');
+  expect(await checkRecoveryCode(phone.recoveryCode)).toBe('right');
+});
 
-  await setPin('9876');
-  await phone.lock().confirmRecoveryCode();
-  expect(await checkRecoveryCode(phone.recoveryCode)).toBe('wrong');
-  expect(await checkPin('1234')).toBe('wrong');
-  expect(await checkPin('9876')).toBe('right');
-  expect(phone.listPinSecrets()).toHaveLength(1);
+test('the recovery code is read however it is spaced', async () => {
+  const phone = await phoneWithPin();
+  const typedCode = ` ${phone.recoveryCode.replace(/ /g, '-')}\n`;
+  expect(await phone.lock().checkRecoveryCode(typedCode)).toBe('right');
+});
+
+describe('a change of PIN', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await phoneWithPin();
+    await phone.lock().setPin('9876');
+    await phone.lock().confirmRecoveryCode();
+  });
+
+  test('replaces the old PIN', async () => {
+    expect(await phone.lock().checkPin('1234')).toBe('wrong');
+    expect(await phone.lock().checkPin('9876')).toBe('right');
+  });
+
+  test('invalidates the old recovery code', async () => {
+    expect(await phone.lock().checkRecoveryCode(phone.recoveryCode)).toBe(
+      'wrong',
+    );
+  });
+
+  test('deletes the old PIN from the keychain', () => {
+    expect(phone.listPinSecrets()).toHaveLength(1);
+  });
 });
 
 test('a PIN left in the keychain by a deleted app does not lock a fresh install', async () => {
@@ -163,40 +221,69 @@ test('a keychain that never answers is given up on', async () => {
   expect(await verdict).toBe('unreadable');
 });
 
-test('on a full phone a change of PIN fails whole, the right PIN opens, and wrong ones still count', async () => {
-  const phone = await phoneWithPin();
-  phone.storage.writesLeft = 0;
-  await expect(phone.lock().setPin('9876')).rejects.toThrow('full');
-  expect(await phone.lock().checkPin('9876')).toBe('wrong');
-  expect(await phone.lock().checkPin('1234')).toBe('right');
-  await phone.guess(5);
-  expect(phone.lock().waitSeconds).toBe(30);
+describe('on a full phone', () => {
+  let phone;
+  beforeEach(async () => {
+    phone = await phoneWithPin();
+    phone.storage.writesLeft = 0;
+  });
+
+  test('a change of PIN fails whole', async () => {
+    await expect(phone.lock().setPin('9876')).rejects.toThrow('full');
+    expect(await phone.lock().checkPin('9876')).toBe('wrong');
+    expect(await phone.lock().checkPin('1234')).toBe('right');
+  });
+
+  test('wrong tries still count', async () => {
+    await phone.guess(5);
+    expect(phone.lock().waitSeconds).toBe(30);
+  });
 });
 
-test('biometric unlock needs a confirmed finger, outlasts a change of PIN, and ends with the PIN', async () => {
-  const phone = await phoneWithPin();
-  phone.finger = false;
-  expect(await phone.lock().setBiometric(true)).toBe(false);
-  expect(phone.lock().biometric).toBe(false);
-  phone.finger = true;
-  await phone.lock().setBiometric(true);
-  await phone.lock().setPin('9876');
-  await phone.launch();
-  expect(phone.lock().biometric).toBe(true);
-  await phone.lock().removePin();
-  await phone.lock().setPin('1111');
-  await phone.launch();
-  expect(phone.lock().biometric).toBe(false);
+describe('biometric unlock', () => {
+  test('needs a confirmed finger', async () => {
+    const phone = await phoneWithPin();
+    phone.finger = false;
+    expect(await phone.lock().setBiometric(true)).toBe(false);
+    expect(phone.lock().biometric).toBe(false);
+  });
+
+  test('outlasts a change of PIN', async () => {
+    const phone = await phoneWithPin();
+    await phone.lock().setBiometric(true);
+    await phone.lock().setPin('9876');
+    await phone.launch();
+    expect(phone.lock().biometric).toBe(true);
+  });
+
+  test('ends when the PIN is removed', async () => {
+    const phone = await phoneWithPin();
+    await phone.lock().setBiometric(true);
+    await phone.lock().removePin();
+    await phone.lock().setPin('1111');
+    await phone.launch();
+    expect(phone.lock().biometric).toBe(false);
+  });
 });
 
-test('a question for the PIN passes when none is set, and is answered no when the app locks over it', async () => {
-  expect(await (await newPhone()).lock().confirmPin()).toBe(true);
-  const phone = await phoneWithPin();
-  const asked = phone.lock().confirmPin();
-  expect(await phone.lock().confirmPin()).toBe(false);
-  phone.goAway(() => jest.advanceTimersByTime(90_000));
-  expect(await asked).toBe(false);
-  expect(phone.lock().answer).toBeUndefined();
+describe('a prompt for the PIN', () => {
+  test('passes when no PIN is set', async () => {
+    expect(await (await newPhone()).lock().confirmPin()).toBe(true);
+  });
+
+  test('is refused while another is open', async () => {
+    const phone = await phoneWithPin();
+    phone.lock().confirmPin();
+    expect(await phone.lock().confirmPin()).toBe(false);
+  });
+
+  test('is answered no when the app locks over it', async () => {
+    const phone = await phoneWithPin();
+    const confirmation = phone.lock().confirmPin();
+    phone.goAway(() => jest.advanceTimersByTime(90_000));
+    expect(await confirmation).toBe(false);
+    expect(phone.lock().answer).toBeUndefined();
+  });
 });
 
 describe('a damaged lock', () => {
