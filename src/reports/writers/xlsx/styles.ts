@@ -56,7 +56,7 @@ export function formatStyles(currency: string): string {
       wrapText = 0,
     }) =>
       `<xf numFmtId="${numFmtId}" fontId="${fontId}" fillId="${fillId}" borderId="0" xfId="0" applyNumberFormat="1" applyFont="1" applyFill="1" applyAlignment="1">` +
-      `<alignment horizontal="${horizontal}" vertical="top" wrapText="${wrapText}"/></xf>`,
+      `<alignment horizontal="${horizontal}" wrapText="${wrapText}"/></xf>`,
   );
   return [
     `${DECLARATION}<styleSheet xmlns="${MAIN_NAMESPACE}">`,
