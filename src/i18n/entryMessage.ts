@@ -54,7 +54,7 @@ export function composeEntryMessage({
   today,
 }: EntryMessageFacts): string {
   const t = getMessageTranslator(language);
-  const money = (minor: number): string =>
+  const formatMinor = (minor: number): string =>
     formatMoney(minor, business.currency);
   const details = [formatEntryNumber(t, entry), tidyLine(entry.note)]
     .filter(Boolean)
@@ -63,16 +63,18 @@ export function composeEntryMessage({
   const sentences = [
     `${directionMark}${business.name}${directionMark}:`,
     t(`messages.entry.events.${getEventKey(entry)}`, {
-      amount: money(entry.amountMinor),
+      amount: formatMinor(entry.amountMinor),
       day: dayName(t, entry.date, today),
       details: details && ` (${details})`,
     }),
     entry.paidNowMinor &&
-      t('messages.entry.paidNow', { amount: money(entry.paidNowMinor) }),
+      t('messages.entry.paidNow', { amount: formatMinor(entry.paidNowMinor) }),
     entry.discountMinor &&
-      t('messages.entry.discount', { amount: money(entry.discountMinor) }),
+      t('messages.entry.discount', {
+        amount: formatMinor(entry.discountMinor),
+      }),
     t(`messages.entry.${getBalanceKey(balanceMinor)}`, {
-      amount: money(Math.abs(balanceMinor)),
+      amount: formatMinor(Math.abs(balanceMinor)),
     }),
   ];
   const text = sentences.filter(Boolean).join(' ');

@@ -53,24 +53,26 @@ export function getReminderValues(
   facts: ReminderFacts,
 ): TemplateValues {
   const { party, business, today } = facts;
-  const money = (minor: number): string =>
+  const formatMinor = (minor: number): string =>
     formatMoney(minor, business.currency);
   const part = pressingPart(party, today);
   const details = [
     part &&
       t(`messages.reminder.${part.state}`, {
-        amount: money(part.amountMinor),
+        amount: formatMinor(part.amountMinor),
         day: dayName(t, part.dueDate),
       }),
     ...formatBillLines(t, facts),
     party.disputedMinor &&
-      t('messages.reminder.disputed', { amount: money(party.disputedMinor) }),
+      t('messages.reminder.disputed', {
+        amount: formatMinor(party.disputedMinor),
+      }),
   ];
   return {
     name: party.name,
     shop: business.name,
     month: monthName(t, monthOf(today)),
-    amount: money(party.balanceMinor),
+    amount: formatMinor(party.balanceMinor),
     details: details.filter(Boolean).join('\n'),
     payment: formatHowToPay(t, business),
   };

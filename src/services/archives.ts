@@ -18,13 +18,13 @@ export type ExtractRefusal =
 
 /** Zip files. A password encrypts with AES-256. */
 export interface Archives {
-  /** The result takes the place of the previous one in the cache. */
+  /** The result replaces the previous one in the cache. */
   create(
     name: string,
     members: readonly ArchiveMember[],
     password?: string,
   ): Promise<ShareableFile>;
-  /** The result takes the place of the previous one in the cache. */
+  /** The result replaces the previous one in the cache. */
   extract(
     uri: string,
     password?: string,

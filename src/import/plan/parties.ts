@@ -103,18 +103,18 @@ async function createMatcher(
     const type = findStatedType(group);
     const hasSamePhone = (party: KnownParty): boolean =>
       Boolean(phone) && getPhoneKey(party.phone) === getPhoneKey(phone);
-    const agrees = (party: KnownParty): boolean =>
+    const isCompatible = (party: KnownParty): boolean =>
       (!phone || !party.phone || hasSamePhone(party)) &&
       (!type || type === party.type);
     const namesakes: KnownParty[] = byName.get(getPartyKey(name)) ?? [];
     const agreeing = namesakes.filter(
-      party => agrees(party) && (!qualifier || hasSamePhone(party)),
+      party => isCompatible(party) && (!qualifier || hasSamePhone(party)),
     );
     const sure =
       namesakes.find(
         party =>
           party.id === derivePartyId(group, type ?? party.type, 0) &&
-          agrees(party),
+          isCompatible(party),
       ) ?? (agreeing.length === 1 ? agreeing[0] : undefined);
     if (sure || parties.length === 0) return { match: sure, candidates: [] };
 
@@ -139,8 +139,9 @@ async function createMatcher(
       ),
       suggested:
         (
-          candidates.find(party => hasSamePhone(party) && agrees(party)) ??
-          agreeing[0]
+          candidates.find(
+            party => hasSamePhone(party) && isCompatible(party),
+          ) ?? agreeing[0]
         )?.id ?? 'newParty',
     });
     return { match: candidates.find(({ id }) => id === answer), candidates };

@@ -176,26 +176,35 @@ describe('the PDF of all bills', () => {
     expect(html.match(/&#60;i&#62;/g)).toHaveLength(4);
   });
 
-  test('continues in a second file where the first is full', async () => {
-    await saveAll(shop.book, Array(180).fill(createSale(100, IN_DECEMBER)));
-    const parties = Array(41).fill({ id: 'ram', name: 'Ramesh' });
+  test.each([
+    [180, 40],
+    [185, 39],
+  ])(
+    'with %i entries in each continues in a second file after bill %i',
+    async (entryCount, billCount) => {
+      await saveAll(
+        shop.book,
+        Array(entryCount).fill(createSale(100, IN_DECEMBER)),
+      );
+      const parties = Array(41).fill({ id: 'ram', name: 'Ramesh' });
 
-    const first = await printBills(shop.book, { parties });
-    const second = await printBills(shop.book, {
-      parties,
-      startIndex: first.endIndex,
-    });
+      const first = await printBills(shop.book, { parties });
+      const second = await printBills(shop.book, {
+        parties,
+        startIndex: first.endIndex,
+      });
 
-    expect(
-      [first, second].map(({ name, html }) => [
-        name,
-        html.match(/<article/g).length,
-      ]),
-    ).toEqual([
-      ['Monthly-bills_2026-12_1-40.pdf', 40],
-      ['Monthly-bills_2026-12_41-41.pdf', 1],
-    ]);
-  });
+      expect(
+        [first, second].map(({ name, html }) => [
+          name,
+          html.match(/<article/g).length,
+        ]),
+      ).toEqual([
+        [`Monthly-bills_2026-12_1-${billCount}.pdf`, billCount],
+        [`Monthly-bills_2026-12_${billCount + 1}-41.pdf`, 41 - billCount],
+      ]);
+    },
+  );
 
   test('stops when it is cancelled', async () => {
     await shop.add(createSale(100));
