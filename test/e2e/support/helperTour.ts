@@ -48,6 +48,9 @@ export async function tourHelperScreens(driver: TourDriver) {
   const { app, book } = driver;
   const customerRow = row(app, book.customerName).first();
   await loadBook(driver, book.file);
+  // The book's today may be before the server's in the browser's time zone, which would lock the helper out.
+  await driver.page.clock.setSystemTime(Date.now());
+  await driver.page.reload();
   await tourSetup(driver);
 
   await driver.tap('lock.lockNow');
