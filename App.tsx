@@ -1,14 +1,13 @@
 import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView, StatusBar, StyleSheet } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
   SafeAreaView,
 } from 'react-native-safe-area-context';
+import { OverlayHost } from './src/components/OverlayHost';
 import { colors } from './src/constants/colors';
 import { sizes } from './src/constants/layout';
-import { paperTheme } from './src/constants/theme';
 import { ServicesContext } from './src/hooks/useServices';
 import { TranslationProvider } from './src/hooks/useTranslation';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -42,7 +41,7 @@ export default function App({ services }: Props): ReactNode {
           <StatusBar barStyle="light-content" />
           <SafeAreaView edges={['left', 'right']} style={styles.window}>
             <KeyboardAvoidingView behavior="padding" style={styles.column}>
-              <PaperProvider theme={paperTheme}>
+              <OverlayHost>
                 <Startup services={services} />
                 <LockGate>
                   <BookGate>
@@ -51,7 +50,7 @@ export default function App({ services }: Props): ReactNode {
                     </CrashBoundary>
                   </BookGate>
                 </LockGate>
-              </PaperProvider>
+              </OverlayHost>
             </KeyboardAvoidingView>
           </SafeAreaView>
         </SafeAreaProvider>

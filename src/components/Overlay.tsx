@@ -7,12 +7,11 @@ import {
   View,
   type ViewStyle,
 } from 'react-native';
-import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
 import { useBackButton } from '../hooks/useBackButton';
-import { useOpenOverlays } from '../store/overlays';
+import { OverlayPortal } from './OverlayHost';
 
 interface Props {
   title: string;
@@ -29,13 +28,9 @@ interface Props {
 export function Overlay({ title, onClose, style, children }: Props): ReactNode {
   const { top } = useSafeAreaInsets();
   useBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-    useOpenOverlays.setState(open => open + 1);
-    return () => useOpenOverlays.setState(open => open - 1);
-  }, []);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <OverlayPortal>
       <View
         role="dialog"
         aria-modal
@@ -58,7 +53,7 @@ export function Overlay({ title, onClose, style, children }: Props): ReactNode {
         />
         {children}
       </View>
-    </Portal>
+    </OverlayPortal>
   );
 }
 

@@ -4,30 +4,16 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactNode, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Portal } from 'react-native-paper';
+import { OverlayHost } from '../components/OverlayHost';
 import { navigationTheme } from '../constants/theme';
 import { useIsHelper } from '../hooks/useRole';
 import { NotificationLink } from '../screens/comingUp/NotificationLink';
-import { useOpenOverlays } from '../store/overlays';
 import { showToast } from '../store/toast';
 import { helperScreens } from './helperScreens';
 import { renderScreenLayout } from './screenLayout';
 import { screens } from './screens';
 
 const Stack = createNativeStackNavigator();
-
-function BehindOverlays({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <View
-      collapsable={false}
-      aria-hidden={useOpenOverlays(Boolean)}
-      style={styles.fill}
-    >
-      {children}
-    </View>
-  );
-}
 
 export function RootNavigator(): ReactNode {
   const isHelper = useIsHelper();
@@ -44,30 +30,24 @@ export function RootNavigator(): ReactNode {
       onStateChange={onMove}
       documentTitle={{ enabled: false }}
     >
-      <Portal.Host>
-        <BehindOverlays>
-          {/* No transition: at a counter the next tap comes before one would end. */}
-          <Stack.Navigator
-            screenLayout={renderScreenLayout}
-            screenOptions={{ headerShown: false, animation: 'none' }}
-          >
-            {Object.entries(isHelper ? helperScreens : screens).map(
-              ([name, getScreen]) => (
-                <Stack.Screen
-                  key={name}
-                  name={name}
-                  getComponent={getScreen as () => ComponentType}
-                />
-              ),
-            )}
-          </Stack.Navigator>
-        </BehindOverlays>
-      </Portal.Host>
+      <OverlayHost>
+        {/* No transition: at a counter the next tap comes before one would end. */}
+        <Stack.Navigator
+          screenLayout={renderScreenLayout}
+          screenOptions={{ headerShown: false, animation: 'none' }}
+        >
+          {Object.entries(isHelper ? helperScreens : screens).map(
+            ([name, getScreen]) => (
+              <Stack.Screen
+                key={name}
+                name={name}
+                getComponent={getScreen as () => ComponentType}
+              />
+            ),
+          )}
+        </Stack.Navigator>
+      </OverlayHost>
       {!isHelper && <NotificationLink />}
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-});
