@@ -1,10 +1,7 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from '@react-navigation/native';
+import { type NavigationAction, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import type { Action } from '../hooks/useAction';
+import { useLeaveGuard } from '../hooks/useLeaveGuard';
 import { useTranslation } from '../hooks/useTranslation';
 import { Button } from './Button';
 import { ButtonRow } from './ButtonRow';
@@ -23,10 +20,10 @@ export function DiscardGuard({ unsaved, action, onDiscard }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
-  usePreventRemove(unsaved, ({ data }) =>
+  useLeaveGuard(unsaved, leaveAction =>
     action.isRunning()
-      ? navigation.dispatch(data.action)
-      : setLeaving(data.action),
+      ? navigation.dispatch(leaveAction)
+      : setLeaving(leaveAction),
   );
   if (!leaving) return null;
   const stay = (): void => setLeaving(undefined);
