@@ -1,5 +1,7 @@
 import { searchKey } from '../../utils/text';
 import type { Entry } from '../records';
+import { MAIN_CASH_ID } from '../records/builtIns';
+import type { EntryDraft } from './entryDraft';
 
 type EntryType = Pick<Entry, 'kind' | 'reason' | 'categoryId'>;
 
@@ -38,4 +40,20 @@ export function suggestNotes(
       notesByKey.set(key, note);
   }
   return [...notesByKey.values()].slice(0, MAX_SUGGESTED_NOTES);
+}
+
+/** Whether the form offers a bill number or a reference. A new payment in cash has none, unless the party's entries are numbered. */
+export function isNumberOffered(
+  draft: EntryDraft,
+  recentEntries: readonly Entry[],
+): boolean {
+  const isNewCashPayment =
+    draft.kind === 'payment' &&
+    draft.accountId === MAIN_CASH_ID &&
+    !draft.reason &&
+    !draft.original;
+  return (
+    !isNewCashPayment ||
+    recentEntries.some(entry => entry.billNumber ?? entry.reference)
+  );
 }

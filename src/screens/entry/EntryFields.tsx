@@ -5,7 +5,10 @@ import { PartySheet } from '../../components/PartySheet';
 import { StripRow } from '../../components/Strip';
 import { spacing } from '../../constants/layout';
 import { overdueMinor } from '../../domain/ledger/bills';
-import { findLastEntry } from '../../domain/ledger/entrySuggestions';
+import {
+  findLastEntry,
+  isNumberOffered,
+} from '../../domain/ledger/entrySuggestions';
 import { useIsHelper } from '../../hooks/useRole';
 import { useTranslation } from '../../hooks/useTranslation';
 import { AccountPicker } from './AccountPicker';
@@ -170,9 +173,11 @@ export function EntryFields({ form, start, inputs }: Props): ReactNode {
               update={update}
             />
           )}
-          {party && number === undefined && (
-            <NumberChip field={numberField} update={update} />
-          )}
+          {party &&
+            number === undefined &&
+            isNumberOffered(draft, start.recentEntries) && (
+              <NumberChip field={numberField} update={update} />
+            )}
         </Chips>
       </View>
       {isMoving && (
