@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../constants/colors';
@@ -15,8 +15,8 @@ interface Props {
   actions?: ReactNode;
 }
 
-export function Header({ title, onBack, actions }: Props): ReactNode {
-  const { t } = useTranslation();
+/** The navy bar at the top of a screen, which reaches under the status bar. */
+export function HeaderBar({ children }: { children?: ReactNode }): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View
@@ -25,6 +25,19 @@ export function Header({ title, onBack, actions }: Props): ReactNode {
         { paddingTop: top, minHeight: top + sizes.header },
       ]}
     >
+      {children}
+    </View>
+  );
+}
+
+export const Header = memo(function Header({
+  title,
+  onBack,
+  actions,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <HeaderBar>
       {onBack && (
         <IconButton
           icon="chevron-left"
@@ -42,9 +55,9 @@ export function Header({ title, onBack, actions }: Props): ReactNode {
         {title}
       </Text>
       {actions}
-    </View>
+    </HeaderBar>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

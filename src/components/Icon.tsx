@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { sizes } from '../constants/layout';
 import { type Tone, tones } from './Text';
 
@@ -15,7 +15,7 @@ interface Props {
 }
 
 /** Decoration only: whatever holds it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   name,
   size = sizes.icon,
   tone = 'plain',
@@ -28,4 +28,4 @@ export function Icon({
       color={tones[tone].color}
     />
   );
-}
+});

@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { sizes } from '../constants/layout';
 import type { PagesResult } from '../hooks/useBookQuery';
-import { Spinner } from './Progress';
+import { Spinner } from './Spinner';
 import { QueryState } from './QueryState';
 
 interface LineProps<Line> {

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
-import { useTranslation } from '../hooks/useTranslation';
 import { Text } from './Text';
 
 interface Props {
@@ -31,21 +30,8 @@ export function Progress({ label, fraction }: Props): ReactNode {
   );
 }
 
-export function Spinner(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <ActivityIndicator
-      accessible
-      accessibilityLabel={t('common.loading')}
-      color={colors.primary}
-      style={styles.spinner}
-    />
-  );
-}
-
 const styles = StyleSheet.create({
   progress: { gap: spacing.small },
   track: { height: spacing.tiny },
   bar: { backgroundColor: colors.strip },
-  spinner: { padding: spacing.large },
 });

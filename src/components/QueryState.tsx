@@ -3,7 +3,7 @@ import type { QueryResult } from '../hooks/useBookQuery';
 import { useTranslation } from '../hooks/useTranslation';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
-import { Spinner } from './Progress';
+import { Spinner } from './Spinner';
 
 interface Props {
   query: QueryResult<unknown>;

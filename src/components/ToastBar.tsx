@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors } from '../constants/colors';
 import { radii, sizes, spacing } from '../constants/layout';
@@ -10,7 +10,7 @@ import { Button } from './Button';
 import { Text } from './Text';
 
 /** It takes room of its own on the screen in front, so that it never covers a button. */
-export function ToastBar(): ReactNode {
+export const ToastBar = memo(function ToastBar(): ReactNode {
   const isHelper = useIsHelper();
   // A job that the owner started can offer its Undo after the helper has unlocked.
   const toast = useToast(state =>
@@ -39,7 +39,7 @@ export function ToastBar(): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toast: {

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useTranslation } from '../hooks/useTranslation';
+import { BlankScreen } from './BlankScreen';
 import { Header } from './Header';
+import { Spinner } from './Spinner';
 import { colors } from '../constants/colors';
 import { spacing } from '../constants/layout';
 
@@ -13,6 +15,17 @@ export function WholeScreen({ children }: { children: ReactNode }): ReactNode {
       <Header title={t('common.appName')} />
       <ScrollView contentContainerStyle={styles.body}>{children}</ScrollView>
     </>
+  );
+}
+
+/** Shown while the lock and the book load. */
+export function LaunchScreen(): ReactNode {
+  return (
+    <BlankScreen>
+      <WholeScreen>
+        <Spinner />
+      </WholeScreen>
+    </BlankScreen>
   );
 }
 

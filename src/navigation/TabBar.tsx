@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -19,41 +19,52 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog-outline',
 };
 
+interface TabProps {
+  name: keyof TabRoutes;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
+
+const Tab = memo(function Tab({
+  name,
+  isSelected,
+  navigation,
+}: TabProps): ReactNode {
+  const { t } = useTranslation();
+  const tone = isSelected ? 'primary' : 'secondary';
+  return (
+    <Touchable
+      role="tab"
+      aria-label={t(`common.tabs.${name}`)}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(name)}
+      style={styles.tab}
+    >
+      <Icon name={ICONS[name]} size={sizes.headerIcon} tone={tone} />
+      <Text variant="tab" tone={tone} centered>
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
 /** Unlike the navigator's own, it grows with the phone's text size. */
 export function TabBar({
   state,
   navigation,
   insets,
 }: BottomTabBarProps): ReactNode {
-  const { t } = useTranslation();
   if (useKeyboardShown()) return null;
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabRoutes;
-        const selected = index === state.index;
-        const tone = selected ? 'primary' : 'secondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-label={t(`common.tabs.${name}`)}
-            aria-selected={selected}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon name={ICONS[name]} size={sizes.headerIcon} tone={tone} />
-            <Text
-              variant="tab"
-              tone={tone}
-              centered
-              maxFontSizeMultiplier={fontScales.maxTab}
-            >
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name as keyof TabRoutes}
+          isSelected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import {
   isUpiAccountOffered,
   OFFERED_UPI_ACCOUNT,
 } from '../../domain/money/upi';
-import type { EntryInput, PhotoInput } from '../../domain/records';
+import type { Entry, EntryInput, PhotoInput } from '../../domain/records';
 import type { Book } from '../book';
 import { bookValue, type LocalValue } from '../localValues';
 import { getCatalog } from '../queries/catalog';
@@ -83,6 +83,13 @@ export function saveDraft(
     if (draft.photos.length + draft.originalPhotos.length > 0)
       await savePhotos(tx, draft.id, draft.originalPhotos, draft.photos);
     keptDraft.set(tx, undefined);
-    return getEntryDetail(tx, draft.id);
+    const detail = await getEntryDetail(tx, draft.id);
+    // Storage drops undefined fields. Without them the next read is equal to this one, and renders nothing.
+    return (
+      detail && {
+        ...detail,
+        entry: JSON.parse(JSON.stringify(detail.entry)) as Entry,
+      }
+    );
   });
 }

@@ -23,6 +23,3 @@ export const manifestSchema = manifestHeaderSchema.extend({
 });
 
 export type Manifest = z.output<typeof manifestSchema>;
-
-/** Home offers to make a file once a book with no cloud account has gone this long without one. */
-export const BACKUP_FILE_OFFER_DAYS = 30;

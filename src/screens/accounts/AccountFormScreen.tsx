@@ -4,8 +4,7 @@ import { ACCOUNT_ICONS } from '../../components/accountIcons';
 import { Field, Labelled } from '../../components/Field';
 import { Notice } from '../../components/Notice';
 import { OptionChips } from '../../components/OptionChips';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { QueryScreen } from '../../components/QueryScreen';
 import {
   type AccountOpening,
   type OpeningInput,
@@ -144,9 +143,5 @@ export function AccountFormScreen({
   const title = t(params ? 'accounts.edit' : 'accounts.add');
   if (opening.data)
     return <Form id={id} title={title} opening={opening.data} />;
-  return (
-    <Screen title={title}>
-      <QueryState query={opening} />
-    </Screen>
-  );
+  return <QueryScreen title={title} query={opening} />;
 }

@@ -4,7 +4,7 @@ import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
-import { Spinner } from '../../components/Progress';
+import { Spinner } from '../../components/Spinner';
 import { colors } from '../../constants/colors';
 import { type Attachment, PDF_MIME } from '../../domain/records';
 import { useTranslation } from '../../hooks/useTranslation';

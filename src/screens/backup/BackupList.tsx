@@ -4,7 +4,7 @@ import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
-import { Spinner } from '../../components/Progress';
+import { Spinner } from '../../components/Spinner';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/layout';

@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { z } from 'zod';
 import type { HomeNotice } from '../../components/Banner';
 import { defineDeviceSetting } from '../../database/deviceStore';
-import { BACKUP_FILE_OFFER_DAYS } from '../../domain/backup/file';
 import { dayAt, daysBetween } from '../../domain/calendar/days';
 import { useBusiness } from '../../hooks/useBook';
 import { useCloudUser } from '../../hooks/useCloudUser';
 import { useDeviceSetting } from '../../hooks/useDeviceSetting';
 import { useTranslation } from '../../hooks/useTranslation';
 import { useToday } from '../../store/today';
+
+/** Home offers to make a file once a book with no cloud account has gone this long without one. */
+const BACKUP_FILE_OFFER_DAYS = 30;
 
 export const lastBackupFileAtMs = defineDeviceSetting(
   'backupFile/lastAtMs',

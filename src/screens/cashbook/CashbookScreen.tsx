@@ -6,6 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/List';
 import { Notice } from '../../components/Notice';
+import { QueryScreen } from '../../components/QueryScreen';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import {
@@ -73,11 +74,7 @@ export function CashbookScreen(): ReactNode {
     [showsAccount],
   );
   if (pages.status === 'loading')
-    return (
-      <Screen title={t('common.tabs.Cashbook')}>
-        <QueryState query={pages} />
-      </Screen>
-    );
+    return <QueryScreen title={t('common.tabs.Cashbook')} query={pages} />;
 
   const figures = query.data;
 

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { z } from 'zod';
-import { QueryState } from '../../components/QueryState';
-import { Screen } from '../../components/Screen';
+import { QueryScreen } from '../../components/QueryScreen';
 import { type Drawer, getCount, getDrawerDay } from '../../database';
 import { defineDeviceSetting } from '../../database/deviceStore';
 import { useBookQuery } from '../../hooks/useBookQuery';
@@ -27,11 +26,7 @@ export function CloseDayScreen({
     [drawer],
   );
   if (!query.data || !modeSetting.isLoaded)
-    return (
-      <Screen title={t('cashbook.close.title')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={t('cashbook.close.title')} query={query} />;
 
   const [day, earlierCount] = query.data;
   return (

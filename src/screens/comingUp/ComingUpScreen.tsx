@@ -7,7 +7,7 @@ import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { StripColumns } from '../../components/StripColumns';
@@ -115,11 +115,7 @@ export function ComingUpScreen(): ReactNode {
   const today = useToday();
   const query = useBookQuery(tx => getComingUp(tx, today), [today]);
   if (!query.data)
-    return (
-      <Screen title={t('comingUp.title')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={t('comingUp.title')} query={query} />;
 
   const { lines } = query.data;
   return (

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { listParties } from '../../database';
@@ -38,12 +38,7 @@ export function FollowUpsScreen({
   );
   const lines = query.data;
   const title = t(`dues.${type}.title`);
-  if (!lines)
-    return (
-      <Screen title={title}>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!lines) return <QueryScreen title={title} query={query} />;
 
   return (
     <Screen

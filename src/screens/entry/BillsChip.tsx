@@ -30,6 +30,7 @@ export const BillsChip = memo(function BillsChip({
   const { data: bills } = useBookQuery(
     tx => listAllocatedBills(tx, { partyId, allocations }),
     [partyId, allocations],
+    allocations ? undefined : [],
   );
   if (allocations && !bills) return null;
 

@@ -6,7 +6,7 @@ import { DetailRow } from '../../components/DetailRow';
 import { IconButton } from '../../components/IconButton';
 import { MenuRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { RepeatEntryRow } from '../../components/RepeatEntryRow';
 import { Screen } from '../../components/Screen';
 import { SwitchRow } from '../../components/SwitchRow';
@@ -46,12 +46,7 @@ export function EntryDetailScreen({
     savedDetail,
   );
   const detail = query.data;
-  if (!detail)
-    return (
-      <Screen title={t('entry.title')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!detail) return <QueryScreen title={t('entry.title')} query={query} />;
   const { entry, party, cover, messageLanguage, versions } = detail;
   const canDispute =
     !isJustSaved && Boolean(cover?.leftMinor || entry.disputed);

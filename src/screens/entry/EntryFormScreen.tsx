@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Keypad } from '../../components/Keypad';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import type { EntryDetail } from '../../database';
 import { useBookSnapshot } from '../../hooks/useBookQuery';
@@ -76,9 +76,5 @@ export function EntryFormScreen({ route, navigation }: Props): ReactNode {
   const format = useAmountFormat();
   const start = useBookSnapshot(tx => readFormStart(tx, route.params, format));
   if (start.data) return <Form start={start.data} navigation={navigation} />;
-  return (
-    <Screen title={t('entry.title')}>
-      <QueryState query={start} />
-    </Screen>
-  );
+  return <QueryScreen title={t('entry.title')} query={start} />;
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
-import { Spinner } from '../../components/Progress';
+import { Spinner } from '../../components/Spinner';
 import { QueryState } from '../../components/QueryState';
 import { getDaybookPage } from '../../database';
 import { ALL_TIME } from '../../domain/calendar/days';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { IconButton } from '../../components/IconButton';
 import { PartyTypeSegments } from '../../components/PartyTypeSegments';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { Strip } from '../../components/Strip';
@@ -117,9 +117,5 @@ export function HomeScreen(): ReactNode {
   const banner = useHomeBanner();
   useResumeDraft();
   if (query.data) return <LoadedHome parties={query.data} banner={banner} />;
-  return (
-    <Screen title={businessName}>
-      <QueryState query={query} />
-    </Screen>
-  );
+  return <QueryScreen title={businessName} query={query} />;
 }

@@ -6,7 +6,7 @@ import {
 import { type ReactNode, useRef, useState } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { Spinner } from '../../components/Progress';
+import { Spinner } from '../../components/Spinner';
 import { Screen } from '../../components/Screen';
 import {
   countChanges,

@@ -6,7 +6,7 @@ import { useDeviceStore } from '../../hooks/useDeviceSetting';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { createLockStore } from '../../store/lock';
-import { WholeScreen } from '../../components/WholeScreen';
+import { LaunchScreen, WholeScreen } from '../../components/WholeScreen';
 import { AskPin } from './AskPin';
 import { Cover } from './Cover';
 import { LockScreen } from './LockScreen';
@@ -42,7 +42,8 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
     [store],
   );
 
-  if (status === 'loading' || status === 'failed')
+  if (status === 'loading') return <LaunchScreen />;
+  if (status === 'failed')
     return (
       <WholeScreen>
         <QueryState query={{ status, retry: load }} />

@@ -7,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { PhoneWarning } from '../../components/PhoneWarning';
-import { Spinner } from '../../components/Progress';
+import { Spinner } from '../../components/Spinner';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { spacing } from '../../constants/layout';

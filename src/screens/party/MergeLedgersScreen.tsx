@@ -4,7 +4,7 @@ import { Band } from '../../components/Band';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Progress } from '../../components/Progress';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { SelectableRow } from '../../components/SelectableRow';
 import { Strip, StripFigure } from '../../components/Strip';
@@ -33,11 +33,7 @@ export function MergeLedgersScreen({
     [partyId, otherPartyId],
   );
   if (!query.data)
-    return (
-      <Screen title={t('merge.title')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={t('merge.title')} query={query} />;
 
   const { ledgers, balanceMinor, entryCount, hasTwoOpenings } = query.data;
   const [{ party: first }, { party: second }] = ledgers;

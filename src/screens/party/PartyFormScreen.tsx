@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { DiscardGuard } from '../../components/DiscardGuard';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import {
   isPartyTypeFixed,
@@ -138,9 +138,5 @@ export function PartyFormScreen({
         },
   );
   if (start.data) return <Form {...start.data} navigation={navigation} />;
-  return (
-    <Screen title={t('common.appName')}>
-      <QueryState query={start} />
-    </Screen>
-  );
+  return <QueryScreen title={t('common.appName')} query={start} />;
 }

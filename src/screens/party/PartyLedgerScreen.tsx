@@ -1,7 +1,7 @@
 import { type ReactNode, useCallback } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/List';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { ledgerFigures, type LedgerLine, ledgerPage } from '../../database';
 import { ALL_TIME } from '../../domain/calendar/days';
@@ -43,11 +43,7 @@ export function PartyLedgerScreen({
   );
   const query = useBookQuery(tx => ledgerFigures(tx, partyId), [partyId]);
   if (!query.data)
-    return (
-      <Screen title={t('common.appName')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={t('common.appName')} query={query} />;
 
   const { party, totals } = query.data;
   return (

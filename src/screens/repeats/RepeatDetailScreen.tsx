@@ -4,7 +4,7 @@ import { Chip } from '../../components/Chip';
 import { DetailRow } from '../../components/DetailRow';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { Text } from '../../components/Text';
@@ -42,12 +42,7 @@ export function RepeatDetailScreen({
     [repeatId, today],
   );
   const line = query.data;
-  if (!line)
-    return (
-      <Screen title={t('repeats.one')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!line) return <QueryScreen title={t('repeats.one')} query={query} />;
 
   const { repeat, pauses, problem } = line;
   const { title, detail } = getRepeatHeading(t, line, catalog);

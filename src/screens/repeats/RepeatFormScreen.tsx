@@ -5,7 +5,7 @@ import { DiscardGuard } from '../../components/DiscardGuard';
 import { Field } from '../../components/Field';
 import { FormFooter } from '../../components/FormFooter';
 import { Notice } from '../../components/Notice';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import {
@@ -145,8 +145,6 @@ export function RepeatFormScreen({
   return query.data ? (
     <RepeatForm {...query.data} title={title} focusPrice={params.focusPrice} />
   ) : (
-    <Screen title={title}>
-      <QueryState query={query} />
-    </Screen>
+    <QueryScreen title={title} query={query} />
   );
 }

@@ -8,7 +8,7 @@ import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
 import { ListRow, MenuRow } from '../../components/ListRow';
 import { PartySheet } from '../../components/PartySheet';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Sheet } from '../../components/Sheet';
 import { listRepeats, type RepeatDetail } from '../../database';
@@ -66,12 +66,7 @@ export function RepeatsScreen({
     [today, partyId],
   );
   const lines = query.data;
-  if (!lines)
-    return (
-      <Screen title={t('repeats.title')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!lines) return <QueryScreen title={t('repeats.title')} query={query} />;
 
   const closeSheet = (): void => setSheet(undefined);
   const openForm = (kind: RepeatKind, forPartyId?: string): void => {

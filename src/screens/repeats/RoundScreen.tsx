@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { List } from '../../components/List';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { getRound, getWaitingSummary } from '../../database';
@@ -67,12 +67,7 @@ export function RoundScreen({
   const title = t(
     day === today ? 'repeats.round.today' : 'repeats.round.earlier',
   );
-  if (!query.data)
-    return (
-      <Screen title={title}>
-        <QueryState query={query} />
-      </Screen>
-    );
+  if (!query.data) return <QueryScreen title={title} query={query} />;
 
   const openRepeats = (): void => navigation.navigate('Repeats');
   const closeSheet = (): void => setSheet(undefined);

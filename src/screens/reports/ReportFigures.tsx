@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { DetailRow } from '../../components/DetailRow';
 import { Notice } from '../../components/Notice';
-import { Spinner } from '../../components/Progress';
+import { Spinner } from '../../components/Spinner';
 import { entriesByMonth } from '../../database';
 import { useBook } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';

@@ -4,6 +4,7 @@ import { Band } from '../../components/Band';
 import { ChoiceRow } from '../../components/ChoiceRow';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
+import { QueryScreen } from '../../components/QueryScreen';
 import { QueryState } from '../../components/QueryState';
 import { Screen } from '../../components/Screen';
 import { Strip } from '../../components/Strip';
@@ -99,11 +100,7 @@ export function YearFileScreen(): ReactNode {
   const months = useBookSnapshot(entriesByMonth);
   if (months.data)
     return <YearFileForm earliestMonth={months.data[0]?.month} />;
-  return (
-    <Screen title={t('reports.year.fileTitle')}>
-      <QueryState query={months} />
-    </Screen>
-  );
+  return <QueryScreen title={t('reports.year.fileTitle')} query={months} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { Progress, Spinner } from '../../components/Progress';
+import { Progress } from '../../components/Progress';
+import { LaunchScreen, WholeScreen } from '../../components/WholeScreen';
 import { useServices } from '../../hooks/useServices';
 import { useTranslation } from '../../hooks/useTranslation';
 import { openBook, useBookStore } from '../../store/book';
-import { WholeScreen } from '../../components/WholeScreen';
 
 function Rebuilding(): ReactNode {
   const { t } = useTranslation();
@@ -20,26 +20,30 @@ function Rebuilding(): ReactNode {
   );
 }
 
-/** Shows its children once the book is open. */
-export function BookGate({ children }: { children: ReactNode }): ReactNode {
+/** The screen while the book opens, or after it failed to. */
+function Opening(): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const isOpen = useBookStore(state => Boolean(state.book));
   const failure = useBookStore(state => state.failure);
-
-  const waiting = failure ? (
-    <EmptyState
-      icon="book-alert-outline"
-      title={t(`common.startup.${failure}`)}
-      help={t(`common.startup.${failure}Help`)}
-      action={{ label: t('common.retry'), onPress: () => openBook(services) }}
-    />
-  ) : (
-    <Spinner />
+  if (!failure) return <LaunchScreen />;
+  return (
+    <WholeScreen>
+      <EmptyState
+        icon="book-alert-outline"
+        title={t(`common.startup.${failure}`)}
+        help={t(`common.startup.${failure}Help`)}
+        action={{ label: t('common.retry'), onPress: () => openBook(services) }}
+      />
+    </WholeScreen>
   );
+}
+
+/** Shows its children once the book is open. */
+export function BookGate({ children }: { children: ReactNode }): ReactNode {
+  const isOpen = useBookStore(state => Boolean(state.book));
   return (
     <>
-      {isOpen ? children : <WholeScreen>{waiting}</WholeScreen>}
+      {isOpen ? children : <Opening />}
       <Rebuilding />
     </>
   );

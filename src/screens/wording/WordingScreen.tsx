@@ -7,7 +7,7 @@ import { Labelled } from '../../components/Field';
 import { FormFooter } from '../../components/FormFooter';
 import { LanguagePicker } from '../../components/papers/LanguagePicker';
 import { MessagePreview } from '../../components/papers/Message';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Segments } from '../../components/Segments';
 import { spacing } from '../../constants/layout';
@@ -144,11 +144,7 @@ export function WordingScreen({ route }: ScreenProps<'Wording'>): ReactNode {
     Promise.all([getOwnTemplates(tx), getSettings(tx)]),
   );
   if (!query.data)
-    return (
-      <Screen title={t('wording.title')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={t('wording.title')} query={query} />;
   const [ownTemplates, settings] = query.data;
   const language = getMessageLanguage(route.params, settings?.reminderLanguage);
   return (

@@ -1,11 +1,12 @@
-import Share from 'react-native-share';
+import type { ShareOptions } from 'react-native-share';
 import type { Sharing } from '../sharing';
 
+async function openShareSheet(content: ShareOptions): Promise<void> {
+  const { default: Share } = await import('react-native-share');
+  await Share.open({ ...content, failOnCancel: false });
+}
+
 export const sharing: Sharing = {
-  async shareText(message) {
-    await Share.open({ message, failOnCancel: false });
-  },
-  async shareFile({ uri, mime }) {
-    await Share.open({ url: uri, type: mime, failOnCancel: false });
-  },
+  shareText: message => openShareSheet({ message }),
+  shareFile: ({ uri, mime }) => openShareSheet({ url: uri, type: mime }),
 };
