@@ -69,13 +69,6 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          paths: [
-            {
-              name: 'react-i18next',
-              message:
-                'Take useTranslation from src/hooks: it is far cheaper to mount.',
-            },
-          ],
           patterns: [
             {
               regex: '^(\\.\\.?/)+(dev|test)(/|$)',

@@ -6,19 +6,27 @@ import { ValueStore } from './storage/valueStore';
 /** A small JSON value that belongs to the phone, whichever book it holds. */
 export interface DeviceSetting<Value> {
   name: string;
-  schema: ZodType<Value>;
+  getSchema(): ZodType<Value>;
   /** The primary key, followed by the replica's key if there is one. */
   keys: string[];
 }
 
-/** With `hasReplica`, the value is stored under two keys, and a read repairs either from the other. */
+/**
+ * `createSchema` is called when a stored value is first read, so that launch builds no schema for an unset setting.
+ * With `hasReplica`, the value is stored under two keys, and a read repairs either from the other.
+ */
 export function defineDeviceSetting<Value>(
   name: string,
-  schema: ZodType<Value>,
+  createSchema: () => ZodType<Value>,
   { hasReplica = false } = {},
 ): DeviceSetting<Value> {
   const key = `device/${name}`;
-  return { name, schema, keys: hasReplica ? [key, `${key}/replica`] : [key] };
+  let schema: ZodType<Value> | undefined;
+  return {
+    name,
+    getSchema: () => (schema ??= createSchema()),
+    keys: hasReplica ? [key, `${key}/replica`] : [key],
+  };
 }
 
 export class DamagedSettingError extends Error {
@@ -99,13 +107,13 @@ export class DeviceStore {
 
   private async read<Value>({
     name,
-    schema,
+    getSchema,
     keys,
   }: DeviceSetting<Value>): Promise<Value | undefined> {
     const values = await this.reader.load(keys);
     const texts = keys.flatMap(key => values.get(key)?.text ?? []);
     if (texts.length === 0) return undefined;
-    const [intact] = texts.flatMap(text => parseText(schema, text) ?? []);
+    const [intact] = texts.flatMap(text => parseText(getSchema(), text) ?? []);
     if (!intact) throw new DamagedSettingError(name);
     if (keys.some(key => values.get(key)?.text !== intact.text))
       await this.writeText(keys, intact.text).catch(this.reportError);

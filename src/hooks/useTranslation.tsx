@@ -1,7 +1,11 @@
 import type { TFunction } from 'i18next';
-import { createContext, type ReactNode, useContext, useMemo } from 'react';
-// eslint-disable-next-line no-restricted-imports -- the app's one subscription
-import { useTranslation as useI18next } from 'react-i18next';
+import {
+  createContext,
+  type ReactNode,
+  useContext,
+  useMemo,
+  useSyncExternalStore,
+} from 'react';
 import { i18n } from '../i18n';
 import { createCachedT } from '../i18n/cachedTranslate';
 
@@ -16,13 +20,21 @@ function createTranslation(language: string): Translation {
 
 const TranslationContext = createContext(createTranslation('en'));
 
-/** Subscribes to the language once for the whole app: react-i18next's hook copies the i18next instance on every mount. */
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+/** Subscribes to the language once for the whole app. */
 export function TranslationProvider({
   children,
 }: {
   children: ReactNode;
 }): ReactNode {
-  const { language } = useI18next(undefined, { i18n }).i18n;
+  const language = useSyncExternalStore(
+    subscribeToLanguage,
+    () => i18n.language,
+  );
   const translation = useMemo(() => createTranslation(language), [language]);
   return (
     <TranslationContext value={translation}>{children}</TranslationContext>

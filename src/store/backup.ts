@@ -34,10 +34,10 @@ import { combineStops, type StopWorker } from './workers';
 
 /** The day of the account's last daily backup from this phone. */
 const getLastDailySetting = ({ uid }: CloudUser) =>
-  defineDeviceSetting(`backup/lastDaily/${uid}`, z.string());
+  defineDeviceSetting(`backup/lastDaily/${uid}`, () => z.string());
 /** True from the start of a restore until it is known to have ended. */
 const getRestoringSetting = ({ uid }: CloudUser) =>
-  defineDeviceSetting(`backup/restoring/${uid}`, z.boolean(), {
+  defineDeviceSetting(`backup/restoring/${uid}`, () => z.boolean(), {
     hasReplica: true,
   });
 

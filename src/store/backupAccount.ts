@@ -19,7 +19,8 @@ import {
   showStage,
 } from './backupState';
 import { explainLostSession, signOut } from './cloud/session';
-import { cloudUserSchema, currentUser, useCloudStore } from './cloud/state';
+import { currentUser, useCloudStore } from './cloud/state';
+import { cloudUserSchema } from './cloud/storedAccount';
 import type { CloudContext } from './context';
 import { NotLinked } from './sync';
 import { useSyncStatus } from './syncStatus';
@@ -38,7 +39,7 @@ type Deletion = z.output<typeof deletionSchema>;
 
 const deletionsSetting = defineDeviceSetting(
   'deletion/open',
-  z.array(deletionSchema),
+  () => z.array(deletionSchema),
   { hasReplica: true },
 );
 

@@ -16,9 +16,13 @@ const KEYS_PER_PAGE = 200;
 
 /** The remote keys still to be removed. They are kept apart from the book, which forgets them when it is unlinked. */
 const getKeyPageSetting = (uid: string, page: number) =>
-  defineDeviceSetting(`deletion/photos/${uid}/${page}`, z.array(z.string()), {
-    hasReplica: true,
-  });
+  defineDeviceSetting(
+    `deletion/photos/${uid}/${page}`,
+    () => z.array(z.string()),
+    {
+      hasReplica: true,
+    },
+  );
 
 export async function photosInBook(book: Book): Promise<Attachment[]> {
   const places = (await book.recordIds()).attachments.map(

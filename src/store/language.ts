@@ -5,7 +5,9 @@ import { i18n } from '../i18n';
 import type { Services } from '../services';
 import { getDeviceStore } from './device';
 
-const languageSetting = defineDeviceSetting('language', z.enum(LANGUAGES));
+const languageSetting = defineDeviceSetting('language', () =>
+  z.enum(LANGUAGES),
+);
 
 /** The app's language for a tag such as `hi-IN`. */
 export function languageFor(locale: string): Language {

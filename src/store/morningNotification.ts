@@ -12,8 +12,7 @@ import { createMorningSchedule, readDueSources } from './morningSchedule';
 import { combineStops, type StopWorker } from './workers';
 
 /** The hour of the morning notification. Unset while it is off. */
-export const morningHourSetting = defineDeviceSetting(
-  'morningHour',
+export const morningHourSetting = defineDeviceSetting('morningHour', () =>
   z.int().min(0).max(23),
 );
 

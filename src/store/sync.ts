@@ -28,8 +28,7 @@ import { combineStops, type StopWorker } from './workers';
 const FULL_SYNC_INTERVAL_MS = 3_600_000;
 
 /** `uid/question` of the last question that sync raised. */
-const lastQuestionSetting = defineDeviceSetting(
-  'sync/lastQuestion',
+const lastQuestionSetting = defineDeviceSetting('sync/lastQuestion', () =>
   z.string(),
 );
 

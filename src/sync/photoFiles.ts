@@ -32,8 +32,7 @@ export function fileNameOf(attachmentId: string): string {
 }
 
 /** The photos that were put in a form since launch. The form may never be saved. */
-const pickedIdsSetting = defineDeviceSetting(
-  'photos/picked',
+const pickedIdsSetting = defineDeviceSetting('photos/picked', () =>
   z.array(z.string()),
 );
 

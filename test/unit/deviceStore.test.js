@@ -10,7 +10,7 @@ import {
 } from '../../src/store/cloud/state';
 import { FaultyStorage } from './support/books';
 
-const namesSetting = defineDeviceSetting('names', z.array(z.string()));
+const namesSetting = defineDeviceSetting('names', () => z.array(z.string()));
 
 function createStore(textsByKey = {}) {
   const storage = new FaultyStorage(new Map(Object.entries(textsByKey)));
@@ -83,7 +83,9 @@ test('a failed write rejects and keeps the old value', async () => {
 });
 
 test('a replica is read even if a full disk prevents the repair', async () => {
-  const setting = defineDeviceSetting('name', z.string(), { hasReplica: true });
+  const setting = defineDeviceSetting('name', () => z.string(), {
+    hasReplica: true,
+  });
   const { store, storage } = createStore({
     'device/name': '"a',
     'device/name/replica': '"a"',

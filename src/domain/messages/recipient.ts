@@ -1,4 +1,4 @@
-import parsePhone, { type CountryCode } from 'libphonenumber-js';
+import parsePhone, { type CountryCode } from 'libphonenumber-js/min';
 import { isValidPhoneNumber as isMobileNumber } from 'libphonenumber-js/mobile';
 import { splitPhones } from './splitPhones';
 

@@ -1,7 +1,7 @@
 import parsePhone, {
   type CountryCode,
   isSupportedCountry,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min';
 import type { Business } from '../records';
 import { getRecipient } from './recipient';
 

@@ -14,7 +14,7 @@ const BACKUP_FILE_OFFER_DAYS = 30;
 
 export const lastBackupFileAtMs = defineDeviceSetting(
   'backupFile/lastAtMs',
-  z.number(),
+  () => z.number(),
 );
 
 /** Offers a backup file on Home when the book has no cloud account and no recent file. Once dismissed, it waits as long again. */

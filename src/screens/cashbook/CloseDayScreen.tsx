@@ -11,7 +11,9 @@ import { useToday } from '../../store/today';
 import { COUNT_MODES, CountForm } from './CountForm';
 import { DrawerStrip } from './DrawerStrip';
 
-const lastCountMode = defineDeviceSetting('countMode', z.enum(COUNT_MODES));
+const lastCountMode = defineDeviceSetting('countMode', () =>
+  z.enum(COUNT_MODES),
+);
 
 /** Counts one cash account at a time. The day stays as chosen, even if midnight passes during the count. */
 export function CloseDayScreen({

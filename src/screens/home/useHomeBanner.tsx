@@ -13,8 +13,7 @@ import { useRoundNotice } from '../repeats/useRoundNotice';
 import { useQuestionNotice, useUpdateNotice } from '../sync/syncNotices';
 
 /** The last dismissed version of each topic. */
-const dismissedVersions = defineDeviceSetting(
-  'dismissedCloudNews',
+const dismissedVersions = defineDeviceSetting('dismissedCloudNews', () =>
   z.record(z.string(), z.string()),
 );
 

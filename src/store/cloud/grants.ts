@@ -5,12 +5,8 @@ import type { Tier } from '../../domain/plans/limits';
 import { clockFromServer } from '../../domain/plans/planClock';
 import type { CloudContext } from '../context';
 import { getBillingStatus } from './billing';
-import {
-  changeAccount,
-  currentTier,
-  type LateFailure,
-  type OpenPurchase,
-} from './state';
+import { changeAccount, currentTier } from './state';
+import type { LateFailure, OpenPurchase } from './storedAccount';
 
 /** Work for one account, which may sign out before it ends. */
 export interface Buyer extends CloudContext {

@@ -1,71 +1,17 @@
-import { z } from 'zod';
 import { create } from 'zustand';
 import type { CloudUser } from '../../api/auth';
 import {
   defineDeviceSetting,
   type DeviceStore,
 } from '../../database/deviceStore';
-import {
-  entitlementSchema,
-  getOfflineTier,
-  PLAN_IDS,
-} from '../../domain/plans/entitlement';
+import { getOfflineTier } from '../../domain/plans/entitlement';
 import type { Tier } from '../../domain/plans/limits';
 import { advanceClock } from '../../domain/plans/planClock';
-
-export const cloudUserSchema = z.object({ uid: z.string(), email: z.string() });
-
-/** Stored before the store is opened, and until the server has answered, so that a crash at any step loses no payment. */
-const openPurchaseSchema = z.union([
-  z.object({ step: z.enum(['started', 'pending']), planId: z.enum(PLAN_IDS) }),
-  z.object({
-    step: z.literal('paid'),
-    planId: z.enum(PLAN_IDS),
-    receipt: z.string(),
-  }),
-]);
-
-export type OpenPurchase = z.output<typeof openPurchaseSchema>;
-
-/** Why a purchase that was left to finish in the background failed. */
-const lateFailureSchema = z.object({
-  problem: z.enum(['paymentFailed', 'receiptInvalid', 'receiptTaken']),
-  atMs: z.number(),
-});
-
-export type LateFailure = z.output<typeof lateFailureSchema>;
-
-const planSchema = z.object({
-  entitlement: entitlementSchema,
-  /** The server's time when it gave `entitlement`. */
-  checkedAtMs: z.number().default(0),
-  clock: z.object({
-    nowMs: z.number(),
-    phoneMs: z.number(),
-    offsetMs: z.number(),
-  }),
-});
-
-/** One value, so that the user and the user's plan change together. */
-const storedAccountSchema = z.object({
-  user: cloudUserSchema.optional(),
-  /** The account that the server signed out, as after a change of password on another phone. */
-  lost: z
-    .object({
-      email: z.string(),
-      atMs: z.number(),
-      uid: z.string().optional(),
-      /** Undefined until the server has been asked. */
-      isDeleted: z.boolean().optional(),
-    })
-    .optional(),
-  plan: planSchema.optional(),
-  /** By uid: a payment waits for the account that made it. */
-  purchases: z.record(z.string(), openPurchaseSchema.optional()).optional(),
-  lateFailure: lateFailureSchema.optional(),
-});
-
-export type StoredAccount = z.output<typeof storedAccountSchema>;
+import {
+  type OpenPurchase,
+  type StoredAccount,
+  storedAccountSchema,
+} from './storedAccount';
 
 export interface CloudState {
   /** Undefined until it is read from storage, just after launch. */
@@ -79,7 +25,7 @@ export interface CloudState {
 
 const accountSetting = defineDeviceSetting(
   'cloudAccount',
-  storedAccountSchema,
+  () => storedAccountSchema,
   { hasReplica: true },
 );
 
