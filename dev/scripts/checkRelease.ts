@@ -9,8 +9,7 @@ import { ROOT, runScript, scratchFolder } from './script';
 const PLATFORMS = ['android', 'ios'] as const;
 type Platform = (typeof PLATFORMS)[number];
 
-/** Stops further growth. The aim, which is not met, is in docs/phones.md. */
-const MAX_BYTECODE_MB = 11.5;
+const MAX_BYTECODE_MB = 10;
 
 const library = (path: string): string => join(ROOT, 'node_modules', path);
 const REACT_NATIVE = library('.bin/react-native');
