@@ -14,7 +14,6 @@ const LAZY_PACKAGES = [
   'qrcode',
   'react-native-gifted-charts',
   'react-native-notify-kit',
-  'react-native-paper',
   'react-native-reanimated',
   'react-native-share',
   'react-native-vision-camera',
@@ -35,4 +34,17 @@ test('the launch and a first entry evaluate no lazily loaded package', async () 
 
   assert.equal(isEvaluated('react-native-image-picker'), true);
   assert.deepEqual(LAZY_PACKAGES.filter(isEvaluated), []);
+});
+
+test('a launch to Home evaluates neither Paper nor the record schemas', async () => {
+  const phone = await startBook();
+  await addParty(phone, 'Ramesh');
+
+  await phone.launchApp();
+  await phone.waitForText(/^Ramesh/);
+
+  const unexpectedPaths = phone
+    .listEvaluatedModules()
+    .filter(path => /react-native-paper|records\/fields/.test(path));
+  assert.deepEqual(unexpectedPaths, []);
 });
