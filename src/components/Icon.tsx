@@ -1,12 +1,10 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
 import { memo, type ReactNode } from 'react';
+import { Text } from 'react-native';
+import { GLYPHS } from '../constants/glyphs';
 import { sizes } from '../constants/layout';
 import { type Tone, tones } from './Text';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof GLYPHS;
 
 interface Props {
   name: IconName;
@@ -21,11 +19,19 @@ export const Icon = memo(function Icon({
   tone = 'plain',
 }: Props): ReactNode {
   return (
-    <MaterialDesignIcons
+    <Text
       aria-hidden
-      name={name}
-      size={size}
-      color={tones[tone].color}
-    />
+      allowFontScaling={false}
+      selectable={false}
+      style={{
+        // The font is linked by @react-native-vector-icons/material-design-icons, and has one weight.
+        fontFamily: 'MaterialDesignIcons',
+        fontWeight: 'normal',
+        fontSize: size,
+        color: tones[tone].color,
+      }}
+    >
+      {String.fromCodePoint(GLYPHS[name])}
+    </Text>
   );
 });
