@@ -41,7 +41,12 @@ const Tab = memo(function Tab({
       style={styles.tab}
     >
       <Icon name={ICONS[name]} size={sizes.headerIcon} tone={tone} />
-      <Text variant="tab" tone={tone} centered>
+      <Text
+        variant="tab"
+        tone={tone}
+        centered
+        maxFontSizeMultiplier={fontScales.maxTab}
+      >
         {t(`common.tabs.${name}`)}
       </Text>
     </Touchable>
