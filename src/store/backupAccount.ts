@@ -27,19 +27,20 @@ import { useSyncStatus } from './syncStatus';
 import { combineStops, type StopWorker } from './workers';
 
 /** Stored before the server is asked, so that a lost reply or a crash leaves nothing undone. */
-const deletionSchema = z.object({
-  user: cloudUserSchema,
-  /** How many pages of remote keys are noted. */
-  photoPages: z.number(),
-  /** The server has said that the account is gone. */
-  confirmed: z.boolean().optional(),
-});
+const createDeletionSchema = () =>
+  z.object({
+    user: cloudUserSchema,
+    /** How many pages of remote keys are noted. */
+    photoPages: z.number(),
+    /** The server has said that the account is gone. */
+    confirmed: z.boolean().optional(),
+  });
 
-type Deletion = z.output<typeof deletionSchema>;
+type Deletion = z.output<ReturnType<typeof createDeletionSchema>>;
 
 const deletionsSetting = defineDeviceSetting(
   'deletion/open',
-  () => z.array(deletionSchema),
+  () => z.array(createDeletionSchema()),
   { hasReplica: true },
 );
 

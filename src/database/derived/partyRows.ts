@@ -1,4 +1,5 @@
-import type { Dues } from '../../domain/ledger/bills';
+import { type Dues, NO_DUES } from '../../domain/ledger/bills';
+import type { PartySummary } from '../../domain/ledger/partyList';
 import type { Day } from '../../domain/calendar/days';
 import type { Party, PartyType } from '../../domain/records';
 import { getShardNumber } from '../keys';
@@ -65,6 +66,30 @@ function toProfile(party: Party): Profile {
         party.createdAt,
         party.creditLimitMinor ?? null,
       ];
+}
+
+/** Leaves out the parties in the bin. It is beside the column constants, since Metro turns each use of an import into a call. */
+export function toPartySummaries(rows: readonly PartyRow[]): PartySummary[] {
+  const summaries: PartySummary[] = [];
+  for (const row of rows) {
+    const type = row[TYPE];
+    if (!type) continue;
+    summaries.push({
+      id: row[ID],
+      type,
+      name: row[NAME],
+      phone: row[PHONE] ?? undefined,
+      archived: row[ARCHIVED],
+      creditLimitMinor: row[CREDIT_LIMIT] ?? undefined,
+      balanceMinor: row[BALANCE],
+      lastEntryDate: row[LAST_ENTRY_DATE] ?? undefined,
+      activeAt: Math.max(row[CREATED_AT], row[LAST_ENTRY_AT]),
+      unpaidSince: row[UNPAID_SINCE] ?? undefined,
+      disputedMinor: row[DISPUTED],
+      dues: row[DUES] ?? NO_DUES,
+    });
+  }
+  return summaries;
 }
 
 export async function getPartyRow(

@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { List } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { PartyTypeSegments } from '../../components/PartyTypeSegments';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { Text } from '../../components/Text';
@@ -51,11 +51,7 @@ export function AgeingScreen({
     [type, today],
   );
   if (!query.data)
-    return (
-      <Screen title={t('dues.ageing')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={t('dues.ageing')} query={query} />;
 
   const { type: shownType, parties, lateMinor } = query.data;
   const bands = getAgeing(parties, today);

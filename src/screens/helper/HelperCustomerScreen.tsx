@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Band } from '../../components/Band';
-import { QueryState } from '../../components/QueryState';
+import { QueryScreen } from '../../components/QueryScreen';
 import { Screen } from '../../components/Screen';
 import { Strip, StripFigure } from '../../components/Strip';
 import { Text } from '../../components/Text';
@@ -26,11 +26,7 @@ export function HelperCustomerScreen({
   const query = useBookQuery(tx => getPartySummary(tx, partyId), [partyId]);
   const party = query.data;
   if (party?.type !== 'customer')
-    return (
-      <Screen title={t('common.party.customer')}>
-        <QueryState query={query} />
-      </Screen>
-    );
+    return <QueryScreen title={t('common.party.customer')} query={query} />;
 
   const standing = standingOf(party.type, party.balanceMinor);
   const lateMinor = overdueMinor(party, today);
