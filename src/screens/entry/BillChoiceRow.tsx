@@ -1,9 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../components/Field';
-import { Icon } from '../../components/Icon';
-import { Text } from '../../components/Text';
-import { Touchable } from '../../components/Touchable';
+import { SelectableRow } from '../../components/SelectableRow';
 import { colors } from '../../constants/colors';
 import { sizes, spacing } from '../../constants/layout';
 import type { BillLine } from '../../database';
@@ -34,40 +32,21 @@ export function BillChoiceRow({
   const format = useAmountFormat();
   const today = useToday();
   const isTicked = amount !== undefined;
-  const title = getEntryTitle(t, entry);
-  const details = [
-    dayName(t, date, today),
-    getBillStatus(t, entry, today),
-  ].filter(Boolean);
+  const status = getBillStatus(t, entry, today);
+  const isLate = getBillDaysLate(entry, today) > 0;
   return (
-    <View style={[styles.row, isTicked && styles.ticked]}>
-      <Touchable
+    <>
+      <SelectableRow
         role="checkbox"
-        aria-checked={isTicked}
-        aria-label={[title, ...details, money(leftMinor)].join(', ')}
+        isSelected={isTicked}
+        title={getEntryTitle(t, entry)}
+        details={[dayName(t, date, today), !isLate && status]}
+        alert={isLate && status}
+        figure={money(leftMinor)}
         onPress={() =>
           onChange(isTicked ? undefined : amountText(leftMinor, format))
         }
-        style={styles.bill}
-      >
-        <Icon
-          name={isTicked ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={sizes.headerIcon}
-          tone="primary"
-        />
-        <View style={styles.columns}>
-          <View style={styles.words}>
-            <Text variant="row">{title}</Text>
-            <Text
-              variant="detail"
-              tone={getBillDaysLate(entry, today) > 0 ? 'out' : 'secondary'}
-            >
-              {details.join(' · ')}
-            </Text>
-          </View>
-          <Text variant="row">{money(leftMinor)}</Text>
-        </View>
-      </Touchable>
+      />
       {isTicked && (
         <View style={styles.amount}>
           <Field
@@ -80,32 +59,15 @@ export function BillChoiceRow({
           />
         </View>
       )}
-    </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { borderBottomWidth: 1, borderColor: colors.rule },
-  ticked: { backgroundColor: colors.band },
-  bill: {
-    minHeight: sizes.row,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.medium,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.small,
-  },
-  columns: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: spacing.small,
-  },
-  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   amount: {
     paddingLeft: spacing.gutter + sizes.headerIcon + spacing.medium,
     paddingRight: spacing.gutter,
     paddingBottom: spacing.medium,
+    backgroundColor: colors.strip,
   },
 });
