@@ -2,6 +2,7 @@ import {
   getBinTimeMs,
   getStored,
   putStored,
+  setBinTimeMs,
   type Stored,
   type Transaction,
 } from '../database';
@@ -43,6 +44,8 @@ export async function markSending(
   await prefetchOwners(tx, found.flat());
   const binTimeMs = await getBinTimeMs(tx);
   const serverMs = serverNowMs(clock, tx.nowMs);
+  // Deletions take the server's time below, so a bin's clock that is ahead of it would expire them at once.
+  if (binTimeMs > serverMs) setBinTimeMs(tx, serverMs);
   const revisions: Revision[] = [];
   for (const { collection, ...before } of found.flat()) {
     const {

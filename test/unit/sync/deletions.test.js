@@ -14,7 +14,7 @@ import { BUSINESS } from '../../../src/sync/link';
 import { pullAtomically } from '../../../src/sync/pull';
 import { startRun } from '../../../src/sync/run';
 import { MemoryServer } from '../support/memoryCloud';
-import { HOUR_MS, Phone, syncAll, twoPhones } from '../support/phones';
+import { HOUR_MS, Phone, syncAll, twoPhones, YEAR_MS } from '../support/phones';
 import { kindsIn, ORDERS, PHOTO } from '../support/syncCases';
 
 let server, a, b;
@@ -207,4 +207,23 @@ test("a party comes back for an unseen entry, although another phone's repair ha
   await syncAll(b, a);
 
   expect(await readBalance(b)).toBe(50);
+});
+
+test("a deletion under a fast clock gets its 30 days although the book's first upload fails for a month", async () => {
+  const phone = await Phone.withBook(new MemoryServer());
+  phone.skewMs = YEAR_MS;
+  await phone.save('sale', 5);
+  await phone.write(moveToBin, 'entries', 'sale');
+  const { push } = phone.cloud;
+  phone.cloud.push = revisions =>
+    revisions.some(({ collection }) => collection === 'entries')
+      ? Promise.reject(new Error('dropped'))
+      : push(revisions);
+  await expect(phone.sync()).rejects.toThrow('dropped');
+  phone.server.pass(31 * DAY_MS);
+  phone.cloud.push = push;
+
+  await phone.sync();
+
+  expect(await readDaysLeft(phone)).toEqual([30]);
 });
