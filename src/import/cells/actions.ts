@@ -168,7 +168,7 @@ export const findRowLabel = createLookup<RowLabel>([
   [
     'opening',
     matchLabel(
-      `(?:receivable |payable )?(?:opening|op|beginning|previous|prev|old|pichla|purana|शुरुआती|प्रारंभिक|पिछला|पुराना) (?:${BALANCE}|advance|due|baa?ki|एडवांस)(?: balance| b [fd])?`,
+      `(?:receivable |payable )?(?:opening|op|beginning|previous|prev|old|pichh?l[aie]|puran[aie]|शुरुआती|प्रारंभिक|पिछल[ाीे]|पुरान[ाीे]) (?:${BALANCE}|advance|due|baa?ki|एडवांस)(?: balance| b [fd])?`,
       `opening|(?:${BALANCE} )?(?:b [fd]|bf|b fwd|brought (?:forward|down))|balance forward`,
     ),
   ],

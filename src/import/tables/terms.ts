@@ -57,7 +57,7 @@ const BILL =
 const PARTY =
   '(?:party|partys|parties|customers?|cust|clients?|suppliers?|vendors?|debtors?|creditors?|buyer|grahak|ग्राहक|पार्टी|सप्लायर|व्यापारी)';
 const OPENING =
-  '(?:opening|op|previous|prev|old|b f|शुरुआती|प्रारंभिक|पिछला|पुराना)';
+  '(?:opening|op|previous|prev|old|b f|शुरुआती|प्रारंभिक|पिछल[ाीे]|पुरान[ाीे])';
 const BALANCE = '(?:closing|balance|bal|outstanding|pending)';
 
 /** The first match wins. Of two columns with one term, the one that matches the earlier rule is used. */
