@@ -7,6 +7,7 @@ export type QuestionKind =
   | 'year'
   | 'noDates'
   | 'decimalSign'
+  | 'splitAmount'
   | 'undatedRows'
   | 'repeatedBills'
   | 'type'

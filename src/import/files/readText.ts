@@ -72,6 +72,7 @@ export async function readText(
   return {
     fileName,
     format: delimiter ? 'csv' : 'lines',
+    delimiter,
     sheets: [{ name: '', rows }],
   };
 }

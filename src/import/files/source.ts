@@ -12,6 +12,8 @@ export interface ImportSource {
   fileName: string;
   /** `lines` is free text, which `splitLine` has put into columns. */
   format: 'workbook' | 'csv' | 'lines';
+  /** What separates the cells of CSV. */
+  delimiter?: string;
   sheets: Sheet[];
 }
 

@@ -15,6 +15,7 @@ import { hasAmounts, RowParser } from './parseRow';
 import { getCells, reportProblem } from './problems';
 import type { Row } from './row';
 import { dropDetailRows, dropRepeatedBills } from './detailRows';
+import { createAmountJoiner } from './splitAmounts';
 
 const isDated = ({ shape, roles }: Layout): boolean =>
   (shape === 'cash' || shape === 'entries') && roles.includes('date');
@@ -34,13 +35,17 @@ async function parseRows(
   const parser = new RowParser(reading, layout, table);
   const rows: Row[] = [];
   let section: Partial<Pick<Row, 'name' | 'date' | 'partyType'>> = {};
+  const joinSplitAmounts = createAmountJoiner(reading, layout, table);
   await forEachInSteps(table.rows, reading.pause, (_, index) => {
     const cells = getCells(reading, table, table.firstRowNumber + index);
     const [firstCell, secondCell] = cells.filter(cell =>
       /[\p{L}\p{Nd}?]/u.test(cell),
     );
     if (!firstCell) return;
-    const row = parser.parse(cells, table.firstRowNumber + index);
+    const row = parser.parse(
+      joinSplitAmounts(cells),
+      table.firstRowNumber + index,
+    );
     if (!secondCell && !hasAmounts(row)) {
       if (row.date) section = { ...section, date: row.date };
       else if (isReportTitle(firstCell))

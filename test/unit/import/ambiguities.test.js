@@ -24,6 +24,55 @@ describe('a figure', () => {
   );
 });
 
+describe('an unquoted amount with a comma', () => {
+  testSample(
+    'before an empty note is a question',
+    'Name,Due,Note\nRam,1,250\nSita,300,milk',
+    {
+      owed: { Ram: 1250, Sita: 300 },
+      questions: ['splitAmount'],
+    },
+  );
+
+  testSample(
+    'in lakhs, before a note, is joined',
+    'Name,Due,Note\nRam,1,25,000.50,rice\nSita,300,milk',
+    {
+      owed: { Ram: 125000.5, Sita: 300 },
+      questions: ['splitAmount'],
+    },
+  );
+
+  testSample(
+    'before another amount column is joined in a row that is too long',
+    'Date,In,Out\n13/12/2026,1,250,\n14/12/2026,,2,100\n15/12/2026,5,100',
+    {
+      moneyIn: 1255,
+      moneyOut: 2200,
+      questions: ['splitAmount', 'splitAmount'],
+    },
+  );
+
+  testSample(
+    'stays two cells if the owner says so',
+    'Name,Due,Note\nRam,1,250\nSita,300,milk',
+    {
+      answers: { splitAmount: 'separateCells' },
+      owed: { Ram: 1, Sita: 300 },
+      questions: ['splitAmount'],
+    },
+  );
+
+  testSample(
+    'is suggested to stay two cells before a column of flat numbers',
+    'Name,Due,Note\nRam,500,101\nSita,300,102\nMohan,40,103',
+    {
+      owed: { Ram: 500, Sita: 300, Mohan: 40 },
+      questions: ['splitAmount'],
+    },
+  );
+});
+
 describe('a status', () => {
   const buildRegister = status =>
     `Date,Customer,Amount,Status\n13/12/2026,Ramesh,500,${status}`;
