@@ -58,6 +58,19 @@ test('month end: a skip and a quantity are one tap each, and outlast a restart',
   await expect(row(app, 'Today’s round')).toBeHidden();
 });
 
+test('month end: a round shows eight homes at 320×640', async ({
+  device,
+  page,
+  app,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await loadBook(device, createRoundBook(8));
+
+  await row(app, 'Today’s round').click();
+
+  await expect(getHomeRow(app, 'Flat 8')).toBeInViewport({ ratio: 1 });
+});
+
 test('month end: missed days wait, and two taps record them together', async ({
   device,
   page,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -18,6 +18,9 @@ interface Props {
   /** A control between the text and the figure. */
   children?: ReactNode;
 }
+
+/** Leaves room for a Stepper and a figure on the same line at 320 wide. */
+const MIN_MAIN_WIDTH = 106;
 
 /** A row that is a checkbox. With large text or a long figure, its control and figure drop below the text. */
 export function TickRow({
@@ -83,7 +86,7 @@ const styles = StyleSheet.create({
   main: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: '40%',
+    flexBasis: MIN_MAIN_WIDTH * PixelRatio.getFontScale(),
     minHeight: sizes.row - 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -98,5 +101,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
   },
-  figure: { minWidth: 56, paddingLeft: spacing.tiny, alignItems: 'flex-end' },
+  figure: { minWidth: 48, paddingLeft: spacing.tiny, alignItems: 'flex-end' },
 });

@@ -9,7 +9,7 @@ export const common: typeof english = {
   save: 'सेव करें',
   edit: 'बदलें',
   delete: 'हटाएँ',
-  undo: 'वापस लाएँ',
+  undo: 'वापस लें',
   more: 'और',
   retry: 'फिर कोशिश करें',
   dismiss: 'छिपाएँ',
