@@ -118,3 +118,15 @@ if (platform === 'android') {
     await phone.waitForText('Leave without saving?');
   });
 }
+
+if (platform === 'ios')
+  test('the back swipe cannot dismiss a form with unsaved input', async () => {
+    const phone = await openLedger();
+
+    await fillEntry(phone, 'Gave', '5');
+
+    const guardedScreens = phone.findNodes(
+      node => node.props.preventNativeDismiss === true,
+    );
+    assert.equal(guardedScreens.length, 1);
+  });
