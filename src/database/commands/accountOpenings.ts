@@ -47,17 +47,26 @@ export async function setAccountOpening(
   return amountMinor - before.amountMinor;
 }
 
-/** Saves the opening balance that the owner states. Money that the first count already found as a difference is not added twice. */
+/** Takes `changeMinor` of an opening balance out of the first count's difference, if that count already found the money. */
+export async function includeOpeningInFirstCount(
+  tx: Transaction,
+  accountId: string,
+  changeMinor: number,
+): Promise<void> {
+  if (changeMinor === 0) return;
+  const firstCount = await findNextCount(tx, accountId, ALL_TIME.from);
+  if (firstCount && explainsDifference(changeMinor, firstCount.differenceMinor))
+    await includeInCount(tx, firstCount, changeMinor);
+}
+
+/** Saves the opening balance that the owner states. */
 export async function saveAccountOpening(
   tx: Transaction,
   accountId: string,
   changes: Partial<OpeningInput>,
 ): Promise<void> {
   const changeMinor = await setAccountOpening(tx, accountId, changes);
-  if (changeMinor === 0) return;
-  const firstCount = await findNextCount(tx, accountId, ALL_TIME.from);
-  if (firstCount && explainsDifference(changeMinor, firstCount.differenceMinor))
-    await includeInCount(tx, firstCount, changeMinor);
+  await includeOpeningInFirstCount(tx, accountId, changeMinor);
 }
 
 export async function saveAccountWithOpening(

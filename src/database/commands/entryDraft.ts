@@ -1,3 +1,7 @@
+import {
+  getSignedMinor,
+  isAccountOpening,
+} from '../../domain/cash/balanceEntries';
 import { toEntryInput } from '../../domain/ledger/draftPreview';
 import type { DraftContext, EntryDraft } from '../../domain/ledger/entryDraft';
 import {
@@ -12,6 +16,7 @@ import { type EntryDetail, getEntryDetail } from '../queries/entryDetail';
 import type { InclusionQuestion } from '../queries/inclusion';
 import { getRecord } from '../stored';
 import type { Transaction } from '../transaction';
+import { includeOpeningInFirstCount } from './accountOpenings';
 import { savePhotos } from './attachments';
 import { saveAccount } from './catalog';
 import { saveEditedEntry, saveEntry } from './entries';
@@ -48,6 +53,22 @@ async function createOfferedAccount(
     await saveAccount(tx, OFFERED_UPI_ACCOUNT, 'free');
 }
 
+/** An account's opening balance affects the first count as it does in `saveAccountOpening`. */
+async function saveFormEdit(
+  tx: Transaction,
+  original: Entry,
+  edited: EntryInput,
+): Promise<void> {
+  const before = await getRecord(tx, 'entries', original.id);
+  const after = await saveEditedEntry(tx, original, edited);
+  if (before && isAccountOpening(before) && isAccountOpening(after))
+    await includeOpeningInFirstCount(
+      tx,
+      after.accountId,
+      getSignedMinor(after) - getSignedMinor(before),
+    );
+}
+
 /** A party that gets a new bill returns to Home. */
 async function unarchiveParty(
   tx: Transaction,
@@ -75,7 +96,7 @@ export function saveDraft(
   return book.write(async tx => {
     const entry = toEntryInput(draft, context);
     await createOfferedAccount(tx, entry, context.format.currency);
-    if (draft.original) await saveEditedEntry(tx, draft.original, entry);
+    if (draft.original) await saveFormEdit(tx, draft.original, entry);
     else await saveEntry(tx, entry);
     for (const inclusion of inclusions) await includeInFigure(tx, inclusion);
     if (entry.kind === 'credit' && entry.partyId !== draft.original?.partyId)

@@ -10,6 +10,7 @@ import {
 import { addDays } from '../../../src/domain/calendar/days';
 import { pickEntryInput } from '../../../src/domain/records';
 import { copyOf, restoreInto } from '../backup/copies';
+import { openForm } from '../entry/support';
 import { refusedFor, TODAY } from '../support/books';
 import { daysAgo, expense, openDrawer, YESTERDAY } from './support';
 
@@ -105,6 +106,14 @@ test('an opening balance that a count already found is not added twice', async (
   await count(5000);
   await write(saveAccountOpening, 'cash', { amountMinor: 5000 });
   expect(await getCashInHand()).toBe(5000);
+});
+
+test('an opening balance that the Entry Form raises to a count is not added twice', async () => {
+  const { book, count, getCashInHand } = await openDrawer(50_000);
+  await count(500_000);
+  const form = await openForm(book, { entryId: 'opening-cash' });
+  await form.update({ amount: '5000' }).save();
+  expect(await getCashInHand()).toBe(500_000);
 });
 
 describe('a shortage that is given a category', () => {
