@@ -1,3 +1,5 @@
+import { getSignedMinor } from '../../domain/cash/balanceEntries';
+import { partyEffectMinor } from '../../domain/ledger/postings';
 import { sumOf } from '../../domain/money/amounts';
 import type { DecimalSign } from '../../domain/money/separators';
 import { type Entry, pickEntryInput } from '../../domain/records';
@@ -118,22 +120,31 @@ async function listOpenings(
     : (await getAccountOpening(tx, ownerId)).entries;
 }
 
-/** An opening balance is put back whole, since reaching zero deletes it. The entries of `keptIds` stay included. */
+async function sumOpenings(
+  tx: Transaction,
+  question: InclusionQuestion,
+): Promise<number> {
+  return sumOf(
+    await listOpenings(tx, question),
+    question.figure === 'partyOpening' ? partyEffectMinor : getSignedMinor,
+  );
+}
+
+/** Adds the undone entries' effect back to the figure as it now stands. The entries of `keptIds` stay included. */
 async function revertInclusion(
   tx: Transaction,
   { question, openings }: AppliedInclusion,
   keptIds: ReadonlySet<string>,
 ): Promise<void> {
-  if (question.figure === 'difference')
-    await includeInFigure(tx, {
-      ...question,
-      effectMinor: -question.effectMinor,
-    });
-  for (const opening of openings) await replaceRecord(tx, 'entries', opening);
-  const effectMinor = sumOf(
-    question.parts.filter(({ entryId }) => keptIds.has(entryId)),
+  const undoneMinor = sumOf(
+    question.parts.filter(({ entryId }) => !keptIds.has(entryId)),
     part => part.effectMinor,
   );
+  const currentMinor = await sumOpenings(tx, question);
+  // Reaching zero deletes an opening balance, and a change of sign clears its due date.
+  for (const opening of openings) await replaceRecord(tx, 'entries', opening);
+  const restoredMinor = (await sumOpenings(tx, question)) - currentMinor;
+  const effectMinor = restoredMinor - undoneMinor;
   if (effectMinor !== 0)
     await includeInFigure(tx, { ...question, effectMinor });
 }

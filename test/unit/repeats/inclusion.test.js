@@ -15,6 +15,10 @@ import { MILK, readBalance, RENT, saveRepeats } from './support';
 
 const YESTERDAY = addDays(TODAY, -1);
 
+async function readCashInHand(book) {
+  return (await book.read(getOverview)).cashInHandMinor;
+}
+
 /** Records the missed days, and answers Yes to every question. */
 async function recordAsIncluded(book) {
   const days = await book.read(tx => listWaitingDays(tx, YESTERDAY));
@@ -38,6 +42,17 @@ describe.each([
     16_800,
   ],
   [
+    "the sum of an account's format 1 opening balances",
+    async ({ book, add }) => {
+      const opening = { kind: 'cash_in', reason: 'opening' };
+      await add({ ...opening, amountMinor: 60_000 });
+      await add({ ...opening, amountMinor: 40_000 });
+      await saveRepeats(book, { ...RENT, accountId: 'cash', from: YESTERDAY });
+    },
+    readCashInHand,
+    100_000,
+  ],
+  [
     'a short drawer',
     async ({ book, add }) => {
       const drawer = { accountId: 'cash', date: YESTERDAY };
@@ -45,7 +60,7 @@ describe.each([
       await book.write(tx => closeDay(tx, drawer, 100_000));
       await saveRepeats(book, { ...RENT, accountId: 'cash', from: YESTERDAY });
     },
-    async book => (await book.read(getOverview)).cashInHandMinor,
+    readCashInHand,
     100_000,
   ],
 ])(
@@ -88,3 +103,20 @@ describe.each([
     });
   },
 );
+
+test('Undo keeps a correction of the opening balance that was made after the round', async () => {
+  const { book, add } = await openShop();
+  const { id } = await add({
+    kind: 'credit',
+    reason: 'opening',
+    partyId: 'ram',
+    amountMinor: 20_000,
+  });
+  await saveRepeats(book, { ...MILK, from: YESTERDAY });
+  const round = await recordAsIncluded(book);
+  await book.write(tx => saveEntry(tx, { id, amountMinor: 30_000 - 5600 }));
+
+  await undoRound(book, round);
+
+  expect(await readBalance(book)).toBe(30_000);
+});
