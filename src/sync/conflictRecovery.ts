@@ -14,9 +14,10 @@ import {
   type Stored,
   type Transaction,
 } from '../database';
+import { updateCountForEntry } from '../database/commands/differenceEdits';
 import { addToEditLog, getLogLine, removeLogLine } from '../database/editLog';
 import type { Tier } from '../domain/plans/limits';
-import { copyCloudFields, type Version } from '../domain/records';
+import { copyCloudFields, type Entry, type Version } from '../domain/records';
 import { refuse } from '../domain/records/refusal';
 import { meaningfulDifferences } from './resolve';
 
@@ -80,6 +81,8 @@ export async function putBack(
     collection,
     version.deleted ? { ...version, deletedAt: tx.nowMs } : version,
   );
+  if (collection === 'entries')
+    await updateCountForEntry(tx, before as Entry, after as Entry);
   await removeLogLine(tx, line);
   if (meaningfulDifferences(collection, before, after).length > 0)
     await addToEditLog(tx, 'swapped', collection, before);

@@ -6,6 +6,7 @@ import {
   moveToBin,
   restoreFromBin,
   saveAccountOpening,
+  saveEntry,
 } from '../../../src/database';
 import { putBack } from '../../../src/sync/conflictRecovery';
 import { TODAY } from '../support/books';
@@ -247,6 +248,34 @@ describe.each(['A', 'B'])(
       await phone.write(putBack, line.id, 'free');
       await sync();
       expect(await getCashInHand(a)).toBe(900);
+    });
+
+    describe('a shortage that A gives a category', () => {
+      let id;
+      beforeEach(async () => {
+        await count(a, 900);
+        await sync();
+        [{ id }] = await a.read(listDifferenceEntries, DRAWER);
+        await a.write(saveEntry, { id, kind: 'expense', categoryId: 'other' });
+        a.server.pass(MINUTE_MS);
+      });
+
+      test('counts once when B adds a note to it', async () => {
+        await b.write(saveEntry, { id, note: 'Tea' });
+        await sync();
+        expect(await getCashInHand(a)).toBe(900);
+      });
+
+      test("counts once when it is put back over B's recount", async () => {
+        await count(b, 950);
+        await sync();
+        const line = (await a.log()).find(
+          ({ record }) => record.kind === 'expense',
+        );
+        await a.write(putBack, line.id, 'free');
+        await sync();
+        expect(await getCashInHand(a)).toBe(900);
+      });
     });
   },
 );
