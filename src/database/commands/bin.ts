@@ -24,6 +24,7 @@ import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { findNamesake, hasRoomForAccount } from './catalog';
 import { updateCountForEntry } from './differenceEdits';
+import { editParty } from './parties';
 import { skipStoppedDays } from './repeats';
 
 /** An entry that is in the bin with its party moves only with that party. */
@@ -49,6 +50,7 @@ async function setDeleted(
   deleted: boolean,
   { importUndone, mergedInto }: DeletionCause = {},
 ): Promise<unknown> {
+  await skipStoppedDays(tx, collection, id);
   const patch = { id, deleted, deletedAt: deleted ? tx.nowMs : undefined };
   if (collection === 'parties')
     return editRecord(tx, collection, { ...patch, mergedInto });
@@ -107,7 +109,7 @@ export async function admitEntry(tx: Transaction, entry: Entry): Promise<void> {
   if (!party || party.type === entry.partyType) return;
   if ((await readPartyPostings(tx, party.id, 1)).length > 0)
     refuse('record', 'entryOtherPartyType');
-  await editRecord(tx, 'parties', { id: party.id, type: entry.partyType });
+  await editParty(tx, { id: party.id, type: entry.partyType });
 }
 
 /** Puts the book back as it was before `moveToBin`, whatever the plan. */
@@ -133,7 +135,6 @@ export async function undoMoveToBin(
       refuse('record', 'namesakeInBook');
   }
   await setDeleted(tx, collection, id, false);
-  await skipStoppedDays(tx, { collection, id }, record.updatedAt);
 }
 
 /** `tier` matters for an account, which needs room in the plan to come back. */

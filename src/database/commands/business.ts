@@ -13,6 +13,7 @@ import { editRecord, putStored } from '../putRecord';
 import { getBusiness, getSettings, isCurrencyFixed } from '../queries/business';
 import { listParties } from '../queries/parties';
 import type { Transaction } from '../transaction';
+import { editParty } from './parties';
 
 /** The first save starts the book, with its Cash account and its categories. */
 export async function saveBusiness(
@@ -40,7 +41,7 @@ export async function saveBusiness(
     if (rescales && limitedParties.length > 0)
       refuse('currency', 'currencyHasLimits');
     for (const { id } of limitedParties)
-      await editRecord(tx, 'parties', {
+      await editParty(tx, {
         id,
         creditLimitCurrency: business.currency,
       });

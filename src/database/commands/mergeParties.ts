@@ -16,7 +16,8 @@ import { findPartyRecords } from '../queries/partyRecords';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { moveToBin, restoreFromBin } from './bin';
-import { skipArchivedDays } from './repeats';
+import { editParty } from './parties';
+import { skipStoppedDays } from './repeats';
 
 export interface MergePair {
   /** The party whose ledger is emptied, and which then goes to the bin. */
@@ -50,11 +51,9 @@ async function reassignRecords(
       const changes = fields
         .filter(field => record && Reflect.get(record, field) === sourceId)
         .map(field => [field, targetId]);
-      if (changes.length > 0)
-        await editRecord(tx, collection, {
-          ...Object.fromEntries(changes),
-          id,
-        });
+      if (changes.length === 0) return;
+      await skipStoppedDays(tx, collection, id);
+      await editRecord(tx, collection, { ...Object.fromEntries(changes), id });
     });
   }
 }
@@ -94,7 +93,8 @@ export async function mergePartiesInJob(
   if (source.deleted || targetBefore.deleted) refuse('record', 'partyInBin');
   if (source.type !== targetBefore.type) refuse('record', 'mergeTypesDiffer');
 
-  for (const party of [source, targetBefore]) await skipArchivedDays(tx, party);
+  for (const id of [sourceId, targetId])
+    await skipStoppedDays(tx, 'parties', id);
   const movedRefs = await findPartyRecords(tx, sourceId);
   await reassignRecords(tx, job, movedRefs, { sourceId, targetId });
   const targetAfter = await replaceRecord(
@@ -133,6 +133,6 @@ export function undoPartyMerge(
     const reverted = getChanges(targetAfter, targetBefore);
     for (const field of differingFields(targetAfter, target))
       delete reverted[field];
-    await editRecord(tx, 'parties', { ...reverted, id: targetId });
+    await editParty(tx, { ...reverted, id: targetId });
   });
 }

@@ -5,7 +5,16 @@ import { getBusiness } from '../queries/business';
 import { isPartyTypeFixed } from '../queries/parties';
 import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
-import { skipArchivedDays } from './repeats';
+import { skipStoppedDays } from './repeats';
+
+/** As `editRecord`, but first skips the days for which the party's repeats have been stopped. */
+export async function editParty(
+  tx: Transaction,
+  patch: Patch<Party>,
+): Promise<Party> {
+  await skipStoppedDays(tx, 'parties', patch.id);
+  return editRecord(tx, 'parties', patch);
+}
 
 export async function saveParty(
   tx: Transaction,
@@ -20,11 +29,10 @@ export async function saveParty(
     (await isPartyTypeFixed(tx, patch.id))
   )
     refuse('type', 'partyTypeFixed');
-  if (before) await skipArchivedDays(tx, before);
   const hasNewLimit =
     'creditLimitMinor' in patch &&
     patch.creditLimitMinor !== before?.creditLimitMinor;
-  return editRecord(tx, 'parties', {
+  return editParty(tx, {
     ...(!before && { createdAt: tx.nowMs, archived: false, deleted: false }),
     ...patch,
     ...(hasNewLimit && {
@@ -40,6 +48,6 @@ export async function archiveParty(
   id: string,
   archived: boolean,
 ): Promise<Party> {
-  await skipArchivedDays(tx, await requireRecord(tx, 'parties', id));
-  return editRecord(tx, 'parties', { id, archived });
+  await requireRecord(tx, 'parties', id);
+  return editParty(tx, { id, archived });
 }

@@ -9,9 +9,8 @@ import {
 } from '../../domain/calendar/days';
 import {
   BUSINESS_ID,
-  type Party,
+  type Collection,
   type Patch,
-  type RecordRef,
   type Repeat,
   type RepeatInput,
   type Skip,
@@ -149,25 +148,24 @@ export async function restartRepeat(
   await skipUntilToday(tx, repeat, addDays(until, 1));
 }
 
-/** Skips the days since `stoppedAtMs` for a repeat, or a party's repeats, coming back from the bin or the archive. They were not missed. */
+/**
+ * Skips the days for which a deleted repeat, or the repeats of a deleted or archived party, have been stopped.
+ * Call it before each edit of a repeat or a party, since only its `updatedAt` tells when it stopped.
+ */
 export async function skipStoppedDays(
   tx: Transaction,
-  { collection, id }: RecordRef,
-  stoppedAtMs: number,
+  collection: Collection,
+  id: string,
 ): Promise<void> {
-  const firstDay = dayAt(stoppedAtMs);
-  if (collection === 'repeats')
-    await skipUntilToday(tx, await requireRecord(tx, collection, id), firstDay);
-  if (collection === 'parties')
+  if (collection === 'repeats') {
+    const repeat = await getRecord(tx, collection, id);
+    if (repeat?.deleted)
+      await skipUntilToday(tx, repeat, dayAt(repeat.updatedAt));
+  } else if (collection === 'parties') {
+    const party = await getRecord(tx, collection, id);
+    if (!party?.deleted && !party?.archived) return;
     for (const { repeat } of await repeatRows.getAll(tx))
-      if (repeat.partyId === id) await skipUntilToday(tx, repeat, firstDay);
-}
-
-/** Call it before each edit of `party`, since only its `updatedAt` tells since when its repeats have been stopped. */
-export async function skipArchivedDays(
-  tx: Transaction,
-  { id, archived, updatedAt }: Party,
-): Promise<void> {
-  if (archived)
-    await skipStoppedDays(tx, { collection: 'parties', id }, updatedAt);
+      if (repeat.partyId === id)
+        await skipUntilToday(tx, repeat, dayAt(party.updatedAt));
+  }
 }

@@ -69,6 +69,26 @@ describe.each([
     () => saveSale(createHelperBook(book)),
   ],
   [
+    'whose archived party is deleted and restored',
+    tx => archiveParty(tx, 'ram', true),
+    async () => {
+      await book.write(tx => moveToBin(tx, 'parties', 'ram'));
+      await book.write(tx => restoreFromBin(tx, 'parties', 'ram'));
+      await book.write(tx => archiveParty(tx, 'ram', false));
+    },
+  ],
+  [
+    'that is in the bin while its party is merged',
+    async tx => {
+      await saveParty(tx, { id: 'sita', type: 'customer', name: 'Sita' });
+      await moveToBin(tx, 'repeats', 'milk');
+    },
+    async () => {
+      await mergeParties(book, { sourceId: 'ram', targetId: 'sita' });
+      await book.write(tx => restoreFromBin(tx, 'repeats', 'milk'));
+    },
+  ],
+  [
     'that is deleted',
     tx => moveToBin(tx, 'repeats', 'milk'),
     () => book.write(tx => restoreFromBin(tx, 'repeats', 'milk')),
