@@ -88,3 +88,12 @@ test('correcting drops the count of the wrong day', async () => {
   const drawer = { accountId: 'cash', date: WRONG_DAY };
   expect(await shop.read(getCount, drawer)).toBeUndefined();
 });
+
+test("correcting drops the wrong day's count of an account that has no entry", async () => {
+  const drawer = { accountId: 'safe', date: WRONG_DAY };
+  shop.clock.nowMs = startOfDayMs(WRONG_DAY);
+  await shop.count(0, WRONG_DAY, drawer.accountId);
+  shop.clock.nowMs = startOfDayMs(TODAY);
+  await shop.write(correctEntryDates, ['sale', 'takings'], TODAY);
+  expect(await shop.read(getCount, drawer)).toBeUndefined();
+});
