@@ -5,6 +5,7 @@ import {
   getStored,
   isCurrencyFixed,
   listParties,
+  listRepeats,
   putStored,
   replaceRecord,
   requireRecord,
@@ -73,7 +74,8 @@ async function hasData(tx: Transaction): Promise<boolean> {
   return (
     (await isCurrencyFixed(tx)) ||
     ![...accounts, ...categories].every(isUntouchedBuiltIn) ||
-    (await listParties(tx)).length > 0
+    (await listParties(tx)).length > 0 ||
+    (await listRepeats(tx, tx.today)).length > 0
   );
 }
 

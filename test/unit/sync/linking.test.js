@@ -5,11 +5,13 @@ import {
   moveToBin,
   saveAccount,
   saveCategory,
+  saveRepeat,
 } from '../../../src/database';
 import { CloudCopy } from '../../../src/sync/cloudCopy';
 import { BUSINESS, unlink } from '../../../src/sync/link';
 import { pullAtomically } from '../../../src/sync/pull';
 import { startRun } from '../../../src/sync/run';
+import { RENT } from '../repeats/support';
 import { refusedFor, saveAll } from '../support/books';
 import { MemoryServer } from '../support/memoryCloud';
 import { HOUR_MS, Phone, syncAll, twoPhones } from '../support/phones';
@@ -95,27 +97,56 @@ test('nothing moves either way before the answer, and leaving keeps no copy', as
   expect(phone.storage.values).toEqual(values);
 });
 
-test("a merge shows what is in both books, and keeps the cloud's business and opening cash", async () => {
-  const { old, phone } = await twoBooks();
-  const { parties, openings } = await phone.merge();
-  const ids = pairs => pairs.map(pair => [pair.phone.id, pair.cloud.id]).sort();
-  expect(ids(parties)).toEqual([
-    ['ram2', 'ram'],
-    ['sita2', 'sita'],
-  ]);
-  expect(openings).toMatchObject([
-    { phone: [{ id: 'phoneCash' }], cloud: [{ id: 'cloudCash' }] },
-  ]);
-  const contents = await syncAll(phone, old);
-  expect(contents['business/business'].name).toBe('Cloud Stores');
-  expect(await old.overview()).toMatchObject({
-    parties: 4,
-    toReceiveMinor: 605,
-    cashInHandMinor: 1000,
+test('a book that holds only a repeat is not merged without a question', async () => {
+  const { server } = await twoBooks();
+  const phone = await Phone.withBook(server);
+  await phone.write(saveRepeat, { ...RENT, accountId: 'cash' });
+  expect((await phone.sync()).question).toBe('twoBooks');
+});
+
+describe('a merge with the default choices', () => {
+  let old, doubles, contents;
+  beforeEach(async () => {
+    const books = await twoBooks();
+    old = books.old;
+    doubles = await books.phone.merge();
+    contents = await syncAll(books.phone, old);
   });
-  expect((await old.read(binPage)).lines).toMatchObject([
-    { record: { id: 'phoneCash' } },
-  ]);
+
+  test('lists the parties that are in both books', () => {
+    const idPairs = doubles.parties.map(({ phone, cloud }) => [
+      phone.id,
+      cloud.id,
+    ]);
+    expect(idPairs.sort()).toEqual([
+      ['ram2', 'ram'],
+      ['sita2', 'sita'],
+    ]);
+  });
+
+  test('lists the opening cash of both books', () => {
+    expect(doubles.openings).toMatchObject([
+      { phone: [{ id: 'phoneCash' }], cloud: [{ id: 'cloudCash' }] },
+    ]);
+  });
+
+  test("keeps the cloud's business", () => {
+    expect(contents['business/business'].name).toBe('Cloud Stores');
+  });
+
+  test('keeps the parties of both books', async () => {
+    expect(await old.overview()).toMatchObject({
+      parties: 4,
+      toReceiveMinor: 605,
+    });
+  });
+
+  test("keeps the cloud's opening cash, and deletes the phone's", async () => {
+    expect((await old.overview()).cashInHandMinor).toBe(1000);
+    expect((await old.read(binPage)).lines).toMatchObject([
+      { record: { id: 'phoneCash' } },
+    ]);
+  });
 });
 
 test.each([
