@@ -160,27 +160,41 @@ test("a replace's preview calls a later account archived, and a later photo eras
   });
 });
 
-test('a customer turned supplier is a customer again, and a purchase cannot come back as a sale', async () => {
-  await party('other', 'customer');
-  await sell('sale', 500);
-  const backup = await backUp();
-  await sell('sale', 500, { partyId: 'other' });
-  await party('ram', 'supplier');
-  await sell('purchase', 70);
-  const safety = await backUp();
-  await restore(backup, 'replace');
-  expect((await record('parties', 'ram')).type).toBe('customer');
-  expect(await overview()).toMatchObject({
-    toReceiveMinor: 500,
-    toPayMinor: 0,
+describe('replacing a book whose customer has become a supplier', () => {
+  let safetyBackup;
+  beforeEach(async () => {
+    await party('other', 'customer');
+    await sell('sale', 500);
+    const backup = await backUp();
+    await sell('sale', 500, { partyId: 'other' });
+    await party('ram', 'supplier');
+    await sell('purchase', 70);
+    safetyBackup = await backUp();
+    await restore(backup, 'replace');
   });
-  await expect(
-    write(tx => restoreFromBin(tx, 'entries', 'purchase')),
-  ).rejects.toEqual(refusedFor({ record: 'entryOtherPartyType' }));
-  expect(await restore(safety, 'merge')).toEqual([]);
 
-  await restore(safety, 'replace');
-  expect((await overview()).toPayMinor).toBe(70);
+  test('brings back the customer and the sale', async () => {
+    expect((await record('parties', 'ram')).type).toBe('customer');
+    expect(await overview()).toMatchObject({
+      toReceiveMinor: 500,
+      toPayMinor: 0,
+    });
+  });
+
+  test('keeps the bin from restoring the purchase as a sale', async () => {
+    await expect(
+      write(tx => restoreFromBin(tx, 'entries', 'purchase')),
+    ).rejects.toEqual(refusedFor({ record: 'entryOtherPartyType' }));
+  });
+
+  test('keeps a merge from restoring the purchase as a sale', async () => {
+    expect(await restore(safetyBackup, 'merge')).toEqual([]);
+  });
+
+  test('is undone by replacing it with the safety backup', async () => {
+    await restore(safetyBackup, 'replace');
+    expect((await overview()).toPayMinor).toBe(70);
+  });
 });
 
 test('the currency of entries in the bin stays, and a limit in another is not restored', async () => {

@@ -174,24 +174,38 @@ describe('the bin', () => {
     ]).toEqual([[-200], ['alone'], 200]);
   });
 
-  test('after 30 days an item leaves the bin, but its record stays', async () => {
-    const { book, add, clock } = await openShop();
-    await add(gave(500, { id: 'old' }));
-    await book.write(tx => db.moveToBin(tx, 'entries', 'old'));
-    for (let day = 1; day < 30; day++) {
+  describe('an entry that was deleted 30 days ago', () => {
+    let book, clock;
+    beforeEach(async () => {
+      const shop = await openShop();
+      ({ book, clock } = shop);
+      await shop.add(gave(500, { id: 'old' }));
+      await book.write(tx => db.moveToBin(tx, 'entries', 'old'));
+      for (let day = 1; day < 30; day++) {
+        clock.nowMs += DAY_MS;
+        await book.write(db.advanceBinClock);
+      }
       clock.nowMs += DAY_MS;
-      await book.write(db.advanceBinClock);
-    }
-    clock.nowMs += DAY_MS - 1;
-    expect(await book.read(binned)).toEqual(['old']);
-    clock.nowMs += 1;
-    expect(await book.read(binned)).toEqual([]);
-    await expect(
-      book.write(tx => db.restoreFromBin(tx, 'entries', 'old')),
-    ).rejects.toEqual(refusedFor({ record: 'leftBin' }));
-    expect(
-      await book.read(tx => db.getRecord(tx, 'entries', 'old')),
-    ).toMatchObject({ amountMinor: 500 });
+    });
+
+    test('leaves the bin at that millisecond', async () => {
+      clock.nowMs -= 1;
+      expect(await book.read(binned)).toEqual(['old']);
+      clock.nowMs += 1;
+      expect(await book.read(binned)).toEqual([]);
+    });
+
+    test('cannot be restored', async () => {
+      await expect(
+        book.write(tx => db.restoreFromBin(tx, 'entries', 'old')),
+      ).rejects.toEqual(refusedFor({ record: 'leftBin' }));
+    });
+
+    test('keeps its record', async () => {
+      expect(
+        await book.read(tx => db.getRecord(tx, 'entries', 'old')),
+      ).toMatchObject({ amountMinor: 500 });
+    });
   });
 });
 

@@ -193,25 +193,34 @@ test('a PIN left in the keychain by a deleted app does not lock a fresh install'
   });
 });
 
-test.each([
+describe.each([
   ['fails', phone => (phone.keychainFails = true)],
   ['has lost the PIN', phone => phone.keychain.clear()],
-])(
-  'a keychain that %s opens nothing and costs no try, and the recovery code still works',
-  async (_, spoil) => {
-    const phone = await phoneWithPin();
-    spoil(phone);
+])('with a keychain that %s', (_, breakKeychain) => {
+  let phone;
+  beforeEach(async () => {
+    phone = await phoneWithPin();
+    breakKeychain(phone);
     await phone.launch();
+  });
+
+  test('the PIN opens nothing and costs no try', async () => {
     expect(await phone.lock().checkPin('1234')).toBe('unreadable');
     expect(phone.lock()).toMatchObject({ status: 'locked', wrongTries: 0 });
+  });
+
+  test('the recovery code works', async () => {
     expect(await phone.lock().checkRecoveryCode(phone.recoveryCode)).toBe(
       'right',
     );
+  });
+
+  test('the PIN can be removed', async () => {
     await phone.lock().removePin();
     await phone.launch();
     expect(phone.lock().status).toBe('open');
-  },
-);
+  });
+});
 
 test('a keychain that never answers is given up on', async () => {
   const phone = await phoneWithPin();
