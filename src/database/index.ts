@@ -1,4 +1,5 @@
 // Exports are named, so that Metro evaluates each module on first use. `export *` would do so at launch.
+export type { Drawer } from '../domain/cash/balanceEntries';
 export type {
   AccountInput,
   Binnable,
@@ -35,7 +36,7 @@ export {
   saveAccount,
   saveCategory,
 } from './commands/catalog';
-export { closeDay, type Drawer } from './commands/drawer';
+export { closeDay } from './commands/drawer';
 export {
   saveEditedEntry,
   saveEntry,
@@ -66,10 +67,10 @@ export {
   saveAdjustments,
   undoRound,
 } from './commands/round';
+export { readPartyPostings } from './derived/ledgerList';
 export {
   getCollectionRange,
   listQueuedRefs,
-  type Queued,
   queuedIds,
   queueLength,
   readQueue,
@@ -143,6 +144,7 @@ export {
   earlierVersions,
   type EntryLine,
   entryLines,
+  findLiveEntry,
   listAttachments,
 } from './queries/entries';
 export { type EntryCover, getEntryCover } from './queries/entryCover';
@@ -241,6 +243,7 @@ export {
   getManyStored,
   getRecord,
   getStored,
+  listStored,
   requireRecord,
   type Stored,
 } from './stored';

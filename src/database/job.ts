@@ -9,13 +9,16 @@ import { getManyStored } from './stored';
 import { unsentJobId } from './syncValues';
 import type { Transaction } from './transaction';
 
-export interface JobOptions {
-  /** How many items all of the job's `forEach` calls will visit. */
-  itemCount: number;
+export interface JobControls {
   /** Told how far the job has come, from 0 to 1. */
   onProgress?: ProgressListener;
   /** Aborting it before the commit rejects the job with a JobCancelledError, and changes nothing. */
   signal?: AbortSignal;
+}
+
+export interface JobOptions extends JobControls {
+  /** How many items all of the job's `forEach` calls will visit. */
+  itemCount: number;
 }
 
 export interface Job {

@@ -1,6 +1,6 @@
 import type { Collection, RecordRef, Records } from '../domain/records';
 import { refuse } from '../domain/records/refusal';
-import { assertNeverStored } from './derived/recordIds';
+import { assertNeverStored, listRecordIds } from './derived/recordIds';
 import { DamageError } from './errors';
 import type { SyncMarks } from './syncMarks';
 import type { Transaction } from './transaction';
@@ -51,6 +51,14 @@ export async function getExisting<C extends Collection>(
   return (await getManyStored(tx, collection, ids)).filter(
     stored => stored !== undefined,
   );
+}
+
+/** Returns every record of `collection`, deleted ones too. */
+export async function listStored<C extends Collection>(
+  tx: Transaction,
+  collection: C,
+): Promise<Stored<C>[]> {
+  return getExisting(tx, collection, await listRecordIds(tx, collection));
 }
 
 /** Returns the records that an index listed in this transaction. A missing one is damage. */

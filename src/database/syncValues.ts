@@ -77,5 +77,3 @@ export function getFormat1PartyChecks(
     measure: () => [],
   });
 }
-
-export { readPartyPostings as partyPostings } from './derived/ledgerList';

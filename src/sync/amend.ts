@@ -26,7 +26,7 @@ export function isRepairEdit({ editId }: Stored['record']): boolean {
   );
 }
 
-/** A repair is dated just after the version that it mends, so it never beats what a person typed later. Its `editId` names it to the other phones. */
+/** Stores `changes` as a repair, dated 1 ms after `stored` so that any later edit wins. Its `editId` tells other phones the kind of repair. */
 export async function amend<C extends Collection>(
   tx: Transaction,
   { clock }: Run,

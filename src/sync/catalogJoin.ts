@@ -16,6 +16,7 @@ import {
   type Collection,
   COLLECTIONS,
   type Count,
+  findReferringFields,
   getNumberedName,
   listReferenceFields,
   type Patch,
@@ -33,17 +34,6 @@ export type RecordEditor = <C extends Collection>(
   patch: Patch<Records[C]>,
   repair?: Repair,
 ) => Promise<unknown>;
-
-/** Returns the fields of `record` that refer to `target`. */
-function findReferringFields(
-  collection: Collection,
-  record: object,
-  target: RecordRef,
-): string[] {
-  return listReferenceFields(collection, target.collection).filter(
-    field => Reflect.get(record, field) === target.id,
-  );
-}
 
 /** Returns the patch that points `record` at the join's target, or undefined for a record, such as a transfer, that needs both sides. */
 function getReassignment(

@@ -1,21 +1,15 @@
 import {
   deferIndexUpdates,
-  getExisting,
   getStored,
   listParties,
-  type Stored,
+  listStored,
   type Transaction,
 } from '../database';
-import { listRecordIds } from '../database/derived/recordIds';
 import type { Repair } from '../database/editLog';
 import { chosenCurrency, unsentJobId } from '../database/syncValues';
 import { maxAmountMinor } from '../domain/money/amounts';
 import { currencyOf } from '../domain/money/currencies';
-import {
-  BUSINESS_ID,
-  type Collection,
-  convertEntryAmounts,
-} from '../domain/records';
+import { BUSINESS_ID, convertEntryAmounts } from '../domain/records';
 import { newId } from '../domain/records/ids';
 import { amend } from './amend';
 import { getForeignLimitCurrency, setChecks } from './consistencyChecks';
@@ -27,13 +21,6 @@ export class CurrencyConflictError extends Error {
     super(`The entries are in several currencies: ${currencies.join(', ')}`);
     this.name = 'CurrencyConflictError';
   }
-}
-
-async function listStored<C extends Collection>(
-  tx: Transaction,
-  collection: C,
-): Promise<Stored<C>[]> {
-  return getExisting(tx, collection, await listRecordIds(tx, collection));
 }
 
 async function listEntryCurrencies(tx: Transaction): Promise<string[]> {

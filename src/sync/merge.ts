@@ -5,9 +5,10 @@ import {
   getManyStored,
   listAccountOpenings,
   listParties,
+  readPartyPostings,
   type Transaction,
 } from '../database';
-import { type CatalogJoin, partyPostings } from '../database/syncValues';
+import type { CatalogJoin } from '../database/syncValues';
 import { getSignedMinor } from '../domain/cash/balanceEntries';
 import {
   lookAlikes,
@@ -110,10 +111,10 @@ async function findPartyOpenings(
   parties: Pair<PartySummary>,
 ): Promise<OpeningPair | undefined> {
   const phone = await books.phone.read(tx =>
-    partyPostings(tx, parties.phone.id),
+    readPartyPostings(tx, parties.phone.id),
   );
   const cloud = await books.cloud.read(tx =>
-    partyPostings(tx, parties.cloud.id),
+    readPartyPostings(tx, parties.cloud.id),
   );
   if (phone.length === 0 || cloud.length === 0) return undefined;
   const isOpening = ({ reason }: Posting): boolean => reason === 'opening';

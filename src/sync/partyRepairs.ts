@@ -4,11 +4,11 @@ import {
   getExisting,
   getStored,
   listQueuedRefs,
+  readPartyPostings,
   type Stored,
   type Transaction,
 } from '../database';
 import { findEntryIds } from '../database/queries/partyRecords';
-import { partyPostings } from '../database/syncValues';
 import type { PartyType } from '../domain/records';
 import { amend, idFrom, OUT_OF_BIN } from './amend';
 import {
@@ -33,7 +33,7 @@ async function hasUnseenChange(
 ): Promise<boolean> {
   const { id, updatedAt } = party.record;
   const { unseenChange, deletedElsewhere } = party.marks?.checks ?? {};
-  if ((await partyPostings(tx, id, 1)).length === 0) return false;
+  if ((await readPartyPostings(tx, id, 1)).length === 0) return false;
   if (unseenChange) return true;
   if (!deletedElsewhere) return false;
   const entries = await getExisting(tx, 'entries', await findEntryIds(tx, id));
@@ -83,7 +83,7 @@ async function repairType(
 ): Promise<Split | undefined> {
   const party = await getStored(tx, 'parties', partyId);
   if (!party?.marks?.checks?.mismatch) return undefined;
-  const postings = await partyPostings(tx, partyId);
+  const postings = await readPartyPostings(tx, partyId);
   const mismatched = postings.filter(
     ({ partyType }) => partyType !== party.record.type,
   );

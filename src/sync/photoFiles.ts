@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import {
   type Book,
+  findLiveEntry,
   getManyStored,
   getRecord,
   type PhotoInput,
   type Transaction,
 } from '../database';
 import { defineDeviceSetting, type DeviceStore } from '../database/deviceStore';
-import { entryCounts } from '../domain/records/bin';
 import { newId } from '../domain/records/ids';
 import { type Attachment, PDF_MIME } from '../domain/records';
 import type { Files } from '../services/files';
@@ -73,9 +73,6 @@ export async function livePhoto(
   id: string,
 ): Promise<Attachment | undefined> {
   const photo = await getRecord(tx, 'attachments', id);
-  const entry = await getRecord(tx, 'entries', photo?.entryId);
-  const party = await getRecord(tx, 'parties', entry?.partyId);
-  return entry && entryCounts(entry, party) && !photo?.deleted
-    ? photo
-    : undefined;
+  const entry = await findLiveEntry(tx, photo?.entryId);
+  return entry && !photo?.deleted ? photo : undefined;
 }

@@ -14,7 +14,7 @@ export interface BalanceEntryTarget
   signedMinor: number;
 }
 
-function standsFor(entry: Entry, target: BalanceEntryTarget): boolean {
+function matchesTarget(entry: Entry, target: BalanceEntryTarget): boolean {
   return (
     entry.reason === target.reason &&
     entry.accountId === target.accountId &&
@@ -34,7 +34,7 @@ async function findDerivedId(
   for (let index = 0; ; index++) {
     const id = index === 0 ? baseId : `${baseId}-${index}`;
     const entry = await getRecord(tx, 'entries', id);
-    if (!entry || standsFor(entry, target)) return id;
+    if (!entry || matchesTarget(entry, target)) return id;
   }
 }
 

@@ -17,8 +17,6 @@ import type { Transaction } from '../transaction';
 import { planBalanceEntry } from './balanceEntries';
 import { takeEntryTimes } from './entries';
 
-export type { Drawer };
-
 /** Sets a drawer's difference, on its entry and on its count. The entry moves to the end of its day. */
 async function setDifference(
   tx: Transaction,

@@ -1,4 +1,5 @@
 import type { Day } from '../../domain/calendar/days';
+import type { Drawer } from '../../domain/cash/balanceEntries';
 import { partyEffectMinor } from '../../domain/ledger/postings';
 import { MAIN_CASH_ID } from '../../domain/records/builtIns';
 import { newId } from '../../domain/records/ids';
@@ -15,7 +16,7 @@ import type { Transaction } from '../transaction';
 import { setAccountOpening } from './accountOpenings';
 import { moveToBin } from './bin';
 import { findNamesake } from './catalog';
-import { type Drawer, includeInCount } from './drawer';
+import { includeInCount } from './drawer';
 import { saveEntry } from './entries';
 
 // An import's changes to the book's opening balances and drawer differences, and their reversal.
@@ -85,17 +86,17 @@ async function chooseEntry(tx: Transaction, holder: Holder): Promise<Holder> {
   return isTaken ? { partyId, newEntryId: newId() } : holder;
 }
 
-/** Sync replaces an account with an older one of the same name. */
-async function followAccount(tx: Transaction, id: string): Promise<string> {
+/** Returns `id`, or the id of the older account of the same name that sync replaced it with. */
+async function resolveAccountId(tx: Transaction, id: string): Promise<string> {
   const account = await getRecord(tx, 'accounts', id);
   if (!account?.deleted) return id;
   return (await findNamesake(tx, 'accounts', account))?.id ?? id;
 }
 
 /** Returns whoever has the opening balance now, after any merge of ledgers or accounts. */
-async function followHolder(tx: Transaction, holder: Holder): Promise<Holder> {
+async function resolveHolder(tx: Transaction, holder: Holder): Promise<Holder> {
   if ('accountId' in holder)
-    return { accountId: await followAccount(tx, holder.accountId) };
+    return { accountId: await resolveAccountId(tx, holder.accountId) };
   const entry = await getRecord(tx, 'entries', holder.newEntryId);
   return { ...holder, partyId: entry?.partyId ?? holder.partyId };
 }
@@ -116,7 +117,7 @@ export async function revertOpening(
   needsReversal: ReversalTest,
 ): Promise<void> {
   const { deltaMinor, previousMinor, previousDate = applied.date } = applied;
-  const holder = await followHolder(tx, applied.holder);
+  const holder = await resolveHolder(tx, applied.holder);
   const currentMinor = await getOpeningMinor(tx, holder);
   // What the import added to an opening balance was deleted with it.
   const isGone = currentMinor === 0 && previousMinor * deltaMinor >= 0;
@@ -138,7 +139,7 @@ export async function revertCount(
   { accountId, date, effectMinor, previousMinor }: Applied<CountChange>,
   needsReversal: ReversalTest,
 ): Promise<void> {
-  const drawer = { accountId: await followAccount(tx, accountId), date };
+  const drawer = { accountId: await resolveAccountId(tx, accountId), date };
   const currentMinor = await getDifferenceMinor(tx, drawer);
   if (needsReversal(-effectMinor, currentMinor - previousMinor))
     await includeInCount(tx, drawer, -effectMinor);

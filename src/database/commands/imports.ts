@@ -9,9 +9,10 @@ import type {
 import { newId } from '../../domain/records/ids';
 import { chunks } from '../../utils/chunks';
 import type { Book } from '../book';
-import { type JobOptions, runJob } from '../job';
+import { type JobControls, runJob } from '../job';
 import { bookValue, type LocalValue } from '../localValues';
 import { editRecord } from '../putRecord';
+import { findLiveEntry } from '../queries/entries';
 import {
   importHistory,
   type ImportSummary,
@@ -59,8 +60,6 @@ export type UndoPart = Partial<
     counts: Applied<CountChange>[];
   }
 >;
-
-export type Progress = Omit<JobOptions, 'itemCount'>;
 
 /** Keeps each stored value far below the size that Android can read back. */
 const ITEMS_PER_PART = 2000;
@@ -119,29 +118,17 @@ async function addEntry(tx: Transaction, entry: EntryInput): Promise<void> {
   }
 }
 
-/** Returns the entry unless it is in the bin, alone or with its party. */
-export async function findLiveEntry(
-  tx: Transaction,
-  id: string,
-): Promise<Entry | undefined> {
-  const entry = await getRecord(tx, 'entries', id);
-  return entry?.deleted ||
-    (await getRecord(tx, 'parties', entry?.partyId))?.deleted
-    ? undefined
-    : entry;
-}
-
 /** Writes all of `changes` or none, and keeps what `undoImport` needs. */
 export function saveImport(
   book: Book,
   changes: ImportChanges,
   fileName: string,
   tier: Tier,
-  progress: Progress = {},
+  controls: JobControls = {},
 ): Promise<ImportSummary> {
   return runJob(
     book,
-    { ...progress, itemCount: countChanges(changes) },
+    { ...controls, itemCount: countChanges(changes) },
     async (tx, job) => {
       for (const account of changes.accounts)
         await saveAccount(tx, { ...account, archived: false }, tier);

@@ -1,6 +1,6 @@
 import { lookAlikes } from '../../domain/ledger/partyList';
 import {
-  listReferenceFields,
+  findReferringFields,
   MAX_NOTE,
   type Party,
   partySchema,
@@ -10,7 +10,7 @@ import { refuse } from '../../domain/records/refusal';
 import { differingFields, getChanges } from '../../domain/records/versions';
 import { groupBy } from '../../utils/groupBy';
 import type { Book } from '../book';
-import { type Job, type JobOptions, runJob } from '../job';
+import { type Job, type JobControls, runJob } from '../job';
 import { editRecord, replaceRecord } from '../putRecord';
 import { findPartyRecords } from '../queries/partyRecords';
 import { getRecord, requireRecord } from '../stored';
@@ -32,8 +32,6 @@ export interface PartyMerge extends MergePair {
   targetAfter: Party;
 }
 
-type MergeOptions = Omit<JobOptions, 'itemCount'>;
-
 /** Points each of `refs` that refers to `sourceId` at `targetId`. */
 async function reassignRecords(
   tx: Transaction,
@@ -41,16 +39,17 @@ async function reassignRecords(
   refs: readonly RecordRef[],
   { sourceId, targetId }: MergePair,
 ): Promise<void> {
+  const source: RecordRef = { collection: 'parties', id: sourceId };
   for (const [collection, items] of groupBy(refs, ref => ref.collection)) {
-    const fields = listReferenceFields(collection, 'parties');
     // Each edit adds to the entry's earlier versions, which would otherwise be read one call at a time.
     if (collection === 'entries')
       await tx.getMany(items.map(({ id }) => tx.keys.versions(id)));
     await job.forEach(collection, items, async ({ id }) => {
       const record = await getRecord(tx, collection, id);
-      const changes = fields
-        .filter(field => record && Reflect.get(record, field) === sourceId)
-        .map(field => [field, targetId]);
+      if (!record) return;
+      const changes = findReferringFields(collection, record, source).map(
+        field => [field, targetId],
+      );
       if (changes.length === 0) return;
       await skipStoppedDays(tx, collection, id);
       await editRecord(tx, collection, { ...Object.fromEntries(changes), id });
@@ -110,7 +109,7 @@ export async function mergePartiesInJob(
 export async function mergeParties(
   book: Book,
   pair: MergePair,
-  options?: MergeOptions,
+  options?: JobControls,
 ): Promise<PartyMerge> {
   const refs = await book.read(tx => findPartyRecords(tx, pair.sourceId));
   return runJob(book, { ...options, itemCount: refs.length }, (tx, job) =>

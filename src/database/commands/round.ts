@@ -10,7 +10,7 @@ import {
   type RoundChoice,
 } from '../../domain/repeats/round';
 import type { Book } from '../book';
-import { type JobOptions, runJob } from '../job';
+import { type JobControls, runJob } from '../job';
 import { editRecord, replaceRecord } from '../putRecord';
 import { getAccountOpening } from '../queries/accountOpenings';
 import {
@@ -32,7 +32,7 @@ import { saveEntry } from './entries';
 import { includeInFigure } from './inclusion';
 import { skipRepeat } from './repeats';
 
-export interface RoundOptions extends Omit<JobOptions, 'itemCount'> {
+export interface RoundOptions extends JobControls {
   /** For the `1.5 × 56` that an entry shows. */
   decimalSign?: DecimalSign;
   /** The questions of `findRoundQuestions` that were answered Yes. */

@@ -4,10 +4,11 @@ import { refuse } from '../../domain/records/refusal';
 import { chunks } from '../../utils/chunks';
 import type { Book } from '../book';
 import { repeatRows } from '../derived/repeatDays';
-import { type Job, runJob } from '../job';
+import { type Job, type JobControls, runJob } from '../job';
 import { cashPage } from '../queries/cashbook';
 import { cashSummary } from '../queries/cashFigures';
 import { getCatalog } from '../queries/catalog';
+import { findLiveEntry } from '../queries/entries';
 import {
   importHistory,
   type ImportSummary,
@@ -22,10 +23,8 @@ import { type ReversalTest, revertCount, revertOpening } from './importFigures';
 import {
   type AddedCollection,
   type UndoPart,
-  type Progress,
   getUndoValue,
   ENTRIES_PER_INDEX_UPDATE,
-  findLiveEntry,
 } from './imports';
 
 async function readUndoParts(
@@ -123,11 +122,11 @@ async function archiveUnused(
 export function undoImport(
   book: Book,
   summary: ImportSummary,
-  progress: Progress = {},
+  controls: JobControls = {},
 ): Promise<void> {
   return runJob(
     book,
-    { ...progress, itemCount: summary.itemCount },
+    { ...controls, itemCount: summary.itemCount },
     async (tx, job) => {
       const imports = await listImports(tx);
       const parts = await readUndoParts(tx, summary.id);

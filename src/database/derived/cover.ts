@@ -53,7 +53,7 @@ export async function readCover(ledger: Ledger): Promise<Cover> {
 }
 
 /** Signed changes in what is left of a party's bills. Each bill counts in one of the three. */
-export class OpenAmountChanges {
+class OpenAmountChanges {
   readonly byDueDate = new Map<Day, number>();
   readonly byBillDate = new Map<Day, number>();
   disputedMinor = 0;

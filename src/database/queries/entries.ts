@@ -1,6 +1,7 @@
 import type { Attachment, Entry, Party } from '../../domain/records';
+import { entryCounts } from '../../domain/records/bin';
 import { attachmentIdsByEntry } from '../derived/entryAttachments';
-import { getListed, getManyStored, type SyncState } from '../stored';
+import { getListed, getManyStored, getRecord, type SyncState } from '../stored';
 import type { Transaction } from '../transaction';
 
 /** An entry with what a list shows beside it. */
@@ -37,6 +38,16 @@ export async function entryLines(
     party: parties.get(record.partyId),
     photos: photos[index]?.length ?? 0,
   }));
+}
+
+/** Returns the entry unless it is in the bin, alone or with its party. */
+export async function findLiveEntry(
+  tx: Transaction,
+  id: string | undefined,
+): Promise<Entry | undefined> {
+  const entry = await getRecord(tx, 'entries', id);
+  const party = await getRecord(tx, 'parties', entry?.partyId);
+  return entry && entryCounts(entry, party) ? entry : undefined;
 }
 
 /** An entry's photos, in the order in which they were added. */

@@ -1,7 +1,7 @@
 import {
   type Collection,
   COLLECTIONS,
-  getReferences,
+  findReferringFields,
   listReferenceFields,
   type Party,
   type RecordRef,
@@ -9,8 +9,7 @@ import {
 import { readPartyPostings } from '../derived/ledgerList';
 import { ENTRY_RECORDS, getPartyRow } from '../derived/partyRows';
 import { readQueue } from '../derived/queues';
-import { listRecordIds } from '../derived/recordIds';
-import { getExisting, getRecord } from '../stored';
+import { getRecord, listStored } from '../stored';
 import type { Transaction } from '../transaction';
 
 /** Entries are too many to scan, so they come from the party's ledger and from the bin. */
@@ -37,16 +36,10 @@ async function findIds(
 ): Promise<string[]> {
   if (collection === 'entries') return findEntryIds(tx, partyId);
   if (listReferenceFields(collection, 'parties').length === 0) return [];
-  const stored = await getExisting(
-    tx,
-    collection,
-    await listRecordIds(tx, collection),
-  );
-  return stored
-    .filter(({ record }) =>
-      getReferences<Collection>(collection, record).some(
-        ref => ref.collection === 'parties' && ref.id === partyId,
-      ),
+  const party: RecordRef = { collection: 'parties', id: partyId };
+  return (await listStored(tx, collection))
+    .filter(
+      ({ record }) => findReferringFields(collection, record, party).length > 0,
     )
     .map(({ record }) => record.id);
 }

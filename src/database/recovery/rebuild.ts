@@ -2,7 +2,7 @@ import {
   BUSINESS_ID,
   COLLECTIONS,
   type Entry,
-  getReferences,
+  findReferringFields,
   type RecordRef,
 } from '../../domain/records';
 import { chunks } from '../../utils/chunks';
@@ -152,16 +152,11 @@ class Rebuild {
   }
 
   /** Every entry counts as referring to the business. */
-  private async findReferringEntry({
-    collection,
-    id,
-  }: RecordRef): Promise<Entry | undefined> {
+  private async findReferringEntry(ref: RecordRef): Promise<Entry | undefined> {
     const prefix = this.tx.keys.record('entries', '');
     const refersToRecord = (entry: Entry): boolean =>
-      collection === 'business' ||
-      getReferences('entries', entry).some(
-        ref => ref.collection === collection && ref.id === id,
-      );
+      ref.collection === 'business' ||
+      findReferringFields('entries', entry, ref).length > 0;
     for (const keys of chunks(
       this.allKeys.filter(key => key.startsWith(prefix)),
       MAX_KEYS_PER_CALL,

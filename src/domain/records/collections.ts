@@ -269,6 +269,17 @@ export function listReferenceFields(
   return Object.keys(references).filter(field => references[field] === target);
 }
 
+/** Returns the fields of `record` that refer to `target`. */
+export function findReferringFields(
+  collection: Collection,
+  record: object,
+  target: RecordRef,
+): string[] {
+  return listReferenceFields(collection, target.collection).filter(
+    field => Reflect.get(record, field) === target.id,
+  );
+}
+
 /** Returns the record whose deletion hides `record`, if there is one. */
 export function getOwner<C extends Collection>(
   collection: C,

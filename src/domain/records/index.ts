@@ -9,6 +9,7 @@ export {
   COLLECTIONS,
   type CollectionsWhere,
   copyCloudFields,
+  findReferringFields,
   getDefinition,
   getOwner,
   getPrecedence,

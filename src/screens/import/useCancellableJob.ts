@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { JobCancelledError, type JobOptions } from '../../database/job';
+import { JobCancelledError, type JobControls } from '../../database/job';
 import { type Action, useAction } from '../../hooks/useAction';
 
 export interface CancellableJob extends Pick<
@@ -9,9 +9,7 @@ export interface CancellableJob extends Pick<
   /** From 0 to 1, once the job has reported it. */
   fraction?: number;
   wasCancelled: boolean;
-  start(
-    work: (options: Omit<JobOptions, 'itemCount'>) => Promise<void>,
-  ): Promise<boolean>;
+  start(work: (options: JobControls) => Promise<void>): Promise<boolean>;
   cancel(): void;
 }
 
