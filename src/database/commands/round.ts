@@ -4,6 +4,7 @@ import { sumOf } from '../../domain/money/amounts';
 import type { DecimalSign } from '../../domain/money/separators';
 import { type Entry, pickEntryInput } from '../../domain/records';
 import { getChanges } from '../../domain/records/versions';
+import { UNDONE_FIELDS } from '../../domain/repeats/occurrences';
 import {
   type Adjustments,
   createOccurrenceEntry,
@@ -208,12 +209,7 @@ export function undoRound(
         keptIds.add(id);
         return;
       }
-      await editRecord(tx, 'entries', {
-        id,
-        recording: 'undone',
-        deleted: true,
-        deletedAt: 0,
-      });
+      await editRecord(tx, 'entries', { id, ...UNDONE_FIELDS });
     });
     await job.forEach(
       'skips',

@@ -87,12 +87,11 @@ export async function findNextCount(
   accountId: string,
   from: Day,
 ): Promise<(Drawer & { differenceMinor: number }) | undefined> {
-  const { today } = tx;
-  const period = { from, to: today };
+  const period = getCountedPeriod(tx, { from, to: tx.today });
   const [count] = await listCounts(tx, accountId, period, { limit: 1 });
   const differenceDate = await findDay(
     tx,
-    { period: { from, to: count?.date ?? today }, oldestFirst: true },
+    { period: { from, to: count?.date ?? period.to }, oldestFirst: true },
     tally =>
       flowsIn(tally, [accountId]).some(
         flow => flow === 'drawerOver' || flow === 'drawerShort',

@@ -22,6 +22,13 @@ export function parseOccurrenceId(entryId: string): Occurrence | undefined {
     : undefined;
 }
 
+/** Takes an entry out of the book without putting it in the bin. */
+export const UNDONE_FIELDS = {
+  recording: 'undone',
+  deleted: true,
+  deletedAt: 0,
+} as const;
+
 /** An undone entry, unlike a deleted one, leaves its occurrence waiting again. */
 export function isUndone({ deleted, recording }: Entry): boolean {
   return deleted && recording === 'undone';

@@ -97,3 +97,14 @@ test("correcting drops the wrong day's count of an account that has no entry", a
   await shop.write(correctEntryDates, ['sale', 'takings'], TODAY);
   expect(await shop.read(getCount, drawer)).toBeUndefined();
 });
+
+test('a shortage that was counted on the wrong day is not booked again by counting yesterday', async () => {
+  shop = await openDrawer(100_000, YESTERDAY);
+  shop.clock.nowMs = startOfDayMs(WRONG_DAY);
+  await shop.count(90_000, WRONG_DAY);
+  shop.clock.nowMs = startOfDayMs(TODAY);
+
+  await shop.count(90_000, YESTERDAY);
+
+  expect(await shop.getCashInHand()).toBe(90_000);
+});

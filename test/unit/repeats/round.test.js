@@ -1,5 +1,6 @@
 import {
   binPage,
+  correctEntryDates,
   endRepeat,
   getRecord,
   moveToBin,
@@ -104,6 +105,28 @@ describe('recording', () => {
     await recordRound(book, [{ repeatId: 'milk', day: addDays(TODAY, 365) }]);
 
     expect(await readWaitingDays(book)).toEqual([TODAY]);
+  });
+});
+
+describe('a round that was recorded with the clock a day fast, and moved to today', () => {
+  const TOMORROW = addDays(TODAY, 1);
+
+  beforeEach(async () => {
+    const occurrence = { repeatId: 'milk', day: TOMORROW };
+    clock.nowMs += DAY_MS;
+    await recordRound(book, [{ ...occurrence, quantityMilli: 1500 }]);
+    clock.nowMs -= DAY_MS;
+    await book.write(tx =>
+      correctEntryDates(tx, [getOccurrenceId(occurrence)], TODAY),
+    );
+  });
+
+  test('settles today, and leaves tomorrow waiting', async () => {
+    expect(await readWaitingDays(book, TOMORROW)).toEqual([TOMORROW]);
+  });
+
+  test('is owed once', async () => {
+    expect(await readBalance(book)).toBe(8400);
   });
 });
 
