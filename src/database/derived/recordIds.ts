@@ -11,7 +11,7 @@ import type { Index } from './types';
 
 type Shard = Partial<Record<Collection, string[]>>;
 
-const SHARD_COUNT = 1021;
+const SHARD_COUNT = 4093;
 
 export function getIdShardKey(tx: Transaction, id: string): string {
   return tx.keys.derived(`ids/${getShardNumber(id, SHARD_COUNT)}`);

@@ -11,7 +11,7 @@ import type { Transaction } from '../transaction';
 
 // The manifest lists every derived root that was written. It tells a lost key from one that never existed.
 
-const SHARD_COUNT = 61;
+const SHARD_COUNT = 127;
 
 /** Names that differ only in their last two characters, such as a month's days, share a shard. */
 function locate(
