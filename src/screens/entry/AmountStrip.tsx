@@ -37,6 +37,10 @@ export function AmountStrip({
   const input = useRef<TextInput>(null);
   const { party } = context;
   const { amountMinor, amountProblem } = preview;
+  const balanceKey =
+    preview.afterMinor === preview.beforeMinor
+      ? 'entry.balanceUnchanged'
+      : 'entry.balanceChange';
   const refusal = action.errorAt('amount');
 
   // Taking the focus scrolls the refused field into view.
@@ -82,7 +86,7 @@ export function AmountStrip({
         />
         {party && (
           <Text variant="detail" tone="secondary" centered>
-            {t('entry.balanceChange', {
+            {t(balanceKey, {
               before: balanceFigure(t, preview.beforeMinor, currency),
               after: balanceFigure(t, preview.afterMinor, currency),
             })}

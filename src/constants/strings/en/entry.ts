@@ -20,6 +20,7 @@ export const entry = {
   moneyIn: 'Money comes in',
   moneyOut: 'Money goes out',
   noMoney: 'No money moves',
+  balanceUnchanged: 'Balance {{before}}',
   balanceChange: 'Balance {{before}} → {{after}}',
   overLimit: '{{over}} over the limit of {{limit}}',
   paidNow: 'Paid now',

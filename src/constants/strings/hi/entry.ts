@@ -22,6 +22,7 @@ export const entry: typeof english = {
   moneyIn: 'पैसा आता है',
   moneyOut: 'पैसा जाता है',
   noMoney: 'पैसे का लेन-देन नहीं',
+  balanceUnchanged: 'बाकी {{before}}',
   balanceChange: 'बाकी {{before}} → {{after}}',
   overLimit: '{{limit}} की सीमा से {{over}} ऊपर',
   paidNow: 'अभी चुकाया',
