@@ -60,6 +60,11 @@ export const test = base.extend<Fixtures>({
     collectErrors(context, browserErrors);
     await use(context);
   },
+  page: async ({ page }, use) => {
+    await use(page);
+    // A route handler that is still running would throw when the context closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
   device: ({ page }, use) => use(deviceOn(page)),
   app: ({ device }, use) => use(device.app),
   panel: ({ device }, use) => use(device.panel),
