@@ -63,7 +63,7 @@ export const test = base.extend<Fixtures>({
   page: async ({ page }, use) => {
     await use(page);
     // A route handler that is still running would throw when the context closes.
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
   device: ({ page }, use) => use(deviceOn(page)),
   app: ({ device }, use) => use(device.app),
