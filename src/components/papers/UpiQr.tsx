@@ -24,7 +24,10 @@ export function UpiQr({ size, amountMinor }: Props): ReactNode {
       aria-label={t('party.upiQr')}
       style={{ width: size, height: size }}
     >
-      <QrCode text={upiPayLink(upiId, business.name, amountMinor)} size={size} />
+      <QrCode
+        text={upiPayLink(upiId, business.name, amountMinor)}
+        size={size}
+      />
     </View>
   );
 }
