@@ -79,6 +79,13 @@ export function isOwnMoney(text = ''): boolean {
   return OWN_MONEY_PATTERN.test(normalizeWords(text));
 }
 
+const NEGATIVE_OPENING_PATTERN = matchWords('advance|owed|एडवांस|देनदारी');
+
+/** Whether the type of an opening balance says that it is an advance, or an account's debt. */
+export function isNegativeOpening(text: string): boolean {
+  return NEGATIVE_OPENING_PATTERN.test(normalizeWords(text));
+}
+
 export const findAction = createLookup<Action>([
   [
     'skip',

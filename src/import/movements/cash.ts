@@ -7,7 +7,12 @@ import { forEachInSteps } from '../steps';
 import type { Layout } from '../tables/layouts';
 import { hasTerm } from '../tables/columns';
 import { findTableAccount } from './cashAccounts';
-import { askType, createAmountReader, type Movement } from './movement';
+import {
+  askType,
+  createAmountReader,
+  type Movement,
+  splitAccounts,
+} from './movement';
 import {
   fitBalances,
   getStatedBalance,
@@ -148,7 +153,7 @@ function createLineReader(
     const { moneyIn = 0, moneyOut = 0, expense = 0 } = row.amounts;
     const otherMinor = debitSign * getDebitMinor(row) + readPlainAmount(row);
     const netMinor = moneyIn - moneyOut - expense + otherMinor;
-    const [account = '', toAccount] = row.account.split(/ ?(?:→|->) ?/);
+    const { account, toAccount } = splitAccounts(row);
     const base = {
       row,
       date: row.date ?? reading.context.today,

@@ -3,7 +3,7 @@ import { findAccountKind } from '../cells/actions';
 import type { Reading } from '../reading';
 import type { Table } from '../tables/findTables';
 import { listTitles } from '../tables/titles';
-import type { Movement } from './movement';
+import { type Movement, splitAccounts } from './movement';
 import { type LedgerLine, reconcileLedger } from './runningBalance';
 
 const MAX_ACCOUNT_TITLE_WORDS = 5;
@@ -53,38 +53,67 @@ function chooseOpeningAccount(
   });
 }
 
+/** Returns the account whose own book a table is: the one that its opening row and every entry name, or else its title's. */
+function findBookAccount(table: Table, lines: readonly LedgerLine[]): string {
+  const named = lines.find(({ row }) => row.label === 'opening')?.row.account;
+  const isOwnBook = lines.every(
+    ({ row }) =>
+      row.label === 'closing' ||
+      Object.values(splitAccounts(row)).includes(named ?? ''),
+  );
+  return named && isOwnBook && findAccountKind(named) !== 'cash'
+    ? named
+    : findTableAccount(table);
+}
+
+/** A transfer is in the books of both its accounts. It is taken from the first. */
+function dropMirroredTransfers(movements: Movement[]): Movement[] {
+  const firstTables = new Map<string, Table>();
+  return movements.filter(({ row, date, account, toAccount, signedMinor }) => {
+    if (!toAccount) return true;
+    const key = [date, account, toAccount, signedMinor].join('/');
+    if (!firstTables.has(key)) firstTables.set(key, row.table);
+    return firstTables.get(key) === row.table;
+  });
+}
+
+function reconcileCashbook(
+  reading: Reading,
+  tableAccount: string,
+  lines: LedgerLine[],
+): Movement[] {
+  const { openings, movements } = reconcileLedger(reading, lines, 1);
+  return openings
+    .filter(({ signedMinor }) => signedMinor !== 0)
+    .flatMap(({ row, date, signedMinor }): Movement[] => {
+      const opening = { date, action: 'opening', states: 'opening' } as const;
+      const byColumn =
+        row.label &&
+        row.accountAmounts &&
+        lines.find(line => line.row === row)?.movements;
+      if (byColumn?.length)
+        return byColumn.map(part => ({ ...part, ...opening }));
+      const account =
+        (row.label && row.account) ||
+        chooseOpeningAccount(reading, tableAccount, movements);
+      return [{ row, signedMinor, account, ...opening }];
+    })
+    .concat(movements);
+}
+
 export function reconcileCashbooks(
   reading: Reading,
   lines: LedgerLine[],
 ): Movement[] {
   const tables = groupBy(lines, ({ row }) => row.table);
-  return [...groupBy(tables, ([table]) => findTableAccount(table))].flatMap(
-    ([tableAccount, members]) => {
-      const { openings, movements } = reconcileLedger(
+  const books = groupBy(tables, ([table, own]) => findBookAccount(table, own));
+  return dropMirroredTransfers(
+    [...books].flatMap(([account, members]) =>
+      reconcileCashbook(
         reading,
-        members.flatMap(([, tableLines]) => tableLines),
-        1,
-      );
-      return openings
-        .filter(({ signedMinor }) => signedMinor !== 0)
-        .flatMap(({ row, date, signedMinor }): Movement[] => {
-          const opening = {
-            date,
-            action: 'opening',
-            states: 'opening',
-          } as const;
-          const byColumn =
-            row.label &&
-            row.accountAmounts &&
-            lines.find(line => line.row === row)?.movements;
-          if (byColumn?.length)
-            return byColumn.map(part => ({ ...part, ...opening }));
-          const account =
-            (row.label && row.account) ||
-            chooseOpeningAccount(reading, tableAccount, movements);
-          return [{ row, signedMinor, account, ...opening }];
-        })
-        .concat(movements);
-    },
+        account,
+        members.flatMap(([, own]) => own),
+      ),
+    ),
   );
 }

@@ -22,6 +22,14 @@ export interface Movement {
   toAccount?: string;
 }
 
+/** A transfer's account cell names both accounts: `Cash → Bank`. */
+export function splitAccounts(
+  row: Row,
+): Pick<Movement, 'account' | 'toAccount'> {
+  const [account = '', toAccount] = row.account.split(/ ?(?:→|->) ?/);
+  return { account, toAccount };
+}
+
 /** Returns `signedMinor` less what was paid with it. */
 export function getUnpaidMinor({
   signedMinor,

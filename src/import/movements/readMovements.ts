@@ -4,6 +4,7 @@ import type { Layout } from '../tables/layouts';
 import { readBalances } from './balances';
 import { readCashLines } from './cash';
 import { reconcileCashbooks } from './cashAccounts';
+import { readDaybook } from './daybook';
 import { readEntryLines, reconcilePartyLedgers } from './entries';
 import type { Movement } from './movement';
 import type { LedgerLine } from './runningBalance';
@@ -12,14 +13,14 @@ export async function readMovements(
   reading: Reading,
   layouts: readonly Layout[],
 ): Promise<Movement[]> {
-  let balances: Movement[] = [];
+  let movements: Movement[] = [];
   let entryLines: LedgerLine[] = [];
   let cashLines: LedgerLine[] = [];
   for (const layout of layouts) {
     const { shape, roles, key } = layout;
     const rows = await readRows(reading, layout);
     if (shape === 'balances' || shape === 'bills') {
-      balances = balances.concat(readBalances(reading, layout, rows));
+      movements = movements.concat(readBalances(reading, layout, rows));
       continue;
     }
     if (
@@ -32,7 +33,9 @@ export async function readMovements(
       }) === 'skip'
     )
       continue;
-    if (shape === 'cash')
+    if (shape === 'daybook')
+      movements = movements.concat(await readDaybook(reading, layout, rows));
+    else if (shape === 'cash')
       cashLines = cashLines.concat(await readCashLines(reading, layout, rows));
     else
       entryLines = entryLines.concat(
@@ -40,7 +43,7 @@ export async function readMovements(
       );
   }
   await reading.pause();
-  return balances.concat(
+  return movements.concat(
     reconcilePartyLedgers(reading, entryLines),
     reconcileCashbooks(reading, cashLines),
   );

@@ -72,6 +72,18 @@ function splitNamesakes(
   });
 }
 
+/** Entries whose own rows call one name both a customer and a supplier are two ledgers. */
+function splitByRowType(
+  movements: [Movement, ...Movement[]],
+): [Movement, ...Movement[]][] {
+  const areTypedEntries = movements.every(
+    ({ row, states }) => row.partyType && states !== 'current',
+  );
+  return areTypedEntries
+    ? [...groupBy(movements, ({ party }) => party?.type).values()]
+    : [movements];
+}
+
 const findStatedType = ({ movements }: NameGroup): PartyType | undefined =>
   movements.find(({ party }) => party?.type)?.party?.type;
 
@@ -208,9 +220,9 @@ export async function resolveParties(
     movements.filter(({ party }) => party),
     ({ party }) => getPartyKey(party?.name ?? ''),
   );
-  const groups = [...byName.values()].flatMap(own =>
-    splitNamesakes(reading, own),
-  );
+  const groups = [...byName.values()]
+    .flatMap(splitByRowType)
+    .flatMap(own => splitNamesakes(reading, own));
   const findMatch = await createMatcher(reading, groups);
   const resolved = new Map<NameGroup, Omit<FileParty, 'movements'>>();
   let pending: { group: NameGroup; candidates: KnownParty[] }[] = [];

@@ -49,6 +49,11 @@ function findStatedBalance(
   const openings = movements.filter(({ states }) => states === 'opening');
   const opening =
     openings.find(({ signedMinor }) => signedMinor !== 0) ?? openings[0];
+  // Another table states the same balance again, and another row of this table adds to it.
+  const openingMinor = sumOf(
+    openings.filter(({ row }) => row.table === opening?.row.table),
+    ({ signedMinor }) => signedMinor,
+  );
   const currents = movements.filter(({ states }) => states === 'current');
   const entries = movements.filter(({ states }) => !states);
   const currentMinor = sumOf(currents, ({ signedMinor }) => signedMinor);
@@ -61,12 +66,12 @@ function findStatedBalance(
       sheetName: row.table.sheet.name,
       rowNumber: row.number,
       statedMinor: currentMinor,
-      computedMinor: (opening?.signedMinor ?? 0) + movedMinor,
+      computedMinor: openingMinor + movedMinor,
     });
   }
   return (
     opening && {
-      amountMinor: ownSign * opening.signedMinor,
+      amountMinor: ownSign * openingMinor,
       date: findFirstDate(movements, opening.date),
       isCurrent: false,
     }

@@ -138,6 +138,9 @@ export class RowParser {
       )
     )
       row.fault = undefined;
+    // In a day book, the type alone says what a row is.
+    if (this.layout.shape === 'daybook' && row.date && row.typeText)
+      row.label = undefined;
     // Beside a name in a list, words such as `Old balance` are a note.
     const isListed =
       this.layout.shape === 'balances' ||

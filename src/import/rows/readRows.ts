@@ -18,7 +18,7 @@ import { dropDetailRows, dropRepeatedBills } from './detailRows';
 import { createAmountJoiner } from './splitAmounts';
 
 const isDated = ({ shape, roles }: Layout): boolean =>
-  (shape === 'cash' || shape === 'entries') && roles.includes('date');
+  shape !== 'balances' && shape !== 'bills' && roles.includes('date');
 
 const hasMovement = ({ amounts }: Row): boolean =>
   Object.entries(amounts).some(
@@ -111,9 +111,16 @@ function isTotalRow(
 }
 
 function isVoid(
-  { shape }: Layout,
-  { action, typeText, status, name, details }: Row,
+  { shape, roles }: Layout,
+  { action, typeText, status, name, details, category }: Row,
 ): boolean {
+  // A debt that is written off is an expense, but no money moves.
+  if (
+    shape === 'cash' &&
+    !roles.includes('balance') &&
+    findAction(category) === 'writeOff'
+  )
+    return true;
   // In a cashbook, an order's row is the advance that was paid on it.
   return (
     (action === 'skip' &&

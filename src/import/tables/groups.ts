@@ -1,9 +1,6 @@
 import { groupBy } from '../../utils/groupBy';
-import { normalizeWords } from '../cells/words';
-import { ImportFileError } from '../limits';
-import { joinExamples } from '../questions';
 import type { Reading } from '../reading';
-import { describeColumns, getShare, hasTerm, listSampleRows } from './columns';
+import { describeColumns, listSampleRows } from './columns';
 import { findTables, getLayoutKey, type Table } from './findTables';
 import {
   type Evidence,
@@ -104,73 +101,4 @@ export async function findGroups(reading: Reading): Promise<TableGroup[]> {
   return [...groups]
     .map(([key, members]) => describeGroup(reading, key, members))
     .filter(({ sampleRows }) => sampleRows.length > 0);
-}
-
-function listsItems({ columns }: TableGroup): boolean {
-  return (
-    hasTerm(columns, 'item') &&
-    columns.some(({ heading }) =>
-      /qty|quantity|मात्रा/.test(normalizeWords(heading)),
-    )
-  );
-}
-
-function repeatsBillsOf(group: TableGroup, main: TableGroup): boolean {
-  const listBillNumbers = ({ columns }: TableGroup): string[] =>
-    columns.flatMap(({ term, samples }) =>
-      term === 'billNumber' ? samples : [],
-    );
-  const mainBillNumbers = new Set(listBillNumbers(main));
-  return (
-    getShare(listBillNumbers(group), billNumber =>
-      mainBillNumbers.has(billNumber),
-    ) > 0.8
-  );
-}
-
-/** Selects the largest table of entries, and asks about each other kind of table. */
-export function selectGroups(
-  { questions }: Reading,
-  groups: TableGroup[],
-): TableGroup[] {
-  const isSecondary = (group: TableGroup): boolean =>
-    listsItems(group) ||
-    group.columns.some(({ isGuess }) => isGuess) ||
-    group.tables.some(({ sheet }) => sheet.isHidden);
-  const getPriority = (group: TableGroup): number =>
-    isSecondary(group) ? 0 : group.guess.shape === 'balances' ? 1 : 2;
-  const [main] = [...groups].sort(
-    (a, b) => getPriority(b) - getPriority(a) || b.rowCount - a.rowCount,
-  );
-  if (!main) throw new ImportFileError('noTable');
-  return groups.filter(group => {
-    if (
-      group === main ||
-      (group.termsKey === main.termsKey && !isSecondary(group))
-    )
-      return true;
-    if (listsItems(group) && repeatsBillsOf(group, main)) return false;
-    const { shape } = group.guess;
-    const complementsMain =
-      shape === main.guess.shape ||
-      (shape === 'balances' && hasTerm(group.columns, 'name')) ||
-      group.topic === 'expenses' ||
-      main.topic === 'expenses';
-    const answer = questions.ask({
-      kind: 'sheet',
-      key: group.key,
-      subject: main.sheetNames.includes(group.sheetNames[0] ?? '')
-        ? group.columns
-            .map(({ heading }) => heading)
-            .filter(Boolean)
-            .join(', ')
-        : joinExamples(group.sheetNames),
-      options: ['include', 'skip'],
-      suggested:
-        complementsMain && (!isSecondary(group) || isSecondary(main))
-          ? 'include'
-          : 'skip',
-    });
-    return answer === 'include';
-  });
 }

@@ -8,7 +8,8 @@ import { isMoneyRole, type Role, ROLES_BY_SHAPE } from './roles';
 import { isMoneyTerm } from './terms';
 import { suggestRoles } from './suggestRoles';
 import { type Shape, SHAPES } from './shapes';
-import { type TableGroup, findGroups, selectGroups } from './groups';
+import { type TableGroup, findGroups } from './groups';
+import { selectGroups } from './selectGroups';
 
 export interface Layout extends TableGroup {
   shape: Shape;
@@ -146,8 +147,9 @@ export function askAboutColumns(
     if (column.isGuess || (hasRival && holdsAmounts(column)))
       questions.ask(spec);
     else if (
-      (!column.term ||
-        (column.term === 'discount' && setting.answer === 'unused')) &&
+      (column.term === 'discount'
+        ? setting.answer === 'unused'
+        : !column.term && setting.suggested === 'unused') &&
       holdsAmounts(column) &&
       column.samples.some(cell => /[1-9]/.test(cell))
     )

@@ -10,9 +10,15 @@ import { type Column, findTermIndex, getShare, hasTerm } from './columns';
 import type { Term } from './terms';
 import { findPartyType, type Topic } from './titles';
 
-export const SHAPES = ['balances', 'bills', 'entries', 'cash'] as const;
+export const SHAPES = [
+  'balances',
+  'bills',
+  'entries',
+  'cash',
+  'daybook',
+] as const;
 
-/** What the rows of a table are: parties, open bills, entries of one or many parties, or cashbook entries. */
+/** What the rows of a table are: parties, open bills, entries of one or many parties, cashbook entries, or both kinds of entry. */
 export type Shape = (typeof SHAPES)[number];
 
 /** What is known about a table before its columns have roles. */
@@ -135,6 +141,8 @@ export function guessShape(evidence: Evidence): ShapeGuess {
     has('debit', 'credit', 'gave', 'got', 'sale', 'creditSale', 'purchase');
   const hasBalances = has('receivable', 'payable', 'due', 'balance', 'advance');
 
+  if (mixesBillsAndCash(columns) && has('partyType') && has('type'))
+    return { shape: 'daybook' };
   if (
     has('name') &&
     has('amount') &&

@@ -55,6 +55,17 @@ const COMMON_ROLES: RoleByTerm = {
   payable: 'payable',
 };
 
+const DAYBOOK_ROLES: RoleByTerm = {
+  creditSale: 'debit',
+  purchase: 'credit',
+  in: 'moneyIn',
+  out: 'moneyOut',
+  // It repeats one of the other columns.
+  amount: 'unused',
+};
+
+const OTHER_AMOUNT_HEADING = /^(?:others?|अन्य)$/i;
+
 function mapCashTerms({ columns }: Evidence): RoleByTerm {
   const hasDirections = hasTerm(
     columns,
@@ -203,15 +214,19 @@ function selectAddends(
   return gap < 0.005 || hasTerm(columns, 'creditSale') ? parts : [total];
 }
 
+function mapTerms(evidence: Evidence, shape: Shape): RoleByTerm {
+  if (shape === 'daybook') return DAYBOOK_ROLES;
+  return shape === 'cash'
+    ? mapCashTerms(evidence)
+    : mapPartyTerms(evidence, shape);
+}
+
 /** Returns the suggested role of each column. */
 export function suggestRoles(evidence: Evidence, shape: Shape): Role[] {
-  const roleByTerm = {
-    ...COMMON_ROLES,
-    ...(shape === 'cash'
-      ? mapCashTerms(evidence)
-      : mapPartyTerms(evidence, shape)),
-  };
-  const getRole = ({ term }: Column): Role => {
+  const roleByTerm = { ...COMMON_ROLES, ...mapTerms(evidence, shape) };
+  const getRole = ({ term, heading }: Column): Role => {
+    if (shape === 'daybook' && OTHER_AMOUNT_HEADING.test(heading))
+      return 'amount';
     const role = term && roleByTerm[term];
     return role && ROLES_BY_SHAPE[shape].includes(role) ? role : 'unused';
   };

@@ -100,7 +100,9 @@ const HEADINGS: Vocabulary<Term> = [
   ['phone', matchWords(`phone|ph|tel|telephone|contact ${NUMBER}|फोन`)],
   [
     'partyType',
-    matchWords(`(?:${PARTY}|contact) (?:type|group|category)|group|under`),
+    matchWords(
+      `(?:${PARTY}|contact) (?:type|group|category|का प्रकार)|group|under`,
+    ),
   ],
   ['status', matchWords('status|cancell?ed|स्थिति')],
   ['currency', matchWhole('currency(?: code)?')],

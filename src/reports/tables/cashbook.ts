@@ -88,6 +88,7 @@ export function cashbook(scope: AccountScope, period: Period): Report {
         hasEntries: lines.length > 0,
         opening: {
           details: t('reports.columns.opening'),
+          account: typeof scope === 'object' ? names.scope(scope) : undefined,
           balance: totals.openingMinor,
         },
         rows,

@@ -6,6 +6,8 @@ const HOLDS = {
   date: 'day',
   dueDate: 'day',
   details: 'name',
+  entryType: 'name',
+  partyType: 'name',
   phone: 'name',
   account: 'name',
   category: 'name',

@@ -1,7 +1,8 @@
-import { sumDaybook } from '../../database';
+import type { TFunction } from 'i18next';
+import { type EntryLine, sumDaybook } from '../../database';
 import type { Period } from '../../domain/calendar/days';
 import { moneyDirection } from '../../domain/ledger/postings';
-import type { Entry } from '../../domain/records';
+import type { Entry, PartyType } from '../../domain/records';
 import {
   ENTRY_FILTERS,
   type EntryFilterName,
@@ -11,7 +12,7 @@ import {
 import { formatEntryNumber } from '../../i18n/billWords';
 import { ReportStopped } from '../request';
 import type { Row } from '../table';
-import { entryWords } from '../words';
+import { type CatalogNames, entryWords } from '../words';
 import { type ColumnKey, columnsOf, sumColumn } from './columns';
 import { readDaybookRows } from './daybookRows';
 import type { Report } from './report';
@@ -25,22 +26,88 @@ const SUMMARY_COLUMN_KEYS = {
   moneyOut: 'out',
 } as const;
 
-function getAmountColumns(filter: EntryFilterName | undefined): AmountColumn[] {
-  if (filter) return [{ filter, key: 'amount' }];
-  return SUMMARY_FILTERS.map(name => ({
-    filter: name,
-    key: SUMMARY_COLUMN_KEYS[name],
-  }));
+const SUMMARY_COLUMNS = SUMMARY_FILTERS.map((filter): AmountColumn => ({
+  filter,
+  key: SUMMARY_COLUMN_KEYS[filter],
+}));
+
+const ENTRY_AMOUNT_KEYS: ColumnKey[] = [
+  ...SUMMARY_COLUMNS.map(({ key }) => key),
+  'other',
+];
+
+/** A page has room for few columns. A spreadsheet has the whole entry, one fact to a column. */
+function listColumnKeys(isPrinted: boolean, hasFilter: boolean): ColumnKey[] {
+  const filterKeys: ColumnKey[] = hasFilter ? ['amount'] : [];
+  if (isPrinted)
+    return [
+      'date',
+      'name',
+      'details',
+      ...(hasFilter ? filterKeys : ENTRY_AMOUNT_KEYS),
+    ];
+  return [
+    'date',
+    'name',
+    'phone',
+    'partyType',
+    'entryType',
+    ...filterKeys,
+    'category',
+    'account',
+    'billNumber',
+    'reference',
+    'dueDate',
+    'note',
+    ...ENTRY_AMOUNT_KEYS,
+  ];
+}
+
+function buildPrintedRow(
+  t: TFunction,
+  { entry, party }: EntryLine,
+  names: CatalogNames,
+  entryType: string,
+): Row<ColumnKey> {
+  return {
+    date: { day: entry.date },
+    name: party?.name ?? names.category(entry.categoryId),
+    details: [
+      entryType,
+      formatEntryNumber(t, entry),
+      moneyDirection(entry) !== 0 && names.accountsOf(entry),
+      entry.note,
+    ]
+      .filter(Boolean)
+      .join(' · '),
+  };
+}
+
+function buildSpreadsheetRow(
+  partyTypeNames: Record<PartyType, string>,
+  { entry, party }: EntryLine,
+  names: CatalogNames,
+  entryType: string,
+): Row<ColumnKey> {
+  return {
+    date: { day: entry.date },
+    name: party?.name,
+    phone: party?.phone,
+    partyType: entry.partyType && partyTypeNames[entry.partyType],
+    entryType,
+    category: names.category(entry.categoryId),
+    account: moneyDirection(entry) === 0 ? undefined : names.accountsOf(entry),
+    billNumber: entry.billNumber,
+    reference: entry.reference,
+    dueDate: entry.dueDate && { day: entry.dueDate },
+    note: entry.note,
+  };
 }
 
 /** An amount that no column counts, such as a transfer or a discount, goes under `other`. */
-function fillAmounts(
-  row: Row<ColumnKey>,
-  entry: Entry,
-  columns: readonly AmountColumn[],
-): void {
+function fillAmounts(row: Row<ColumnKey>, entry: Entry): void {
   let isCounted = false;
-  for (const { filter, key } of columns) {
+  for (const { filter, key } of SUMMARY_COLUMNS) {
     const amountMinor = ENTRY_FILTERS[filter](entry);
     row[key] = amountMinor;
     isCounted ||= amountMinor !== undefined;
@@ -54,8 +121,9 @@ export function createEntriesReport(
   filter?: EntryFilterName,
 ): Report {
   const listing = { period, filter, oldestFirst: true };
-  const amountColumns = getAmountColumns(filter);
-  const amountKeys = amountColumns.map(column => column.key);
+  const totalledColumns: AmountColumn[] = filter
+    ? [{ filter, key: 'amount' }]
+    : SUMMARY_COLUMNS;
   return {
     async figures({ book, t, signal }) {
       const totals = await sumDaybook(book, listing, signal);
@@ -69,39 +137,31 @@ export function createEntriesReport(
     async contents(reading) {
       const { t } = reading;
       const describeEntry = entryWords(t);
-      const rows = await readDaybookRows(
-        reading,
-        listing,
-        ({ entry, party }, names) => {
-          const row = {
-            date: { day: entry.date },
-            name: party?.name ?? names.category(entry.categoryId),
-            details: [
-              describeEntry(entry),
-              formatEntryNumber(t, entry),
-              moneyDirection(entry) !== 0 && names.accountsOf(entry),
-              entry.note,
-            ]
-              .filter(Boolean)
-              .join(' · '),
-          };
-          fillAmounts(row, entry, amountColumns);
-          return row;
-        },
-      );
-      const totals = amountColumns.map(column => ({
+      const isPrinted = reading.format === 'pdf';
+      const partyTypeNames = {
+        customer: t('common.party.customer'),
+        supplier: t('common.party.supplier'),
+      };
+      const rows = await readDaybookRows(reading, listing, (line, names) => {
+        const entryType = describeEntry(line.entry);
+        const row = isPrinted
+          ? buildPrintedRow(t, line, names, entryType)
+          : buildSpreadsheetRow(partyTypeNames, line, names, entryType);
+        fillAmounts(row, line.entry);
+        row.amount = filter && ENTRY_FILTERS[filter](line.entry);
+        return row;
+      });
+      const totals = totalledColumns.map(column => ({
         ...column,
         amountMinor: sumColumn(rows, column.key),
       }));
       return {
         subject: filter && t(`daybook.filters.${filter}`),
-        columns: columnsOf(t, [
-          'date',
-          'name',
-          'details',
-          ...amountKeys,
-          ...(filter ? [] : (['other'] as const)),
-        ]),
+        columns: columnsOf(
+          t,
+          listColumnKeys(isPrinted, filter !== undefined),
+          rows,
+        ),
         figures: totals.map(total => ({
           label: t(`daybook.filters.${total.filter}`),
           amountMinor: total.amountMinor,

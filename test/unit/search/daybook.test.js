@@ -119,7 +119,7 @@ describe('the report', () => {
   const t = i18n.getFixedT('en');
 
   test('has each entry once, with its amount in the column of its kind', async () => {
-    const { rows } = await readTable(request, { book, t });
+    const { rows } = await readTable(request, { book, t, format: 'pdf' });
     expect(rows).toMatchObject([
       { other: 9000 },
       { in: 700 },
@@ -131,6 +131,17 @@ describe('the report', () => {
       { name: 'Rent', out: 60 },
       { other: 8 },
     ]);
+  });
+
+  test('gives each fact a column of its own in a spreadsheet', async () => {
+    const { rows } = await readTable(request, { book, t, format: 'csv' });
+    expect(rows[2]).toMatchObject({
+      name: 'Ramesh',
+      partyType: 'Customer',
+      entryType: 'Sale',
+      note: 'Milk',
+      creditSale: 500,
+    });
   });
 
   test.each([undefined, 'moneyOut'])(

@@ -154,6 +154,7 @@ export const importBook = {
     bills: 'Unpaid bills',
     entries: 'Entries of customers or suppliers',
     cash: 'A cashbook',
+    daybook: 'Credit and cash entries together',
     oneAmount: 'Yes, one amount',
     separateCells: 'No, the comma starts the next column',
     include: 'Bring in',

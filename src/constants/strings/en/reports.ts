@@ -97,6 +97,8 @@ export const reports = {
     date: 'Date',
     dueDate: 'Due date',
     details: 'Details',
+    entryType: 'Type',
+    partyType: 'Party type',
     phone: 'Phone',
     account: 'Account',
     category: 'Category',

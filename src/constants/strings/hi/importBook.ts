@@ -150,6 +150,7 @@ export const importBook: typeof english = {
     bills: 'बिना चुके बिल',
     entries: 'ग्राहकों या सप्लायरों की एंट्री',
     cash: 'रोकड़ बही',
+    daybook: 'उधार और नकद की एंट्री एक साथ',
     oneAmount: 'हाँ, एक ही रकम',
     separateCells: 'नहीं, कॉमा के बाद अगला कॉलम है',
     include: 'लाएँ',

@@ -98,6 +98,8 @@ export const reports: typeof english = {
     date: 'तारीख',
     dueDate: 'भुगतान की तारीख',
     details: 'ब्योरा',
+    entryType: 'प्रकार',
+    partyType: 'पार्टी का प्रकार',
     phone: 'फ़ोन',
     account: 'खाता',
     category: 'श्रेणी',
