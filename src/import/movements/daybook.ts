@@ -6,54 +6,132 @@ import { reportProblem } from '../rows/problems';
 import type { Row } from '../rows/row';
 import { forEachInSteps } from '../steps';
 import type { Layout } from '../tables/layouts';
-import { findPartyTypes } from './entryParties';
-import { type Movement, splitAccounts } from './movement';
+import { askType, type Movement, splitAccounts } from './movement';
+import type { LedgerLine } from './runningBalance';
 
 type Change = Pick<Movement, 'signedMinor' | 'action' | 'paidMinor' | 'states'>;
 
-function readOpening({ amounts, typeText }: Row, usualSign: number): Change {
-  const sign = isNegativeOpening(typeText) ? -usualSign : usualSign;
+interface Figures {
+  /** A credit sale is positive, and a purchase negative. */
+  billMinor: number;
+  /** Money in is positive. */
+  moneyMinor: number;
+  /** An opening balance, a return, a discount or a transfer. */
+  otherMinor: number;
+}
+
+/** For a row whose only figure is its `amount`, the type says which figure that is. */
+function readTypedAmount(reading: Reading, row: Row): Partial<Figures> {
+  const amountMinor = row.amounts.amount ?? 0;
+  row.action ??= askType(
+    reading,
+    row,
+    ['sale', 'purchase', 'paymentIn', 'paymentOut', 'discount', 'expense'],
+    false,
+  );
+  if (!row.action || row.action === 'skip') {
+    reading.skippedCount++;
+    return {};
+  }
+  const { side, movesMoney, reason } = ACTIONS[row.action];
+  if (row.action === 'transfer' || (reason && !movesMoney))
+    return { otherMinor: amountMinor };
+  const billSide = row.partyType === 'supplier' ? -1 : 1;
+  const owedMinor =
+    (side === 'settles' ? -billSide : (side ?? billSide)) * amountMinor;
+  return movesMoney ? { moneyMinor: -owedMinor } : { billMinor: owedMinor };
+}
+
+function readFigures(reading: Reading, row: Row): Figures {
+  const { debit = 0, credit = 0, moneyIn = 0, moneyOut = 0 } = row.amounts;
+  const { expense = 0, discount = 0, amount } = row.amounts;
+  const figures = {
+    billMinor: debit - credit,
+    moneyMinor: moneyIn - moneyOut - expense,
+    otherMinor: discount,
+  };
+  return amount && !row.label && !Object.values(figures).some(Boolean)
+    ? { ...figures, ...readTypedAmount(reading, row) }
+    : figures;
+}
+
+function findRowPartyType({ partyType, amounts }: Row): PartyType | undefined {
+  if (partyType || amounts.debit) return partyType ?? 'customer';
+  return amounts.credit ? 'supplier' : undefined;
+}
+
+/** Whether a party's row that has only money changes their balance. A sale that was paid on the spot does not. */
+function isPartyPayment(
+  { questions }: Reading,
+  { action, typeText }: Row,
+  moneyMinor: number,
+): boolean {
+  if (!typeText) return true;
+  if (action)
+    return action !== 'expense' && ACTIONS[action].movesMoney !== false;
+  const payment = moneyMinor > 0 ? 'paymentIn' : 'paymentOut';
+  const answer = questions.ask({
+    kind: 'type',
+    key: `${typeText.toLowerCase()}/${payment}`,
+    subject: typeText,
+    options: [payment, 'cashbook'],
+    suggested: 'cashbook',
+  });
+  return answer === payment;
+}
+
+function readOpening({ typeText }: Row, signedMinor: number): Change {
   return {
-    signedMinor: sign * (amounts.amount ?? 0),
+    signedMinor: isNegativeOpening(typeText) ? -signedMinor : signedMinor,
     action: 'opening',
     states: 'opening',
   };
 }
 
-function readPartyChanges(row: Row, type: PartyType | undefined): Change[] {
-  const { debit = 0, credit = 0, moneyIn = 0, moneyOut = 0 } = row.amounts;
-  const billSide = type === 'supplier' ? -1 : 1;
-  if (row.action === 'opening' && row.amounts.amount)
-    return [readOpening(row, billSide)];
+function readPartyChanges(
+  row: Row,
+  { billMinor, moneyMinor, otherMinor }: Figures,
+): Change[] {
+  const billSide = row.partyType === 'supplier' ? -1 : 1;
+  if (row.action === 'opening' && moneyMinor === 0)
+    return [readOpening(row, billMinor + billSide * otherMinor)];
 
   const { movesMoney, reason } = ACTIONS[row.action ?? 'skip'];
-  const bill: Change = { signedMinor: debit - credit, action: 'bill' };
+  const bill: Change = { signedMinor: billMinor, action: 'bill' };
   const money: Change = {
-    signedMinor: moneyOut - moneyIn,
+    signedMinor: -moneyMinor,
     action: movesMoney ? row.action : 'payment',
   };
   const reduction: Change = {
-    signedMinor: -billSide * (row.amounts.amount ?? 0),
+    signedMinor: -billSide * otherMinor,
     action: reason && !movesMoney ? row.action : 'discount',
   };
-  const isPaidWithBill = bill.signedMinor * money.signedMinor < 0;
+  const isPaidWithBill = billMinor * moneyMinor > 0;
   return isPaidWithBill
-    ? [{ ...bill, paidMinor: Math.abs(money.signedMinor) }, reduction]
+    ? [{ ...bill, paidMinor: Math.abs(moneyMinor) }, reduction]
     : [bill, money, reduction];
 }
 
 /** Returns undefined if the row has a figure that needs a party. */
-function readCashChanges(row: Row): Change[] | undefined {
-  const { debit, credit, amount, moneyIn = 0, moneyOut = 0 } = row.amounts;
-  if (debit || credit) return undefined;
+function readCashChanges(
+  row: Row,
+  { billMinor, moneyMinor, otherMinor }: Figures,
+): Change[] | undefined {
+  if (billMinor !== 0 && billMinor !== moneyMinor) return undefined;
   if (splitAccounts(row).toAccount)
-    return [{ signedMinor: amount || moneyOut || moneyIn, action: 'transfer' }];
-  if (amount)
-    return row.action === 'opening' ? [readOpening(row, 1)] : undefined;
-  return [moneyIn, -moneyOut].map(signedMinor => ({
-    signedMinor,
-    action: row.action,
-  }));
+    return [
+      { signedMinor: Math.abs(otherMinor || moneyMinor), action: 'transfer' },
+    ];
+  if (otherMinor !== 0 && moneyMinor === 0)
+    return row.action === 'opening'
+      ? [readOpening(row, otherMinor)]
+      : undefined;
+  const { moneyOut = 0, expense = 0 } = row.amounts;
+  return [
+    { signedMinor: moneyMinor + moneyOut + expense, action: row.action },
+    { signedMinor: -moneyOut, action: row.action },
+    { signedMinor: -expense, action: 'expense' },
+  ];
 }
 
 /** A cashbook entry has no field for a name, or for a type such as `Drawer short`. */
@@ -62,30 +140,51 @@ function buildCashNote({ name, action, typeText, note }: Row): string {
   return [name, !isTypeKept && typeText, note].filter(Boolean).join(' · ');
 }
 
-/**
- * Reads rows that keep bills (`debit`, `credit`) apart from money (`moneyIn`, `moneyOut`).
- * `amount` is a figure that is neither: an opening balance, a return, a discount or a transfer.
- */
-export async function readDaybook(
+function readLine(reading: Reading, layout: Layout, row: Row): LedgerLine {
+  const figures = readFigures(reading, row);
+  const { billMinor, moneyMinor, otherMinor } = figures;
+  const isPartyEntry =
+    row.name !== '' &&
+    (billMinor !== 0 ||
+      otherMinor !== 0 ||
+      (row.partyType &&
+        moneyMinor !== 0 &&
+        isPartyPayment(reading, row, moneyMinor)));
+  const changes = isPartyEntry
+    ? readPartyChanges(row, figures)
+    : readCashChanges(row, figures);
+  if (!changes) reportProblem(reading, layout, row, 'nameMissing');
+  if (!isPartyEntry) row.note = buildCashNote(row);
+  const base = {
+    ...splitAccounts(row),
+    row,
+    date: row.date ?? reading.context.today,
+    party: isPartyEntry ? { name: row.name, type: row.partyType } : undefined,
+  };
+  return {
+    row,
+    netMinor: moneyMinor,
+    movements: (changes ?? [])
+      .filter(({ signedMinor }) => signedMinor !== 0)
+      .map(change => ({ ...base, ...change })),
+  };
+}
+
+/** Reads a cashbook whose rows also have the parties' bills, in columns apart from the money. */
+export async function readDaybookLines(
   reading: Reading,
   layout: Layout,
   rows: Row[],
-): Promise<Movement[]> {
-  const partyTypes = findPartyTypes(reading, layout, rows);
-  const movements: Movement[] = [];
+): Promise<LedgerLine[]> {
+  const typesByName = new Map<string, PartyType>();
+  for (const row of rows) {
+    const type = findRowPartyType(row);
+    if (type && row.name) typesByName.set(getPartyKey(row.name), type);
+  }
+  const lines: LedgerLine[] = [];
   await forEachInSteps(rows, reading.pause, row => {
-    const type = row.partyType ?? partyTypes.get(getPartyKey(row.name));
-    const party =
-      row.name && row.action !== 'expense'
-        ? { name: row.name, type }
-        : undefined;
-    const changes = party ? readPartyChanges(row, type) : readCashChanges(row);
-    if (!changes) return reportProblem(reading, layout, row, 'nameMissing');
-    if (!party) row.note = buildCashNote(row);
-    const date = row.date ?? reading.context.today;
-    for (const change of changes)
-      if (change.signedMinor !== 0)
-        movements.push({ ...change, ...splitAccounts(row), row, date, party });
+    row.partyType ??= typesByName.get(getPartyKey(row.name));
+    lines.push(readLine(reading, layout, row));
   });
-  return movements;
+  return lines;
 }

@@ -4,7 +4,7 @@ import type { Layout } from '../tables/layouts';
 import { readBalances } from './balances';
 import { readCashLines } from './cash';
 import { reconcileCashbooks } from './cashAccounts';
-import { readDaybook } from './daybook';
+import { readDaybookLines } from './daybook';
 import { readEntryLines, reconcilePartyLedgers } from './entries';
 import type { Movement } from './movement';
 import type { LedgerLine } from './runningBalance';
@@ -13,14 +13,14 @@ export async function readMovements(
   reading: Reading,
   layouts: readonly Layout[],
 ): Promise<Movement[]> {
-  let movements: Movement[] = [];
+  let balances: Movement[] = [];
   let entryLines: LedgerLine[] = [];
   let cashLines: LedgerLine[] = [];
   for (const layout of layouts) {
     const { shape, roles, key } = layout;
     const rows = await readRows(reading, layout);
     if (shape === 'balances' || shape === 'bills') {
-      movements = movements.concat(readBalances(reading, layout, rows));
+      balances = balances.concat(readBalances(reading, layout, rows));
       continue;
     }
     if (
@@ -34,7 +34,9 @@ export async function readMovements(
     )
       continue;
     if (shape === 'daybook')
-      movements = movements.concat(await readDaybook(reading, layout, rows));
+      cashLines = cashLines.concat(
+        await readDaybookLines(reading, layout, rows),
+      );
     else if (shape === 'cash')
       cashLines = cashLines.concat(await readCashLines(reading, layout, rows));
     else
@@ -43,7 +45,7 @@ export async function readMovements(
       );
   }
   await reading.pause();
-  return movements.concat(
+  return balances.concat(
     reconcilePartyLedgers(reading, entryLines),
     reconcileCashbooks(reading, cashLines),
   );

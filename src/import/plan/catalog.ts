@@ -8,6 +8,7 @@ import { deriveId } from './ids';
 
 const MAX_NEW_CATEGORIES = 40;
 const MAX_NEW_ACCOUNTS = 12;
+const PETTY_CASH = /^petty/i;
 
 /** Leaves out what an import added and its undo archived, so that it can be added again. */
 function indexByName(
@@ -29,8 +30,16 @@ export class CatalogMapper {
   /** By name key. An archived item's name is taken, but has no usable id. */
   private readonly accountIds: Map<string, string | undefined>;
   private readonly categoryIds: Map<string, string | undefined>;
+  private readonly namesMainCash: boolean;
 
-  constructor(private readonly reading: Reading) {
+  /** `accountNames` are all that the file has. */
+  constructor(
+    private readonly reading: Reading,
+    accountNames: ReadonlySet<string>,
+  ) {
+    this.namesMainCash = [...accountNames].some(
+      name => findAccountKind(name) === 'cash' && !PETTY_CASH.test(name),
+    );
     this.accountIds = indexByName('account', reading.context.accounts);
     this.categoryIds = indexByName('category', reading.context.categories);
   }
@@ -40,9 +49,7 @@ export class CatalogMapper {
     const key = getCellKey(name);
     const id =
       this.accountIds.get(key) ??
-      (name === '' || findAccountKind(name) === 'cash'
-        ? MAIN_CASH_ID
-        : this.chooseAccount(name, key));
+      (this.isMainCash(name) ? MAIN_CASH_ID : this.chooseAccount(name, key));
     this.accountIds.set(key, id);
     return id;
   }
@@ -61,6 +68,12 @@ export class CatalogMapper {
       this.newCategories.push({ id, name });
     }
     return this.categoryIds.get(key);
+  }
+
+  /** Petty cash is an account of its own where the file has another cash account. */
+  private isMainCash(name: string): boolean {
+    if (this.namesMainCash && PETTY_CASH.test(name)) return false;
+    return name === '' || findAccountKind(name) === 'cash';
   }
 
   private chooseAccount(name: string, key: string): string {

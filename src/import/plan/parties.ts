@@ -49,10 +49,11 @@ function splitNamesakes(
       key: getPartyKey(name),
       subject: name,
       options: ['onePerson', 'differentPeople'],
-      suggested:
-        isListedTwice && (hasSeveralPhones || hasBothTypes)
-          ? 'differentPeople'
-          : 'onePerson',
+      suggested: (
+        isListedTwice ? hasSeveralPhones || hasBothTypes : !byPhone.has('')
+      )
+        ? 'differentPeople'
+        : 'onePerson',
     }) === 'differentPeople';
   const groups = !areSeparate
     ? [movements]

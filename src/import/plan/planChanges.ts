@@ -62,12 +62,13 @@ function findStatedBalance(
     if (entries.length === 0)
       return { amountMinor: ownSign * currentMinor, date, isCurrent: true };
     const movedMinor = sumOf(entries, getUnpaidMinor);
-    recordCheck(reading, {
-      sheetName: row.table.sheet.name,
-      rowNumber: row.number,
-      statedMinor: currentMinor,
-      computedMinor: openingMinor + movedMinor,
-    });
+    if (Object.keys(row.amounts).length > 0)
+      recordCheck(reading, {
+        sheetName: row.table.sheet.name,
+        rowNumber: row.number,
+        statedMinor: currentMinor,
+        computedMinor: openingMinor + movedMinor,
+      });
   }
   return (
     opening && {
@@ -156,7 +157,10 @@ export async function planChanges(
   for (const party of parties)
     for (const movement of party.movements)
       partyByMovement.set(movement, party);
-  const catalog = new CatalogMapper(reading);
+  const catalog = new CatalogMapper(
+    reading,
+    new Set(movements.map(({ account }) => account)),
+  );
   const builder = new EntryBuilder(catalog);
   await forEachInSteps(movements, reading.pause, movement => {
     const party = partyByMovement.get(movement);

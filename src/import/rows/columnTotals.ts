@@ -1,6 +1,7 @@
 import { type Reading, recordCheck } from '../reading';
 import type { Layout } from '../tables/layouts';
 import { MONEY_ROLES, type MoneyRole } from '../tables/roles';
+import { listsEntries } from '../tables/shapes';
 import type { Row } from './row';
 
 /** Programs differ on whether a total counts opening, closing and cancelled rows, so each has its own sum. */
@@ -19,10 +20,9 @@ export class ColumnTotals {
   private isSectionClosed = false;
 
   constructor({ shape, roles }: Layout) {
-    const runningRoles =
-      shape === 'cash' || shape === 'entries'
-        ? ['balance', 'opening', 'receivable', 'payable']
-        : [];
+    const runningRoles = listsEntries(shape)
+      ? ['balance', 'opening', 'receivable', 'payable']
+      : [];
     this.columns = MONEY_ROLES.filter(
       role => roles.includes(role) && !runningRoles.includes(role),
     ).map(role => ({

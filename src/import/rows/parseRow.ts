@@ -15,6 +15,7 @@ import type { Reading, RowProblemCause } from '../reading';
 import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
 import { isMoneyRole, type MoneyRole, type Role } from '../tables/roles';
+import { listsEntries } from '../tables/shapes';
 import { findPartyType, listTitles } from '../tables/titles';
 import type { Row } from './row';
 
@@ -138,9 +139,12 @@ export class RowParser {
       )
     )
       row.fault = undefined;
-    // In a day book, the type alone says what a row is.
+    // In a day book, only the type can make a row one of the cashbook's balances or totals.
     if (this.layout.shape === 'daybook' && row.date && row.typeText)
-      row.label = undefined;
+      row.label =
+        row.partyType || row.amounts.discount || (row.name && row.amounts.debit)
+          ? undefined
+          : findRowLabel(row.typeText);
     // Beside a name in a list, words such as `Old balance` are a note.
     const isListed =
       this.layout.shape === 'balances' ||
@@ -187,8 +191,7 @@ export class RowParser {
     const { format, shape } = this.layout;
     const amount = parseAmountCell(cells[index] ?? '', format);
     const isRunningBalance =
-      (role === 'balance' || role === 'opening') &&
-      (shape === 'cash' || shape === 'entries');
+      (role === 'balance' || role === 'opening') && listsEntries(shape);
     if (!amount) return isRunningBalance ? undefined : 'amountInvalid';
     const side = SIGNED_ROLES.includes(role)
       ? (amount.side ??

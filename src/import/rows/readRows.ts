@@ -4,6 +4,7 @@ import { forEachInSteps } from '../steps';
 import type { Table } from '../tables/findTables';
 import type { Layout } from '../tables/layouts';
 import { isMoneyRole } from '../tables/roles';
+import { listsEntries } from '../tables/shapes';
 import { hasTerm } from '../tables/columns';
 import {
   findPartyType,
@@ -17,8 +18,11 @@ import type { Row } from './row';
 import { dropDetailRows, dropRepeatedBills } from './detailRows';
 import { createAmountJoiner } from './splitAmounts';
 
+const EMPTY_TABLE_CAPTION =
+  /^no (?:data|entries|records|transactions|open bills)\b|कोई .+ नहीं$/i;
+
 const isDated = ({ shape, roles }: Layout): boolean =>
-  shape !== 'balances' && shape !== 'bills' && roles.includes('date');
+  listsEntries(shape) && roles.includes('date');
 
 const hasMovement = ({ amounts }: Row): boolean =>
   Object.entries(amounts).some(
@@ -41,7 +45,8 @@ async function parseRows(
     const [firstCell, secondCell] = cells.filter(cell =>
       /[\p{L}\p{Nd}?]/u.test(cell),
     );
-    if (!firstCell) return;
+    if (!firstCell || (!secondCell && EMPTY_TABLE_CAPTION.test(firstCell)))
+      return;
     const row = parser.parse(
       joinSplitAmounts(cells),
       table.firstRowNumber + index,
@@ -111,22 +116,18 @@ function isTotalRow(
 }
 
 function isVoid(
-  { shape, roles }: Layout,
-  { action, typeText, status, name, details, category }: Row,
+  { shape, topic }: Layout,
+  { action, typeText, status, name, details, category, account }: Row,
 ): boolean {
-  // A debt that is written off is an expense, but no money moves.
-  if (
-    shape === 'cash' &&
-    !roles.includes('balance') &&
-    findAction(category) === 'writeOff'
-  )
+  // A debt that is written off is among the expenses, but no money moves.
+  if (topic === 'expenses' && !account && findAction(category) === 'writeOff')
     return true;
   // In a cashbook, an order's row is the advance that was paid on it.
   return (
     (action === 'skip' &&
       (shape !== 'cash' || findStatus(typeText) === 'void')) ||
     status === 'void' ||
-    [name, details].some(
+    (shape === 'daybook' ? [name] : [name, details]).some(
       text =>
         /^\W*(?:cancell?ed|void|estimate)\W*$/i.test(text) && findAction(text),
     )

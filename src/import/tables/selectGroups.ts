@@ -87,8 +87,10 @@ function complementsMain(group: TableGroup, main: TableGroup): boolean {
   if (listsParties(group)) return true;
   if (group.guess.shape === 'cash' && main.guess.shape === 'cash') {
     const isSummary =
-      hasTerm(main.columns, 'date') && !hasTerm(group.columns, 'date');
-    return !isSummary && !repeatsRowsOf(group, main);
+      hasTerm(group.columns, 'opening') && !hasTerm(group.columns, 'date');
+    return (
+      !isSummary && !(group.topic === 'expenses' && repeatsRowsOf(group, main))
+    );
   }
   return (
     group.guess.shape === main.guess.shape ||
@@ -106,11 +108,15 @@ export function selectGroups(
     listsItems(group) ||
     group.columns.some(({ isGuess }) => isGuess) ||
     group.tables.some(({ sheet }) => sheet.isHidden);
-  const hasPartyList = groups.some(listsParties);
+  const hasPartyBalances = groups.some(
+    group =>
+      listsParties(group) &&
+      hasTerm(group.columns, 'balance', 'due', 'receivable', 'payable'),
+  );
   const getPriority = (group: TableGroup): number => {
     if (isSecondary(group)) return 0;
     if (group.guess.shape === 'balances') return 1;
-    return hasPartyList && listsBothDirections(group) ? 3 : 2;
+    return hasPartyBalances && listsBothDirections(group) ? 3 : 2;
   };
   const [main] = [...groups].sort(
     (a, b) => getPriority(b) - getPriority(a) || b.rowCount - a.rowCount,

@@ -21,6 +21,11 @@ export const SHAPES = [
 /** What the rows of a table are: parties, open bills, entries of one or many parties, cashbook entries, or both kinds of entry. */
 export type Shape = (typeof SHAPES)[number];
 
+/** Whether the rows are events in time, so that a balance beside them is a running one. */
+export function listsEntries(shape: Shape): boolean {
+  return shape !== 'balances' && shape !== 'bills';
+}
+
 /** What is known about a table before its columns have roles. */
 export interface Evidence {
   columns: Column[];

@@ -60,8 +60,8 @@ const DAYBOOK_ROLES: RoleByTerm = {
   purchase: 'credit',
   in: 'moneyIn',
   out: 'moneyOut',
-  // It repeats one of the other columns.
-  amount: 'unused',
+  expense: 'expense',
+  discount: 'discount',
 };
 
 const OTHER_AMOUNT_HEADING = /^(?:others?|अन्य)$/i;
@@ -226,7 +226,7 @@ export function suggestRoles(evidence: Evidence, shape: Shape): Role[] {
   const roleByTerm = { ...COMMON_ROLES, ...mapTerms(evidence, shape) };
   const getRole = ({ term, heading }: Column): Role => {
     if (shape === 'daybook' && OTHER_AMOUNT_HEADING.test(heading))
-      return 'amount';
+      return 'discount';
     const role = term && roleByTerm[term];
     return role && ROLES_BY_SHAPE[shape].includes(role) ? role : 'unused';
   };

@@ -4,6 +4,7 @@ import {
   importContent,
   listEntries,
   openEmptyBook,
+  planContent,
   testSample,
 } from './support';
 
@@ -253,5 +254,49 @@ test('Cash and Bank columns go to their own accounts', async () => {
     (await book.read(tx => cashSummary(tx, scope, ALL_TIME))).closingMinor;
   expect([await readClosing('cash'), await readClosing('all')]).toEqual([
     150000, 370000,
+  ]);
+});
+
+testSample(
+  'a bad debt that was recovered is money in',
+  `Date,Details,Category,Cash in,Cash out
+  16/03/2026,Ramesh old dues,Bad debts recovered,2000,
+  18/03/2026,Rent,Rent,,1000`,
+  { moneyIn: 2000, moneyOut: 1000 },
+);
+
+testSample(
+  'a bank sheet of cash deposits is read beside the cash sheet',
+  {
+    Cash: `Date|Details|Cash in|Cash out
+    15/03/2026|Counter|5000|
+    16/03/2026|Deposited in bank||4000`,
+    Bank: `Date|Narration|Deposit|Withdrawal|Balance
+    16/03/2026|Cash deposit|4000||4000`,
+  },
+  { moneyIn: 9000, moneyOut: 4000, questions: ['sheet'], totals: 'agree' },
+);
+
+testSample(
+  'an undated sheet of expenses is read beside the cash sheet',
+  {
+    Cash: `Date|Details|Cash in|Cash out
+    15/03/2026|Counter|5000|
+    16/03/2026|Tea||40`,
+    Expenses: `Details|Expense
+    Rent|4000`,
+  },
+  { moneyIn: 5000, moneyOut: 4040, questions: ['sheet', 'noDates'] },
+);
+
+test('petty cash beside cash is an account of its own', async () => {
+  const { changes } = await planContent(
+    await openEmptyBook(),
+    `Date,Account,Cash in,Cash out
+    15/03/2026,Petty cash,230,
+    15/03/2026,Cash,700,`,
+  );
+  expect(changes.accounts).toMatchObject([
+    { name: 'Petty cash', kind: 'cash' },
   ]);
 });

@@ -260,3 +260,17 @@ testSample(
     ,Closing Balance,,,,,,,400.0,`,
   { owed: { 'Ram Traders': 400 }, moneyIn: 600, totals: 'agree' },
 );
+
+testSample(
+  'a list of phones does not displace the sheet of credit given',
+  {
+    Customers: `Name|Phone
+    Ramesh|9876543210`,
+    Udhaar: `Date|Customer|Udhaar
+    15/03/2026|Ramesh|500
+    17/03/2026|Ramesh|300`,
+    Cash: `Date|Details|Cash in|Cash out
+    19/03/2026|Counter|200|`,
+  },
+  { owed: { Ramesh: 800 }, questions: ['sheet', 'sheet'] },
+);

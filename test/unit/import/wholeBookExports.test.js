@@ -158,7 +158,7 @@ test('All entries keeps a bill’s number, due date, note and paid part', async 
   expect(await listEntries(book)).toMatchObject([fields]);
 });
 
-test.each(['Total', 'Old balance', 'Closing balance'])(
+test.each(['Total', 'Old balance', 'Closing balance', 'Cancelled'])(
   'in All entries, a sale with the note “%s” stays a sale',
   async note => {
     const source = await openShopWith([SALE, { ...SALE, note }]);
@@ -182,6 +182,56 @@ test('in All entries, a customer and a supplier of one name stay two parties', a
     { type: 'supplier', balanceMinor: 20_000 },
   ]);
 });
+
+describe('All entries with two customers of one name', () => {
+  let source;
+  beforeAll(async () => {
+    source = await openShopWith(
+      [SALE, { ...SALE, partyId: 'namesake', amountMinor: 20_000 }],
+      [
+        { id: 'ram', phone: '9876543210' },
+        {
+          id: 'namesake',
+          type: 'customer',
+          name: 'Ramesh',
+          phone: '9876543211',
+        },
+      ],
+    );
+  });
+
+  test('tells them apart by their phones', async () => {
+    const { plan } = await importIntoEmptyBook(await exportEntries(source));
+    expect(plan.parties).toMatchObject([
+      { balanceMinor: 50_000 },
+      { balanceMinor: 20_000 },
+    ]);
+  });
+
+  test('adds nothing to the book that it came from', async () => {
+    const { changes } = await planContent(
+      source,
+      ...(await exportEntries(source)),
+    );
+    expect(countChanges(changes)).toBe(0);
+  });
+});
+
+test.each(['en', 'hi'])(
+  'in %s, the caption of an empty sheet is not a party',
+  async language => {
+    const source = await openShopWith([SALE]);
+
+    const { plan } = await importIntoEmptyBook(
+      await exportYear(source, language),
+    );
+
+    expect(plan.parties.map(({ name }) => name)).toEqual([
+      'Ramesh',
+      'Flour Mill',
+    ]);
+  },
+);
 
 describe.each(['en', 'hi'])('the year file in %s', language => {
   let file, imported;
