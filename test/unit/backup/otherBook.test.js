@@ -1,5 +1,6 @@
 import {
   accountBalances,
+  accountsBalanceMinor,
   closeDay,
   getCatalog,
   getCount,
@@ -10,7 +11,7 @@ import {
   saveCategory,
 } from '../../../src/database';
 import { RENT, saveRepeats } from '../repeats/support';
-import { openShop, TODAY } from '../support/books';
+import { openShop, saveAll, TODAY } from '../support/books';
 import { copyOf, restoreInto } from './copies';
 
 /** A book with an account Till that opens at 1,000, and an expense of 100 under Packing. Both have the id `id`. */
@@ -107,4 +108,57 @@ test('a replace numbers the account that it archives', async () => {
     ['ours', 'Till 2', 0],
     ['theirs', 'Till', 900],
   ]);
+});
+
+describe('merging the file of a lost phone', () => {
+  const getCash = book => book.read(tx => accountsBalanceMinor(tx, 'cash'));
+  let oldFile;
+  beforeEach(async () => {
+    const { book } = await openShop();
+    await saveAll(book, [
+      {
+        kind: 'cash_in',
+        reason: 'opening',
+        amountMinor: 1000,
+        date: '2026-10-01',
+      },
+      { kind: 'cash_in', amountMinor: 8000, date: '2026-12-01' },
+    ]);
+    await book.write(tx =>
+      closeDay(tx, { accountId: 'cash', date: '2026-12-02' }, 8960),
+    );
+    oldFile = await copyOf(book);
+  });
+
+  test.each([1000, 8960, 9100])(
+    'keeps a new opening balance of %d true',
+    async amountMinor => {
+      const { book } = await openShop();
+      await book.write(tx => saveAccountOpening(tx, 'cash', { amountMinor }));
+
+      await restoreInto({ book }, oldFile, 'merge');
+
+      expect(await getCash(book)).toBe(amountMinor);
+    },
+  );
+
+  test('keeps a new count true', async () => {
+    const { book } = await openShop();
+    await book.write(tx =>
+      closeDay(tx, { accountId: 'cash', date: TODAY }, 9100),
+    );
+
+    await restoreInto({ book }, oldFile, 'merge');
+
+    expect(await getCash(book)).toBe(9100);
+  });
+
+  test('adds its cash to a book that stated none', async () => {
+    const { book } = await openShop();
+    await saveAll(book, [{ kind: 'cash_in', amountMinor: 40 }]);
+
+    await restoreInto({ book }, oldFile, 'merge');
+
+    expect(await getCash(book)).toBe(9000);
+  });
 });
