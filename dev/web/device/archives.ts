@@ -27,6 +27,7 @@ export const archives: Archives = {
     const zip = await import('@zip.js/zip.js');
     const reader = new zip.ZipReader(new zip.BlobReader(await fetchBlob(uri)), {
       password,
+      checkCrc32: true,
       useWebWorkers: false,
     });
     const blobs = new Map<string, Blob>();
