@@ -2,6 +2,7 @@ import { partyEffectMinor } from '../../domain/ledger/postings';
 import { refuse } from '../../domain/records/refusal';
 import { getAccountOpening } from '../queries/accountOpenings';
 import {
+  getStatedDay,
   type InclusionQuestion,
   listPartyOpenings,
 } from '../queries/inclusion';
@@ -16,8 +17,9 @@ async function includeInPartyOpening(
   { ownerId, date, effectMinor }: InclusionQuestion,
 ): Promise<unknown> {
   const opening =
-    (await listPartyOpenings(tx, ownerId)).find(entry => entry.date === date) ??
-    refuse('record', 'notFound');
+    (await listPartyOpenings(tx, ownerId)).find(
+      entry => getStatedDay(entry) === date,
+    ) ?? refuse('record', 'notFound');
   const signedMinor = partyEffectMinor(opening) - effectMinor;
   if (signedMinor === 0) return moveToBin(tx, 'entries', opening.id);
   return saveEntry(tx, {

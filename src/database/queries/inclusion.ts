@@ -1,9 +1,15 @@
-import type { Day } from '../../domain/calendar/days';
+import { type Day, dayAt } from '../../domain/calendar/days';
 import { explainsDifference } from '../../domain/cash/balanceEntries';
 import { movesOf } from '../../domain/cash/cashflow';
 import { partyEffectMinor, type Posting } from '../../domain/ledger/postings';
 import { sumOf } from '../../domain/money/amounts';
-import type { Entry, EntryInput } from '../../domain/records';
+import {
+  type Entry,
+  type EntryInput,
+  pickEntryInput,
+} from '../../domain/records';
+import { getChanges } from '../../domain/records/versions';
+import { groupBy } from '../../utils/groupBy';
 import { ledgerOf, readOpenings } from '../derived/ledgerList';
 import { CELL } from '../derived/ledgerRows';
 import { getListed, getRecord } from '../stored';
@@ -11,7 +17,7 @@ import type { Transaction } from '../transaction';
 import { getAccountOpening } from './accountOpenings';
 import { findNextCount } from './drawer';
 
-/** A stated balance that may already include a new entry. */
+/** A stated balance that may already include a new entry, or the change that an edit makes. */
 export interface InclusionQuestion {
   figure: 'partyOpening' | 'accountOpening' | 'difference';
   /** The id of the party or the account. */
@@ -19,7 +25,7 @@ export interface InclusionQuestion {
   date: Day;
   /** The opening balance or the difference as it stands, signed. */
   amountMinor: number;
-  /** What the entry adds to the owner's balance. */
+  /** What saving the entry adds to the owner's balance. */
   effectMinor: number;
 }
 
@@ -36,31 +42,41 @@ export async function listPartyOpenings(
   return stored.map(({ record }) => record);
 }
 
-/** Returns the first of `openings` that is dated after `date`. One dated after today counts as today's. */
+const getEnteredDay = ({ enteredAt, createdAt }: Entry): Day =>
+  dayAt(enteredAt ?? createdAt);
+
+/** Returns the day whose balance `opening` states. One that was already overdue is dated on its due date instead. */
+export function getStatedDay(opening: Entry): Day {
+  return opening.date === opening.dueDate
+    ? getEnteredDay(opening)
+    : opening.date;
+}
+
+/** Returns the first of `openings` that states a day after `date`. One dated after today counts as today's. */
 function findLaterOpening(
   tx: Transaction,
   openings: readonly Entry[],
   date: Day,
 ): Entry | undefined {
   return date < tx.today
-    ? openings.find(opening => opening.date > date)
+    ? openings.find(opening => getStatedDay(opening) > date)
     : undefined;
 }
 
 async function findPartyQuestion(
   tx: Transaction,
-  posting: Posting,
+  partyId: string,
+  date: Day,
+  effectMinor: number,
 ): Promise<InclusionQuestion | undefined> {
-  const { partyId, date } = posting;
-  const effectMinor = partyEffectMinor(posting);
-  if (!partyId || effectMinor === 0 || date >= tx.today) return undefined;
+  if (date >= tx.today) return undefined;
   const openings = await listPartyOpenings(tx, partyId);
   const opening = findLaterOpening(tx, openings, date);
   return (
     opening && {
       figure: 'partyOpening',
       ownerId: partyId,
-      date: opening.date,
+      date: getStatedDay(opening),
       amountMinor: sumOf(openings, partyEffectMinor),
       effectMinor,
     }
@@ -91,33 +107,75 @@ async function findAccountQuestion(
       date: count.date,
       amountMinor: count.differenceMinor,
     };
-  return (
-    opening && {
-      ...common,
-      figure: 'accountOpening',
-      date: opening.date,
-      amountMinor,
-    }
-  );
+  // A count moves a later opening balance to the counted day.
+  const statedDay =
+    opening?.date ??
+    entries
+      .filter(entry => entry.date === date && count?.date === date)
+      .map(getEnteredDay)
+      .find(day => day > date);
+  return statedDay
+    ? { ...common, figure: 'accountOpening', date: statedDay, amountMinor }
+    : undefined;
 }
 
-/** Returns what to ask before `input` is saved: at most one question for its party and one for each account. An edit has none. */
+/** What an entry adds to the balance of a party or of an account. */
+interface Effect {
+  isParty: boolean;
+  ownerId: string;
+  date: Day;
+  amountMinor: number;
+}
+
+function listEffects(posting: Posting, sign: 1 | -1): Effect[] {
+  const { partyId, date } = posting;
+  const effects = movesOf(posting).map(({ accountId, amountMinor }) => ({
+    isParty: false,
+    ownerId: accountId,
+    date,
+    amountMinor: sign * amountMinor,
+  }));
+  if (!partyId) return effects;
+  const amountMinor = sign * partyEffectMinor(posting);
+  return [{ isParty: true, ownerId: partyId, date, amountMinor }, ...effects];
+}
+
+const statesBalance = (entry?: Pick<Entry, 'reason'>): boolean =>
+  entry?.reason === 'opening' || entry?.reason === 'count';
+
+/**
+ * Returns what to ask before `input` is saved: at most one question for each party and account whose balance it changes.
+ * `original` is the entry as a form opened it. Only the differences from it count, as in `saveEditedEntry`.
+ */
 export async function findInclusionQuestions(
   tx: Transaction,
   input: EntryInput,
+  original?: Entry,
 ): Promise<InclusionQuestion[]> {
-  if (input.reason === 'opening' || input.reason === 'count') return [];
   const [saved, party] = await Promise.all([
     getRecord(tx, 'entries', input.id),
     getRecord(tx, 'parties', input.partyId),
   ]);
-  if (saved) return [];
-  const posting = { ...input, createdAt: tx.nowMs, partyType: party?.type };
-  const questions = await Promise.all([
-    findPartyQuestion(tx, posting),
-    ...movesOf(posting).map(({ accountId, amountMinor }) =>
-      findAccountQuestion(tx, accountId, input.date, amountMinor),
-    ),
-  ]);
+  if (statesBalance(input) || statesBalance(saved)) return [];
+  const entry =
+    saved && original
+      ? { ...saved, ...getChanges(pickEntryInput(original), input) }
+      : input;
+  const partyType =
+    entry.partyId === saved?.partyId ? saved?.partyType : party?.type;
+  const posting = { ...entry, createdAt: tx.nowMs, partyType };
+  const effectsByOwner = groupBy(
+    listEffects(posting, 1).concat(saved ? listEffects(saved, -1) : []),
+    ({ isParty, ownerId }) => `${isParty}/${ownerId}`,
+  );
+  const questions = await Promise.all(
+    [...effectsByOwner.values()].map(async effects => {
+      const { isParty, ownerId, date } = effects[0];
+      const effectMinor = sumOf(effects, effect => effect.amountMinor);
+      if (effectMinor === 0) return undefined;
+      const findQuestion = isParty ? findPartyQuestion : findAccountQuestion;
+      return findQuestion(tx, ownerId, date, effectMinor);
+    }),
+  );
   return questions.filter(question => question !== undefined);
 }

@@ -86,7 +86,7 @@ export async function findRoundQuestions(
   { entries }: RoundPlan,
 ): Promise<RoundQuestion[]> {
   const { today } = tx;
-  // Under its own id, an undone entry would count as an edit, which has no questions.
+  // Under its own id, an undone entry would count as an edit that changes nothing.
   const unusedId = newId();
   const questionsByEntry = await Promise.all(
     entries

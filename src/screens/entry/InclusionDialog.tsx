@@ -20,7 +20,7 @@ interface Props {
   onClose(): void;
 }
 
-/** Asks, for each stated balance in turn, whether it already includes the new entry. */
+/** Asks, for each stated balance in turn, whether it already includes the new entry, or the edit's change. */
 export function InclusionDialog({
   questions,
   partyName,

@@ -35,7 +35,9 @@ export function SaveButton({ form, onSaved }: Props): ReactNode {
   const save = (): Promise<boolean> =>
     action.run(async () => {
       const input = toEntryInput(draft, context);
-      const found = await book.read(tx => findInclusionQuestions(tx, input));
+      const found = await book.read(tx =>
+        findInclusionQuestions(tx, input, draft.original),
+      );
       if (found.length > 0 && !isHelper) setQuestions(found);
       else await saveWith([]);
     });
