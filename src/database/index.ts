@@ -107,6 +107,7 @@ export {
   type CashbookFigures,
   cashbookFigures,
   type CashbookLine,
+  type CheckedCount,
   cashbookPage,
 } from './queries/cashbookMonth';
 export {

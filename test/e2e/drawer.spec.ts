@@ -173,3 +173,45 @@ test('daily use: cash below zero warns, and opening cash mends it in 2 taps', as
   ]);
   await expect(warning).toBeHidden();
 });
+
+test('bills: correcting an entry from before the opening balance asks about the change', async ({
+  device,
+  app,
+}) => {
+  await onboard(device, { openingCash: '5000' });
+  await openTab(app, 'Cashbook');
+  await button(app, 'Cash out').click();
+  await typeOnKeypad(app, '400');
+  await dated(app, TODAY, '2027-01-03')();
+  await row(app, 'Save').click();
+  await row(app, 'Yes').click();
+
+  await button(app, 'Edit').click();
+  await typeOnKeypad(app, 'C4000');
+  await row(app, 'Save').click();
+  await expect(
+    text(app, 'Does the opening balance already include this ₹3,600?'),
+  ).toBeVisible();
+  await row(app, 'Yes').click();
+  await button(app, 'Done').click();
+
+  await expect(headline(app)).toHaveText('Cash in hand₹5,000');
+});
+
+test('bills: the cashbook marks a closed day that has changed since its count', async ({
+  device,
+  app,
+}) => {
+  await onboard(device, { openingCash: '5000' });
+  await openTab(app, 'Cashbook');
+  await button(app, 'Close the day').click();
+  await typeOnKeypad(app, '5000');
+  await row(app, 'Confirm').click();
+  await button(app, 'Done').click();
+
+  await addEntry(app, 'Cash in', '70');
+
+  await expect(
+    text(app, 'Day closed · counted ₹5,000 · changed since'),
+  ).toBeVisible();
+});

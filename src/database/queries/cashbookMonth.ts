@@ -25,6 +25,7 @@ import {
 import { type CountLine, listCounts } from './drawer';
 import {
   type Cursor,
+  getCountedPeriod,
   type Page,
   type PageRequest,
   remainingRange,
@@ -53,10 +54,15 @@ export async function cashbookFigures(
   return { ...balances, balanceMinor, today, month };
 }
 
+export interface CheckedCount extends CountLine {
+  /** False if entries have changed since, so that the book ends the day at another figure. */
+  isCurrent: boolean;
+}
+
 export interface CashbookLine {
   date: Day;
   /** The day's counts of the accounts in scope. */
-  counts: CountLine[];
+  counts: CheckedCount[];
   /** Absent for a day that was counted and moved no money. */
   movement?: CashLine;
   /** What the day opened with. It is true of a day's newest line. */
@@ -85,6 +91,16 @@ function prefetchMonth(tx: Transaction, month: Month): Promise<unknown> {
   ]);
 }
 
+async function checkCount(
+  tx: Transaction,
+  count: CountLine,
+): Promise<CheckedCount> {
+  const { accountId, date, countedMinor } = count;
+  const period = getCountedPeriod(tx, { from: date, to: date });
+  const { closingMinor } = await cashSummary(tx, { accountId }, period);
+  return { ...count, isCurrent: closingMinor === countedMinor };
+}
+
 /** A month of the cashbook, newest first. */
 export async function cashbookPage(
   tx: Transaction,
@@ -100,9 +116,12 @@ export async function cashbookPage(
     request?.cursor ? undefined : prefetchMonth(tx, month),
   ]);
   const { from, to } = getPagePeriod(month, request?.cursor, page.next);
-  const pageCounts = countsByAccount
-    .flat()
-    .filter(({ date }) => date >= from && date <= to);
+  const pageCounts = await Promise.all(
+    countsByAccount
+      .flat()
+      .filter(({ date }) => date >= from && date <= to)
+      .map(count => checkCount(tx, count)),
+  );
   const days = [
     ...new Set([...page.lines, ...pageCounts].map(({ date }) => date)),
   ]

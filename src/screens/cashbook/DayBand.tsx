@@ -7,7 +7,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors } from '../../constants/colors';
 import { spacing } from '../../constants/layout';
-import type { CashbookLine, CountLine } from '../../database';
+import type { CashbookLine, CheckedCount } from '../../database';
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { useTranslation } from '../../hooks/useTranslation';
@@ -26,10 +26,10 @@ interface Props {
 
 /** Marks a closed day, and opens its summary. */
 function CountBand({
-  count: { accountId, date, countedMinor },
+  count: { accountId, date, countedMinor, isCurrent },
   titles,
 }: {
-  count: CountLine;
+  count: CheckedCount;
   titles: (string | false)[];
 }): ReactNode {
   const { t } = useTranslation();
@@ -38,6 +38,7 @@ function CountBand({
   const texts = [
     ...titles.filter(Boolean),
     t('cashbook.counted', { amount: money(countedMinor) }),
+    ...(isCurrent ? [] : [t('cashbook.changedSince')]),
   ];
   return (
     <Touchable
@@ -45,7 +46,11 @@ function CountBand({
       onPress={() => navigate('DaySummary', { accountId, date })}
       style={styles.count}
     >
-      <Icon name="check-circle" size={16} tone="in" />
+      <Icon
+        name={isCurrent ? 'check-circle' : 'alert-outline'}
+        size={16}
+        tone={isCurrent ? 'in' : 'out'}
+      />
       <Text variant="label" tone="secondary" style={styles.text}>
         {texts.join(' · ')}
       </Text>

@@ -80,3 +80,17 @@ test.each([1, 2, 20])(
     ]);
   },
 );
+
+test('the cashbook tells a count that a later entry has outdated from one that still holds', async () => {
+  const { read, add, count } = await openDrawer(1000, daysAgo(4));
+  await count(990, daysAgo(2));
+  await count(990);
+  await add({ kind: 'cash_in', amountMinor: 50 });
+
+  const { lines } = await read(cashbookPage, 'cash', '2027-01');
+
+  expect(lines.flatMap(line => line.counts)).toMatchObject([
+    { date: TODAY, isCurrent: false },
+    { date: daysAgo(2), isCurrent: true },
+  ]);
+});

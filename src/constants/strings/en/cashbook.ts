@@ -12,6 +12,7 @@ export const cashbook = {
   laterMonth: 'Next month',
   opened: 'opened {{amount}}',
   counted: 'counted {{amount}}',
+  changedSince: 'changed since',
   net: '{{month}} net',
   figures: {
     opening: 'Opening',

@@ -14,6 +14,7 @@ export const cashbook: typeof english = {
   laterMonth: 'अगला महीना',
   opened: 'शुरू में {{amount}}',
   counted: '{{amount}} गिने',
+  changedSince: 'बाद में बदला',
   net: '{{month}} की घट-बढ़',
   figures: {
     opening: 'शुरू में',
