@@ -21,16 +21,22 @@ function swapTransferAccounts(
   return before.toAccountId ? { accountId: before.toAccountId } : undefined;
 }
 
-/** A discount was agreed for one remainder, so it is unticked when the remainder changes. A saved discount has a fixed amount, and stays. */
+/**
+ * A discount was agreed for one remainder, so it is unticked when the remainder changes. A saved discount does not
+ * depend on the party or the chosen bills, and stays on offer at its amount.
+ */
 function untickStaleDiscount(
   before: EntryDraft,
   after: EntryDraft,
 ): Partial<EntryDraft> | undefined {
-  if (after.discountMinor && after.settles) return undefined;
-  const isStale = (
-    ['amount', 'kind', 'reason', 'partyId', 'allocations'] as const
-  ).some(field => after[field] !== before[field]);
-  return isStale ? { settles: undefined, discountMinor: undefined } : undefined;
+  const isStale =
+    (['amount', 'kind', 'reason'] as const).some(
+      field => after[field] !== before[field],
+    ) ||
+    (!after.discountMinor &&
+      (after.partyId !== before.partyId ||
+        after.allocations !== before.allocations));
+  return isStale ? { settles: undefined } : undefined;
 }
 
 /** The amount follows the chosen bills, unless the user has typed another. */

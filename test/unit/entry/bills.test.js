@@ -72,11 +72,26 @@ describe('a sale with Paid now', () => {
 describe('a saved discount', () => {
   const DISCOUNTED = { ...PAYMENT, amountMinor: 100_000, discountMinor: 2000 };
 
-  test('stays when the payment is corrected', async () => {
+  test('is unticked when the amount changes', async () => {
     const form = await openEdit(DISCOUNTED);
-    expect((await form.update({ amount: '900' }).save()).discountMinor).toBe(
-      2000,
-    );
+    const saved = await form.update({ amount: '1020' }).save();
+    expect(saved.discountMinor).toBeUndefined();
+  });
+
+  test('can be ticked again after the amount changes', async () => {
+    const form = await openEdit(DISCOUNTED);
+    const saved = await form
+      .update({ amount: '90' })
+      .update({ amount: '900' })
+      .update({ settles: true })
+      .save();
+    expect(saved.discountMinor).toBe(2000);
+  });
+
+  test('moves with the payment to another party', async () => {
+    const form = await openEdit(DISCOUNTED);
+    const saved = await form.update({ partyId: 'mill' }).save();
+    expect(saved.discountMinor).toBe(2000);
   });
 
   test('is removed by unticking it', async () => {
