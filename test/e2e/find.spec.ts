@@ -44,7 +44,7 @@ test("counter: a ledger's search finds only its own entries", async ({
 test("counter: All entries shows each day's totals", async ({ app }) => {
   await button(app, 'All entries').click();
 
-  await expect(text(app, 'On credit ₹500 · In ₹200')).toBeVisible();
+  await expect(text(app, 'Billed ₹500 · In ₹200')).toBeVisible();
 });
 
 test("counter: the month's credit sales are listed and shared as a file", async ({

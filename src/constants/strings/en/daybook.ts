@@ -29,7 +29,7 @@ export const daybook = {
     drawerDifferences: 'Drawer over or short',
   },
   dayTotals: {
-    creditSales: 'On\u00a0credit\u00a0{{amount}}',
+    creditSales: 'Billed\u00a0{{amount}}',
     supplierBills: 'Bought\u00a0{{amount}}',
     moneyIn: 'In\u00a0{{amount}}',
     moneyOut: 'Out\u00a0{{amount}}',

@@ -31,7 +31,7 @@ export const daybook: typeof english = {
     drawerDifferences: 'गल्ले में ज़्यादा या कम',
   },
   dayTotals: {
-    creditSales: 'उधार\u00a0{{amount}}',
+    creditSales: 'बिल\u00a0बने\u00a0{{amount}}',
     supplierBills: 'खरीद\u00a0{{amount}}',
     moneyIn: 'आया\u00a0{{amount}}',
     moneyOut: 'गया\u00a0{{amount}}',
