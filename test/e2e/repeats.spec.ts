@@ -1,6 +1,14 @@
 import type { Locator } from '@playwright/test';
 import { expect, test } from './fixtures';
-import { button, field, headline, openTab, row, text } from './support/book';
+import {
+  button,
+  choose,
+  field,
+  headline,
+  openTab,
+  row,
+  text,
+} from './support/book';
 import { countTaps } from './support/counter';
 import { device as phone } from './support/device';
 import { ledgerBook, loadBook, TODAY } from './support/loadBook';
@@ -182,6 +190,21 @@ test('month end: a new price and an ended repeat show in the round', async ({
   await button(app, 'Today’s round').click();
 
   await expect(headline(app)).toContainText('1 of 1 ticked₹60');
+});
+
+test('month end: a new schedule warns about the missed days that it drops', async ({
+  device,
+  app,
+}) => {
+  await loadBook(device, createRoundBook(2, 3));
+  await row(app, 'Today’s round').click();
+  await button(app, 'See all repeats').click();
+  await row(app, 'Flat 1,').click();
+  await button(app, 'Edit').click();
+
+  await choose(app, 'Monthly');
+
+  await expect(text(app, /will follow the new days/)).toBeInViewport();
 });
 
 test('month end: Coming up is one tap from Home, and its notification opens it', async ({

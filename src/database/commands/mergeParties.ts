@@ -5,11 +5,13 @@ import {
   type Party,
   partySchema,
   type RecordRef,
+  type Repeat,
 } from '../../domain/records';
 import { refuse } from '../../domain/records/refusal';
 import { differingFields, getChanges } from '../../domain/records/versions';
 import { groupBy } from '../../utils/groupBy';
 import type { Book } from '../book';
+import { repeatRows } from '../derived/repeatDays';
 import { type Job, type JobControls, runJob } from '../job';
 import { editRecord, replaceRecord } from '../putRecord';
 import { findPartyRecords } from '../queries/partyRecords';
@@ -17,7 +19,7 @@ import { getRecord, requireRecord } from '../stored';
 import type { Transaction } from '../transaction';
 import { moveToBin, restoreFromBin } from './bin';
 import { editParty } from './parties';
-import { skipStoppedDays } from './repeats';
+import { endRepeat, skipStoppedDays } from './repeats';
 
 export interface MergePair {
   /** The party whose ledger is emptied, and which then goes to the bin. */
@@ -28,6 +30,8 @@ export interface MergePair {
 /** What a merge changed, for `undoPartyMerge`. */
 export interface PartyMerge extends MergePair {
   movedRefs: RecordRef[];
+  /** As they were before the merge ended them. */
+  endedRepeats: Repeat[];
   targetBefore: Party;
   targetAfter: Party;
 }
@@ -80,6 +84,25 @@ function combineParties(source: Party, target: Party): Party {
   };
 }
 
+/** Ends an archived party's repeats if the other party has its own, so that a merge does not start them beside those. */
+async function endSupersededRepeats(
+  tx: Transaction,
+  parties: readonly Party[],
+): Promise<Repeat[]> {
+  const running = (await repeatRows.getAll(tx))
+    .map(({ repeat }) => repeat)
+    .filter(({ until }) => !until || until >= tx.today);
+  const listRepeats = (isArchived: boolean): Repeat[] =>
+    running.filter(({ partyId }) =>
+      parties.some(
+        ({ id, archived }) => id === partyId && archived === isArchived,
+      ),
+    );
+  const superseded = listRepeats(false).length > 0 ? listRepeats(true) : [];
+  for (const { id } of superseded) await endRepeat(tx, id);
+  return superseded;
+}
+
 /** Moves all that refers to one party to another, deleted records too, as part of a job. */
 export async function mergePartiesInJob(
   tx: Transaction,
@@ -94,6 +117,7 @@ export async function mergePartiesInJob(
 
   for (const id of [sourceId, targetId])
     await skipStoppedDays(tx, 'parties', id);
+  const endedRepeats = await endSupersededRepeats(tx, [source, targetBefore]);
   const movedRefs = await findPartyRecords(tx, sourceId);
   await reassignRecords(tx, job, movedRefs, { sourceId, targetId });
   const targetAfter = await replaceRecord(
@@ -102,7 +126,14 @@ export async function mergePartiesInJob(
     combineParties(source, targetBefore),
   );
   await moveToBin(tx, 'parties', sourceId, { mergedInto: targetId });
-  return { sourceId, targetId, movedRefs, targetBefore, targetAfter };
+  return {
+    sourceId,
+    targetId,
+    movedRefs,
+    endedRepeats,
+    targetBefore,
+    targetAfter,
+  };
 }
 
 /** Merges two ledgers of one person, as one job. */
@@ -120,7 +151,14 @@ export async function mergeParties(
 /** Separates the two ledgers again. What was added or edited since the merge is kept. */
 export function undoPartyMerge(
   book: Book,
-  { sourceId, targetId, movedRefs, targetBefore, targetAfter }: PartyMerge,
+  {
+    sourceId,
+    targetId,
+    movedRefs,
+    endedRepeats,
+    targetBefore,
+    targetAfter,
+  }: PartyMerge,
 ): Promise<void> {
   return runJob(book, { itemCount: movedRefs.length }, async (tx, job) => {
     await restoreFromBin(tx, 'parties', sourceId);
@@ -128,6 +166,8 @@ export function undoPartyMerge(
       sourceId: targetId,
       targetId: sourceId,
     });
+    for (const { id, until } of endedRepeats)
+      await editRecord(tx, 'repeats', { id, until });
     const target = await requireRecord(tx, 'parties', targetId);
     const reverted = getChanges(targetAfter, targetBefore);
     for (const field of differingFields(targetAfter, target))

@@ -178,3 +178,12 @@ export function getRepeatPatch(
     ...getChanges(getDraftSchedule(initial), getDraftSchedule(edited)),
   };
 }
+
+export function hasNewSchedule(
+  before: RepeatDraft,
+  after: RepeatDraft,
+): boolean {
+  return (['frequency', 'weekdays', 'everyMonths'] as const).some(
+    field => String(before[field]) !== String(after[field]),
+  );
+}

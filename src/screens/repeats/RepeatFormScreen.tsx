@@ -15,6 +15,7 @@ import {
 } from '../../database';
 import {
   getRepeatPatch,
+  hasNewSchedule,
   toRepeatInput,
 } from '../../domain/repeats/repeatDraft';
 import { movesMoney } from '../../domain/repeats/round';
@@ -128,6 +129,9 @@ function RepeatForm({
         />
       )}
       <ScheduleFields fields={fields} />
+      {hasMissedDays && hasNewSchedule(draft, values) && (
+        <Notice kind="warning" message={t('repeats.form.missedDaysHint')} />
+      )}
       <DiscardGuard unsaved={fields.changed} action={action} />
     </Screen>
   );

@@ -10,6 +10,7 @@ import {
   saveBusiness,
   saveCategory,
   saveParty,
+  undoPartyMerge,
 } from '../../../src/database';
 import { addDays, DAY_MS, dayAt } from '../../../src/domain/calendar/days';
 import { copyOf, restoreInto } from '../backup/copies';
@@ -197,5 +198,31 @@ describe('restoring a backup from before a skipped and a recorded day', () => {
     await restoreInto({ book }, backup, mode);
 
     expect(await readWaitingDays(book, TOMORROW)).toEqual(expected);
+  });
+});
+
+describe('merging an archived duplicate, when both have a repeat', () => {
+  let merge;
+  beforeEach(async () => {
+    await book.write(tx =>
+      saveParty(tx, { id: 'old', type: 'customer', name: 'Ramesh ji' }),
+    );
+    await saveRepeats(book, MILK, { ...MILK, id: 'oldMilk', partyId: 'old' });
+    await book.write(tx => archiveParty(tx, 'old', true));
+    merge = await mergeParties(book, { sourceId: 'old', targetId: 'ram' });
+  });
+
+  test('leaves one entry a day', async () => {
+    await recordRepeats(book, TODAY);
+    expect(await readBalance(book)).toBe(5600);
+  });
+
+  test('is undone with the duplicate’s repeat as it was', async () => {
+    await undoPartyMerge(book, merge);
+    await book.write(tx => archiveParty(tx, 'old', false));
+
+    expect(await recordToday({ id: 'oldMilk' })).toMatchObject([
+      { partyId: 'old' },
+    ]);
   });
 });

@@ -63,6 +63,8 @@ export const repeats = {
     priceHint: 'Entries already recorded keep their price.',
     missedPriceHint:
       'Earlier days that are not recorded yet will take the new price. To keep the old price for them, record them first.',
+    missedDaysHint:
+      'Earlier days that are not recorded yet will follow the new days, and the rest will be dropped. To keep them all, record them first.',
     saved: 'Repeat saved. It waits on Home when it is due.',
   },
   detail: {
