@@ -172,7 +172,7 @@ test('reports: a PDF has its header on every page, hides no row, and prints text
   expect(pages.length).toBeGreaterThan(3);
   for (const [index, page] of pages.entries()) {
     expect(page).toContain(
-      'Date Details Note Due date Billed to you You paid Balance',
+      'Date Details Due date Billed to you You paid Balance',
     );
     expect(page).toContain('Ramesh <b>');
     expect(page).toContain(`Page ${index + 1} of ${pages.length}`);

@@ -1,5 +1,6 @@
 import { clsx } from 'clsx';
 import type { TFunction } from 'i18next';
+import { sumOf } from '../../domain/money/amounts';
 import { formatMoney } from '../../i18n/money';
 import { periodName } from '../../i18n/dayWords';
 import { listContactLines, listPaymentLines } from '../../i18n/paperWords';
@@ -14,29 +15,25 @@ import {
 } from '../table';
 import { dayWords } from '../words';
 import { escapeHtml, htmlDocument, typedHtml } from './htmlText';
-import {
-  columnWidthsPt,
-  LINE_PT,
-  linesOf,
-  paginate,
-  percentOfTable,
-} from './pageLayout';
+import { getFiguresHeightPt, LINE_PT, linesOf, paginate } from './pageLayout';
 import {
   renderLogoCss,
   renderPaymentRequest,
   renderShopHeading,
 } from './paperParts';
 import { REPORT_CSS } from './reportCss';
+import { isTextColumn, layOutTable } from './tableLayout';
 
 interface PrintedRow {
   html: string;
   lines: number;
 }
 
-/** The shop's name, the title and the headline figures. */
-const LETTERHEAD_PT = 115;
+/** The shop's name and the title. */
+const LETTERHEAD_PT = 75;
 /** The height of a payment request with its QR, in lines. */
 const PAYMENT_LINES = 9;
+const GROUP_SEPARATOR = /\d\D(?=\d{3}|\d\d\D)/g;
 
 const element = (tag: string, html: string, className?: string): string =>
   `<${tag}${className ? ` class="${className}"` : ''}>${html}</${tag}>`;
@@ -57,28 +54,20 @@ function letterhead(
   ].join('');
 }
 
-function figureStrip({ figures, business }: ReportTable): string {
-  const boxes = figures.map(({ label, amountMinor }) =>
-    element(
-      'div',
-      element('p', escapeHtml(label)) +
-        element('b', formatMoney(amountMinor, business.currency)),
-    ),
+function renderFigures(figures: { label: string; amount: string }[]): string {
+  const boxes = figures.map(({ label, amount }) =>
+    element('div', element('p', escapeHtml(label)) + element('b', amount)),
   );
   return element('div', boxes.join(''), 'figures');
 }
 
-/** With all its decimals, so that a column's figures line up. */
-function tableAmount(amountMinor: number, currency: string): string {
-  return formatMoney(amountMinor, currency, { keepZeroDecimals: true });
-}
-
-function widestAmount(table: ReportTable, { key }: Column): string {
-  const largestMinor = [...table.rows, table.closing, table.opening].reduce(
-    (largest, row) => Math.max(largest, Math.abs(Number(row?.[key] ?? 0))),
-    0,
-  );
-  return tableAmount(-largestMinor, table.business.currency);
+/** Returns the texts of `row` in `stackedColumns`. A bill number or a reference needs its title to be understood. */
+function listStackedTexts(row: Row, stackedColumns: Column[]): string[] {
+  return stackedColumns.flatMap(({ key, title, isOptional }) => {
+    const cell = row[key];
+    if (!cell || typeof cell !== 'string') return [];
+    return isOptional ? `${title} ${cell}` : cell;
+  });
 }
 
 /** Paper is narrow, so a column of notes or due dates that nobody filled is left out. */
@@ -103,28 +92,54 @@ async function printPaymentRows(
 export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
   const { t } = job;
   const { business, title, subject, opening, breakdown = [] } = table;
-  const columns = printedColumns(table).filter(column =>
-    isFilled(table, column),
+  const {
+    columns,
+    stackedColumns,
+    fontSizePt,
+    keepZeroDecimals,
+    wrapsAmounts,
+  } = layOutTable(
+    printedColumns(table).filter(column => isFilled(table, column)),
+    [opening ?? {}, ...table.rows, table.closing],
+    business.currency,
   );
-  const widthsPt = columnWidthsPt(columns, column =>
-    widestAmount(table, column),
-  );
+  const primaryIndex = columns.findIndex(isTextColumn);
   const classes = columns.map(classOf);
   const wordsForDay = dayWords(t);
+  const figures = table.figures.map(({ label, amountMinor }) => ({
+    label,
+    amount: formatMoney(amountMinor, business.currency),
+  }));
 
-  const cellHtml = (cell: Cell): string => {
-    if (typeof cell === 'number') return tableAmount(cell, business.currency);
-    if (typeof cell === 'object')
-      return 'day' in cell ? wordsForDay(cell.day) : String(cell.count);
-    return cell ? typedHtml(cell) : '';
+  const formatCell = (cell: Cell = ''): string => {
+    if (typeof cell === 'string') return cell;
+    if (typeof cell === 'number')
+      return formatMoney(cell, business.currency, { keepZeroDecimals });
+    return 'day' in cell ? wordsForDay(cell.day) : String(cell.count);
+  };
+  const printCell = (cell: Cell, widthPt: number): PrintedRow => {
+    const text = formatCell(cell);
+    if (cell && typeof cell === 'string')
+      return { html: typedHtml(text), lines: linesOf(text, widthPt) };
+    if (wrapsAmounts && typeof cell === 'number')
+      return {
+        html: text.replace(GROUP_SEPARATOR, '$&<wbr>'),
+        lines: linesOf(text, widthPt),
+      };
+    return { html: text, lines: 1 };
   };
   const printed = (row: Row, className?: string): PrintedRow => {
+    const stackedTexts = listStackedTexts(row, stackedColumns);
     let lines = 1;
-    const cells = columns.map(({ key }, index) => {
-      const cell = row[key];
-      if (cell && typeof cell === 'string')
-        lines = Math.max(lines, linesOf(cell, widthsPt[index]));
-      return element('td', cellHtml(cell), classes[index]);
+    const cells = columns.map(({ key, widthPt }, index) => {
+      const cell = printCell(row[key], widthPt);
+      if (index === primaryIndex && stackedTexts.length > 0) {
+        const html = stackedTexts.map(typedHtml).join(' · ');
+        cell.html += element('div', html, 'stacked');
+        cell.lines += linesOf(stackedTexts.join(' · '), widthPt);
+      }
+      lines = Math.max(lines, cell.lines);
+      return element('td', cell.html, classes[index]);
     });
     return { html: element('tr', cells.join(''), className), lines };
   };
@@ -149,13 +164,15 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
       await printPaymentRows(table, columns.length),
     ].flat(),
     LETTERHEAD_PT +
+      getFiguresHeightPt(figures) +
       LINE_PT * linesOf(listContactLines(t, business).join(' · ')),
   );
   if (pages.length > MAX_PDF_PAGES) throw new ReportStopped('tooManyPages');
 
+  const tableWidthPt = sumOf(columns, column => column.widthPt);
   const headings = columns.map(
     (column, index) =>
-      `<th class="${classes[index]}" style="width:${percentOfTable(widthsPt[index] ?? 0)}">${escapeHtml(column.title)}</th>`,
+      `<th class="${classes[index]}" style="width:${((100 * column.widthPt) / tableWidthPt).toFixed(2)}%">${escapeHtml(column.title)}</th>`,
   );
   const head = element('thead', element('tr', headings.join('')));
   const period = periodName(t, table.period);
@@ -173,14 +190,18 @@ export async function writeHtml(table: ReportTable, job: Job): Promise<string> {
       );
     const top =
       index === 0
-        ? letterhead(t, table) + running([period]) + figureStrip(table)
+        ? letterhead(t, table) + running([period]) + renderFigures(figures)
         : running(about);
     const tbody = element('tbody', rows.map(({ html }) => html).join(''));
-    return element('section', top + element('table', head + tbody));
+    return element(
+      'section',
+      top + element('table', head + tbody, clsx({ wrapped: wrapsAmounts })),
+    );
   });
   return htmlDocument(
     about.join(' · '),
-    REPORT_CSS + renderLogoCss(table.letter?.logoUri),
+    `${REPORT_CSS}table { font-size: ${fontSizePt.toFixed(2)}pt; }` +
+      renderLogoCss(table.letter?.logoUri),
     sections.join(''),
   );
 }

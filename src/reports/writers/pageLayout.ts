@@ -1,53 +1,46 @@
 import { sumOf } from '../../domain/money/amounts';
 import type { PageSize } from '../../services/files';
-import type { Column } from '../table';
 
 export const A4: PageSize = { widthPt: 595, heightPt: 842, marginPt: 30 };
 
 export const FONT_PT = 8.5;
 export const LINE_PT = 12;
 export const CELL_PADDING_PT = 4;
+export const FIGURE_FONT_PT = 11;
+export const FIGURE_PADDING_PT = 8;
+const FIGURE_HEIGHT_PT = 40;
 
-const TABLE_WIDTH_PT = A4.widthPt - 2 * A4.marginPt;
+export const TABLE_WIDTH_PT = A4.widthPt - 2 * A4.marginPt;
 /** Less than the page holds, since the heights below are estimates and phones' fonts differ. */
 const ROWS_HEIGHT_PT = 675;
-const FIXED_WIDTHS_PT = { day: 64, count: 40, name: 0, note: 0 };
-const LEAST_MONEY_WIDTH_PT = 56;
-const TEXT_SHARES = { name: 1, note: 1.4, day: 0, count: 0, money: 0 };
 
-/** On the wide side: capitals, and the scripts from South India eastwards, take more room than the rest. */
-function textWidthPt(text: string): number {
+/** On the wide side: capitals, and the scripts from South India eastwards, take more room than the rest. Currency signs do not. */
+export function textWidthPt(text: string): number {
   const count = (letters: RegExp) => text.match(letters)?.length ?? 0;
   const ems =
     0.56 * text.length +
     0.14 * count(/[A-Z]/g) +
     0.3 * count(/[mw@%]/gi) +
-    0.5 * count(/[\u0b80-\uffff]/g);
+    0.5 * count(/[\u0b80-\u209f\u2100-\uffff]/g);
   return ems * FONT_PT;
 }
 
-/** An amount never wraps, so the columns of text share what the amounts and days leave. */
-export function columnWidthsPt(
-  columns: readonly Column[],
-  widestAmount: (column: Column) => string,
-): number[] {
-  const fixed = columns.map(column => {
-    if (column.holds !== 'money') return FIXED_WIDTHS_PT[column.holds];
-    return Math.max(
-      LEAST_MONEY_WIDTH_PT,
-      0.56 * FONT_PT * widestAmount(column).length + 2 * CELL_PADDING_PT,
-    );
-  });
-  const sharePt =
-    (TABLE_WIDTH_PT - sumOf(fixed, Number)) /
-    sumOf(columns, ({ holds }) => TEXT_SHARES[holds]);
-  return columns.map(
-    ({ holds }, index) => fixed[index] || TEXT_SHARES[holds] * sharePt,
-  );
-}
-
-export function percentOfTable(widthPt: number): string {
-  return `${((100 * widthPt) / TABLE_WIDTH_PT).toFixed(2)}%`;
+/** Estimates the height of the headline figures, whose boxes wrap into rows. */
+export function getFiguresHeightPt(
+  figures: readonly { label: string; amount: string }[],
+): number {
+  let rowCount = 0;
+  let usedPt = Infinity;
+  for (const { label, amount } of figures) {
+    const amountPt = (textWidthPt(amount) * FIGURE_FONT_PT) / FONT_PT;
+    const boxPt =
+      Math.max(textWidthPt(label), amountPt) + 2 * FIGURE_PADDING_PT;
+    usedPt += boxPt;
+    if (usedPt <= TABLE_WIDTH_PT) continue;
+    rowCount++;
+    usedPt = boxPt;
+  }
+  return rowCount * FIGURE_HEIGHT_PT;
 }
 
 export function linesOf(text: string, columnPt = TABLE_WIDTH_PT): number {
