@@ -6,7 +6,7 @@ import type { Period } from '../../domain/calendar/days';
 import { formatMoney } from '../../i18n/money';
 import { readTurn } from '../job';
 import { entryWords } from '../words';
-import { columnsOf, figuresOf, sumColumn } from './columns';
+import { type ColumnKey, columnsOf, figuresOf, sumColumn } from './columns';
 import { type Movement, withBalances } from './movements';
 import { readLines } from './readLines';
 import type { Report } from './report';
@@ -29,7 +29,11 @@ function matchesSummary(lines: Movement[], summary: CashSummary): boolean {
   );
 }
 
-export function cashbook(scope: AccountScope, period: Period): Report {
+export function cashbook(
+  scope: AccountScope,
+  period: Period,
+  requiredKeys?: readonly ColumnKey[],
+): Report {
   const listing = { scope, period, oldestFirst: true };
   return {
     figures: reading =>
@@ -56,6 +60,8 @@ export function cashbook(scope: AccountScope, period: Period): Report {
             details: about ? `${wordsFor(entry)}: ${about}` : wordsFor(entry),
             note: entry.note,
             account: names.accountsOf(entry),
+            billNumber: entry.billNumber,
+            reference: entry.reference,
             openingAdded: isOpening ? effectMinor : undefined,
             in: movedMinor > 0 ? movedMinor : undefined,
             out: movedMinor < 0 ? -movedMinor : undefined,
@@ -77,12 +83,16 @@ export function cashbook(scope: AccountScope, period: Period): Report {
             'account',
             'previous',
             'openingAdded',
+            // After `openingAdded`, since a CSV keeps its optional columns in this order.
+            'billNumber',
+            'reference',
             'in',
             'out',
             'balance',
           ],
           rows,
           ['previous', 'openingAdded'],
+          requiredKeys,
         ),
         figures: cashFigures(t, totals),
         hasEntries: lines.length > 0,

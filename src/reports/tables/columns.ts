@@ -55,12 +55,13 @@ const OPTIONAL_KEYS: readonly ColumnKey[] = [
   'adjusted',
 ];
 
-/** Leaves out each optional column that none of `rows` fills. */
+/** Leaves out each optional column that none of `rows` fills, unless it is in `requiredKeys`. */
 export function columnsOf(
   t: TFunction,
   keys: readonly ColumnKey[],
   rows: readonly Row<ColumnKey>[] = [],
   csvOnlyKeys: readonly ColumnKey[] = ['previous'],
+  requiredKeys: readonly ColumnKey[] = [],
 ): Column<ColumnKey>[] {
   return keys
     .map(key => ({
@@ -68,7 +69,7 @@ export function columnsOf(
       title: t(`reports.columns.${key}`),
       holds: HOLDS[key],
       csvOnly: csvOnlyKeys.includes(key),
-      isOptional: OPTIONAL_KEYS.includes(key),
+      isOptional: OPTIONAL_KEYS.includes(key) && !requiredKeys.includes(key),
     }))
     .filter(({ key, isOptional }) => !isOptional || rows.some(row => row[key]));
 }

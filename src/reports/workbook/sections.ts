@@ -116,6 +116,8 @@ export function listSections(
       const contents = await cashbook(
         { accountId: account.id },
         period,
+        // The import reads sheets as one cashbook only if they have the same columns.
+        ['billNumber', 'reference'],
       ).contents(reading);
       return contents.closing.balance === summary.closingMinor
         ? contents

@@ -237,3 +237,28 @@ describe('a long report', () => {
     expect(late).toHaveLength(1);
   });
 });
+
+describe('a cashbook with a bill number and a reference', () => {
+  let book;
+  beforeAll(async () => {
+    ({ book } = await openShop());
+    await saveAll(book, [
+      cashIn('03-01', 50, { reason: 'opening' }),
+      gave('03-02', 500, { billNumber: 'A-1102', paidNowMinor: 10_000 }),
+      got('03-03', 200, { reference: 'UTR9981' }),
+    ]);
+  });
+
+  test('has them after every other column of its CSV', async () => {
+    expect((await linesOf(book, CASHBOOK)).slice(1, 3)).toEqual([
+      '2026-03-02|Sale: Ramesh||Cash|50.00|100.00||150.00||A-1102|',
+      '2026-03-03|Payment: Ramesh||Cash|150.00|200.00||350.00|||UTR9981',
+    ]);
+  });
+
+  test('prints them in its PDF', async () => {
+    expect((await fileOf(book, CASHBOOK, 'pdf')).html).toMatch(
+      /A-1102.*UTR9981/,
+    );
+  });
+});
