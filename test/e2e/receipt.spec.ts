@@ -1,14 +1,15 @@
 import { writeFile } from 'node:fs/promises';
+import type { EntryInput } from '../../src/database';
 import { expect, test } from './fixtures';
 import { button, openTab, row } from './support/book';
 import { device as phone } from './support/device';
 import { ledgerBook, loadBook } from './support/loadBook';
 import { pdfPages } from './support/reportFiles';
 
-const BOOK = ledgerBook('Sharma & Sons', [
+const ENTRIES: Partial<EntryInput>[] = [
   { amountMinor: 50_000, note: 'Rice', dueDate: '2026-03-17' },
   { amountMinor: 20_000, note: 'Part', kind: 'payment', date: '2026-03-12' },
-]);
+];
 
 for (const { note, date, lines } of [
   {
@@ -29,7 +30,7 @@ for (const { note, date, lines } of [
     page,
     app,
   }, info) => {
-    await loadBook(device, BOOK);
+    await loadBook(device, ledgerBook('Sharma & Sons', ENTRIES));
     await row(app, 'Sharma').click();
     await row(app, note).click();
     await button(app, 'Share receipt').click();
@@ -50,6 +51,23 @@ for (const { note, date, lines } of [
       1,
     );
   });
+
+test("reports: an older sale's receipt with a UPI id has only today's balance", async ({
+  device,
+  app,
+}) => {
+  await loadBook(
+    device,
+    ledgerBook('Sharma & Sons', ENTRIES, { upiId: 'shop@bank' }),
+  );
+  await row(app, 'Sharma').click();
+  await row(app, 'Rice').click();
+
+  await button(app, 'Share receipt').click();
+
+  await expect(app.getByTestId('paymentRequest')).toContainText('₹300');
+  await expect(app.getByTestId('receipt')).not.toContainText('Balance');
+});
 
 for (const [which, business] of Object.entries({
   usual: {

@@ -21,7 +21,10 @@ export function ReceiptCard(receipt: Receipt): ReactNode {
   const today = useToday();
   const { money } = useMoney();
   const { entry, party } = receipt;
-  const hasPaymentMethod = listPaymentLines(business).length > 0;
+  const hasPaymentRequest =
+    party !== undefined &&
+    owesUs(party) &&
+    listPaymentLines(business).length > 0;
 
   return (
     <Paper subtitles={listContactLines(t, business)}>
@@ -38,10 +41,12 @@ export function ReceiptCard(receipt: Receipt): ReactNode {
           </Text>
         )}
       </View>
-      {listReceiptDetails(t, receipt, catalog).map(detail => (
-        <PaperRow key={detail.label} {...detail} />
-      ))}
-      {party && owesUs(party) && hasPaymentMethod && (
+      {listReceiptDetails(t, receipt, catalog, { hasPaymentRequest }).map(
+        detail => (
+          <PaperRow key={detail.label} {...detail} />
+        ),
+      )}
+      {hasPaymentRequest && (
         <PaymentRequest
           label={t('papers.payAsOn', { day: dayName(t, today) })}
           amountMinor={party.balanceMinor}

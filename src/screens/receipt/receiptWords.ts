@@ -23,11 +23,12 @@ export function formatReceiptHeading(
     .join(', ');
 }
 
-/** Returns the rows under a receipt's amount. The balance is the one on the entry's ledger row. */
+/** Returns the rows under a receipt's amount. They end on the balance of the entry's ledger row, unless a payment request states today's. */
 export function listReceiptDetails(
   t: TFunction,
   { entry, party, balanceAfterMinor = 0 }: Receipt,
   { accounts }: Catalog,
+  { hasPaymentRequest = false } = {},
 ): Detail[] {
   const money = (amountMinor: number): string =>
     formatMoney(amountMinor, entry.currency);
@@ -47,6 +48,7 @@ export function listReceiptDetails(
     [
       t(isCurrentBalance ? 'receipt.balance' : 'receipt.balanceAfter'),
       party &&
+        !hasPaymentRequest &&
         t(`receipt.standing.${standingOf(party.type, balanceAfterMinor)}`, {
           amount: money(Math.abs(balanceAfterMinor)),
         }),
