@@ -12,9 +12,11 @@ export interface NameKeys {
   words: string;
 }
 
-/** `spelling` and `crossScript` hold the name from each word onward (" ramlal lal"), and `skeleton` its separate words. */
+/** `spelling`, `crossScript` and `tamil` hold the name from each word onward (" ramlal lal"), and `skeleton` its separate words. */
 interface PartyPhoneticKeys extends PhoneticKeys {
   scripts: number[];
+  /** If true, `tamil` holds only the name's Tamil words. */
+  hasTamil: boolean;
 }
 
 /** Marks the ends of words in a key. `searchKey` keeps it. */
@@ -24,6 +26,7 @@ const WORD_BREAK = /[\s.,()-]+/g;
 const NUMBER_WIDTH = 12;
 const MIN_PHONE_DIGITS = 7;
 const LATIN_SCRIPT = 0;
+const TAMIL_LETTER = /[\u0b80-\u0bff]/;
 const NON_LATIN_LETTER = /[\u0370-\u1dff]|[\u3040-\ud7af]/;
 
 /** Summaries are immutable and outlive a render, so their keys are computed once. */
@@ -49,6 +52,10 @@ export function splitWords(text: string): string[] {
 export function getScript(word: string): number {
   const letter = NON_LATIN_LETTER.exec(word)?.[0];
   return letter ? Math.floor(letter.charCodeAt(0) / 128) : LATIN_SCRIPT;
+}
+
+export function isTamil(word: string): boolean {
+  return TAMIL_LETTER.test(word);
 }
 
 /** Returns a number's digits without the zeros that dial out. */
@@ -93,8 +100,12 @@ export function getPartyPhoneticKeys(
   if (!keys) {
     const words = splitWords(party.name);
     const encoded = words.map(encode);
-    const joinSuffixes = (key: keyof PhoneticKeys): string => {
-      const parts = encoded.map(word => word[key]);
+    const hasTamil = isTamil(party.name);
+    const joinSuffixes = (
+      key: keyof PhoneticKeys,
+      wordKeys = encoded,
+    ): string => {
+      const parts = wordKeys.map(word => word[key]);
       return parts
         .map((_, index) => ` ${parts.slice(index).join('')}`)
         .join('');
@@ -102,6 +113,11 @@ export function getPartyPhoneticKeys(
     keys = {
       spelling: joinSuffixes('spelling'),
       crossScript: joinSuffixes('crossScript'),
+      tamil: joinSuffixes(
+        'tamil',
+        hasTamil ? words.filter(isTamil).map(encode) : encoded,
+      ),
+      hasTamil,
       skeleton: ` ${encoded.map(word => word.skeleton).join(' ')} `,
       scripts: words.filter(word => /\D/.test(word)).map(getScript),
     };

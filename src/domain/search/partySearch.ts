@@ -16,6 +16,7 @@ import {
   getPhoneKeys,
   getScript,
   isSamePhone,
+  isTamil,
   type NamedParty,
   type NameKeys,
   splitWords,
@@ -52,7 +53,7 @@ const RANK = {
   wordStart: 2,
   substring: 3,
   spelling: 4,
-  skeletonAcrossScripts: 5,
+  looseAcrossScripts: 5,
   approximate: 6,
   none: 7,
 };
@@ -74,6 +75,8 @@ function createPhoneticRanker(
   const script = getScript(word);
   const spelling = ` ${keys.spelling}`;
   const crossScript = ` ${keys.crossScript}`;
+  const tamil = ` ${keys.tamil}`;
+  const isTamilWord = isTamil(word);
   const isLong = keys.skeleton.length >= MIN_PREFIX_LENGTH;
   const skeleton = isLong ? ` ${keys.skeleton}` : ` ${keys.skeleton} `;
   return party => {
@@ -84,9 +87,11 @@ function createPhoneticRanker(
     if (name.spelling.includes(spelling)) return RANK.spelling;
     if (isAcrossScripts && name.crossScript.includes(crossScript))
       return RANK.spelling;
+    if (name.hasTamil !== isTamilWord && name.tamil.includes(tamil))
+      return RANK.looseAcrossScripts;
     if (!name.skeleton.includes(skeleton)) return RANK.none;
     return isAcrossScripts && isLong
-      ? RANK.skeletonAcrossScripts
+      ? RANK.looseAcrossScripts
       : RANK.approximate;
   };
 }

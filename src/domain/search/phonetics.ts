@@ -7,6 +7,8 @@ export interface PhoneticKeys {
   spelling: string;
   /** `spelling` without the "a" that Indian scripts do not write: Ramesh and रमेश. */
   crossScript: string;
+  /** `crossScript` with one letter for the sounds that Tamil writes alike: Ganesh and கணேஷ். */
+  tamil: string;
   /** `spelling` without vowels: Tailors and टेलर्स. Unrelated words often share it. */
   skeleton: string;
 }
@@ -25,6 +27,14 @@ const SOURCE_RULES: readonly Rule[] = [
   [/\u0902ह/g, '\u0902घ'],
   [/[डढ]\u093c/g, 'र'],
   [/\u0949|ऑ/g, 'ओ'],
+  [/([^মবর]\u09cd)ব/g, '$1v'],
+  [/ঞ/g, 'ন'],
+  [/ৎ/g, 'ত'],
+  [/ୱ/g, 'v'],
+  [/ட்ச/g, 'க்ஷ'],
+  [/ஞ்ச/g, 'ன்ஜ'],
+  [/ற்ற/g, 'ட்ர'],
+  [/ஃப/g, 'f'],
   [/ச/g, 'ஸ'],
   [/(.)و/g, '$1u'],
   // An unwritten vowel precedes an h that is a letter of its own: महेश is not "mhesh".
@@ -57,6 +67,20 @@ const SPELLING_RULES: readonly Rule[] = [
 
 const CROSS_SCRIPT_RULES: readonly Rule[] = [[/\Ba/g, ''], DOUBLED_LETTER_RULE];
 
+const TAMIL_RULES: readonly Rule[] = [
+  [/g|\Bh/g, 'k'],
+  [/[bf]/g, 'p'],
+  [/d/g, 't'],
+  [/c/g, 's'],
+  // SPELLING_RULES read the library's long "ee" and "oo" as i and u.
+  [/e/g, 'i'],
+  [/o/g, 'u'],
+  // Tamil splits consonant clusters with a vowel: சந்திரன், லட்சுமி.
+  [/([kpt])ir/g, '$1r'],
+  [/ksum/g, 'ksm'],
+  DOUBLED_LETTER_RULE,
+];
+
 const SKELETON_RULES: readonly Rule[] = [
   [/\B[aeiou]/g, ''],
   [/^[eiou]/, 'a'],
@@ -84,9 +108,11 @@ export async function loadPhoneticEncoder(): Promise<PhoneticEncoder> {
   // A book's names share many words.
   return memoizeByText(word => {
     const spelling = applyRules(toLatin(word), SPELLING_RULES);
+    const crossScript = applyRules(spelling, CROSS_SCRIPT_RULES);
     return {
       spelling,
-      crossScript: applyRules(spelling, CROSS_SCRIPT_RULES),
+      crossScript,
+      tamil: applyRules(crossScript, TAMIL_RULES),
       skeleton: applyRules(spelling, SKELETON_RULES),
     };
   });

@@ -54,6 +54,24 @@ const SAME_NAMES = [
   ['Gurpreet', 'ਗੁਰਪ੍ਰੀਤ'],
   ['Venkatesh', 'వెంకటేష్'],
   ['Selvam', 'செல்வம்'],
+  ['Murugan', 'முருகன்'],
+  ['Ganesh', 'கணேஷ்'],
+  ['Balaji', 'பாலாஜி'],
+  ['Lakshmi', 'லட்சுமி'],
+  ['Meenakshi', 'மீனாட்சி'],
+  ['Chandran', 'சந்திரன்'],
+  ['Devi', 'தேவி'],
+  ['Gopi', 'கோபி'],
+  ['Mahesh', 'மகேஷ்'],
+  ['Manjula', 'மஞ்சுளா'],
+  ['Shankar', 'சங்கர்'],
+  ['Vetri', 'வெற்றி'],
+  ['Fathima', 'ஃபாத்திமா'],
+  ['Biswas', 'বিশ্বাস'],
+  ['Biswajit', 'বিশ্বজিৎ'],
+  ['Sanjay', 'সঞ্জয়'],
+  ['Ambika', 'অম্বিকা'],
+  ['Biswal', 'ବିଶ୍ୱାଳ'],
   ['Muhammad', 'محمد'],
   ['Duc', 'Đức'],
   ['Lukasz', 'Łukasz'],
@@ -87,6 +105,13 @@ test.each(['joseph', '555', '.*', '😀', 'gopal'])(
   '"%s" finds nobody',
   search => {
     expect(listNames(['José Müller', 'रमेश', 'Kapil'], { search })).toEqual([]);
+  },
+);
+
+test.each(['Kopi', 'कोपी', 'Kopi ஸ்டோர்'])(
+  'k and g stay distinct outside Tamil words: %s',
+  name => {
+    expect(listNames([name], { search: 'gopi' })).toEqual([]);
   },
 );
 
