@@ -127,6 +127,7 @@ export {
 } from './queries/comingUp';
 export { type ClosingBill, getClosingBillsPage } from './queries/closingBills';
 export {
+  type DaybookLine,
   type DaybookListing,
   type DaybookTotals,
   getDaybookPage,

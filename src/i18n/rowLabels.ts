@@ -3,7 +3,8 @@ import type { Catalog } from '../database';
 import { movesOf } from '../domain/cash/cashflow';
 import type { Posting } from '../domain/ledger/postings';
 import { ENTRY_KINDS, PARTY_TYPES, REASONS_BY_KIND } from '../domain/records';
-import type { RowLabels } from '../domain/search/entrySearch';
+import { FLAG_TAGS, type RowLabels } from '../domain/search/entrySearch';
+import { splitWords } from '../domain/search/partyKeys';
 import { searchKey } from '../utils/text';
 import { kindName, nameOf, reasonName } from './bookWords';
 
@@ -39,17 +40,31 @@ export function createRowLabels(t: TFunction, catalog: Catalog): RowLabels {
   );
   const paidNow = t('entry.paidNow');
   const discount = t('common.reasons.customer.discount');
+  const edited = t('entry.edited');
+  const disputed = t('dues.bands.disputed');
   return {
-    all: [...typeNames.values(), ...catalogNames.values(), paidNow, discount],
-    numberPrefixKeys: [
+    all: [
+      ...typeNames.values(),
+      ...catalogNames.values(),
+      paidNow,
+      discount,
+      edited,
+      disputed,
+    ],
+    numberWordKeys: [
       t('bills.numbered', { number: '' }),
       t('bills.referenced', { number: '' }),
-    ].map(searchKey),
-    getFor: posting =>
+      t('bills.forNumbers', { count: 2, numbers: '' }),
+    ]
+      .flatMap(splitWords)
+      .map(searchKey),
+    getFor: (posting, tags) =>
       [
         typeNames.get(getTypeKey(posting)),
         posting.paidNowMinor ? paidNow : undefined,
         posting.discountMinor ? discount : undefined,
+        tags.includes(FLAG_TAGS.edited) ? edited : undefined,
+        tags.includes(FLAG_TAGS.disputed) ? disputed : undefined,
         catalogNames.get(posting.categoryId),
         ...movesOf(posting).map(move => catalogNames.get(move.accountId)),
       ].filter(label => label !== undefined),

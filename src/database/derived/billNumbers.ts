@@ -35,6 +35,18 @@ export async function findBillIds(
   return rows.map(([, , , id]) => id);
 }
 
+export async function listNumberedBills(
+  tx: Transaction,
+  partyId: string,
+): Promise<{ id: string; numberKey: string }[]> {
+  // A space sorts before every character of an id.
+  const rows = await getBillNumberList(tx).range({
+    above: [partyId],
+    below: [`${partyId} `],
+  });
+  return rows.map(([, numberKey, , id]) => ({ id, numberKey }));
+}
+
 export const billNumbers: Index<'entries', BillNumberRow> = {
   toRow: ({ record: { partyId, billNumber, createdAt, id, deleted } }) =>
     partyId && billNumber && !deleted

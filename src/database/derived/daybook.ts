@@ -1,4 +1,4 @@
-import { getSearchText } from '../../domain/search/entrySearch';
+import { getSearchTags, getSearchText } from '../../domain/search/entrySearch';
 import { groupBy } from '../../utils/groupBy';
 import { SortedList } from '../sortedList';
 import type { Transaction } from '../transaction';
@@ -11,9 +11,17 @@ import {
 } from './postingRows';
 import type { Index } from './types';
 
-export type DaybookRow = readonly [...PostingRow, searchText: string];
+export type DaybookRow = readonly [
+  ...PostingRow,
+  searchText: string,
+  ...searchTags: string[],
+];
 
 export const SEARCH_TEXT_CELL = 14;
+
+export function getRowTags(row: DaybookRow): string[] {
+  return row.slice(SEARCH_TEXT_CELL + 1) as string[];
+}
 
 /** Every undeleted entry, by date and time of creation. Those of deleted parties are among them. */
 export function getDaybookList(tx: Transaction): SortedList<DaybookRow> {
@@ -25,7 +33,9 @@ export function getDaybookList(tx: Transaction): SortedList<DaybookRow> {
 
 export const daybook: Index<'entries', DaybookRow> = {
   toRow: ({ record }) =>
-    record.deleted ? undefined : [...rowOf(record), getSearchText(record)],
+    record.deleted
+      ? undefined
+      : [...rowOf(record), getSearchText(record), ...getSearchTags(record)],
   update: (tx, removed, added) =>
     Promise.all([
       getDaybookList(tx).update(removed, added),

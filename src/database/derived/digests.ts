@@ -153,7 +153,7 @@ function createPartyPredicate(
 }
 
 function createTermPredicate(term: SearchTerm): DigestPredicate {
-  if (term.labels.size > 0) return () => true;
+  if (term.labels.size > 0 || term.billIds?.size) return () => true;
   const amountTokens = listAmountTokens(term);
   const mayContainParty = createPartyPredicate(term.partyIds);
   return digest => {

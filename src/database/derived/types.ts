@@ -3,7 +3,7 @@ import type { Stored } from '../stored';
 import type { Transaction } from '../transaction';
 
 /** Raise it when a derived key is added or changes shape. A book stored with another value is rebuilt as it opens. */
-export const INDEX_VERSION = 13;
+export const INDEX_VERSION = 14;
 
 /** Derived keys that follow the records of some collections. A save, a job and a rebuild all go through these two functions. */
 export interface Index<C extends Collection, Row = unknown> {

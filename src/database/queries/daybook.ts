@@ -8,6 +8,7 @@ import {
 } from '../../domain/calendar/days';
 import { movesOf } from '../../domain/cash/cashflow';
 import type { Posting } from '../../domain/ledger/postings';
+import type { Entry } from '../../domain/records';
 import {
   addToEntryTotals,
   createEntryTotals,
@@ -18,14 +19,22 @@ import {
 import {
   type EntrySearch,
   matchesSearch,
+  type SearchTerm,
 } from '../../domain/search/entrySearch';
 import { yieldToEventLoop } from '../../utils/eventLoop';
 import type { Book } from '../book';
-import { getDaybookList, SEARCH_TEXT_CELL } from '../derived/daybook';
+import { listNumberedBills } from '../derived/billNumbers';
+import {
+  type DaybookRow,
+  getDaybookList,
+  getRowTags,
+  SEARCH_TEXT_CELL,
+} from '../derived/daybook';
 import { createLivePredicate } from '../derived/deletedParties';
 import { createDigestPredicate, filterByDigest } from '../derived/digests';
 import { postingOf } from '../derived/postingRows';
 import type { Transaction } from '../transaction';
+import { listAllocatedBills } from './bills';
 import { entriesByMonth } from './business';
 import { type AccountScope, accountsIn } from './cashFigures';
 import { type EntryLine, entryLines } from './entries';
@@ -48,6 +57,11 @@ export interface DaybookListing extends Listing {
   scope?: AccountScope;
 }
 
+export interface DaybookLine extends EntryLine {
+  /** The bills that a payment was chosen for. Set only in a listing of one party. */
+  allocatedBills?: Entry[];
+}
+
 export interface DaybookTotals {
   period: EntryTotals;
   byDay: Map<Day, EntryTotals>;
@@ -61,6 +75,24 @@ const contains = ({ from, to }: Period, day: Day): boolean =>
   day >= from && day <= to;
 
 const getCursorDay = (cursor: Cursor): Day => cursor.place[0] as Day;
+
+/** Sets `billIds` on each term that has a digit, in a search of one party's entries. */
+async function resolveBillNumbers(
+  tx: Transaction,
+  listing: DaybookListing,
+): Promise<DaybookListing> {
+  const { search, partyId } = listing;
+  const hasDigit = ({ key }: SearchTerm): boolean => /\d/.test(key);
+  if (!partyId || !search?.alternatives.flat().some(hasDigit)) return listing;
+  const bills = await listNumberedBills(tx, partyId);
+  const resolveTerm = (term: SearchTerm): SearchTerm => {
+    if (!hasDigit(term)) return term;
+    const matches = bills.filter(bill => bill.numberKey.includes(term.key));
+    return { ...term, billIds: new Set(matches.map(bill => bill.id)) };
+  };
+  const alternatives = search.alternatives.map(terms => terms.map(resolveTerm));
+  return { ...listing, search: { ...search, alternatives } };
+}
 
 /** Returns the periods to read next, in order, and the cursor that follows them. A search gets only the days whose digests may match. */
 async function findPeriodsToRead(
@@ -101,18 +133,19 @@ async function findPeriodsToRead(
 async function createPredicate(
   tx: Transaction,
   { filter, search, partyId, scope }: DaybookListing,
-): Promise<(posting: Posting, searchText: string) => boolean> {
+): Promise<(posting: Posting, row: DaybookRow) => boolean> {
   const [accountIds, isLive] = await Promise.all([
     scope && accountsIn(tx, scope),
     createLivePredicate(tx),
   ]);
-  return (posting, searchText) =>
+  return (posting, row) =>
     isLive(posting) &&
     (!partyId || posting.partyId === partyId) &&
     (!accountIds ||
       movesOf(posting).some(move => accountIds.has(move.accountId))) &&
     (!filter || ENTRY_FILTERS[filter](posting) !== undefined) &&
-    (!search || matchesSearch(search, posting, searchText));
+    (!search ||
+      matchesSearch(search, posting, row[SEARCH_TEXT_CELL], getRowTags(row)));
 }
 
 /** Returns a page of the listing's postings, from the index alone. */
@@ -123,9 +156,10 @@ export async function scanDaybook(
 ): Promise<Page<Posting>> {
   // Cached pages resolve in microtasks, so without this a long scan would never let input through.
   if (cursor) await yieldToEventLoop();
+  const resolved = await resolveBillNumbers(tx, listing);
   const [{ periods, next }, isListed] = await Promise.all([
-    findPeriodsToRead(tx, listing, cursor),
-    createPredicate(tx, listing),
+    findPeriodsToRead(tx, resolved, cursor),
+    createPredicate(tx, resolved),
   ]);
   const lines: Posting[] = [];
   let rowBudget = MAX_ROWS_PER_PAGE;
@@ -138,7 +172,7 @@ export async function scanDaybook(
     });
     for (const row of rows) {
       const posting = postingOf(row);
-      if (isListed(posting, row[SEARCH_TEXT_CELL])) lines.push(posting);
+      if (isListed(posting, row)) lines.push(posting);
       rowBudget--;
       if (lines.length === limit || rowBudget === 0)
         return { lines, next: { place: row } };
@@ -151,10 +185,18 @@ export async function getDaybookPage(
   tx: Transaction,
   listing: DaybookListing,
   { cursor, limit = SCREENFUL }: PageRequest = {},
-): Promise<Page<EntryLine>> {
-  const { lines, next } = await scanDaybook(tx, listing, { cursor, limit });
-  const ids = lines.map(posting => posting.id);
-  return { lines: await entryLines(tx, ids), next };
+): Promise<Page<DaybookLine>> {
+  const page = await scanDaybook(tx, listing, { cursor, limit });
+  const ids = page.lines.map(posting => posting.id);
+  const lines = await entryLines(tx, ids);
+  const addBills = async (line: EntryLine): Promise<DaybookLine> => ({
+    ...line,
+    allocatedBills: await listAllocatedBills(tx, line.entry),
+  });
+  return {
+    lines: listing.partyId ? await Promise.all(lines.map(addBills)) : lines,
+    next: page.next,
+  };
 }
 
 /** Adds up the listing in many short reads. Returns undefined if `signal` is aborted. */

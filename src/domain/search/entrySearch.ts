@@ -16,17 +16,20 @@ export interface SearchTerm {
   partyIds: ReadonlySet<string | undefined>;
   /** Those of `RowLabels.all` that have a word that starts with it. */
   labels: ReadonlySet<string>;
+  /** In one party's ledger, the bills whose number has it. It matches the payments allocated to them. */
+  billIds?: ReadonlySet<string>;
 }
 
-/** The words that rows show besides their own text and party: kinds, accounts and categories. */
+/** The words that rows show besides their own text and party: kinds, accounts, categories and flags. */
 export interface RowLabels {
   all: readonly string[];
-  /** The `searchKey` of each word that a row puts before a bill number or a reference. */
-  numberPrefixKeys: readonly string[];
-  getFor(posting: Posting): readonly string[];
+  /** The `searchKey` of each word that a row puts around a bill number or a reference. */
+  numberWordKeys: readonly string[];
+  getFor(posting: Posting, tags: readonly string[]): readonly string[];
 }
 
 export interface EntrySearch {
+  typedText: string;
   /** An entry is found if it matches every term of one of these. */
   alternatives: SearchTerm[][];
   labels: RowLabels;
@@ -53,6 +56,20 @@ export function getSearchText({
   if (billNumber) text += ` ${billNumber}`;
   if (reference) text += ` ${reference}`;
   return text && searchKey(text.replace(/\s+/g, WORD_SEPARATOR));
+}
+
+export const FLAG_TAGS = { edited: '#e', disputed: '#d' };
+
+/** Returns the ids of the bills that `entry` is allocated to, and its FLAG_TAGS. They are indexed too. */
+export function getSearchTags({
+  allocations = [],
+  edited,
+  disputed,
+}: Entry): string[] {
+  const tags = allocations.map(({ billId }) => billId);
+  if (edited) tags.push(FLAG_TAGS.edited);
+  if (disputed) tags.push(FLAG_TAGS.disputed);
+  return tags;
 }
 
 /** Returns the amounts that the row of `posting` shows. They are indexed too. */
@@ -106,18 +123,13 @@ export function parseEntrySearch(
   if (words.length === 0) return undefined;
   const terms = words.map(word => createTerm(word, context));
   // `Bill 1102` finds the bill numbered 1102, whose own text lacks the word.
-  const unprefixedTerms = terms.filter(
-    (term, index) =>
-      !(
-        context.labels.numberPrefixKeys.includes(term.key) &&
-        /\d/.test(terms[index + 1]?.key ?? '')
-      ),
-  );
-  const alternatives = [unprefixedTerms];
+  const hasNumber = terms.some(({ key }) => /\d/.test(key));
+  const ignoredKeys = hasNumber ? context.labels.numberWordKeys : [];
+  const alternatives = [terms.filter(({ key }) => !ignoredKeys.includes(key))];
   // An amount can have spaces in it: `Rs. 500`, `125 000,50`.
   if (words.length > 1 && parseAmountRange(typed, context.format))
     alternatives.push([createTerm(typed, context)]);
-  return { alternatives, labels: context.labels };
+  return { typedText: typed.trim(), alternatives, labels: context.labels };
 }
 
 function matchesAmount(
@@ -132,17 +144,21 @@ function matchesAmount(
   );
 }
 
-/** `text` is the entry's `getSearchText`. */
+/** `text` is the entry's `getSearchText`, and `tags` its `getSearchTags`. */
 export function matchesSearch(
   search: EntrySearch,
   posting: Posting,
   text: string,
+  tags: readonly string[],
 ): boolean {
   const matchesEntry = (term: SearchTerm): boolean =>
     text.includes(term.key) ||
     matchesAmount(term, getSearchAmounts(posting)) ||
+    tags.some(tag => term.billIds?.has(tag)) ||
     (term.labels.size > 0 &&
-      search.labels.getFor(posting).some(label => term.labels.has(label)));
+      search.labels
+        .getFor(posting, tags)
+        .some(label => term.labels.has(label)));
   return search.alternatives.some(
     terms =>
       terms.every(

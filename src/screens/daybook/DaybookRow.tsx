@@ -3,7 +3,7 @@ import { Avatar, IconDisc } from '../../components/Avatar';
 import { EntryRow } from '../../components/EntryRow';
 import type { IconName } from '../../components/Icon';
 import type { Tone } from '../../components/Text';
-import type { EntryLine } from '../../database';
+import type { DaybookLine } from '../../database';
 import { movesOf } from '../../domain/cash/cashflow';
 import { moneyDirection } from '../../domain/ledger/postings';
 import type { Entry, EntryKind } from '../../domain/records';
@@ -14,11 +14,11 @@ import {
 import { useCatalog } from '../../hooks/useBook';
 import { useMoney } from '../../hooks/useMoney';
 import { useTranslation } from '../../hooks/useTranslation';
-import { formatEntryNumber } from '../../i18n/billWords';
+import { formatAllocatedBills, formatEntryNumber } from '../../i18n/billWords';
 import { entryName, kindName, nameIn } from '../../i18n/bookWords';
 
 interface Props {
-  line: EntryLine;
+  line: DaybookLine;
   /** The entry's date in words, for a list that has no day bands. */
   dateLabel?: string;
   /** The list's filter. An entry that lowers its total shows by how much, so that the rows add up. */
@@ -59,7 +59,7 @@ export const DaybookRow = memo(function DaybookRow({
   const { t } = useTranslation();
   const { money } = useMoney();
   const catalog = useCatalog();
-  const { entry } = line;
+  const { entry, allocatedBills = [] } = line;
   const party = hidesParty ? undefined : line.party;
   const kind = kindName(t, entry);
   const purpose =
@@ -86,6 +86,7 @@ export const DaybookRow = memo(function DaybookRow({
         party && note,
         purpose !== title && purpose !== kind && purpose,
         entry.reason && formatEntryNumber(t, entry),
+        formatAllocatedBills(t, allocatedBills),
         entry.paidNowMinor !== undefined &&
           `${t('entry.paidNow')} ${money(entry.paidNowMinor)}`,
         hasOneAccount && nameIn(t, catalog.accounts, entry.accountId),

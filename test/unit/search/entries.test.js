@@ -5,6 +5,7 @@ import {
   getDaybookPage,
   listParties,
   moveToBin,
+  saveEditedEntry,
   saveEntry,
   saveParty,
 } from '../../../src/database';
@@ -13,6 +14,7 @@ import { parseEntrySearch } from '../../../src/domain/search/entrySearch';
 import { loadPhoneticEncoder } from '../../../src/domain/search/phonetics';
 import { i18n } from '../../../src/i18n';
 import { createRowLabels } from '../../../src/i18n/rowLabels';
+import { allocate, createPayment, createSale } from '../bills/support';
 import { allLines, openShop, saveAll, TODAY } from '../support/books';
 
 async function findIds(book, typed, { skipsNameOnlyMatches, ...listing } = {}) {
@@ -161,6 +163,65 @@ describe('a bill with Paid now, and a payment with a discount', () => {
     ['discount 30', 'cheque'],
   ])('a search for %j finds the %s', async (typed, expectedId) => {
     expect(await findIds(book, typed)).toEqual([expectedId]);
+  });
+});
+
+describe('a disputed bill, and a later payment for it', () => {
+  const inLedger = { partyId: 'ram' };
+  let book, bill, payment;
+  beforeEach(async () => {
+    const shop = await openShop();
+    ({ book } = shop);
+    bill = await shop.add(
+      createSale(50_000, {
+        date: addDays(TODAY, -60),
+        billNumber: 'A-1102',
+        disputed: true,
+      }),
+    );
+    payment = await shop.add(
+      createPayment(20_000, allocate({ [bill.id]: 20_000 })),
+    );
+    await shop.add(createPayment(100));
+  });
+
+  test.each(['1102', 'for bill A-1102'])(
+    '%j finds both in the ledger',
+    async typed => {
+      expect(await findIds(book, typed, inLedger)).toEqual([
+        bill.id,
+        payment.id,
+      ]);
+    },
+  );
+
+  test("the payment is found by the bill's new number only", async () => {
+    await book.write(tx => saveEntry(tx, { ...bill, billNumber: '77' }));
+
+    expect(await findIds(book, '1102', inLedger)).toEqual([]);
+    expect(await findIds(book, '77', inLedger)).toEqual([bill.id, payment.id]);
+  });
+
+  test("the payment's line names its bill", async () => {
+    const { lines } = await book.read(tx =>
+      getDaybookPage(tx, { period: ALL_TIME, ...inLedger }),
+    );
+
+    expect(
+      lines.find(line => line.entry.id === payment.id).allocatedBills,
+    ).toMatchObject([{ billNumber: 'A-1102' }]);
+  });
+
+  test('"disputed" finds the bill', async () => {
+    expect(await findIds(book, 'disputed')).toEqual([bill.id]);
+  });
+
+  test('"edited" finds the entry that was edited', async () => {
+    await book.write(tx =>
+      saveEditedEntry(tx, bill, { ...bill, amountMinor: 60_000 }),
+    );
+
+    expect(await findIds(book, 'edited')).toEqual([bill.id]);
   });
 });
 
