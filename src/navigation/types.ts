@@ -50,6 +50,7 @@ export type RootRoutes = {
     scope?: AccountScope;
     categoryId?: string;
     filter?: EntryFilterName;
+    search?: string;
   };
   YearFile: undefined;
   MonthlyBills: undefined;

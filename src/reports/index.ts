@@ -47,7 +47,11 @@ function reportFor(request: ReportRequest): Report {
     case 'openBills':
       return createOpenBillsReport(request.partyType, request.period);
     case 'entries':
-      return createEntriesReport(request.period, request.filter);
+      return createEntriesReport(
+        request.period,
+        request.filter,
+        request.search,
+      );
   }
 }
 

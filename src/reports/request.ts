@@ -2,6 +2,7 @@ import type { AccountScope } from '../database';
 import type { Period } from '../domain/calendar/days';
 import type { PartyType } from '../domain/records';
 import type { EntryFilterName } from '../domain/search/entryFilters';
+import type { EntrySearch } from '../domain/search/entrySearch';
 
 export const REPORT_KINDS = [
   'statement',
@@ -20,7 +21,7 @@ export type ReportFormat = (typeof REPORT_FORMATS)[number];
 export type ReportRequest = { period: Period } & (
   | { kind: 'statement'; partyId: string }
   | { kind: 'cashbook'; scope: AccountScope }
-  | { kind: 'entries'; filter?: EntryFilterName }
+  | { kind: 'entries'; filter?: EntryFilterName; search?: EntrySearch }
   | { kind: 'expenses'; scope?: AccountScope; categoryId?: string }
   | { kind: 'openBills'; partyType: PartyType }
   | { kind: 'customers' | 'suppliers' }

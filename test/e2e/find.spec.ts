@@ -1,5 +1,5 @@
 import { expect, test } from './fixtures';
-import { button, choose, row, text } from './support/book';
+import { button, choose, detail, row, text } from './support/book';
 import { device as controlDevice } from './support/device';
 import { ledgerBook, loadBook, TODAY } from './support/loadBook';
 
@@ -62,5 +62,36 @@ test("counter: the month's credit sales are listed and shared as a file", async 
     button(app, 'Share CSV').click(),
   );
 
-  expect(file.bytes.toString()).toContain(`${TODAY},Asha,Sale · Milk,500.00`);
+  expect(file.bytes.toString()).toContain(
+    `${TODAY},Asha,,Customer,Sale,500.00`,
+  );
+});
+
+test.describe('counter: sharing a search of All entries', () => {
+  test.beforeEach(async ({ app }) => {
+    await button(app, 'All entries').click();
+    await app.getByRole('searchbox', { name: /^Note/ }).fill('milk');
+    await button(app, 'Share as a file').click();
+  });
+
+  test('makes a file of the found entries', async ({ page, app }) => {
+    await expect(
+      text(app, 'Only the entries that “milk” finds.'),
+    ).toBeVisible();
+    await choose(app, 'CSV');
+    const file = await controlDevice(page).sharedFile(() =>
+      button(app, 'Share CSV').click(),
+    );
+
+    expect(file.bytes.toString()).toContain('Milk');
+    expect(file.bytes.toString()).not.toContain('Payment');
+  });
+
+  test('covers every entry once the search is cleared', async ({ app }) => {
+    await expect(detail(app, 'Money in')).toContainText('₹0');
+
+    await button(app, 'Clear the search').click();
+
+    await expect(detail(app, 'Money in')).toContainText('₹200');
+  });
 });

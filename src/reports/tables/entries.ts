@@ -9,6 +9,7 @@ import {
   getTotalledFilters,
   SUMMARY_FILTERS,
 } from '../../domain/search/entryFilters';
+import type { EntrySearch } from '../../domain/search/entrySearch';
 import { formatEntryNumber } from '../../i18n/billWords';
 import { ReportStopped } from '../request';
 import type { Row } from '../table';
@@ -115,12 +116,13 @@ function fillAmounts(row: Row<ColumnKey>, entry: Entry): void {
   row.other = isCounted ? entry.discountMinor : entry.amountMinor;
 }
 
-/** The day book: every entry of `period` that passes `filter`. */
+/** The day book: every entry of `period` that passes `filter` and matches `search`. */
 export function createEntriesReport(
   period: Period,
   filter?: EntryFilterName,
+  search?: EntrySearch,
 ): Report {
-  const listing = { period, filter, oldestFirst: true };
+  const listing = { period, filter, search, oldestFirst: true };
   const totalledColumns: AmountColumn[] = filter
     ? [{ filter, key: 'amount' }]
     : SUMMARY_COLUMNS;
@@ -155,8 +157,12 @@ export function createEntriesReport(
         ...column,
         amountMinor: sumColumn(rows, column.key),
       }));
+      const filterNames = [
+        filter && t(`daybook.filters.${filter}`),
+        search && `“${search.typedText}”`,
+      ];
       return {
-        subject: filter && t(`daybook.filters.${filter}`),
+        subject: filterNames.filter(Boolean).join(', ') || undefined,
         columns: columnsOf(
           t,
           listColumnKeys(isPrinted, filter !== undefined),

@@ -28,7 +28,7 @@ export function AllEntriesScreen({
   return (
     <DaybookScreen
       title={t('daybook.title')}
-      actions={
+      renderActions={search => (
         <IconButton
           icon="share-variant"
           label={t('daybook.share')}
@@ -37,10 +37,11 @@ export function AllEntriesScreen({
               kind: 'entries',
               period: periodChoice,
               filter,
+              search,
             })
           }
         />
-      }
+      )}
       initialText={params?.search}
       period={period}
       filter={filter}

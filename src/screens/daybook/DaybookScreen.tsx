@@ -11,7 +11,7 @@ import { useEntrySearch, useSettledText } from './useEntrySearch';
 
 interface Props extends Omit<DaybookListing, 'search' | 'oldestFirst'> {
   title: string;
-  actions?: ReactNode;
+  renderActions?(searchText: string): ReactNode;
   initialText?: string;
   /** Focuses the search, and lists nothing until something is typed. */
   isSearchOnly?: boolean;
@@ -24,7 +24,7 @@ interface Props extends Omit<DaybookListing, 'search' | 'oldestFirst'> {
 /** A searchable list of entries: the body of All entries, and of the searches of a ledger and the cashbook. */
 export function DaybookScreen({
   title,
-  actions,
+  renderActions,
   initialText = '',
   isSearchOnly,
   widen,
@@ -59,7 +59,7 @@ export function DaybookScreen({
     />
   );
   return (
-    <Screen title={title} actions={actions}>
+    <Screen title={title} actions={renderActions?.(typed)}>
       <Strip padTop>
         <SearchField
           autoFocus={isSearchOnly}

@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import isEqual from 'fast-deep-equal/es6';
+import { useMemo, useState } from 'react';
 import { listParties } from '../../database';
 import {
   type EntrySearch,
@@ -32,6 +33,14 @@ export function useEntrySearch(text: string): EntrySearch | undefined {
       }),
     [text, format, parties, labels, encode],
   );
+}
+
+/** Like `useEntrySearch`, but a change to the parties keeps the result's identity unless it changes which of them match. */
+export function useStableEntrySearch(text: string): EntrySearch | undefined {
+  const search = useEntrySearch(text);
+  const [stableSearch, setStableSearch] = useState(search);
+  if (!isEqual(search, stableSearch)) setStableSearch(search);
+  return stableSearch;
 }
 
 /** Returns `typed` once typing has paused, so that no keystroke waits for a search of the entries. */

@@ -2,6 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Band } from '../../components/Band';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { PartySheet } from '../../components/PartySheet';
 import { PeriodRow } from '../../components/PeriodRow';
 import { Screen } from '../../components/Screen';
@@ -20,6 +21,7 @@ import { CategoryRow } from '../accounts/CategoryRow';
 import { ScopeRow } from '../accounts/ScopeRow';
 import { useAccountScope } from '../accounts/useAccountScope';
 import { EntryFilterRow } from '../daybook/EntryFilterRow';
+import { useStableEntrySearch } from '../daybook/useEntrySearch';
 import { FormatChoice } from './FormatChoice';
 import { OpenBillsFilters } from './OpenBillsFilters';
 import { ReportFigures } from './ReportFigures';
@@ -46,6 +48,9 @@ export function ReportScreen({
   );
   const [categoryId, setCategoryId] = useState(params.categoryId);
   const [filter, setFilter] = useState(params.filter);
+  const [searchText, setSearchText] = useState(params.search ?? '');
+  // A new `request` cancels an export, which a synced entry must not do.
+  const search = useStableEntrySearch(searchText);
   const [partyType, setPartyType] = useState<PartyType>('customer');
   const [format, setFormat] = useState<ReportFormat>('pdf');
   const [chosenPartyId, setChosenPartyId] = useState(params.partyId);
@@ -62,8 +67,8 @@ export function ReportScreen({
   const request = useMemo((): ReportRequest | undefined => {
     if (kind === 'statement')
       return partyId ? { kind, period, partyId } : undefined;
-    return { kind, period, scope, categoryId, filter, partyType };
-  }, [kind, period, partyId, scope, categoryId, filter, partyType]);
+    return { kind, period, scope, categoryId, filter, search, partyType };
+  }, [kind, period, partyId, scope, categoryId, filter, search, partyType]);
 
   return (
     <Screen
@@ -107,6 +112,16 @@ export function ReportScreen({
           <PeriodRow choice={periodChoice} onChange={setPeriodChoice} />
         )}
       </Strip>
+      <Notice
+        inset
+        message={
+          search && t('reports.onlyMatching', { text: search.typedText })
+        }
+        action={{
+          label: t('reports.clearSearch'),
+          onPress: () => setSearchText(''),
+        }}
+      />
       {request && (
         <>
           <FormatChoice format={format} onChange={setFormat} />

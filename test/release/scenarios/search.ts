@@ -54,5 +54,5 @@ test('All entries is shared as a file', async () => {
   await phone.pressButtons('All entries', 'Share as a file', 'CSV');
   const file = await pressShareButton(phone, 'Share CSV');
 
-  assert.match(String(file.content), /रमेश चाय,Sale,920\.00/);
+  assert.match(String(file.content), /रमेश चाय,,Customer,Sale,+920\.00/);
 });

@@ -59,6 +59,8 @@ export const reports = {
   },
   party: 'Customer or supplier',
   partyNeeded: 'Whose statement do you need?',
+  onlyMatching: 'Only the entries that “{{text}}” finds.',
+  clearSearch: 'Clear the search',
   openOn: 'Open on',
   noOpenBills: 'No open bills',
   totals: 'Totals in this report',

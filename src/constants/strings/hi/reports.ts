@@ -60,6 +60,8 @@ export const reports: typeof english = {
   },
   party: 'ग्राहक या सप्लायर',
   partyNeeded: 'किसका स्टेटमेंट चाहिए?',
+  onlyMatching: 'सिर्फ़ वे एंट्री जो “{{text}}” खोजने पर मिलती हैं।',
+  clearSearch: 'खोज हटाएँ',
   openOn: 'किस दिन बाकी',
   noOpenBills: 'कोई बिल बाकी नहीं',
   totals: 'इस रिपोर्ट का जोड़',
