@@ -1,5 +1,10 @@
 import type { PartyType } from '../../domain/records';
-import { ACTIONS, isNegativeOpening, isOwnMoney } from '../cells/actions';
+import {
+  ACTIONS,
+  findRowLabel,
+  isNegativeOpening,
+  isOwnMoney,
+} from '../cells/actions';
 import { getPartyKey } from '../cells/words';
 import type { Reading } from '../reading';
 import { reportProblem } from '../rows/problems';
@@ -20,6 +25,11 @@ interface Figures {
   otherMinor: number;
 }
 
+const CASH_TRADE = /cash|नकद/i;
+
+const isTrade = ({ action }: Row): boolean =>
+  action === 'sale' || action === 'purchase';
+
 /** For a row whose only figure is its `amount`, the type says which figure that is. */
 function readTypedAmount(reading: Reading, row: Row): Partial<Figures> {
   const amountMinor = row.amounts.amount ?? 0;
@@ -39,6 +49,8 @@ function readTypedAmount(reading: Reading, row: Row): Partial<Figures> {
   const billSide = row.partyType === 'supplier' ? -1 : 1;
   const owedMinor =
     (side === 'settles' ? -billSide : (side ?? billSide)) * amountMinor;
+  if (isTrade(row) && CASH_TRADE.test(row.typeText))
+    return { moneyMinor: owedMinor };
   return movesMoney ? { moneyMinor: -owedMinor } : { billMinor: owedMinor };
 }
 
@@ -50,8 +62,15 @@ function readFigures(reading: Reading, row: Row): Figures {
     moneyMinor: moneyIn - moneyOut - expense,
     otherMinor: discount,
   };
-  return amount && !row.label && !Object.values(figures).some(Boolean)
-    ? { ...figures, ...readTypedAmount(reading, row) }
+  if (!amount || row.label) return figures;
+  if (!Object.values(figures).some(Boolean))
+    return { ...figures, ...readTypedAmount(reading, row) };
+  const isPartPaid =
+    isTrade(row) &&
+    figures.billMinor === 0 &&
+    amount > Math.abs(figures.moneyMinor) + discount;
+  return isPartPaid
+    ? { ...figures, billMinor: row.action === 'sale' ? amount : -amount }
     : figures;
 }
 
@@ -146,7 +165,7 @@ function readLine(reading: Reading, layout: Layout, row: Row): LedgerLine {
   const isPartyEntry =
     row.name !== '' &&
     (billMinor !== 0 ||
-      otherMinor !== 0 ||
+      (otherMinor !== 0 && !isTrade(row)) ||
       (row.partyType &&
         moneyMinor !== 0 &&
         isPartyPayment(reading, row, moneyMinor)));
@@ -176,7 +195,9 @@ export async function readDaybookLines(
   layout: Layout,
   rows: Row[],
 ): Promise<LedgerLine[]> {
-  const typesByName = new Map<string, PartyType>();
+  const typesByName = new Map(
+    reading.context.parties.map(({ name, type }) => [getPartyKey(name), type]),
+  );
   for (const row of rows) {
     const type = findRowPartyType(row);
     if (type && row.name) typesByName.set(getPartyKey(row.name), type);
@@ -184,7 +205,9 @@ export async function readDaybookLines(
   const lines: LedgerLine[] = [];
   await forEachInSteps(rows, reading.pause, row => {
     row.partyType ??= typesByName.get(getPartyKey(row.name));
-    lines.push(readLine(reading, layout, row));
+    const label = row.partyType && findRowLabel(row.typeText);
+    if (label !== 'closing' && label !== 'total')
+      lines.push(readLine(reading, layout, row));
   });
   return lines;
 }

@@ -6,7 +6,7 @@ import type { Reading } from '../reading';
 import { findTermIndex, getShare, hasTerm } from './columns';
 import type { TableGroup } from './groups';
 import { estimateMagnitude } from './shapes';
-import { isMoneyTerm, type Term } from './terms';
+import type { Term } from './terms';
 
 const PAYMENT_TERMS: Term[] = [
   'in',
@@ -22,6 +22,22 @@ const PAYMENT_ACTIONS = new Set<Action | undefined>([
   'paymentOut',
   'credit',
 ]);
+
+/** The directions that a cashbook's figure may have. */
+const SIGNS_BY_TERM: Partial<Record<Term, number[]>> = {
+  in: [1],
+  received: [1],
+  sale: [1],
+  out: [-1],
+  paid: [-1],
+  payment: [-1],
+  purchase: [-1],
+  expense: [-1],
+  amount: [1, -1],
+  debit: [1, -1],
+  credit: [1, -1],
+};
+const SUMMARY_SHEET_NAME = /summary|सारांश/i;
 
 function listsItems({ columns }: TableGroup): boolean {
   return (
@@ -45,13 +61,15 @@ function repeatsBillsOf(group: TableGroup, main: TableGroup): boolean {
   );
 }
 
-/** Whether the cashbook `main` already has the rows of `group`, by their dates and amounts. */
+/** Whether the cashbook `main` already has the rows of `group`, by their dates, directions and amounts. */
 function repeatsRowsOf(group: TableGroup, main: TableGroup): boolean {
   const listRowKeys = ({ columns }: TableGroup, row: string[]): string[] => {
     const date = row[findTermIndex(columns, 'date')];
     return columns.flatMap(({ term, index }) =>
-      date && row[index] && isMoneyTerm(term) && term !== 'balance'
-        ? `${date} ${estimateMagnitude(row[index])}`
+      date && row[index] && term
+        ? (SIGNS_BY_TERM[term] ?? []).map(
+            sign => `${date} ${sign * estimateMagnitude(row[index])}`,
+          )
         : [],
     );
   };
@@ -87,10 +105,11 @@ function complementsMain(group: TableGroup, main: TableGroup): boolean {
   if (listsParties(group)) return true;
   if (group.guess.shape === 'cash' && main.guess.shape === 'cash') {
     const isSummary =
-      hasTerm(group.columns, 'opening') && !hasTerm(group.columns, 'date');
-    return (
-      !isSummary && !(group.topic === 'expenses' && repeatsRowsOf(group, main))
-    );
+      group.sheetNames.some(name => SUMMARY_SHEET_NAME.test(name)) ||
+      (group.topic !== 'expenses' &&
+        hasTerm(main.columns, 'date') &&
+        !hasTerm(group.columns, 'date'));
+    return !isSummary && !repeatsRowsOf(group, main);
   }
   return (
     group.guess.shape === main.guess.shape ||

@@ -300,3 +300,25 @@ test('petty cash beside cash is an account of its own', async () => {
     { name: 'Petty cash', kind: 'cash' },
   ]);
 });
+
+describe.each(
+  Object.entries({
+    Heads: 'Category|Cash in|Cash out\nSales|8000|\nRent||2100',
+    'Expense summary': 'Category|Expense\nRent|2100',
+    'Day-wise summary': 'Date|Cash in|Cash out\n15/03/2026|8000|2100',
+    Income:
+      'Date|Details|Income\n15/03/2026|Counter|5000\n15/03/2026|Counter|3000',
+  }),
+)('a sheet %s that repeats the cashbook', (name, content) => {
+  testSample(
+    'is left out, with a question',
+    {
+      Cashbook: `Date|Details|Cash in|Cash out
+      15/03/2026|Counter|5000|
+      15/03/2026|Counter|3000|
+      15/03/2026|Rent||2100`,
+      [name]: content,
+    },
+    { moneyIn: 8000, moneyOut: 2100, questions: ['sheet'] },
+  );
+});

@@ -1,4 +1,9 @@
-import { testSample } from './support';
+import {
+  importContent,
+  openEmptyBook,
+  readRupees,
+  testSample,
+} from './support';
 
 const HEADER = 'Date,Party,Party type,Type,Credit sale,Cash in,Cash out';
 
@@ -84,3 +89,36 @@ testSample(
   19/03/2026,Mill,Supplier,Payment,,,,1000`,
   { owed: { Ramesh: 200, Mill: -8000 }, moneyIn: 200, moneyOut: 1000 },
 );
+
+testSample(
+  'a cash sale is no debt with a discount, or with only an Amount',
+  `${HEADER},Discount,Amount
+  15/03/2026,Suresh,Customer,Cash sale,,480,,20,500
+  16/03/2026,Suresh,Customer,Cash sale,,,,,300`,
+  { moneyIn: 780 },
+);
+
+testSample(
+  'an Amount above the money paid leaves the rest owed',
+  `${HEADER},Amount
+  16/03/2026,Mill,Supplier,Purchase,,,1000,9000`,
+  { owed: { Mill: -8000 }, moneyOut: 1000 },
+);
+
+testSample(
+  'a customer’s closing balance is not a sale',
+  `${HEADER}
+  14/03/2026,Ramesh,Customer,Opening balance,1000,,
+  15/03/2026,Ramesh,Customer,Sale,500,,
+  16/03/2026,Ramesh,Customer,Closing balance,1500,,`,
+  { owed: { Ramesh: 1500 } },
+);
+
+test('a receipt from a customer in the book needs no party type', async () => {
+  const book = await openEmptyBook();
+  await importContent(book, `${HEADER}\n15/03/2026,Mahesh,Customer,Sale,900,,`);
+
+  await importContent(book, `${HEADER}\n16/03/2026,Mahesh,,Receipt,,200,`);
+
+  expect((await readRupees(book)).owed).toEqual({ Mahesh: 700 });
+});
