@@ -7,6 +7,7 @@ import {
   putIn,
   recordsOf,
 } from './copy';
+import { excludeOlderBookEntries } from './olderBook';
 import {
   excludeRestoredEntries,
   getStatedBalanceKey,
@@ -131,9 +132,8 @@ function restoreCollection<C extends Collection>(
 
 /** Today's book, with whatever the backup had that has since been deleted or lost. That comes back as it was last edited. */
 export function merged(now: BookCopy, then: BookCopy): BookCopy {
-  const result = newCopy(now);
-  for (const collection of COLLECTIONS)
-    restoreCollection({ now, then, result }, collection);
-  excludeRestoredEntries({ now, then, result });
-  return result;
+  const books = { now, then, result: newCopy(now) };
+  for (const collection of COLLECTIONS) restoreCollection(books, collection);
+  excludeRestoredEntries(books, excludeOlderBookEntries(books));
+  return books.result;
 }

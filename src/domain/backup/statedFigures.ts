@@ -80,7 +80,7 @@ function listSincePreviousCount(
   return entries.filter(({ date }) => date > previousDate);
 }
 
-function subtractFromFigure(
+export function subtractFromFigure(
   { result }: MergeBooks,
   figure: Entry,
   includedMinor: number,
@@ -144,52 +144,11 @@ function listChangedFigures(books: MergeBooks, reason: Reason): FigureChange[] {
   return changes;
 }
 
-function compareByTime(a: Entry, b: Entry): number {
-  return a.date === b.date
-    ? a.createdAt - b.createdAt
-    : a.date < b.date
-      ? -1
-      : 1;
-}
-
-/**
- * A book that was started afresh states balances that already hold an older book's entries. Takes each entry that
- * this book never had out of the first figure that it stated later, and returns those entries.
- */
-function excludeForeignEntries(books: MergeBooks): Set<Entry> {
-  const { now, then, result } = books;
-  const entries = liveRecords(result, 'entries');
-  const foreignEntries = entries.filter(({ id }) => !now.entries.has(id));
-  const foreignByParty = groupBy(foreignEntries, ({ partyId }) => partyId);
-  const ownFigures = entries.filter(
-    entry =>
-      getStatedBalanceKey(entry) &&
-      then.entries.get(entry.id)?.createdAt !== entry.createdAt,
-  );
-  const excluded = new Set<Entry>();
-  for (const figures of groupBy(
-    ownFigures.sort(compareByTime),
-    ({ partyId, accountId }) => partyId ?? `accounts/${accountId}`,
-  ).values()) {
-    const { partyId } = figures[0];
-    let remaining = partyId
-      ? (foreignByParty.get(partyId) ?? [])
-      : foreignEntries;
-    for (const figure of figures) {
-      const earlier = remaining.filter(
-        entry => compareByTime(entry, figure) < 0,
-      );
-      remaining = remaining.filter(entry => compareByTime(entry, figure) >= 0);
-      subtractFromFigure(books, figure, sumEffectsMinor(figure, earlier));
-      for (const entry of earlier) excluded.add(entry);
-    }
-  }
-  return excluded;
-}
-
-/** Takes the entries that a merge brought back out of each stated figure that took them in when they left. */
-export function excludeRestoredEntries(books: MergeBooks): void {
-  const excluded = excludeForeignEntries(books);
+/** Takes the entries that a merge brought back out of each stated figure that took them in when they left. `excluded` are out already. */
+export function excludeRestoredEntries(
+  books: MergeBooks,
+  excluded: ReadonlySet<Entry>,
+): void {
   const restored = liveRecords(books.result, 'entries').filter(
     entry =>
       !excluded.has(entry) &&

@@ -2,6 +2,7 @@ import {
   accountBalances,
   accountsBalanceMinor,
   closeDay,
+  editRecord,
   getCatalog,
   getCount,
   getRecord,
@@ -10,6 +11,8 @@ import {
   saveAccountOpening,
   saveCategory,
 } from '../../../src/database';
+import { BUSINESS_ID } from '../../../src/domain/records';
+import { restored } from '../../../src/domain/backup/restore';
 import { RENT, saveRepeats } from '../repeats/support';
 import { openShop, saveAll, TODAY } from '../support/books';
 import { copyOf, restoreInto } from './copies';
@@ -112,6 +115,14 @@ test('a replace numbers the account that it archives', async () => {
 
 describe('merging the file of a lost phone', () => {
   const getCash = book => book.read(tx => accountsBalanceMinor(tx, 'cash'));
+  async function openNewBook() {
+    const { book } = await openShop();
+    await book.write(tx =>
+      editRecord(tx, 'business', { id: BUSINESS_ID, createdAt: tx.nowMs + 1 }),
+    );
+    return book;
+  }
+
   let oldFile;
   beforeEach(async () => {
     const { book } = await openShop();
@@ -130,10 +141,10 @@ describe('merging the file of a lost phone', () => {
     oldFile = await copyOf(book);
   });
 
-  test.each([1000, 8960, 9100])(
+  test.each([1000, 7960, 8960, 9100])(
     'keeps a new opening balance of %d true',
     async amountMinor => {
-      const { book } = await openShop();
+      const book = await openNewBook();
       await book.write(tx => saveAccountOpening(tx, 'cash', { amountMinor }));
 
       await restoreInto({ book }, oldFile, 'merge');
@@ -142,8 +153,43 @@ describe('merging the file of a lost phone', () => {
     },
   );
 
+  describe('into a book that opened lower', () => {
+    let book;
+    beforeEach(async () => {
+      book = await openNewBook();
+      await book.write(tx =>
+        saveAccountOpening(tx, 'cash', { amountMinor: 7960 }),
+      );
+      await restoreInto({ book }, oldFile, 'merge');
+    });
+
+    test('starts with the file’s opening balance', async () => {
+      expect(await book.read(listAccountOpenings)).toMatchObject([
+        { kind: 'cash_in', amountMinor: 1000 },
+      ]);
+    });
+
+    test('changes nothing the second time', async () => {
+      expect(await restoreInto({ book }, oldFile, 'merge')).toEqual([]);
+    });
+  });
+
+  test('keeps a count on the day of the new opening balance true', async () => {
+    const book = await openNewBook();
+    await book.write(tx =>
+      saveAccountOpening(tx, 'cash', { amountMinor: 9100 }),
+    );
+    await book.write(tx =>
+      closeDay(tx, { accountId: 'cash', date: TODAY }, 9050),
+    );
+
+    await restoreInto({ book }, oldFile, 'merge');
+
+    expect(await getCash(book)).toBe(9050);
+  });
+
   test('keeps a new count true', async () => {
-    const { book } = await openShop();
+    const book = await openNewBook();
     await book.write(tx =>
       closeDay(tx, { accountId: 'cash', date: TODAY }, 9100),
     );
@@ -154,11 +200,26 @@ describe('merging the file of a lost phone', () => {
   });
 
   test('adds its cash to a book that stated none', async () => {
-    const { book } = await openShop();
+    const book = await openNewBook();
     await saveAll(book, [{ kind: 'cash_in', amountMinor: 40 }]);
 
     await restoreInto({ book }, oldFile, 'merge');
 
     expect(await getCash(book)).toBe(9000);
   });
+});
+
+test("merging a book's own backup brings a lost entry back without changing a later count", async () => {
+  const { book, add } = await openShop();
+  const { id } = await add({ kind: 'cash_in', amountMinor: 8000 });
+  const backup = await copyOf(book);
+  await book.write(tx =>
+    closeDay(tx, { accountId: 'cash', date: TODAY }, 7960),
+  );
+  const damaged = await copyOf(book);
+  damaged.entries.delete(id);
+
+  const { counts } = restored(damaged, backup, 'merge');
+
+  expect([...counts.values()]).toMatchObject([{ differenceMinor: -40 }]);
 });
