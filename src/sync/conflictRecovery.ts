@@ -16,10 +16,22 @@ import {
 } from '../database';
 import { updateCountForEntry } from '../database/commands/differenceEdits';
 import { addToEditLog, getLogLine, removeLogLine } from '../database/editLog';
+import { findMergeTarget } from '../database/queries/partyRecords';
 import type { Tier } from '../domain/plans/limits';
 import { copyCloudFields, type Entry, type Version } from '../domain/records';
 import { refuse } from '../domain/records/refusal';
 import { meaningfulDifferences } from './resolve';
+
+/** An entry of a party that was merged goes to the ledger that it was merged into. */
+async function adaptEntry(tx: Transaction, entry: Entry): Promise<Entry> {
+  const party = await getRecord(tx, 'parties', entry.partyId);
+  const target = party?.deleted
+    ? ((await findMergeTarget(tx, party.id)) ?? refuse('record', 'partyInBin'))
+    : undefined;
+  const adapted = target ? { ...entry, partyId: target.id } : entry;
+  if (!adapted.deleted) await admitEntry(tx, adapted);
+  return adapted;
+}
 
 /** An old version, held to the rules that the book has come under since. */
 async function adaptVersion(
@@ -53,10 +65,7 @@ async function adaptVersion(
         ? record
         : closeDay(tx, record, record.countedMinor);
     case 'entries':
-      if ((await getRecord(tx, 'parties', record.partyId))?.deleted)
-        refuse('record', 'partyInBin');
-      if (!record.deleted) await admitEntry(tx, record);
-      return record;
+      return adaptEntry(tx, record);
     default:
       return record;
   }
