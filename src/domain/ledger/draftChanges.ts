@@ -23,7 +23,7 @@ function swapTransferAccounts(
 
 /**
  * A discount was agreed for one remainder, so it is unticked when the remainder changes. A saved discount does not
- * depend on the party or the chosen bills, and stays on offer at its amount.
+ * depend on the party or the chosen bills.
  */
 function untickStaleDiscount(
   before: EntryDraft,
@@ -36,7 +36,7 @@ function untickStaleDiscount(
     (!after.discountMinor &&
       (after.partyId !== before.partyId ||
         after.allocations !== before.allocations));
-  return isStale ? { settles: undefined } : undefined;
+  return isStale ? { settles: undefined, discountMinor: undefined } : undefined;
 }
 
 /** The amount follows the chosen bills, unless the user has typed another. */

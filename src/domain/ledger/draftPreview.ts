@@ -60,7 +60,18 @@ function getDates(
   return { date: isOverdueOpening ? dueDate : date, dueDate };
 }
 
-/** Returns a saved discount, or else a small remainder of the chosen bills or of `balanceMinor`. */
+/** Returns what a payment is for: what it settled with a saved discount, or else the chosen bills or `balanceMinor`. */
+function getOwedMinor(
+  { original, allocations }: EntryDraft,
+  amountMinor: number,
+  balanceMinor: number,
+): number {
+  if (original?.discountMinor) return -partyEffectMinor(original);
+  const billsMinor = getAllocatedMinor(allocations);
+  return billsMinor >= amountMinor ? billsMinor : balanceMinor;
+}
+
+/** Returns a saved discount, or else a small remainder of what is owed. */
 function getDiscountOfferMinor(
   draft: EntryDraft,
   amountMinor: number,
@@ -68,8 +79,7 @@ function getDiscountOfferMinor(
 ): number {
   if (draft.kind !== 'payment' || draft.reason) return 0;
   if (draft.discountMinor) return draft.discountMinor;
-  const billsMinor = getAllocatedMinor(draft.allocations);
-  const owedMinor = billsMinor >= amountMinor ? billsMinor : balanceMinor;
+  const owedMinor = getOwedMinor(draft, amountMinor, balanceMinor);
   const restMinor = Math.max(0, owedMinor - amountMinor);
   const isSmall = restMinor * 100 <= owedMinor * MAX_OFFERED_DISCOUNT_PERCENT;
   return isSmall || draft.settles ? restMinor : 0;
