@@ -22,10 +22,11 @@ export interface InclusionQuestion {
   figure: 'partyOpening' | 'accountOpening' | 'difference';
   /** The id of the party or the account. */
   ownerId: string;
+  partyName?: string;
   date: Day;
   /** The opening balance or the difference as it stands, signed. */
   amountMinor: number;
-  /** What saving the entry adds to the owner's balance. */
+  /** What saving the entry adds to the owner's balance before the figure. */
   effectMinor: number;
 }
 
@@ -76,6 +77,7 @@ async function findPartyQuestion(
     opening && {
       figure: 'partyOpening',
       ownerId: partyId,
+      partyName: (await getRecord(tx, 'parties', partyId))?.name,
       date: getStatedDay(opening),
       amountMinor: sumOf(openings, partyEffectMinor),
       effectMinor,
@@ -140,11 +142,43 @@ function listEffects(posting: Posting, sign: 1 | -1): Effect[] {
   return [{ isParty: true, ownerId: partyId, date, amountMinor }, ...effects];
 }
 
+function isBeforeFigure(
+  { date }: Effect,
+  question: InclusionQuestion,
+): boolean {
+  return question.figure === 'difference'
+    ? date <= question.date
+    : date < question.date;
+}
+
+/** `effects` are one owner's: a new entry's, or an edit's new and reversed old one. Those after the figure do not count. */
+async function findOwnerQuestion(
+  tx: Transaction,
+  effects: [Effect, ...Effect[]],
+): Promise<InclusionQuestion | undefined> {
+  const [first, second] = effects.sort((a, b) => a.date.localeCompare(b.date));
+  const findQuestion = async (effectMinor: number) =>
+    effectMinor === 0
+      ? undefined
+      : (first.isParty ? findPartyQuestion : findAccountQuestion)(
+          tx,
+          first.ownerId,
+          first.date,
+          effectMinor,
+        );
+  if (!second) return findQuestion(first.amountMinor);
+
+  const forBoth = await findQuestion(first.amountMinor + second.amountMinor);
+  if (forBoth && isBeforeFigure(second, forBoth)) return forBoth;
+  const forFirst = await findQuestion(first.amountMinor);
+  return forFirst && !isBeforeFigure(second, forFirst) ? forFirst : undefined;
+}
+
 const statesBalance = (entry?: Pick<Entry, 'reason'>): boolean =>
   entry?.reason === 'opening' || entry?.reason === 'count';
 
 /**
- * Returns what to ask before `input` is saved: at most one question for each party and account whose balance it changes.
+ * Returns what to ask before `input` is saved: at most one question for each party and account.
  * `original` is the entry as a form opened it. Only the differences from it count, as in `saveEditedEntry`.
  */
 export async function findInclusionQuestions(
@@ -169,13 +203,7 @@ export async function findInclusionQuestions(
     ({ isParty, ownerId }) => `${isParty}/${ownerId}`,
   );
   const questions = await Promise.all(
-    [...effectsByOwner.values()].map(async effects => {
-      const { isParty, ownerId, date } = effects[0];
-      const effectMinor = sumOf(effects, effect => effect.amountMinor);
-      if (effectMinor === 0) return undefined;
-      const findQuestion = isParty ? findPartyQuestion : findAccountQuestion;
-      return findQuestion(tx, ownerId, date, effectMinor);
-    }),
+    [...effectsByOwner.values()].map(effects => findOwnerQuestion(tx, effects)),
   );
   return questions.filter(question => question !== undefined);
 }

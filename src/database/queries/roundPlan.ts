@@ -17,7 +17,6 @@ export interface PlannedEntry {
   id: string;
   repeat: Repeat;
   choice: RoundChoice;
-  partyName?: string;
 }
 
 interface PlannedSkip extends Period {
@@ -33,7 +32,6 @@ export interface RoundPlan {
 }
 
 export interface RoundQuestion extends InclusionQuestion {
-  partyName?: string;
   /** Each entry's part of `effectMinor`. */
   parts: { entryId: string; effectMinor: number }[];
 }
@@ -48,7 +46,7 @@ export async function planRound(
   );
   const waitingRepeats = await listWaitingRepeats(tx, tx.today);
   const plan: RoundPlan = { entries: [], skips: [], waitingIds: new Set() };
-  for (const { repeat, party, problem, days } of waitingRepeats) {
+  for (const { repeat, problem, days } of waitingRepeats) {
     let openSkip: PlannedSkip | undefined;
     for (const day of days) {
       const id = getOccurrenceId({ repeatId: repeat.id, day });
@@ -56,8 +54,7 @@ export async function planRound(
       plan.waitingIds.add(id);
       if (!choice?.isSkipped) {
         openSkip = undefined;
-        if (choice && !problem)
-          plan.entries.push({ id, repeat, choice, partyName: party?.name });
+        if (choice && !problem) plan.entries.push({ id, repeat, choice });
       } else if (openSkip) {
         openSkip.to = day;
       } else {
@@ -91,7 +88,7 @@ export async function findRoundQuestions(
   const questionsByEntry = await Promise.all(
     entries
       .filter(({ repeat, choice }) => choice.day < today || movesMoney(repeat))
-      .map(async ({ id, repeat, choice, partyName }) => {
+      .map(async ({ id, repeat, choice }) => {
         const input = createOccurrenceEntry(repeat, choice);
         const questions = await findInclusionQuestions(tx, {
           ...input,
@@ -99,17 +96,15 @@ export async function findRoundQuestions(
         });
         return questions.map(question => ({
           question,
-          partyName,
           entryId: id,
         }));
       }),
   );
   const questionsByKey = new Map<string, RoundQuestion>();
-  for (const { question, partyName, entryId } of questionsByEntry.flat()) {
+  for (const { question, entryId } of questionsByEntry.flat()) {
     const key = getQuestionKey(question);
     const total = questionsByKey.get(key) ?? {
       ...question,
-      partyName,
       effectMinor: 0,
       parts: [],
     };

@@ -12,9 +12,8 @@ import { dayName } from '../../i18n/dayWords';
 import { useToday } from '../../store/today';
 
 interface Props {
-  questions: readonly (InclusionQuestion & { partyName?: string })[];
-  /** For the questions that name no party of their own. */
-  partyName?: string;
+  questions: readonly InclusionQuestion[];
+  isEdit?: boolean;
   /** Receives the questions that were answered Yes, once all are answered. */
   onAnswered(inclusions: InclusionQuestion[]): void;
   onClose(): void;
@@ -23,7 +22,7 @@ interface Props {
 /** Asks, for each stated balance in turn, whether it already includes the new entry, or the edit's change. */
 export function InclusionDialog({
   questions,
-  partyName,
+  isEdit,
   onAnswered,
   onClose,
 }: Props): ReactNode {
@@ -50,15 +49,14 @@ export function InclusionDialog({
     difference: differenceWords(t, amountMinor, currency),
   };
   const values = {
-    name:
-      figure === 'partyOpening'
-        ? (question.partyName ?? partyName)
-        : nameIn(t, accounts, ownerId),
+    name: question.partyName ?? nameIn(t, accounts, ownerId),
     day: dayName(t, date, today),
     stated: statedAmounts[figure],
     amount: money(Math.abs(effectMinor)),
   };
   const key = figure === 'difference' ? 'difference' : 'opening';
+  // For a new date it is Yes that changes today's balance, so an edit's answers do not mention it.
+  const answersKey = isEdit ? 'edit' : key;
   return (
     <Dialog
       title={t(`entry.inclusion.${key}.title`, values)}
@@ -66,12 +64,12 @@ export function InclusionDialog({
       onClose={onClose}
     >
       <Button
-        label={t(`entry.inclusion.${key}.yes`)}
+        label={t(`entry.inclusion.${answersKey}.yes`)}
         onPress={() => guardTap(() => addAnswer(true))}
       />
       <Button
         look="outline"
-        label={t(`entry.inclusion.${key}.no`)}
+        label={t(`entry.inclusion.${answersKey}.no`)}
         onPress={() => guardTap(() => addAnswer(false))}
       />
       <Button

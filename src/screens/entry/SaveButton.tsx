@@ -67,7 +67,7 @@ export function SaveButton({ form, onSaved }: Props): ReactNode {
       {questions && (
         <InclusionDialog
           questions={questions}
-          partyName={context.party?.name}
+          isEdit={Boolean(draft.original)}
           onAnswered={inclusions => action.run(() => saveWith(inclusions))}
           onClose={() => setQuestions(undefined)}
         />

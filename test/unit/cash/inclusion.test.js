@@ -85,3 +85,43 @@ test('a corrected amount can explain a shortage', async () => {
 
   expect(await shop.listDifferences()).toEqual([]);
 });
+
+test('a corrected date can explain a shortage', async () => {
+  const shop = await openDrawer(5000, daysAgo(2));
+  await shop.count(4600, YESTERDAY);
+  const tea = expense(400, { id: 'tea' });
+  await shop.add(tea);
+
+  await shop.addAnsweringYes({ ...tea, date: YESTERDAY });
+
+  expect(await shop.getCashInHand()).toBe(4600);
+});
+
+test('an entry that moves to before the opening balance is asked about whole', async () => {
+  const shop = await openDrawer(5000);
+  const tea = expense(400, { id: 'tea' });
+  await shop.add(tea);
+
+  const questions = await shop.listQuestions({
+    ...tea,
+    amountMinor: 450,
+    date: YESTERDAY,
+  });
+
+  expect(questions).toMatchObject([{ effectMinor: -450 }]);
+});
+
+test('the question about the ledger that an entry leaves names that party', async () => {
+  const shop = await openDrawer(0);
+  const sale = { id: 'sale', kind: 'credit', partyId: 'ram', amountMinor: 300 };
+  await shop.add({ ...sale, id: 'opening', reason: 'opening' });
+  await shop.add({ ...sale, date: YESTERDAY });
+
+  const questions = await shop.listQuestions({
+    ...sale,
+    date: YESTERDAY,
+    partyId: 'mill',
+  });
+
+  expect(questions).toMatchObject([{ partyName: 'Ramesh' }]);
+});

@@ -92,6 +92,7 @@ export const entry = {
       yes: 'Yes, it explains the difference',
       no: 'No, change today’s balance',
     },
+    edit: { yes: 'Yes, it is included', no: 'No, it is not included' },
   },
   reversal: {
     customer: '{{name}} is a customer',

@@ -90,6 +90,7 @@ export const entry: typeof english = {
       yes: 'हाँ, फ़र्क इसी का है',
       no: 'नहीं, आज की बाकी बदलें',
     },
+    edit: { yes: 'हाँ, शामिल हैं', no: 'नहीं, शामिल नहीं हैं' },
   },
   reversal: {
     customer: '{{name}} ग्राहक हैं',
