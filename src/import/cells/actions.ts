@@ -161,7 +161,7 @@ export const findAccountKind = createLookup<AccountKind>([
 const BALANCE = '(?:balance|bal|cash|बाकी|शेष|बकाया|बैलेंस)';
 const TOTAL =
   '(?:(?:grand|sub|net|page|day|daily|monthly|current) ?)?totals?|कुल|योग|जोड|टोटल|महायोग';
-const LABEL_FILLER = `(?:to|by|rs|inr|as|on|at|of|for|the|dr|cr|amount|\\d+|${MONTH_NAMES.join('|')})`;
+const LABEL_FILLER = `(?:to|by|rs|inr|as|on|at|of|for|the|today|dr|cr|amount|\\d+|${MONTH_NAMES.join('|')})`;
 const TOTAL_FILLER = `(?:${BALANCE}|in|out|dues?|outstanding|receivables?|payables?|debit|credit|entries|month|योग|जोड|रकम|राशि)`;
 const matchLabel = (...alternatives: string[]): RegExp =>
   matchWhole(

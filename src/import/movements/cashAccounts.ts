@@ -53,17 +53,15 @@ function chooseOpeningAccount(
   });
 }
 
-/** Returns the account whose own book a table is: the one that its opening row and every entry name, or else its title's. */
-function findBookAccount(table: Table, lines: readonly LedgerLine[]): string {
+/** Returns the account that a table's opening row and every entry name, or '' if there is none. */
+function findOwnAccount(lines: readonly LedgerLine[]): string {
   const named = lines.find(({ row }) => row.label === 'opening')?.row.account;
   const isOwnBook = lines.every(
     ({ row }) =>
       row.label === 'closing' ||
       Object.values(splitAccounts(row)).includes(named ?? ''),
   );
-  return named && isOwnBook && findAccountKind(named) !== 'cash'
-    ? named
-    : findTableAccount(table);
+  return named && isOwnBook ? named : '';
 }
 
 /** A transfer is in the books of both its accounts. It is taken from the first. */
@@ -106,7 +104,10 @@ export function reconcileCashbooks(
   lines: LedgerLine[],
 ): Movement[] {
   const tables = groupBy(lines, ({ row }) => row.table);
-  const books = groupBy(tables, ([table, own]) => findBookAccount(table, own));
+  const areOwnBooks = [...tables.values()].every(findOwnAccount);
+  const books = groupBy(tables, ([table, own]) =>
+    areOwnBooks ? findOwnAccount(own) : findTableAccount(table),
+  );
   return dropMirroredTransfers(
     [...books].flatMap(([account, members]) =>
       reconcileCashbook(

@@ -1,5 +1,6 @@
 import type { Day } from '../../domain/calendar/days';
 import { groupBy } from '../../utils/groupBy';
+import { findRowLabel } from '../cells/actions';
 import { parseAmountCell } from '../cells/amounts';
 import { type Reading, recordCheck } from '../reading';
 import type { Row } from '../rows/row';
@@ -104,6 +105,22 @@ function inferOpening(
     listTitleFigures(table).find(({ term }) => term === 'opening')?.cell;
   const amount = cell ? parseAmountCell(cell, context.format) : undefined;
   return amount && amount.valueMinor * (amount.side ?? 1) * sign;
+}
+
+/** Whether a labelled row has details of its own and moves the running balance by its amount, so that the label is only its note. */
+function isProvenEntry(
+  { row, netMinor }: LedgerLine,
+  balanceMinor: number,
+  sign: number,
+): boolean {
+  return (
+    row.label !== undefined &&
+    row.details !== '' &&
+    !findRowLabel(row.details) &&
+    !findRowLabel(row.typeText) &&
+    netMinor !== 0 &&
+    getStatedBalance(row) === sign * (balanceMinor + netMinor)
+  );
 }
 
 /** A note such as `Old balance` may describe a payment. It is asked about where its figure is not the balance. */
@@ -236,7 +253,11 @@ export function reconcileLedger(
       const { row, netMinor } = line;
       const statedMinor = getStatedBalance(row);
       if (line === leadingLine) continue;
-      if (isEntryWithLabel(reading, line, balanceMinor)) row.label = undefined;
+      if (
+        (hasEntries && isProvenEntry(line, balanceMinor, fit.sign)) ||
+        isEntryWithLabel(reading, line, balanceMinor)
+      )
+        row.label = undefined;
       if (row.label === 'closing') closings.push({ line, balanceMinor });
       else if (!row.label) {
         hasEntries = true;

@@ -322,3 +322,39 @@ describe.each(
     { moneyIn: 8000, moneyOut: 2100, questions: ['sheet'] },
   );
 });
+
+testSample(
+  'a payment whose note says Opening balance is an entry if the balance moves by it',
+  `Date,Details,Note,In,Out,Balance
+  15/03/2026,Cash in,,100,,100
+  16/03/2026,Payment: Ramesh,Opening balance,500,,600
+  17/03/2026,Payment: Mill,Closing balance,,200,400`,
+  { moneyIn: 600, moneyOut: 200, totals: 'agree' },
+);
+
+testSample(
+  'Opening cash today is a balance brought forward',
+  `Date,Details,Cash in,Cash out
+  13/03/2026,Sale,500,
+  14/03/2026,Opening cash today,500,`,
+  { moneyIn: 500, totals: 'agree' },
+);
+
+describe('two sheets that name their accounts', () => {
+  const HEADER = 'Date|Details|Account|In|Out|Balance';
+  const FIRST_SHEET = `${HEADER}
+  |Opening balance|Cash|||100
+  15/03/2026|Counter|Cash|50||150`;
+
+  testSample(
+    'have an opening balance each for two accounts',
+    { One: FIRST_SHEET, Two: `${HEADER}\n|Opening balance|Petty cash|||30` },
+    { moneyIn: 50, opening: 130, totals: 'agree' },
+  );
+
+  testSample(
+    'have one opening balance for two months of an account',
+    { March: FIRST_SHEET, April: `${HEADER}\n15/04/2026|Counter|Cash|20||170` },
+    { moneyIn: 70, opening: 100, totals: 'agree' },
+  );
+});
