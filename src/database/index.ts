@@ -136,7 +136,6 @@ export {
 } from './queries/daybook';
 export { type DaySummary, getDaySummary } from './queries/daySummary';
 export {
-  type CountLine,
   getCount,
   getDrawerDay,
   listCounts,

@@ -1,6 +1,7 @@
 import { type Day, dayAt } from '../../domain/calendar/days';
 import { explainsDifference } from '../../domain/cash/balanceEntries';
 import { movesOf } from '../../domain/cash/cashflow';
+import { getEnteredAtMs } from '../../domain/ledger/entryTime';
 import { partyEffectMinor, type Posting } from '../../domain/ledger/postings';
 import { sumOf } from '../../domain/money/amounts';
 import {
@@ -43,8 +44,7 @@ export async function listPartyOpenings(
   return stored.map(({ record }) => record);
 }
 
-const getEnteredDay = ({ enteredAt, createdAt }: Entry): Day =>
-  dayAt(enteredAt ?? createdAt);
+const getEnteredDay = (entry: Entry): Day => dayAt(getEnteredAtMs(entry));
 
 /** Returns the day whose balance `opening` states. One that was already overdue is dated on its due date instead. */
 export function getStatedDay(opening: Entry): Day {

@@ -10,11 +10,8 @@ import {
 } from './statedFigures';
 
 function compareByTime(a: Entry, b: Entry): number {
-  return a.date === b.date
-    ? a.createdAt - b.createdAt
-    : a.date < b.date
-      ? -1
-      : 1;
+  if (a.date === b.date) return a.createdAt - b.createdAt;
+  return a.date < b.date ? -1 : 1;
 }
 
 /** Gives an account the older book's opening balance, and books the gap to its own `opening` as a difference on that day. */
