@@ -56,3 +56,17 @@ test('All entries is shared as a file', async () => {
 
   assert.match(String(file.content), /रमेश चाय,,Customer,Sale,+920\.00/);
 });
+
+test('a search of All entries shares only the entries that it finds', async () => {
+  const phone = await openLedgerWithSale();
+  await addEntry(phone, 'Gave', '45');
+  await openTab(phone, 'Home');
+  await phone.pressButton('All entries');
+  await phone.typeText(/^Note, bill/, '920');
+
+  await phone.pressButtons('Share as a file', 'CSV');
+  const file = await pressShareButton(phone, 'Share CSV');
+
+  assert.match(String(file.content), /Sale,+920\.00/);
+  assert.doesNotMatch(String(file.content), /45\.00/);
+});
